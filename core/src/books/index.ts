@@ -1,0 +1,2 @@
+export * from './default-categories';
+export * from './totals';

@@ -1,0 +1,89 @@
+import {
+  byId,
+  isLive,
+  isWithin,
+  scaleCents,
+  type Books,
+  type DayRange,
+  type Entry,
+  type EntryPart,
+} from '../model';
+
+export interface Totals {
+  income_cents: number;
+  /** Business money spent. */
+  expense_cents: number;
+  /** The part of the expenses that the tax counts. */
+  deductible_cents: number;
+}
+
+type CountedBooks = Books<'entries' | 'categories'>;
+
+// Business shares are exact to a hundredth of a percent.
+const SHARE_SCALE = 10_000;
+
+export const emptyTotals = (): Totals => ({
+  income_cents: 0,
+  expense_cents: 0,
+  deductible_cents: 0,
+});
+
+/** An entry that is not split is its own single part. */
+export const partsOf = (entry: Entry): readonly EntryPart[] =>
+  entry.splits?.length ? entry.splits : [entry];
+
+/**
+ * Adds up the live business entries in a range, in groups. Every total in the app comes from here.
+ *
+ * An entry is rounded once. Each part of a split gets what it adds to the entry's rounded running
+ * sum, so that any grouping adds up to the same cent.
+ */
+export function totalsBy<Key>(
+  books: CountedBooks,
+  range: DayRange,
+  keyOf: (entry: Entry, categoryId: string) => Key,
+): Map<Key, Totals> {
+  const categories = byId(books.categories);
+  const groups = new Map<Key, Totals>();
+
+  for (const entry of books.entries) {
+    if (!isLive(entry) || !isWithin(entry.date, range)) continue;
+    let business = 0;
+    let deductible = 0;
+
+    for (const part of partsOf(entry)) {
+      // A category that has not synced yet counts like Uncategorized: as business, not deducted.
+      const category = categories.get(part.category_id);
+      if (category?.business === false) continue;
+
+      const key = keyOf(entry, part.category_id);
+      let group = groups.get(key);
+      if (!group) groups.set(key, (group = emptyTotals()));
+
+      const share =
+        (entry.refund ? -1 : 1) * part.amount_cents * Math.round(part.business_pct * 100);
+      const deductibleShare = share * (category?.deductible_pct ?? 0);
+      if (entry.type === 'income') {
+        group.income_cents += centsAdded(business, share, SHARE_SCALE);
+      } else {
+        group.expense_cents += centsAdded(business, share, SHARE_SCALE);
+        group.deductible_cents += centsAdded(deductible, deductibleShare, SHARE_SCALE * 100);
+      }
+      business += share;
+      deductible += deductibleShare;
+    }
+  }
+  return groups;
+}
+
+function centsAdded(before: number, added: number, scale: number): number {
+  return scaleCents(before + added, 1, scale) - (before && scaleCents(before, 1, scale));
+}
+
+export const totalsByCategory = (books: CountedBooks, range: DayRange) =>
+  totalsBy(books, range, (_entry, categoryId) => categoryId);
+
+export const totalsOf = (books: CountedBooks, range: DayRange = {}): Totals =>
+  totalsBy(books, range, () => 'all').get('all') ?? emptyTotals();
+
+export const profitOf = (totals: Totals) => totals.income_cents - totals.expense_cents;

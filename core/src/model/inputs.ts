@@ -1,0 +1,36 @@
+// Turns what people type into a row's values, so that a form checks by the row's own rules.
+import * as z from 'zod';
+
+import { parseAmount } from './money';
+
+const trimmed = z.string().trim();
+
+function parsedInput(
+  parse: (text: string) => number | null,
+  messages: [empty: string, bad: string],
+) {
+  return trimmed.transform((text, context) => {
+    const value = parse(text);
+    if (value === null) context.addIssue(messages[text === '' ? 0 : 1]);
+    return value ?? z.NEVER;
+  });
+}
+
+function parseNumber(text: string): number | null {
+  const digits = text.replace(/\s*%$/, '');
+  return /^-?((\d+|\d{1,3}(,\d{3})+)(\.\d*)?|\.\d+)$/.test(digits)
+    ? Number(digits.replaceAll(',', ''))
+    : null;
+}
+
+export const amountInput = (rule: z.ZodType<number, number>) =>
+  parsedInput(parseAmount, ['Enter an amount', 'Enter an amount like 1,250.00']).pipe(rule);
+
+export const numberInput = (rule: z.ZodType<number, number>) =>
+  parsedInput(parseNumber, ['Enter a number', 'Enter a number like 12.5']).pipe(rule);
+
+export const textInput = (rule: z.ZodType<string, string>) => trimmed.pipe(rule);
+
+/** A field that may stay blank, and is then null. */
+export const optionalInput = <T>(input: z.ZodType<T, string>) =>
+  trimmed.transform((text) => text || null).pipe(input.nullable());

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+import * as field from '../fields';
+import { rowSchema, type RowOf } from './row';
+
+export const filingStatus = z.enum(
+  ['single', 'married_joint', 'married_separate', 'head_of_household'],
+  'Choose a filing status',
+);
+export type FilingStatus = z.output<typeof filingStatus>;
+
+export const FILING_STATUS_LABELS: Record<FilingStatus, string> = {
+  single: 'Single',
+  married_joint: 'Married, filing jointly',
+  married_separate: 'Married, filing separately',
+  head_of_household: 'Head of household',
+};
+
+export const incomeTaxRate = field.percent(50);
+
+export const DEFAULT_TIME_ZONE = 'America/New_York';
+
+/** One row, whose id is the user's id. */
+export const profileSchema = rowSchema({
+  business_name: field.requiredText('name'),
+  filing_status: filingStatus,
+  income_tax_rate: incomeTaxRate,
+  tax_year: field.year,
+  payment_link: field.optional(field.httpsLink),
+  logo_key: field.optional(field.text('name')),
+  time_zone: field.timeZone.default(DEFAULT_TIME_ZONE),
+});
+
+/** Set by the server alone. */
+export interface PlanFields {
+  trial_started_at?: string;
+  pro_active?: boolean;
+  pro_expires_at?: string | null;
+}
+
+export type Profile = RowOf<typeof profileSchema> & PlanFields;

@@ -1,0 +1,11 @@
+import * as field from '../fields';
+import { rowSchema, type RowOf } from './row';
+
+export const receiptSchema = rowSchema({
+  image_key: field.requiredText('name'),
+  ocr_text: field.text('page').default(''),
+  parsed_json: field.optional(field.json),
+  confidence: field.optional(field.json),
+});
+
+export type Receipt = RowOf<typeof receiptSchema>;

@@ -1,0 +1,70 @@
+import type * as z from 'zod';
+
+import { bucketPlanSchema } from './rows/bucket-plan';
+import { categorySchema } from './rows/category';
+import { clientSchema } from './rows/client';
+import { conflictSchema } from './rows/conflict';
+import { entrySchema } from './rows/entry';
+import { goalSchema } from './rows/goal';
+import { invoiceSchema } from './rows/invoice';
+import { profileSchema, type Profile } from './rows/profile';
+import { receiptSchema } from './rows/receipt';
+import type { RowOf } from './rows/row';
+import { ruleSchema } from './rows/rule';
+import { taxPaymentSchema } from './rows/tax-payment';
+import { taxYearSchema } from './rows/tax-year';
+import { tripSchema } from './rows/trip';
+
+/** Every table that syncs. A table comes after those that its rows point to. */
+export const TABLE_SCHEMAS = {
+  profiles: profileSchema,
+  categories: categorySchema,
+  clients: clientSchema,
+  receipts: receiptSchema,
+  invoices: invoiceSchema,
+  entries: entrySchema,
+  trips: tripSchema,
+  tax_payments: taxPaymentSchema,
+  tax_years: taxYearSchema,
+  goals: goalSchema,
+  bucket_plans: bucketPlanSchema,
+  rules: ruleSchema,
+  conflicts: conflictSchema,
+};
+
+export type TableName = keyof typeof TABLE_SCHEMAS;
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
+
+type Rows = {
+  [T in TableName]: T extends 'profiles' ? Profile : RowOf<(typeof TABLE_SCHEMAS)[T]>;
+};
+export type Row<T extends TableName = TableName> = Rows[T];
+
+/** Some tables of one user's books. Deleted rows are included: pass a table through `live`. */
+export type Books<T extends TableName = TableName> = { readonly [Name in T]: readonly Row<Name>[] };
+
+/**
+ * A row to save. An edit spreads the row as it was opened, `{ ...opened, note }`, so it carries the
+ * `rev` that it was made against. A `create_only` row never replaces one that exists.
+ */
+export type Draft<T extends TableName> = Omit<z.input<(typeof TABLE_SCHEMAS)[T]>, 'updated_at'> & {
+  create_only?: boolean;
+};
+
+/** Rows that are saved together or not at all. Rules return these, and never save by themselves. */
+export type Changes = { [T in TableName]?: readonly Draft<T>[] };
+
+export const isLive = (row: { deleted_at?: string | null }) => !row.deleted_at;
+
+export const live = <R extends { deleted_at?: string | null }>(rows: readonly R[]): R[] =>
+  rows.filter(isLive);
+
+export const byId = <R extends { id: string }>(rows: readonly R[]): Map<string, R> =>
+  new Map(rows.map((row) => [row.id, row]));
+
+export function combineChanges(...all: Changes[]): Changes {
+  const tables = TABLE_NAMES.filter((table) => all.some((changes) => changes[table]?.length));
+  return Object.fromEntries(
+    tables.map((table) => [table, all.flatMap<unknown>((changes) => changes[table] ?? [])]),
+  );
+}

@@ -1,0 +1,16 @@
+import type { Changes, Row, TableName } from '../model';
+
+/** The device's copy of the books, as screens see it. */
+export interface BooksStore {
+  /** Deleted rows are included. The array stays the same object until its table changes. */
+  rows<T extends TableName>(table: T): readonly Row<T>[];
+  find<T extends TableName>(table: T, id: string): Row<T> | undefined;
+  /** Whether the row has a saved version that the server has not confirmed. */
+  isPending(table: TableName, id: string): boolean;
+  /**
+   * Checks and stores all of the changes or none, and resolves once they would outlive a crash.
+   * It rejects with an error whose message is fit to show.
+   */
+  save(changes: Changes): Promise<void>;
+  subscribe(listener: () => void): () => void;
+}

@@ -1,0 +1,92 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+
+/** Imports point one way; each rule names what a layer may not reach. */
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/fixtures/', 'frontend/{ios,android}/', 'data/']),
+  expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      // tsc checks these, and far faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{@bookkeeping,@}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          distinctGroup: false,
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['frontend/**/*.test.*', 'frontend/tests/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['{backend,bench,e2e,scripts}/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+
+  forbidImports(
+    ['core/src/**'],
+    ['node:*', 'react', 'react-*', 'expo*', '@bookkeeping/*'],
+    'core is pure: no React, Node or I/O.',
+  ),
+  {
+    files: ['core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'core has no clock: take the day or the time as an argument.',
+        },
+      ],
+    },
+  },
+  forbidImports(
+    ['backend/src/**'],
+    ['**/frontend/**', '@bookkeeping/frontend'],
+    'Share through core.',
+  ),
+  forbidImports(
+    ['frontend/src/**'],
+    ['**/backend/**', '@bookkeeping/backend'],
+    'Share through core.',
+  ),
+  forbidImports(
+    ['frontend/src/{api,components,config,hooks,providers,services,theme}/**'],
+    ['**/backend/**', '@bookkeeping/backend', '@/features/**', '**/features/**'],
+    'Features use the shared layers, never the other way round.',
+  ),
+  forbidImports(
+    ['frontend/app/**'],
+    ['@bookkeeping/*', '@/api/**', '@/services/**'],
+    'A route only joins features.',
+  ),
+]);
