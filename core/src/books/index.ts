@@ -1,2 +1,3 @@
 export * from './default-categories';
+export * from './schedule-c';
 export * from './totals';
