@@ -1,1 +1,5 @@
 export * from './csv';
+export * from './html';
+export * from './page';
+export { BODY_STYLE, CELL_PADDING, CLASS_STYLES, PAGE, TAG_STYLES } from './page-style';
+export * from './pdfmake';

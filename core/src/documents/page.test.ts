@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+
+import { html, multiline } from './html';
+import { pdfPage, pdfTable } from './page';
+import { fitsPdfmakeFont } from './pdfmake';
+
+test('text stays text, in an element and in an attribute', () => {
+  const name = `<b>"Tom" & 'Jo'</b>`;
+  expect(html`<p title="${name}">${name}</p>`.markup).toBe(
+    `<p title="${'&#60;b&#62;&#34;Tom&#34; &#38; &#39;Jo&#39;&#60;/b&#62;'}">&#60;b&#62;&#34;Tom&#34; &#38; &#39;Jo&#39;&#60;/b&#62;</p>`,
+  );
+});
+
+test('templates and lists nest, and absent values print nothing', () => {
+  const items = [1, 0].map((count) => html`<b>${count}</b>`);
+  expect(html`${items}${null}${false}${undefined}`.markup).toBe('<b>1</b><b>0</b>');
+  expect(html`${multiline('a\r\n<b')}`.markup).toBe('a<br />&#60;b');
+});
+
+test('a page keeps the spaces in a sentence and none between its blocks', () => {
+  const table = pdfTable({
+    columns: [{ width: 100, align: 'right' }],
+    rows: [{ strong: [html`Pay <b>now</b> please`] }],
+  });
+  expect(pdfPage({ title: 'Bill', body: table })).toContain(
+    '</colgroup><tbody><tr class="strong"><td class="right">Pay <b>now</b> please</td></tr></tbody>',
+  );
+});
+
+test('the built-in font is trusted only with the scripts that it has', () => {
+  expect(['Zoë Łukasz', 'Nguyễn', 'Ελένη', 'Дарья – €5'].every(fitsPdfmakeFont)).toBe(true);
+  expect(['山田', 'شركة', 'प्रिया', 'Cake 🎂'].some(fitsPdfmakeFont)).toBe(false);
+});
