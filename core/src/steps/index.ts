@@ -1,0 +1,6 @@
+import type { PushStep } from '../sync';
+
+/** Every feature's rule for the server, in the order in which they run. */
+export function pushSteps(): PushStep[] {
+  return [];
+}
