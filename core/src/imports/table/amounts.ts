@@ -1,0 +1,41 @@
+import { parseAmount } from '../../model';
+
+export type DecimalMark = '.' | ',';
+
+const PLAIN = /^-?\d{1,12}\.\d\d$/;
+const DOLLAR_WORDS = /\bUS(?:D|(?=\$))|USD$|^'/gi;
+const SPACED_THOUSANDS = /(\d)[ '’](?=\d{3}(?!\d))/g;
+const COMPUTED = /^[-+]?\d+(?:\.\d+)?e[-+]?\d{1,2}$|^-?\d+\.\d{9,}$/i;
+
+/** A column uses decimal commas if more of its amounts end like "12,50" than like "12.50". */
+export function findDecimalMark(amounts: readonly string[]): DecimalMark {
+  let commasAhead = 0;
+  for (const amount of amounts) {
+    const mark = /([.,])\d{1,2}\D*$/.exec(amount)?.[1];
+    if (mark) commasAhead += mark === ',' ? 1 : -1;
+  }
+  return commasAhead > 0 ? ',' : '.';
+}
+
+/** A spreadsheet may write 19.99 as 1.999E+01 or 19.989999999999998. */
+function centsOfComputed(text: string): number | null {
+  const exact = Number(text) * 100;
+  const cents = Math.round(exact) + 0;
+  return Number.isSafeInteger(cents) && Math.abs(exact - cents) < 1e-4 ? cents : null;
+}
+
+/** Signed cents, or null for a cell that is blank or is no amount in dollars. */
+export function readAmount(cell: string, mark: DecimalMark = '.'): number | null {
+  if (mark === '.' && PLAIN.test(cell)) return Number(cell.replace('.', '')) + 0;
+
+  let text = cell
+    .normalize('NFKC')
+    .replace(DOLLAR_WORDS, '')
+    .replace(/(\d)\s*\$/, '$1')
+    .replace(/[−–—]/, '-')
+    .replace(SPACED_THOUSANDS, '$1')
+    .replace(/^\$\s*\(/, '($')
+    .trim();
+  if (mark === ',') text = text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ','));
+  return COMPUTED.test(text) ? centsOfComputed(text) : parseAmount(text);
+}

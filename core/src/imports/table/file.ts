@@ -1,0 +1,44 @@
+import { ensureString } from 'ensure-string';
+
+const MAX_MEGABYTES = 50;
+export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
+export const MAX_ROWS = 200_000;
+
+const SPLIT_IT = 'Download a shorter period, and import it in parts.';
+
+/** A file that cannot be read. The message names the cause and is fit to show. */
+export class FileError extends Error {}
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES) {
+    throw new FileError(`This file is larger than ${MAX_MEGABYTES} MB. ${SPLIT_IT}`);
+  }
+}
+
+export function checkRowCount(rows: number): void {
+  if (rows > MAX_ROWS) {
+    throw new FileError(
+      `This file has more than ${MAX_ROWS.toLocaleString('en-US')} rows. ${SPLIT_IT}`,
+    );
+  }
+}
+
+const WORKBOOK = 'This is a workbook or an archive. Open it, and save its table as CSV.';
+
+const WRONG_FORMATS: [start: RegExp, message: string][] = [
+  [/^\s*$/, 'This file is empty.'],
+  [/^%PDF/, 'This is a PDF. Download the same period as CSV instead.'],
+  [/^(PK\x03\x04|ÐÏ\x11à)/, WORKBOOK],
+  [/^!(Type|Account)\b/i, 'This is a QIF file. Download the same period as CSV instead.'],
+  [/^\s*<(!doctype html|html)/i, 'This is a web page. Sign in, and download the file again.'],
+  [/^[^\n]{0,20}[\0-\x08]/, 'This is not a text file. Download or save it as CSV.'],
+];
+
+/** The text of a file that a user picked, with one kind of line end. */
+export function textOfFile(bytes: Uint8Array): string {
+  checkFileSize(bytes.length);
+  const text = ensureString(bytes);
+  const wrongFormat = WRONG_FORMATS.find(([start]) => start.test(text));
+  if (wrongFormat) throw new FileError(wrongFormat[1]);
+  return text.replace(/\r+\n?/g, '\n');
+}

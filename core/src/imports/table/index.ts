@@ -1,0 +1,5 @@
+export * from './amounts';
+export * from './dates';
+export * from './file';
+export type { TableRow } from './rows';
+export * from './table';

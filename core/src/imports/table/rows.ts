@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+
+import { checkRowCount, FileError } from './file';
+
+export interface TableRow {
+  /** Where the row starts in the file, from 1. */
+  line: number;
+  cells: string[];
+}
+
+/** How far down a header is looked for: titles and summaries may stand above it. */
+export const MAX_TITLE_ROWS = 60;
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_CHARACTERS = 50_000;
+const UNUSUAL = /[^ -~]|^="/;
+
+/** The separator that cuts the most rows into the same, and the most, cells. */
+function findSeparator(text: string): string {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const scores = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(closeUpQuotes(sample, delimiter), {
+      delimiter,
+      newline: '\n',
+    });
+    const cutsByWidth = new Map<number, number>();
+    for (const { length } of data) {
+      cutsByWidth.set(length, (cutsByWidth.get(length) ?? 0) + length - 1);
+    }
+    return Math.max(0, ...cutsByWidth.values());
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** A quote opens a cell only right after the separator, so `a, "b, c"` must lose its space. */
+function closeUpQuotes(text: string, separator: string): string {
+  if (!text.includes(`${separator} "`)) return text;
+  return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+}
+
+function cleanCell(cell: string): string {
+  if (!UNUSUAL.test(cell)) return cell.trim();
+  return cell
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/[\0-\t\v-\x1f\x7f\xa0\u202f\ufeff]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+function countLineEnds(text: string, from: number, to: number): number {
+  let count = 0;
+  for (let at = text.indexOf('\n', from); at !== -1 && at < to; at = text.indexOf('\n', at + 1)) {
+    count++;
+  }
+  return count;
+}
+
+/** Every row that holds anything, with its cells trimmed. */
+export function readRows(text: string): TableRow[] {
+  const delimiter = findSeparator(text);
+  const csv = closeUpQuotes(text, delimiter);
+  const rows: TableRow[] = [];
+  let line = 1;
+  let cursor = 0;
+
+  Papa.parse<string[]>(csv, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }) {
+      const lineEnds = countLineEnds(csv, cursor, meta.cursor);
+      // A stray quote within one line is harmless. One that runs on swallows the rows below it.
+      if (errors.length > 0 && lineEnds > 1) {
+        throw new FileError(`Line ${line} has a quotation mark that is never closed.`);
+      }
+      const cells = data.map(cleanCell);
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      checkRowCount(rows.length - MAX_TITLE_ROWS);
+      line += lineEnds;
+      cursor = meta.cursor;
+    },
+  });
+  return rows;
+}

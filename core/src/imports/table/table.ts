@@ -1,0 +1,69 @@
+import { isWrittenDate } from './dates';
+import { checkRowCount } from './file';
+import { MAX_TITLE_ROWS, readRows, type TableRow } from './rows';
+import { foldText } from '../../model';
+
+export interface Table {
+  /** The column names as written, or null if the file has none. */
+  header: string[] | null;
+  /** Titles and summaries that stand above the header. */
+  above: TableRow[];
+  rows: TableRow[];
+}
+
+/** For each field, the names that its column may have, best first, as `wordsOf` spells them. */
+export type ColumnNames<Field extends string> = Record<Field, readonly RegExp[]>;
+
+/** The position of each field's column, for the fields that have one. */
+export type Columns<Field extends string> = Partial<Record<Field, number>>;
+
+/** A label in lower-case words: "InvoiceDate (UTC)" is "invoice date utc", "No. #" is "no #". */
+export const wordsOf = (label: string): string =>
+  foldText(label.normalize('NFKC').replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/[^a-z0-9#]+/g, ' ')
+    .trim();
+
+/** Gives each field, in turn, the free column with the best name among those that `fits` it. */
+export function matchColumns<Field extends string>(
+  header: readonly string[],
+  names: ColumnNames<Field>,
+  fits: (field: Field, column: number) => boolean = () => true,
+): Columns<Field> {
+  const free: (string | null)[] = header.map(wordsOf);
+  const columns: Columns<Field> = {};
+  for (const field of Object.keys(names) as Field[]) {
+    for (const name of names[field]) {
+      const column = free.findIndex((words, at) => words && name.test(words) && fits(field, at));
+      if (column === -1) continue;
+      columns[field] = column;
+      free[column] = null;
+      break;
+    }
+  }
+  return columns;
+}
+
+const MIN_KNOWN_NAMES = 2;
+
+/** Reads delimited text. Its header is the row near the top that names the most known columns. */
+export function readTable(text: string, names: ColumnNames<string>): Table {
+  const all = readRows(text);
+  const known = all
+    .slice(0, MAX_TITLE_ROWS)
+    .map(({ cells }) =>
+      cells.some(isWrittenDate) ? 0 : Object.keys(matchColumns(cells, names)).length,
+    );
+  const at = known.indexOf(Math.max(MIN_KNOWN_NAMES, ...known));
+  const rows = all.slice(at + 1);
+  checkRowCount(rows.length);
+  return { header: all[at]?.cells ?? null, above: all.slice(0, Math.max(at, 0)), rows };
+}
+
+/** A row's text in a column: empty if the row is short, or the field has no column. */
+export const cellOf = (row: TableRow, column: number | undefined): string =>
+  column === undefined ? '' : (row.cells[column] ?? '');
+
+/** All that the given columns hold, without the blanks. */
+export function valuesOf(rows: readonly TableRow[], ...columns: (number | undefined)[]): string[] {
+  return columns.flatMap((column) => rows.map((row) => cellOf(row, column)).filter(Boolean));
+}

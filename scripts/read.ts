@@ -1,0 +1,34 @@
+// Prints what the app's own readers make of files, one JSON line for each.
+import { readFile, stat } from 'node:fs/promises';
+
+import { checkFileSize } from '@bookkeeping/core/imports';
+
+/** What a module in `readers/` exports. `warn` tells of what was skipped or is in doubt. */
+export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unknown;
+
+const READERS: Record<string, () => Promise<{ read: Reader }>> = {};
+
+const [kind = '', ...files] = process.argv.slice(2);
+const load = Object.hasOwn(READERS, kind) ? READERS[kind] : undefined;
+
+if (!load || files.length === 0) {
+  console.error(`Usage: npm run -s read -- ${Object.keys(READERS).join('|')} FILE...`);
+  process.exit(2);
+}
+
+// npm runs scripts from the root, but the paths were typed in the caller's folder.
+process.chdir(process.env.INIT_CWD ?? '.');
+const { read } = await load();
+
+for (const file of files) {
+  const warn = (message: string) => console.error(`${file}: ${message}`);
+  try {
+    checkFileSize((await stat(file)).size);
+    console.log(JSON.stringify(await read(await readFile(file), warn)));
+  } catch (error) {
+    const message = error instanceof Error ? error.message : String(error);
+    warn(message);
+    console.log(JSON.stringify({ error: message }));
+    process.exitCode = 1;
+  }
+}
