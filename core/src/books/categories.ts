@@ -1,0 +1,89 @@
+import { isLive, live, type Books, type Category, type EntryType } from '../model';
+import { CATEGORY_IDS } from './default-categories';
+import { partsOf } from './totals';
+
+export interface CategoryUse {
+  entries: number;
+  rules: number;
+}
+
+// The books depend on how these count, so only their names can change.
+const FIXED_IDS = new Set([
+  CATEGORY_IDS.uncategorizedIncome,
+  CATEGORY_IDS.uncategorizedExpense,
+  CATEGORY_IDS.personalIncome,
+  CATEGORY_IDS.personalExpense,
+  CATEGORY_IDS.transferIn,
+  CATEGORY_IDS.transferOut,
+]);
+
+// Imports and paid invoices file entries here by themselves.
+const AUTOMATIC_IDS = new Set([CATEGORY_IDS.clientWork, CATEGORY_IDS.fees, CATEGORY_IDS.salesTax]);
+
+export const isUncategorized = (id: string) =>
+  id === CATEGORY_IDS.uncategorizedIncome || id === CATEGORY_IDS.uncategorizedExpense;
+
+export const isFixedCategory = (id: string) => FIXED_IDS.has(id);
+
+/** How many live entries and rules use each category. An unused category is left out. */
+export function categoryUses(books: Books<'entries' | 'rules'>): Map<string, CategoryUse> {
+  const uses = new Map<string, CategoryUse>();
+  const count = (id: string, user: keyof CategoryUse) => {
+    const use = uses.get(id) ?? { entries: 0, rules: 0 };
+    use[user]++;
+    uses.set(id, use);
+  };
+  for (const entry of live(books.entries)) {
+    new Set(partsOf(entry).map((part) => part.category_id)).forEach((id) => count(id, 'entries'));
+  }
+  for (const rule of live(books.rules)) count(rule.category_id, 'rules');
+  return uses;
+}
+
+/** What can be done to be rid of a category. One that anything needs can only be archived. */
+export function categoryRemoval(id: string, use?: CategoryUse): 'delete' | 'archive' | 'none' {
+  if (isFixedCategory(id)) return 'none';
+  return use || AUTOMATIC_IDS.has(id) ? 'archive' : 'delete';
+}
+
+const rank = ({ id, business }: Category) => (isUncategorized(id) ? 2 : business ? 0 : 1);
+
+/** Business categories by name, then the others, with Uncategorized last. */
+const inOrder = (categories: Category[]) =>
+  categories.sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, 'en-US'));
+
+/** The categories to show. One that was deleted while another device used it shows as archived. */
+export const listCategories = (
+  { categories }: Books<'categories'>,
+  uses: ReadonlyMap<string, CategoryUse>,
+): Category[] =>
+  inOrder(
+    categories
+      .filter((category) => isLive(category) || uses.has(category.id))
+      .map((category) => (isLive(category) ? category : { ...category, archived: true })),
+  );
+
+/** The categories that an entry can be filed under. It may stay in an archived `current` one. */
+export const choosableCategories = (
+  { categories }: Books<'categories'>,
+  kind?: EntryType,
+  current?: string,
+): Category[] =>
+  inOrder(
+    categories.filter(
+      (category) =>
+        (!kind || category.kind === kind) &&
+        (category.id === current || (isLive(category) && !category.archived)),
+    ),
+  );
+
+/** How a category counts, in a few words: "Line 24b · 50% deductible". */
+export function describeCategory(category: Category): string {
+  const { id, kind, business, schedule_line, deductible_pct } = category;
+  if (!business) return 'Left out of totals and taxes';
+  if (isUncategorized(id)) return kind === 'income' ? 'Counts as income' : 'Not deducted until filed';
+
+  const line = schedule_line ? `Line ${schedule_line}` : 'No Schedule C line';
+  if (kind === 'income' || deductible_pct === 100) return line;
+  return `${line} · ${deductible_pct ? `${deductible_pct}% deductible` : 'Not deductible'}`;
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { entryType, field, isLive, isWithin, type Books, type Entry } from '../model';
+import { searchEntries } from './search';
+import { partsOf } from './totals';
+
+// A filter comes from a link, where a part that makes no sense is better dropped than refused.
+const ifValid = <T>(schema: z.ZodType<T>) => schema.optional().catch(undefined);
+
+export const entryFilterSchema = z.object({
+  q: ifValid(field.requiredText('line')),
+  type: ifValid(entryType),
+  category: ifValid(field.id),
+  client: ifValid(field.id),
+  from: ifValid(field.day),
+  to: ifValid(field.day),
+});
+export type EntryFilter = z.output<typeof entryFilterSchema>;
+
+/** The live entries that pass a filter, in the order that they came. */
+export function filterEntries(
+  books: Books<'entries' | 'clients'>,
+  filter: EntryFilter,
+): readonly Entry[] {
+  const { q = '', type, category, client } = filter;
+  const passing = books.entries.filter(
+    (entry) =>
+      isLive(entry) &&
+      (!type || entry.type === type) &&
+      (!client || entry.client_id === client) &&
+      isWithin(entry.date, filter) &&
+      (!category || partsOf(entry).some((part) => part.category_id === category)),
+  );
+  return searchEntries(passing, books.clients, q);
+}

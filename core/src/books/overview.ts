@@ -1,0 +1,48 @@
+import {
+  byId,
+  monthOf,
+  monthRange,
+  yearToDate,
+  type Books,
+  type Day,
+  type DayRange,
+} from '../model';
+import { emptyTotals, totalsBy, totalsByCategory, type Totals } from './totals';
+
+type CountedBooks = Books<'entries' | 'categories'>;
+
+export interface MonthTotals extends Totals {
+  month: number;
+  /** The days that were counted. */
+  range: DayRange;
+}
+
+export interface CategorySpending {
+  id: string;
+  name: string;
+  cents: number;
+}
+
+/** All twelve months of a year, counted up to today. */
+export function monthlyTotals(books: CountedBooks, year: number, today: Day): MonthTotals[] {
+  const totals = totalsBy(books, yearToDate(year, today), (entry) => monthOf(entry.date));
+  return Array.from({ length: 12 }, (_, index) => {
+    const month = index + 1;
+    const { from, to } = monthRange(year, month);
+    const range = { from, to: from <= today && today < to ? today : to };
+    return { month, range, ...(totals.get(month) ?? emptyTotals()) };
+  });
+}
+
+/** Each category's expenses in a range, the largest first. Together they are the range's total. */
+export function spendingByCategory(books: CountedBooks, range: DayRange): CategorySpending[] {
+  const categories = byId(books.categories);
+  return [...totalsByCategory(books, range)]
+    .map(([id, totals]) => ({
+      id,
+      name: categories.get(id)?.name ?? 'Uncategorized',
+      cents: totals.expense_cents,
+    }))
+    .filter(({ cents }) => cents !== 0)
+    .sort((a, b) => b.cents - a.cents);
+}

@@ -1,0 +1,76 @@
+import {
+  foldText,
+  isLive,
+  live,
+  type Books,
+  type Entry,
+  type EntryType,
+} from '../model';
+import { isUncategorized } from './categories';
+
+/** A vendor or a client, with what the books remember of them. */
+export interface Payee {
+  name: string;
+  /** The name without case, accents or extra spaces. */
+  key: string;
+  uses: number;
+  /** Their latest entry that is filed whole under a category which can still be chosen. */
+  last?: Entry;
+}
+
+const MAX_SUGGESTIONS = 5;
+
+export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
+
+const isLater = (entry: Entry, other?: Entry) =>
+  !other || (entry.date === other.date ? entry.updated_at > other.updated_at : entry.date > other.date);
+
+/** The vendors of expenses, or the clients for income, the most used first. */
+export function knownPayees(
+  books: Books<'entries' | 'categories' | 'clients'>,
+  type: EntryType,
+): Payee[] {
+  const payees = new Map<string, Payee>();
+  const payeeNamed = (name: string) => {
+    const key = nameKey(name);
+    const payee = payees.get(key) ?? { name, key, uses: 0 };
+    payees.set(key, payee);
+    return payee;
+  };
+  const clients = type === 'income' ? live(books.clients) : [];
+  // Looked up by client id or by the vendor's exact text, so that each spelling is folded once.
+  const seen = new Map(clients.map(({ id, name }) => [id, payeeNamed(name)]));
+  const choosable = new Set(
+    live(books.categories)
+      .filter(({ id, archived }) => !archived && !isUncategorized(id))
+      .map(({ id }) => id),
+  );
+
+  for (const entry of books.entries) {
+    const reference = type === 'income' ? entry.client_id : entry.vendor;
+    if (!reference || entry.type !== type || !isLive(entry)) continue;
+    if (type === 'expense' && !seen.has(reference)) seen.set(reference, payeeNamed(reference));
+    const payee = seen.get(reference);
+    if (!payee) continue;
+
+    payee.uses++;
+    const isFiled = entry.reviewed && !entry.splits?.length && choosable.has(entry.category_id);
+    if (isFiled && isLater(entry, payee.last)) payee.last = entry;
+  }
+  return [...payees.values()].sort((a, b) => b.uses - a.uses);
+}
+
+export function findPayee(payees: readonly Payee[], name: string): Payee | undefined {
+  const key = nameKey(name);
+  return payees.find((payee) => payee.key === key);
+}
+
+/** The payees that complete some typed text: those that start with it, then those that hold it. */
+export function suggestPayees(payees: readonly Payee[], typed: string): Payee[] {
+  const text = nameKey(typed);
+  const matching = payees.filter(({ key }) => key.includes(text));
+  return [
+    ...matching.filter(({ key }) => key.startsWith(text)),
+    ...matching.filter(({ key }) => !key.startsWith(text)),
+  ].slice(0, MAX_SUGGESTIONS);
+}

@@ -1,0 +1,69 @@
+import { live, type Books, type Changes, type Draft, type Entry } from '../model';
+import { isUncategorized } from './categories';
+import type { CheckedEntryForm } from './entry-form';
+import { nameKey } from './payees';
+
+interface SaveContext {
+  books: Books<'entries' | 'clients' | 'receipts'>;
+  /** The entry as the form opened it. Its `rev` turns a change made meanwhile into a conflict. */
+  opened?: Entry;
+  now: string;
+  newId: () => string;
+}
+
+/** The client that a typed name means, with its row when the name is new. */
+function resolveClient(
+  { type, client: name }: CheckedEntryForm,
+  { books, opened, newId }: SaveContext,
+): { id: string | null; created?: Draft<'clients'> } {
+  const openedId = opened?.type === type ? opened.client_id : null;
+  const current = books.clients.find(({ id }) => id === openedId);
+  // The form showed no client for an expense, or for one that has not synced yet.
+  if (type === 'expense' || (!name && !current)) return { id: openedId };
+  if (!name) return { id: null };
+
+  const candidates = [...(current ? [current] : []), ...live(books.clients)];
+  const known = candidates.find((client) => nameKey(client.name) === nameKey(name));
+  if (known) return { id: known.id };
+  const created = { id: newId(), name };
+  return { id: created.id, created };
+}
+
+/** The receipt that the entry let go of, deleted, unless another entry has it too. */
+function droppedReceipts(keptId: string | null, { books, opened, now }: SaveContext) {
+  const id = opened?.receipt_id;
+  if (!id || id === keptId) return [];
+  if (books.entries.some((other) => other.receipt_id === id && other.id !== opened.id)) return [];
+  return live(books.receipts)
+    .filter((receipt) => receipt.id === id)
+    .map((receipt) => ({ ...receipt, deleted_at: now }));
+}
+
+const toPart = ({ amount, category_id, business_pct }: CheckedEntryForm['splits'][number]) => ({
+  amount_cents: amount,
+  category_id,
+  business_pct,
+});
+
+/** Everything that saving the entry form writes: the entry, a new client and the receipts. */
+export function entryChanges(form: CheckedEntryForm, context: SaveContext): Changes {
+  const { opened, newId } = context;
+  const { type, date, vendor, payment_method, note, items, refund, new_receipt } = form;
+  const client = resolveClient(form, context);
+  const receipt_id = new_receipt?.id ?? form.receipt_id;
+  const isFiled = !isUncategorized(form.category_id) || form.splits.length > 0;
+
+  const entry: Draft<'entries'> = {
+    ...(opened ?? { id: newId() }),
+    ...toPart(form),
+    ...{ type, date, vendor, payment_method, note, items, refund, receipt_id },
+    client_id: client.id,
+    splits: form.splits.length ? form.splits.map(toPart) : null,
+    reviewed: isFiled || (opened?.reviewed ?? true),
+  };
+  return {
+    entries: [entry],
+    clients: client.created ? [client.created] : [],
+    receipts: [...(new_receipt ? [new_receipt] : []), ...droppedReceipts(receipt_id, context)],
+  };
+}

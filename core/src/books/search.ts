@@ -1,0 +1,64 @@
+import { foldText, plainAmount, type Client, type Entry } from '../model';
+
+const AMOUNT_START = /^[-+]?\$?(\d[\d,]*\.?\d{0,2})$/;
+// The Latin, Greek and Cyrillic blocks that hold letters with accents.
+const ACCENTED_BLOCKS = [
+  [0xc0, 0x24f],
+  [0x370, 0x4ff],
+  [0x1e00, 0x1fff],
+] as const;
+
+/** The other ways to write each plain character, such as "àáâ…" for "a". */
+const SPELLINGS = (() => {
+  // Phones type a curly apostrophe where banks print a straight one.
+  const spellings = new Map([
+    ["'", '’'],
+    ['’', "'"],
+  ]);
+  for (const [first, last] of ACCENTED_BLOCKS) {
+    for (let code = first; code <= last; code++) {
+      const letter = String.fromCharCode(code);
+      const plain = foldText(letter);
+      if (plain !== letter) spellings.set(plain, (spellings.get(plain) ?? '') + letter);
+    }
+  }
+  return spellings;
+})();
+
+/**
+ * Finds a word in any case and with any accents. Widening the word, instead of folding every
+ * entry's text, needs no index: the first keystroke is as quick as the rest.
+ */
+function patternOf(word: string): RegExp {
+  const letters = word.split('').map((letter) => {
+    const escaped = letter.replace(/[\\\]^-]/, '\\$&');
+    return `[${escaped}${SPELLINGS.get(letter) ?? ''}]`;
+  });
+  return new RegExp(letters.join('[\\u0300-\\u036f]*'), 'i');
+}
+
+function wordMatcher(word: string, clients: readonly Client[]) {
+  const pattern = patternOf(word);
+  const isIn = (text: string | null) => text !== null && pattern.test(text);
+  const clientIds = new Set<string | null>(
+    clients.filter((client) => isIn(client.name)).map((client) => client.id),
+  );
+  const amount = AMOUNT_START.exec(word)?.[1]?.replaceAll(',', '');
+
+  return (entry: Entry) =>
+    isIn(entry.vendor) ||
+    isIn(entry.note) ||
+    isIn(entry.items) ||
+    clientIds.has(entry.client_id) ||
+    (amount !== undefined && plainAmount(entry.amount_cents).startsWith(amount));
+}
+
+/** The entries that have every word in their vendor, client, note or items, or as their amount. */
+export function searchEntries(
+  entries: readonly Entry[],
+  clients: readonly Client[],
+  query: string,
+): readonly Entry[] {
+  const words = new Set(foldText(query).normalize().match(/\S+/g));
+  return [...words].reduce((found, word) => found.filter(wordMatcher(word, clients)), entries);
+}
