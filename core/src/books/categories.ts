@@ -81,7 +81,8 @@ export const choosableCategories = (
 export function describeCategory(category: Category): string {
   const { id, kind, business, schedule_line, deductible_pct } = category;
   if (!business) return 'Left out of totals and taxes';
-  if (isUncategorized(id)) return kind === 'income' ? 'Counts as income' : 'Not deducted until filed';
+  if (isUncategorized(id))
+    return kind === 'income' ? 'Counts as income' : 'Not deducted until filed';
 
   const line = schedule_line ? `Line ${schedule_line}` : 'No Schedule C line';
   if (kind === 'income' || deductible_pct === 100) return line;

@@ -68,7 +68,8 @@ export const entryFormSchema = z
   .pipe(entryFields)
   .superRefine(({ amount, splits }, context) => {
     const left = splits.length && amount - sumOf(splits, (part) => part.amount);
-    if (left) context.addIssue({ code: 'custom', path: ['splits'], message: describeUnassigned(left) });
+    if (left)
+      context.addIssue({ code: 'custom', path: ['splits'], message: describeUnassigned(left) });
   });
 
 /** An expense starts with no category, since a guess would decide its deduction. */

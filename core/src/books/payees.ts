@@ -1,11 +1,4 @@
-import {
-  foldText,
-  isLive,
-  live,
-  type Books,
-  type Entry,
-  type EntryType,
-} from '../model';
+import { foldText, isLive, live, type Books, type Entry, type EntryType } from '../model';
 import { isUncategorized } from './categories';
 
 /** A vendor or a client, with what the books remember of them. */
@@ -23,7 +16,8 @@ const MAX_SUGGESTIONS = 5;
 export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
 
 const isLater = (entry: Entry, other?: Entry) =>
-  !other || (entry.date === other.date ? entry.updated_at > other.updated_at : entry.date > other.date);
+  !other ||
+  (entry.date === other.date ? entry.updated_at > other.updated_at : entry.date > other.date);
 
 /** The vendors of expenses, or the clients for income, the most used first. */
 export function knownPayees(

@@ -41,7 +41,7 @@ export const partsOf = (entry: Entry): readonly EntryPart[] =>
 export function totalsBy<Key>(
   books: CountedBooks,
   range: DayRange,
-  keyOf: (entry: Entry, categoryId: string) => Key,
+  keyOf: (entry: Entry, categoryId: string, part: EntryPart) => Key,
 ): Map<Key, Totals> {
   const categories = byId(books.categories);
   const groups = new Map<Key, Totals>();
@@ -56,7 +56,7 @@ export function totalsBy<Key>(
       const category = categories.get(part.category_id);
       if (category?.business === false) continue;
 
-      const key = keyOf(entry, part.category_id);
+      const key = keyOf(entry, part.category_id, part);
       let group = groups.get(key);
       if (!group) groups.set(key, (group = emptyTotals()));
 
