@@ -1,0 +1,148 @@
+import { describe, expect, test } from 'vitest';
+
+import { makeBooks, makeRow } from '../testing';
+import { CATEGORY_IDS } from './default-categories';
+import { blankEntryValues, duplicateValues, entryFormSchema, entryValues } from './entry-form';
+import { entryChanges } from './save-entry';
+
+const { clientWork, meals, office, uncategorizedExpense } = CATEGORY_IDS;
+const NOW = '2026-03-20T15:00:00.000Z';
+
+const typed = (fields) => ({
+  ...blankEntryValues('expense', '2026-03-20'),
+  amount: '100',
+  category_id: office,
+  ...fields,
+});
+const part = (amount, category_id = office) => ({ amount, category_id, business_pct: '100' });
+
+const problems = (values) =>
+  entryFormSchema
+    .safeParse(values)
+    .error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+
+const save = (values, books = makeBooks(), opened = undefined) =>
+  entryChanges(entryFormSchema.parse(values), {
+    books,
+    opened,
+    now: NOW,
+    newId: () => crypto.randomUUID(),
+  });
+
+function edit(fields, change, rows = {}) {
+  const opened = makeRow('entries', fields);
+  const books = makeBooks({ entries: [opened], ...rows });
+  return { opened, ...save({ ...entryValues(opened, books), ...change }, books, opened) };
+}
+
+test.each([
+  ['1,250', 125_000],
+  ['$19.99', 1999],
+  [' 12.4 ', 1240],
+  ['999,999.99', 99_999_999],
+])('%j is saved as %i cents', (amount, cents) => {
+  expect(save(typed({ amount })).entries[0].amount_cents).toBe(cents);
+});
+
+test.each([
+  [{ amount: '' }, 'amount: Enter an amount'],
+  [{ amount: '0' }, 'amount: Must be more than $0'],
+  [{ amount: '-5' }, 'amount: Must be more than $0'],
+  [{ amount: '1,000,000' }, 'amount: Must be at most $999,999.99'],
+  [{ amount: '1,25' }, 'amount: Enter an amount like 1,250.00'],
+  [{ date: '2026-02-30' }, 'date: Enter a valid date'],
+  [{ category_id: '' }, 'category_id: Choose a category'],
+  [{ business_pct: '120' }, 'business_pct: Must be from 0 to 100%'],
+  [{ splits: [part('60'), part('30')] }, 'splits: $10.00 left to assign'],
+  [{ splits: [part('60'), part('40.01')] }, 'splits: $0.01 over the amount'],
+  [{ splits: [part('60'), part('40', '')] }, 'splits.1.category_id: Choose a category'],
+])('%j is refused at its field', (fields, problem) => {
+  expect(problems(typed(fields))).toEqual([problem]);
+});
+
+test('the fields that a split hides do not hold up its save', () => {
+  const values = typed({
+    category_id: '',
+    business_pct: '',
+    splits: [part('60', meals), part('40')],
+  });
+  expect(save(values).entries[0]).toMatchObject({
+    category_id: meals,
+    splits: [{ amount_cents: 6000 }, { amount_cents: 4000 }],
+  });
+});
+
+test('saving an entry as it was opened changes nothing, and keeps the rev that was opened', () => {
+  const { opened, entries } = edit(
+    {
+      rev: 'opened',
+      vendor: 'Paper Depot',
+      business_pct: 33.33,
+      refund: true,
+      account: 'Checking',
+      import_key: 'key',
+      client_id: crypto.randomUUID(),
+      receipt_id: crypto.randomUUID(),
+    },
+    {},
+  );
+  expect(entries).toEqual([opened]);
+});
+
+test('an imported entry leaves the review once it has a category', () => {
+  const waiting = { reviewed: false, category_id: uncategorizedExpense };
+  expect(edit(waiting, { note: 'Ask' }).entries[0].reviewed).toBe(false);
+  expect(edit(waiting, { category_id: office }).entries[0].reviewed).toBe(true);
+});
+
+test('a duplicate is dated today, without the receipt, the invoice or the import', () => {
+  const [receipt_id, invoice_id] = [crypto.randomUUID(), crypto.randomUUID()];
+  const original = makeRow('entries', { vendor: 'Rent', receipt_id, invoice_id, import_key: 'k' });
+  const [copy] = save(duplicateValues(original, makeBooks(), '2026-04-01')).entries;
+  expect(makeRow('entries', copy)).toMatchObject({
+    vendor: 'Rent',
+    date: '2026-04-01',
+    receipt_id: null,
+    invoice_id: null,
+    import_key: null,
+  });
+});
+
+describe('the client', () => {
+  const acme = makeRow('clients', { name: 'Acmé Corp' });
+  const income = { type: 'income', category_id: clientWork };
+
+  test('is found by its name in any spelling', () => {
+    const changes = save(
+      typed({ ...income, client: ' acme  corp' }),
+      makeBooks({ clients: [acme] }),
+    );
+    expect(changes).toMatchObject({ entries: [{ client_id: acme.id }], clients: [] });
+  });
+
+  test('is created by a new name', () => {
+    const { entries, clients } = save(typed({ ...income, client: 'Birch' }));
+    expect(clients).toEqual([{ id: entries[0].client_id, name: 'Birch' }]);
+  });
+
+  test('stays the same one when another has its name', () => {
+    const twin = makeRow('clients', { name: acme.name });
+    const { entries } = edit({ ...income, client_id: twin.id }, {}, { clients: [acme, twin] });
+    expect(entries[0].client_id).toBe(twin.id);
+  });
+
+  test.each([{ client: '' }, { type: 'expense', category_id: office }])(
+    'goes with %j',
+    (change) => {
+      const { entries } = edit({ ...income, client_id: acme.id }, change, { clients: [acme] });
+      expect(entries[0].client_id).toBeNull();
+    },
+  );
+});
+
+test('a new receipt is saved with the entry, and the one that it replaces is deleted', () => {
+  const [old, new_receipt] = [makeRow('receipts'), { id: crypto.randomUUID(), image_key: 'new' }];
+  const { entries, receipts } = edit({ receipt_id: old.id }, { new_receipt }, { receipts: [old] });
+  expect(entries[0].receipt_id).toBe(new_receipt.id);
+  expect(receipts).toEqual([new_receipt, { ...old, deleted_at: NOW }]);
+});

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+
+import { makeBooks, makeRow } from '../testing';
+import { CATEGORY_IDS } from './default-categories';
+import { recategorize } from './recategorize';
+
+const { clientWork, meals, office, travel } = CATEGORY_IDS;
+const to = makeBooks().categories.find(({ id }) => id === travel);
+
+const splitWithShares = (first, second) =>
+  makeRow('entries', {
+    splits: [
+      { category_id: office, amount_cents: 60, business_pct: first },
+      { category_id: meals, amount_cents: 40, business_pct: second },
+    ],
+  });
+
+test('entries of the same kind are filed and reviewed, at their own share', () => {
+  const waiting = makeRow('entries', { reviewed: false, business_pct: 40 });
+  const income = makeRow('entries', { type: 'income', category_id: clientWork });
+  expect(recategorize([waiting, income], to)).toEqual([
+    { ...waiting, category_id: travel, reviewed: true },
+  ]);
+});
+
+test('a split becomes whole, unless its parts have different shares', () => {
+  const [even, uneven] = recategorize([splitWithShares(50, 50), splitWithShares(100, 0)], to);
+  expect(even).toMatchObject({ category_id: travel, business_pct: 50, splits: null });
+  expect(uneven.splits).toEqual([
+    { category_id: travel, amount_cents: 60, business_pct: 100 },
+    { category_id: travel, amount_cents: 40, business_pct: 0 },
+  ]);
+});
+
+test('from one category, the other parts of a split stay', () => {
+  const [moved] = recategorize([splitWithShares(100, 100)], to, meals);
+  expect(moved.splits.map((part) => part.category_id)).toEqual([office, travel]);
+});
