@@ -1,0 +1,46 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Text } from '../ui';
+
+export interface FieldFrame {
+  label: string;
+  hint?: string;
+  /** Asks the user to check a value that the app filled in. */
+  doubtful?: boolean;
+  /** Shares a `FieldRow` with its neighbours. */
+  inRow?: boolean;
+}
+
+/** A label above a control, and its error or hint beneath. */
+export function Field({
+  label,
+  hint,
+  doubtful,
+  inRow,
+  error,
+  children,
+}: FieldFrame & { error?: string; children: ReactNode }) {
+  return (
+    <View className={clsx('gap-1.5', inRow && 'min-w-[140px] flex-1')}>
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {doubtful && <Badge label="Check this" tone="caution" />}
+      </View>
+      {children}
+      {error ? (
+        <Text variant="hint" color="negative" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="hint">{hint}</Text> : null}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-x-3 gap-y-4">{children}</View>;
+}

@@ -1,0 +1,122 @@
+// The controls of `ui`, each joined to one value of a form.
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import {
+  DateBox,
+  Segmented,
+  SelectBox,
+  Text,
+  TextBox,
+  Toggle,
+  type Option,
+  type SelectBoxProps,
+  type TextBoxProps,
+} from '../ui';
+import { Field, type FieldFrame } from './Field';
+
+export interface BoundField<Values extends FieldValues, Output> extends FieldFrame {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** Splits a field's properties into its value, those of its frame, and those of its control. */
+function useBinding<Values extends FieldValues, Output, Rest>(
+  props: BoundField<Values, Output> & Rest,
+) {
+  const { control, name, label, hint, doubtful, inRow, ...rest } = props;
+  const { field, fieldState } = useController({ control, name });
+  const state = { label, doubtful: doubtful && !fieldState.isDirty };
+  return {
+    field,
+    frame: { ...state, hint, inRow, error: fieldState.error?.message },
+    box: { ...state, invalid: fieldState.invalid },
+    rest,
+  };
+}
+
+type TextFieldProps<Values extends FieldValues, Output> = BoundField<Values, Output> &
+  Omit<TextBoxProps, 'value' | 'onChangeText'>;
+
+export function TextField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  const { field, frame, box, rest } = useBinding(props);
+  return (
+    <Field {...frame}>
+      <TextBox
+        ref={field.ref}
+        value={field.value}
+        onChangeText={field.onChange}
+        {...box}
+        {...rest}
+      />
+    </Field>
+  );
+}
+
+export function AmountField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  const sign = (
+    <Text variant={props.large ? 'metric' : 'value'} color="muted">
+      $
+    </Text>
+  );
+  return <TextField inputMode="decimal" placeholder="0.00" leading={sign} {...props} />;
+}
+
+export function NumberField<Values extends FieldValues, Output>({
+  unit,
+  ...props
+}: TextFieldProps<Values, Output> & { unit?: string }) {
+  const trailing = unit ? (
+    <Text variant="value" color="muted">
+      {unit}
+    </Text>
+  ) : null;
+  return <TextField inputMode="decimal" trailing={trailing} {...props} />;
+}
+
+export function DateField<Values extends FieldValues, Output>(props: BoundField<Values, Output>) {
+  const { field, frame, box } = useBinding(props);
+  return (
+    <Field {...frame}>
+      <DateBox value={field.value} onChange={field.onChange} {...box} />
+    </Field>
+  );
+}
+
+export function SelectField<Values extends FieldValues, Output>(
+  props: BoundField<Values, Output> &
+    Pick<SelectBoxProps<unknown>, 'options' | 'placeholder' | 'footer'>,
+) {
+  const { field, frame, box, rest } = useBinding(props);
+  return (
+    <Field {...frame}>
+      <SelectBox<unknown> value={field.value} onChange={field.onChange} {...box} {...rest} />
+    </Field>
+  );
+}
+
+export function SegmentedField<Values extends FieldValues, Output>(
+  props: BoundField<Values, Output> & { options: readonly Option<unknown>[] },
+) {
+  const { field, frame } = useBinding(props);
+  return (
+    <Field {...frame}>
+      <Segmented<unknown>
+        label={props.label}
+        options={props.options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
+
+export function ToggleField<Values extends FieldValues, Output>(props: BoundField<Values, Output>) {
+  const { field } = useBinding(props);
+  return (
+    <Toggle label={props.label} hint={props.hint} value={field.value} onChange={field.onChange} />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { Href } from 'expo-router';
+import { useRef } from 'react';
+
+import { goBack } from '@/services/navigation';
+import { useCloseWarning } from '@/services/window';
+
+import { useFeedback } from '../ui';
+
+/** Gives a function that tells whether to drop what was typed, asking only if there is any. */
+function useMayDiscard(dirty: boolean) {
+  const { confirm } = useFeedback();
+  useCloseWarning(dirty);
+  return async () =>
+    !dirty ||
+    confirm({
+      title: 'Discard your changes?',
+      message: 'What you typed has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+}
+
+/**
+ * Asks before a screen with unsaved changes is left. After a save or a delete, call the returned
+ * function: it leaves without asking, back to `to` or by the navigation that it is given.
+ */
+export function useLeaveGuard(dirty: boolean) {
+  const navigation = useNavigation();
+  const mayDiscard = useMayDiscard(dirty);
+  const finished = useRef(false);
+
+  usePreventRemove(dirty, async ({ data }) => {
+    if (finished.current || (await mayDiscard())) navigation.dispatch(data.action);
+  });
+
+  return (to: Href | (() => void)) => {
+    finished.current = true;
+    if (typeof to === 'function') to();
+    else goBack(to);
+  };
+}
+
+/** The same for a form in a sheet: gives the `onClose` that asks first. */
+export function useCloseGuard(dirty: boolean, close: () => void) {
+  const mayDiscard = useMayDiscard(dirty);
+  return async () => {
+    if (await mayDiscard()) close();
+  };
+}

@@ -1,0 +1,100 @@
+import clsx from 'clsx';
+import { Children, Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Divider } from './Card';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text, type TextColor } from './Text';
+import type { Tone } from './tones';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  amount?: string;
+  amountColor?: TextColor;
+  /** Takes the chevron's place. In a row that can be pressed, it must not hold a control. */
+  trailing?: ReactNode;
+  /** A date and badges, beneath the title. */
+  footer?: ReactNode;
+  /** A card of its own, as in long lists. Otherwise it belongs in a `RowGroup`. */
+  card?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  amount,
+  amountColor,
+  trailing,
+  footer,
+  card,
+  className,
+  ...press
+}: ListRowProps) {
+  const classes = clsx(
+    'min-h-[60px] flex-row items-center gap-3 px-4 py-3',
+    card && 'rounded-row border border-line bg-card',
+    className,
+  );
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="hint" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {footer ? (
+          <View className="flex-row flex-wrap items-center gap-2 pt-1">{footer}</View>
+        ) : null}
+      </View>
+      {amount ? (
+        <Text variant="amount" color={amountColor}>
+          {amount}
+        </Text>
+      ) : null}
+      {trailing ?? (press.onPress && <Icon name="chevron-forward" size={16} color="faint" />)}
+    </>
+  );
+  return press.onPress ? (
+    <Touchable className={clsx(classes, 'hover:bg-page web:-outline-offset-2')} {...press}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={classes}>{content}</View>
+  );
+}
+
+export function SectionLabel({ children }: { children: string }) {
+  return (
+    <Text variant="eyebrow" level={2} className="px-1 pt-2">
+      {children}
+    </Text>
+  );
+}
+
+/** Rows in one card, under a capital label. */
+export function RowGroup({ label, children }: { label?: string; children: ReactNode }) {
+  return (
+    <View className="gap-2">
+      {label ? <SectionLabel>{label}</SectionLabel> : null}
+      <Card flush>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import clsx from 'clsx';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FLOATING_SHADOW } from '@/theme/palette';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Message {
+  text: string;
+  failed?: boolean;
+  action?: { label: string; onPress: () => unknown };
+}
+
+const GLANCE_MS = 3_000;
+const READING_MS = 10_000;
+
+export function Toast({ message, onDone }: { message: Message; onDone: () => void }) {
+  const { text, failed, action } = message;
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(onDone, message.failed || message.action ? READING_MS : GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [message, onDone]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-5"
+      style={{ top: top + 10 }}
+    >
+      <View
+        role={failed ? 'alert' : 'status'}
+        pointerEvents={action ? 'auto' : 'none'}
+        className={clsx(
+          'min-h-12 max-w-dialog flex-row items-center gap-2.5 rounded-row px-4',
+          failed ? 'bg-danger' : 'bg-brand-pressed',
+        )}
+        style={FLOATING_SHADOW}
+      >
+        <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} color="on-brand" />
+        <Text variant="label" color="on-brand" className="shrink py-3">
+          {text}
+        </Text>
+        {action && (
+          <Touchable
+            className="min-h-11 justify-center pl-3"
+            onPress={() => {
+              onDone();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="on-brand" className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

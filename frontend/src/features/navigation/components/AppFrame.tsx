@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import { View } from 'react-native';
+
+import { ViewedYearProvider } from '@/hooks/use-viewed-year';
+import { useIsWide } from '@/theme/use-theme';
+
+import { Sidebar } from './Sidebar';
+
+/** Everything past onboarding: the sections, and the screens that are stacked above them. */
+export function AppFrame() {
+  return (
+    <ViewedYearProvider>
+      <View className="flex-1 flex-row">
+        {useIsWide() && <Sidebar />}
+        <View className="flex-1">
+          <Stack screenOptions={{ headerShown: false }} />
+        </View>
+      </View>
+    </ViewedYearProvider>
+  );
+}

@@ -1,0 +1,55 @@
+import { createContext, useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
+
+import {
+  isLive,
+  live,
+  type Books,
+  type Profile,
+  type Row,
+  type TableName,
+} from '@bookkeeping/core/model';
+import type { BooksStore } from '@bookkeeping/core/sync';
+
+import { useProvided } from './use-provided';
+
+export const BooksContext = createContext<BooksStore | null>(null);
+
+export const useBooksStore = () => useProvided(BooksContext);
+
+/** `read` must give the same value for as long as what it reads has not changed. */
+export function useFromBooks<Value>(read: (store: BooksStore) => Value): Value {
+  const store = useBooksStore();
+  const subscribe = useCallback((listener: () => void) => store.subscribe(listener), [store]);
+  return useSyncExternalStore(subscribe, () => read(store));
+}
+
+/** Whole tables, deleted rows included. The result stays the same object until one of them changes. */
+export function useBooks<T extends TableName>(...tables: T[]): Books<T> {
+  const latest = useRef<Partial<Books>>(undefined);
+  return useFromBooks((store) => {
+    if (tables.some((table) => latest.current?.[table] !== store.rows(table))) {
+      latest.current = Object.fromEntries(tables.map((table) => [table, store.rows(table)]));
+    }
+    return latest.current as Books<T>;
+  });
+}
+
+/** A table's live rows. */
+export function useRows<T extends TableName>(table: T): readonly Row<T>[] {
+  const rows = useFromBooks((store) => store.rows(table));
+  return useMemo(() => live(rows), [rows]);
+}
+
+/** One row, even if it is deleted. */
+export const useRow = <T extends TableName>(table: T, id: string | null | undefined) =>
+  useFromBooks((store) => (id ? store.find(table, id) : undefined));
+
+export const useOptionalProfile = () =>
+  useFromBooks((store) => store.rows('profiles').find(isLive));
+
+/** For every screen past onboarding. */
+export function useProfile(): Profile {
+  const profile = useOptionalProfile();
+  if (!profile) throw new Error('This screen needs a profile.');
+  return profile;
+}

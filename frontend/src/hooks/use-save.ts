@@ -1,0 +1,52 @@
+import { useFeedback } from '@/components/ui';
+import { nowInstant } from '@/services/clock';
+import { feelDelete, feelSave } from '@/services/haptics';
+import type { Changes, Draft, Row, TableName } from '@bookkeeping/core/model';
+
+import { useBooksStore } from './use-books';
+
+/** Gives a function that saves and says so, or shows why it could not. It tells which happened. */
+export function useSave() {
+  const store = useBooksStore();
+  const { toast, toastError } = useFeedback();
+
+  return async (changes: Changes, confirmation?: string): Promise<boolean> => {
+    try {
+      await store.save(changes);
+    } catch (error) {
+      toastError(error);
+      return false;
+    }
+    feelSave();
+    if (confirmation) toast({ text: confirmation });
+    return true;
+  };
+}
+
+/** Gives a function that asks, deletes, and offers Undo. `noun` is such as "trip" or "3 entries". */
+export function useDelete<T extends TableName>(table: T) {
+  const store = useBooksStore();
+  const save = useSave();
+  const { toast, confirm } = useFeedback();
+
+  const mark = (rows: readonly Row<T>[], deleted_at: string | null): Changes => ({
+    [table]: rows.map((row) => ({ ...store.find(table, row.id), deleted_at }) as Draft<T>),
+  });
+
+  return async (
+    rows: readonly Row<T>[],
+    noun: string,
+    consequence = 'It will be removed on all your devices.',
+  ): Promise<boolean> => {
+    const title = rows.length === 1 ? `Delete this ${noun}?` : `Delete ${noun}?`;
+    if (!(await confirm({ title, message: consequence, confirmLabel: 'Delete' }))) return false;
+    if (!(await save(mark(rows, nowInstant())))) return false;
+
+    feelDelete();
+    toast({
+      text: `Deleted ${noun}`,
+      action: { label: 'Undo', onPress: () => save(mark(rows, null), 'Restored') },
+    });
+    return true;
+  };
+}

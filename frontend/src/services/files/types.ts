@@ -1,0 +1,13 @@
+export interface FileContent {
+  name: string;
+  /** Its media type, such as "text/csv". */
+  type: string;
+  bytes: Uint8Array;
+}
+
+/** A file that the user chose. Its size is known before it is read, so a huge one can be refused. */
+export interface PickedFile extends Omit<FileContent, 'bytes'> {
+  uri: string;
+  size: number;
+  read: () => Promise<Uint8Array>;
+}

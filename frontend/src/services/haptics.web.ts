@@ -1,0 +1,3 @@
+export const feelSave = () => {};
+
+export const feelDelete = () => {};
