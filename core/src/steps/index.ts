@@ -1,6 +1,7 @@
+import { planLimitsStep } from '../access';
 import type { PushStep } from '../sync';
 
 /** Every feature's rule for the server, in the order in which they run. */
 export function pushSteps(): PushStep[] {
-  return [];
+  return [planLimitsStep];
 }

@@ -1,0 +1,40 @@
+import { live, type Invoice, type Profile, type Trip } from '../model';
+import type { Ledger, PushStep, Refusal } from '../sync';
+import { hasProFeatures } from './access';
+import { INVOICE_LIMIT_REASON, invoiceAllowance } from './invoice-allowance';
+
+const TRIP_REASON = 'Logging trips needs Pro now that your trial has ended.';
+
+/**
+ * A new row is allowed if the plan permitted it when it was saved, or permits it now. So work done
+ * offline on the last day of a trial still syncs.
+ */
+export const planLimitsStep: PushStep = {
+  async refuse({ trips, invoices }, ledger) {
+    if (trips.length + invoices.length === 0) return [];
+    const profile = await ledger.find('profiles', ledger.userId);
+    if (!profile || hasProFeatures(profile, ledger.now)) return [];
+    return [...refusedTrips(trips, profile), ...(await refusedInvoices(invoices, profile, ledger))];
+  },
+};
+
+function refusedTrips(trips: readonly Trip[], profile: Profile): Refusal[] {
+  return live(trips)
+    .filter((trip) => !hasProFeatures(profile, trip.updated_at))
+    .map(({ id }) => ({ table: 'trips', id, reason: TRIP_REASON }));
+}
+
+async function refusedInvoices(
+  invoices: readonly Invoice[],
+  profile: Profile,
+  ledger: Ledger,
+): Promise<Refusal[]> {
+  const allowance = invoiceAllowance(profile, await ledger.all('invoices'));
+  const refusals: Refusal[] = [];
+  for (const { id, updated_at } of live(invoices)) {
+    const allowedAt = [updated_at, ledger.now].find((instant) => allowance.left(instant) > 0);
+    if (allowedAt) allowance.use(allowedAt);
+    else refusals.push({ table: 'invoices', id, reason: INVOICE_LIMIT_REASON });
+  }
+  return refusals;
+}
