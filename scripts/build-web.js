@@ -1,0 +1,35 @@
+// Builds the web client into frontend/dist, unless nothing that it is made from has changed.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
+import { filesAt } from './support/files.js';
+import { EXPO_ENV, fromRoot, run } from './support/run.js';
+import { compress } from './web/compress.js';
+
+const OUTPUT = fromRoot('frontend/dist');
+const FINGERPRINT = fromRoot('frontend/dist/.fingerprint');
+
+const SOURCES = [
+  'package-lock.json',
+  'core/src',
+  'scripts/web',
+  ...readdirSync(fromRoot('frontend'))
+    .filter((name) => /^(app|src|public)$|config|^app\./.test(name))
+    .map((name) => `frontend/${name}`),
+];
+
+function fingerprint() {
+  const hash = createHash('sha256').update(`${process.env.API_URL} ${process.env.STAND_INS}`);
+  for (const file of SOURCES.flatMap((source) => filesAt(fromRoot(source)))) {
+    if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+const wanted = fingerprint();
+if (!existsSync(FINGERPRINT) || readFileSync(FINGERPRINT, 'utf8') !== wanted) {
+  console.log('Building the web client. The first time takes a minute or two.');
+  run('npx expo export --platform web', { cwd: 'frontend', env: EXPO_ENV });
+  await compress(OUTPUT);
+  writeFileSync(FINGERPRINT, wanted);
+}
