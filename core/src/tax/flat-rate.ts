@@ -1,0 +1,32 @@
+import { scaleCents } from '../model';
+import type { YearTables } from '../tax-tables';
+import { orZero } from './forms/amounts';
+import { scheduleSE } from './forms/schedule-se';
+
+export interface Tax {
+  net_cents: number;
+  se_tax_cents: number;
+  income_tax_cents: number;
+  total_cents: number;
+}
+
+// Rates are exact to four decimals.
+const RATE_SCALE = 10_000;
+
+/** Self-employment tax, plus (net profit − half of that tax) × the user's own income tax rate. */
+export function flatRateTax(
+  { profit, profitForFloor }: { profit: number; profitForFloor?: number },
+  ratePct: number,
+  tables: YearTables,
+): Tax {
+  const { se_tax_cents } = scheduleSE({ profit, profitForFloor, wages: 0 }, tables);
+  // Doubled, so that half of an odd tax is not rounded on the way.
+  const doubledBase = orZero(2 * profit - se_tax_cents);
+  const incomeTax = scaleCents(doubledBase, Math.round(ratePct * RATE_SCALE), 2 * 100 * RATE_SCALE);
+  return {
+    net_cents: profit,
+    se_tax_cents,
+    income_tax_cents: incomeTax,
+    total_cents: se_tax_cents + incomeTax,
+  };
+}

@@ -1,0 +1,47 @@
+// Form 2210, Underpayment of Estimated Tax: the least that must be paid during the year.
+import { percentOf, QUARTERS, scaleCents, type Quarter } from '../../model';
+import { centsOf } from '../../tax-tables';
+import type { TaxSettings } from '../settings';
+import { orZero } from './amounts';
+
+const LEAST_PENALIZED_TAX = centsOf(1_000);
+
+/** What falls due through a quarter when a yearly amount is paid in four equal parts. */
+export const throughQuarter = (yearly: number, quarter: number) => scaleCents(yearly, quarter, 4);
+
+/** Part I, the safe harbor. */
+export function requiredAnnualPayment(totalTax: number, settings: TaxSettings): number {
+  const line5 = percentOf(totalTax, 90);
+  const line7 = totalTax - settings.withholding_cents;
+  if (line7 < LEAST_PENALIZED_TAX) return 0;
+  if (settings.prior_year_tax_cents === null) return line5;
+
+  const highIncome = centsOf(settings.filing_status === 'married_separate' ? 75_000 : 150_000);
+  const share = (settings.prior_year_agi_cents ?? 0) > highIncome ? 110 : 100;
+  const line8 = percentOf(settings.prior_year_tax_cents, share);
+  return Math.min(line5, line8);
+}
+
+/** Schedule AI's periods each start on January 1. */
+export const MONTHS_IN_PERIOD = { 1: 3, 2: 5, 3: 8, 4: 12 };
+
+/**
+ * Schedule AI, which lowers the early installments when income arrives late in the year.
+ * `annualizedTax` is a whole year's tax at the pace of a quarter's period.
+ */
+export function requiredInstallments(
+  requiredAnnual: number,
+  annualizedTax: (quarter: Quarter) => number,
+): Record<Quarter, number> {
+  const installments = { 1: 0, 2: 0, 3: 0, 4: 0 };
+  let line22 = 0; // The earlier columns' installments
+
+  for (const quarter of QUARTERS) {
+    const line21 = percentOf(annualizedTax(quarter), 22.5 * quarter);
+    const line23 = orZero(line21 - line22); // By annualized income
+    const line26 = throughQuarter(requiredAnnual, quarter) - line22; // By equal parts
+    installments[quarter] = Math.min(line23, line26);
+    line22 += installments[quarter];
+  }
+  return installments;
+}

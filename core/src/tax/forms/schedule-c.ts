@@ -1,0 +1,70 @@
+// Schedule C, Profit or Loss From Business.
+import { centsOf } from '../../tax-tables';
+import { prorate, type YearShare } from '../elapsed';
+import type { Activity } from '../ledger';
+import type { CarMethod, TaxSettings } from '../settings';
+import { orZero } from './amounts';
+
+export const HOME_OFFICE = { dollarsPerSqft: 5, maxSqft: 300 };
+
+export interface CarChoice {
+  method: CarMethod;
+  /** True when the year has both trips and car costs, and the user has not yet chosen. */
+  undecided: boolean;
+  trips_cents: number;
+  costs_cents: number;
+}
+
+/** The mileage rate covers what a car costs to run, so a year deducts one or the other. */
+export function chooseCar(activity: Activity, settings: TaxSettings): CarChoice {
+  const { trips_cents, car_costs_cents } = activity;
+  const larger = trips_cents > 0 && trips_cents >= car_costs_cents ? 'mileage' : 'actual';
+  return {
+    method: settings.car_method ?? larger,
+    undecided: settings.car_method === null && trips_cents > 0 && car_costs_cents > 0,
+    trips_cents,
+    costs_cents: car_costs_cents,
+  };
+}
+
+export interface ScheduleC {
+  income_cents: number;
+  expense_cents: number;
+  /** Half of meals, and whatever has no category yet. */
+  not_deductible_cents: number;
+  car_costs_left_out_cents: number;
+  trips_cents: number;
+  home_office_cents: number;
+  /** Everything that the tax counts: expenses, trips and the home office. */
+  deductible_cents: number;
+  net_cents: number;
+}
+
+export function scheduleC(
+  activity: Activity,
+  car: CarMethod,
+  homeOfficeSqft: number,
+  elapsed: YearShare,
+): ScheduleC {
+  const carCostsLeftOut = car === 'mileage' ? activity.car_costs_cents : 0;
+  const trips = car === 'mileage' ? activity.trips_cents : 0;
+  const sqft = Math.min(homeOfficeSqft, HOME_OFFICE.maxSqft);
+  const homeOffice = prorate(Math.round(sqft * centsOf(HOME_OFFICE.dollarsPerSqft)), elapsed);
+
+  const line7 = activity.income_cents; // Gross income
+  const line28 = activity.deductible_cents - carCostsLeftOut + trips; // Total expenses
+  const line29 = line7 - line28; // Tentative profit or loss
+  const line30 = Math.min(homeOffice, orZero(line29)); // Business use of home, simplified
+  const line31 = line29 - line30; // Net profit or loss
+
+  return {
+    income_cents: line7,
+    expense_cents: activity.expense_cents,
+    not_deductible_cents: activity.expense_cents - activity.deductible_cents,
+    car_costs_left_out_cents: carCostsLeftOut,
+    trips_cents: trips,
+    home_office_cents: line30,
+    deductible_cents: line28 + line30,
+    net_cents: line31,
+  };
+}

@@ -1,0 +1,68 @@
+import { totalsBy, type Totals } from '../books';
+import { mileageLog } from '../mileage';
+import { monthOf, sumOf, yearToDate, type Books, type Day } from '../model';
+import type { TaxTables } from '../tax-tables';
+
+export const TAX_BOOKS = [
+  'profiles',
+  'categories',
+  'entries',
+  'trips',
+  'tax_payments',
+  'tax_years',
+] as const;
+export type TaxBooks = Books<(typeof TAX_BOOKS)[number]>;
+
+/** All that an estimate depends on. */
+export interface EstimateInput {
+  books: TaxBooks;
+  tables: TaxTables;
+  year: number;
+  on: Day;
+}
+
+export interface Activity extends Totals {
+  /** The part of the deductible expenses that the mileage rate would cover. */
+  car_costs_cents: number;
+  trips_cents: number;
+}
+
+/** A year's books up to a day, read once and summed by month. */
+export interface Ledger {
+  /** January 1 to the end of `month`. */
+  through(month: number): Activity;
+  hasEntries: boolean;
+  ratePending: boolean;
+}
+
+export const carCostCategoryIds = (books: Books<'categories'>) =>
+  new Set(books.categories.filter((category) => category.car_cost).map(({ id }) => id));
+
+export function readLedger({ books, tables, year, on }: EstimateInput): Ledger {
+  const range = yearToDate(year, on);
+  const carCosts = carCostCategoryIds(books);
+  const log = mileageLog(books.trips, tables, range);
+  // Car costs go under the month's negative, which keeps the keys cheap on large books.
+  const groups = [
+    ...totalsBy(books, range, ({ date }, categoryId) =>
+      carCosts.has(categoryId) ? -monthOf(date) : monthOf(date),
+    ),
+  ].map(([key, totals]) => ({ month: Math.abs(key), isCarCost: key < 0, ...totals }));
+
+  return {
+    hasEntries: groups.length > 0,
+    ratePending: log.rate_pending,
+    through(month) {
+      const counted = groups.filter((group) => group.month <= month);
+      return {
+        income_cents: sumOf(counted, (group) => group.income_cents),
+        expense_cents: sumOf(counted, (group) => group.expense_cents),
+        deductible_cents: sumOf(counted, (group) => group.deductible_cents),
+        car_costs_cents: sumOf(counted, (group) => (group.isCarCost ? group.deductible_cents : 0)),
+        trips_cents: sumOf(log.trips, (trip) =>
+          monthOf(trip.date) <= month ? trip.deduction_cents : 0,
+        ),
+      };
+    },
+  };
+}

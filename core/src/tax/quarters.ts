@@ -1,0 +1,71 @@
+import {
+  live,
+  QUARTERS,
+  sumOf,
+  type Books,
+  type Day,
+  type Quarter,
+  type TaxPayment,
+} from '../model';
+import { dueDate, quarterDueNext } from './due-dates';
+import { orZero } from './forms/amounts';
+import { throughQuarter } from './forms/form-2210';
+
+export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'due' | 'upcoming';
+
+export interface QuarterLine {
+  quarter: Quarter;
+  due_date: Day;
+  estimate_cents: number;
+  /** The payments recorded for this quarter. */
+  paid_cents: number;
+  /** All that is due through this quarter, less all of the year's payments. */
+  remaining_cents: number;
+  /** The part of what remains that earlier quarters leave unpaid. */
+  carried_cents: number;
+  status: QuarterStatus;
+}
+
+/** A payment belongs to its tax year, whatever its date. */
+export const paymentsOf = (books: Books<'tax_payments'>, year: number): TaxPayment[] =>
+  live(books.tax_payments).filter((payment) => payment.tax_year === year);
+
+export const totalPaid = (payments: readonly TaxPayment[]) =>
+  sumOf(payments, (payment) => payment.amount_cents);
+
+/** Splits what a year asks into four payments that add up to it exactly. */
+export function quarterLines(
+  { year, on }: { year: number; on: Day },
+  payable: number,
+  payments: readonly TaxPayment[],
+): QuarterLine[] {
+  const paid = totalPaid(payments);
+
+  return QUARTERS.map((quarter) => {
+    const [before, through] = [
+      throughQuarter(payable, quarter - 1),
+      throughQuarter(payable, quarter),
+    ];
+    const line = {
+      quarter,
+      due_date: dueDate(year, quarter),
+      estimate_cents: through - before,
+      paid_cents: totalPaid(payments.filter((payment) => payment.quarter === quarter)),
+      remaining_cents: orZero(through - paid),
+      carried_cents: orZero(before - paid),
+    };
+    return { ...line, status: statusOf(line, on, quarterDueNext(year, on)) };
+  });
+}
+
+function statusOf(line: Omit<QuarterLine, 'status'>, on: Day, dueNext: Quarter): QuarterStatus {
+  if (line.remaining_cents === 0) {
+    return line.estimate_cents + line.paid_cents > 0 ? 'paid' : 'nothing_due';
+  }
+  if (on > line.due_date) return 'late';
+  return line.quarter === dueNext ? 'due' : 'upcoming';
+}
+
+/** The line of the payment that is due next, or the fourth once all due dates have passed. */
+export const lineDueNext = <Line extends QuarterLine>(lines: Line[], on: Day): Line =>
+  lines.reduceRight((next, line) => (on <= line.due_date ? line : next));

@@ -1,0 +1,37 @@
+import { CATEGORY_IDS } from '../../books';
+import type { Day, Entry, Quarter, TaxYear, Trip } from '../../model';
+import { BUNDLED_TABLES } from '../../tax-tables';
+import { makeBooks, makeRow } from '../../testing';
+import type { EstimateInput } from '../ledger';
+import { worksheetOf } from '../worksheet';
+
+export const income = (date: Day, amount_cents: number) =>
+  makeRow('entries', { type: 'income', date, amount_cents, category_id: CATEGORY_IDS.clientWork });
+
+export const expense = (date: Day, amount_cents: number, category_id = CATEGORY_IDS.office) =>
+  makeRow('entries', { date, amount_cents, category_id });
+
+export interface SampleYear {
+  year?: number;
+  on: Day;
+  entries?: Entry[];
+  trips?: Partial<Trip>[];
+  payments?: [Quarter, Day, number][];
+  settings?: Partial<TaxYear>;
+}
+
+/** A single filer at 22%, in 2026 unless told otherwise. */
+export function inputOf(sample: SampleYear): EstimateInput {
+  const { year = 2026, on, entries = [], trips = [], payments = [], settings } = sample;
+  const books = makeBooks({
+    entries,
+    trips: trips.map((trip) => makeRow('trips', trip)),
+    tax_payments: payments.map(([quarter, date, amount_cents]) =>
+      makeRow('tax_payments', { tax_year: year, quarter, date, amount_cents }),
+    ),
+    tax_years: settings ? [makeRow('tax_years', { year, ...settings })] : [],
+  });
+  return { books, tables: BUNDLED_TABLES, year, on };
+}
+
+export const estimate = (sample: SampleYear) => worksheetOf(inputOf(sample));
