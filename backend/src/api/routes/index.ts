@@ -1,0 +1,9 @@
+import type { Routes } from '../types';
+import { accountRoutes } from './account';
+import { healthRoutes } from './health';
+import { sessionRoutes } from './session';
+import { signInRoutes } from './sign-in';
+
+export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes];
+
+export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes];

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Db } from './schema';
+
+/** Names this history of the data. A device that sees a new epoch refills what a backup lacked. */
+export async function readEpoch(db: Db): Promise<string> {
+  const { value } = await db
+    .selectFrom('server_state')
+    .select('value')
+    .where('name', '=', 'epoch')
+    .executeTakeFirstOrThrow();
+  return value;
+}
+
+export async function startNewEpoch(db: Db) {
+  await db
+    .updateTable('server_state')
+    .set({ value: randomUUID() })
+    .where('name', '=', 'epoch')
+    .execute();
+}

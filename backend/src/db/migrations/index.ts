@@ -1,0 +1,8 @@
+import type { Migration } from 'kysely';
+
+import * as accounts from './0001-accounts';
+
+/** Run in the order of their names. One that has been released never changes. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-accounts': accounts,
+};

@@ -1,0 +1,32 @@
+import type { Kysely } from 'kysely';
+
+// Instants are ISO 8601 text in UTC, which sorts by time and reads the same from both databases.
+
+export interface UserRecord {
+  id: string;
+  /** In lower case. Null once the account is deleted, which frees the address at once. */
+  email: string | null;
+  email_confirmed_at: string | null;
+  password_hash: string | null;
+  created_at: string;
+}
+
+export interface Schema {
+  server_state: { name: 'epoch'; value: string };
+  users: UserRecord;
+  sessions: { id: string; user_id: string; expires_at: string };
+  refresh_tokens: { hash: string; user_id: string; session_id: string; generation: number };
+  one_time_codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
+  attempts: { email_hash: string; kind: string; count: number; expires_at: string };
+  media: {
+    user_id: string;
+    key: string;
+    content_type: string;
+    size: number;
+    sha256: string;
+    created_at: string;
+  };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Schema>;

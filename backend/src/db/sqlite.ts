@@ -1,0 +1,59 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type TransactionSettings,
+} from 'kysely';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { hasCode } from '../errors';
+
+const LOCK_WAIT_MS = 30_000;
+
+/** A plain `begin` that reads and then writes fails at once if another process wrote meanwhile. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+/** Migrating in a transaction makes it all or nothing, and makes a second process wait its turn. */
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** SQLite's own wait for a lock does not cover two processes that switch a new file at once. */
+async function switchToWal(database: Sqlite.Database) {
+  const deadline = Date.now() + LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!hasCode(error, 'SQLITE_BUSY') || Date.now() > deadline) throw error;
+      await delay(20);
+    }
+  }
+}
+
+export async function sqliteDialect(file: string): Promise<Dialect> {
+  const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+  await switchToWal(database);
+  // Under WAL the default skips fsync, so a power cut could lose acknowledged rows.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Replaced and erased rows must not linger in the file's free space.
+  database.pragma('secure_delete = ON');
+
+  const config = { database };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new LockingDriver(config),
+    createAdapter: () => new TransactionalDdlAdapter(),
+  });
+}

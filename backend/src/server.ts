@@ -1,0 +1,39 @@
+import { buildApp } from './api/app';
+import type { Config } from './config';
+import { openContext, type Context, type Surroundings } from './context';
+import { hasCode, SetupError } from './errors';
+
+export interface Server {
+  url: string;
+  context: Context;
+  /** Finishes the calls in progress, then closes the database. */
+  stop(): Promise<void>;
+}
+
+function explainListenError(error: unknown, { host, port }: Config) {
+  if (hasCode(error, 'EADDRINUSE')) {
+    return new SetupError(`Port ${port} is already in use. Stop what uses it, or set PORT.`);
+  }
+  if (hasCode(error, 'EACCES')) {
+    return new SetupError(`This user may not listen on port ${port}. Set PORT to 1024 or more.`);
+  }
+  if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN'].some((code) => hasCode(error, code))) {
+    return new SetupError(`HOST ${host} is not an address of this machine.`);
+  }
+  return error;
+}
+
+export async function startServer(config: Config, surroundings?: Surroundings): Promise<Server> {
+  const context = await openContext(config, surroundings);
+  const app = await buildApp(context);
+  const stop = async () => {
+    await app.close();
+    await context.close();
+  };
+  try {
+    return { url: await app.listen({ host: config.host, port: config.port }), context, stop };
+  } catch (error) {
+    await stop();
+    throw explainListenError(error, config);
+  }
+}

@@ -1,0 +1,53 @@
+import { build } from 'esbuild';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const OUT_DIR = join(ROOT, 'backend', 'dist');
+
+/** Native modules, and one that reads files beside its source. The package installs these. */
+const UNBUNDLED = ['@fastify/swagger-ui', '@node-rs/argon2', 'better-sqlite3'];
+
+// Bundled CommonJS libraries still call `require` for Node's own modules.
+const REQUIRE_SHIM = `import { createRequire as createNodeRequire } from 'node:module';
+const require = createNodeRequire(import.meta.url);`;
+
+/** Swaps each file in whole, since another server may be starting from this folder. */
+async function replaceOutput(files) {
+  await mkdir(OUT_DIR, { recursive: true });
+  for (const { path, contents } of files) {
+    const draft = `${path}.${randomUUID()}.draft`;
+    await writeFile(draft, contents);
+    await rename(draft, path);
+  }
+  const current = new Set(files.map(({ path }) => basename(path)));
+  for (const name of await readdir(OUT_DIR)) {
+    if (name.endsWith('.js') && !current.has(name)) await rm(join(OUT_DIR, name), { force: true });
+  }
+}
+
+/**
+ * Bundles the backend and gives the path of its command. A bundle starts faster and holds less
+ * memory than a tree of modules, and what the source imports lazily stays in a file of its own.
+ */
+export async function buildBackend() {
+  const { outputFiles } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['backend/src/cli.ts'],
+    outdir: OUT_DIR,
+    write: false,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: UNBUNDLED,
+    banner: { js: REQUIRE_SHIM },
+    minifyWhitespace: true,
+    lineLimit: 200,
+  });
+  await replaceOutput(outputFiles);
+  return join(OUT_DIR, 'cli.js');
+}
