@@ -51,3 +51,5 @@ export async function buildBackend() {
   await replaceOutput(outputFiles);
   return join(OUT_DIR, 'cli.js');
 }
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildBackend();

@@ -71,12 +71,14 @@ export const SETTING_HELP = Object.entries(settings.shape).map(
   ([name, schema]) => [name, schema.description] as const,
 );
 
+type Variables = Record<string, string | undefined>;
+
 export type Config = ReturnType<typeof readConfig>;
 
 /** Reads the settings from environment variables. An empty variable counts as unset. */
-export function readConfig(env: Record<string, string | undefined>) {
+export function readConfig(env: Variables, defaults: Variables = {}) {
   const given = Object.entries(env).filter(([, value]) => value?.trim());
-  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  const { data, error } = settings.safeParse({ ...defaults, ...Object.fromEntries(given) });
   if (error) {
     const faults = error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
     throw new SetupError(`${[...new Set(faults)].join('; ')}.`);
