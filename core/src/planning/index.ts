@@ -1,3 +1,4 @@
 export * from './buckets';
 export * from './goals';
 export * from './health';
+export * from './forms';

@@ -11,6 +11,11 @@ export const BUCKETS = [
 ] as const;
 export type Bucket = (typeof BUCKETS)[number];
 
+export const BUCKET_TOTAL_MESSAGE = 'Must total 100%';
+
+export const bucketTotal = (shares: Record<Bucket, number>) =>
+  sumOf(BUCKETS, (bucket) => shares[bucket]);
+
 /** One row, whose id is the user's id. */
 export const bucketPlanSchema = rowSchema({
   needs_pct: field.wholePercent,
@@ -18,6 +23,6 @@ export const bucketPlanSchema = rowSchema({
   savings_pct: field.wholePercent,
   investments_pct: field.wholePercent,
   taxes_pct: field.wholePercent,
-}).refine((plan) => sumOf(BUCKETS, (bucket) => plan[bucket]) === 100, 'Must total 100%');
+}).refine((plan) => bucketTotal(plan) === 100, BUCKET_TOTAL_MESSAGE);
 
 export type BucketPlan = RowOf<typeof bucketPlanSchema>;
