@@ -1,2 +1,3 @@
 export * from './log';
 export * from './pricing';
+export * from './pricing-step';

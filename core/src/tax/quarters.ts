@@ -1,4 +1,5 @@
 import {
+  daysBetween,
   live,
   QUARTERS,
   sumOf,
@@ -26,9 +27,11 @@ export interface QuarterLine {
   status: QuarterStatus;
 }
 
-/** A payment belongs to its tax year, whatever its date. */
+/** Oldest first. A payment belongs to its tax year, whatever its date. */
 export const paymentsOf = (books: Books<'tax_payments'>, year: number): TaxPayment[] =>
-  live(books.tax_payments).filter((payment) => payment.tax_year === year);
+  live(books.tax_payments)
+    .filter((payment) => payment.tax_year === year)
+    .sort((a, b) => daysBetween(b.date, a.date));
 
 export const totalPaid = (payments: readonly TaxPayment[]) =>
   sumOf(payments, (payment) => payment.amount_cents);

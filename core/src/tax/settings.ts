@@ -1,6 +1,5 @@
 import {
   derivedId,
-  isLive,
   live,
   taxYearSchema,
   yearOf,
@@ -63,17 +62,22 @@ const draftOfYear = (books: Books<'tax_years'>, year: number): Draft<'tax_years'
 export const choicesDiffer = (a: FilingChoices, b: FilingChoices) =>
   a.filing_status !== b.filing_status || a.income_tax_rate !== b.income_tax_rate;
 
+type ProfileBooks = Books<'entries' | 'tax_years'>;
+
 /**
- * The rows that give each year before `thisYear` the profile's `old` rate and status as its own,
- * so that a change to the profile leaves its estimate alone.
+ * The rows that give each year in use before `thisYear` the profile's `old` rate and status as its
+ * own, so that a change to the profile leaves its estimate alone.
  */
 export function keepEarlierYears(
-  books: Books<'tax_years'>,
-  yearsInUse: Iterable<number>,
+  books: ProfileBooks,
   thisYear: number,
   old: FilingChoices,
 ): Draft<'tax_years'>[] {
-  return [...new Set(yearsInUse)].flatMap((year) => {
+  const yearsInUse = new Set([
+    ...live(books.entries).map((entry) => yearOf(entry.date)),
+    ...live(books.tax_years).map((row) => row.year),
+  ]);
+  return [...yearsInUse].flatMap((year) => {
     const own = ownChoices(rowsOfYear(books, year));
     const hasBoth = own.filing_status != null && own.income_tax_rate != null;
     if (year >= thisYear || hasBoth) return [];
@@ -85,8 +89,6 @@ export function keepEarlierYears(
   });
 }
 
-type ProfileBooks = Books<'entries' | 'tax_years'>;
-
 /** Saves an edited profile without changing any earlier year's estimate. */
 export function profileChanges(
   books: ProfileBooks,
@@ -95,13 +97,9 @@ export function profileChanges(
 ): Changes {
   if (!choicesDiffer(opened, edited)) return { profiles: [edited] };
 
-  const yearsInUse = [
-    ...books.entries.filter(isLive).map((entry) => yearOf(entry.date)),
-    ...live(books.tax_years).map((row) => row.year),
-  ];
   const known = new Set(books.tax_years.map((row) => row.id));
   // A new row yields to settings that another device saved meanwhile; the server then fills those in.
-  const kept = keepEarlierYears(books, yearsInUse, edited.tax_year, opened).map((draft) =>
+  const kept = keepEarlierYears(books, edited.tax_year, opened).map((draft) =>
     known.has(draft.id) ? draft : { ...draft, create_only: true },
   );
   return { profiles: [edited], tax_years: [...kept, ...followProfile(books, edited.tax_year)] };
@@ -141,4 +139,19 @@ export function settingsChanges(
       { ...draft, filing_status: null, income_tax_rate: null },
     ],
   };
+}
+
+/** The books as they would be with these settings, to show an estimate before they are saved. */
+export function withSettings<B extends SettingsBooks>(
+  books: B,
+  year: number,
+  edits: SettingsEdits,
+): B {
+  const settings = { ...taxSettingsOf(books, year), ...edits };
+  const row = taxYearSchema.parse({
+    ...settings,
+    id: idOfYear(year),
+    updated_at: '1970-01-01T00:00:00Z',
+  });
+  return { ...books, tax_years: [row] };
 }

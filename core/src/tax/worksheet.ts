@@ -1,15 +1,16 @@
 import { percentOf, scaleCents } from '../model';
-import { tablesFor } from '../tax-tables';
+import { centsOf, tablesFor } from '../tax-tables';
 import { buildUp } from './build-up';
 import { annualize, monthsIn, yearElapsed } from './elapsed';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
 import { readLedger, type EstimateInput } from './ledger';
-import { byBrackets, byFlatRate, type Estimate } from './methods';
+import { byBrackets, byFlatRate } from './methods';
 import { lineDueNext, paymentsOf, totalPaid, type QuarterLine } from './quarters';
-import { taxSettingsOf } from './settings';
+import { taxSettingsOf, type TaxMethod } from './settings';
 
 export type Worksheet = ReturnType<typeof worksheetOf>;
+export type WorksheetBy<Method extends TaxMethod> = Extract<Worksheet, { method: Method }>;
 
 /** A year's estimate as of a day. Every screen, report and API answer shows this one result. */
 export function worksheetOf(input: EstimateInput) {
@@ -21,23 +22,20 @@ export function worksheetOf(input: EstimateInput) {
   const [rate, brackets] = [byFlatRate(facts), byBrackets(facts)];
   const [estimate, other] = settings.method === 'rate' ? [rate, brackets] : [brackets, rate];
   const elapsed = yearElapsed(year, on, settings.method);
-  const tablesYear = tablesFor(input.tables, year).year;
+  const tables = tablesFor(input.tables, year);
   const paid = totalPaid(facts.payments);
-  const next = nextOf(estimate);
+  const next = lineDueNext<QuarterLine>(estimate.quarters, on);
   // An expected profit replaces the projection, so the income behind it is profit plus deductions.
   const projectedIncome =
     estimate.annual.net_cents + annualize(estimate.to_date.deductible_cents, elapsed);
-
-  function nextOf({ quarters }: Estimate) {
-    return lineDueNext<QuarterLine>(quarters, on);
-  }
 
   return {
     year,
     on,
     months_elapsed: monthsIn(elapsed),
-    tables_pending: tablesYear !== year,
-    tables_year: tablesYear,
+    tables_pending: tables.year !== year,
+    tables_year: tables.year,
+    wage_base_cents: centsOf(tables.social_security_wage_base),
     mileage_rate_pending: ledger.ratePending,
     has_entries: ledger.hasEntries,
     settings,
@@ -57,7 +55,7 @@ export function worksheetOf(input: EstimateInput) {
     other_method: {
       method: other.method,
       total_cents: other.annual.total_cents,
-      next_payment_cents: nextOf(other).remaining_cents,
+      next_payment_cents: lineDueNext<QuarterLine>(other.quarters, on).remaining_cents,
     },
     months: buildUp(facts, estimate),
   };
