@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import * as field from '../fields';
+import { formatMoney, MAX_CENTS, percentOf, scaleCents, sumOf } from '../money';
 import { rowSchema, type RowOf } from './row';
 
-const MAX_LINES = 500;
+export const MAX_INVOICE_LINES = 500;
 
 export const invoiceLineSchema = z.object({
   id: field.id.optional(),
@@ -13,6 +14,28 @@ export const invoiceLineSchema = z.object({
 });
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 
+interface Priced {
+  lines: readonly InvoiceLine[];
+  tax_pct: number;
+  imported_tax_cents?: number;
+}
+
+const QUANTITY_SCALE = 1_000_000;
+
+export const lineCents = ({ qty, unit_cents }: Pick<InvoiceLine, 'qty' | 'unit_cents'>) =>
+  scaleCents(unit_cents, Math.round(qty * QUANTITY_SCALE), QUANTITY_SCALE);
+
+/** Each line is rounded to the cent, then summed, then taxed, so the printed figures add up. */
+export function invoiceTotals({ lines, tax_pct, imported_tax_cents = 0 }: Priced) {
+  const subtotal_cents = sumOf(lines, lineCents);
+  const tax_cents = tax_pct > 0 ? percentOf(subtotal_cents, tax_pct) : imported_tax_cents;
+  return { subtotal_cents, tax_cents, total_cents: subtotal_cents + tax_cents };
+}
+
+export const INVOICE_TOO_LARGE = `An invoice can total at most ${formatMoney(MAX_CENTS)}`;
+
+const centsOrZero = z.literal(0).or(field.cents).default(0);
+
 export const invoiceSchema = rowSchema({
   client_id: field.id,
   number: field.requiredText('name'),
@@ -20,17 +43,41 @@ export const invoiceSchema = rowSchema({
   issue_date: field.day,
   due_date: field.day,
   tax_pct: field.percent().default(0),
-  lines: z.array(invoiceLineSchema).max(MAX_LINES, `Use at most ${MAX_LINES} lines`).default([]),
+  lines: z
+    .array(invoiceLineSchema)
+    .max(MAX_INVOICE_LINES, `Use at most ${MAX_INVOICE_LINES} lines`)
+    .default([]),
   /** Follows from the lines and the tax. */
   total_cents: field.yearlyCents.default(0),
   notes: field.optional(field.text('note')),
+  sent_at: field.optional(field.instant),
+  pdf_key: field.optional(field.text('name')),
+  /** The number that the client was sent, if another invoice turned out to have it. */
+  renumbered_from: field.optional(field.text('name')),
+
+  paid_at: field.optional(field.instant),
+  paid_on: field.optional(field.day),
+  /** The entry that holds the payment. */
+  income_entry_id: field.optional(field.id),
+
   recurrence: z.enum(['none', 'weekly', 'monthly', 'quarterly']).default('none'),
   auto_send: z.boolean().default(false),
   next_run: field.optional(field.day),
+  /** The day that the runs count from, since a run on February 28 forgets the 31st. */
+  repeats_from: field.optional(field.day),
   parent_id: field.optional(field.id),
-  sent_at: field.optional(field.instant),
-  paid_at: field.optional(field.instant),
-  pdf_key: field.optional(field.text('name')),
+  /** How far the server got with mailing a repeat. It alone sets this. */
+  email_status: field.optional(z.enum(['waiting', 'sent'])),
+
+  imported: z.boolean().default(false),
+  /** Sales tax as another tool stated it, which need not be one rate on every line. */
+  imported_tax_cents: centsOrZero,
+  /** A part payment that was made before the import. */
+  prepaid_cents: centsOrZero,
+}).refine((invoice) => invoiceTotals(invoice).total_cents <= MAX_CENTS, {
+  path: ['lines'],
+  error: INVOICE_TOO_LARGE,
+  when: ({ issues }) => issues.length === 0,
 });
 
 export type Invoice = RowOf<typeof invoiceSchema>;

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { totalsBy } from '../books';
+import {
+  clientSchema,
+  field,
+  foldText,
+  live,
+  optionalInput,
+  textInput,
+  yearToDate,
+  type Books,
+  type Client,
+  type Day,
+} from '../model';
+
+export interface ClientYear {
+  client: Client;
+  paid_cents: number;
+  /** Whether the client should send the user a Form 1099-NEC for the year. */
+  owesForm: boolean;
+}
+
+export const clientKey = (name: string) => foldText(name).replace(/\s+/g, ' ').trim();
+
+export const sortClients = (clients: readonly Client[]): Client[] =>
+  live(clients).sort((a, b) => a.name.localeCompare(b.name, 'en'));
+
+/** What each client paid in a year. Card and platform payments are reported by the platform. */
+export function clientYears(
+  books: Books<'clients' | 'entries' | 'categories'>,
+  { year, today, thresholdCents }: { year: number; today: Day; thresholdCents: number },
+): ClientYear[] {
+  const totals = totalsBy(books, yearToDate(year, today), (entry) => entry.client_id);
+  return sortClients(books.clients).map((client) => {
+    const paid_cents = totals.get(client.id)?.income_cents ?? 0;
+    const owesForm =
+      client.form_expected && client.paid_via === 'direct' && paid_cents >= thresholdCents;
+    return { client, paid_cents, owesForm };
+  });
+}
+
+/** `others` are the clients whose names this one may not take. */
+export function clientFormSchema(others: readonly Client[]) {
+  const taken = new Set(live(others).map(({ name }) => clientKey(name)));
+  return z.object({
+    name: textInput(clientSchema.shape.name).refine(
+      (name) => !taken.has(clientKey(name)),
+      'You already have a client with this name',
+    ),
+    email: optionalInput(textInput(field.email)),
+    form_expected: z.boolean(),
+    paid_via: clientSchema.shape.paid_via.unwrap(),
+  });
+}

@@ -1,0 +1,65 @@
+import { countOf, daysBetween, isLive, sumOf, type Day, type Invoice } from '../model';
+
+export const INVOICE_TABS = ['draft', 'sent', 'overdue', 'paid'] as const;
+export type InvoiceTab = (typeof INVOICE_TABS)[number];
+
+export type InvoiceStanding = InvoiceTab | 'void';
+
+export const STANDING_LABELS: Record<InvoiceStanding, string> = {
+  draft: 'Draft',
+  sent: 'Sent',
+  overdue: 'Overdue',
+  paid: 'Paid',
+  void: 'Void',
+};
+
+export const standingOf = ({ status, due_date }: Invoice, today: Day): InvoiceStanding =>
+  status === 'sent' && today > due_date ? 'overdue' : status;
+
+/** "5 days overdue", or the name of any other standing. */
+export function describeStanding(invoice: Invoice, today: Day): string {
+  const standing = standingOf(invoice, today);
+  return standing === 'overdue'
+    ? `${countOf(daysBetween(invoice.due_date, today), 'day')} overdue`
+    : STANDING_LABELS[standing];
+}
+
+/** What the client has to pay, or paid when the invoice was marked paid. */
+export const balanceOf = (invoice: Invoice) =>
+  Math.max(0, invoice.total_cents - invoice.prepaid_cents);
+
+export const owedCents = (invoices: readonly Invoice[]) =>
+  sumOf(invoices, (invoice) => (invoice.status === 'sent' ? balanceOf(invoice) : 0));
+
+const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+const newestFirst = (a: Invoice, b: Invoice) =>
+  compare(b.issue_date, a.issue_date) ||
+  b.number.length - a.number.length ||
+  compare(b.number, a.number);
+
+const longestOverdueFirst = (a: Invoice, b: Invoice) =>
+  compare(a.due_date, b.due_date) || newestFirst(b, a);
+
+/** Each live invoice in its one tab. Void ones stay on record at the end of Sent. */
+export function invoicesByTab(
+  invoices: readonly Invoice[],
+  today: Day,
+): Record<InvoiceTab, Invoice[]> {
+  const groups: Record<InvoiceStanding, Invoice[]> = {
+    draft: [],
+    sent: [],
+    overdue: [],
+    paid: [],
+    void: [],
+  };
+  for (const invoice of invoices) {
+    if (isLive(invoice)) groups[standingOf(invoice, today)].push(invoice);
+  }
+  return {
+    draft: groups.draft.sort(newestFirst),
+    sent: [...groups.sent.sort(newestFirst), ...groups.void.sort(newestFirst)],
+    overdue: groups.overdue.sort(longestOverdueFirst),
+    paid: groups.paid.sort(newestFirst),
+  };
+}

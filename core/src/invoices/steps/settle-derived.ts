@@ -1,0 +1,35 @@
+import { invoiceTotals } from '../../model';
+import type { Ledger } from '../../sync';
+import { scheduleOf } from '../schedule';
+
+/** The total follows from the lines, whatever was sent. A row with no lines keeps its own. */
+export async function settleTotals(ledger: Ledger): Promise<void> {
+  for (const { row } of ledger.written('invoices')) {
+    const { total_cents } = invoiceTotals(row);
+    if (row.lines.length > 0 && row.total_cents !== total_cents) {
+      await ledger.derive('invoices', { ...row, total_cents });
+    }
+  }
+}
+
+/** `next_run` follows from the schedule and the repeats made, so it never competes with an edit. */
+export async function settleSchedules(ledger: Ledger): Promise<void> {
+  const ids = ledger
+    .written('invoices')
+    .flatMap(({ row }) => [row.recurrence === 'none' && !row.next_run ? null : row.id, row.parent_id])
+    .filter((id) => id !== null);
+  if (ids.length === 0) return;
+
+  const sources = [...new Set(ids)];
+  const repeats = await ledger.where('invoices', 'parent_id', sources);
+  const made = new Set(repeats.map(({ id }) => id));
+
+  for (const invoice of await ledger.where('invoices', 'id', sources)) {
+    const schedule = scheduleOf(invoice, (id) => made.has(id));
+    const next_run = schedule?.next ?? null;
+    if (next_run !== invoice.next_run) {
+      const repeats_from = schedule?.start ?? null;
+      await ledger.derive('invoices', { ...invoice, next_run, repeats_from });
+    }
+  }
+}
