@@ -1,10 +1,9 @@
 import * as z from 'zod';
 
-import { totalsBy } from '../books';
+import { nameKey, totalsBy } from '../books';
 import {
   clientSchema,
   field,
-  foldText,
   live,
   optionalInput,
   textInput,
@@ -20,8 +19,6 @@ export interface ClientYear {
   /** Whether the client should send the user a Form 1099-NEC for the year. */
   owesForm: boolean;
 }
-
-export const clientKey = (name: string) => foldText(name).replace(/\s+/g, ' ').trim();
 
 export const sortClients = (clients: readonly Client[]): Client[] =>
   live(clients).sort((a, b) => a.name.localeCompare(b.name, 'en'));
@@ -42,10 +39,10 @@ export function clientYears(
 
 /** `others` are the clients whose names this one may not take. */
 export function clientFormSchema(others: readonly Client[]) {
-  const taken = new Set(live(others).map(({ name }) => clientKey(name)));
+  const taken = new Set(live(others).map(({ name }) => nameKey(name)));
   return z.object({
     name: textInput(clientSchema.shape.name).refine(
-      (name) => !taken.has(clientKey(name)),
+      (name) => !taken.has(nameKey(name)),
       'You already have a client with this name',
     ),
     email: optionalInput(textInput(field.email)),

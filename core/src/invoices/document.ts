@@ -1,5 +1,6 @@
 // The invoice as its recipient sees it.
-import { html, multiline, pdfPage, pdfTable, type TableContent } from '../documents';
+import { html, multiline } from '../documents/html';
+import { pdfPage, pdfTable, type TableContent } from '../documents/page';
 import {
   formatDay,
   formatMoney,

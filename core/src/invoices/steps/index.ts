@@ -1,10 +1,11 @@
 import type { PushStep } from '../../sync';
-import { settleSchedules, settleTotals } from './settle-derived';
+import { keepEmailStatus, settleSchedules, settleTotals } from './settle-derived';
 import { settleNumbers } from './settle-numbers';
 import { settlePayments } from './settle-payments';
 
 export const INVOICE_STEPS: readonly PushStep[] = [
   { settle: settleTotals },
+  { settle: keepEmailStatus },
   { settle: settleNumbers },
   { settle: settleSchedules },
   { settle: settlePayments },

@@ -33,3 +33,13 @@ export async function settleSchedules(ledger: Ledger): Promise<void> {
     }
   }
 }
+
+/** An edit made while a repeat was waiting to be mailed must not have it mailed again. */
+export async function keepEmailStatus(ledger: Ledger): Promise<void> {
+  for (const { row, before } of ledger.written('invoices')) {
+    const isEdit = before && before.updated_at !== row.updated_at;
+    if (isEdit && before.email_status !== row.email_status) {
+      await ledger.derive('invoices', { ...row, email_status: before.email_status });
+    }
+  }
+}

@@ -1,0 +1,119 @@
+import { nameKey } from '../books';
+import { FileError, findDateOrder, readTable, textOfFile, type TableRow } from '../imports/table';
+import { field, type Day } from '../model';
+import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
+import { COLUMN_NAMES, datesIn, guessColumns, type InvoiceColumns } from './columns';
+import { figuresOf, type Figures, type Rows } from './figures';
+import { invoicesOfLedger } from './ledger-export';
+import { standingOf, type Standing } from './standing';
+
+export interface FileInvoice extends Figures, Standing {
+  line: number;
+  number: string | null;
+  client: string;
+  email: string | null;
+  issue_date: Day;
+  due_date: Day | null;
+}
+
+export interface SkippedRow {
+  line: number;
+  reason: string;
+}
+
+export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
+  const { header, rows } = readTable(textOfFile(bytes), COLUMN_NAMES);
+  if (header) return invoicesOfLedger(header, rows) ?? { header, rows };
+
+  // Names that are not known still help the user to choose the columns.
+  const [first, ...rest] = rows;
+  if (!first || first.cells.length < 3) {
+    throw new FileError('This is not a table of invoices. It needs a client, a date and a total.');
+  }
+  const isNames = first.cells.every((cell) => !/\d/.test(cell));
+  return isNames ? { header: first.cells, rows: rest } : { header: first.cells.map(() => ''), rows };
+}
+
+export const dateOrderOf = ({ rows }: InvoiceTable, columns: InvoiceColumns) =>
+  findDateOrder(datesIn(rows, columns));
+
+export function guessMapping(table: InvoiceTable): InvoiceMapping {
+  const columns = guessColumns(table.header, table.rows);
+  return { columns, dateOrder: dateOrderOf(table, columns).order };
+}
+
+const SUM_ROW = /^(?:grand |sub ?)?totals?\b/i;
+const US_DOLLARS = /usd|^(?:us ?)?\$$|^(?:u\.?s\.? |united states )?dollars?$/i;
+const NOT_AN_INVOICE = /credit|estimate|quote|payment|refund|receipt|\bbill\b|accpay|expense/i;
+
+/** Gathers each invoice's rows. A row that leaves out the client and date continues the one above. */
+function groupRows({ header, rows }: InvoiceTable, cells: Cells): Rows[] {
+  const groups = new Map<string, [TableRow, ...TableRow[]]>();
+  let above: [TableRow, ...TableRow[]] | undefined;
+
+  for (const row of rows) {
+    const number = cells.text(row, 'number');
+    const client = cells.text(row, 'client');
+    const date = cells.text(row, 'issue_date');
+    const isSum = row.cells.some((cell) => SUM_ROW.test(cell)) && !/\d/.test(date);
+    if (isSum || row.cells.every((cell, at) => cell === header[at])) continue;
+
+    const hasLine = cells.text(row, 'item') || cells.text(row, 'description');
+    const continues =
+      above && !client && !date && (number ? number === cells.text(above[0], 'number') : hasLine);
+    const key = JSON.stringify(number ? [number, nameKey(client), date] : row.line);
+    const group = continues ? above : groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+    above = group ?? groups.get(key);
+  }
+  return [...groups.values()];
+}
+
+function readInvoice(rows: Rows, cells: Cells): FileInvoice {
+  const [row] = rows;
+  const problem = (reason: string) => new RowProblem(row, reason);
+  const type = cells.text(row, 'type');
+  const currency = cells.text(row, 'currency');
+  if (NOT_AN_INVOICE.test(type) && !/invoice/i.test(type)) throw problem(`“${type}” is not an invoice.`);
+  if (currency && !US_DOLLARS.test(currency)) throw problem(`It is in ${currency}, not US dollars.`);
+
+  const email = field.email.safeParse(cells.text(row, 'email')).data ?? null;
+  const client = cells.text(row, 'client') || email;
+  const number = cells.text(row, 'number') || null;
+  const issue_date = cells.issueDate(row);
+  if (!client) throw problem('It has no client.');
+  if (!issue_date) throw problem('It has no issue date.');
+  if (Math.max(client.length, number?.length ?? 0) > field.TEXT_LIMITS.name) {
+    throw problem(`Its client or number is longer than ${field.TEXT_LIMITS.name} characters.`);
+  }
+
+  const figures = figuresOf(rows, cells);
+  return {
+    line: row.line,
+    number,
+    client,
+    email,
+    issue_date,
+    due_date: cells.dueDate(row),
+    ...figures,
+    ...standingOf(row, figures.total_cents, cells),
+  };
+}
+
+/** An invoice with an unreadable row is left out whole, since its total would be wrong. */
+export function readInvoices(table: InvoiceTable, mapping: InvoiceMapping, timeZone: string) {
+  const cells = cellsOf(table, mapping, timeZone);
+  const invoices: FileInvoice[] = [];
+  const skipped: SkippedRow[] = [];
+
+  for (const rows of groupRows(table, cells)) {
+    try {
+      invoices.push(readInvoice(rows, cells));
+    } catch (error) {
+      if (!(error instanceof RowProblem)) throw error;
+      skipped.push({ line: error.row.line, reason: error.message });
+    }
+  }
+  return { invoices, skipped };
+}
