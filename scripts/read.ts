@@ -6,7 +6,9 @@ import { checkFileSize } from '@bookkeeping/core/imports';
 /** What a module in `readers/` exports. `warn` tells of what was skipped or is in doubt. */
 export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unknown;
 
-const READERS: Record<string, () => Promise<{ read: Reader }>> = {};
+const READERS: Record<string, () => Promise<{ read: Reader }>> = {
+  invoices: () => import('./readers/invoices'),
+};
 
 const [kind = '', ...files] = process.argv.slice(2);
 const load = Object.hasOwn(READERS, kind) ? READERS[kind] : undefined;

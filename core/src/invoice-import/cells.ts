@@ -37,7 +37,11 @@ const BLANK = /^(?:\$? ?[-–—]+|n\/?a|none|null|tbd)$/i;
 export type Cells = ReturnType<typeof cellsOf>;
 
 /** Reads a row's cell for a field. A blank cell is null, and an unreadable one is a problem. */
-export function cellsOf(table: InvoiceTable, { columns, dateOrder }: InvoiceMapping, timeZone: string) {
+export function cellsOf(
+  table: InvoiceTable,
+  { columns, dateOrder }: InvoiceMapping,
+  timeZone: string,
+) {
   const mark = findDecimalMark(amountsIn(table.rows, columns));
   const nameOf = (field: InvoiceField) => table.header[columns[field] ?? -1] ?? '';
 
@@ -52,7 +56,10 @@ export function cellsOf(table: InvoiceTable, { columns, dateOrder }: InvoiceMapp
       const cell = text(row, field);
       const value = cell ? read(cell) : null;
       if (cell && value === null) {
-        throw new RowProblem(row, `${INVOICE_FIELD_LABELS[field]} “${cell.slice(0, 40)}” is not ${kind}.`);
+        throw new RowProblem(
+          row,
+          `${INVOICE_FIELD_LABELS[field]} “${cell.slice(0, 40)}” is not ${kind}.`,
+        );
       }
       return value;
     };
@@ -61,7 +68,8 @@ export function cellsOf(table: InvoiceTable, { columns, dateOrder }: InvoiceMapp
     const values = valuesOf(table.rows, columns[field]);
     const read = dayReader({ name: nameOf(field), values, order: dateOrder, timeZone });
     // A due date may be terms, such as "On receipt"; a date paid may be a remark.
-    const isWords = (row: TableRow) => field !== 'issue_date' && !/^\d|\d{4}/.test(text(row, field));
+    const isWords = (row: TableRow) =>
+      field !== 'issue_date' && !/^\d|\d{4}/.test(text(row, field));
     const readStrictly = strictly<Day>('a date', read);
     return (row: TableRow) => (isWords(row) ? read(text(row, field)) : readStrictly(row, field));
   }

@@ -76,7 +76,10 @@ export const COLUMN_NAMES: ColumnNames<InvoiceField> = {
     '(?:invoice |total )?(?:amount (?:paid|received)|(?:paid|received) amount)|paid to date',
     '(?:total )?(?:paid|received|payments?)',
   ),
-  status: named('(?:invoice |payment |paid )?status', '(?:is )?paid(?: y n| yes no)?|received|state'),
+  status: named(
+    '(?:invoice |payment |paid )?status',
+    '(?:is )?paid(?: y n| yes no)?|received|state',
+  ),
   balance: named(
     '(?:open |invoice |remaining |outstanding )?balance(?: due)?|amount (?:remaining|outstanding)',
     '(?:invoice |total )?(?:amount (?:due|owed|owing)|due amount)',
@@ -92,7 +95,9 @@ export const COLUMN_NAMES: ColumnNames<InvoiceField> = {
     '(?:line|item) (?:sub ?total|amount|total)',
     'amount|amount before (?:sales )?tax|sub ?total|net(?: amount)?',
   ),
-  unit_price: named('(?:unit|item) (?:price|cost|amount|rate)|hourly rate|(?:rate|price|cost)(?: .*)?'),
+  unit_price: named(
+    '(?:unit|item) (?:price|cost|amount|rate)|hourly rate|(?:rate|price|cost)(?: .*)?',
+  ),
   quantity: named('(?:item |line )?(?:quantity|qty)', 'hours|hrs|units'),
   tax: named(
     '(?:sales )?tax total|total (?:sales )?tax(?: amount)?',
@@ -137,7 +142,9 @@ function suits(field: InvoiceField, name: string, values: readonly string[]): bo
 
   switch (field) {
     case 'email':
-      return /mail/i.test(name) || (values.length > 0 && values.every((cell) => /^\S+@\S+$/.test(cell)));
+      return (
+        /mail/i.test(name) || (values.length > 0 && values.every((cell) => /^\S+@\S+$/.test(cell)))
+      );
     case 'due_date':
     case 'paid_date':
     case 'issue_date':
@@ -176,6 +183,8 @@ const hasAmounts = ({ total, line_amount, unit_price }: InvoiceColumns) =>
 
 /** The fields that need a column before anything can be read. */
 export function missingFields(columns: InvoiceColumns): InvoiceField[] {
-  const missing = (['client', 'issue_date'] as const).filter((field) => columns[field] === undefined);
+  const missing = (['client', 'issue_date'] as const).filter(
+    (field) => columns[field] === undefined,
+  );
   return hasAmounts(columns) ? missing : [...missing, 'total'];
 }

@@ -49,11 +49,16 @@ type ReadRow = ReturnType<typeof readRow>;
 function hasTotalsByRow(rows: readonly ReadRow[], columnName: string): boolean {
   const stated = rows.filter(({ total }) => total !== null);
   if (stated.length < 2) return false;
-  if (distinct(stated.map(({ total }) => total)).length > 1 || /^line/i.test(columnName)) return true;
+  if (distinct(stated.map(({ total }) => total)).length > 1 || /^line/i.test(columnName))
+    return true;
   if (rows.some(({ amount }) => amount !== null)) {
-    return stated.every(({ total, amount, tax }) => amount && [amount, amount + tax].includes(total ?? 0));
+    return stated.every(
+      ({ total, amount, tax }) => amount && [amount, amount + tax].includes(total ?? 0),
+    );
   }
-  return !/invoice|grand/i.test(columnName) && distinct(rows.map((row) => row.description)).length > 1;
+  return (
+    !/invoice|grand/i.test(columnName) && distinct(rows.map((row) => row.description)).length > 1
+  );
 }
 
 function lineOf({ description: text, qty, unit_cents, computed }: ReadRow, amount: number) {
@@ -77,20 +82,27 @@ export function figuresOf(tableRows: Rows, cells: Cells): Figures {
   const taxes = distinct(rows.map(({ tax }) => tax));
   const summedTax = sumOf(rows, ({ tax }) => tax);
   const isTaxRepeated =
-    taxes.length === 1 && statedTotal !== undefined && !byRow && subtotal + summedTax !== statedTotal;
+    taxes.length === 1 &&
+    statedTotal !== undefined &&
+    !byRow &&
+    subtotal + summedTax !== statedTotal;
   const tax_cents = isTaxRepeated ? summedTax / rows.length : summedTax;
   const total_cents = statedTotal ?? subtotal + tax_cents;
 
   const problem = (reason: string) => new RowProblem(tableRows[0], reason);
-  if (total_cents <= 0) throw problem(`The total is ${formatMoney(total_cents)}, not more than $0.`);
+  if (total_cents <= 0)
+    throw problem(`The total is ${formatMoney(total_cents)}, not more than $0.`);
   if (total_cents > MAX_CENTS) throw problem(`${INVOICE_TOO_LARGE}.`);
-  if (tax_cents < 0 || tax_cents >= total_cents) throw problem('The sales tax does not fit the total.');
+  if (tax_cents < 0 || tax_cents >= total_cents)
+    throw problem('The sales tax does not fit the total.');
 
   const addsUp = subtotal + tax_cents === total_cents && lines.length <= MAX_INVOICE_LINES;
   if (addsUp && lines.every(isLine)) return { lines, tax_cents, total_cents };
 
   // With a discount, shipping or no prices, one line carries what the client was asked for.
-  const description = distinct(rows.map((row) => row.description)).join('\n').trim();
+  const description = distinct(rows.map((row) => row.description))
+    .join('\n')
+    .trim();
   const whole = {
     description: description.slice(0, field.TEXT_LIMITS.note) || UNDESCRIBED,
     qty: 1,

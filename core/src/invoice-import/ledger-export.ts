@@ -10,7 +10,15 @@ const NAMES = {
   tax: [/^sales tax amount$/],
 };
 
-const HEADER = ['Invoice number', 'Client', 'Date', 'Total', 'Amount paid', 'Date paid', 'Sales tax'];
+const HEADER = [
+  'Invoice number',
+  'Client',
+  'Date',
+  'Total',
+  'Amount paid',
+  'Date paid',
+  'Sales tax',
+];
 
 /**
  * Wave exports a ledger, in which an invoice raises Accounts Receivable and its payments lower it.
@@ -32,7 +40,10 @@ export function invoicesOfLedger(header: readonly string[], rows: readonly Table
     const billed = receivable.find((row) => centsOf(row) > 0);
     const payments = receivable.filter((row) => centsOf(row) < 0);
     if (!billed) return [];
-    const paidOn = payments.map((row) => cellOf(row, columns.date)).sort().pop();
+    const paidOn = payments
+      .map((row) => cellOf(row, columns.date))
+      .sort()
+      .pop();
     const cells = [
       number,
       cellOf(billed, columns.client),

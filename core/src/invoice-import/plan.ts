@@ -75,7 +75,9 @@ export function planInvoiceImport(
 
   // Every invoice that can keep its number does so before any new one is handed out.
   const numbers = new NumberBook(books.invoices);
-  const kept = fresh.map(({ invoice: { number } }) => number && !numbers.has(number) && numbers.take(number));
+  const kept = fresh.map(
+    ({ invoice: { number } }) => number && !numbers.has(number) && numbers.take(number),
+  );
   const proposed = nextInvoiceNumber(books.invoices);
   function newNumberFor({ number }: FileInvoice): string {
     if (number) return numbers.takeNextLike(`${number}-1`);

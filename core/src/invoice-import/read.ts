@@ -31,7 +31,9 @@ export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
     throw new FileError('This is not a table of invoices. It needs a client, a date and a total.');
   }
   const isNames = first.cells.every((cell) => !/\d/.test(cell));
-  return isNames ? { header: first.cells, rows: rest } : { header: first.cells.map(() => ''), rows };
+  return isNames
+    ? { header: first.cells, rows: rest }
+    : { header: first.cells.map(() => ''), rows };
 }
 
 export const dateOrderOf = ({ rows }: InvoiceTable, columns: InvoiceColumns) =>
@@ -42,7 +44,7 @@ export function guessMapping(table: InvoiceTable): InvoiceMapping {
   return { columns, dateOrder: dateOrderOf(table, columns).order };
 }
 
-const SUM_ROW = /^(?:grand |sub ?)?totals?\b/i;
+const SUM_ROW = /^(?:grand |sub ?)?totals?(?::| for .*)?$/i;
 const US_DOLLARS = /usd|^(?:us ?)?\$$|^(?:u\.?s\.? |united states )?dollars?$/i;
 const NOT_AN_INVOICE = /credit|estimate|quote|payment|refund|receipt|\bbill\b|accpay|expense/i;
 
@@ -75,8 +77,10 @@ function readInvoice(rows: Rows, cells: Cells): FileInvoice {
   const problem = (reason: string) => new RowProblem(row, reason);
   const type = cells.text(row, 'type');
   const currency = cells.text(row, 'currency');
-  if (NOT_AN_INVOICE.test(type) && !/invoice/i.test(type)) throw problem(`“${type}” is not an invoice.`);
-  if (currency && !US_DOLLARS.test(currency)) throw problem(`It is in ${currency}, not US dollars.`);
+  if (NOT_AN_INVOICE.test(type) && !/invoice/i.test(type))
+    throw problem(`“${type}” is not an invoice.`);
+  if (currency && !US_DOLLARS.test(currency))
+    throw problem(`It is in ${currency}, not US dollars.`);
 
   const email = field.email.safeParse(cells.text(row, 'email')).data ?? null;
   const client = cells.text(row, 'client') || email;

@@ -26,7 +26,8 @@ function statedStatus(cell: string): Invoice['status'] | null {
 /** Whether an invoice is paid, from whichever of its status, payments and balance the file has. */
 export function standingOf(row: TableRow, total_cents: number, cells: Cells): Standing {
   const stated = statedStatus(cells.text(row, 'status'));
-  if (stated === 'void' || stated === 'draft') return { status: stated, paid_cents: 0, paid_on: null };
+  if (stated === 'void' || stated === 'draft')
+    return { status: stated, paid_cents: 0, paid_on: null };
 
   const paid_on = cells.paidDate(row);
   const balance = cells.cents(row, 'balance');

@@ -66,7 +66,13 @@ function terms({ invoice, client }: InvoiceDocument) {
 
   return pdfTable({
     plain: true,
-    columns: [{ width: 44 }, { width: 4 }, { width: 16 }, { width: 16 }, { width: 20, align: 'right' }],
+    columns: [
+      { width: 44 },
+      { width: 4 },
+      { width: 16 },
+      { width: 16 },
+      { width: 20, align: 'right' },
+    ],
     rows: [
       [
         recipient,

@@ -7,4 +7,3 @@ export * from './payment';
 export * from './repeats';
 export { RECURRENCE_LABELS, type Recurrence } from './schedule';
 export * from './status';
-export * from './steps';

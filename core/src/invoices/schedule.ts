@@ -43,7 +43,8 @@ export function firstRunFrom(period: Period, start: Day, day: Day): Day {
 }
 
 /** Every server that makes an invoice's repeat for a day makes this same row. */
-export const repeatId = (invoiceId: string, day: Day) => derivedId('invoice repeat', invoiceId, day);
+export const repeatId = (invoiceId: string, day: Day) =>
+  derivedId('invoice repeat', invoiceId, day);
 
 /**
  * An invoice's schedule, with its next run moved past the repeats that exist, deleted ones too.

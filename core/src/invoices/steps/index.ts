@@ -1,7 +1,7 @@
-import type { PushStep } from '../../sync';
 import { keepEmailStatus, settleSchedules, settleTotals } from './settle-derived';
 import { settleNumbers } from './settle-numbers';
 import { settlePayments } from './settle-payments';
+import type { PushStep } from '../../sync';
 
 export const INVOICE_STEPS: readonly PushStep[] = [
   { settle: settleTotals },

@@ -16,7 +16,10 @@ export async function settleTotals(ledger: Ledger): Promise<void> {
 export async function settleSchedules(ledger: Ledger): Promise<void> {
   const ids = ledger
     .written('invoices')
-    .flatMap(({ row }) => [row.recurrence === 'none' && !row.next_run ? null : row.id, row.parent_id])
+    .flatMap(({ row }) => [
+      row.recurrence === 'none' && !row.next_run ? null : row.id,
+      row.parent_id,
+    ])
     .filter((id) => id !== null);
   if (ids.length === 0) return;
 

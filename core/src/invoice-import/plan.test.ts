@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+import { totalsOf } from '../books';
+import { markPaid } from '../invoices';
+import { makeBooks, makeRow } from '../testing';
+import { invoiceImportChanges, planInvoiceImport } from './plan';
+import { guessMapping, openInvoiceFile, readInvoices } from './read';
+
+function invoicesOf(tool) {
+  const table = openInvoiceFile(readFileSync(new URL(`fixtures/${tool}.csv`, import.meta.url)));
+  return readInvoices(table, guessMapping(table), 'America/New_York').invoices;
+}
+
+function withChanges(books, changes) {
+  const tables = Object.entries(changes).map(([table, drafts]) => [
+    table,
+    [...books[table], ...drafts.map((draft) => makeRow(table, draft))],
+  ]);
+  return { ...books, ...Object.fromEntries(tables) };
+}
+
+const imported = (books, tool, bookIncome) =>
+  withChanges(books, invoiceImportChanges(planInvoiceImport(books, invoicesOf(tool)), bookIncome));
+
+test('creates only the clients that are missing, and books no income unasked', () => {
+  const dentist = makeRow('clients', { name: 'MOSSGROVE  dental' });
+  const books = imported(makeBooks({ clients: [dentist] }), 'invoice_ninja', false);
+
+  expect(books.clients.map(({ name, email }) => [name, email])).toEqual([
+    ['MOSSGROVE  dental', null],
+    ['Tarnwick Books LLC', 'pay@tarnwick.example'],
+    ['Bram Ostrevale', 'bram@example.org'],
+  ]);
+  expect(books.invoices.filter(({ client_id }) => client_id === dentist.id)).toHaveLength(2);
+  expect(books.entries).toEqual([]);
+});
+
+test('a second import adds nothing, even after an edit or a delete', () => {
+  const books = imported(makeBooks(), 'stripe_invoices', true);
+  books.invoices[0].number = 'Renamed';
+  books.invoices[1].deleted_at = '2027-01-01T00:00:00Z';
+
+  expect(planInvoiceImport(books, invoicesOf('stripe_invoices'))).toEqual({
+    invoices: [],
+    newClients: [],
+    alreadyHere: 6,
+  });
+});
+
+test('skips an invoice that was typed in, and renumbers one whose number is taken', () => {
+  const client = makeRow('clients', { name: 'Tarnwick Books LLC' });
+  const invoices = ['61', '62'].map((number) =>
+    makeRow('invoices', { number, client_id: client.id }),
+  );
+  const plan = planInvoiceImport(
+    makeBooks({ clients: [client], invoices }),
+    invoicesOf('invoice_ninja'),
+  );
+
+  expect(plan.alreadyHere).toBe(1);
+  expect(plan.invoices.map(({ newNumber }) => newNumber)).toEqual(['62-1', '63', '64']);
+});
+
+test('books payments without their sales tax, and later only the rest of a part-paid invoice', () => {
+  const books = imported(makeBooks(), 'xero', true);
+  expect(totalsOf(books).income_cents).toBe(180_000 + 80_000);
+
+  const partPaid = books.invoices.find(({ number }) => number === 'INV-0072');
+  expect(markPaid(books, partPaid, '2026-12-01').entries).toMatchObject([
+    { amount_cents: 150_000 },
+  ]);
+});

@@ -1,0 +1,37 @@
+import {
+  dateOrderOf,
+  guessMapping,
+  INVOICE_FIELD_LABELS,
+  missingFields,
+  openInvoiceFile,
+  readInvoices,
+} from '@bookkeeping/core/invoice-import';
+import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
+
+import type { Reader } from '../read';
+
+export const read: Reader = (bytes, warn) => {
+  const table = openInvoiceFile(bytes);
+  const mapping = guessMapping(table);
+  const missing = missingFields(mapping.columns).map((field) => INVOICE_FIELD_LABELS[field]);
+  if (missing.length > 0) throw new Error(`No column was found for: ${missing.join(', ')}.`);
+
+  const { doubt } = dateOrderOf(table, mapping.columns);
+  if (doubt) warn(doubt);
+  const { invoices, skipped } = readInvoices(table, mapping, DEFAULT_TIME_ZONE);
+  for (const { line, reason } of skipped) warn(`line ${line}: ${reason}`);
+
+  return {
+    invoices: invoices.map(
+      ({ number, client, issue_date, due_date, total_cents, status, paid_cents }) => ({
+        number,
+        client,
+        issue_date,
+        due_date,
+        total_cents,
+        status,
+        paid_cents,
+      }),
+    ),
+  };
+};
