@@ -9,6 +9,7 @@ export * from './rows/client';
 export * from './rows/conflict';
 export * from './rows/entry';
 export * from './rows/goal';
+export * from './rows/import';
 export * from './rows/invoice';
 export * from './rows/profile';
 export * from './rows/receipt';

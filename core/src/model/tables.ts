@@ -6,6 +6,7 @@ import { clientSchema } from './rows/client';
 import { conflictSchema } from './rows/conflict';
 import { entrySchema } from './rows/entry';
 import { goalSchema } from './rows/goal';
+import { importSchema } from './rows/import';
 import { invoiceSchema } from './rows/invoice';
 import { profileSchema, type Profile } from './rows/profile';
 import { receiptSchema } from './rows/receipt';
@@ -22,6 +23,7 @@ export const TABLE_SCHEMAS = {
   clients: clientSchema,
   receipts: receiptSchema,
   invoices: invoiceSchema,
+  imports: importSchema,
   entries: entrySchema,
   trips: tripSchema,
   tax_payments: taxPaymentSchema,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import * as field from '../fields';
 import { sumOf } from '../money';
 import { entryType } from './category';
+import { originSchema } from './import';
 import { rowSchema, type RowOf } from './row';
 
 export const paymentMethod = z.enum(['cash', 'card', 'bank', 'check', 'other']);
@@ -45,6 +46,7 @@ export const entrySchema = rowSchema({
   /** The label of the statement that the entry came from. */
   account: field.optional(field.text('name')),
   import_key: field.optional(field.text('line')),
+  origin: field.optional(originSchema),
 }).refine(
   ({ splits, amount_cents }) =>
     !splits?.length || sumOf(splits, (part) => part.amount_cents) === amount_cents,

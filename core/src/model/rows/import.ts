@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import * as field from '../fields';
+import { rowSchema, type RowOf } from './row';
+
+/** How a statement's file is read. */
+const mappingSchema = z.object({
+  /** "bank", "card" or the name of a payment processor. */
+  source: field.requiredText('name'),
+  /** The position of each column that is used, by its role. */
+  columns: z.record(field.text('name'), z.int().min(0).max(10_000)),
+  date_order: z.enum(['month_first', 'day_first']),
+  /** True reads the file's positive amounts as money out. */
+  flip_signs: z.boolean(),
+});
+
+/** One imported statement. An account's latest import also remembers how to read its files. */
+export const importSchema = rowSchema({
+  account: field.requiredText('name'),
+  file_name: field.text('line'),
+  imported_at: field.instant,
+  /** The same for files with the same columns. */
+  layout: field.text('name'),
+  mapping: mappingSchema,
+});
+
+export type Import = RowOf<typeof importSchema>;
+
+/** What an entry keeps of the statement that listed it. */
+export const originSchema = z.object({
+  import_id: field.id,
+  /** True if the entry was in the books before the statement. */
+  matched: z.boolean().optional(),
+  /** The bank's own category. */
+  label: field.text('name').optional(),
+  /** The payment processor on the other side of a bank's or a card's row. */
+  processor: field.text('name').optional(),
+  /** The category that the entry gave up because its processor's statement counts the money. */
+  former_category_id: field.id.optional(),
+});
+
+export type Origin = z.output<typeof originSchema>;
