@@ -1,0 +1,3 @@
+export type { TextFragment } from './lines';
+export * from './parse';
+export { keptSize } from './photo-size';
