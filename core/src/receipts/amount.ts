@@ -10,12 +10,14 @@ export function readAmount(all: readonly Figure[]): Reading<number> | null {
   const printedSum = largest(figures.filter(({ cents }) => sums.includes(cents)));
   const total = largest(withRole(figures, 'total').filter((one) => !wasTendered(one, figures)));
 
-  if (!total) return guess(printedSum?.cents ?? amountPaid(figures) ?? sums[0] ?? anyPrice(figures));
+  if (!total)
+    return guess(printedSum?.cents ?? amountPaid(figures) ?? sums[0] ?? anyPrice(figures));
   if (sums.length === 0 || sums.includes(total.cents)) {
     return { value: total.cents, confidence: total.negative ? GUESS : total.confidence };
   }
   // A tip can raise a total, but none lowers or doubles it: that takes a misread digit or line.
-  const misread = printedSum && (total.cents < printedSum.cents || total.cents > 2 * printedSum.cents);
+  const misread =
+    printedSum && (total.cents < printedSum.cents || total.cents > 2 * printedSum.cents);
   return guess(misread ? printedSum.cents : total.cents);
 }
 

@@ -9,14 +9,26 @@ const ROLES = [
     /saving|saved|points|(reward|card|account|remaining|new|previous|beginning|ending)bal|(total|number|no)(of)?(items?sold|qty|quantity|gal|volume)|taxable|nontax/,
   ],
   ['change', /(?<!oil|ex)change|cashback|^(cg|chg|chng)$/],
-  ['subtotal', /s[uo]b.?t(ot|tl|l$)|ubtot|^(net(total|sales?|amount)|(items?|merchandise)total)$|beforetax|pretax/],
+  [
+    'subtotal',
+    /s[uo]b.?t(ot|t|l$)|ubtot|^(net(total|sales?|amount)|(items?|merchandise)total)$|beforetax|pretax/,
+  ],
   ['total', /(tot|amount|due).*(incl|with|after|plus)/],
   ['discount', /discount|coupon|promo|^disc$/],
   ['tax', /tax(?!i)|^(tx|txtl|vat|gst|hst)$/],
-  ['extra', /tips?$|^tip|gratu|^grat|s(e?rv|vc)(ice)?(charge|chg|fee)|surcharge|(?<!cof|tof)fees?$|shipping|^delivery(charge)?$/],
+  [
+    'extra',
+    /tips?$|^tip|gratu|^grat|s(e?rv|vc)(ice)?(charge|chg|fee)|surcharge|(?<!cof|tof)fees?$|shipping|^delivery(charge)?$/,
+  ],
   ['tender', /tend(ered|er)?$|received/],
-  ['total', /t[oae]ta[li]|[ot]otl|^otal|^(tot|tl)$|ttl$|(amount|amt|bal|payment)due|^(balance|due)|topay$|^(fuel)?sale$/],
-  ['tender', /cash(?!ier|ew|mere)|visa|master|amex|americanexpress|discover|debit|credit|^(card|atm|mc|paid|payment|check)|amount|^amt|paid$/],
+  [
+    'total',
+    /t[oae]ta[li]|[ot]otl|^otal|^(tot|tl)$|ttl$|(amount|amt|bal|payment)due|^(balance|due)|topay$|^(fuel)?sale$/,
+  ],
+  [
+    'tender',
+    /cash(?!ier|ew|mere)|visa|master|amex|americanexpress|discover|debit|credit|^(card|atm|mc|paid|payment|check)|amount|^amt|paid$/,
+  ],
 ] as const;
 
 type Role = (typeof ROLES)[number][0] | 'suggestion' | 'item';
@@ -35,7 +47,8 @@ export interface Figure {
 // Exactly two decimals, so never gallons, a price per gallon, a rate or a date.
 const AMOUNT =
   /(-\s?)?(?:\$\s?|(?<![\d.,]))(\d{1,3}(?:,\d{3})+|\d{1,6}|(?<![a-z]))(?: ?\. ?|,)(\d\d)(?!\d|\s?%|[./]\d)(-(?!\d))?/gi;
-const TIP_GUIDE = /sugges|tip(guide|calc|table)|gratuity(guide|calc)|convenience$|quickguide|addatip|^tiptotal$/;
+const TIP_GUIDE =
+  /sugges|tip(guide|calc|table)|gratuity(guide|calc)|convenience$|quickguide|addatip|^tiptotal$/;
 const TIP_GUIDE_LINES = 8;
 
 export const hasAmount = (text: string) => text.search(AMOUNT) >= 0;
@@ -74,7 +87,9 @@ function figuresOn(line: Line, lineIndex: number, above: Line | undefined): Figu
     const cents = Number(dollars.replaceAll(',', '') + fraction);
     if (cents > MAX_CENTS) return [];
     const negative = Boolean(minusBefore ?? minusAfter);
-    return [{ role: roleOf(label), label, cents, negative, confidence: line.confidence, lineIndex }];
+    return [
+      { role: roleOf(label), label, cents, negative, confidence: line.confidence, lineIndex },
+    ];
   });
 }
 

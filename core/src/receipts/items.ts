@@ -8,7 +8,10 @@ const FUEL = /\b(unleaded|unld?|diesel|midgrade|(regular|plus|premium)(?= |$))/i
 const QUANTITY_OR_CODE = /^(\d\d?[/-]\d\d?([/-]\d+)?|[^a-z]*?1(?!\d|\/))\s*|\s*\d{6,}\s*[A-Z]?$/gi;
 
 /** The names of what has a price above the totals. */
-export function readItems(lines: readonly Line[], figures: readonly Figure[]): Reading<string> | null {
+export function readItems(
+  lines: readonly Line[],
+  figures: readonly Figure[],
+): Reading<string> | null {
   const end = figures.findIndex(({ role }) => role === 'subtotal' || role === 'total');
   const priced = figures.slice(0, end < 0 ? undefined : end).filter(isPurchase);
   const names = new Set(priced.map(({ label }) => itemName(label)));
@@ -21,7 +24,10 @@ export function readItems(lines: readonly Line[], figures: readonly Figure[]): R
 }
 
 const isPurchase = ({ role, label, negative }: Figure) =>
-  ['item', 'extra'].includes(role) && !negative && squash(label).length > 2 && !UNIT_PRICE.test(itemName(label));
+  ['item', 'extra'].includes(role) &&
+  !negative &&
+  squash(label).length > 2 &&
+  !UNIT_PRICE.test(itemName(label));
 
 const itemName = (label: string) =>
   repairWords(label)

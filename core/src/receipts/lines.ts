@@ -16,6 +16,8 @@ export interface Line {
   text: string;
   /** That of its least certain fragment. */
   confidence: number;
+  left: number;
+  right: number;
 }
 
 /** What the parser made of one field. */
@@ -50,7 +52,8 @@ export function joinLines(found: readonly TextFragment[]): Line[] {
     }),
   );
   for (const { a, b } of pairs.sort((first, second) => first.gap - second.gap)) {
-    if (a.line === b.line || a.line.some((one) => b.line.some((two) => stacked(one, two)))) continue;
+    if (a.line === b.line || a.line.some((one) => b.line.some((two) => stacked(one, two))))
+      continue;
     const line = [...a.line, ...b.line];
     for (const piece of pieces) if (line.includes(piece.fragment)) piece.line = line;
   }
@@ -98,5 +101,7 @@ function toLine(fragments: TextFragment[]): Line {
       .replace(/[\s\0]+/g, ' ')
       .trim(),
     confidence: Math.min(...fragments.map(({ confidence = 1 }) => confidence)),
+    left: Math.min(...fragments.map(({ box }) => box.x)),
+    right: Math.max(...fragments.map(({ box }) => box.x + box.width)),
   };
 }

@@ -26,7 +26,9 @@ export function readPaymentMethod(
     const value = methodNamed(line.text);
     const amount = figures.find(({ lineIndex }) => lineIndex === index);
     const unused = amount?.cents === 0 || amount?.role === 'change';
-    return value && !unused ? [{ value, confidence: line.confidence, cents: amount?.cents ?? 0 }] : [];
+    return value && !unused
+      ? [{ value, confidence: line.confidence, cents: amount?.cents ?? 0 }]
+      : [];
   });
 
   const [main] = mentions.sort((a, b) => b.cents - a.cents);

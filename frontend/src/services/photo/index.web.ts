@@ -18,5 +18,5 @@ export async function scalePhoto(source: string): Promise<Photo> {
 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   const bytes = new Uint8Array(await jpeg.arrayBuffer());
-  return { uri: URL.createObjectURL(jpeg), bytes, mimeType: 'image/jpeg' };
+  return { uri: URL.createObjectURL(jpeg), bytes, type: 'image/jpeg' };
 }

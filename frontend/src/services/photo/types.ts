@@ -2,7 +2,7 @@
 export interface Photo {
   uri: string;
   bytes: Uint8Array;
-  mimeType: 'image/jpeg';
+  type: 'image/jpeg';
 }
 
 export const JPEG_QUALITY = 0.75;

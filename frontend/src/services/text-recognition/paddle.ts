@@ -31,7 +31,7 @@ const DETECTION_PIXELS = 750_000;
 const MAX_LINES = 400;
 const SAMPLE_LINES = 4;
 const LEGIBLE_CONFIDENCE = 0.85;
-const LIKELY_SPACE = 0.05;
+const LIKELY_SPACE = 0.12;
 
 export async function loadPaddle(models: PaddleModels) {
   // Threads need cross-origin isolation, which plain http on a home network cannot have.

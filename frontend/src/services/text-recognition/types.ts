@@ -15,9 +15,7 @@ export type RecognizeText = (
 ) => Promise<TextFragment[]>;
 
 export type WorkerMessage =
-  | { progress: RecognitionProgress }
-  | { fragments: TextFragment[] }
-  | { error: string };
+  { progress: RecognitionProgress } | { fragments: TextFragment[] } | { error: string };
 
 export const NEEDS_CONNECTION = 'The first scan in a browser needs a connection.';
 export const ENGINE_FAILED = 'Text recognition did not work on this device.';

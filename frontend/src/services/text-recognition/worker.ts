@@ -13,7 +13,11 @@ async function decode(jpeg: BlobPart): Promise<Pixels> {
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) throw new Error('No canvas');
   context.drawImage(bitmap, 0, 0);
-  return { width, height, data: new Uint8Array(context.getImageData(0, 0, width, height).data.buffer) };
+  return {
+    width,
+    height,
+    data: new Uint8Array(context.getImageData(0, 0, width, height).data.buffer),
+  };
 }
 
 async function answer(jpeg: BlobPart): Promise<WorkerMessage> {
