@@ -7,11 +7,8 @@ import { checkFileSize } from '@bookkeeping/core/imports';
 export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unknown;
 
 const READERS: Record<string, () => Promise<{ read: Reader }>> = {
-<<<<<<< Updated upstream
   invoices: () => import('./readers/invoices'),
-=======
   receipt: () => import('./readers/receipt'),
->>>>>>> Stashed changes
 };
 
 const [kind = '', ...files] = process.argv.slice(2);
