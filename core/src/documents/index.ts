@@ -1,5 +1,12 @@
 export * from './csv';
 export * from './html';
 export * from './page';
-export { BODY_STYLE, CELL_PADDING, CLASS_STYLES, PAGE, TAG_STYLES } from './page-style';
+export {
+  BODY_STYLE,
+  CELL_PADDING,
+  CLASS_STYLES,
+  PAGE,
+  PREVIEW_WIDTH,
+  TAG_STYLES,
+} from './page-style';
 export * from './pdfmake';

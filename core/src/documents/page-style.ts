@@ -2,6 +2,9 @@
 
 export const PAGE = { width: 612, height: 792, margin: 48 } as const;
 
+/** The page's width on a screen, in pixels. */
+export const PREVIEW_WIDTH = (PAGE.width * 4) / 3;
+
 export const COLORS = {
   ink: '#111827',
   muted: '#5b6779',
@@ -57,7 +60,7 @@ function cssRule(selector: string, style: TextStyle): string {
 export const PAGE_CSS = [
   `@page{size:letter;margin:${PAGE.margin}pt}`,
   'body{font-family:system-ui,sans-serif;line-height:1.3;overflow-wrap:anywhere;print-color-adjust:exact;-webkit-print-color-adjust:exact}',
-  '@media print{body{margin:0}}',
+  `html{background:white}body{margin:${PAGE.margin}pt}@media print{body{margin:0}}`,
   'table{width:100%;table-layout:fixed;border-collapse:collapse}',
   'tr{break-inside:avoid}th{text-align:left}td{padding:0;vertical-align:top}',
   `.ruled th,.ruled td{padding:${CELL_PADDING}pt;border-bottom:0.5pt solid ${COLORS.line}}`,

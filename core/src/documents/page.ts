@@ -1,5 +1,5 @@
 import { html, type Html, type HtmlValue } from './html';
-import { PAGE_CSS } from './page-style';
+import { PAGE_CSS, PREVIEW_WIDTH } from './page-style';
 
 /** A document that loads nothing and runs nothing, whoever opens it. */
 const CONTENT_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
@@ -57,7 +57,7 @@ export function pdfPage({ title, body }: { title: string; body: HtmlValue }): st
   // prettier-ignore
   const page = html`<!doctype html><html lang="en"><head><meta charset="utf-8" />
     <meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}" />
-    <meta name="viewport" content="width=720" />
+    <meta name="viewport" content="width=${PREVIEW_WIDTH}" />
     <title>${title}</title><style>${PAGE_CSS}</style></head><body>${body}</body></html>`;
 
   // pdfmake would print a template's indentation as empty lines.

@@ -35,9 +35,11 @@ export const INVOICE_FIELD_LABELS = {
 export type InvoiceField = keyof typeof INVOICE_FIELD_LABELS;
 export type InvoiceColumns = Columns<InvoiceField>;
 
-/** A whole column name. A unit may follow it, as in "Date (UTC)" or "Amount (USD)". */
+/** A whole column name, with or without its spaces. A unit may follow, as in "Date (UTC)". */
 const named = (...names: string[]) =>
-  names.map((name) => new RegExp(`^(?:${name})(?: (?:utc|gmt|usd|us|in usd))?$`));
+  names.map(
+    (name) => new RegExp(`^(?:${name.replace(/ \??/g, ' ?')})(?: (?:utc|gmt|usd|us|in usd))?$`),
+  );
 
 const PAYER = '(?:client|customer|contact|recipient|payer|buyer|bill(?:ed)? to|billing)';
 

@@ -4,10 +4,10 @@ import {
   field,
   formatMoney,
   INVOICE_TOO_LARGE,
-  invoiceLineSchema,
   lineCents,
   MAX_CENTS,
   MAX_INVOICE_LINES,
+  MAX_QUANTITY,
   sumOf,
   type InvoiceLine,
 } from '../model';
@@ -23,7 +23,8 @@ export interface Figures {
 
 const UNDESCRIBED = 'Services';
 
-const isLine = (line: InvoiceLine) => invoiceLineSchema.safeParse(line).success;
+const isLine = ({ qty, unit_cents }: InvoiceLine) =>
+  qty > 0 && unit_cents > 0 && unit_cents <= MAX_CENTS;
 const distinct = <Value>(values: Value[]) => [...new Set(values)];
 
 function readRow(row: TableRow, cells: Cells) {
@@ -32,16 +33,16 @@ function readRow(row: TableRow, cells: Cells) {
   const description = distinct([cells.text(row, 'item'), cells.text(row, 'description')])
     .filter(Boolean)
     .join(': ');
-  const priced = { description, qty: cells.quantity(row), unit_cents: cents(row, 'unit_price') };
-  const { qty, unit_cents } = priced;
+  const qty = cells.quantity(row);
+  const unit_cents = cents(row, 'unit_price');
   const computed =
-    unit_cents !== null && Number.isFinite(qty * 1e9) ? lineCents({ qty, unit_cents }) : null;
+    unit_cents !== null && Math.abs(qty) <= MAX_QUANTITY ? lineCents({ qty, unit_cents }) : null;
   const amount = cents(row, 'line_amount') ?? computed;
   if (amount === null && unit_cents !== null && !cells.has('total')) {
     throw new RowProblem(row, `Quantity “${cells.text(row, 'quantity')}” is not a number.`);
   }
   const tax = (cells.cents(row, 'tax') ?? 0) + (cells.cents(row, 'second_tax') ?? 0);
-  return { ...priced, computed, amount, tax, total };
+  return { description, qty, unit_cents, computed, amount, tax, total };
 }
 type ReadRow = ReturnType<typeof readRow>;
 

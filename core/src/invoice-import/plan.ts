@@ -97,9 +97,15 @@ function changesOf(planned: PlannedInvoice, bookIncome: boolean) {
   const { id, client_id, status, issue_date, lines, total_cents, paid_cents } = planned;
   const isPaid = status === 'paid';
   const paidOn = planned.paid_on ?? issue_date;
-  const entryId = isPaid ? incomeEntryId(id) : derivedId('invoice part payment', id);
+  const isBooked = bookIncome && paid_cents > 0;
+  const entryId = isBooked && isPaid ? incomeEntryId(id) : null;
   const invoice = {
-    ...{ id, client_id, status, issue_date, lines, total_cents },
+    id,
+    client_id,
+    status,
+    issue_date,
+    lines,
+    total_cents,
     number: planned.newNumber,
     due_date: planned.due_date ?? addDays(issue_date, DEFAULT_DAYS_TO_PAY),
     tax_pct: 0,
@@ -107,13 +113,18 @@ function changesOf(planned: PlannedInvoice, bookIncome: boolean) {
     imported_tax_cents: planned.tax_cents,
     prepaid_cents: isPaid ? 0 : paid_cents,
     create_only: true,
-    ...(isPaid && paidFields(paidOn, bookIncome ? entryId : null)),
+    ...(isPaid && paidFields(paidOn, entryId)),
   };
-  if (!bookIncome || paid_cents === 0) return { invoice, entries: [] };
+  if (!isBooked) return { invoice, entries: [] };
 
   // A part payment stays unlinked: an invoice's one linked entry is the one that settles it.
-  const link = { id: entryId, invoice_id: isPaid ? id : null, create_only: true };
-  return { invoice, entries: [{ ...paymentEntry(invoice, paid_cents, paidOn), ...link }] };
+  const entry = {
+    id: entryId ?? derivedId('invoice part payment', id),
+    invoice_id: isPaid ? id : null,
+    create_only: true,
+    ...paymentEntry(invoice, paid_cents, paidOn),
+  };
+  return { invoice, entries: [entry] };
 }
 
 /** `bookIncome` also records the payments, for a user whose books do not have them yet. */

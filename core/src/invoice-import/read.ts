@@ -79,10 +79,11 @@ function readInvoice(rows: Rows, cells: Cells): FileInvoice {
   const currency = cells.text(row, 'currency');
   if (NOT_AN_INVOICE.test(type) && !/invoice/i.test(type))
     throw problem(`“${type}” is not an invoice.`);
-  if (currency && !US_DOLLARS.test(currency))
+  if (currency && !US_DOLLARS.test(currency.normalize('NFKC')))
     throw problem(`It is in ${currency}, not US dollars.`);
 
-  const email = field.email.safeParse(cells.text(row, 'email')).data ?? null;
+  const address = cells.text(row, 'email');
+  const email = address && field.email.safeParse(address).success ? address : null;
   const client = cells.text(row, 'client') || email;
   const number = cells.text(row, 'number') || null;
   const issue_date = cells.issueDate(row);

@@ -17,7 +17,3 @@ export const stopRepeating = (invoice: Invoice): Changes => ({
 export const voidInvoice = (invoice: Invoice): Changes => ({
   invoices: [{ ...invoice, ...NO_REPEAT, status: 'void', renumbered_from: null }],
 });
-
-export const deleteDraft = (invoice: Invoice, now: string): Changes => ({
-  invoices: [{ ...invoice, deleted_at: now }],
-});

@@ -4,6 +4,7 @@ import { nameKey, totalsBy } from '../books';
 import {
   clientSchema,
   field,
+  isLive,
   live,
   optionalInput,
   textInput,
@@ -21,15 +22,23 @@ export interface ClientYear {
 }
 
 export const sortClients = (clients: readonly Client[]): Client[] =>
-  live(clients).sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  clients
+    .map((client) => ({ client, key: nameKey(client.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ client }) => client);
 
-/** What each client paid in a year. Card and platform payments are reported by the platform. */
+/**
+ * What each client paid in a year. Card and platform payments are reported by the platform.
+ * A deleted client stays in the list for as long as an invoice or an entry names it.
+ */
 export function clientYears(
-  books: Books<'clients' | 'entries' | 'categories'>,
+  books: Books<'clients' | 'invoices' | 'entries' | 'categories'>,
   { year, today, thresholdCents }: { year: number; today: Day; thresholdCents: number },
 ): ClientYear[] {
   const totals = totalsBy(books, yearToDate(year, today), (entry) => entry.client_id);
-  return sortClients(books.clients).map((client) => {
+  const named = new Set(live([...books.invoices, ...books.entries]).map((row) => row.client_id));
+  const listed = books.clients.filter((client) => isLive(client) || named.has(client.id));
+  return sortClients(listed).map((client) => {
     const paid_cents = totals.get(client.id)?.income_cents ?? 0;
     const owesForm =
       client.form_expected && client.paid_via === 'direct' && paid_cents >= thresholdCents;

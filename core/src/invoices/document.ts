@@ -10,7 +10,7 @@ import {
   type Invoice,
   type Profile,
 } from '../model';
-import { balanceOf } from './status';
+import { balanceOf, isOpen } from './status';
 
 export interface InvoiceDocument {
   invoice: Invoice;
@@ -19,6 +19,9 @@ export interface InvoiceDocument {
   /** The logo as a data address. */
   logo?: string;
 }
+
+/** The pictures that every PDF engine can draw. */
+export const LOGO_TYPES = ['image/png', 'image/jpeg'];
 
 export const formatQuantity = (qty: number) =>
   qty.toLocaleString('en-US', { maximumFractionDigits: 6 });
@@ -38,8 +41,6 @@ export function invoiceSummary(invoice: Invoice): [label: string, cents: number]
   return rows;
 }
 
-const isPayable = ({ status }: Invoice) => status === 'draft' || status === 'sent';
-
 function heading({ invoice, profile, logo }: InvoiceDocument) {
   const fit = JSON.stringify({ fit: [160, 56], margin: [0, 0, 0, 8] });
   const business = html`${logo && html`<img src="${logo}" alt="" data-pdfmake="${fit}" />`}
@@ -54,7 +55,7 @@ function heading({ invoice, profile, logo }: InvoiceDocument) {
 }
 
 function terms({ invoice, client }: InvoiceDocument) {
-  const [label, figure] = isPayable(invoice)
+  const [label, figure] = isOpen(invoice)
     ? ['AMOUNT DUE', formatMoney(balanceOf(invoice))]
     : ['STATUS', invoice.status === 'paid' ? 'Paid' : 'Void'];
   const recipient = html`<h3>BILL TO</h3>
@@ -109,7 +110,7 @@ function charges(invoice: Invoice) {
 
 export function invoicePage(document: InvoiceDocument): string {
   const { invoice, profile } = document;
-  const link = isPayable(invoice) && profile.payment_link;
+  const link = isOpen(invoice) && profile.payment_link;
   return pdfPage({
     title: `Invoice ${invoice.number}`,
     body: [
@@ -118,7 +119,7 @@ export function invoicePage(document: InvoiceDocument): string {
       charges(invoice),
       link &&
         html`<h3>PAY ONLINE</h3>
-          <p><a href="${link}">${link}</a></p>`,
+          <p><a href="${link}" target="_blank">${link}</a></p>`,
       invoice.notes &&
         html`<h3>NOTES</h3>
           <p>${multiline(invoice.notes)}</p>`,
@@ -126,8 +127,8 @@ export function invoicePage(document: InvoiceDocument): string {
   });
 }
 
-export const invoiceFileName = ({ number }: Invoice) =>
-  `Invoice-${number.replace(/[^\w-]+/g, '-').slice(0, 60)}.pdf`;
+export const invoiceFileName = ({ number }: Invoice, extension = 'pdf') =>
+  `Invoice-${number.replace(/[^\w-]+/g, '-').slice(0, 60)}.${extension}`;
 
 /** The mail that carries a repeat. */
 export function invoiceMail({ invoice, profile }: InvoiceDocument) {

@@ -9,7 +9,6 @@ import {
   invoiceLineSchema,
   invoiceSchema,
   invoiceTotals,
-  lineCents,
   MAX_CENTS,
   numberInput,
   optionalInput,
@@ -106,15 +105,11 @@ const pricedLineInput = lineInput.extend({ description: z.string() });
 
 /** The figures of a form as it is typed. A line that cannot be read yet counts as nothing. */
 export function typedTotals(text: Pick<InvoiceFormText, 'lines' | 'tax_pct'>, opened?: Invoice) {
-  const lines = text.lines.map((line) => pricedLineInput.safeParse(line).data);
-  return {
-    line_cents: lines.map((line) => (line ? lineCents(line) : 0)),
-    ...invoiceTotals({
-      lines: lines.filter((line) => line !== undefined),
-      tax_pct: taxInput.safeParse(text.tax_pct).data ?? 0,
-      imported_tax_cents: opened?.imported_tax_cents,
-    }),
-  };
+  return invoiceTotals({
+    lines: text.lines.flatMap((line) => pricedLineInput.safeParse(line).data ?? []),
+    tax_pct: taxInput.safeParse(text.tax_pct).data ?? 0,
+    imported_tax_cents: opened?.imported_tax_cents,
+  });
 }
 
 /** A schedule that is new or changed starts from today: it bills nobody for the past. */

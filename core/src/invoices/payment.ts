@@ -1,8 +1,11 @@
+import * as z from 'zod';
+
 import { CATEGORY_IDS, partsOf, uncategorizedId } from '../books';
 import {
   addDays,
   byId,
   derivedId,
+  field,
   invoiceTotals,
   isLive,
   scaleCents,
@@ -65,6 +68,9 @@ export const paidFields = (day: Day, income_entry_id: string | null) => ({
   income_entry_id,
 });
 
+export const paymentFormSchema = (today: Day) =>
+  z.object({ day: field.day.refine((day) => day <= today, 'Must not be in the future') });
+
 export function markPaid(books: Books<'entries'>, invoice: Invoice, day: Day): Changes {
   const balance = balanceOf(invoice);
   if (balance === 0) return { invoices: [{ ...invoice, ...paidFields(day, null) }] };
@@ -126,10 +132,11 @@ export function linkDeposit(books: Books<'categories'>, invoice: Invoice, deposi
 }
 
 /** Deletes an entry that Mark paid made, and only unlinks a deposit. */
-export const releaseEntry = (entry: Entry, invoiceId: string, now: string): Entry =>
-  isMadeByMarkPaid(entry, invoiceId)
-    ? { ...entry, deleted_at: now }
-    : { ...entry, invoice_id: null };
+export const releaseEntry = (entry: Entry, invoiceId: string, now: string): Entry => ({
+  ...entry,
+  invoice_id: null,
+  deleted_at: isMadeByMarkPaid(entry, invoiceId) ? now : entry.deleted_at,
+});
 
 export function markUnpaid(books: Books<'entries'>, invoice: Invoice, now: string): Changes {
   const status = invoice.sent_at || invoice.imported ? 'sent' : 'draft';

@@ -1,14 +1,16 @@
+import { invoiceAllowance } from '../access';
 import {
   addDays,
   byId,
+  calendarOf,
   daysBetween,
-  invoiceSchema,
+  DEFAULT_TIME_ZONE,
   isLive,
-  type Books,
   type Client,
   type Day,
   type Invoice,
 } from '../model';
+import type { Ledger } from '../sync';
 import { NumberBook } from './numbers';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';
 
@@ -16,15 +18,6 @@ import { firstRunFrom, repeatId, scheduleOf } from './schedule';
 const MAX_REPEATS_PER_RUN = 500;
 
 const MAX_DAYS_TO_PAY = 3_650;
-
-export interface RepeatRun {
-  today: Day;
-  now: string;
-  /** Whether the server can send mail. */
-  canMail: boolean;
-  /** How many more invoices the user's plan allows. */
-  allowance: number;
-}
 
 /** Whether auto-send mails a repeat, or only files it under Sent. */
 export const isMailed = (client: Client | undefined, canMail: boolean) =>
@@ -46,28 +39,45 @@ function dueRuns(invoices: readonly Invoice[], today: Day, limit: number) {
   return runs.sort((a, b) => a.day.localeCompare(b.day)).slice(0, limit);
 }
 
-/** One new invoice for every run up to today that has none yet, the oldest first. */
-export function dueRepeats(books: Books<'invoices' | 'clients'>, run: RepeatRun): Invoice[] {
-  const runs = dueRuns(books.invoices, run.today, Math.min(run.allowance, MAX_REPEATS_PER_RUN));
-  const numbers = new NumberBook(books.invoices);
-  const clients = byId(books.clients);
+function repeatOf(source: Invoice, day: Day) {
+  const { client_id, lines, tax_pct, imported_tax_cents, total_cents, notes } = source;
+  const daysToPay = daysBetween(source.issue_date, source.due_date);
+  return {
+    id: repeatId(source.id, day),
+    parent_id: source.id,
+    issue_date: day,
+    due_date: addDays(day, Math.min(Math.max(daysToPay, 0), MAX_DAYS_TO_PAY)),
+    client_id,
+    lines,
+    tax_pct,
+    imported_tax_cents,
+    total_cents,
+    notes,
+  };
+}
 
-  return runs.map(({ source, day }) => {
-    const { client_id, lines, tax_pct, imported_tax_cents, total_cents, notes } = source;
-    const daysToPay = Math.max(0, daysBetween(source.issue_date, source.due_date));
-    return invoiceSchema.parse({
-      ...{ client_id, lines, tax_pct, imported_tax_cents, total_cents, notes },
-      id: repeatId(source.id, day),
-      updated_at: run.now,
-      parent_id: source.id,
+/**
+ * Makes one invoice for every run up to the owner's today that has none yet, the oldest first, as
+ * far as the plan allows. `canMail` tells whether the server can send mail.
+ */
+export async function makeRepeats(ledger: Ledger, canMail: boolean): Promise<void> {
+  const { now } = ledger;
+  const profile = await ledger.find('profiles', ledger.userId);
+  const invoices = await ledger.all('invoices');
+  const today = calendarOf(profile?.time_zone ?? DEFAULT_TIME_ZONE)(Date.parse(now));
+  const allowed = profile ? invoiceAllowance(profile, invoices).left(now) : Infinity;
+  const numbers = new NumberBook(invoices);
+
+  for (const { source, day } of dueRuns(invoices, today, Math.min(allowed, MAX_REPEATS_PER_RUN))) {
+    const client = await ledger.find('clients', source.client_id);
+    await ledger.derive('invoices', {
+      ...repeatOf(source, day),
       number: numbers.takeNextLike(source.number),
-      issue_date: day,
-      due_date: addDays(day, Math.min(daysToPay, MAX_DAYS_TO_PAY)),
       ...(source.auto_send && {
         status: 'sent',
-        sent_at: run.now,
-        email_status: isMailed(clients.get(client_id), run.canMail) ? 'waiting' : null,
+        sent_at: now,
+        email_status: isMailed(client, canMail) ? 'waiting' : null,
       }),
     });
-  });
+  }
 }

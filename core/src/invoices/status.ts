@@ -1,17 +1,13 @@
 import { countOf, daysBetween, isLive, sumOf, type Day, type Invoice } from '../model';
 
-export const INVOICE_TABS = ['draft', 'sent', 'overdue', 'paid'] as const;
-export type InvoiceTab = (typeof INVOICE_TABS)[number];
+export const TAB_LABELS = { draft: 'Draft', sent: 'Sent', paid: 'Paid', overdue: 'Overdue' };
+export type InvoiceTab = keyof typeof TAB_LABELS;
 
-export type InvoiceStanding = InvoiceTab | 'void';
+export const STANDING_LABELS = { ...TAB_LABELS, void: 'Void' };
+export type InvoiceStanding = keyof typeof STANDING_LABELS;
 
-export const STANDING_LABELS: Record<InvoiceStanding, string> = {
-  draft: 'Draft',
-  sent: 'Sent',
-  overdue: 'Overdue',
-  paid: 'Paid',
-  void: 'Void',
-};
+/** Whether an invoice can still be changed, sent and paid. */
+export const isOpen = ({ status }: Invoice) => status === 'draft' || status === 'sent';
 
 export const standingOf = ({ status, due_date }: Invoice, today: Day): InvoiceStanding =>
   status === 'sent' && today > due_date ? 'overdue' : status;
@@ -63,3 +59,8 @@ export function invoicesByTab(
     paid: groups.paid.sort(newestFirst),
   };
 }
+
+const MOST_PRESSING_FIRST = ['overdue', 'sent', 'draft', 'paid'] as const;
+
+export const firstTabOf = (byTab: Record<InvoiceTab, Invoice[]>): InvoiceTab =>
+  MOST_PRESSING_FIRST.find((tab) => byTab[tab].length > 0) ?? 'draft';

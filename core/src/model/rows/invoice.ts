@@ -5,11 +5,12 @@ import { formatMoney, MAX_CENTS, percentOf, scaleCents, sumOf } from '../money';
 import { rowSchema, type RowOf } from './row';
 
 export const MAX_INVOICE_LINES = 500;
+export const MAX_QUANTITY = 1_000_000;
 
 export const invoiceLineSchema = z.object({
   id: field.id.optional(),
   description: field.text('note'),
-  qty: z.number('Enter a quantity').positive('Must be more than 0').max(1_000_000, 'Too large'),
+  qty: z.number('Enter a quantity').positive('Must be more than 0').max(MAX_QUANTITY, 'Too large'),
   unit_cents: field.cents,
 });
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
