@@ -183,10 +183,11 @@ export function guessColumns(header: readonly string[], rows: readonly TableRow[
 const hasAmounts = ({ total, line_amount, unit_price }: InvoiceColumns) =>
   (total ?? line_amount ?? unit_price) !== undefined;
 
-/** The fields that need a column before anything can be read. */
+/** The fields that need a column before anything can be read. An email can name a client. */
 export function missingFields(columns: InvoiceColumns): InvoiceField[] {
-  const missing = (['client', 'issue_date'] as const).filter(
-    (field) => columns[field] === undefined,
-  );
-  return hasAmounts(columns) ? missing : [...missing, 'total'];
+  const missing: InvoiceField[] = [];
+  if ((columns.client ?? columns.email) === undefined) missing.push('client');
+  if (columns.issue_date === undefined) missing.push('issue_date');
+  if (!hasAmounts(columns)) missing.push('total');
+  return missing;
 }

@@ -2,7 +2,7 @@ import { nameKey } from '../books';
 import { FileError, findDateOrder, readTable, textOfFile, type TableRow } from '../imports/table';
 import { field, type Day } from '../model';
 import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
-import { COLUMN_NAMES, datesIn, guessColumns, type InvoiceColumns } from './columns';
+import { COLUMN_NAMES, datesIn, guessColumns, missingFields, type InvoiceColumns } from './columns';
 import { figuresOf, type Figures, type Rows } from './figures';
 import { invoicesOfLedger } from './ledger-export';
 import { standingOf, type Standing } from './standing';
@@ -111,8 +111,9 @@ export function readInvoices(table: InvoiceTable, mapping: InvoiceMapping, timeZ
   const cells = cellsOf(table, mapping, timeZone);
   const invoices: FileInvoice[] = [];
   const skipped: SkippedRow[] = [];
+  const isMapped = missingFields(mapping.columns).length === 0;
 
-  for (const rows of groupRows(table, cells)) {
+  for (const rows of isMapped ? groupRows(table, cells) : []) {
     try {
       invoices.push(readInvoice(rows, cells));
     } catch (error) {

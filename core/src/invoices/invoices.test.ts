@@ -15,7 +15,7 @@ const NOW = '2026-04-10T15:00:00.000Z';
 const line = (qty, unit_cents) => ({ description: 'Work', qty, unit_cents });
 
 function priced(lines, fields = {}) {
-  const invoice = makeRow('invoices', { lines, status: 'sent', sent_at: NOW, ...fields });
+  const invoice = makeRow('invoices', { lines, status: 'sent', ...fields });
   return { ...invoice, total_cents: invoiceTotals(invoice).total_cents };
 }
 const pageOf = (invoice, more = {}) =>

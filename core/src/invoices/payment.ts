@@ -60,12 +60,21 @@ export const paymentEntry = (invoice: Payable, amount_cents: number, date: Day) 
     note: `Invoice ${invoice.number}`,
   }) satisfies Omit<Draft<'entries'>, 'id'>;
 
+// The same on every device that records a payment, so that they do not conflict.
+const noonOf = (day: Day) => `${day}T12:00:00.000Z`;
+
 export const paidFields = (day: Day, income_entry_id: string | null) => ({
   status: 'paid' as const,
   paid_on: day,
-  // The same on every device that records this payment, so that they do not conflict.
-  paid_at: `${day}T12:00:00.000Z`,
+  paid_at: noonOf(day),
   income_entry_id,
+});
+
+/** `sent_at` is what tells, when a payment is undone, that the invoice was no draft. */
+const asPaid = (invoice: Invoice, day: Day, entryId: string | null): Invoice => ({
+  ...invoice,
+  ...paidFields(day, entryId),
+  sent_at: invoice.sent_at ?? (invoice.status === 'sent' ? noonOf(invoice.issue_date) : null),
 });
 
 export const paymentFormSchema = (today: Day) =>
@@ -73,7 +82,7 @@ export const paymentFormSchema = (today: Day) =>
 
 export function markPaid(books: Books<'entries'>, invoice: Invoice, day: Day): Changes {
   const balance = balanceOf(invoice);
-  if (balance === 0) return { invoices: [{ ...invoice, ...paidFields(day, null) }] };
+  if (balance === 0) return { invoices: [asPaid(invoice, day, null)] };
 
   const id = incomeEntryId(invoice.id);
   const entry = {
@@ -83,7 +92,7 @@ export function markPaid(books: Books<'entries'>, invoice: Invoice, day: Day): C
     invoice_id: invoice.id,
     deleted_at: null,
   };
-  return { invoices: [{ ...invoice, ...paidFields(day, id) }], entries: [entry] };
+  return { invoices: [asPaid(invoice, day, id)], entries: [entry] };
 }
 
 /** Income in the books that could be this invoice's payment, the most recent first. */
@@ -117,7 +126,7 @@ export function linkDeposit(books: Books<'categories'>, invoice: Invoice, deposi
       : salesTaxSplits(invoice, deposit.amount_cents, category_id);
 
   return {
-    invoices: [{ ...invoice, ...paidFields(deposit.date, deposit.id) }],
+    invoices: [asPaid(invoice, deposit.date, deposit.id)],
     entries: [
       {
         ...deposit,
