@@ -19,6 +19,7 @@ import {
   type EntryType,
 } from '../model';
 import { CATEGORY_IDS } from './default-categories';
+import type { Payee } from './payees';
 
 const row = entrySchema.shape;
 
@@ -55,6 +56,12 @@ export type CheckedEntryForm = z.output<typeof entryFields>;
 export const unassignedCents = ({ amount, splits }: Pick<EntryFormValues, 'amount' | 'splits'>) =>
   (parseAmount(amount) ?? 0) - sumOf(splits, (part) => parseAmount(part.amount) ?? 0);
 
+/** A new part of a split, which starts with what is left. */
+export function nextPart(values: Pick<EntryFormValues, 'amount' | 'splits'>) {
+  const left = unassignedCents(values);
+  return { amount: left > 0 ? plainAmount(left) : '', category_id: '', business_pct: '100' };
+}
+
 export const describeUnassigned = (cents: number) =>
   cents > 0 ? `${formatMoney(cents)} left to assign` : `${formatMoney(-cents)} over the amount`;
 
@@ -73,15 +80,19 @@ export const entryFormSchema = z
   });
 
 /** An expense starts with no category, since a guess would decide its deduction. */
-export const startingCategory = (type: EntryType) =>
-  type === 'income' ? CATEGORY_IDS.clientWork : '';
+const startingCategory = (type: EntryType) => (type === 'income' ? CATEGORY_IDS.clientWork : '');
+
+/** How a new entry is filed until the user chooses: as its payee's last one was. */
+export const usualFiling = (type: EntryType, payee?: Payee) => ({
+  category_id: payee?.last?.category_id ?? startingCategory(type),
+  business_pct: String((type === 'expense' ? payee?.last?.business_pct : undefined) ?? 100),
+});
 
 export const blankEntryValues = (type: EntryType, date: Day): EntryFormValues => ({
   type,
   date,
   amount: '',
-  category_id: startingCategory(type),
-  business_pct: '100',
+  ...usualFiling(type),
   vendor: '',
   client: '',
   payment_method: type === 'income' ? 'bank' : 'card',
@@ -120,3 +131,21 @@ export const duplicateValues = (entry: Entry, books: Books<'clients'>, today: Da
   date: today,
   receipt_id: null,
 });
+
+/** The form as the other type. A category has one type, so only `opened`'s own can come back. */
+export function withType(
+  values: EntryFormValues,
+  type: EntryType,
+  opened?: Entry,
+): EntryFormValues {
+  if (type === values.type) return values;
+  const filingOf = (part?: EntryPart) =>
+    part && opened?.type === type ? partValues(part) : usualFiling(type);
+  return {
+    ...values,
+    ...filingOf(opened),
+    type,
+    amount: values.amount,
+    splits: values.splits.map(({ amount }, at) => ({ ...filingOf(opened?.splits?.[at]), amount })),
+  };
+}

@@ -1,7 +1,10 @@
-import { live, type Books, type Changes, type Draft, type Entry } from '../model';
+import { NIL } from 'uuid';
+
+import { entrySchema, live, type Books, type Changes, type Draft, type Entry } from '../model';
 import { isUncategorized } from './categories';
-import type { CheckedEntryForm } from './entry-form';
+import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
 import { nameKey } from './payees';
+import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {
   books: Books<'entries' | 'clients' | 'receipts'>;
@@ -45,20 +48,25 @@ const toPart = ({ amount, category_id, business_pct }: CheckedEntryForm['splits'
   business_pct,
 });
 
+function typedFields(form: CheckedEntryForm) {
+  const { type, date, vendor, payment_method, note, items, refund } = form;
+  const splits = form.splits.length ? form.splits.map(toPart) : null;
+  return { ...toPart(form), type, date, vendor, payment_method, note, items, refund, splits };
+}
+
 /** Everything that saving the entry form writes: the entry, a new client and the receipts. */
 export function entryChanges(form: CheckedEntryForm, context: SaveContext): Changes {
   const { opened, newId } = context;
-  const { type, date, vendor, payment_method, note, items, refund, new_receipt } = form;
+  const { new_receipt } = form;
   const client = resolveClient(form, context);
   const receipt_id = new_receipt?.id ?? form.receipt_id;
   const isFiled = !isUncategorized(form.category_id) || form.splits.length > 0;
 
   const entry: Draft<'entries'> = {
     ...(opened ?? { id: newId() }),
-    ...toPart(form),
-    ...{ type, date, vendor, payment_method, note, items, refund, receipt_id },
+    ...typedFields(form),
     client_id: client.id,
-    splits: form.splits.length ? form.splits.map(toPart) : null,
+    receipt_id,
     reviewed: isFiled || (opened?.reviewed ?? true),
   };
   return {
@@ -66,4 +74,13 @@ export function entryChanges(form: CheckedEntryForm, context: SaveContext): Chan
     clients: client.created ? [client.created] : [],
     receipts: [...(new_receipt ? [new_receipt] : []), ...droppedReceipts(receipt_id, context)],
   };
+}
+
+const UNSAVED = { id: NIL, updated_at: '1970-01-01T00:00:00Z' };
+
+/** What the form would add to the totals, or null while it cannot be saved. */
+export function previewTotals(values: EntryFormValues, books: Books<'categories'>): Totals | null {
+  const form = entryFormSchema.safeParse(values).data;
+  const entry = form && entrySchema.safeParse({ ...UNSAVED, ...typedFields(form) }).data;
+  return entry ? totalsOf({ ...books, entries: [entry] }) : null;
 }

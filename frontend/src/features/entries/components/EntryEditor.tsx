@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Column, Columns, Screen } from '@/components/ui';
+import { useToday } from '@/hooks/use-today';
+import { blankEntryValues, type EntryFormValues } from '@bookkeeping/core/books';
+import type { Entry } from '@bookkeeping/core/model';
+
+import { useEntryForm } from '../hooks/use-entry-form';
+import { EntryActions } from './form/EntryActions';
+import { EntryFields, type DoubtfulFields } from './form/EntryFields';
+import { HowItCounts } from './form/HowItCounts';
+
+interface EntryEditorProps {
+  title?: string;
+  /** The entry to edit, as it was when the screen opened. Without it, the form adds one. */
+  opened?: Entry;
+  initial?: Partial<EntryFormValues>;
+  /** Pre-filled fields that the user should check. */
+  doubtful?: DoubtfulFields;
+  /** Stands above the form until it is saved. */
+  notice?: ReactNode;
+  /** Offers "Save and add another", and gets what the next entry starts with. */
+  onAddAnother?: (kept: Partial<EntryFormValues>) => void;
+}
+
+/** The whole screen that adds or edits an entry. It goes back once that is saved. */
+export function EntryEditor({
+  title,
+  opened,
+  initial,
+  doubtful = [],
+  notice,
+  onAddAnother,
+}: EntryEditorProps) {
+  const today = useToday();
+  const [values] = useState(() => ({
+    ...blankEntryValues(initial?.type ?? 'expense', today),
+    ...initial,
+  }));
+  const { form, saveThen, leave } = useEntryForm(values, opened);
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const close = () => leave('/entries');
+  const saveAndClose = () => saveThen(close);
+
+  const footer = (
+    <View className="flex-row flex-wrap justify-end gap-2">
+      {onAddAnother && (
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          className="grow md:grow-0"
+          onPress={() =>
+            saveThen(({ type, date, payment_method }) =>
+              onAddAnother({ type, date, payment_method }),
+            )
+          }
+        />
+      )}
+      <Button
+        label="Save"
+        busy={isSubmitting}
+        className="grow-[3] md:w-48 md:grow-0"
+        onPress={saveAndClose}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      eyebrow="Entries"
+      title={title ?? (opened ? 'Edit entry' : 'New entry')}
+      back="/entries"
+      footer={footer}
+    >
+      {!isSubmitting && !isSubmitSuccessful && notice}
+      <Columns>
+        <Column main>
+          <EntryFields form={form} opened={opened} doubtful={doubtful} onSubmit={saveAndClose} />
+        </Column>
+        <Column>
+          <HowItCounts form={form} />
+          {opened && <EntryActions entry={opened} onDeleted={close} />}
+        </Column>
+      </Columns>
+    </Screen>
+  );
+}
