@@ -1,4 +1,13 @@
+export { applyPush, settle } from './apply-push';
 export type * from './books-store';
+export { fieldLabel } from './check-row';
+export * from './conflicts';
+export * from './engine';
+export * from './local-books';
+export * from './open-ledger';
 export * from './ports';
 export type * from './push-step';
+export * from './serially';
+export * from './stand-in-server';
+export { undoCreation, wasUndone } from './version';
 export * from './wire';

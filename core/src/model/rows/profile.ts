@@ -32,10 +32,10 @@ export const profileSchema = rowSchema({
 });
 
 /** Set by the server alone. */
-export interface PlanFields {
+export type PlanFields = {
   trial_started_at?: string;
   pro_active?: boolean;
   pro_expires_at?: string | null;
-}
+};
 
 export type Profile = RowOf<typeof profileSchema> & PlanFields;

@@ -19,9 +19,9 @@ export const rowSchema = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.object({ ...syncFields, ...shape });
 
 /** Set by the server alone, so a row that has not synced yet lacks them. */
-export interface ServerFields {
+export type ServerFields = {
   user_id?: string;
   created_at?: string;
-}
+};
 
 export type RowOf<Schema extends z.ZodType> = z.output<Schema> & ServerFields;

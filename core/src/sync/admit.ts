@@ -1,0 +1,98 @@
+// The first half of a push: which of the rows are fit to be merged.
+import { field, TABLE_NAMES, type Books, type TableName } from '../model';
+import { checkRow, isTableName } from './check-row';
+import type { OpenLedger } from './open-ledger';
+import type { PushStep } from './push-step';
+import { ORIGIN_REV, stampOf, toInstant } from './version';
+import type { PushRequest, PushResult, SyncRow } from './wire';
+
+export interface Arrival {
+  table: TableName;
+  /** As it came, perhaps with fields left out. */
+  sent: Record<string, unknown>;
+  /** Checked and complete. */
+  row: SyncRow;
+  createOnly: boolean;
+}
+
+const ONE_ROW_TABLES: readonly TableName[] = ['profiles', 'bucket_plans'];
+const UTC_INSTANT = /^.{19}(\.\d{1,6})?Z$/;
+
+const asObject = (value: unknown) => Object(value) as Record<string, unknown>;
+const hasValidId = (sent: Record<string, unknown>): sent is { id: string } =>
+  field.id.safeParse(sent.id).success;
+
+const rejection = (table: string, id: unknown, reason: string): PushResult => ({
+  table,
+  id: typeof id === 'string' ? id : '',
+  status: 'rejected',
+  reason,
+});
+
+export async function admit(ledger: OpenLedger, request: PushRequest, steps: readonly PushStep[]) {
+  const arrivals: Arrival[] = [];
+  const rejections: PushResult[] = [];
+
+  for (const [table, rows] of Object.entries(request.changes)) {
+    const sentRows = rows.map(asObject);
+    if (!isTableName(table)) {
+      const reason = 'This server does not keep this kind of record. It may need an update.';
+      for (const sent of sentRows) rejections.push(rejection(table, sent.id, reason));
+      continue;
+    }
+    const ids = sentRows.filter(hasValidId).map(({ id }) => id);
+    await ledger.load(table, ids);
+    const earlier = new Map<unknown, SyncRow>();
+    for (const sent of sentRows) {
+      const base = earlier.get(sent.id) ?? ledger.peek(table, sent.id as string);
+      const arrival = complete(ledger, table, sent, base, request.refill);
+      if (typeof arrival === 'string') {
+        rejections.push(rejection(table, sent.id, arrival));
+      } else {
+        arrivals.push(arrival);
+        earlier.set(sent.id, arrival.row);
+      }
+    }
+  }
+
+  const refused = request.refill ? [] : await refusals(ledger, arrivals, steps);
+  const refusedKeys = new Map(refused.map((refusal) => [refusal.table + refusal.id, refusal]));
+  for (const { table, id, reason } of refusedKeys.values()) {
+    rejections.push(rejection(table, id, reason));
+  }
+  const isAllowed = ({ table, row }: Arrival) => !refusedKeys.has(table + row.id);
+  return { arrivals: refused.length > 0 ? arrivals.filter(isAllowed) : arrivals, rejections };
+}
+
+/** A field that is left out stays as it is in `base`, or takes its default. */
+function complete(
+  ledger: OpenLedger,
+  table: TableName,
+  sent: Record<string, unknown>,
+  base: SyncRow | undefined,
+  refill = false,
+): Arrival | string {
+  const { updated_at, rev, revs } = sent;
+  const checked = checkRow(table, base ? { ...base, ...sent, updated_at, rev, revs } : sent);
+  if (typeof checked === 'string') return checked;
+  if (ONE_ROW_TABLES.includes(table) && checked.id !== ledger.userId) {
+    return 'The id of this record must be the id of its user.';
+  }
+  if (table === 'conflicts' && !base && !refill) return 'Only the server makes conflicts.';
+
+  const row = base ? { ...base, ...checked } : Object.assign(checked, ledger.serverFields(table));
+  if (!UTC_INSTANT.test(row.updated_at)) row.updated_at = toInstant(Math.max(0, stampOf(row)));
+  const createOnly = sent.create_only === true;
+  // A script that edits an untouched row and sends it back whole has made no rev of its own.
+  if (row.rev === ORIGIN_REV && !createOnly) row.rev = null;
+  return { table, sent, row, createOnly };
+}
+
+async function refusals(ledger: OpenLedger, arrivals: Arrival[], steps: readonly PushStep[]) {
+  const created = Object.fromEntries(TABLE_NAMES.map((table) => [table, [] as SyncRow[]]));
+  for (const { table, row } of arrivals) if (!ledger.peek(table, row.id)) created[table]?.push(row);
+
+  const refused = [];
+  for (const step of steps) refused.push(await step.refuse?.(created as unknown as Books, ledger));
+  return refused.flatMap((list) => list ?? []);
+}

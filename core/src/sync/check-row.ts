@@ -1,0 +1,19 @@
+import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '../model';
+import type { SyncRow } from './wire';
+
+export const isTableName = (name: string): name is TableName =>
+  TABLE_NAMES.includes(name as TableName);
+
+/** "amount_cents" gives "Amount". */
+export function fieldLabel(field: string): string {
+  const words = field.replace(/_(cents|id|key)$/, '').replace(/_pct$/, ' %');
+  return words.charAt(0).toUpperCase() + words.slice(1).replaceAll('_', ' ');
+}
+
+/** Gives the row with its defaults and without unknown fields, or a reason that is fit to show. */
+export function checkRow(table: TableName, candidate: unknown): SyncRow | string {
+  const { data, error } = TABLE_SCHEMAS[table].safeParse(candidate);
+  if (data) return data;
+  const { path = [], message = 'Not valid' } = error.issues[0] ?? {};
+  return path.length > 0 ? `${fieldLabel(String(path[0]))}: ${message}` : message;
+}

@@ -1,0 +1,112 @@
+import { LocalState, type Operation } from './local-state';
+import type { SyncClock, SyncStorage } from './ports';
+import { serially } from './serially';
+
+const ITEMS_PER_RECORD = 5_000;
+const SPARE_ITEMS = 2_000;
+const QUIET_MS = 3_000;
+
+/** Looks at the state and says what to change. It runs again if another tab wrote first. */
+export type Plan = (state: LocalState, position: number) => Operation[];
+
+/** Keeps the state in memory equal to the replay of the stored operations. */
+export class Journal {
+  readonly state = new LocalState();
+  private readonly listeners = new Set<() => void>();
+  private readonly inTurn = serially();
+  private position = 0;
+  private storedItems = 0;
+  private isOpen = true;
+  private cancelCompaction?: () => void;
+  private readonly unwatch?: () => void;
+
+  constructor(
+    private readonly storage: SyncStorage,
+    private readonly clock: SyncClock,
+  ) {
+    // If this read fails, the next write finds out that it is behind.
+    this.unwatch = storage.watch?.(() => void this.catchUp().catch(() => {}));
+  }
+
+  /** Rises with every change. */
+  get version(): number {
+    return this.position;
+  }
+
+  /** Takes in what other tabs have stored. */
+  catchUp(): Promise<boolean> {
+    return this.inTurn(() => this.replay());
+  }
+
+  /** The state changes only once the operations are stored. */
+  update(plan: Plan): Promise<void> {
+    return this.inTurn(() => this.write(plan));
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Resolves when the last write has ended. None starts afterwards. */
+  close(): Promise<void> {
+    this.unwatch?.();
+    return this.inTurn(async () => {
+      this.isOpen = false;
+      this.cancelCompaction?.();
+    });
+  }
+
+  private async replay(): Promise<boolean> {
+    const records = this.isOpen ? await this.storage.readAfter(this.position) : [];
+    const last = records.at(-1);
+    if (!last) return false;
+    const operations = records.map(({ text }): Operation => JSON.parse(text));
+    this.advance(operations, last.position);
+    return true;
+  }
+
+  private async write(plan: Plan): Promise<void> {
+    while (this.isOpen) {
+      const operations = plan(this.state, this.position).flatMap(toRecords);
+      if (operations.length === 0) return;
+      const texts = operations.map((operation) => JSON.stringify(operation));
+      const dropEarlier = operations[0]?.op === 'reset';
+      if (await this.storage.append(this.position, texts, { dropEarlier })) {
+        this.advance(operations, this.position + texts.length);
+        return this.compactWhenQuiet();
+      }
+      if (!(await this.replay())) break;
+    }
+    throw new Error('These books are no longer open on this device. Sign in again.');
+  }
+
+  private advance(operations: Operation[], position: number): void {
+    for (const operation of operations) {
+      if (operation.op === 'reset') this.storedItems = 0;
+      this.storedItems += 'items' in operation ? operation.items.length : 1;
+      this.state.apply(operation);
+    }
+    this.position = position;
+    for (const listener of this.listeners) listener();
+  }
+
+  private compactWhenQuiet(): void {
+    this.cancelCompaction?.();
+    const isWasteful = () => this.storedItems > 1.5 * this.state.size + SPARE_ITEMS;
+    if (!isWasteful()) return;
+    // A failure, such as a full disk, leaves the journal as it was; the next write tries again.
+    const compact = () =>
+      this.update((state) => (isWasteful() ? state.snapshot() : [])).catch(() => {});
+    this.cancelCompaction = this.clock.setTimer(compact, QUIET_MS);
+  }
+}
+
+/** Keeps each record small enough for a phone, and drops an operation with nothing in it. */
+function toRecords(operation: Operation): Operation[] {
+  if (!('items' in operation)) return [operation];
+  return Array.from({ length: Math.ceil(operation.items.length / ITEMS_PER_RECORD) }, (_, n) => {
+    const items = operation.items.slice(n * ITEMS_PER_RECORD, (n + 1) * ITEMS_PER_RECORD);
+    return { ...operation, items } as Operation;
+  });
+}

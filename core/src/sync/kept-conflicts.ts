@@ -1,0 +1,89 @@
+import { derivedId, type TableName } from '../model';
+import type { Arrival } from './admit';
+import type { OpenLedger } from './open-ledger';
+import { ORIGIN_REV, stampOf, toInstant, versionOf } from './version';
+import type { SyncRow } from './wire';
+
+const lostIn = (conflict: SyncRow) => conflict.lost as SyncRow;
+
+// A refilled conflict comes from a device, so its inner row may be anything.
+const isWellFormed = (conflict: SyncRow) =>
+  Array.isArray(lostIn(conflict).revs) && typeof lostIn(conflict).updated_at === 'string';
+
+/** The conflicts of the rows in one push. */
+export class KeptConflicts {
+  private readonly idsByRow = new Map<string, Set<string>>();
+
+  private constructor(private readonly ledger: OpenLedger) {}
+
+  static async load(ledger: OpenLedger, arrivals: Arrival[]): Promise<KeptConflicts> {
+    const conflicts = new KeptConflicts(ledger);
+    const ids = arrivals.flatMap(({ table, row }) => (ledger.peek(table, row.id) ? row.id : []));
+    for (const conflict of await ledger.where('conflicts', 'row_id', ids)) {
+      conflicts.index(conflict as SyncRow);
+    }
+    return conflicts;
+  }
+
+  losersOf(table: TableName, rowId: string): SyncRow[] {
+    return this.of(table, rowId).map(lostIn);
+  }
+
+  holding(table: TableName, version: SyncRow): SyncRow | undefined {
+    const name = versionOf(version);
+    return this.of(table, version.id).find((conflict) => versionOf(lostIn(conflict)) === name);
+  }
+
+  keep(table: TableName, lost: SyncRow): void {
+    if (this.holding(table, lost)) return;
+    this.add({
+      id: derivedId('conflict', table, lost.id, versionOf(lost)),
+      updated_at: this.ledger.now,
+      deleted_at: null,
+      rev: ORIGIN_REV,
+      revs: [],
+      table,
+      row_id: lost.id,
+      lost,
+      ...this.ledger.serverFields('conflicts'),
+    });
+  }
+
+  /** A loser that its own author has since edited leaves nothing to decide. */
+  dismissAncestorsOf(table: TableName, row: SyncRow): void {
+    for (const conflict of this.of(table, row.id)) {
+      const name = versionOf(lostIn(conflict));
+      if (conflict.deleted_at || name === row.rev || !row.revs.includes(name)) continue;
+      this.ledger.put('conflicts', { ...conflict, deleted_at: this.ledger.now });
+    }
+  }
+
+  /** A device may dismiss a conflict, or return one that a backup lacked, and nothing else. */
+  receive(pushed: SyncRow): SyncRow | undefined {
+    const stored = this.ledger.peek('conflicts', pushed.id);
+    if (!stored) return this.add(pushed);
+    if (stored.deleted_at || !pushed.deleted_at) {
+      return versionOf(stored) === versionOf(pushed) ? stored : undefined;
+    }
+    const { deleted_at, rev, revs } = pushed;
+    const updated_at = toInstant(Math.max(stampOf(pushed), stampOf(stored)));
+    return this.add({ ...stored, deleted_at, updated_at, rev, revs });
+  }
+
+  private add(conflict: SyncRow): SyncRow {
+    this.ledger.put('conflicts', conflict);
+    this.index(conflict);
+    return conflict;
+  }
+
+  private index(conflict: SyncRow): void {
+    if (!isWellFormed(conflict)) return;
+    const key = `${conflict.table}/${conflict.row_id}`;
+    this.idsByRow.set(key, (this.idsByRow.get(key) ?? new Set<string>()).add(conflict.id));
+  }
+
+  private of(table: TableName, rowId: string): SyncRow[] {
+    const ids = this.idsByRow.get(`${table}/${rowId}`) ?? [];
+    return [...ids].flatMap((id) => this.ledger.peek('conflicts', id) ?? []);
+  }
+}

@@ -1,0 +1,113 @@
+import { TABLE_SCHEMAS, type Draft, type Row, type TableName } from '../model';
+import type { Ledger, Written } from './push-step';
+import { ORIGIN_REV } from './version';
+import type { SyncRow } from './wire';
+
+/** One user's stored rows. */
+export interface RowSource {
+  all(table: TableName): Promise<SyncRow[]>;
+  where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]>;
+}
+
+class TableView {
+  /** What the source holds, as far as it was asked; undefined records that a row is absent. */
+  readonly stored = new Map<string, SyncRow | undefined>();
+  readonly writes = new Map<string, SyncRow>();
+  complete = false;
+}
+
+/** A ledger that gathers its writes in memory, for its owner to store when the work is done. */
+export class OpenLedger implements Ledger {
+  private readonly views = new Map<TableName, TableView>();
+
+  constructor(
+    private readonly source: RowSource,
+    readonly userId: string,
+    readonly now: string,
+  ) {}
+
+  /** Fetches rows in one go, so that `peek` can answer for them. */
+  async load(table: TableName, ids: readonly string[]): Promise<void> {
+    const { stored, complete } = this.view(table);
+    const missing = complete ? [] : ids.filter((id) => !stored.has(id));
+    if (missing.length === 0) return;
+    const found = await this.source.where(table, 'id', missing);
+    for (const id of missing) stored.set(id, undefined);
+    for (const row of found) stored.set(row.id, row);
+  }
+
+  peek(table: TableName, id: string): SyncRow | undefined {
+    const { stored, writes } = this.view(table);
+    return writes.get(id) ?? stored.get(id);
+  }
+
+  put(table: TableName, row: SyncRow): void {
+    this.view(table).writes.set(row.id, row);
+  }
+
+  /** What the server alone sets on a new row. */
+  serverFields(table: TableName) {
+    const fields = { user_id: this.userId, created_at: this.now };
+    if (table !== 'profiles') return fields;
+    return { ...fields, trial_started_at: this.now, pro_active: false, pro_expires_at: null };
+  }
+
+  /** The rows to store, for each table that has any. */
+  changes(): [TableName, SyncRow[]][] {
+    return [...this.views]
+      .filter(([, { writes }]) => writes.size > 0)
+      .map(([table, { writes }]) => [table, [...writes.values()]]);
+  }
+
+  async find<T extends TableName>(table: T, id: string) {
+    await this.load(table, [id]);
+    return this.peek(table, id) as Row<T> | undefined;
+  }
+
+  async where<T extends TableName>(table: T, field: string, values: readonly string[]) {
+    if (values.length === 0) return [];
+    const wanted = new Set<unknown>(values);
+    const found = await this.source.where(table, field, values);
+    return this.withWrites(table, found).filter((row) => wanted.has(row[field])) as Row<T>[];
+  }
+
+  async all<T extends TableName>(table: T) {
+    const view = this.view(table);
+    const rows = view.complete
+      ? [...view.stored.values()].filter((row) => row !== undefined)
+      : await this.source.all(table);
+    view.complete = true;
+    return this.withWrites(table, rows) as Row<T>[];
+  }
+
+  written<T extends TableName>(table: T) {
+    const { stored, writes } = this.view(table);
+    return [...writes.values()].map((row) => ({ row, before: stored.get(row.id) })) as Written<T>[];
+  }
+
+  async derive<T extends TableName>(table: T, row: Draft<T> | Row<T>): Promise<void> {
+    const { id } = row as { id: string };
+    await this.load(table, [id]);
+    const current = this.peek(table, id);
+    if (current) {
+      const { updated_at, rev, revs } = current;
+      this.put(table, { ...current, ...row, updated_at, rev, revs });
+    } else {
+      const version = { updated_at: this.now, rev: ORIGIN_REV, revs: [] };
+      const created = TABLE_SCHEMAS[table].parse({ ...row, ...version });
+      this.put(table, { ...created, ...this.serverFields(table) });
+    }
+  }
+
+  private withWrites(table: TableName, found: SyncRow[]): SyncRow[] {
+    const { stored, writes } = this.view(table);
+    for (const row of found) stored.set(row.id, row);
+    return [...found.filter(({ id }) => !writes.has(id)), ...writes.values()];
+  }
+
+  private view(table: TableName): TableView {
+    let view = this.views.get(table);
+    if (!view) this.views.set(table, (view = new TableView()));
+    return view;
+  }
+}

@@ -1,0 +1,101 @@
+// Turns drafts into pending versions, each of which names the version that it was made against.
+import { MAX_ANCESTORS, TABLE_NAMES, type Changes, type TableName } from '../model';
+import { checkRow } from './check-row';
+import type { Plan } from './journal';
+import type { Pending } from './local-state';
+import {
+  ancestorList,
+  lineageOf,
+  ORIGIN_REV,
+  stampOf,
+  toInstant,
+  UNDO_SUFFIX,
+  versionOf,
+  wasUndone,
+} from './version';
+import type { SyncRow } from './wire';
+
+/** The tab or app that is saving. */
+export interface Author {
+  nowMs: number;
+  newRev(): string;
+  made(rev: string): boolean;
+}
+
+type AnyDraft = Partial<SyncRow> & { id: string };
+
+export const planSave =
+  (changes: Changes, author: Author): Plan =>
+  (state, position) => {
+    const now = toInstant(author.nowMs);
+    return TABLE_NAMES.map((table) => {
+      const { confirmed, outbox } = state.table(table);
+      const queued = new Map<string, Pending[]>();
+
+      for (const draft of (changes[table] ?? []) as readonly AnyDraft[]) {
+        const versions = queued.get(draft.id) ?? outbox.get(draft.id) ?? [];
+        const last = versions.at(-1);
+        const onServer = confirmed.get(draft.id);
+        const current = last?.row ?? onServer;
+        if (draft.create_only && current && !wasUndone(current)) continue;
+
+        const parent = current && parentOf(draft, current, author);
+        const replacesLast = last !== undefined && parent === last.row;
+        const neverSent = replacesLast && last.savedAt > state.progress.sentThrough;
+        const row = contentOf(table, draft, current, {
+          updated_at:
+            parent && stampOf(parent) >= author.nowMs ? toInstant(stampOf(parent) + 1) : now,
+          rev: revFor(draft, current, author),
+          revs: parent ? ancestors(neverSent ? parent.revs : lineageOf(parent), onServer) : [],
+        });
+        const others = replacesLast ? versions.slice(0, -1) : versions;
+        queued.set(draft.id, [...others, { row, savedAt: position + 1 }]);
+      }
+      return { op: 'queue', table, items: [...queued] };
+    });
+  };
+
+/** The version that the draft replaces knowingly: the one it opened, if another has come since. */
+function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
+  if (draft.create_only || !draft.updated_at || !draft.revs) return current;
+  const opened = draft as SyncRow;
+  if (versionOf(opened) === versionOf(current)) return current;
+  const seen = lineageOf(opened);
+  const isSeen = (rev: string) => seen.includes(rev) || author.made(rev);
+  return lineageOf(current).every(isSeen) ? current : opened;
+}
+
+function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): string {
+  if (draft.create_only && !current) return ORIGIN_REV;
+  return draft.undoes_creation ? author.newRev() + UNDO_SUFFIX : author.newRev();
+}
+
+/** However many edits fail to go up, the list still names the version that the server has. */
+function ancestors(lineage: string[], onServer: SyncRow | undefined): string[] {
+  const revs = ancestorList(lineage);
+  const base = onServer && versionOf(onServer);
+  const fellOff = base !== undefined && lineage.includes(base) && !revs.includes(base);
+  return fellOff ? [...revs.slice(0, MAX_ANCESTORS - 1), base] : revs;
+}
+
+/** Fields that the draft leaves out stay as they are, those of a newer release included. */
+function contentOf(
+  table: TableName,
+  draft: AnyDraft,
+  current: SyncRow | undefined,
+  version: Pick<SyncRow, 'updated_at' | 'rev' | 'revs'>,
+): SyncRow {
+  const base = current?.deleted_at && !draft.updated_at ? undefined : current;
+  const checked = checkRow(table, { ...base, ...draft, ...version });
+  if (typeof checked === 'string') throw new Error(checked);
+  if (!base) return checked;
+
+  const row = { ...base, ...checked };
+  // Checking drops what a newer release has added inside a list, so an untouched one is kept as is.
+  for (const [name, value] of Object.entries(base)) {
+    if (Array.isArray(value) && name !== 'revs' && (draft[name] ?? value) === value) {
+      if (row[name] !== null) row[name] = value;
+    }
+  }
+  return row;
+}

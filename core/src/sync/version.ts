@@ -1,0 +1,50 @@
+// How the versions of one row are named and compared.
+import { dequal } from 'dequal/lite';
+
+import { MAX_ANCESTORS } from '../model';
+import type { SyncRow } from './wire';
+
+/** The rev of a row that was imported or made by the server, until somebody edits it. */
+export const ORIGIN_REV = 'origin';
+
+export const UNDO_SUFFIX = '-undo';
+
+/** Fields that say when and where a version was made, and not what it holds. */
+const BOOKKEEPING = new Set(['id', 'updated_at', 'rev', 'revs', 'user_id', 'created_at']);
+
+export const stampOf = (row: { updated_at: string }) => Date.parse(row.updated_at);
+
+export const toInstant = (epochMs: number) => new Date(epochMs).toISOString();
+
+/** A script's row has no rev. Its stamp names it, since a row's stamps only rise. */
+export const versionOf = (row: SyncRow) => row.rev ?? `@${stampOf(row)}`;
+
+/** A version and its ancestors, newest first. */
+export const lineageOf = (row: SyncRow) => [versionOf(row), ...row.revs];
+
+export const ancestorList = (...lists: string[][]) =>
+  [...new Set(lists.flat())].slice(0, MAX_ANCESTORS);
+
+export function sameValue(field: string, a: unknown, b: unknown): boolean {
+  return field === 'deleted_at' ? !a === !b : dequal(a ?? null, b ?? null);
+}
+
+export const differingFields = (a: object, b: object): string[] =>
+  Object.keys({ ...a, ...b }).filter(
+    (field) =>
+      !BOOKKEEPING.has(field) && !sameValue(field, Reflect.get(a, field), Reflect.get(b, field)),
+  );
+
+/** Between two deleted versions there is nothing to choose, whatever they hold. */
+export const sameContent = (a: SyncRow, b: SyncRow) =>
+  Boolean(a.deleted_at && b.deleted_at) || differingFields(a, b).length === 0;
+
+/** Deletes a row so that saving it `create_only` again brings it back, as an undone import must. */
+export const undoCreation = <R extends { id: string }>(row: R, now: string) => ({
+  ...row,
+  deleted_at: now,
+  undoes_creation: true,
+});
+
+export const wasUndone = (row: { deleted_at?: string | null; rev?: string | null }) =>
+  Boolean(row.deleted_at && row.rev?.endsWith(UNDO_SUFFIX));
