@@ -20,4 +20,3 @@ export * from './words/breakdown';
 export { STEP_SIGNS, type BreakdownLine, type BreakdownSection } from './words/lines';
 export * from './words/payment';
 export * from './worksheet';
-export * from './worksheet-page';

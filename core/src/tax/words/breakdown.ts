@@ -35,7 +35,7 @@ function penaltySection(worksheet: WorksheetBy<'brackets'>) {
     line('note', 'Least for the year', worksheet.required_annual_cents,
       worksheet.required_annual_cents === 0
         ? 'There is no penalty when you owe under $1,000 after withholding, or had no tax last year.'
-        : `Pay this much on time, withholding included, and there is no penalty. It is the "safe harbor": ${basis}`),
+        : `Pay this much on time, withholding included, and there is no penalty. This is called the safe harbor. ${basis}`),
     line('note', `Least by ${formatMonthDay(due_date)}`, least_cents ?? 0,
       'The part of that which is due by then, less withholding and payments. It is lower when your income came late in the year.'),
     line('note', 'Penalty so far', worksheet.penalty_cents,

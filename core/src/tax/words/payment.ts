@@ -12,7 +12,7 @@ export const DISCLAIMER = 'These figures are estimates, not tax advice.';
 export const LEFT_OUT: Record<TaxMethod, string> = {
   rate: 'A flat rate leaves out tax brackets, other income, withholding, credits and state rules.',
   brackets:
-    'They leave out state rules, the alternative minimum tax, depreciation, and the special rates and tax on investment income.',
+    'This estimate leaves out state rules, the alternative minimum tax, depreciation, and the special rates and tax on investment income.',
 };
 
 export const METHOD_LABELS: Record<TaxMethod, string> = {

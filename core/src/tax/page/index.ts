@@ -1,10 +1,10 @@
-import { html, pdfPage, pdfTable } from '../documents';
-import { FILING_STATUS_LABELS, formatDay, formatMoney, type TaxPayment } from '../model';
-import { paymentDueIn } from './next-payment';
-import { breakdownOf, caveatsOf } from './words/breakdown';
-import { STEP_SIGNS, type BreakdownSection } from './words/lines';
-import { answerFor, DISCLAIMER, LEFT_OUT, METHOD_LABELS, STATUS_LABELS } from './words/payment';
-import type { Worksheet } from './worksheet';
+import { html, pdfPage, pdfTable } from '../../documents';
+import { FILING_STATUS_LABELS, formatDay, formatMoney, type TaxPayment } from '../../model';
+import { paymentDueIn } from '../next-payment';
+import { breakdownOf, caveatsOf } from '../words/breakdown';
+import { STEP_SIGNS, type BreakdownSection } from '../words/lines';
+import { answerFor, DISCLAIMER, LEFT_OUT, METHOD_LABELS, STATUS_LABELS } from '../words/payment';
+import type { Worksheet } from '../worksheet';
 
 const figureColumn = (label?: string) => ({ label, width: 18, align: 'right' as const });
 

@@ -1,0 +1,1 @@
+export { RefineScreen as default } from '@/features/taxes/screens/RefineScreen';

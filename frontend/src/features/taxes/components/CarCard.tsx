@@ -1,0 +1,39 @@
+import { Card, CardHead, Segmented, Text } from '@/components/ui';
+import { formatMoney } from '@bookkeeping/core/model';
+import type { CarMethod, Worksheet } from '@bookkeeping/core/tax';
+
+import { useSaveSettings } from '../hooks/use-save-settings';
+
+/** Asks whether trips or car costs count, for as long as either is left out. */
+export function CarCard({ worksheet }: { worksheet: Worksheet }) {
+  const { method, undecided, trips_cents, costs_cents } = worksheet.to_date.car;
+  const saveSettings = useSaveSettings(worksheet.year);
+  const trips = `${formatMoney(trips_cents)} of trips`;
+  const costs = `${formatMoney(costs_cents)} of car costs`;
+  const [counted, leftOut] = method === 'mileage' ? [trips, costs] : [costs, trips];
+  if ((method === 'mileage' ? costs_cents : trips_cents) === 0) return null;
+
+  return (
+    <Card>
+      <CardHead
+        icon="car-outline"
+        tone={undecided ? 'caution' : 'brand'}
+        title="Trips or car costs?"
+      />
+      <Text>
+        The mileage rate already covers fuel, repairs and insurance, so a year deducts one or the
+        other. {undecided ? 'Until you choose, the larger counts:' : 'You are deducting'} {counted},
+        which leaves out {leftOut}.
+      </Text>
+      <Segmented<CarMethod>
+        label="What to deduct"
+        options={[
+          { value: 'mileage', label: 'Deduct trips' },
+          { value: 'actual', label: 'Deduct car costs' },
+        ]}
+        value={undecided ? null : method}
+        onChange={(car_method) => saveSettings({ car_method })}
+      />
+    </Card>
+  );
+}

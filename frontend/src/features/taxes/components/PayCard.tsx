@@ -1,0 +1,55 @@
+import { openURL } from 'expo-linking';
+import { View } from 'react-native';
+
+import { Button, Card, Divider, Text, useFeedback } from '@/components/ui';
+import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
+import { formatMoney } from '@bookkeeping/core/model';
+import { DIRECT_PAY_URL, type NextPayment } from '@bookkeeping/core/tax';
+
+import { Answer } from './Answer';
+
+export function PayCard({ payment, onRecord }: { payment: NextPayment; onRecord: () => void }) {
+  const { year, amount_cents, least_cents, due_date } = payment;
+  const [viewedYear, setYear] = useViewedYear();
+  const { toastError } = useFeedback();
+  const isOpen = useToday() <= due_date && amount_cents > 0;
+
+  return (
+    <Card role="group" aria-label="What to pay">
+      <Answer payment={payment} />
+      {isOpen && least_cents !== null && least_cents < amount_cents && (
+        <Text>
+          Short of cash? {formatMoney(least_cents)} by then is enough to avoid any further penalty,
+          and the rest is due with your return.
+        </Text>
+      )}
+      <View className="gap-2 md:flex-row">
+        {amount_cents > 0 && (
+          <Button
+            role="link"
+            label="Pay at IRS Direct Pay"
+            icon="open-outline"
+            className="md:flex-1"
+            onPress={() => openURL(DIRECT_PAY_URL).catch(toastError)}
+          />
+        )}
+        <Button label="Record payment" variant="tinted" className="md:flex-1" onPress={onRecord} />
+      </View>
+      {isOpen && (
+        <Text variant="hint">
+          On the IRS site, choose Estimated Tax and the year {year}. Then record the payment here.
+        </Text>
+      )}
+      {year !== viewedYear && (
+        <>
+          <Divider />
+          <View className="flex-row items-center gap-3">
+            <Text className="flex-1">The rest of this page is about {viewedYear}.</Text>
+            <Button small variant="secondary" label={`See ${year}`} onPress={() => setYear(year)} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}

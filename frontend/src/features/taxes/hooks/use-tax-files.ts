@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useFeedback } from '@/components/ui';
+import { useBooks, useProfile } from '@/hooks/use-books';
+import { shareFile } from '@/services/files';
+import { renderPdf } from '@/services/pdf';
+import { dueDatesCalendar, paymentsOf, type Worksheet } from '@bookkeeping/core/tax';
+import { worksheetPage } from '@bookkeeping/core/tax/page';
+
+/** Sharing the worksheet as a PDF, and the due dates as a calendar file. */
+export function useTaxFiles(worksheet: Worksheet) {
+  const { year, on } = worksheet;
+  const { business_name } = useProfile();
+  const books = useBooks('tax_payments');
+  // Files are made on the device, so they must not wait for a connection.
+  const options = { onError: useFeedback().toastError, networkMode: 'always' } as const;
+
+  const pdf = useMutation({
+    ...options,
+    async mutationFn() {
+      const bytes = await renderPdf(
+        worksheetPage(worksheet, business_name, paymentsOf(books, year)),
+      );
+      await shareFile({ name: `estimated-tax-${year}.pdf`, type: 'application/pdf', bytes });
+    },
+  });
+  const calendar = useMutation({
+    ...options,
+    async mutationFn() {
+      const bytes = new TextEncoder().encode(dueDatesCalendar(year, on));
+      await shareFile({ name: `tax-due-dates-${year}.ics`, type: 'text/calendar', bytes });
+    },
+  });
+  return { pdf, calendar };
+}

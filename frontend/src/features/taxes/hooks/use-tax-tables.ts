@@ -1,0 +1,3 @@
+import { BUNDLED_TABLES } from '@bookkeeping/core/tax-tables';
+
+export const useTaxTables = () => BUNDLED_TABLES;
