@@ -1,5 +1,7 @@
 import type { DestinationStream } from 'pino';
 
+import { pushSteps } from '@bookkeeping/core/steps';
+
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
@@ -8,6 +10,8 @@ import { makePrivateFolder } from './files';
 import { createLog, type Log } from './log';
 import { loadSigningKey, type SigningKey } from './services/accounts/signing-key';
 import { createMailer, type Mailer } from './services/mail';
+import { BooksService } from './services/sync/books-service';
+import { openNews } from './services/sync/news';
 
 /** What services work with. Routes, jobs and commands pass it on. */
 export interface Context {
@@ -15,6 +19,7 @@ export interface Context {
   clock: Clock;
   log: Log;
   db: Db;
+  books: BooksService;
   mailer: Mailer;
   signingKey: SigningKey;
   close(): Promise<void>;
@@ -35,5 +40,8 @@ export async function openContext(
   const signingKey = await loadSigningKey(config.dataDir);
   const db = await openDatabase(config, log);
   const mailer = createMailer(config, output);
-  return { config, clock, log, db, mailer, signingKey, close: () => db.destroy() };
+  const news = await openNews(config, log);
+  const books = new BooksService({ db, clock, news, steps: pushSteps() });
+  const close = () => news.close().then(() => db.destroy());
+  return { config, clock, log, db, books, mailer, signingKey, close };
 }

@@ -18,4 +18,14 @@ export async function startNewEpoch(db: Db) {
     .set({ value: randomUUID() })
     .where('name', '=', 'epoch')
     .execute();
+  await db
+    .insertInto('server_state')
+    .values({ name: 'restored', value: 'yes' })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function wasEverRestored(db: Db): Promise<boolean> {
+  const marks = db.selectFrom('server_state').select('name').where('name', '=', 'restored');
+  return (await marks.executeTakeFirst()) !== undefined;
 }

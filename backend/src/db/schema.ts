@@ -12,12 +12,13 @@ export interface UserRecord {
 }
 
 export interface Schema {
-  server_state: { name: 'epoch'; value: string };
+  server_state: { name: 'epoch' | 'restored'; value: string };
   users: UserRecord;
   sessions: { id: string; user_id: string; expires_at: string };
   refresh_tokens: { hash: string; user_id: string; session_id: string; generation: number };
   one_time_codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
   attempts: { email_hash: string; kind: string; count: number; expires_at: string };
+  sync_clocks: { user_id: string; stamp: number; row_count: number };
   media: {
     user_id: string;
     key: string;

@@ -11,6 +11,10 @@ export const LISTEN_SECONDS = 25;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 60_000;
 
+/** Doubles with each failure in a row, with jitter so that devices do not all return at once. */
+export const retryDelayMs = (failures: number, random: () => number) =>
+  Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + random() / 2);
+
 interface EngineOptions extends ExchangeOptions {
   books: LocalBooks;
   /** From 0 up to 1. */
@@ -172,8 +176,7 @@ export class SyncEngine {
     this.isInTouch = false;
     this.cancelRetry?.();
     if (this.isStarted) {
-      const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-      const delay = ceiling * (0.5 + this.options.random() / 2);
+      const delay = retryDelayMs(++this.failures, this.options.random);
       this.cancelRetry = this.options.clock.setTimer(() => void this.sync(), delay);
     }
     this.notify();

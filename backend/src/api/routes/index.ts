@@ -3,7 +3,8 @@ import { accountRoutes } from './account';
 import { healthRoutes } from './health';
 import { sessionRoutes } from './session';
 import { signInRoutes } from './sign-in';
+import { syncRoutes } from './sync';
 
 export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes];
 
-export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes];
+export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes];

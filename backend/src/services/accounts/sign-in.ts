@@ -21,6 +21,7 @@ async function createUser(context: Context, db: Db, email: string, password_hash
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
+  if (user) await context.books.open(db, user.id);
   return user?.id;
 }
 

@@ -1,0 +1,90 @@
+import * as z from 'zod';
+
+import { field } from '@bookkeeping/core/model';
+import { MAX_PUSH_ROWS, MAX_WAIT_SECONDS } from '@bookkeeping/core/sync';
+
+import { ApiError } from '../../errors';
+import type { Routes } from '../types';
+
+const BODY_LIMIT = 16 * 1024 * 1024;
+
+const tags = ['Sync'];
+const rowsByTable = z.record(z.string(), z.array(z.unknown()));
+const answer = { server_time: field.instant, epoch: z.string() };
+
+const pushSchema = {
+  tags,
+  summary: 'Push rows',
+  body: z.object({ changes: rowsByTable, refill: z.boolean().optional() }),
+  response: {
+    200: z.object({
+      results: z.array(
+        z.object({
+          table: z.string(),
+          id: z.string(),
+          status: z.enum(['superseded', 'adjusted', 'rejected']),
+          reason: z.string().optional(),
+          row: z.unknown().optional(),
+          conflict: z.unknown().optional(),
+        }),
+      ),
+      ...answer,
+    }),
+  },
+};
+
+const pullSchema = {
+  tags,
+  summary: 'Pull the rows that changed',
+  querystring: z.object({
+    since: z.literal('').or(field.instant).optional().describe('The cursor of the last page'),
+    wait: z.coerce
+      .number()
+      .min(0)
+      .default(0)
+      .describe(`Seconds to wait for news, up to ${MAX_WAIT_SECONDS}`),
+  }),
+  response: {
+    200: z.object({
+      changes: rowsByTable,
+      cursor: field.instant,
+      has_more: z.boolean(),
+      remaining: z.int(),
+      ...answer,
+    }),
+  },
+};
+
+export const syncRoutes: Routes = (api, { books }) => {
+  const held = new Set<AbortController>();
+  let isClosing = false;
+  api.addHook('preClose', async () => {
+    isClosing = true;
+    held.forEach((call) => call.abort());
+  });
+
+  api.post('/sync', { bodyLimit: BODY_LIMIT, schema: pushSchema }, ({ userId, body }) => {
+    const rows = Object.values(body.changes).reduce((sum, { length }) => sum + length, 0);
+    if (rows > MAX_PUSH_ROWS) {
+      const limit = MAX_PUSH_ROWS.toLocaleString('en-US');
+      throw new ApiError(413, 'too_many_rows', `Send at most ${limit} rows in one call.`);
+    }
+    return books.push(userId, body);
+  });
+
+  api.get('/sync', { schema: pullSchema }, async ({ userId, query: { since, wait } }, reply) => {
+    if (wait === 0 || isClosing) return books.pull(userId, since);
+    const call = new AbortController();
+    const timer = setTimeout(() => call.abort(), Math.min(wait, MAX_WAIT_SECONDS) * 1000);
+    reply.raw.once('close', () => call.abort());
+    held.add(call);
+    try {
+      return await books.pull(userId, since, call.signal);
+    } finally {
+      clearTimeout(timer);
+      held.delete(call);
+      // A connection that goes idle after the server began to close would hold it open.
+      if (isClosing) void reply.header('connection', 'close');
+    }
+  });
+};

@@ -1,0 +1,111 @@
+import { CompiledQuery, SqliteAdapter } from 'kysely';
+
+import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
+import type { RowSource, SyncRow } from '@bookkeeping/core/sync';
+
+import type { Db } from '../schema';
+import { COLUMNS } from './columns';
+
+// SQLite takes at most 32,766 parameters.
+const ROWS_PER_WRITE = 500;
+const VALUES_PER_LOOKUP = 5_000;
+
+const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
+const marks = (count: number) => `(${Array(count).fill('?').join()})`;
+
+function* chunksOf<T>(items: readonly T[], size: number) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+const everyTable = (select: (table: TableName) => string) =>
+  TABLE_NAMES.map(select).join(' union all ');
+
+/**
+ * One user's rows. The SQL is written out because the query builder takes longer over thousands of
+ * values than the database does. Names come from the schemas alone, and values are parameters.
+ */
+export class RowStore implements RowSource {
+  constructor(
+    private readonly db: Db,
+    private readonly userId: string,
+  ) {}
+
+  all(table: TableName): Promise<SyncRow[]> {
+    return this.select(table, '', []);
+  }
+
+  async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {
+    if (!COLUMNS[table].names.includes(field)) throw new Error(`${table} has no field ${field}`);
+    const found = [];
+    for (const chunk of chunksOf([...new Set(values)], VALUES_PER_LOOKUP)) {
+      found.push(await this.select(table, `and "${field}" in ${marks(chunk.length)}`, chunk));
+    }
+    return found.flat();
+  }
+
+  changedBetween(table: TableName, after: number, through: number): Promise<SyncRow[]> {
+    return this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
+  }
+
+  /** The tables that have changed since a stamp, and in how many rows. */
+  async countChanges(after: number) {
+    const counts = await this.run<{ name: TableName; count: number }>(
+      everyTable(
+        (table) =>
+          `select '${table}' as name, count(*) as count from ${table} where user_id = ? and stamp > ?`,
+      ),
+      TABLE_NAMES.flatMap(() => [this.userId, after]),
+    );
+    return counts.filter(({ count }) => count > 0);
+  }
+
+  /** The stamp of the nth change since a stamp, if there are that many. */
+  async stampOfChange(after: number, nth: number): Promise<number | undefined> {
+    const stamps = everyTable(
+      (table) => `select stamp from ${table} where user_id = ? and stamp > ?`,
+    );
+    const [found] = await this.run<{ stamp: number }>(`${stamps} order by stamp limit 1 offset ?`, [
+      ...TABLE_NAMES.flatMap(() => [this.userId, after]),
+      nth - 1,
+    ]);
+    return found?.stamp;
+  }
+
+  async write(table: TableName, rows: readonly SyncRow[], stamp: number): Promise<void> {
+    const { names, encode } = COLUMNS[table];
+    const columns = [...names, 'stamp'];
+    const updates = columns
+      .filter((name) => name !== 'user_id' && name !== 'id')
+      .map((name) => `"${name}" = excluded."${name}"`);
+
+    for (const chunk of chunksOf(rows, ROWS_PER_WRITE)) {
+      const parameters: unknown[] = [];
+      for (const row of chunk) {
+        encode(row.user_id === this.userId ? row : { ...row, user_id: this.userId }, parameters);
+        parameters.push(stamp);
+      }
+      const values = Array(chunk.length).fill(marks(columns.length)).join();
+      await this.run(
+        `insert into ${table} (${quoted(columns)}) values ${values}
+         on conflict (user_id, id) do update set ${updates.join()}`,
+        parameters,
+      );
+    }
+  }
+
+  private async select(table: TableName, condition: string, parameters: unknown[]) {
+    const { names, decode } = COLUMNS[table];
+    const records = await this.run<Record<string, unknown>>(
+      `select ${quoted(names)} from ${table} where user_id = ? ${condition}`,
+      [this.userId, ...parameters],
+    );
+    return records.map(decode);
+  }
+
+  private async run<R>(statement: string, parameters: unknown[]): Promise<R[]> {
+    let position = 0;
+    const isSqlite = this.db.getExecutor().adapter instanceof SqliteAdapter;
+    const text = isSqlite ? statement : statement.replaceAll('?', () => `$${++position}`);
+    return (await this.db.executeQuery<R>(CompiledQuery.raw(text, parameters))).rows;
+  }
+}

@@ -1,0 +1,40 @@
+import type { PullResponse } from '@bookkeeping/core/sync';
+
+import { readClock } from '../../db/books/clocks';
+import { RowStore } from '../../db/books/row-store';
+import type { Db } from '../../db/schema';
+
+export type Page = Omit<PullResponse, 'server_time'>;
+
+export const pageUpTo = (stamp: number, epoch: string): Page => ({
+  changes: {},
+  cursor: new Date(stamp).toISOString(),
+  has_more: false,
+  remaining: 0,
+  epoch,
+});
+
+/**
+ * The changes after a stamp, from one snapshot. The rows of a transaction share a stamp and a page
+ * ends only between stamps, so it may hold one transaction more than `size` rows.
+ */
+export const readPage = (database: Db, userId: string, after: number, size: number) =>
+  database
+    .transaction()
+    .setAccessMode('read only')
+    .setIsolationLevel('repeatable read')
+    .execute(async (db): Promise<Page> => {
+      const { epoch, stamp: latest } = await readClock(db, userId);
+      const store = new RowStore(db, userId);
+      const counts = await store.countChanges(after);
+      const total = counts.reduce((sum, { count }) => sum + count, 0);
+      const through = (total > size && (await store.stampOfChange(after, size))) || latest;
+
+      const page = { ...pageUpTo(through, epoch), remaining: total };
+      for (const { name } of counts) {
+        const rows = await store.changedBetween(name, after, through);
+        if (rows.length > 0) page.changes[name] = rows;
+        page.remaining -= rows.length;
+      }
+      return { ...page, has_more: page.remaining > 0 };
+    });
