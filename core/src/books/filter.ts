@@ -1,6 +1,14 @@
 import * as z from 'zod';
 
-import { entryType, field, isLive, isWithin, type Books, type Entry } from '../model';
+import {
+  entryType,
+  field,
+  isLive,
+  isWithin,
+  optionalInput,
+  type Books,
+  type Entry,
+} from '../model';
 import { searchEntries } from './search';
 import { partsOf } from './totals';
 
@@ -16,6 +24,16 @@ export const entryFilterSchema = z.object({
   to: ifValid(field.day),
 });
 export type EntryFilter = z.output<typeof entryFilterSchema>;
+
+const rangeEnd = optionalInput(field.day).transform((day) => day ?? undefined);
+
+/** Typed dates for the filter. Either may stay blank. */
+export const rangeFormSchema = z
+  .object({ from: rangeEnd, to: rangeEnd })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'Must not be before the first date',
+  });
 
 /** The live entries that pass a filter, in the order that they came. */
 export function filterEntries(

@@ -1,0 +1,106 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon, ListRow, Text } from '@/components/ui';
+import { formatDay, type Entry } from '@bookkeeping/core/model';
+
+import { EntryLines, MonthHeading } from './EntryLines';
+import { EntryMarks, Tick } from './EntryMarks';
+import type { LookOf } from '../../entry-look';
+import type { Listing } from '../../hooks/use-listing';
+import type { Selection } from '../../hooks/use-selection';
+import { openEntry } from '../../navigation';
+
+interface CardActions {
+  selection: Selection;
+  onDelete: (entries: readonly Entry[]) => Promise<unknown>;
+}
+
+export function EntryCards({
+  listing,
+  header,
+  ...actions
+}: CardActions & { listing: Listing; header: ReactElement }) {
+  return (
+    <EntryLines
+      listing={listing}
+      header={header}
+      renderMonth={(month) => (
+        <View className="px-1 pb-2 pt-3">
+          <MonthHeading month={month} />
+        </View>
+      )}
+      renderEntry={(entry) => <EntryCard entry={entry} lookOf={listing.lookOf} {...actions} />}
+    />
+  );
+}
+
+const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
+
+const renderDeleteHint = () => (
+  <View aria-hidden className="ml-2 w-20 items-center justify-center rounded-row bg-danger">
+    <Icon name="trash-outline" color="on-brand" />
+  </View>
+);
+
+function EntryCard({
+  entry,
+  lookOf,
+  selection,
+  onDelete,
+}: CardActions & { entry: Entry; lookOf: LookOf }) {
+  const look = lookOf(entry);
+  const isSelected = selection.has(entry);
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the end of a drag is also a click.
+  const isSwiping = useRef(false);
+  // The list reuses this card for other entries.
+  useEffect(() => {
+    if (isSwiping.current) swipeable.current?.reset();
+    isSwiping.current = false;
+  }, [entry.id]);
+
+  const press = () => {
+    if (selection.isActive) selection.mark([entry], !isSelected);
+    else if (!isSwiping.current) openEntry(entry);
+  };
+
+  return (
+    <View className="pb-2">
+      <Swipeable
+        ref={swipeable}
+        enabled={!selection.isActive}
+        rightThreshold={60}
+        renderRightActions={renderDeleteHint}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        onSwipeableClose={() => (isSwiping.current = false)}
+        onSwipeableWillOpen={() => void onDelete([entry]).then(() => swipeable.current?.close())}
+      >
+        <ListRow
+          card
+          title={look.title}
+          subtitle={look.category}
+          icon={look.icon}
+          tone={look.tone}
+          amount={look.amount}
+          amountColor={look.color}
+          aria-label={look.spoken}
+          role={selection.isActive ? 'checkbox' : 'button'}
+          aria-checked={selection.isActive ? isSelected : undefined}
+          trailing={selection.isActive ? <Tick checked={isSelected} /> : undefined}
+          footer={
+            <>
+              <Text variant="hint">{formatDay(entry.date)}</Text>
+              <EntryMarks entry={entry} look={look} />
+            </>
+          }
+          accessibilityActions={DELETE_ACTION}
+          onAccessibilityAction={() => void onDelete([entry])}
+          onPress={press}
+          onLongPress={() => !isSwiping.current && selection.mark([entry], true)}
+        />
+      </Swipeable>
+    </View>
+  );
+}

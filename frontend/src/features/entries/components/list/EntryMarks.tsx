@@ -1,0 +1,23 @@
+import { Badge, Icon } from '@/components/ui';
+import type { Entry } from '@bookkeeping/core/model';
+
+import type { EntryLook } from '../../entry-look';
+
+export function EntryMarks({ entry, look }: { entry: Entry; look: EntryLook }) {
+  return (
+    <>
+      {entry.receipt_id && <Icon name="attach" size={16} />}
+      {look.marks.map((mark) => (
+        <Badge key={mark.label} {...mark} />
+      ))}
+    </>
+  );
+}
+
+export function Tick({ checked }: { checked: boolean }) {
+  return checked ? (
+    <Icon name="checkbox" size={22} color="brand" />
+  ) : (
+    <Icon name="square-outline" size={22} />
+  );
+}

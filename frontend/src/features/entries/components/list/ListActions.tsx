@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button, IconButton, ListRow, RowGroup, Sheet, type IconName } from '@/components/ui';
+import { useHasColumns } from '@/theme/use-theme';
+
+import { countEntries } from '../../hooks/use-delete-entries';
+import { useExportEntries } from '../../hooks/use-export-entries';
+import type { Listing } from '../../hooks/use-listing';
+
+const SHEET_CLOSE_MS = 300;
+
+interface ListActionsProps {
+  listing: Listing;
+  onAdd: () => void;
+  onSelect: () => void;
+}
+
+export function ListActions({ listing, onAdd, onSelect }: ListActionsProps) {
+  const [isOpen, setOpen] = useState(false);
+  const exportEntries = useExportEntries(listing);
+  const count = listing.entries.length;
+  const openImport = () => router.push('/import');
+
+  const item = (icon: IconName, title: string, subtitle: string, act: () => unknown) => (
+    <ListRow
+      {...{ icon, title, subtitle }}
+      aria-label={title}
+      onPress={() => {
+        setOpen(false);
+        act();
+      }}
+    />
+  );
+
+  return (
+    <>
+      {useHasColumns() && (
+        <>
+          <Button
+            small
+            label="Import"
+            icon="download-outline"
+            variant="secondary"
+            onPress={openImport}
+          />
+          <Button
+            small
+            label="Export CSV"
+            icon="share-outline"
+            variant="secondary"
+            disabled={count === 0}
+            onPress={exportEntries}
+          />
+        </>
+      )}
+      <IconButton
+        label="Entries menu"
+        icon="ellipsis-horizontal"
+        variant="secondary"
+        onPress={() => setOpen(true)}
+      />
+      <Button small label="Add" aria-label="Add entry" icon="add" onPress={onAdd} />
+      {isOpen && (
+        <Sheet title="Entries" onClose={() => setOpen(false)}>
+          <RowGroup>
+            {item(
+              'download-outline',
+              'Import a statement',
+              'From a bank, card or processor',
+              openImport,
+            )}
+            {item('checkmark-done', 'To review', 'File what was imported', () =>
+              router.push('/review'),
+            )}
+            {count > 0 &&
+              item('checkbox-outline', 'Select entries', 'To recategorize or delete', onSelect)}
+            {count > 0 &&
+              item('share-outline', 'Export as CSV', `The ${countEntries(count)} shown`, () =>
+                // iOS cannot open its share sheet above one that is closing.
+                setTimeout(exportEntries, SHEET_CLOSE_MS),
+              )}
+            {item('pricetags-outline', 'Categories', 'Add, rename or archive', () =>
+              router.push('/settings/categories'),
+            )}
+            {item('trash-outline', 'Trash', 'Restore deleted entries', () =>
+              router.push('/entries/trash'),
+            )}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { Text, type TextColor } from '@/components/ui';
+import { profitOf } from '@bookkeeping/core/books';
+import { formatMoney } from '@bookkeeping/core/model';
+
+import { countEntries } from '../../hooks/use-delete-entries';
+import type { Listing } from '../../hooks/use-listing';
+
+export function ShownTotals({ listing: { totals, entries } }: { listing: Listing }) {
+  return (
+    <View className="gap-x-4 gap-y-1.5 rounded-row border border-line bg-card px-4 py-3 lg:flex-row lg:items-center">
+      <View className="flex-row flex-wrap justify-between gap-x-3 lg:flex-1 lg:justify-start lg:gap-x-12">
+        <Total label="Income" cents={totals.income_cents} color="positive" />
+        <Total label="Expenses" cents={totals.expense_cents} />
+        <Total label="Profit" cents={profitOf(totals)} />
+      </View>
+      <Text variant="hint">{countEntries(entries.length)} · totals count business money only</Text>
+    </View>
+  );
+}
+
+function Total({ label, cents, color }: { label: string; cents: number; color?: TextColor }) {
+  const figure = formatMoney(cents);
+  return (
+    <View accessible role="group" aria-label={`${label} shown: ${figure}`} className="gap-0.5">
+      <Text variant="eyebrow">{label}</Text>
+      <Text variant="amount" color={color} className="lg:text-[20px] lg:leading-[26px]">
+        {figure}
+      </Text>
+    </View>
+  );
+}

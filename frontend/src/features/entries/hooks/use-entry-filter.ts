@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+
+import { entryFilterSchema, type EntryFilter } from '@bookkeeping/core/books';
+
+// Changing the address redraws the whole navigator, which is too much for each keystroke.
+const ADDRESS_DELAY_MS = 400;
+
+/** The list's filter. It lives in the address, so that it survives a reload and can be linked to. */
+export function useEntryFilter() {
+  const {
+    q = '',
+    type,
+    category,
+    client,
+    from,
+    to,
+  } = entryFilterSchema.parse(useLocalSearchParams());
+  const isFocused = useIsFocused();
+  const [search, setSearch] = useState({ text: q, inAddress: q });
+  if (q !== search.inAddress) {
+    setSearch({ text: search.text.trim() === q ? search.text : q, inAddress: q });
+  }
+
+  const words = search.text.trim();
+  useEffect(() => {
+    if (words === q || !isFocused) return;
+    const timer = setTimeout(() => router.setParams({ q: words || undefined }), ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [words, q, isFocused]);
+
+  const filter = useMemo<EntryFilter>(
+    () => ({ q: words || undefined, type, category, client, from, to }),
+    [words, type, category, client, from, to],
+  );
+  const setText = (text: string) => setSearch({ ...search, text });
+
+  return {
+    filter,
+    isFiltered: Object.values(filter).some(Boolean),
+    text: search.text,
+    setText,
+    change: (changed: Omit<EntryFilter, 'q'>) => router.setParams(changed),
+    clear() {
+      setText('');
+      router.setParams(Object.fromEntries(Object.keys(filter).map((key) => [key, undefined])));
+    },
+  };
+}
+
+export type FilterState = ReturnType<typeof useEntryFilter>;

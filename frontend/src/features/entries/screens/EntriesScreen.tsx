@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { Button, EmptyState, Screen, SearchBox } from '@/components/ui';
+import { useHasColumns } from '@/theme/use-theme';
+import { field, type Entry } from '@bookkeeping/core/model';
+
+import { EntryCards } from '../components/list/EntryCards';
+import { EntryTable } from '../components/list/EntryTable';
+import { FilterChips } from '../components/list/FilterChips';
+import { ListActions } from '../components/list/ListActions';
+import { RecategorizePicker } from '../components/list/RecategorizePicker';
+import { SelectionBar } from '../components/list/SelectionBar';
+import { ShownTotals } from '../components/list/ShownTotals';
+import { useDeleteEntries } from '../hooks/use-delete-entries';
+import { useEntryFilter } from '../hooks/use-entry-filter';
+import { useListing } from '../hooks/use-listing';
+import { useSelection } from '../hooks/use-selection';
+
+export function EntriesScreen() {
+  const filters = useEntryFilter();
+  const listing = useListing(filters.filter);
+  const selection = useSelection(listing.entries);
+  const deleteEntries = useDeleteEntries();
+  const isTable = useHasColumns();
+  const [moving, setMoving] = useState<readonly Entry[]>();
+  const searchBox = useRef<TextInput>(null);
+  const table = useRef<View>(null);
+
+  const onAdd = () => router.push(`/entries/new?type=${filters.filter.type ?? 'expense'}`);
+  const onDelete = async (entries: readonly Entry[]) => {
+    if (await deleteEntries(entries)) selection.end();
+  };
+  const summary = (
+    <View className="gap-3">
+      <ShownTotals listing={listing} />
+    </View>
+  );
+
+  return (
+    <Screen
+      fixed={!listing.isBlank}
+      eyebrow="Your books"
+      title="Entries"
+      actions={<ListActions listing={listing} onAdd={onAdd} onSelect={selection.start} />}
+      footer={
+        selection.isActive && (
+          <SelectionBar selection={selection} onDelete={onDelete} onRecategorize={setMoving} />
+        )
+      }
+    >
+      {!listing.isBlank && (
+        <View className="gap-2 lg:flex-row lg:items-center">
+          <SearchBox
+            ref={searchBox}
+            label="Search entries"
+            placeholder="Search name, note or amount"
+            className="lg:min-w-[240px] lg:flex-1"
+            maxLength={field.TEXT_LIMITS.line}
+            value={filters.text}
+            onChangeText={filters.setText}
+            onKeyPress={({ nativeEvent }) =>
+              nativeEvent.key === 'ArrowDown' && table.current?.focus()
+            }
+          />
+          <FilterChips {...filters} />
+        </View>
+      )}
+      {listing.entries.length === 0 ? (
+        <NoEntries isBlank={listing.isBlank} onAdd={onAdd} onClear={filters.clear} />
+      ) : isTable ? (
+        <>
+          {summary}
+          <EntryTable
+            {...{ listing, selection, onAdd, onDelete }}
+            tableRef={table}
+            onRecategorize={setMoving}
+            onSearch={() => searchBox.current?.focus()}
+          />
+        </>
+      ) : (
+        <EntryCards listing={listing} selection={selection} header={summary} onDelete={onDelete} />
+      )}
+      {moving && (
+        <RecategorizePicker
+          entries={moving}
+          from={filters.filter.category}
+          onMoved={selection.end}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface NoEntriesProps {
+  /** The books have none at all, whatever the filter. */
+  isBlank: boolean;
+  onAdd: () => void;
+  onClear: () => void;
+}
+
+function NoEntries({ isBlank, onAdd, onClear }: NoEntriesProps) {
+  return isBlank ? (
+    <EmptyState
+      icon="receipt-outline"
+      title="No entries yet"
+      message="Add what you earn and spend, or catch up a whole year from a bank statement."
+    >
+      <Button label="Add an entry" icon="add" onPress={onAdd} />
+      <Button
+        label="Import a statement"
+        variant="secondary"
+        onPress={() => router.push('/import')}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title="No entries match"
+      message="Try fewer words, or other filters."
+    >
+      <Button label="Show all entries" variant="secondary" onPress={onClear} />
+    </EmptyState>
+  );
+}
