@@ -1,19 +1,21 @@
 import { byId, isLive, type Books, type Changes, type Entry } from '../model';
 import { descending, newestFirst } from './listing';
+import { wasUndone } from '../sync/version';
 
 export const restoreEntry = (entry: Entry): Changes => ({
   entries: [{ ...entry, deleted_at: null }],
 });
 
 /**
- * The deleted entries that can be restored, the last one deleted first. The payment of an invoice
- * that is no longer paid by it is not among them: it comes back by marking the invoice paid.
+ * The entries that the user deleted, the last one first. What undoing an import or un-paying an
+ * invoice removed is not among them: it comes back by importing or by marking paid again.
  */
 export function listTrash(books: Books<'entries' | 'invoices'>): Entry[] {
   const payments = new Set(books.invoices.map((invoice) => invoice.income_entry_id));
+  const wasUnpaid = (entry: Entry) =>
+    entry.invoice_id && !entry.import_key && !payments.has(entry.id);
   const restorable = books.entries.filter(
-    (entry) =>
-      !isLive(entry) && (!entry.invoice_id || !!entry.import_key || payments.has(entry.id)),
+    (entry) => !isLive(entry) && !wasUndone(entry) && !wasUnpaid(entry),
   );
   return newestFirst(restorable).sort((a, b) => descending(a.deleted_at ?? '', b.deleted_at ?? ''));
 }

@@ -1,4 +1,5 @@
 import { Badge, Icon } from '@/components/ui';
+import { PendingMark } from '@/features/sync/components/PendingMark';
 import type { Entry } from '@bookkeeping/core/model';
 
 import type { EntryLook } from '../../entry-look';
@@ -10,6 +11,7 @@ export function EntryMarks({ entry, look }: { entry: Entry; look: EntryLook }) {
       {look.marks.map((mark) => (
         <Badge key={mark.label} {...mark} />
       ))}
+      <PendingMark table="entries" id={entry.id} />
     </>
   );
 }
