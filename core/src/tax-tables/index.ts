@@ -1,2 +1,3 @@
 export * from './lookup';
 export * from './schema';
+export * from './served';

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+
+import { dueDatesCalendar } from './calendar';
+import { paymentDueIn } from './next-payment';
+import { worksheetPage } from './page';
+import { editsBetween, settingsFormSchema, settingsFormValues } from './settings-form';
+import { estimate, income } from './testing/estimate';
+import { caveatsOf } from './words/breakdown';
+import { answerFor } from './words/payment';
+
+const entries = [income('2026-01-05', 6_000_000)];
+
+test.each([
+  ['2026-02-01', [], [], 'Nothing to pay yet'],
+  ['2027-01-15', entries, [], 'Pay $20,745.18 by January 15'],
+  ['2027-01-15', entries, [[4, '2027-01-02', 2_074_518]], 'Nothing to pay by January 15'],
+  ['2027-01-16', entries, [], '$20,745.18 is unpaid for 2026'],
+  ['2027-01-16', entries, [[4, '2027-01-02', 2_100_000]], '2026 is paid in full'],
+])('the answer on %s is plain (case %#)', (on, entries, payments, headline) => {
+  expect(answerFor(paymentDueIn(estimate({ on, entries, payments })), on).headline).toBe(headline);
+});
+
+test('borrowed tables, a pending rate and an outdated guess are pointed out', () => {
+  const trips = [{ date: '2029-01-02' }];
+  expect(caveatsOf(estimate({ year: 2029, on: '2029-02-01', trips }))).toEqual([
+    expect.stringContaining('using those of 2027'),
+    expect.stringContaining('mileage rate for 2029 is pending'),
+  ]);
+  const settings = { method: 'brackets', expected_profit_cents: 100 };
+  expect(caveatsOf(estimate({ on: '2027-01-06', entries, settings }))).toEqual([
+    expect.stringContaining('your books show $60,000.00'),
+  ]);
+});
+
+test("the PDF holds the worksheet, and a business's name stays text", () => {
+  const page = worksheetPage(estimate({ on: '2026-12-31', entries }), '<b>Studio', []);
+  expect(page).toContain('$8,477.73');
+  expect(page).toContain('&#60;b&#62;Studio');
+});
+
+test('the calendar file has four all-day events with reminders, in lines that need no folding', () => {
+  const lines = dueDatesCalendar(2027, '2027-01-06').split('\r\n');
+  expect(lines.filter((line) => line.startsWith('DTSTART')).map((line) => line.slice(-8))).toEqual([
+    '20270415',
+    '20270615',
+    '20270915',
+    '20280118',
+  ]);
+  expect(lines.filter((line) => line === 'BEGIN:VALARM')).toHaveLength(8);
+  expect(lines.filter((line) => line.length > 75)).toEqual([]);
+});
+
+test('the settings form gives only the readable answers that changed', () => {
+  const opened = settingsFormValues(
+    estimate({ on: '2026-01-01', settings: { credits_cents: 5 } }).settings,
+  );
+  const typed = { ...opened, wages_cents: '$52,000', credits_cents: '', state_rate_pct: 'five' };
+  expect(editsBetween(opened, typed)).toEqual({ wages_cents: 5_200_000, credits_cents: 0 });
+  expect(
+    settingsFormSchema.safeParse({ ...opened, prior_year_tax_cents: '900' }).error.issues,
+  ).toMatchObject([{ path: ['prior_year_agi_cents'] }]);
+});
