@@ -12,6 +12,7 @@ import { loadSigningKey, type SigningKey } from './services/accounts/signing-key
 import { createMailer, type Mailer } from './services/mail';
 import { BooksService } from './services/sync/books-service';
 import { openNews } from './services/sync/news';
+import { readTaxTables } from './services/tax-tables';
 
 /** What services work with. Routes, jobs and commands pass it on. */
 export interface Context {
@@ -41,7 +42,12 @@ export async function openContext(
   const db = await openDatabase(config, log);
   const mailer = createMailer(config, output);
   const news = await openNews(config, log);
-  const books = new BooksService({ db, clock, news, steps: pushSteps() });
+  const books = new BooksService({
+    db,
+    clock,
+    news,
+    steps: pushSteps(() => readTaxTables({ config, log })),
+  });
   const close = () => news.close().then(() => db.destroy());
   return { config, clock, log, db, books, mailer, signingKey, close };
 }

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 
 import type { Context } from '../context';
 import { eraseDeletedAccounts } from './erase-deleted-accounts';
+import { priceTrips } from './price-trips';
 import { removeExpiredSecrets } from './remove-expired-secrets';
 
 /**
@@ -10,7 +11,7 @@ import { removeExpiredSecrets } from './remove-expired-secrets';
  */
 type Job = (context: Context) => Promise<unknown>;
 
-const JOBS: Record<string, Job> = { eraseDeletedAccounts, removeExpiredSecrets };
+const JOBS: Record<string, Job> = { priceTrips, eraseDeletedAccounts, removeExpiredSecrets };
 
 /** Runs every job, even if one fails, and gives the names of those that did. */
 export async function runJobs(context: Context): Promise<string[]> {

@@ -4,7 +4,8 @@ import { healthRoutes } from './health';
 import { sessionRoutes } from './session';
 import { signInRoutes } from './sign-in';
 import { syncRoutes } from './sync';
+import { taxRoutes } from './tax';
 
 export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes];
 
-export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes];
+export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes, taxRoutes];

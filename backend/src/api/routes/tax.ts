@@ -1,0 +1,27 @@
+import * as z from 'zod';
+
+import { field } from '@bookkeeping/core/model';
+import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax-tables';
+
+import { readEstimate } from '../../services/estimate';
+import { readTaxTables } from '../../services/tax-tables';
+import type { Routes } from '../types';
+
+const tags = ['Tax'];
+const params = z.object({ year: z.coerce.number('Use a year such as 2026').pipe(field.year) });
+
+export const taxRoutes: Routes = (api, context) => {
+  const response = { 200: servedTablesSchema };
+  api.get(
+    '/tables/:year',
+    { schema: { tags, summary: "Read a year's rates and limits", params, response } },
+    async (request) => servedTables(await readTaxTables(context), request.params.year),
+  );
+
+  const querystring = z.object({ on: field.day.optional() });
+  api.get(
+    '/estimate/:year',
+    { schema: { tags, summary: "Work out a year's tax as of a day", params, querystring } },
+    (request) => readEstimate(context, request.userId, request.params.year, request.query.on),
+  );
+};

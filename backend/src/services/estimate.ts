@@ -1,0 +1,21 @@
+import { calendarOf, DEFAULT_TIME_ZONE, type Day } from '@bookkeeping/core/model';
+import { TAX_BOOKS, worksheetOf, type Worksheet } from '@bookkeeping/core/tax';
+
+import type { Context } from '../context';
+import { readTaxTables } from './tax-tables';
+
+/** With no day given, it is as of today where the user lives. */
+export async function readEstimate(
+  context: Context,
+  userId: string,
+  year: number,
+  day?: Day,
+): Promise<Worksheet> {
+  const [books, tables] = await Promise.all([
+    context.books.read(userId, TAX_BOOKS),
+    readTaxTables(context),
+  ]);
+  const timeZone = books.profiles[0]?.time_zone ?? DEFAULT_TIME_ZONE;
+  const on = day ?? calendarOf(timeZone)(context.clock().getTime());
+  return worksheetOf({ books, tables, year, on });
+}

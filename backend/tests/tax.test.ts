@@ -1,0 +1,119 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import { worksheetOf } from '@bookkeeping/core/tax';
+import { BUNDLED_TABLES } from '@bookkeeping/core/tax-tables';
+import { makeBooks, makeRow } from '@bookkeeping/core/testing';
+
+import { startTestServer } from '../testing';
+
+// New Year's Eve in New York, and already 2027 in UTC.
+const NOW = '2027-01-01T03:10:00.000Z';
+const server = await startTestServer({ now: NOW });
+afterAll(() => server.stop());
+
+const income = (date, amount_cents) =>
+  makeRow('entries', { type: 'income', date, amount_cents, category_id: CATEGORY_IDS.clientWork });
+
+async function ownerWith(rows) {
+  const user = await server.signUp();
+  const profile = makeRow('profiles', { id: user.userId });
+  const push = (changes) => user.post('/sync', { changes });
+  await push({ profiles: [profile] });
+  await push(rows);
+  return { ...user, profile, push };
+}
+
+async function writeTables(year, text) {
+  const folder = join(server.context.config.dataDir, 'tax-tables');
+  await mkdir(folder, { recursive: true });
+  await writeFile(join(folder, `${year}.json`), text);
+}
+
+test.each(['rate', 'brackets'])("by %s, the API's estimate is the device's", async (method) => {
+  const rows = {
+    entries: [income('2026-03-05', 1_000_000), makeRow('entries', { business_pct: 33.33 })],
+    trips: [makeRow('trips', { miles: 12.3 })],
+    tax_payments: [makeRow('tax_payments')],
+    tax_years: [makeRow('tax_years', { method, home_office_sqft: 120, wages_cents: 3_000_000 })],
+  };
+  const owner = await ownerWith(rows);
+  const { body } = await owner.get('/estimate/2026?on=2026-06-20');
+  const input = { books: makeBooks(rows), tables: BUNDLED_TABLES, year: 2026, on: '2026-06-20' };
+  expect(body).toEqual(worksheetOf(input));
+
+  const stranger = await server.signUp();
+  expect((await stranger.get('/estimate/2026')).body.annual.total_cents).toBe(0);
+});
+
+test("today is the day in the user's time zone", async () => {
+  const owner = await ownerWith({});
+  expect((await owner.get('/estimate/2026')).body.on).toBe('2026-12-31');
+  await owner.push({
+    profiles: [{ ...owner.profile, updated_at: NOW, time_zone: 'Pacific/Guam' }],
+  });
+  expect((await owner.get('/estimate/2026')).body.on).toBe('2027-01-01');
+});
+
+test.each(['/estimate/next', '/estimate/20260', '/estimate/2026?on=2026-02-30', '/tables/2026.5'])(
+  '%s is refused',
+  async (path) => expect((await (await server.signUp()).get(path)).status).toBe(400),
+);
+
+test("a script's change to the profile leaves an earlier year's estimate alone", async () => {
+  const lastYear = makeRow('tax_years', { year: 2025 });
+  const owner = await ownerWith({
+    entries: ['2024-05-01', '2025-05-01', '2026-05-01'].map((date) => income(date, 5_000_000)),
+    tax_years: [lastYear],
+  });
+  const rates = () =>
+    Promise.all(
+      [2024, 2025, 2026].map(
+        async (year) => (await owner.get(`/estimate/${year}`)).body.settings.income_tax_rate,
+      ),
+    );
+
+  await owner.push({ profiles: [{ ...owner.profile, updated_at: NOW, income_tax_rate: 10 }] });
+  expect(await rates()).toEqual([22, 22, 10]);
+
+  await owner.push({ tax_years: [{ ...lastYear, updated_at: NOW, state_rate_pct: 5 }] });
+  expect(await rates()).toEqual([22, 22, 10]);
+});
+
+test('a rate that the operator adds reprices trips, and is no edit of them', async () => {
+  const trip = makeRow('trips', { date: '2027-01-01', miles: 10, rev: 'first' });
+  const owner = await ownerWith({ trips: [trip] });
+  const before = (await owner.get('/sync')).body;
+  expect(before.changes.trips).toMatchObject([{ rate_cents_used: 76, deduction_cents: 760 }]);
+
+  const mileage_rates = [{ from: '2027-01-01', cents_per_mile: 77.5 }];
+  await writeTables(2027, `\uFEFF${JSON.stringify({ mileage_rates })}`);
+  await server.runDailyJobs();
+
+  expect((await owner.get('/tables/2027')).body).toMatchObject({
+    mileage_rates,
+    tables_pending: false,
+  });
+  const since = encodeURIComponent(before.cursor);
+  expect((await owner.get(`/sync?since=${since}`)).body.changes.trips).toMatchObject([
+    { rev: 'first', updated_at: trip.updated_at, deduction_cents: 775 },
+  ]);
+});
+
+test('a year is pending until a whole, sound file adds it', async () => {
+  const user = await server.signUp();
+  await writeTables(2028, '{ "social_security_wage_base": 200000 }');
+  expect((await user.get('/tables/2028')).body).toMatchObject({ year: 2027, tables_pending: true });
+  expect(server.logLines.join('')).toContain('standard_deduction');
+
+  await writeTables(
+    2028,
+    JSON.stringify({ ...BUNDLED_TABLES.at(-1), social_security_wage_base: 200_000 }),
+  );
+  expect((await user.get('/estimate/2028')).body).toMatchObject({
+    tables_pending: false,
+    wage_base_cents: 20_000_000,
+  });
+});
