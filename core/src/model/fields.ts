@@ -68,7 +68,16 @@ export const timeZone = text('name').refine((name) => {
 /** A field that may be left out, and is then null. */
 export const optional = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
 
+const MAX_NESTING = 20;
+
+const nestsWithin = (value: unknown, levels: number): boolean =>
+  typeof value !== 'object' ||
+  (levels > 0 && Object.values(value ?? {}).every((inner) => nestsWithin(inner, levels - 1)));
+
 /** Any JSON value that fits on a page. */
 export const json = z
   .unknown()
-  .refine((value) => JSON.stringify(value).length <= TEXT_LIMITS.page, 'Holds too much data');
+  .refine(
+    (value) => nestsWithin(value, MAX_NESTING) && JSON.stringify(value).length <= TEXT_LIMITS.page,
+    'Holds too much data',
+  );

@@ -69,3 +69,14 @@ export async function openDevice(transport: SyncTransport, options: DeviceOption
   const books = await LocalBooks.open(ports);
   return { books, engine: new SyncEngine({ ...ports, books, transport }) };
 }
+
+/** Numbers from 0 up to 1 that repeat exactly for a seed. */
+export function seededRandom(seed: number): () => number {
+  let state = Math.imul(seed, 0x9e3779b9) | 1;
+  return () => {
+    state ^= state << 13;
+    state ^= state >>> 17;
+    state ^= state << 5;
+    return (state >>> 0) / 2 ** 32;
+  };
+}

@@ -1,0 +1,152 @@
+import { setImmediate as everythingSettles } from 'node:timers/promises';
+import { expect } from 'vitest';
+
+import { markPaid, markUnpaid, nextInvoiceNumber } from '@bookkeeping/core/invoices';
+import { byId, derivedId, live, TABLE_NAMES } from '@bookkeeping/core/model';
+import { keepCurrent, keepLost, openConflicts } from '@bookkeeping/core/sync';
+import { makeRow, MemoryStorage, seededRandom } from '@bookkeeping/core/testing';
+
+import { SimulatedDevice } from './device';
+import { Network } from './network';
+import { simulatedServer } from './server';
+import { Witness } from './witness';
+
+const STEPS = 220;
+const DAY_MS = 86_400_000;
+const NOW = '2026-03-02T12:00:00.000Z';
+const LINES = [{ description: 'Design', qty: 1, unit_cents: 50_000 }];
+
+/** One seeded run of three devices, one of them with two tabs and no lock between them. */
+export async function runHistory(db, seed: number) {
+  const random = seededRandom(seed);
+  const pick = (items) => items[Math.floor(random() * items.length)];
+  const server = await simulatedServer(db);
+  const network = new Network(server);
+  const witness = new Witness();
+  const browser = new MemoryStorage();
+  const devices = [new MemoryStorage(), new MemoryStorage(), browser, browser].map(
+    (disk) => new SimulatedDevice(disk, network.transport(), random),
+  );
+  for (const device of devices) await device.restart();
+
+  let backup = await server.backUp();
+  let serial = 0;
+  const plainEntries = ({ books }) =>
+    books.rows('entries').filter(({ type }) => type === 'expense');
+
+  /** A save counts from the moment it is on the disk, even if the device dies before saying so. */
+  async function saveEntry(device, draft, replaced = [], more = {}) {
+    const row = { ...draft, note: `version ${++serial}.` };
+    if (device.opened?.id === row.id) device.opened = undefined;
+    void device.books.save({ ...more, entries: [row] });
+    await everythingSettles();
+    const isStored = device.disk.records.some(({ text }) => text.includes(row.note));
+    if (isStored) witness.saved(row, ...replaced);
+  }
+
+  function edit(device, row) {
+    const deleted_at = random() < 0.2 ? NOW : null;
+    return row && saveEntry(device, { ...row, deleted_at }, [row]);
+  }
+
+  async function resolveConflict(device) {
+    const open = pick(openConflicts(device.books).filter(({ lost }) => lost.type === 'expense'));
+    if (!open) return;
+    witness.givenUp(open.lost.note);
+    if (random() < 0.5) return void device.books.save(keepCurrent(open.conflict, NOW));
+    const { entries, conflicts } = keepLost(open.conflict, open.current, NOW);
+    await saveEntry(device, entries[0], [open.current], { conflicts });
+  }
+
+  function workOnInvoice({ books }) {
+    const invoice = pick(books.rows('invoices'));
+    const entries = books.rows('entries');
+    if (!invoice || random() < 0.2) {
+      const number = nextInvoiceNumber(books.rows('invoices'));
+      const id = derivedId('invoice', ++serial);
+      const status = pick(['draft', 'sent']);
+      void books.save({ invoices: [makeRow('invoices', { id, number, status, lines: LINES })] });
+    } else if (invoice.status === 'paid') void books.save(markUnpaid({ entries }, invoice, NOW));
+    else void books.save(markPaid({ entries }, invoice, '2026-03-02'));
+  }
+
+  function importRow({ books }) {
+    const { rev, revs, updated_at, ...row } = makeRow('entries', {
+      id: derivedId('import', pick([1, 2])),
+    });
+    void books.save({ entries: [{ ...row, note: 'imported', create_only: true }] });
+  }
+
+  async function restore() {
+    network.dropReplies();
+    await everythingSettles();
+    await server.restore(backup);
+    const holdings = [await server.books()];
+    for (const device of devices) {
+      await (device.isDead ? device.restart() : device.books.journal.catchUp());
+      holdings.push(device.books.journal.state.snapshot());
+    }
+    witness.restored(new Set(JSON.stringify(holdings).match(/version \d+\./g)));
+  }
+
+  const withMessage = (act) => () => network.messages.length > 0 && act(pick(network.messages));
+  const actions: [weight: number, act: (device) => unknown][] = [
+    [130, withMessage((message) => network.deliver(message))],
+    [6, withMessage((message) => network.drop(message))],
+    [3, withMessage((message) => network.duplicate(message))],
+    [2, () => network.drain()],
+    [2, (device) => saveEntry(device, makeRow('entries', { id: derivedId('entry', serial) }))],
+    [12, (device) => edit(device, pick(plainEntries(device)))],
+    [4, (device) => (device.opened = pick(plainEntries(device)))],
+    [6, (device) => edit(device, device.opened)],
+    [3, resolveConflict],
+    [2, importRow],
+    [5, workOnInvoice],
+    [4, ({ books }) => void books.journal.catchUp()],
+    [1, ({ books }) => void books.journal.update((state) => state.snapshot())],
+    [5, ({ engine }) => void engine.sync()],
+    [6, () => [server, ...devices].forEach(({ clock }) => clock.advance(5_000))],
+    [2, ({ clock }) => clock.advance(Math.round((random() - 0.5) * 10 * DAY_MS))],
+    [2, (device) => device.dieAtNextWrite(pick(['before', 'after']))],
+    [1, (device) => device.restart()],
+    [2, async () => (backup = await server.backUp())],
+    [seed % 3 === 0 ? 2 : 0, restore],
+  ];
+  const weighted = actions.flatMap(([weight, act]) => Array(weight).fill(act));
+
+  for (let step = 0; step < STEPS; step++) {
+    const device = pick(devices);
+    await (device.isDead ? device.restart() : pick(weighted)(device));
+    await everythingSettles();
+  }
+
+  // The network heals. A second round carries each device's last push to the others.
+  for (const device of devices) await device.restart();
+  await network.drain();
+  for (const { engine } of devices) void engine.sync();
+  await network.drain();
+
+  const books = await server.books();
+  await server.remove();
+  expectAgreement(books, devices);
+  expectSoundInvoices(books);
+  witness.check(books);
+  return { saves: serial, conflicts: books.conflicts.length };
+}
+
+function expectAgreement(books, devices) {
+  for (const device of devices) {
+    expect(device.engine.status()).toMatchObject({ state: 'synced', pending: 0, rejected: 0 });
+    for (const table of TABLE_NAMES) {
+      expect(byId(device.books.rows(table)), table).toEqual(byId(books[table]));
+    }
+  }
+}
+
+function expectSoundInvoices({ invoices, entries }) {
+  expect(new Set(invoices.map(({ number }) => number)).size).toBe(invoices.length);
+  for (const { id, status } of invoices) {
+    const income = live(entries).filter(({ invoice_id }) => invoice_id === id);
+    expect(income.length).toBeLessThanOrEqual(status === 'paid' ? 1 : 0);
+  }
+}
