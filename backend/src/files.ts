@@ -1,44 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-
-import { hasCode } from './errors';
 
 /** Where everything lives inside a data folder. A backup has the same layout. */
 export const dataPaths = (dataDir: string) => ({
   database: join(dataDir, 'books.sqlite'),
   signingKey: join(dataDir, 'signing-key'),
   media: join(dataDir, 'media'),
+  drafts: join(dataDir, 'drafts'),
   deletedAccounts: join(dataDir, 'deleted-accounts'),
 });
 
 /** Makes a folder that only the server's own system user can read. */
 export const makePrivateFolder = (path: string) => mkdir(path, { recursive: true, mode: 0o700 });
 
-async function flushFolder(path: string) {
-  // Windows cannot open a folder, and its file system journals names by itself.
+/** Puts a file's content, or a folder's list of names, on disk. */
+export async function flush(path: string) {
+  // Windows can flush neither a folder nor a file that is open only for reading.
   if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
 }
 
-export const isDraftFile = (path: string) => path.endsWith('.draft');
-
-/**
- * Creates a file whole or not at all, and on disk before it returns. A file that exists is left as
- * it is, so of two writers at once exactly one wins.
- */
-export async function createFileOnce(path: string, content: Uint8Array | string) {
+/** Runs a step that gives a finished file its name, and returns once that name is on disk. */
+export async function placeDurably(path: string, place: () => Promise<void>) {
   const folder = dirname(path);
-  if (await makePrivateFolder(folder)) await flushFolder(dirname(folder));
-  const draft = `${path}.${randomUUID()}.draft`;
+  if (await makePrivateFolder(folder)) await flush(dirname(folder));
+  await place();
+  await flush(folder);
+}
+
+/** Writes the content to disk under a passing name, which is gone again after `use`. */
+export async function withDraft<T>(
+  dataDir: string,
+  content: Parameters<typeof writeFile>[1],
+  use: (draft: string) => Promise<T>,
+) {
+  const { drafts } = dataPaths(dataDir);
+  await makePrivateFolder(drafts);
+  const draft = join(drafts, randomUUID());
   try {
     await writeFile(draft, content, { mode: 0o600, flush: true });
-    await link(draft, path);
-  } catch (error) {
-    if (!hasCode(error, 'EEXIST')) throw error;
+    return await use(draft);
   } finally {
     await rm(draft, { force: true });
   }
-  await flushFolder(folder);
 }

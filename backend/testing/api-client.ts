@@ -9,7 +9,7 @@ export function apiClient(url: string, commonHeaders: Record<string, string> = {
   const method =
     (name: string) =>
     async (path: string, body?: unknown, headers = {}) => {
-      const isJson = body !== undefined && !(body instanceof FormData);
+      const isJson = body !== undefined && !(body instanceof FormData || body instanceof Buffer);
       const response = await fetch(url + path, {
         method: name,
         headers: {

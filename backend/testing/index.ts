@@ -1,3 +1,4 @@
 export * from './api-client';
 export * from './test-server';
 export * from './test-storage';
+export * from './uploads';

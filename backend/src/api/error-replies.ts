@@ -28,5 +28,7 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'Call failed');
   const { status, code, message } =
     refusal ?? new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
+  // Closing the connection on a caller who is still sending would hide the answer from them.
+  if (status === 413) reply.removeHeader('connection');
   void reply.status(status).type('application/json').send({ error: { code, message } });
 }
