@@ -46,7 +46,11 @@ test('a file is judged by its content, not by what it claims to be', async () =>
   const { key } = (await user.post('/media', formWith('%PDF-1.7\n%%EOF\n'))).body;
   expect((await user.get(`/media/${key}`)).headers.get('content-type')).toBe('application/pdf');
 
-  for (const content of ['', '<script>alert(1)</script>', '<svg xmlns="http://www.w3.org/2000/svg"/>']) {
+  for (const content of [
+    '',
+    '<script>alert(1)</script>',
+    '<svg xmlns="http://www.w3.org/2000/svg"/>',
+  ]) {
     expect(refusal(await user.post('/media', formWith(content)))).toBe('415 unsupported_file');
   }
 });

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { eraseDeletedAccounts } from './erase-deleted-accounts';
 import { priceTrips } from './price-trips';
 import { removeExpiredSecrets } from './remove-expired-secrets';
+import { removeStaleDrafts } from './remove-stale-drafts';
 
 /**
  * A job works out what is due from the data and the clock, and remembers nothing. So it catches up
@@ -11,7 +12,12 @@ import { removeExpiredSecrets } from './remove-expired-secrets';
  */
 type Job = (context: Context) => Promise<unknown>;
 
-const JOBS: Record<string, Job> = { priceTrips, eraseDeletedAccounts, removeExpiredSecrets };
+const JOBS: Record<string, Job> = {
+  priceTrips,
+  eraseDeletedAccounts,
+  removeExpiredSecrets,
+  removeStaleDrafts,
+};
 
 /** Runs every job, even if one fails, and gives the names of those that did. */
 export async function runJobs(context: Context): Promise<string[]> {

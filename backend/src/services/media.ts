@@ -52,7 +52,12 @@ const findFile = ({ db }: Context, userId: string, key: string) =>
     .executeTakeFirst();
 
 /** Stores a file durably and gives its key. Sending it again changes nothing. */
-export function storeFile(context: Context, userId: string, content: AsyncIterable<Buffer>, chosenKey?: string) {
+export function storeFile(
+  context: Context,
+  userId: string,
+  content: AsyncIterable<Buffer>,
+  chosenKey?: string,
+) {
   const { config, db, clock } = context;
   return withDraft(config.dataDir, content, async (draft) => {
     const file = { user_id: userId, ...(await inspect(draft)) };

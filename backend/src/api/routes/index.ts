@@ -1,6 +1,8 @@
 import type { Routes } from '../types';
 import { accountRoutes } from './account';
+import { billingRoutes } from './billing';
 import { healthRoutes } from './health';
+import { mediaRoutes } from './media';
 import { sessionRoutes } from './session';
 import { signInRoutes } from './sign-in';
 import { syncRoutes } from './sync';
@@ -8,4 +10,10 @@ import { taxRoutes } from './tax';
 
 export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes];
 
-export const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, syncRoutes, taxRoutes];
+export const SIGNED_IN_ROUTES: Routes[] = [
+  accountRoutes,
+  syncRoutes,
+  mediaRoutes,
+  billingRoutes,
+  taxRoutes,
+];

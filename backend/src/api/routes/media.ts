@@ -28,14 +28,22 @@ const unreadableForm = () =>
 
 /** The upload's bytes. A form that is cut off or malformed is the caller's fault, not the disk's. */
 async function* uploadedBytes(request: FastifyRequest): AsyncGenerator<Buffer> {
-  const part = await request.file().catch(() => undefined);
-  if (part?.fieldname !== 'file') throw unreadableForm();
+  let tooLarge = false;
+  let found = false;
   try {
-    yield* part.file;
+    // Every part is read to the form's end, where the parser reports what was wrong with it.
+    for await (const { fieldname, file } of request.files()) {
+      if (found || fieldname !== 'file') throw unreadableForm();
+      found = true;
+      yield* file;
+      tooLarge = file.truncated;
+    }
   } catch {
+    request.raw.unpipe().resume();
     throw unreadableForm();
   }
-  if (part.file.truncated) throw fileTooLarge();
+  if (!found) throw unreadableForm();
+  if (tooLarge) throw fileTooLarge();
 }
 
 export const mediaRoutes: Routes = async (api, context) => {
