@@ -6,6 +6,10 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** For mail that goes out on a user's behalf. */
+  senderName?: string;
+  replyTo?: string;
+  attachments?: { filename: string; content: Buffer }[];
 }
 
 export interface Mailer {
@@ -19,7 +23,7 @@ const SMTP_WAIT_MS = 10_000;
 
 const smtpMailer = (url: string, address: string): Mailer => ({
   configured: true,
-  async send(mail) {
+  async send({ senderName = 'Self Employed Bookkeeping', ...mail }) {
     const { createTransport } = await import('nodemailer');
     const transport = createTransport({
       url,
@@ -27,7 +31,7 @@ const smtpMailer = (url: string, address: string): Mailer => ({
       greetingTimeout: SMTP_WAIT_MS,
       socketTimeout: SMTP_WAIT_MS,
     });
-    await transport.sendMail({ ...mail, from: { name: 'Self Employed Bookkeeping', address } });
+    await transport.sendMail({ ...mail, from: { name: senderName, address } });
   },
 });
 
