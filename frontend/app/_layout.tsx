@@ -1,11 +1,14 @@
 import { Slot } from 'expo-router';
 
 import { RootFrame } from '@/features/navigation/components/RootFrame';
+import { SessionProvider } from '@/providers/SessionProvider';
 
 export default function RootLayout() {
   return (
     <RootFrame>
-      <Slot />
+      <SessionProvider>
+        <Slot />
+      </SessionProvider>
     </RootFrame>
   );
 }

@@ -1,4 +1,5 @@
 import { makeDay, type Day } from '@bookkeeping/core/model';
+import type { SyncClock } from '@bookkeeping/core/sync';
 
 export const nowInstant = () => new Date().toISOString();
 
@@ -6,3 +7,11 @@ export const localDayOf = (date: Date): Day =>
   makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export const systemClock: SyncClock = {
+  now: () => Date.now(),
+  setTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,4 +1,6 @@
+export * from './credential-fields';
 export { Field, FieldRow } from './Field';
 export * from './fields';
+export { SubmitCall } from './SubmitCall';
 export { useCloseGuard, useLeaveGuard } from './use-leave-guard';
 export { useSchemaForm } from './use-schema-form';

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { MIN_PASSWORD_LENGTH } from '@bookkeeping/core/accounts';
+
+import { IconButton } from '../ui';
+import { TextField, type BoundField } from './fields';
+
+type Props<Values extends FieldValues, Output> = BoundField<Values, Output> & {
+  onSubmitEditing?: () => void;
+};
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  return (
+    <TextField
+      inputMode="email"
+      autoComplete="email"
+      placeholder="you@example.com"
+      {...AS_TYPED}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues, Output>({
+  isNew,
+  ...props
+}: Props<Values, Output> & { isNew?: boolean }) {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      secureTextEntry={!shown}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+      trailing={
+        <IconButton
+          label={`${shown ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          className="-mr-3"
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...AS_TYPED}
+      {...props}
+    />
+  );
+}
+
+export function CodeField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  return <TextField large autoFocus inputMode="numeric" autoComplete="one-time-code" {...props} />;
+}

@@ -1,0 +1,40 @@
+import type { Href } from 'expo-router';
+
+import { formatDay, formatMoney, type Row, type TableName } from '@bookkeeping/core/model';
+
+interface RowDescription {
+  title: string;
+  /** Where the user edits the row. */
+  href?: Href;
+}
+
+const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
+  profiles: () => ({ title: 'Your profile', href: '/settings' }),
+  categories: ({ name }) => ({ title: `Category “${name}”`, href: '/settings/categories' }),
+  clients: ({ id, name }) => ({ title: `Client “${name}”`, href: `/clients/${id}` }),
+  receipts: () => ({ title: 'A scanned receipt' }),
+  invoices: ({ id, number }) => ({ title: `Invoice ${number}`, href: `/invoices/${id}` }),
+  imports: ({ file_name }) => ({ title: `Import of ${file_name}`, href: '/import' }),
+  entries: ({ id, type, vendor, amount_cents, date }) => ({
+    title: `${vendor || (type === 'income' ? 'Income' : 'Expense')}, ${formatMoney(amount_cents)} on ${formatDay(date)}`,
+    href: `/entries/${id}`,
+  }),
+  trips: ({ id, miles, date }) => ({
+    title: `${miles}-mile trip on ${formatDay(date)}`,
+    href: `/trips/${id}`,
+  }),
+  tax_payments: ({ amount_cents, date }) => ({
+    title: `Tax payment, ${formatMoney(amount_cents)} on ${formatDay(date)}`,
+    href: '/taxes',
+  }),
+  tax_years: ({ year }) => ({ title: `Tax settings for ${year}`, href: '/taxes' }),
+  goals: ({ period, year }) => ({
+    title: `${period === 'year' ? 'Yearly' : 'Monthly'} goal for ${year}`,
+    href: '/planner',
+  }),
+  bucket_plans: () => ({ title: 'Your buckets', href: '/planner' }),
+  rules: ({ contains }) => ({ title: `Rule for “${contains}”`, href: '/settings/rules' }),
+  conflicts: () => ({ title: 'A choice between two versions' }),
+};
+
+export const describeRow = <T extends TableName>(table: T, row: Row<T>) => DESCRIBERS[table](row);

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+const savedSession = z.object({
+  server: z.string(),
+  userId: z.string(),
+  email: z.string(),
+  /** The user chose to sign out, and the wipe or the word to the server is still to be done. */
+  isLeaving: z.boolean().optional(),
+});
+
+/** Who is signed in on this device. It is enough to open their books with no network. */
+export type SavedSession = z.output<typeof savedSession>;
+
+export const parseSavedSession = (json: string | null): SavedSession | null =>
+  json === null ? null : (savedSession.safeParse(JSON.parse(json)).data ?? null);
+
+export interface SavedTokens {
+  access_token?: string;
+  refresh_token?: string;
+}
+
+export interface SessionStore {
+  /** Sent with every `/auth` call, to tell the server where this client keeps its refresh token. */
+  authHeaders: Record<string, string>;
+  load(): Promise<SavedSession | null>;
+  save(session: SavedSession): Promise<void>;
+  loadTokens(): Promise<SavedTokens>;
+  saveTokens(tokens: SavedTokens): Promise<void>;
+  clear(): Promise<void>;
+  /** Calls back when another tab signs in or out. Returns the way to stop. */
+  onChangeElsewhere(listener: () => void): () => void;
+}

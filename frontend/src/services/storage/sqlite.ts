@@ -1,0 +1,14 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+/** Opens a database whose commits are on disk by the time that they return. */
+export async function openDurable(name: string, schema: string) {
+  const db = await openDatabaseAsync(`${name}.db`);
+  await db.execAsync(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; ${schema}`);
+  return db;
+}
+
+export async function eraseDatabase(name: string) {
+  // Deleting a database that does not exist fails, and an interrupted wipe has to be repeatable.
+  await (await openDatabaseAsync(`${name}.db`)).closeAsync();
+  await deleteDatabaseAsync(`${name}.db`);
+}
