@@ -1,14 +1,15 @@
 import { build } from 'esbuild';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const OUT_DIR = join(ROOT, 'backend', 'dist');
+import { fromRoot, ROOT } from './support/run.js';
 
-/** Native modules, and one that reads files beside its source. The package installs these. */
-const UNBUNDLED = ['@fastify/swagger-ui', '@node-rs/argon2', 'better-sqlite3'];
+const OUT_DIR = fromRoot('backend/dist');
+
+/** The root's dependencies are what cannot be bundled: native code, and files read at run time. */
+const UNBUNDLED = Object.keys(JSON.parse(await readFile(fromRoot('package.json'))).dependencies);
 
 // Bundled CommonJS libraries still call `require` for Node's own modules.
 const REQUIRE_SHIM = `import { createRequire as createNodeRequire } from 'node:module';

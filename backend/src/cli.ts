@@ -1,6 +1,11 @@
+#!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
 
+import { version } from '../package.json';
+import { backup, restore } from './commands/backups';
+import { HELP } from './commands/help';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
 import { SetupError } from './errors';
@@ -13,9 +18,31 @@ const DEFAULTS = {
   DATA_DIR: existsSync(inPackage('backend/src')) ? inPackage('data') : undefined,
 };
 
+async function main() {
+  const { values, positionals } = parseArgs({
+    strict: false,
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(version);
+
+  const [command = 'serve', folder, ...extra] = positionals;
+  if (extra.length === 0 && Object.keys(values).length === 0) {
+    const config = readConfig(process.env, DEFAULTS);
+    if (command === 'serve' && !folder) return serve(config);
+    if (command === 'backup') return backup(config, folder);
+    if (command === 'restore') return restore(config, folder);
+  }
+  throw new SetupError(`Cannot run "${process.argv.slice(2).join(' ')}". See --help.`);
+}
+
+/** The operator can put these right from the message alone, such as a folder that is read-only. */
+const needsNoTrace = (error: unknown): error is Error =>
+  error instanceof SetupError || (error instanceof Error && 'syscall' in error);
+
 try {
-  await serve(readConfig(process.env, DEFAULTS));
+  await main();
 } catch (error) {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(needsNoTrace(error) ? error.message : error);
   process.exitCode = 1;
 }

@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import { existsSync } from 'node:fs';
+import { copyFile, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Context } from '../../context';
+import { startNewEpoch } from '../../db/epoch';
+import { openDatabase } from '../../db/open';
+import type { Db, UserRecord } from '../../db/schema';
+import { SetupError } from '../../errors';
+import { dataPaths, makePrivateFolder } from '../../files';
+import { wasDeleted } from '../accounts/deleted-accounts';
+import {
+  anyTable,
+  BOOK_TABLES,
+  copyDeletionMarks,
+  copyFiles,
+  copyRows,
+  SESSION_TABLES,
+} from './copy';
+
+/** Opens a copy, since bringing an older backup up to date must not change the backup. */
+async function withBackup<T>({ config, log }: Context, source: string, use: (db: Db) => Promise<T>) {
+  const { drafts } = dataPaths(config.dataDir);
+  await makePrivateFolder(drafts);
+  const dataDir = await mkdtemp(join(drafts, 'restore-'));
+  try {
+    await copyFile(dataPaths(source).database, dataPaths(dataDir).database);
+    const backup = await openDatabase({ dataDir, databaseUrl: undefined }, log);
+    return await use(backup).finally(() => backup.destroy());
+  } finally {
+    await rm(dataDir, { recursive: true, force: true });
+  }
+}
+
+/** An account that the server still has keeps today's password and devices, never older ones. */
+async function restoreSignIn(backup: Db, live: Db, user: UserRecord) {
+  const users = live.selectFrom('users').select('id');
+  if (await users.where('id', '=', user.id).executeTakeFirst()) return;
+  if (await users.where('email', '=', user.email).executeTakeFirst()) {
+    throw new SetupError(
+      `${user.email} has a different account here than in the backup, so nothing was restored. Delete that account, or restore into an empty database.`,
+    );
+  }
+  await live.insertInto('users').values(user).execute();
+  await copyRows(backup, live, user.id, SESSION_TABLES);
+}
+
+async function restoreAccount(backup: Db, live: Db, user: UserRecord) {
+  await restoreSignIn(backup, live, user);
+  for (const table of BOOK_TABLES) {
+    await anyTable(live).deleteFrom(table).where('user_id', '=', user.id).execute();
+  }
+  await copyRows(backup, live, user.id, [...BOOK_TABLES, 'media']);
+}
+
+async function dropDeletedAccounts(backup: Db, dataDir: string) {
+  for (const { id } of await backup.selectFrom('users').select('id').execute()) {
+    if (wasDeleted(dataDir, id)) await backup.deleteFrom('users').where('id', '=', id).execute();
+  }
+}
+
+/**
+ * Puts the backup's accounts back in one transaction, so a server may be running. Accounts made
+ * since are left alone, and those deleted since stay deleted.
+ */
+export async function restoreBackup(context: Context, source: string) {
+  const { db, config } = context;
+  if (!existsSync(dataPaths(source).database)) throw new SetupError(`${source} is not a backup.`);
+  return withBackup(context, source, async (backup) => {
+    await copyDeletionMarks(source, config.dataDir);
+    await dropDeletedAccounts(backup, config.dataDir);
+    const copied = await copyFiles(backup, source, config.dataDir);
+    const users = await backup.selectFrom('users').selectAll().execute();
+    await db.transaction().execute(async (live) => {
+      // Every write of books starts at its user's clock. SQLite has one writer as it is.
+      if (config.databaseUrl) await sql`lock table sync_clocks in exclusive mode`.execute(live);
+      for (const user of users) await restoreAccount(backup, live, user);
+      await startNewEpoch(live);
+    });
+    return { accounts: users.length, ...copied };
+  });
+}
