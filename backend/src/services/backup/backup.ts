@@ -2,13 +2,13 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
+import { BOOK_TABLES, copyDeletionMarks, copyFiles, copyRows, SESSION_TABLES } from './copy';
 import type { Context } from '../../context';
 import { openDatabase } from '../../db/open';
 import type { Db } from '../../db/schema';
 import { SetupError } from '../../errors';
 import { flush } from '../../files';
 import { wasDeleted } from '../accounts/deleted-accounts';
-import { BOOK_TABLES, copyDeletionMarks, copyFiles, copyRows, SESSION_TABLES } from './copy';
 
 const isInUse = (path: string) =>
   existsSync(path) && (!statSync(path).isDirectory() || readdirSync(path).length > 0);

@@ -3,13 +3,6 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Context } from '../../context';
-import { startNewEpoch } from '../../db/epoch';
-import { openDatabase } from '../../db/open';
-import type { Db, UserRecord } from '../../db/schema';
-import { SetupError } from '../../errors';
-import { dataPaths, makePrivateFolder } from '../../files';
-import { wasDeleted } from '../accounts/deleted-accounts';
 import {
   anyTable,
   BOOK_TABLES,
@@ -18,9 +11,20 @@ import {
   copyRows,
   SESSION_TABLES,
 } from './copy';
+import type { Context } from '../../context';
+import { startNewEpoch } from '../../db/epoch';
+import { openDatabase } from '../../db/open';
+import type { Db, UserRecord } from '../../db/schema';
+import { SetupError } from '../../errors';
+import { dataPaths, makePrivateFolder } from '../../files';
+import { wasDeleted } from '../accounts/deleted-accounts';
 
 /** Opens a copy, since bringing an older backup up to date must not change the backup. */
-async function withBackup<T>({ config, log }: Context, source: string, use: (db: Db) => Promise<T>) {
+async function withBackup<T>(
+  { config, log }: Context,
+  source: string,
+  use: (db: Db) => Promise<T>,
+) {
   const { drafts } = dataPaths(config.dataDir);
   await makePrivateFolder(drafts);
   const dataDir = await mkdtemp(join(drafts, 'restore-'));
