@@ -59,10 +59,15 @@ export const planSave =
 function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
   if (draft.create_only || !draft.updated_at || !draft.revs) return current;
   const opened = draft as SyncRow;
-  if (versionOf(opened) === versionOf(current)) return current;
-  const seen = lineageOf(opened);
-  const isSeen = (rev: string) => seen.includes(rev) || author.made(rev);
-  return lineageOf(current).every(isSeen) ? current : opened;
+  const openedRev = versionOf(opened);
+  if (openedRev === versionOf(current)) return current;
+
+  // What this tab has itself saved since, as before an Undo, was not unseen.
+  const [seen, lineage] = [lineageOf(opened), lineageOf(current)];
+  const leadsToCurrent =
+    lineage.includes(openedRev) || author.made(openedRev) || openedRev === ORIGIN_REV;
+  const isAllSeen = lineage.every((rev) => seen.includes(rev) || author.made(rev));
+  return leadsToCurrent && isAllSeen ? current : opened;
 }
 
 function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): string {
