@@ -9,7 +9,7 @@ interface RowDescription {
 }
 
 const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
-  profiles: () => ({ title: 'Your profile', href: '/settings' }),
+  profiles: () => ({ title: 'Your profile', href: '/settings/profile' }),
   categories: ({ name }) => ({ title: `Category “${name}”`, href: '/settings/categories' }),
   clients: ({ id, name }) => ({ title: `Client “${name}”`, href: `/clients/${id}` }),
   receipts: () => ({ title: 'A scanned receipt' }),
