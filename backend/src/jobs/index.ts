@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { eraseDeletedAccounts } from './erase-deleted-accounts';
 import { priceTrips } from './price-trips';
 import { removeExpiredSecrets } from './remove-expired-secrets';
+import { repeatInvoices } from './repeat-invoices';
 import { removeStaleDrafts } from './remove-stale-drafts';
 
 /**
@@ -13,6 +14,7 @@ import { removeStaleDrafts } from './remove-stale-drafts';
 type Job = (context: Context) => Promise<unknown>;
 
 const JOBS: Record<string, Job> = {
+  repeatInvoices,
   priceTrips,
   eraseDeletedAccounts,
   removeExpiredSecrets,

@@ -1,0 +1,1 @@
+export { ImportInvoicesScreen as default } from '@/features/invoices/screens/ImportInvoicesScreen';

@@ -1,0 +1,100 @@
+import { useMemo, useState } from 'react';
+
+import {
+  SegmentedField,
+  TextField,
+  ToggleField,
+  useCloseGuard,
+  useSchemaForm,
+} from '@/components/form';
+import { Button, optionsOf, Sheet } from '@/components/ui';
+import { useRows } from '@/hooks/use-books';
+import { useDelete, useSave } from '@/hooks/use-save';
+import { newId } from '@/services/ids';
+import { clientFormSchema } from '@bookkeeping/core/invoices';
+import { isLive, type Client } from '@bookkeeping/core/model';
+
+const WAYS_TO_PAY = optionsOf({ direct: 'Directly', card_platform: 'By card or platform' });
+
+interface ClientSheetProps {
+  /** Absent for a new client. */
+  client?: Client;
+  onSaved?: (id: string) => void;
+  onClose: () => void;
+}
+
+export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
+  const [id] = useState(() => client?.id ?? newId());
+  const clients = useRows('clients');
+  const save = useSave();
+  const remove = useDelete('clients');
+  const schema = useMemo(
+    () => clientFormSchema(clients.filter((other) => other.id !== id)),
+    [clients, id],
+  );
+  const { control, handleSubmit, formState } = useSchemaForm(schema, {
+    name: client?.name ?? '',
+    email: client?.email ?? '',
+    form_expected: client?.form_expected ?? true,
+    paid_via: client?.paid_via ?? 'direct',
+  });
+
+  const submit = handleSubmit(async (values) => {
+    const clients = [{ ...client, ...values, id, deleted_at: null }];
+    if (!(await save({ clients }, 'Client saved'))) return;
+    onSaved?.(id);
+    onClose();
+  });
+
+  async function deleteClient(deleted: Client) {
+    const consequence = 'If they have invoices or income, those stay and the client is archived.';
+    if (await remove([deleted], 'client', consequence)) onClose();
+  }
+
+  return (
+    <Sheet
+      title={client ? 'Edit client' : 'New client'}
+      onClose={useCloseGuard(formState.isDirty, onClose)}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!client}
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="Optional"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+      <SegmentedField
+        control={control}
+        name="paid_via"
+        label="How they pay"
+        hint="Directly means by check, cash or bank transfer."
+        options={WAYS_TO_PAY}
+      />
+      <ToggleField
+        control={control}
+        name="form_expected"
+        label="Expect a 1099"
+        hint="Businesses send one. Private people do not."
+      />
+      <Button
+        label={client && !isLive(client) ? 'Restore client' : 'Save client'}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+      {client && isLive(client) && (
+        <Button label="Delete client" variant="destructive" onPress={() => deleteClient(client)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  EmptyState,
+  ListRow,
+  Screen,
+  SectionLabel,
+  YearSwitcher,
+} from '@/components/ui';
+import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
+import { useBooks } from '@/hooks/use-books';
+import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
+import { clientYears, type ClientYear } from '@bookkeeping/core/invoices';
+import { formatMoney, isLive, type Client } from '@bookkeeping/core/model';
+import { form1099ThresholdCents } from '@bookkeeping/core/tax-tables';
+
+import { ClientSheet } from '../components/ClientSheet';
+import { FormCheckCard } from '../components/FormCheckCard';
+
+export function ClientsScreen() {
+  const books = useBooks('clients', 'invoices', 'entries', 'categories');
+  const today = useToday();
+  const [year] = useViewedYear();
+  const thresholdCents = form1099ThresholdCents(useTaxTables(), year);
+  const [editing, setEditing] = useState<{ client?: Client }>();
+  const clients = useMemo(
+    () => clientYears(books, { year, today, thresholdCents }),
+    [books, year, today, thresholdCents],
+  );
+  const addButton = <Button small icon="add" label="New client" onPress={() => setEditing({})} />;
+
+  return (
+    <Screen
+      fixed
+      underMore
+      eyebrow="Who pays you"
+      title="Clients"
+      actions={clients.length > 0 && <YearSwitcher />}
+    >
+      {clients.length === 0 ? (
+        <EmptyState
+          icon="people-outline"
+          title="Add your first client"
+          message="See what each client has paid, and who should send you a 1099 at tax time."
+        >
+          {addButton}
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={clients}
+          keyExtractor={({ client }) => client.id}
+          ListHeaderComponent={
+            <View className="gap-3 pb-2">
+              <FormCheckCard year={year} thresholdCents={thresholdCents} clients={clients} />
+              <View className="flex-row items-center justify-between">
+                <SectionLabel>{`Paid in ${year}`}</SectionLabel>
+                {addButton}
+              </View>
+            </View>
+          }
+          renderItem={({ item }) => (
+            <ClientRow {...item} onPress={() => setEditing({ client: item.client })} />
+          )}
+        />
+      )}
+      {editing && <ClientSheet client={editing.client} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
+
+function ClientRow({
+  client,
+  paid_cents,
+  owesForm,
+  onPress,
+}: ClientYear & { onPress: () => void }) {
+  const badges = (owesForm || !isLive(client)) && (
+    <>
+      {owesForm && <Badge label="1099 due" tone="brand" />}
+      {!isLive(client) && <Badge label="Archived" />}
+    </>
+  );
+  return (
+    <View className="pb-2">
+      <ListRow
+        card
+        icon="person-outline"
+        title={client.name}
+        subtitle={client.email ?? undefined}
+        amount={formatMoney(paid_cents)}
+        footer={badges}
+        onPress={onPress}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+
+import { Field } from '@/components/form';
+import { Button, Card, Notice, Screen, Segmented } from '@/components/ui';
+import { useBooks, useProfile } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
+import { goBack } from '@/services/navigation';
+import {
+  guessMapping,
+  INVOICE_FIELD_LABELS,
+  invoiceImportChanges,
+  missingFields,
+  planInvoiceImport,
+  readInvoices,
+  type InvoiceTable,
+} from '@bookkeeping/core/invoice-import';
+import { countOf, formatMoney, sumOf } from '@bookkeeping/core/model';
+
+import { ImportColumns } from './ImportColumns';
+import { ImportPreview } from './ImportPreview';
+
+const INCOME_CHOICES = [
+  { value: true, label: 'Add as income' },
+  { value: false, label: 'Don’t add' },
+];
+
+interface ImportReviewProps {
+  name: string;
+  table: InvoiceTable;
+  onChooseAnother: () => void;
+}
+
+/** A whole screen: the columns of an opened file, what they give, and the button that imports it. */
+export function ImportReview({ name, table, onChooseAnother }: ImportReviewProps) {
+  const books = useBooks('invoices', 'clients');
+  const { time_zone } = useProfile();
+  const save = useSave();
+  const [mapping, setMapping] = useState(() => guessMapping(table));
+  const [bookIncome, setBookIncome] = useState<boolean>();
+  const [saving, setSaving] = useState(false);
+
+  const missing = missingFields(mapping.columns).map((field) => INVOICE_FIELD_LABELS[field]);
+  const read = useMemo(() => readInvoices(table, mapping, time_zone), [table, mapping, time_zone]);
+  const plan = useMemo(() => planInvoiceImport(books, read.invoices), [books, read]);
+  const paidCents = sumOf(plan.invoices, (invoice) => invoice.paid_cents);
+  const isUnanswered = paidCents > 0 && bookIncome === undefined;
+  const invoices = countOf(plan.invoices.length, 'invoice');
+
+  async function importAll() {
+    setSaving(true);
+    const changes = invoiceImportChanges(plan, bookIncome ?? false);
+    if (await save(changes, `Imported ${invoices}`)) goBack('/invoices');
+    else setSaving(false);
+  }
+
+  return (
+    <Screen
+      narrow
+      eyebrow={name}
+      title="Import invoices"
+      back="/invoices"
+      footer={
+        <Button
+          label={isUnanswered ? 'Answer the income question first' : `Import ${invoices}`}
+          disabled={isUnanswered || plan.invoices.length === 0}
+          busy={saving}
+          onPress={importAll}
+        />
+      }
+    >
+      {missing.length > 0 && (
+        <Notice tone="caution" message={`Choose the column for: ${missing.join(', ')}.`} />
+      )}
+      {paidCents > 0 && (
+        <Card>
+          <Field
+            label={`${formatMoney(paidCents)} of these invoices is paid. Add it to your income?`}
+            hint="Don’t add it if your books have these payments, or you will import them from a bank statement: they would count twice. A payment with no date gets its invoice’s."
+          >
+            <Segmented
+              label="Paid invoices"
+              options={INCOME_CHOICES}
+              value={bookIncome}
+              onChange={setBookIncome}
+            />
+          </Field>
+        </Card>
+      )}
+      <ImportColumns table={table} mapping={mapping} onChange={setMapping} />
+      {missing.length === 0 && <ImportPreview plan={plan} skipped={read.skipped} />}
+      <Button variant="plain" label="Choose another file" onPress={onChooseAnother} />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+
+import { ListRow, RowGroup, useFeedback } from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
+import { useDelete, useSave } from '@/hooks/use-save';
+import { useMedia } from '@/providers/use-media';
+import { nowInstant } from '@/services/clock';
+import { shareFile } from '@/services/files';
+import { goBack } from '@/services/navigation';
+import {
+  invoiceFileName,
+  isIncomeOf,
+  isMadeByMarkPaid,
+  markUnpaid,
+  RECURRENCE_LABELS,
+  stopRepeating,
+  voidInvoice,
+} from '@bookkeeping/core/invoices';
+import { formatDay, type Invoice } from '@bookkeeping/core/model';
+
+/** The less common things to do with an invoice. */
+export function InvoiceActions({ invoice }: { invoice: Invoice }) {
+  const books = useBooks('entries');
+  const media = useMedia();
+  const save = useSave();
+  const remove = useDelete('invoices');
+  const { confirm, toastError } = useFeedback();
+  const { id, status, next_run, pdf_key } = invoice;
+  const entry = books.entries.find((income) => isIncomeOf(income, id));
+
+  async function undoPayment() {
+    const effect =
+      entry && isMadeByMarkPaid(entry, id)
+        ? 'Its income entry is deleted.'
+        : 'Your entries stay as they are.';
+    const question = { title: 'Mark this invoice unpaid?', message: effect };
+    if (await confirm({ ...question, confirmLabel: 'Mark unpaid' })) {
+      await save(markUnpaid(books, invoice, nowInstant()), 'Marked as unpaid');
+    }
+  }
+
+  async function makeVoid() {
+    const message =
+      'It keeps its number, but is no longer owed and does not repeat. This cannot be undone.';
+    if (await confirm({ title: 'Void this invoice?', message, confirmLabel: 'Void' })) {
+      await save(voidInvoice(invoice), 'Invoice voided');
+    }
+  }
+
+  async function deleteDraft() {
+    if (await remove([invoice], 'invoice')) goBack('/invoices');
+  }
+
+  const shareSentCopy = (key: string) =>
+    media
+      .read(key)
+      .then((file) => shareFile({ ...file, name: invoiceFileName(invoice) }))
+      .catch(toastError);
+
+  if (status === 'void' && !pdf_key) return null;
+  return (
+    <RowGroup>
+      {entry && (
+        <ListRow
+          icon="cash-outline"
+          tone="positive"
+          title="Income entry"
+          subtitle={formatDay(entry.date)}
+          onPress={() => router.push(`/entries/${entry.id}`)}
+        />
+      )}
+      {pdf_key && (
+        <ListRow
+          icon="archive-outline"
+          title="PDF as it was sent"
+          onPress={() => shareSentCopy(pdf_key)}
+        />
+      )}
+      {next_run && (
+        <ListRow
+          icon="repeat"
+          title="Stop repeating"
+          subtitle={`${RECURRENCE_LABELS[invoice.recurrence]}, next on ${formatDay(next_run)}`}
+          onPress={async () => {
+            const question = {
+              title: 'Stop repeating?',
+              message: 'The invoices made so far stay.',
+            };
+            if (await confirm({ ...question, confirmLabel: 'Stop' })) {
+              await save(stopRepeating(invoice), 'Stopped repeating');
+            }
+          }}
+        />
+      )}
+      {status === 'paid' && (
+        <ListRow
+          icon="arrow-undo-outline"
+          tone="neutral"
+          title="Undo payment"
+          onPress={undoPayment}
+        />
+      )}
+      {status === 'sent' && (
+        <ListRow icon="ban-outline" tone="negative" title="Void invoice" onPress={makeVoid} />
+      )}
+      {status === 'draft' && (
+        <ListRow icon="trash-outline" tone="negative" title="Delete draft" onPress={deleteDraft} />
+      )}
+    </RowGroup>
+  );
+}

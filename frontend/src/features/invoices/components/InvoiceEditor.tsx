@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { DateField, FieldRow, TextField, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { Button, Card, Notice, Screen, useFeedback } from '@/components/ui';
+import { useRows } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
+import { newId } from '@/services/ids';
+import {
+  invoiceDraft,
+  invoiceFormSchema,
+  invoiceText,
+  newInvoiceText,
+} from '@bookkeeping/core/invoices';
+import type { Invoice } from '@bookkeeping/core/model';
+
+import { ClientField } from './ClientField';
+import { LinesCard } from './LinesCard';
+import { RepeatFields } from './RepeatFields';
+
+/** A whole screen that makes an invoice, or changes the given one. */
+export function InvoiceEditor({ invoice }: { invoice?: Invoice }) {
+  const invoices = useRows('invoices');
+  const today = useToday();
+  const save = useSave();
+  const { toastError } = useFeedback();
+  const [{ id, opened, text }] = useState(() => ({
+    id: invoice?.id ?? newId(),
+    opened: invoice,
+    text: invoice ? invoiceText(invoice) : newInvoiceText(invoices, today),
+  }));
+  const schema = useMemo(
+    () => invoiceFormSchema(invoices.filter((other) => other.id !== id)),
+    [invoices, id],
+  );
+  const { control, handleSubmit, formState } = useSchemaForm(schema, text);
+  const leave = useLeaveGuard(formState.isDirty);
+  const address = `/invoices/${id}` as const;
+
+  const submit = handleSubmit(
+    async (values) => {
+      const invoices = [invoiceDraft(values, { id, today, opened })];
+      if (!(await save({ invoices }, 'Invoice saved'))) return;
+      leave(opened ? address : () => router.replace(address));
+    },
+    () => toastError('Check the marked fields.'),
+  );
+
+  return (
+    <Screen
+      narrow
+      title={opened ? 'Edit invoice' : 'New invoice'}
+      back={opened ? address : '/invoices'}
+      footer={<Button label="Save invoice" busy={formState.isSubmitting} onPress={submit} />}
+    >
+      {opened?.status === 'sent' && (
+        <Notice message="Your client already has this invoice. Send it again after you change it." />
+      )}
+      <Card form>
+        <ClientField control={control} />
+        <TextField control={control} name="number" label="Invoice number" autoCorrect={false} />
+        <FieldRow>
+          <DateField inRow control={control} name="issue_date" label="Issue date" />
+          <DateField inRow control={control} name="due_date" label="Due date" />
+        </FieldRow>
+      </Card>
+      <LinesCard control={control} opened={opened} />
+      <Card form>
+        <TextField
+          multiline
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="Payment terms, your address or a thank-you"
+        />
+        <RepeatFields control={control} opened={opened} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { PREVIEW_WIDTH } from '@bookkeeping/core/documents';
+
+import type { InvoicePdf } from '../hooks/use-invoice-pdf';
+
+export function PdfView({ pdf }: { pdf: InvoicePdf }) {
+  return navigator.pdfViewerEnabled ? <FileView {...pdf} /> : <PageView {...pdf} />;
+}
+
+function FileView({ file }: InvoicePdf) {
+  const [address, setAddress] = useState<string>();
+  useEffect(() => {
+    const made = URL.createObjectURL(new Blob([file.bytes as BlobPart], { type: file.type }));
+    setAddress(made);
+    return () => URL.revokeObjectURL(made);
+  }, [file]);
+
+  if (!address) return null;
+  return <iframe title="Invoice PDF" src={`${address}#toolbar=0&view=FitH`} className="flex-1" />;
+}
+
+/** Many phone browsers cannot show a PDF, so they get the page that it was drawn from. */
+function PageView({ page }: InvoicePdf) {
+  const [{ width, height }, setBox] = useState({ width: PREVIEW_WIDTH, height: 0 });
+  const scale = width / PREVIEW_WIDTH;
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+      <iframe
+        title="Invoice PDF"
+        sandbox="allow-popups allow-popups-to-escape-sandbox"
+        srcDoc={page}
+        className="absolute origin-top-left"
+        style={{ width: PREVIEW_WIDTH, height: height / scale, transform: `scale(${scale})` }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ComponentProps } from 'react';
+
+import { Button, useFeedback } from '@/components/ui';
+import { useSave } from '@/hooks/use-save';
+import { useMedia } from '@/providers/use-media';
+import { nowInstant } from '@/services/clock';
+import { shareFile } from '@/services/files';
+import { isOpen, markSent } from '@bookkeeping/core/invoices';
+import type { Invoice } from '@bookkeeping/core/model';
+
+import { useInvoicePdf } from '../hooks/use-invoice-pdf';
+
+const LABELS: Record<Invoice['status'], string> = {
+  draft: 'Send',
+  sent: 'Send again',
+  paid: 'Share PDF',
+  void: 'Share PDF',
+};
+
+const WITHOUT_LOGO = {
+  title: 'Send without your logo?',
+  message: 'Your logo has not reached this device yet.',
+  confirmLabel: 'Send',
+  harmless: true,
+};
+
+type SendButtonProps = Pick<ComponentProps<typeof Button>, 'variant' | 'className'> & {
+  invoice: Invoice;
+};
+
+/** Hands the PDF to the share sheet, or downloads it, and keeps the copy that went out. */
+export function SendButton({ invoice, ...look }: SendButtonProps) {
+  const makePdf = useInvoicePdf();
+  const media = useMedia();
+  const save = useSave();
+  const { confirm, toastError } = useFeedback();
+
+  const { mutate, isPending } = useMutation({
+    networkMode: 'always',
+    onError: toastError,
+    async mutationFn() {
+      const { file, lacksLogo } = await makePdf(invoice);
+      if (lacksLogo && !(await confirm(WITHOUT_LOGO))) return;
+      await shareFile(file);
+      if (!isOpen(invoice) && !invoice.renumbered_from) return;
+      await save(markSent(invoice, await media.add(file), nowInstant()), 'Marked as sent');
+    },
+  });
+
+  return (
+    <Button
+      label={LABELS[invoice.status]}
+      icon="share-outline"
+      busy={isPending}
+      onPress={mutate}
+      {...look}
+    />
+  );
+}
