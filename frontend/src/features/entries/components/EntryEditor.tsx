@@ -10,6 +10,7 @@ import { useEntryForm } from '../hooks/use-entry-form';
 import { EntryActions } from './form/EntryActions';
 import { EntryFields, type DoubtfulFields } from './form/EntryFields';
 import { HowItCounts } from './form/HowItCounts';
+import { ReceiptCard } from './form/ReceiptCard';
 
 interface EntryEditorProps {
   title?: string;
@@ -80,6 +81,7 @@ export function EntryEditor({
         </Column>
         <Column>
           <HowItCounts form={form} />
+          <ReceiptCard form={form} />
           {opened && <EntryActions entry={opened} onDeleted={close} />}
         </Column>
       </Columns>

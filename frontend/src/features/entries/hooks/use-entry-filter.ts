@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { entryFilterSchema, type EntryFilter } from '@bookkeeping/core/books';
 
@@ -18,15 +18,22 @@ export function useEntryFilter() {
     to,
   } = entryFilterSchema.parse(useLocalSearchParams());
   const isFocused = useIsFocused();
-  const [search, setSearch] = useState({ text: q, inAddress: q });
-  if (q !== search.inAddress) {
-    setSearch({ text: search.text.trim() === q ? search.text : q, inAddress: q });
-  }
+  const [text, setText] = useState(q);
+  const words = text.trim();
+  const written = useRef(q);
 
-  const words = search.text.trim();
+  useEffect(() => {
+    // A link or the Back button replaces the text; the echo of what was typed does not.
+    if (q !== written.current) setText(q);
+    written.current = q;
+  }, [q]);
+
   useEffect(() => {
     if (words === q || !isFocused) return;
-    const timer = setTimeout(() => router.setParams({ q: words || undefined }), ADDRESS_DELAY_MS);
+    const timer = setTimeout(() => {
+      written.current = words;
+      router.setParams({ q: words || undefined });
+    }, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [words, q, isFocused]);
 
@@ -34,12 +41,11 @@ export function useEntryFilter() {
     () => ({ q: words || undefined, type, category, client, from, to }),
     [words, type, category, client, from, to],
   );
-  const setText = (text: string) => setSearch({ ...search, text });
 
   return {
     filter,
     isFiltered: Object.values(filter).some(Boolean),
-    text: search.text,
+    text,
     setText,
     change: (changed: Omit<EntryFilter, 'q'>) => router.setParams(changed),
     clear() {
