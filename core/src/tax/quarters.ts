@@ -24,6 +24,8 @@ export interface QuarterLine {
   remaining_cents: number;
   /** The part of what remains that earlier quarters leave unpaid. */
   carried_cents: number;
+  /** The part of the estimate that payments for other quarters settle. */
+  covered_cents: number;
   status: QuarterStatus;
 }
 
@@ -57,11 +59,20 @@ export function quarterLines(
       remaining_cents: orZero(through - paid),
       carried_cents: orZero(before - paid),
     };
-    return { ...line, status: statusOf(line, on, quarterDueNext(year, on)) };
+    const settled = line.estimate_cents - (line.remaining_cents - line.carried_cents);
+    return {
+      ...line,
+      covered_cents: orZero(settled - line.paid_cents),
+      status: statusOf(line, on, quarterDueNext(year, on)),
+    };
   });
 }
 
-function statusOf(line: Omit<QuarterLine, 'status'>, on: Day, dueNext: Quarter): QuarterStatus {
+function statusOf(
+  line: Omit<QuarterLine, 'status' | 'covered_cents'>,
+  on: Day,
+  dueNext: Quarter,
+): QuarterStatus {
   if (line.remaining_cents === 0) {
     return line.estimate_cents + line.paid_cents > 0 ? 'paid' : 'nothing_due';
   }

@@ -173,6 +173,7 @@ describe('across New Year', () => {
   test('a catch-up in January settles the earlier quarters too', () => {
     const worksheet = estimate(lastYear('2027-01-10', [4, '2027-01-10', 974_518]));
     expect(column(worksheet, 'remaining_cents')).toEqual([0, 0, 0, 0]);
+    expect(column(worksheet, 'covered_cents')).toEqual([18_630, 0, 518_630, 0]);
     expect(worksheet.months.at(-1)).toEqual({
       month: '2027-01-01',
       built_up_cents: 2_074_518,

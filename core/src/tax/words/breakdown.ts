@@ -28,14 +28,14 @@ function paymentSection(worksheet: Worksheet) {
 function penaltySection(worksheet: WorksheetBy<'brackets'>) {
   const { due_date, least_cents } = paymentDueIn(worksheet);
   const basis = worksheet.settings.prior_year_tax_cents === null
-    ? "90% of this year's tax. Enter last year's tax, and it may be less."
-    : "The smaller of 90% of this year's tax and all of last year's (110% at higher incomes).";
+    ? "90% of this year's tax. Give last year's tax under Refine my estimate, and it may be less."
+    : "the smaller of 90% of this year's tax and all of last year's (110% at higher incomes).";
 
   return section('Avoiding a penalty', [
     line('note', 'Least for the year', worksheet.required_annual_cents,
       worksheet.required_annual_cents === 0
         ? 'There is no penalty when you owe under $1,000 after withholding, or had no tax last year.'
-        : `Pay this much on time, withholding included, and there is no penalty. This is called the safe harbor. ${basis}`),
+        : `Pay this much on time, withholding included, and there is no penalty. This "safe harbor" is ${basis}`),
     line('note', `Least by ${formatMonthDay(due_date)}`, least_cents ?? 0,
       'The part of that which is due by then, less withholding and payments. It is lower when your income came late in the year.'),
     line('note', 'Penalty so far', worksheet.penalty_cents,

@@ -1,8 +1,12 @@
-import { Card, CardHead, Segmented, Text } from '@/components/ui';
+import { View } from 'react-native';
+
+import { Button, Card, CardHead, optionsOf, Text } from '@/components/ui';
 import { formatMoney } from '@bookkeeping/core/model';
 import type { CarMethod, Worksheet } from '@bookkeeping/core/tax';
 
 import { useSaveSettings } from '../hooks/use-save-settings';
+
+const CHOICES: Record<CarMethod, string> = { mileage: 'Deduct trips', actual: 'Deduct car costs' };
 
 /** Asks whether trips or car costs count, for as long as either is left out. */
 export function CarCard({ worksheet }: { worksheet: Worksheet }) {
@@ -25,15 +29,23 @@ export function CarCard({ worksheet }: { worksheet: Worksheet }) {
         other. {undecided ? 'Until you choose, the larger counts:' : 'You are deducting'} {counted},
         which leaves out {leftOut}.
       </Text>
-      <Segmented<CarMethod>
-        label="What to deduct"
-        options={[
-          { value: 'mileage', label: 'Deduct trips' },
-          { value: 'actual', label: 'Deduct car costs' },
-        ]}
-        value={undecided ? null : method}
-        onChange={(car_method) => saveSettings({ car_method })}
-      />
+      <View role="radiogroup" aria-label="What to deduct" className="flex-row flex-wrap gap-2">
+        {optionsOf(CHOICES).map(({ value, label }) => {
+          const chosen = !undecided && value === method;
+          return (
+            <Button
+              key={value}
+              small
+              role="radio"
+              aria-checked={chosen}
+              label={label}
+              icon={chosen ? 'checkmark' : undefined}
+              variant={chosen ? 'tinted' : 'secondary'}
+              onPress={() => saveSettings({ car_method: value })}
+            />
+          );
+        })}
+      </View>
     </Card>
   );
 }

@@ -20,8 +20,9 @@ export function PayCard({ payment, onRecord }: { payment: NextPayment; onRecord:
       <Answer payment={payment} />
       {isOpen && least_cents !== null && least_cents < amount_cents && (
         <Text>
-          Short of cash? {formatMoney(least_cents)} by then is enough to avoid any further penalty,
-          and the rest is due with your return.
+          {least_cents === 0
+            ? 'You have paid enough to avoid any further penalty, so this can also wait for your tax return.'
+            : `Short of cash? ${formatMoney(least_cents)} by then avoids any further penalty, and the rest is due with your tax return.`}
         </Text>
       )}
       <View className="gap-2 md:flex-row">

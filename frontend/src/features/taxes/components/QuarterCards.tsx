@@ -20,7 +20,11 @@ const STATUS_TONES: Record<QuarterStatus, Tone> = {
 function QuarterCard({ line }: { line: QuarterLine }) {
   const name = `Quarter ${line.quarter}`;
   return (
-    <Card role="group" aria-label={name} className="grow basis-[210px] md:basis-[45%] xl:basis-0">
+    <Card
+      role="group"
+      aria-label={name}
+      className="grow basis-[210px] md:basis-[45%] min-[1240px]:basis-0"
+    >
       <View className="flex-row items-start justify-between gap-2">
         <View className="shrink">
           <Text variant="strong" level={3}>
@@ -45,8 +49,10 @@ function QuarterCard({ line }: { line: QuarterLine }) {
             Includes {formatMoney(line.carried_cents)} from earlier quarters
           </Text>
         )}
-        {line.status === 'paid' && line.paid_cents < line.estimate_cents && (
-          <Text variant="hint">Covered by your other payments</Text>
+        {line.covered_cents > 0 && (
+          <Text variant="hint">
+            {formatMoney(line.covered_cents)} is covered by your other payments
+          </Text>
         )}
       </View>
     </Card>

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Card, CardHead, Divider, FigureLine, Text } from '@/components/ui';
+import { Button, Card, CardHead, Divider, FigureLine, Text } from '@/components/ui';
 import { formatDollars, formatMoney } from '@bookkeeping/core/model';
 import { ORDINALS, type Worksheet } from '@bookkeeping/core/tax';
 
@@ -20,6 +21,14 @@ export function SetAsideCard({ worksheet }: { worksheet: Worksheet }) {
             : 'Move it to savings each time a client pays, and your federal tax is covered.'}
         </Text>
       </View>
+      {share === null && (
+        <Button
+          small
+          variant="secondary"
+          label="Add income"
+          onPress={() => router.push('/entries/new?type=income')}
+        />
+      )}
       <Divider />
       <FigureLine
         total

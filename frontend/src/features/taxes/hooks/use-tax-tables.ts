@@ -1,3 +1,28 @@
-import { BUNDLED_TABLES } from '@bookkeeping/core/tax-tables';
+import { useQuery } from '@tanstack/react-query';
 
-export const useTaxTables = () => BUNDLED_TABLES;
+import { useToday } from '@/hooks/use-today';
+import { useOpenSession } from '@/providers/use-session';
+import { downloadTaxTables, readCachedTaxTables } from '@/services/tax-tables';
+import { yearOf } from '@bookkeeping/core/model';
+import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax-tables';
+
+const HOUR_MS = 3_600_000;
+
+/** The server's tables; offline, those that it last gave; on a first start, the bundled ones. */
+export function useTaxTables(): TaxTables {
+  const { api, saved } = useOpenSession();
+  const year = yearOf(useToday());
+
+  const cached = useQuery({
+    queryKey: ['tax-tables', 'cached'],
+    queryFn: () => readCachedTaxTables(saved.server),
+    staleTime: Infinity,
+  });
+  const served = useQuery({
+    queryKey: ['tax-tables', 'served'],
+    queryFn: () => downloadTaxTables(api, saved.server, year),
+    staleTime: HOUR_MS,
+    refetchInterval: HOUR_MS,
+  });
+  return served.data ?? cached.data ?? BUNDLED_TABLES;
+}

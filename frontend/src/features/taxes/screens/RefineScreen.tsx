@@ -58,8 +58,16 @@ export function RefineScreen() {
     </View>
   );
 
+  // The key starts each step at the top of the page.
   return (
-    <Screen narrow back="/taxes" title="Refine my estimate" subtitle={DISCLAIMER} footer={footer}>
+    <Screen
+      key={index}
+      narrow
+      back="/taxes"
+      title="Refine my estimate"
+      subtitle={DISCLAIMER}
+      footer={footer}
+    >
       <Card form>
         <View className="gap-2">
           <Text variant="eyebrow">

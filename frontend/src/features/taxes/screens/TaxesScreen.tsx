@@ -52,8 +52,8 @@ export function TaxesScreen() {
       {caveatsOf(worksheet).map((caveat) => (
         <Notice key={caveat} message={caveat} />
       ))}
-      <CarCard worksheet={worksheet} />
       <QuarterCards worksheet={worksheet} />
+      <CarCard worksheet={worksheet} />
       <View className="gap-3 lg:flex-row-reverse">
         <Column>
           <PaymentList year={year} onOpen={setEditing} />
