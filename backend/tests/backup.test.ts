@@ -1,0 +1,87 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+
+import { makeRow } from '@bookkeeping/core/testing';
+
+import { createBackup } from '../src/services/backup/backup';
+import { restoreBackup } from '../src/services/backup/restore';
+import { PASSWORD, sampleAccount, startTestServer, type TestServer } from '../testing';
+
+let server: TestServer;
+let folder: string;
+beforeEach(async () => {
+  server = await startTestServer();
+  folder = await mkdtemp(join(tmpdir(), 'backup-'));
+});
+afterEach(async () => {
+  await server.stop();
+  await rm(folder, { recursive: true });
+});
+
+async function startAnother(settings = {}) {
+  const another = await startTestServer({ settings });
+  onTestFinished(another.stop);
+  return another;
+}
+
+test('a restore puts the books back under a new epoch, and leaves sign-in as it is', async () => {
+  const user = await sampleAccount(server);
+  const before = await user.pull();
+  await createBackup(server.context, folder);
+  await user.push({ entries: [makeRow('entries')] });
+  await user.put('/account/password', { current_password: PASSWORD, password: 'a new password' });
+  const newcomer = await sampleAccount(server);
+
+  expect(await restoreBackup(server.context, folder)).toEqual({
+    accounts: 1,
+    files: 1,
+    missingFiles: 0,
+  });
+
+  const after = await user.pull();
+  expect(after.changes).toEqual(before.changes);
+  expect(after.epoch).not.toBe(before.epoch);
+  await expect(server.signIn(user.email)).rejects.toThrow('401');
+  expect((await newcomer.pull()).changes.entries).toHaveLength(1);
+});
+
+test('a backup from either database opens whole on a new SQLite server', async () => {
+  const user = await sampleAccount(server);
+  await user.push({ entries: Array.from({ length: 1_200 }, () => makeRow('entries')) });
+  await createBackup(server.context, folder);
+  const fresh = await startAnother({ DATABASE_URL: '' });
+  await restoreBackup(fresh.context, folder);
+
+  const moved = await fresh.signIn(user.email);
+  const entriesOf = async (client) =>
+    (await client.get('/sync')).body.changes.entries.sort((a, b) => a.id.localeCompare(b.id));
+  expect(await entriesOf(moved)).toEqual(await entriesOf(user));
+  expect((await moved.get(`/media/${user.key}`)).body).toEqual(user.image);
+  expect((await fresh.post('/auth/refresh', user.tokens)).status).toBe(200);
+});
+
+test('a restore does not bring back a deleted account', async () => {
+  const user = await sampleAccount(server);
+  await createBackup(server.context, folder);
+  await user.delete('/account');
+  await server.runDailyJobs();
+
+  expect(await restoreBackup(server.context, folder)).toMatchObject({ accounts: 0, files: 0 });
+  expect((await user.get('/sync')).body.error.code).toBe('account_deleted');
+  await expect(server.signIn(user.email)).rejects.toThrow('401');
+});
+
+test('a restore that cannot finish changes nothing', async () => {
+  const [first, second] = [await sampleAccount(server), await sampleAccount(server)];
+  await createBackup(server.context, folder);
+  await expect(createBackup(server.context, folder)).rejects.toThrow('already exists');
+  const fresh = await startAnother();
+  await fresh.signUp(second.email);
+
+  await expect(restoreBackup(fresh.context, folder)).rejects.toThrow('a different account');
+  await expect(fresh.signIn(first.email)).rejects.toThrow('401');
+  await writeFile(join(folder, 'books.sqlite'), 'not a database at all');
+  await expect(restoreBackup(fresh.context, folder)).rejects.toThrow('not a database');
+});
