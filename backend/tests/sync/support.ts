@@ -25,8 +25,8 @@ export function httpTransport(user) {
   };
   return {
     push: (request) => user.post('/sync', request).then(answerOf),
-    pull: ({ since = '', wait = 0 } = {}) =>
-      user.get(`/sync?since=${since}&wait=${wait}`).then(answerOf),
+    pull: ({ since = '', wait = 0, packed = false } = {}) =>
+      user.get(`/sync?since=${since}&wait=${wait}&packed=${packed}`).then(answerOf),
     stopWaiting() {},
   };
 }

@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalBooks } from './local-books';
+import { rowCounts } from './packing';
 import { TransportError, type SyncLock } from './ports';
 import { serially } from './serially';
 import type { PullResponse } from './wire';
@@ -182,12 +183,13 @@ export class SyncEngine {
     this.notify();
   }
 
-  private notePage({ changes, has_more, remaining }: PullResponse): void {
+  private notePage(page: PullResponse): void {
+    const counts = rowCounts(page);
     // A new profile may bring a plan that allows what was rejected.
-    if (changes.profiles?.length) this.shouldRetryRejected = true;
-    const count = Object.values(changes).reduce((sum, rows) => sum + rows.length, 0);
+    if (counts.profiles) this.shouldRetryRejected = true;
+    const count = Object.values(counts).reduce((sum, rows) => sum + rows, 0);
     const received = (this.download?.received ?? 0) + count;
-    this.download = has_more ? { received, total: received + remaining } : null;
+    this.download = page.has_more ? { received, total: received + page.remaining } : null;
     this.notify();
   }
 

@@ -112,7 +112,7 @@ export class Exchange {
       const isSameTime = Math.abs(page.clockOffsetMs - progress.clockOffsetMs) < CLOCK_TOLERANCE_MS;
       if (!isCurrent || (page.cursor === progress.cursor && isSameTime)) return [];
       const downloaded = progress.downloaded || !page.has_more;
-      return [...planPage(page.changes), this.nextTurn(page, { cursor: page.cursor, downloaded })];
+      return [...planPage(page), this.nextTurn(page, { cursor: page.cursor, downloaded })];
     });
     if (isCurrent) this.onPage(page);
     return isCurrent;
@@ -150,7 +150,8 @@ export class Exchange {
   }
 
   private async fetch(since: string | null, wait?: number): Promise<Timed<PullResponse>> {
-    return this.timed(await this.options.transport.pull({ since: since ?? undefined, wait }));
+    const query = { since: since ?? undefined, wait, packed: true };
+    return this.timed(await this.options.transport.pull(query));
   }
 
   private timed<Answer extends ServerAnswer>(answer: Answer): Timed<Answer> {

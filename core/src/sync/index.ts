@@ -5,6 +5,7 @@ export * from './conflicts';
 export * from './engine';
 export * from './local-books';
 export * from './open-ledger';
+export { unpacker } from './packing';
 export * from './ports';
 export type * from './push-step';
 export * from './serially';

@@ -1,4 +1,5 @@
 // What a device holds, and the few operations that change it. Both are stored as JSON.
+import { unpacker } from './packing';
 import type { SyncRow } from './wire';
 
 /** A saved version that the server has not confirmed. */
@@ -29,6 +30,7 @@ export type Operation =
   | { op: 'reset' }
   | { op: 'progress'; set: Partial<Progress> }
   | { op: 'confirm'; table: string; items: SyncRow[] }
+  | { op: 'confirm-packed'; table: string; fields: string[]; items: unknown[][] }
   | { op: 'forget'; table: string; items: string[] }
   | { op: 'queue'; table: string; items: OutboxItem[] };
 
@@ -87,6 +89,10 @@ export class LocalState {
     if (operation.op === 'progress') {
       this.progress = { ...this.progress, ...operation.set };
       return;
+    }
+    if (operation.op === 'confirm-packed') {
+      const items = operation.items.map(unpacker(operation.fields));
+      return this.apply({ op: 'confirm', table: operation.table, items });
     }
     const table = this.table(operation.table);
     const { confirmed, outbox } = table;

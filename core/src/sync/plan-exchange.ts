@@ -2,7 +2,7 @@
 import { TABLE_NAMES } from '../model';
 import type { LocalState, Operation, OutboxItem, Pending } from './local-state';
 import { ORIGIN_REV, versionOf } from './version';
-import type { PushResult, RowsByTable, SyncRow } from './wire';
+import type { PullResponse, PushResult, RowsByTable, SyncRow } from './wire';
 
 export interface Outgoing {
   table: string;
@@ -91,5 +91,12 @@ export function planRefusedRefill(state: LocalState, results: readonly PushResul
   });
 }
 
-export const planPage = (changes: RowsByTable): Operation[] =>
-  Object.entries(changes).map(([table, items]) => ({ op: 'confirm', table, items }));
+export const planPage = ({ changes, packed = {} }: PullResponse): Operation[] => [
+  ...Object.entries(changes).map(([table, items]): Operation => ({ op: 'confirm', table, items })),
+  ...Object.entries(packed).map(([table, { fields, rows }]): Operation => ({
+    op: 'confirm-packed',
+    table,
+    fields,
+    items: rows,
+  })),
+];

@@ -48,10 +48,19 @@ export interface PullQuery {
   since?: string;
   /** Seconds to hold the call open until there is news. */
   wait?: number;
+  /** Allows rows to come in `packed`, which is half the size. */
+  packed?: boolean;
+}
+
+/** Rows as lists of values, with their fields named once. */
+export interface PackedRows {
+  fields: string[];
+  rows: unknown[][];
 }
 
 export interface PullResponse extends ServerAnswer {
   changes: RowsByTable;
+  packed?: Record<string, PackedRows>;
   cursor: string;
   has_more: boolean;
   /** How many rows the later pages hold. */

@@ -38,6 +38,7 @@ const pullSchema = {
   summary: 'Pull the rows that changed',
   querystring: z.object({
     since: z.literal('').or(field.instant).optional().describe('The cursor of the last page'),
+    packed: z.stringbool().optional().describe('Send rows as lists of values, in `packed`'),
     wait: z.coerce
       .number()
       .min(0)
@@ -47,6 +48,9 @@ const pullSchema = {
   response: {
     200: z.object({
       changes: rowsByTable,
+      packed: z
+        .record(z.string(), z.object({ fields: z.array(z.string()), rows: z.array(z.unknown()) }))
+        .optional(),
       cursor: field.instant,
       has_more: z.boolean(),
       remaining: z.int(),
@@ -72,14 +76,15 @@ export const syncRoutes: Routes = (api, { books }) => {
     return books.push(userId, body);
   });
 
-  api.get('/sync', { schema: pullSchema }, async ({ userId, query: { since, wait } }, reply) => {
-    if (wait === 0 || isClosing) return books.pull(userId, since);
+  api.get('/sync', { schema: pullSchema }, async ({ userId, query }, reply) => {
+    const { wait } = query;
+    if (wait === 0 || isClosing) return books.pull(userId, query);
     const call = new AbortController();
     const timer = setTimeout(() => call.abort(), Math.min(wait, MAX_WAIT_SECONDS) * 1000);
     reply.raw.once('close', () => call.abort());
     held.add(call);
     try {
-      return await books.pull(userId, since, call.signal);
+      return await books.pull(userId, query, call.signal);
     } finally {
       clearTimeout(timer);
       held.delete(call);

@@ -2,9 +2,9 @@
 import * as z from 'zod';
 
 import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '@bookkeeping/core/model';
-import type { SyncRow } from '@bookkeeping/core/sync';
+import { unpacker, type SyncRow } from '@bookkeeping/core/sync';
 
-type Kind = 'plain' | 'flag' | 'json';
+type Kind = 'plain' | 'number' | 'flag' | 'json';
 
 const SERVER_FIELDS: Record<string, Kind> = { user_id: 'plain', created_at: 'plain' };
 const PLAN_FIELDS: Record<string, Kind> = {
@@ -18,8 +18,13 @@ function kindOf(schema: z.core.$ZodType): Kind {
   const { def } = schema._zod;
   if ('innerType' in def) return kindOf(def.innerType as z.core.$ZodType);
   if (def.type === 'boolean') return 'flag';
+  if (def.type === 'number') return 'number';
   return JSON_TYPES.includes(def.type) ? 'json' : 'plain';
 }
+
+// SQLite's JSON keeps only 15 digits of a fraction.
+const exactly = (name: string) =>
+  `case when "${name}" <> round("${name}") then json(quote("${name}")) else "${name}" end`;
 
 function describe(table: TableName) {
   const fields = Object.entries<z.ZodType>(TABLE_SCHEMAS[table].shape);
@@ -28,26 +33,34 @@ function describe(table: TableName) {
     ...SERVER_FIELDS,
     ...(table === 'profiles' ? PLAN_FIELDS : {}),
   });
-  const namesOf = (wanted: Kind) =>
-    columns.flatMap(([name, kind]) => (kind === wanted ? name : []));
-  const [flags, jsons] = [namesOf('flag'), namesOf('json')];
+  const placesOf = (wanted: Kind) => columns.flatMap(([, kind], at) => (kind === wanted ? at : []));
+  const [flags, jsons] = [placesOf('flag'), placesOf('json')];
+  const names = columns.map(([name]) => name);
 
   return {
-    names: columns.map(([name]) => name),
+    names,
+    unpack: unpacker(names),
+
+    /** A row as one JSON list, which a driver hands over several times faster than its columns. */
+    asList: {
+      sqlite: `json_array(${columns.map(([name, kind]) => (kind === 'number' ? exactly(name) : `"${name}"`))})`,
+      postgres: `json_build_array(${names.map((name) => `"${name}"`)})::text`,
+    },
 
     /** Adds the row's column values to a statement's parameters. */
     encode(row: SyncRow, parameters: unknown[]): void {
       for (const [name, kind] of columns) {
         const value = row[name] ?? null;
-        if (value === null || kind === 'plain') parameters.push(value);
+        if (value === null || kind === 'plain' || kind === 'number') parameters.push(value);
         else parameters.push(kind === 'flag' ? Number(value) : JSON.stringify(value));
       }
     },
 
-    decode(record: Record<string, unknown>): SyncRow {
-      for (const name of flags) if (record[name] !== null) record[name] = record[name] === 1;
-      for (const name of jsons) record[name] &&= JSON.parse(record[name] as string);
-      return record as SyncRow;
+    decode(list: string): unknown[] {
+      const values = JSON.parse(list);
+      for (const at of flags) if (values[at] !== null) values[at] = values[at] === 1;
+      for (const at of jsons) values[at] &&= JSON.parse(values[at]);
+      return values;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { CompiledQuery, SqliteAdapter } from 'kysely';
 
 import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
-import type { RowSource, SyncRow } from '@bookkeeping/core/sync';
+import type { PackedRows, RowSource, SyncRow } from '@bookkeeping/core/sync';
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
@@ -30,8 +30,8 @@ export class RowStore implements RowSource {
     private readonly userId: string,
   ) {}
 
-  all(table: TableName): Promise<SyncRow[]> {
-    return this.select(table, '', []);
+  async all(table: TableName): Promise<SyncRow[]> {
+    return (await this.select(table, '', [])).map(COLUMNS[table].unpack);
   }
 
   async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {
@@ -40,11 +40,12 @@ export class RowStore implements RowSource {
     for (const chunk of chunksOf([...new Set(values)], VALUES_PER_LOOKUP)) {
       found.push(await this.select(table, `and "${field}" in ${marks(chunk.length)}`, chunk));
     }
-    return found.flat();
+    return found.flat().map(COLUMNS[table].unpack);
   }
 
-  changedBetween(table: TableName, after: number, through: number): Promise<SyncRow[]> {
-    return this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
+  async changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
+    const rows = await this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
+    return { fields: COLUMNS[table].names, rows };
   }
 
   /** The tables that have changed since a stamp, and in how many rows. */
@@ -94,18 +95,22 @@ export class RowStore implements RowSource {
   }
 
   private async select(table: TableName, condition: string, parameters: unknown[]) {
-    const { names, decode } = COLUMNS[table];
-    const records = await this.run<Record<string, unknown>>(
-      `select ${quoted(names)} from ${table} where user_id = ? ${condition}`,
+    const { asList, decode } = COLUMNS[table];
+    const records = await this.run<{ list: string }>(
+      `select ${asList[this.dialect]} as list from ${table} where user_id = ? ${condition}`,
       [this.userId, ...parameters],
     );
-    return records.map(decode);
+    return records.map(({ list }) => decode(list));
+  }
+
+  private get dialect() {
+    return this.db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
   }
 
   private async run<R>(statement: string, parameters: unknown[]): Promise<R[]> {
     let position = 0;
-    const isSqlite = this.db.getExecutor().adapter instanceof SqliteAdapter;
-    const text = isSqlite ? statement : statement.replaceAll('?', () => `$${++position}`);
+    const text =
+      this.dialect === 'sqlite' ? statement : statement.replaceAll('?', () => `$${++position}`);
     return (await this.db.executeQuery<R>(CompiledQuery.raw(text, parameters))).rows;
   }
 }

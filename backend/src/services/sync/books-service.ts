@@ -5,6 +5,7 @@ import {
   OpenLedger,
   settle,
   type Ledger,
+  type PullQuery,
   type PullResponse,
   type PushRequest,
   type PushResponse,
@@ -13,7 +14,7 @@ import {
 
 import { accountSizeStep } from './account-size';
 import type { News } from './news';
-import { pageUpTo, readPage } from './read-page';
+import { pageUpTo, readPage, unpackPage } from './read-page';
 import type { Clock } from '../../clock';
 import { lockClock, readClock, setClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
@@ -47,7 +48,11 @@ export class BooksService {
   }
 
   /** With `until`, it waits for news while that signal has not fired. */
-  async pull(userId: string, since?: string, until?: AbortSignal): Promise<PullResponse> {
+  async pull(
+    userId: string,
+    { since, packed }: PullQuery,
+    until?: AbortSignal,
+  ): Promise<PullResponse> {
     const { db, news, pageRows = PAGE_ROWS } = this.parts;
     const after = since ? Date.parse(since) : 0;
     let wake = () => {};
@@ -59,7 +64,8 @@ export class BooksService {
         const woken = new Promise<void>((resolve) => (wake = resolve));
         const { stamp, epoch } = await readClock(db, userId);
         if (stamp > after) {
-          return { ...(await readPage(db, userId, after, pageRows)), server_time: this.now() };
+          const page = await readPage(db, userId, after, pageRows);
+          return { ...(packed ? page : unpackPage(page)), server_time: this.now() };
         }
         if (!until || until.aborted) return { ...pageUpTo(stamp, epoch), server_time: this.now() };
         await woken;

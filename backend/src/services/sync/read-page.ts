@@ -1,4 +1,4 @@
-import type { PullResponse } from '@bookkeeping/core/sync';
+import { unpacker, type PackedRows, type PullResponse } from '@bookkeeping/core/sync';
 
 import { readClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
@@ -30,11 +30,19 @@ export const readPage = (database: Db, userId: string, after: number, size: numb
       const total = counts.reduce((sum, { count }) => sum + count, 0);
       const through = (total > size && (await store.stampOfChange(after, size))) || latest;
 
-      const page = { ...pageUpTo(through, epoch), remaining: total };
+      const packed: Record<string, PackedRows> = {};
+      let remaining = total;
       for (const { name } of counts) {
-        const rows = await store.changedBetween(name, after, through);
-        if (rows.length > 0) page.changes[name] = rows;
-        page.remaining -= rows.length;
+        const changed = await store.changedBetween(name, after, through);
+        if (changed.rows.length > 0) packed[name] = changed;
+        remaining -= changed.rows.length;
       }
-      return { ...page, has_more: page.remaining > 0 };
+      return { ...pageUpTo(through, epoch), packed, remaining, has_more: remaining > 0 };
     });
+
+export const unpackPage = ({ packed = {}, ...page }: Page): Page => ({
+  ...page,
+  changes: Object.fromEntries(
+    Object.entries(packed).map(([table, { fields, rows }]) => [table, rows.map(unpacker(fields))]),
+  ),
+});

@@ -39,7 +39,7 @@ export async function simulatedServer(db) {
   return {
     clock,
     push: async (request) => overWire(await service.push(userId, overWire(request))),
-    pull: async ({ since }) => overWire(await service.pull(userId, since)),
+    pull: async (query) => overWire(await service.pull(userId, query)),
     books: () => service.read(userId, TABLE_NAMES),
     async backUp() {
       const backup = {};
