@@ -6,6 +6,11 @@ const stopRequested = () =>
   new Promise((resolve) => {
     // A terminal and npm may each pass on the same Ctrl-C, so the listeners stay.
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+    // npm passes a signal only to its shell, and some shells then leave this process behind.
+    if (process.env.npm_lifecycle_event === 'serve') {
+      const shell = process.ppid;
+      setInterval(() => process.ppid !== shell && resolve(undefined), 500).unref();
+    }
   });
 
 export async function serve(config: Config) {
