@@ -60,7 +60,8 @@ test('two servers start at once on new storage, share a sign-in, and stop cleanl
 test.each([
   [{ PORT: 'eighty' }, [], 'PORT must be a whole number'],
   [{ DATABASE_URL: 'mysql://localhost/books' }, [], 'DATABASE_URL must be an address like'],
-  [{}, ['backup'], 'No server has kept data in'],
+  [{}, ['backup'], 'No books were found in'],
+  [{}, ['restore', 'nowhere'], 'is not a folder that the backup command wrote'],
   [{}, ['bakup'], 'See --help'],
 ])('%o %o is explained in one line', async (wrong, args, reason) => {
   const { code, output } = await run({ ...(await newSettings()), ...wrong }, ...args);

@@ -5,6 +5,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { newEmail, PASSWORD, sampleAccount, startTestServer } from '../testing';
+import { startSmtpServer } from '../testing/mailbox';
 
 async function start(options) {
   const server = await startTestServer(options);
@@ -77,4 +78,13 @@ test('the log names each call, and no token, code, email or amount', async () =>
   for (const secret of [...Object.values(user.tokens), user.email, PASSWORD, code, '987654']) {
     expect(log).not.toContain(secret);
   }
+});
+
+test('a mail server that is down gives a clear refusal', async () => {
+  const smtp = await startSmtpServer(() => {});
+  const server = await start({ settings: { SMTP_URL: smtp.url, LOG_LEVEL: 'silent' } });
+  await smtp.stop();
+
+  const { status, body } = await server.post('/auth/code/request', { email: newEmail() });
+  expect([status, body.error.code]).toEqual([424, 'mail_failed']);
 });

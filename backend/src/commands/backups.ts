@@ -22,9 +22,12 @@ async function runOn(config: Config, service: typeof createBackup, folder: strin
 const datedName = () => `backup-${new Date().toISOString().slice(0, 19).replaceAll(':', '')}`;
 
 export async function backup(config: Config, folder = datedName()) {
-  // With a mistyped DATA_DIR, an empty backup would pass for a good one.
-  if (!existsSync(dataPaths(config.dataDir).signingKey)) {
-    throw new SetupError(`No server has kept data in ${config.dataDir}. Check DATA_DIR.`);
+  // With a setting mistyped or left out, an empty backup would pass for a good one.
+  const { signingKey, database } = dataPaths(config.dataDir);
+  if (!existsSync(config.databaseUrl ? signingKey : database)) {
+    throw new SetupError(
+      `No books were found in ${config.dataDir}. Check DATA_DIR and DATABASE_URL.`,
+    );
   }
   const target = resolve(folder);
   console.log(`Backed up ${await runOn(config, createBackup, target)} to ${target}`);

@@ -70,7 +70,11 @@ async function dropDeletedAccounts(backup: Db, dataDir: string) {
  */
 export async function restoreBackup(context: Context, source: string) {
   const { db, config } = context;
-  if (!existsSync(dataPaths(source).database)) throw new SetupError(`${source} is not a backup.`);
+  const { database, signingKey } = dataPaths(source);
+  // A server's own data folder may hold its latest rows outside the database file.
+  if (!existsSync(database) || existsSync(signingKey)) {
+    throw new SetupError(`${source} is not a folder that the backup command wrote.`);
+  }
   return withBackup(context, source, async (backup) => {
     await copyDeletionMarks(source, config.dataDir);
     await dropDeletedAccounts(backup, config.dataDir);
