@@ -1,3 +1,4 @@
 export type { TextFragment } from './lines';
 export * from './parse';
 export { keptSize } from './photo-size';
+export * from './scanned-entry';

@@ -1,0 +1,63 @@
+import type { CsvCell } from '../documents';
+import { lineCents, live, plainAmount, TABLE_NAMES, TABLE_SCHEMAS, type Books, type TableName } from '../model';
+import type { TaxTables } from '../tax-tables';
+
+type Values = Record<string, unknown>;
+
+// What only sync needs, and the lists that have sheets of their own.
+const LEFT_OUT = new Set(['rev', 'revs', 'deleted_at', 'lines', 'splits']);
+
+const MORE_COLUMNS: Partial<Record<TableName, string[]>> = {
+  profiles: ['trial_started_at', 'pro_active', 'pro_expires_at'],
+};
+
+/** Every table as rows of cells, by its file's name. `paths` tells where each stored file lies. */
+export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<string, string>) {
+  const namesIn = (rows: readonly { id: string; name: string }[]) => new Map(rows.map(({ id, name }) => [id, name]));
+  // Beside a reference stands what it refers to, so that each sheet can be read alone.
+  const references: Record<string, [heading: string, names: ReadonlyMap<string, string | undefined>]> = {
+    category_id: ['category', namesIn(books.categories)],
+    client_id: ['client', namesIn(books.clients)],
+    invoice_id: ['invoice', new Map(books.invoices.map(({ id, number }) => [id, number]))],
+    receipt_id: ['receipt_file', new Map(books.receipts.map(({ id, image_key }) => [id, paths.get(image_key)]))],
+    image_key: ['file', paths],
+  };
+
+  function sheet(fields: string[], rows: readonly object[]): CsvCell[][] {
+    const columns = fields.flatMap((name) => {
+      const [heading, names] = references[name] ?? [];
+      const own = { heading: name.replace(/_cents$/, ''), cell: (row: Values) => cellOf(name, row[name]) };
+      return names ? [own, { heading, cell: (row: Values) => names.get(String(row[name])) }] : [own];
+    });
+    return [
+      columns.map(({ heading }) => heading),
+      ...rows.map((row) => columns.map(({ cell }) => cell(row as Values))),
+    ];
+  }
+
+  const tableSheet = (table: TableName) => {
+    const fields = Object.keys(TABLE_SCHEMAS[table].shape).filter((name) => !LEFT_OUT.has(name));
+    return sheet([...fields, ...(MORE_COLUMNS[table] ?? []), 'created_at'], live<{ deleted_at: string | null }>(books[table]));
+  };
+
+  return Object.entries({
+    ...Object.fromEntries(TABLE_NAMES.map((table) => [table, tableSheet(table)])),
+    invoice_lines: sheet(
+      ['invoice_id', 'description', 'qty', 'unit_price_cents', 'amount_cents'],
+      live(books.invoices).flatMap(({ id, lines }) =>
+        lines.map((line) => ({ ...line, invoice_id: id, unit_price_cents: line.unit_cents, amount_cents: lineCents(line) })),
+      ),
+    ),
+    entry_splits: sheet(
+      ['entry_id', 'category_id', 'amount_cents', 'business_pct'],
+      live(books.entries).flatMap(({ id, splits }) => (splits ?? []).map((part) => ({ ...part, entry_id: id }))),
+    ),
+    mileage_rates: sheet(['from', 'cents_per_mile'], tables.flatMap((year) => year.mileage_rates)),
+  });
+}
+
+function cellOf(name: string, value: unknown): CsvCell {
+  if (value === null || value === undefined) return null;
+  if (typeof value === 'number' && name.endsWith('_cents')) return plainAmount(value);
+  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+}

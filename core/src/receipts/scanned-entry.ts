@@ -1,0 +1,29 @@
+import { findPayee, knownPayees, type EntryFormValues } from '../books';
+import { plainAmount, type Books } from '../model';
+import { doubtfulFields, type ParsedReceipt } from './parse';
+
+/** What the entry form starts with after a scan, and which of its fields to highlight. */
+export function scannedEntry(
+  receipt: ParsedReceipt,
+  image: { id: string; image_key: string },
+  books: Books<'entries' | 'clients' | 'categories'>,
+): { values: Partial<EntryFormValues>; doubtful: (keyof EntryFormValues)[] } {
+  const { text, fields, confidence } = receipt;
+  const new_receipt = { ...image, ocr_text: text, parsed_json: fields, confidence };
+  if (!fields) return { values: { new_receipt }, doubtful: [] };
+
+  const { date, amount_cents, vendor, items, payment_method } = fields;
+  const last = findPayee(knownPayees(books, 'expense'), vendor ?? '')?.last;
+  return {
+    values: {
+      new_receipt,
+      payment_method,
+      amount: amount_cents ? plainAmount(amount_cents) : '',
+      vendor: vendor ?? '',
+      items: items ?? '',
+      ...(date && { date }),
+      ...(last && { category_id: last.category_id, business_pct: String(last.business_pct) }),
+    },
+    doubtful: doubtfulFields(receipt).map((name) => (name === 'amount_cents' ? 'amount' : name)),
+  };
+}

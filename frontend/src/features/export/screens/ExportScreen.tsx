@@ -1,0 +1,42 @@
+import { countOf } from '@bookkeeping/core/model';
+import { Button, Card, CardHead, Notice, ProgressBar, Screen, Text } from '@/components/ui';
+
+import { useExport } from '../hooks/use-export';
+
+const STAGES = { collecting: 'Collecting your receipts…', packing: 'Packing the ZIP…' };
+const MISSING_SHOWN = 10;
+
+export function ExportScreen() {
+  const { start, progress, result, error } = useExport();
+  return (
+    <Screen narrow eyebrow="Settings" title="Export your data" subtitle="Your books are yours, on every plan." back="/settings">
+      <Card>
+        <CardHead icon="archive-outline" title="One ZIP file" />
+        <Text>
+          It holds a spreadsheet (CSV) for each kind of record, from entries to invoice lines, and every receipt image, also those from your other devices.
+        </Text>
+        {progress && (
+          <>
+            <Text variant="label" aria-live="polite">{STAGES[progress.stage]}</Text>
+            <ProgressBar label={STAGES[progress.stage]} share={progress.share} />
+          </>
+        )}
+        <Button label="Export all data" icon="download-outline" busy={Boolean(progress)} onPress={start} />
+      </Card>
+      {error && <Notice tone="negative" title="The export did not finish" message={error.message} />}
+      {result?.missing.length === 0 && (
+        <Notice tone="positive" title="Your export is ready" message={`It has all your records and ${countOf(result.included, 'file')}.`} />
+      )}
+      {result && result.missing.length > 0 && (
+        <Notice
+          tone="caution"
+          title={`${countOf(result.missing.length, 'file')} could not be fetched`}
+          message={[
+            ...result.missing.slice(0, MISSING_SHOWN),
+            'The ZIP has everything else, and lists these in missing-files.txt. Go online here and on the device that added them, then export again.',
+          ].join('\n')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { scannedEntry } from '@bookkeeping/core/receipts';
+import { Notice } from '@/components/ui';
+import { EntryEditor } from '@/features/entries/components/EntryEditor';
+import { useBooks } from '@/hooks/use-books';
+import { newId } from '@/services/ids';
+
+import type { Scanned } from '../hooks/use-scan';
+
+export function ScannedExpense({ imageKey, receipt, failure, onRetake }: Scanned & { onRetake: () => void }) {
+  const books = useBooks('entries', 'clients', 'categories');
+  const [{ values, doubtful }] = useState(() => scannedEntry(receipt, { id: newId(), image_key: imageKey }, books));
+
+  const notice = receipt.fields ? (
+    <Notice
+      title="Check it against the receipt"
+      message={doubtful.length > 0 ? 'The highlighted fields were hard to read.' : undefined}
+    />
+  ) : (
+    <Notice
+      tone="caution"
+      title="Couldn't read this receipt"
+      message={`${failure ? `${failure} ` : ''}The photo is attached, so you can type in the details.`}
+      action={{ label: 'Try another photo', onPress: onRetake }}
+    />
+  );
+  return <EntryEditor title="Scanned expense" initial={values} doubtful={doubtful} notice={notice} />;
+}

@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';
+import { useFeedback } from '@/components/ui';
+import { useToday } from '@/hooks/use-today';
+import { useMedia } from '@/providers/use-media';
+import { scalePhoto } from '@/services/photo';
+import { recognizeText } from '@/services/text-recognition';
+import type { RecognitionProgress } from '@/services/text-recognition/types';
+
+export interface Scanned {
+  imageKey: string;
+  receipt: ParsedReceipt;
+  /** Why recognition did not run. */
+  failure?: string;
+}
+
+type ScanState =
+  | { step: 'choosing' }
+  | { step: 'reading'; uri: string; progress?: RecognitionProgress }
+  | ({ step: 'confirming' } & Scanned);
+
+/** From a photo to what it says. Whether or not it can be read, the image is kept. */
+export function useScan() {
+  const [state, setState] = useState<ScanState>({ step: 'choosing' });
+  const reading = useRef<AbortController>(undefined);
+  const media = useMedia();
+  const today = useToday();
+  const { toastError } = useFeedback();
+
+  useEffect(() => () => reading.current?.abort(), []);
+
+  async function read(source: string, signal: AbortSignal) {
+    const photo = await scalePhoto(source);
+    const onProgress = (progress?: RecognitionProgress) => setState({ step: 'reading', uri: photo.uri, progress });
+    onProgress();
+    const { fragments, failure } = await recognizeText(photo, { onProgress, signal }).then(
+      (found) => ({ fragments: found, failure: undefined }),
+      (error: Error) => ({ fragments: [], failure: error.message }),
+    );
+    if (signal.aborted) return;
+    const imageKey = await media.add({ bytes: photo.bytes, type: photo.type });
+    setState({ step: 'confirming', imageKey, receipt: parseReceipt(fragments, today), failure });
+  }
+
+  /** `getPhoto` gives an address, or nothing when the user cancels. */
+  async function scan(getPhoto: () => Promise<string | undefined>) {
+    try {
+      const source = await getPhoto();
+      if (!source) return;
+      reading.current?.abort();
+      reading.current = new AbortController();
+      await read(source, reading.current.signal);
+    } catch (error) {
+      setState({ step: 'choosing' });
+      toastError(error);
+    }
+  }
+
+  function cancel() {
+    reading.current?.abort();
+    setState({ step: 'choosing' });
+  }
+
+  return { state, scan, cancel };
+}
