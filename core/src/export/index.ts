@@ -57,7 +57,9 @@ export async function exportAllData({ books, tables, readFile, onProgress }: Exp
   const missing = files.filter(({ key }) => !paths.has(key)).map((file) => file.description);
   if (missing.length > 0) zip.file('missing-files.txt', missing.join('\r\n'));
 
-  const bytes = await zip.generateAsync({ type: 'uint8array' }, ({ percent }) => report('packing', percent / 100));
+  const bytes = await zip.generateAsync({ type: 'uint8array' }, ({ percent }) =>
+    report('packing', percent / 100),
+  );
   return { bytes, included: paths.size, missing };
 }
 

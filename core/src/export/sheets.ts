@@ -1,5 +1,13 @@
 import type { CsvCell } from '../documents';
-import { lineCents, live, plainAmount, TABLE_NAMES, TABLE_SCHEMAS, type Books, type TableName } from '../model';
+import {
+  lineCents,
+  live,
+  plainAmount,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type Books,
+  type TableName,
+} from '../model';
 import type { TaxTables } from '../tax-tables';
 
 type Values = Record<string, unknown>;
@@ -13,21 +21,33 @@ const MORE_COLUMNS: Partial<Record<TableName, string[]>> = {
 
 /** Every table as rows of cells, by its file's name. `paths` tells where each stored file lies. */
 export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<string, string>) {
-  const namesIn = (rows: readonly { id: string; name: string }[]) => new Map(rows.map(({ id, name }) => [id, name]));
+  const namesIn = (rows: readonly { id: string; name: string }[]) =>
+    new Map(rows.map(({ id, name }) => [id, name]));
   // Beside a reference stands what it refers to, so that each sheet can be read alone.
-  const references: Record<string, [heading: string, names: ReadonlyMap<string, string | undefined>]> = {
+  const references: Record<
+    string,
+    [heading: string, names: ReadonlyMap<string, string | undefined>]
+  > = {
     category_id: ['category', namesIn(books.categories)],
     client_id: ['client', namesIn(books.clients)],
     invoice_id: ['invoice', new Map(books.invoices.map(({ id, number }) => [id, number]))],
-    receipt_id: ['receipt_file', new Map(books.receipts.map(({ id, image_key }) => [id, paths.get(image_key)]))],
+    receipt_id: [
+      'receipt_file',
+      new Map(books.receipts.map(({ id, image_key }) => [id, paths.get(image_key)])),
+    ],
     image_key: ['file', paths],
   };
 
   function sheet(fields: string[], rows: readonly object[]): CsvCell[][] {
     const columns = fields.flatMap((name) => {
       const [heading, names] = references[name] ?? [];
-      const own = { heading: name.replace(/_cents$/, ''), cell: (row: Values) => cellOf(name, row[name]) };
-      return names ? [own, { heading, cell: (row: Values) => names.get(String(row[name])) }] : [own];
+      const own = {
+        heading: name.replace(/_cents$/, ''),
+        cell: (row: Values) => cellOf(name, row[name]),
+      };
+      return names
+        ? [own, { heading, cell: (row: Values) => names.get(String(row[name])) }]
+        : [own];
     });
     return [
       columns.map(({ heading }) => heading),
@@ -37,7 +57,10 @@ export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<str
 
   const tableSheet = (table: TableName) => {
     const fields = Object.keys(TABLE_SCHEMAS[table].shape).filter((name) => !LEFT_OUT.has(name));
-    return sheet([...fields, ...(MORE_COLUMNS[table] ?? []), 'created_at'], live<{ deleted_at: string | null }>(books[table]));
+    return sheet(
+      [...fields, ...(MORE_COLUMNS[table] ?? []), 'created_at'],
+      live<{ deleted_at: string | null }>(books[table]),
+    );
   };
 
   return Object.entries({
@@ -45,14 +68,24 @@ export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<str
     invoice_lines: sheet(
       ['invoice_id', 'description', 'qty', 'unit_price_cents', 'amount_cents'],
       live(books.invoices).flatMap(({ id, lines }) =>
-        lines.map((line) => ({ ...line, invoice_id: id, unit_price_cents: line.unit_cents, amount_cents: lineCents(line) })),
+        lines.map((line) => ({
+          ...line,
+          invoice_id: id,
+          unit_price_cents: line.unit_cents,
+          amount_cents: lineCents(line),
+        })),
       ),
     ),
     entry_splits: sheet(
       ['entry_id', 'category_id', 'amount_cents', 'business_pct'],
-      live(books.entries).flatMap(({ id, splits }) => (splits ?? []).map((part) => ({ ...part, entry_id: id }))),
+      live(books.entries).flatMap(({ id, splits }) =>
+        (splits ?? []).map((part) => ({ ...part, entry_id: id })),
+      ),
     ),
-    mileage_rates: sheet(['from', 'cents_per_mile'], tables.flatMap((year) => year.mileage_rates)),
+    mileage_rates: sheet(
+      ['from', 'cents_per_mile'],
+      tables.flatMap((year) => year.mileage_rates),
+    ),
   });
 }
 

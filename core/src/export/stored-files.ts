@@ -9,7 +9,10 @@ export interface StoredFile {
 }
 
 const slug = (text: string) =>
-  foldText(text).replace(/[^a-z0-9]+/g, '-').slice(0, 60).replace(/^-|-$/g, '');
+  foldText(text)
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, 60)
+    .replace(/^-|-$/g, '');
 
 /** Every receipt image, invoice PDF and logo that the books point to, each with a name of its own. */
 export function storedFiles(books: Books): StoredFile[] {
@@ -28,7 +31,9 @@ export function storedFiles(books: Books): StoredFile[] {
     const entry = entries.get(id);
     const vendor = entry?.vendor ?? '';
     const name = entry ? slug(`${entry.date} ${vendor}`) : 'unattached';
-    const about = entry ? `of ${formatDay(entry.date)}${vendor && ` from ${vendor}`}` : 'without an entry';
+    const about = entry
+      ? `of ${formatDay(entry.date)}${vendor && ` from ${vendor}`}`
+      : 'without an entry';
     add(image_key, `receipts/${name}`, `Receipt ${about}`);
   }
   for (const { pdf_key, number } of live(books.invoices)) {

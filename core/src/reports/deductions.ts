@@ -2,7 +2,17 @@ import { SCHEDULE_LINES, totalsBy } from '../books';
 import { byId, sumOf, yearToDate } from '../model';
 import { scheduleCOf, type EstimateInput } from '../tax';
 import { printedLine } from '../tax-tables';
-import { carNotes, categoryYears, largestFirst, reportHead, uncategorizedNotes, unlessZero, type CategoryYear, type Statement, type StatementRow } from './statement';
+import {
+  carNotes,
+  categoryYears,
+  largestFirst,
+  reportHead,
+  uncategorizedNotes,
+  unlessZero,
+  type CategoryYear,
+  type Statement,
+  type StatementRow,
+} from './statement';
 
 const LINES = { goodsSold: '4', otherIncome: '6', car: '9', otherExpenses: '27b' };
 const EXPENSE_LINES = SCHEDULE_LINES.filter(({ kind }) => kind === 'expense');
@@ -31,10 +41,16 @@ export function deductionsReport(input: EstimateInput): Statement {
   const expenses = lines.filter(({ line }) => line !== LINES.goodsSold);
   const grossIncome = year.income_cents - sumOf(goodsSold, ({ cents }) => cents);
 
-  const otherIncome = sumOf(categories, ({ line, income_cents }) => (line === LINES.otherIncome ? income_cents : 0));
+  const otherIncome = sumOf(categories, ({ line, income_cents }) =>
+    line === LINES.otherIncome ? income_cents : 0,
+  );
   const returns = salesReturned(input);
   const income: StatementRow[] = [
-    { line: '1', label: 'Gross receipts or sales', cents: year.income_cents - otherIncome + returns },
+    {
+      line: '1',
+      label: 'Gross receipts or sales',
+      cents: year.income_cents - otherIncome + returns,
+    },
     ...unlessZero([
       { line: '2', label: 'Returns and allowances', cents: returns },
       ...goodsSold,
@@ -45,19 +61,27 @@ export function deductionsReport(input: EstimateInput): Statement {
   const totalExpenses = sumOf(expenses, ({ cents }) => cents);
 
   return {
-    ...reportHead('Deductions by Schedule C line', input, [...uncategorizedNotes(categories), ...carNotes(year)]),
+    ...reportHead('Deductions by Schedule C line', input, [
+      ...uncategorizedNotes(categories),
+      ...carNotes(year),
+    ]),
     net_cents: year.net_cents,
     sections: [
       { title: 'Income', rows: income },
       {
         title: 'Deductions',
-        rows: [...expenses, { line: '28', label: 'Total expenses', cents: totalExpenses, isTotal: true }],
+        rows: [
+          ...expenses,
+          { line: '28', label: 'Total expenses', cents: totalExpenses, isTotal: true },
+        ],
       },
       {
         title: 'Result',
         rows: [
           { line: '29', label: 'Tentative profit', cents: grossIncome - totalExpenses },
-          ...unlessZero([{ line: '30', label: 'Business use of home', cents: year.home_office_cents }]),
+          ...unlessZero([
+            { line: '30', label: 'Business use of home', cents: year.home_office_cents },
+          ]),
           { line: '31', label: 'Net profit', cents: year.net_cents, isTotal: true },
         ],
       },

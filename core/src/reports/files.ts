@@ -25,9 +25,14 @@ export function reportPage(report: Report): string {
 const hasLines = ({ sections }: Statement) => sections.some(({ rows }) => rows[0]?.line);
 
 function statementCells(statement: Statement): CsvCell[][] {
-  const rows = statement.sections.flatMap(({ title, rows }) => rows.map((row) => ({ title, ...row })));
+  const rows = statement.sections.flatMap(({ title, rows }) =>
+    rows.map((row) => ({ title, ...row })),
+  );
   if (!hasLines(statement)) {
-    return [['Section', 'Item', 'Amount'], ...rows.map((row) => [row.title, row.label, plainAmount(row.cents)])];
+    return [
+      ['Section', 'Item', 'Amount'],
+      ...rows.map((row) => [row.title, row.label, plainAmount(row.cents)]),
+    ];
   }
   // A line's categories have a column of their own, so that no column counts anything twice.
   return [
@@ -61,7 +66,11 @@ const mileageCells = ({ trips, miles, deduction_cents }: MileageReport): CsvCell
   ['Date', 'From', 'To', 'Purpose', 'Vehicle', 'Miles', 'Cents per mile', 'Deduction', 'Note'],
   ...trips.map((trip) => [
     ...[trip.date, trip.from_label, trip.to_label, trip.purpose, trip.vehicle, trip.miles],
-    ...[trip.rate_cents_used, plainAmount(trip.deduction_cents), trip.rate_pending ? 'Rate pending' : null],
+    ...[
+      trip.rate_cents_used,
+      plainAmount(trip.deduction_cents),
+      trip.rate_pending ? 'Rate pending' : null,
+    ],
   ]),
   ['Total', null, null, null, null, miles, null, plainAmount(deduction_cents), null],
 ];

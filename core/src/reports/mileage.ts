@@ -5,7 +5,8 @@ import { carNotes, reportHead, type ReportHead } from './statement';
 
 export type MileageReport = ReportHead & MileageLog;
 
-const RATE_PENDING = "Rate pending: the IRS rate for this year is not known yet, so the latest one is used.";
+const RATE_PENDING =
+  'Rate pending: the IRS rate for this year is not known yet, so the latest one is used.';
 
 export function mileageReport(input: EstimateInput): MileageReport {
   const log = mileageLog(input.books.trips, input.tables, yearToDate(input.year, input.on));

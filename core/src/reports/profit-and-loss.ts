@@ -1,12 +1,22 @@
 import { profitOf } from '../books';
 import { scheduleCOf, type EstimateInput } from '../tax';
-import { carNotes, categoryYears, largestFirst, reportHead, uncategorizedNotes, unlessZero, type Statement } from './statement';
+import {
+  carNotes,
+  categoryYears,
+  largestFirst,
+  reportHead,
+  uncategorizedNotes,
+  unlessZero,
+  type Statement,
+} from './statement';
 
 export function profitAndLoss(input: EstimateInput): Statement {
   const year = scheduleCOf(input);
   const categories = categoryYears(input);
   const side = (key: 'income_cents' | 'expense_cents', total: string) => [
-    ...largestFirst(categories.map((category) => ({ label: category.label, cents: category[key] }))),
+    ...largestFirst(
+      categories.map((category) => ({ label: category.label, cents: category[key] })),
+    ),
     { label: total, cents: year[key], isTotal: true },
   ];
 

@@ -1,5 +1,5 @@
-import { byId, formatMoney, yearToDate } from '../model';
 import { CATEGORY_IDS, describeRange, totalsByCategory } from '../books';
+import { byId, formatMoney, yearToDate } from '../model';
 import { deductionsByCategory, DISCLAIMER, type EstimateInput, type NetProfit } from '../tax';
 
 export interface Amount {
@@ -41,7 +41,8 @@ export function reportHead(title: string, input: EstimateInput, notes: string[])
   };
 }
 
-export const unlessZero = <Row extends Amount>(rows: Row[]) => rows.filter(({ cents }) => cents !== 0);
+export const unlessZero = <Row extends Amount>(rows: Row[]) =>
+  rows.filter(({ cents }) => cents !== 0);
 
 export const largestFirst = (amounts: Amount[]) =>
   unlessZero(amounts).sort((a, b) => b.cents - a.cents);
@@ -50,30 +51,42 @@ export const largestFirst = (amounts: Amount[]) =>
 export function categoryYears(input: EstimateInput) {
   const categories = byId(input.books.categories);
   const deductions = deductionsByCategory(input);
-  return [...totalsByCategory(input.books, yearToDate(input.year, input.on))].map(([id, totals]) => ({
-    ...totals,
-    id,
-    label: categories.get(id)?.name ?? 'Uncategorized',
-    line: categories.get(id)?.schedule_line,
-    deducted_cents: deductions.get(id) ?? 0,
-  }));
+  return [...totalsByCategory(input.books, yearToDate(input.year, input.on))].map(
+    ([id, totals]) => ({
+      ...totals,
+      id,
+      label: categories.get(id)?.name ?? 'Uncategorized',
+      line: categories.get(id)?.schedule_line,
+      deducted_cents: deductions.get(id) ?? 0,
+    }),
+  );
 }
 
 export type CategoryYear = ReturnType<typeof categoryYears>[number];
 
 export function carNotes({ car }: NetProfit): string[] {
   if (car.method === 'mileage' && car.costs_cents !== 0) {
-    return [`Car costs of ${formatMoney(car.costs_cents)} are left out: the mileage rate covers them.`];
+    return [
+      `Car costs of ${formatMoney(car.costs_cents)} are left out: the mileage rate covers them.`,
+    ];
   }
   return car.method === 'actual' && car.trips_cents !== 0
-    ? [`Trips worth ${formatMoney(car.trips_cents)} are left out: this year deducts actual car costs.`]
+    ? [
+        `Trips worth ${formatMoney(car.trips_cents)} are left out: this year deducts actual car costs.`,
+      ]
     : [];
 }
 
 export function uncategorizedNotes(categories: CategoryYear[]): string[] {
-  const cents = categories.find(({ id }) => id === CATEGORY_IDS.uncategorizedExpense)?.expense_cents;
-  return cents ? [`Expenses of ${formatMoney(cents)} have no category yet, and are not deducted.`] : [];
+  const cents = categories.find(
+    ({ id }) => id === CATEGORY_IDS.uncategorizedExpense,
+  )?.expense_cents;
+  return cents
+    ? [`Expenses of ${formatMoney(cents)} have no category yet, and are not deducted.`]
+    : [];
 }
 
 export const describeParts = (parts: Amount[]) =>
-  parts.map(({ label, cents }) => (parts.length > 1 ? `${label} ${formatMoney(cents)}` : label)).join(' · ');
+  parts
+    .map(({ label, cents }) => (parts.length > 1 ? `${label} ${formatMoney(cents)}` : label))
+    .join(' · ');

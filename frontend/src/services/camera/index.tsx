@@ -21,7 +21,13 @@ export function useCamera(): Camera {
     status: view === 'failed' ? 'absent' : 'allowed',
     takePhoto: view === 'ready' ? takePhoto : undefined,
     preview: (
-      <CameraView ref={camera} facing="back" style={StyleSheet.absoluteFill} onCameraReady={() => setView('ready')} onMountError={() => setView('failed')} />
+      <CameraView
+        ref={camera}
+        facing="back"
+        style={StyleSheet.absoluteFill}
+        onCameraReady={() => setView('ready')}
+        onMountError={() => setView('failed')}
+      />
     ),
   };
 }

@@ -24,7 +24,11 @@ export function useCamera(): Camera {
       },
       (error: Error) => setStatus(error.name === 'NotAllowedError' ? 'refused' : 'absent'),
     );
-    return () => void opening.then((opened) => opened.getTracks().forEach((track) => track.stop()), () => {});
+    return () =>
+      void opening.then(
+        (opened) => opened.getTracks().forEach((track) => track.stop()),
+        () => {},
+      );
   }, []);
 
   useEffect(() => {
@@ -41,6 +45,16 @@ export function useCamera(): Camera {
   return {
     status,
     takePhoto: isPlaying ? takePhoto : undefined,
-    preview: <video ref={video} aria-label="Camera" autoPlay muted playsInline style={FILL} onPlaying={() => setPlaying(true)} />,
+    preview: (
+      <video
+        ref={video}
+        aria-label="Camera"
+        autoPlay
+        muted
+        playsInline
+        style={FILL}
+        onPlaying={() => setPlaying(true)}
+      />
+    ),
   };
 }

@@ -1,5 +1,5 @@
-import { countOf } from '@bookkeeping/core/model';
 import { Button, Card, CardHead, Notice, ProgressBar, Screen, Text } from '@/components/ui';
+import { countOf } from '@bookkeeping/core/model';
 
 import { useExport } from '../hooks/use-export';
 
@@ -9,23 +9,43 @@ const MISSING_SHOWN = 10;
 export function ExportScreen() {
   const { start, progress, result, error } = useExport();
   return (
-    <Screen narrow eyebrow="Settings" title="Export your data" subtitle="Your books are yours, on every plan." back="/settings">
+    <Screen
+      narrow
+      eyebrow="Settings"
+      title="Export your data"
+      subtitle="Your books are yours, on every plan."
+      back="/settings"
+    >
       <Card>
         <CardHead icon="archive-outline" title="One ZIP file" />
         <Text>
-          It holds a spreadsheet (CSV) for each kind of record, from entries to invoice lines, and every receipt image, also those from your other devices.
+          It holds a spreadsheet (CSV) for each kind of record, from entries to invoice lines, and
+          every receipt image, also those from your other devices.
         </Text>
         {progress && (
           <>
-            <Text variant="label" aria-live="polite">{STAGES[progress.stage]}</Text>
+            <Text variant="label" aria-live="polite">
+              {STAGES[progress.stage]}
+            </Text>
             <ProgressBar label={STAGES[progress.stage]} share={progress.share} />
           </>
         )}
-        <Button label="Export all data" icon="download-outline" busy={Boolean(progress)} onPress={start} />
+        <Button
+          label="Export all data"
+          icon="download-outline"
+          busy={Boolean(progress)}
+          onPress={start}
+        />
       </Card>
-      {error && <Notice tone="negative" title="The export did not finish" message={error.message} />}
+      {error && (
+        <Notice tone="negative" title="The export did not finish" message={error.message} />
+      )}
       {result?.missing.length === 0 && (
-        <Notice tone="positive" title="Your export is ready" message={`It has all your records and ${countOf(result.included, 'file')}.`} />
+        <Notice
+          tone="positive"
+          title="Your export is ready"
+          message={`It has all your records and ${countOf(result.included, 'file')}.`}
+        />
       )}
       {result && result.missing.length > 0 && (
         <Notice

@@ -20,8 +20,14 @@ export function ReadingCard({ uri, progress, onCancel }: ReadingCardProps) {
   return (
     <Card>
       <Image source={{ uri }} alt="The receipt" contentFit="contain" style={{ height: 320 }} />
-      <Text variant="strong" aria-live="polite" className="text-center">{label}</Text>
-      {progress ? <ProgressBar label={label} share={progress.share} /> : <ActivityIndicator aria-label={label} />}
+      <Text variant="strong" aria-live="polite" className="text-center">
+        {label}
+      </Text>
+      {progress ? (
+        <ProgressBar label={label} share={progress.share} />
+      ) : (
+        <ActivityIndicator aria-label={label} />
+      )}
       <Button label="Cancel" variant="neutral" onPress={onCancel} />
     </Card>
   );

@@ -1,16 +1,23 @@
 import { useState } from 'react';
 
-import { scannedEntry } from '@bookkeeping/core/receipts';
 import { Notice } from '@/components/ui';
 import { EntryEditor } from '@/features/entries/components/EntryEditor';
 import { useBooks } from '@/hooks/use-books';
 import { newId } from '@/services/ids';
+import { scannedEntry } from '@bookkeeping/core/receipts';
 
 import type { Scanned } from '../hooks/use-scan';
 
-export function ScannedExpense({ imageKey, receipt, failure, onRetake }: Scanned & { onRetake: () => void }) {
+export function ScannedExpense({
+  imageKey,
+  receipt,
+  failure,
+  onRetake,
+}: Scanned & { onRetake: () => void }) {
   const books = useBooks('entries', 'clients', 'categories');
-  const [{ values, doubtful }] = useState(() => scannedEntry(receipt, { id: newId(), image_key: imageKey }, books));
+  const [{ values, doubtful }] = useState(() =>
+    scannedEntry(receipt, { id: newId(), image_key: imageKey }, books),
+  );
 
   const notice = receipt.fields ? (
     <Notice
@@ -25,5 +32,7 @@ export function ScannedExpense({ imageKey, receipt, failure, onRetake }: Scanned
       action={{ label: 'Try another photo', onPress: onRetake }}
     />
   );
-  return <EntryEditor title="Scanned expense" initial={values} doubtful={doubtful} notice={notice} />;
+  return (
+    <EntryEditor title="Scanned expense" initial={values} doubtful={doubtful} notice={notice} />
+  );
 }

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';
 import { useFeedback } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import { useMedia } from '@/providers/use-media';
 import { scalePhoto } from '@/services/photo';
 import { recognizeText } from '@/services/text-recognition';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
+import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';
 
 export interface Scanned {
   imageKey: string;
@@ -32,7 +32,8 @@ export function useScan() {
 
   async function read(source: string, signal: AbortSignal) {
     const photo = await scalePhoto(source);
-    const onProgress = (progress?: RecognitionProgress) => setState({ step: 'reading', uri: photo.uri, progress });
+    const onProgress = (progress?: RecognitionProgress) =>
+      setState({ step: 'reading', uri: photo.uri, progress });
     onProgress();
     const { fragments, failure } = await recognizeText(photo, { onProgress, signal }).then(
       (found) => ({ fragments: found, failure: undefined }),

@@ -10,8 +10,18 @@ export function ScanScreen() {
   if (state.step === 'confirming') return <ScannedExpense {...state} onRetake={cancel} />;
 
   return (
-    <Screen narrow eyebrow="Entries" title="Scan a receipt" subtitle="It is read on this device." back="/">
-      {state.step === 'reading' ? <ReadingCard {...state} onCancel={cancel} /> : <PhotoSources onPhoto={scan} />}
+    <Screen
+      narrow
+      eyebrow="Entries"
+      title="Scan a receipt"
+      subtitle="It is read on this device."
+      back="/"
+    >
+      {state.step === 'reading' ? (
+        <ReadingCard {...state} onCancel={cancel} />
+      ) : (
+        <PhotoSources onPhoto={scan} />
+      )}
     </Screen>
   );
 }

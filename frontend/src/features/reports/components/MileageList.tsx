@@ -1,15 +1,21 @@
 import { useState } from 'react';
 
+import { Button, EmptyState, ListRow, RowGroup } from '@/components/ui';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 import { routeOf, type MileageReport } from '@bookkeeping/core/reports';
-import { Button, EmptyState, ListRow, RowGroup } from '@/components/ui';
 
 const PAGE = 30;
 
 export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
   const [shown, setShown] = useState(PAGE);
   if (trips.length === 0) {
-    return <EmptyState icon="car-outline" title={`No trips in ${year}`} message="The drives that you log under Trips are listed here." />;
+    return (
+      <EmptyState
+        icon="car-outline"
+        title={`No trips in ${year}`}
+        message="The drives that you log under Trips are listed here."
+      />
+    );
   }
   return (
     <>
@@ -18,12 +24,24 @@ export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
           <ListRow
             key={trip.id}
             title={trip.purpose || 'Business trip'}
-            subtitle={[formatDay(trip.date), routeOf(trip), `${trip.miles} mi at ${trip.rate_cents_used}¢`].filter(Boolean).join(' · ')}
+            subtitle={[
+              formatDay(trip.date),
+              routeOf(trip),
+              `${trip.miles} mi at ${trip.rate_cents_used}¢`,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             amount={formatMoney(trip.deduction_cents)}
           />
         ))}
       </RowGroup>
-      {trips.length > shown && <Button label="Show more trips" variant="secondary" onPress={() => setShown(shown + PAGE)} />}
+      {trips.length > shown && (
+        <Button
+          label="Show more trips"
+          variant="secondary"
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
     </>
   );
 }

@@ -1,15 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { countOf, formatMoney } from '@bookkeeping/core/model';
-import { reportCsv, reportFileName, reportPage, type Report } from '@bookkeeping/core/reports';
 import { Button, Card, CardHead, Text, useFeedback } from '@/components/ui';
 import { shareFile } from '@/services/files';
 import { renderPdf } from '@/services/pdf';
+import { countOf, formatMoney } from '@bookkeeping/core/model';
+import { reportCsv, reportFileName, reportPage, type Report } from '@bookkeeping/core/reports';
 
 const FORMATS = {
   pdf: { type: 'application/pdf', render: (report: Report) => renderPdf(reportPage(report)) },
-  csv: { type: 'text/csv', render: async (report: Report) => new TextEncoder().encode(reportCsv(report)) },
+  csv: {
+    type: 'text/csv',
+    render: async (report: Report) => new TextEncoder().encode(reportCsv(report)),
+  },
 };
 
 /** The report's answer, and the buttons that hand it over. */
@@ -20,7 +23,11 @@ export function ReportSummary({ report }: { report: Report }) {
     onError: toastError,
     mutationFn: async (format: keyof typeof FORMATS) => {
       const { type, render } = FORMATS[format];
-      await shareFile({ name: `${reportFileName(report)}.${format}`, type, bytes: await render(report) });
+      await shareFile({
+        name: `${reportFileName(report)}.${format}`,
+        type,
+        bytes: await render(report),
+      });
     },
   });
   const [title, hint, cents] =
@@ -34,7 +41,16 @@ export function ReportSummary({ report }: { report: Report }) {
       <Text variant="figure">{formatMoney(cents)}</Text>
       <View className="flex-row gap-2">
         {(['pdf', 'csv'] as const).map((format) => (
-          <Button key={format} small label={`Export ${format.toUpperCase()}`} icon="share-outline" variant={format === 'pdf' ? 'primary' : 'secondary'} className="flex-1" busy={isPending && variables === format} onPress={() => mutate(format)} />
+          <Button
+            key={format}
+            small
+            label={`Export ${format.toUpperCase()}`}
+            icon="share-outline"
+            variant={format === 'pdf' ? 'primary' : 'secondary'}
+            className="flex-1"
+            busy={isPending && variables === format}
+            onPress={() => mutate(format)}
+          />
         ))}
       </View>
     </Card>

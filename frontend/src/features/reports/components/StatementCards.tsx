@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
 
+import { Card, CardHead, Divider, FigureLine } from '@/components/ui';
 import { formatMoney } from '@bookkeeping/core/model';
 import { describeParts, type Statement } from '@bookkeeping/core/reports';
-import { Card, CardHead, Divider, FigureLine } from '@/components/ui';
 
 export function StatementCards({ statement }: { statement: Statement }) {
   return statement.sections.map(({ title, rows }) => (
@@ -11,7 +11,12 @@ export function StatementCards({ statement }: { statement: Statement }) {
       {rows.map(({ line, label, cents, parts, isTotal }, index) => (
         <Fragment key={index}>
           {isTotal && <Divider />}
-          <FigureLine label={line ? `Line ${line} · ${label}` : label} hint={parts && describeParts(parts)} value={formatMoney(cents)} total={isTotal} />
+          <FigureLine
+            label={line ? `Line ${line} · ${label}` : label}
+            hint={parts && describeParts(parts)}
+            value={formatMoney(cents)}
+            total={isTotal}
+          />
         </Fragment>
       ))}
     </Card>

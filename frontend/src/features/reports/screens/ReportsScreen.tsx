@@ -1,26 +1,39 @@
 import { useMemo, useState } from 'react';
 
-import { deductionsReport, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 import { Column, Columns, optionsOf, Screen, Segmented, Text, YearSwitcher } from '@/components/ui';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { deductionsReport, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 
 import { MileageList } from '../components/MileageList';
 import { ReportSummary } from '../components/ReportSummary';
 import { StatementCards } from '../components/StatementCards';
 
 const REPORTS = { profit: profitAndLoss, deductions: deductionsReport, mileage: mileageReport };
-const OPTIONS = optionsOf({ profit: 'Profit and loss', deductions: 'Deductions', mileage: 'Mileage' });
+const OPTIONS = optionsOf({
+  profit: 'Profit and loss',
+  deductions: 'Deductions',
+  mileage: 'Mileage',
+});
 
 export function ReportsScreen() {
   const [kind, setKind] = useState<keyof typeof REPORTS>('profit');
   const [year] = useViewedYear();
   const { books, tables, on } = useEstimateInput();
-  const report = useMemo(() => REPORTS[kind]({ books, tables, on, year }), [kind, books, tables, on, year]);
+  const report = useMemo(
+    () => REPORTS[kind]({ books, tables, on, year }),
+    [kind, books, tables, on, year],
+  );
 
   return (
-    <Screen underMore eyebrow="Tax time" title="Reports" subtitle="Ready to hand to your accountant." actions={<YearSwitcher />}>
+    <Screen
+      underMore
+      eyebrow="Tax time"
+      title="Reports"
+      subtitle="Ready to hand to your accountant."
+      actions={<YearSwitcher />}
+    >
       <Segmented label="Report" options={OPTIONS} value={kind} onChange={setKind} />
       <Columns>
         <Column>
@@ -28,9 +41,15 @@ export function ReportsScreen() {
           {kind === 'profit' && <TopCategoriesCard year={year} />}
         </Column>
         <Column main>
-          {'sections' in report ? <StatementCards statement={report} /> : <MileageList log={report} />}
+          {'sections' in report ? (
+            <StatementCards statement={report} />
+          ) : (
+            <MileageList log={report} />
+          )}
           {report.notes.map((note) => (
-            <Text key={note} variant="hint" className="px-1">{note}</Text>
+            <Text key={note} variant="hint" className="px-1">
+              {note}
+            </Text>
           ))}
         </Column>
       </Columns>
