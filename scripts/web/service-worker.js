@@ -10,8 +10,6 @@ export async function addServiceWorker(folder) {
     globDirectory: folder,
     // Not the text recognition models: they are 30 MB, and are kept after the first scan instead.
     globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}'],
-    // Metro puts a library's fonts under assets/node_modules, which Workbox skips by default.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 5_000_000,
     // A name that holds a hash can come from the browser's cache, so nothing is downloaded twice.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

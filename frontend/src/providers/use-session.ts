@@ -17,6 +17,8 @@ export function useOpenSession(): OpenSession {
   return state.session;
 }
 
+export const useUserId = () => useOpenSession().saved.userId;
+
 /** A client whose calls carry the user's token. A failed call rejects with an `ApiError`. */
 export const useApi = () => useOpenSession().api;
 
