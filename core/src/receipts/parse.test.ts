@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { entrySchema, receiptSchema } from '../model';
+import { makeRow } from '../testing';
+import { doubtfulFields, parseReceipt } from './parse';
+
+const TODAY = '2026-03-20';
+
+/** Lines are parted by "|", and a line's fragments by two spaces. */
+const printed = (text, slope = 0) =>
+  text.split('|').flatMap((line, row) =>
+    line.split('  ').map((text, column) => ({
+      text,
+      slope,
+      box: { x: column * 300, y: row * 30 + column * 300 * slope, width: 200, height: 24 },
+    })),
+  );
+const parse = (text) => parseReceipt(printed(text), TODAY);
+
+test.each([
+  [
+    'shop',
+    'Welcome to Paper Depot #214|12 Main St|Return by 06/10/26|TONER 012345678901  45.00|SUBTOTAL  45.00|TAX  3.60|TOTAL  48.60|VISA TEND  48.60|TOTAL SAVINGS  55.00|03/12/26 14:02',
+    ['2026-03-12', 4860, 'Paper Depot', 'TONER', 'card'],
+  ],
+  [
+    'fuel',
+    'Sunrise Fuel|2026-03-02 08:15|PUMP 4|UNLEADED  12.345G|PRICE/GAL  $3.459|FUEL TOTAL  $42.70|DEBIT  $42.70',
+    ['2026-03-02', 4270, 'Sunrise Fuel', 'Fuel (unleaded)', 'card'],
+  ],
+  [
+    'hotel',
+    'Harbor Inn|Feb 3, 2026|Room charge  1,189.00|Occupancy tax  118.90|Total charges  1,307.90|Amex  -1,307.90|Balance due  0.00',
+    ['2026-02-03', 130790, 'Harbor Inn', 'Room charge', 'card'],
+  ],
+])('a %s receipt is read, level or tilted', (_kind, text, expected) => {
+  for (const slope of [0, 0.12, -0.12]) {
+    expect(Object.values(parseReceipt(printed(text, slope), TODAY).fields)).toEqual(expected);
+  }
+});
+
+test.each([
+  'Subtotal  10.00|Tota1  10.80|Cash tendered  50.00|Change  39.20',
+  'Total  10.80|Total paid  20.00|Change  9.20',
+  'Total  10.80|Suggested tip|20% tip 2.16  Total 12.96',
+  'TOTAL|$10.80',
+  'Subtotal  10.00|Tax  0.80',
+])('the amount of "%s" is $10.80', (text) => {
+  expect(parse(text).fields.amount_cents).toBe(1080);
+});
+
+test.each(['3/5/26', '03-05-2026', '2026/03/05', 'March 5th, 2026', '05-Mar-26', "Mar05'26", '03/05/202619:51', 'THU MAR 5 20:49:53 2026'])(
+  '"%s" is March 5',
+  (text) => expect(parse(text).fields.date).toBe('2026-03-05'),
+);
+
+test.each([
+  ['Cashier: 12', 'other'],
+  ['Cashew nuts  4.00', 'other'],
+  ['Check #4', 'other'],
+  ['We accept Visa', 'other'],
+  ['Cash  0.00|Visa  4.00', 'card'],
+  ['Cashier: 12|CASH  5.00', 'cash'],
+  ['Paid by check', 'check'],
+])('"%s" means %s', (text, method) => {
+  expect(parse(`Total  4.00|${text}`).fields.payment_method).toBe(method);
+});
+
+test('a total that is not subtotal plus tax is doubtful, and so is faint print', () => {
+  const receipt = (total) => `Cafe Luna|3/5/26|Soup  10.00|Subtotal  10.00|Tax  0.80|Total  ${total}|Cash`;
+  expect(doubtfulFields(parse(receipt('10.80')))).toEqual([]);
+  expect(doubtfulFields(parse(receipt('16.80')))).toEqual(['amount_cents']);
+
+  const [name, ...rest] = printed(receipt('10.80'));
+  expect(doubtfulFields(parseReceipt([{ ...name, confidence: 0.8 }, ...rest], TODAY))).toEqual(['vendor']);
+});
+
+test('a photo with neither an amount nor a date is unreadable', () => {
+  expect(parse('No parking').fields).toBeNull();
+  expect(parseReceipt([], TODAY).fields).toBeNull();
+});
+
+test('whatever an engine finds, what is read can be saved', () => {
+  const word = fc.oneof(
+    fc.constantFrom('Total', 'Subtotal', 'Tax', 'Cash', 'Change', '18%', '0.00', '-5.00', '999,999.99', '2/30/26', '3/5/26', '\0'),
+    fc.nat(1e9).map((cents) => (cents / 100).toFixed(2)),
+    fc.string({ unit: 'binary' }),
+  );
+  const box = fc.record({ x: fc.nat(500), y: fc.nat(500), width: fc.nat(300), height: fc.nat(40) });
+  const fragment = fc.record({ text: fc.array(word).map((words) => words.join(' ')), box });
+
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) => {
+      const { text, fields } = parseReceipt(fragments, TODAY);
+      const found = Object.entries(fields ?? {}).filter(([, value]) => value !== null);
+      expect(entrySchema.safeParse({ ...makeRow('entries'), ...Object.fromEntries(found) }).error).toBeUndefined();
+      expect(receiptSchema.safeParse({ ...makeRow('receipts'), ocr_text: text }).error).toBeUndefined();
+    }),
+    { numRuns: 300 },
+  );
+});
