@@ -16,7 +16,9 @@ VISA               62.10`;
 
 async function photoOf(context, print) {
   const page = await context.newPage();
-  await page.setContent(`<pre style="font:28px/1.5 monospace;padding:60px;width:460px;rotate:2deg">${print}</pre>`);
+  await page.setContent(
+    `<pre style="font:28px/1.5 monospace;padding:60px;width:460px;rotate:2deg">${print}</pre>`,
+  );
   const buffer = await page.locator('pre').screenshot();
   await page.close();
   return { name: 'receipt.png', mimeType: 'image/png', buffer };
@@ -38,7 +40,10 @@ async function download(page, name) {
 function pointCameraAt(photo) {
   navigator.mediaDevices.getUserMedia = async () => {
     const image = await createImageBitmap(new Blob([new Uint8Array(photo)]));
-    const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: image.width,
+      height: image.height,
+    });
     const context = canvas.getContext('2d');
     setInterval(() => context.drawImage(image, 0, 0), 100);
     return canvas.captureStream();
@@ -56,16 +61,26 @@ test('acceptance check 4: Receipt scan', async ({ page, context, openApp }) => {
   await choose(page, 'Category', 'Supplies');
   await button(page, 'Save').click();
 
-  await expect.poll(() => owner.stored('entries')).toMatchObject([
-    { type: 'expense', date: '2026-03-12', amount_cents: 6210, vendor: 'PAPER DEPOT', items: 'Toner, Copy paper', payment_method: 'card' },
-  ]);
+  await expect
+    .poll(() => owner.stored('entries'))
+    .toMatchObject([
+      {
+        type: 'expense',
+        date: '2026-03-12',
+        amount_cents: 6210,
+        vendor: 'PAPER DEPOT',
+        items: 'Toner, Copy paper',
+        payment_method: 'card',
+      },
+    ]);
   const [[entry], [receipt]] = [await owner.stored('entries'), await owner.stored('receipts')];
   expect(entry.receipt_id).toBe(receipt.id);
 });
 
 test('acceptance check 5: Camera refused', async ({ page, openApp }) => {
   await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Denied', 'NotAllowedError'));
   });
   await openApp({ path: '/scan' });
 
@@ -75,7 +90,11 @@ test('acceptance check 5: Camera refused', async ({ page, openApp }) => {
   await expect(field(page, 'Amount')).toBeVisible();
 });
 
-test('an unreadable photo is kept, and the next scan works offline', async ({ page, context, openApp }) => {
+test('an unreadable photo is kept, and the next scan works offline', async ({
+  page,
+  context,
+  openApp,
+}) => {
   const [blank, receipt] = [await photoOf(context, ' '), await photoOf(context, RECEIPT)];
   await openApp({ path: '/scan' });
   await choosePhoto(page, blank);
@@ -100,9 +119,14 @@ test('acceptance check 12: Export', async ({ page, context, openApp }) => {
 
   await page.goto('/settings/export');
   const zip = await JSZip.loadAsync(await download(page, 'Export all data'));
-  const sheets = 'profiles categories entries receipts clients trips invoices invoice_lines tax_payments goals bucket_plans';
-  expect(Object.keys(zip.files)).toEqual(expect.arrayContaining(sheets.split(' ').map((name) => `${name}.csv`)));
-  expect(await zip.file('receipts/2026-03-12-paper-depot.jpg').async('binarystring')).toMatch(/^\xff\xd8/);
+  const sheets =
+    'profiles categories entries receipts clients trips invoices invoice_lines tax_payments goals bucket_plans';
+  expect(Object.keys(zip.files)).toEqual(
+    expect.arrayContaining(sheets.split(' ').map((name) => `${name}.csv`)),
+  );
+  expect(await zip.file('receipts/2026-03-12-paper-depot.jpg').async('binarystring')).toMatch(
+    /^\xff\xd8/,
+  );
 });
 
 test('a report downloads as CSV and as PDF', async ({ page, openApp }) => {

@@ -24,7 +24,13 @@ jest.mock('expo-camera', () => {
 jest.mock('expo-image-manipulator', () => {
   function manipulate(source) {
     const uri = source.uri ?? source;
-    const image = { uri, width: 3000, height: 4000, release() {}, saveAsync: async () => ({ uri }) };
+    const image = {
+      uri,
+      width: 3000,
+      height: 4000,
+      release() {},
+      saveAsync: async () => ({ uri }),
+    };
     const context = { resize: () => context, renderAsync: async () => image };
     return context;
   }
@@ -32,9 +38,19 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 jest.mock('expo-mlkit-ocr', () => {
-  const lines = ['Paper Depot', '03/12/2026', 'Toner 45.00', 'Subtotal 45.00', 'Tax 3.60', 'Total 48.60', 'Visa 48.60'].map(
-    (text, row) => ({ text, boundingBox: { x: 0, y: row * 40, width: 300, height: 30 }, elements: [] }),
-  );
+  const lines = [
+    'Paper Depot',
+    '03/12/2026',
+    'Toner 45.00',
+    'Subtotal 45.00',
+    'Tax 3.60',
+    'Total 48.60',
+    'Visa 48.60',
+  ].map((text, row) => ({
+    text,
+    boundingBox: { x: 0, y: row * 40, width: 300, height: 30 },
+    elements: [],
+  }));
   return { recognizeText: async () => ({ blocks: [{ lines }] }) };
 });
 
@@ -57,7 +73,15 @@ test('acceptance check 4: Receipt scan', async () => {
   await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(1));
   const [receipt] = await owner.stored('receipts');
   expect(await owner.stored('entries')).toMatchObject([
-    { type: 'expense', date: '2026-03-12', amount_cents: 4860, vendor: 'Paper Depot', items: 'Toner', payment_method: 'card', receipt_id: receipt.id },
+    {
+      type: 'expense',
+      date: '2026-03-12',
+      amount_cents: 4860,
+      vendor: 'Paper Depot',
+      items: 'Toner',
+      payment_method: 'card',
+      receipt_id: receipt.id,
+    },
   ]);
 });
 
@@ -81,7 +105,12 @@ test('acceptance check 12: Export', async () => {
   await see('1 file could not be fetched');
 
   const zip = await JSZip.loadAsync(device.shared[0].bytes);
-  const sheets = 'profiles categories entries receipts clients trips invoices invoice_lines tax_payments goals bucket_plans';
-  expect(Object.keys(zip.files)).toEqual(expect.arrayContaining(sheets.split(' ').map((name) => `${name}.csv`)));
-  expect([...(await zip.file('receipts/2026-03-12-paper-depot.jpg').async('uint8array'))]).toEqual([...PHOTO]);
+  const sheets =
+    'profiles categories entries receipts clients trips invoices invoice_lines tax_payments goals bucket_plans';
+  expect(Object.keys(zip.files)).toEqual(
+    expect.arrayContaining(sheets.split(' ').map((name) => `${name}.csv`)),
+  );
+  expect([...(await zip.file('receipts/2026-03-12-paper-depot.jpg').async('uint8array'))]).toEqual([
+    ...PHOTO,
+  ]);
 });

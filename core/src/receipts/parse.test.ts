@@ -50,10 +50,16 @@ test.each([
   expect(parse(text).fields.amount_cents).toBe(1080);
 });
 
-test.each(['3/5/26', '03-05-2026', '2026/03/05', 'March 5th, 2026', '05-Mar-26', "Mar05'26", '03/05/202619:51', 'THU MAR 5 20:49:53 2026'])(
-  '"%s" is March 5',
-  (text) => expect(parse(text).fields.date).toBe('2026-03-05'),
-);
+test.each([
+  '3/5/26',
+  '03-05-2026',
+  '2026/03/05',
+  'March 5th, 2026',
+  '05-Mar-26',
+  "Mar05'26",
+  '03/05/202619:51',
+  'THU MAR 5 20:49:53 2026',
+])('"%s" is March 5', (text) => expect(parse(text).fields.date).toBe('2026-03-05'));
 
 test.each([
   ['Cashier: 12', 'other'],
@@ -68,12 +74,15 @@ test.each([
 });
 
 test('a total that is not subtotal plus tax is doubtful, and so is faint print', () => {
-  const receipt = (total) => `Cafe Luna|3/5/26|Soup  10.00|Subtotal  10.00|Tax  0.80|Total  ${total}|Cash`;
+  const receipt = (total) =>
+    `Cafe Luna|3/5/26|Soup  10.00|Subtotal  10.00|Tax  0.80|Total  ${total}|Cash`;
   expect(doubtfulFields(parse(receipt('10.80')))).toEqual([]);
   expect(doubtfulFields(parse(receipt('16.80')))).toEqual(['amount_cents']);
 
   const [name, ...rest] = printed(receipt('10.80'));
-  expect(doubtfulFields(parseReceipt([{ ...name, confidence: 0.8 }, ...rest], TODAY))).toEqual(['vendor']);
+  expect(doubtfulFields(parseReceipt([{ ...name, confidence: 0.8 }, ...rest], TODAY))).toEqual([
+    'vendor',
+  ]);
 });
 
 test('a photo with neither an amount nor a date is unreadable', () => {
@@ -83,7 +92,20 @@ test('a photo with neither an amount nor a date is unreadable', () => {
 
 test('whatever an engine finds, what is read can be saved', () => {
   const word = fc.oneof(
-    fc.constantFrom('Total', 'Subtotal', 'Tax', 'Cash', 'Change', '18%', '0.00', '-5.00', '999,999.99', '2/30/26', '3/5/26', '\0'),
+    fc.constantFrom(
+      'Total',
+      'Subtotal',
+      'Tax',
+      'Cash',
+      'Change',
+      '18%',
+      '0.00',
+      '-5.00',
+      '999,999.99',
+      '2/30/26',
+      '3/5/26',
+      '\0',
+    ),
     fc.nat(1e9).map((cents) => (cents / 100).toFixed(2)),
     fc.string({ unit: 'binary' }),
   );
@@ -94,8 +116,12 @@ test('whatever an engine finds, what is read can be saved', () => {
     fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) => {
       const { text, fields } = parseReceipt(fragments, TODAY);
       const found = Object.entries(fields ?? {}).filter(([, value]) => value !== null);
-      expect(entrySchema.safeParse({ ...makeRow('entries'), ...Object.fromEntries(found) }).error).toBeUndefined();
-      expect(receiptSchema.safeParse({ ...makeRow('receipts'), ocr_text: text }).error).toBeUndefined();
+      expect(
+        entrySchema.safeParse({ ...makeRow('entries'), ...Object.fromEntries(found) }).error,
+      ).toBeUndefined();
+      expect(
+        receiptSchema.safeParse({ ...makeRow('receipts'), ocr_text: text }).error,
+      ).toBeUndefined();
     }),
     { numRuns: 300 },
   );
