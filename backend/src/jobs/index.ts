@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import { eraseDeletedAccounts } from './erase-deleted-accounts';
 import { priceTrips } from './price-trips';
 import { removeExpiredSecrets } from './remove-expired-secrets';
-import { repeatInvoices } from './repeat-invoices';
 import { removeStaleDrafts } from './remove-stale-drafts';
+import { repeatInvoices } from './repeat-invoices';
 
 /**
  * A job works out what is due from the data and the clock, and remembers nothing. So it catches up

@@ -188,3 +188,9 @@ test('columns with unknown names are left for the user to choose', () => {
   const mapping = { columns: { client: 0, issue_date: 1, total: 2 }, dateOrder: 'month_first' };
   expect(readInvoices(table, mapping, 'UTC').invoices).toMatchObject([{ total_cents: 5000 }]);
 });
+
+test('headings in capitals with no spaces, and decimal commas with four places', () => {
+  expect(
+    summary('CONTACTNAME;INVOICENUMBER;INVOICEDATE;TOTAL', 'Fern Co;7;2026-03-01;1808,5000'),
+  ).toEqual([['7', 'Fern Co', 180_850, 'sent', 0]]);
+});

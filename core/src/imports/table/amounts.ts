@@ -11,7 +11,7 @@ const COMPUTED = /^[-+]?\d+(?:\.\d+)?e[-+]?\d{1,2}$|^-?\d+\.\d{9,}$/i;
 export function findDecimalMark(amounts: readonly string[]): DecimalMark {
   let commasAhead = 0;
   for (const amount of amounts) {
-    const mark = /([.,])\d{1,2}\D*$/.exec(amount)?.[1];
+    const mark = /([.,])(?:\d{1,2}|\d{4,})\D*$/.exec(amount)?.[1];
     if (mark) commasAhead += mark === ',' ? 1 : -1;
   }
   return commasAhead > 0 ? ',' : '.';

@@ -1,0 +1,178 @@
+import { readFile } from 'node:fs/promises';
+
+import { makeRow } from '@bookkeeping/core/testing';
+
+import {
+  button,
+  choose,
+  confirm,
+  expect,
+  field,
+  openSection,
+  option,
+  signIn,
+  test,
+  text,
+} from './support';
+
+test.use({ now: '2026-03-20T15:00:00.000Z' });
+
+const client = makeRow('clients', { name: 'Fern & <b>Zoë</b>', email: 'zoe@example.org' });
+const invoice = (fields) =>
+  makeRow('invoices', {
+    client_id: client.id,
+    lines: [{ description: 'Design', qty: 2, unit_cents: 125_000 }],
+    ...fields,
+  });
+const overdue = invoice({ number: '41', status: 'sent', due_date: '2026-03-15' });
+const row = (page, number) => button(page, new RegExp(`${number} · Due`));
+
+async function createInvoice(page) {
+  await button(page, 'New invoice').click();
+  await choose(page, 'Client', client.name);
+  await field(page, 'Description').fill('Posters');
+  await field(page, 'Unit price').fill('180');
+  await field(page, 'Sales tax').fill('8.875');
+  await button(page, 'Save invoice').click();
+  await expect(button(page, 'Mark paid')).toBeVisible();
+}
+
+async function markPaid(page, number) {
+  await row(page, number).click();
+  await button(page, 'Mark paid').click();
+  await button(page, 'Add to income').click();
+  await expect(text(page, 'Paid on')).toBeVisible();
+}
+
+test('acceptance check 8: Overdue invoice', async ({ page, openApp }) => {
+  await openApp({ rows: { clients: [client], invoices: [overdue] }, path: '/invoices' });
+  await option(page, 'Overdue').click();
+  await expect(row(page, '41')).toContainText('5 days overdue');
+
+  await markPaid(page, '41');
+  await button(page, 'Back').click();
+  await expect(text(page, 'Nothing is overdue.')).toBeVisible();
+  await option(page, 'Paid').click();
+  await expect(row(page, '41')).toContainText('$2,500.00');
+
+  await openSection(page, 'Entries');
+  await expect(text(page, /Invoice 41/)).toBeVisible();
+});
+
+test('acceptance check 9: Recurrence', async ({ page, openApp, backend }) => {
+  const monthly = invoice({
+    number: '41',
+    status: 'sent',
+    issue_date: '2026-02-20',
+    due_date: '2026-03-22',
+    recurrence: 'monthly',
+    next_run: '2026-03-20',
+  });
+  await openApp({ rows: { clients: [client], invoices: [monthly] }, path: '/invoices' });
+  await backend.runDailyJobs();
+
+  await option(page, 'Draft').click();
+  await expect(row(page, '42')).toContainText('Due Apr 19, 2026');
+  await option(page, 'Sent').click();
+  await row(page, '41').click();
+  await expect(text(page, 'Monthly, next on Apr 20, 2026')).toBeVisible();
+});
+
+test('an invoice is previewed, sent as a PDF with its link, and voided', async ({
+  page,
+  openApp,
+}) => {
+  const profile = { payment_link: 'https://pay.example/zoe' };
+  const owner = await openApp({ profile, rows: { clients: [client] }, path: '/invoices' });
+  await createInvoice(page);
+  await expect(text(page, '$195.98').first()).toBeVisible();
+
+  await button(page, 'Preview').click();
+  await expect(page.getByTitle('Invoice PDF')).toBeVisible();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Send').click(),
+  ]);
+  const pdf = await readFile(await download.path(), 'latin1');
+  expect(download.suggestedFilename()).toBe('Invoice-INV-0001.pdf');
+  expect(pdf).toMatch(/^%PDF.*\/URI \(https:\/\/pay\.example\/zoe\)/s);
+
+  await expect(button(page, 'Send again')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /Void invoice/).click();
+  await confirm(page, 'Void');
+  await expect
+    .poll(() => owner.stored('invoices'))
+    .toMatchObject([{ status: 'void', total_cents: 19_598, pdf_key: expect.any(String) }]);
+});
+
+test('two offline devices end with distinct numbers and one income entry', async ({
+  page,
+  openApp,
+  browser,
+  backend,
+  now,
+}) => {
+  const owner = await openApp({
+    rows: { clients: [client], invoices: [overdue] },
+    path: '/invoices',
+  });
+  const other = await browser.newPage({ baseURL: backend.url });
+  await other.clock.setSystemTime(now);
+  await other.goto('/');
+  await signIn(other, owner);
+  await openSection(other, 'Invoices');
+  const devices = [page, other];
+
+  for (const device of devices) {
+    await expect(row(device, '41')).toBeVisible();
+    await device.route('**/sync*', (route) => route.abort());
+    await device.reload();
+  }
+  for (const device of devices) {
+    await markPaid(device, '41');
+    await button(device, 'Back').click();
+    await createInvoice(device);
+    await expect(device.getByRole('heading', { name: '42' })).toBeVisible();
+  }
+  for (const device of devices) {
+    await device.unrouteAll();
+    await device.goto('/invoices');
+  }
+
+  for (const device of devices) {
+    await expect(row(device, '42')).toHaveCount(1);
+    await expect(row(device, '43')).toHaveCount(1);
+  }
+  expect(await owner.stored('entries')).toMatchObject([{ invoice_id: overdue.id }]);
+  await other.close();
+});
+
+test('an import asks about income, feeds the 1099 check, and adds nothing twice', async ({
+  page,
+  openApp,
+}) => {
+  async function pickFile() {
+    await button(page, 'Import invoices').click();
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button(page, 'Choose a CSV file').click(),
+    ]);
+    await chooser.setFiles('core/src/invoice-import/fixtures/xero.csv');
+  }
+  await openApp({ path: '/invoices' });
+  await pickFile();
+  await expect(text(page, 'Line 5: “Sales credit note” is not an invoice.')).toBeVisible();
+  await expect(button(page, 'Answer the income question first')).toBeDisabled();
+  await option(page, 'Add as income').click();
+  await button(page, 'Import 4 invoices').click();
+  await expect(page.getByLabel('Owed to you: $1,818.75')).toBeVisible();
+
+  await pickFile();
+  await expect(text(page, 'Skipping 4 invoices that you already have.')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await openSection(page, 'Clients');
+  await expect(button(page, /Quillmere/)).toContainText('$1,800.00');
+  await expect(page.getByTestId('form-check')).toContainText('No client owes you a 1099-NEC');
+});

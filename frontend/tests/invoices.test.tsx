@@ -1,0 +1,113 @@
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import { makeRow } from '@bookkeeping/core/testing';
+
+import {
+  backend,
+  chooseDay,
+  confirm,
+  device,
+  fill,
+  openApp,
+  press,
+  pressOption,
+  screen,
+  see,
+  setOnline,
+  visit,
+  waitFor,
+} from './support';
+
+const now = '2026-03-20T15:00:00.000Z';
+const client = makeRow('clients', { name: 'Fern Co' });
+const sent = (fields) =>
+  makeRow('invoices', {
+    client_id: client.id,
+    number: '41',
+    status: 'sent',
+    sent_at: now,
+    lines: [{ description: 'Design', qty: 2, unit_cents: 125_000 }],
+    ...fields,
+  });
+const openInvoices = (rows = {}) =>
+  openApp({ now, path: '/invoices', rows: { clients: [client], ...rows } });
+const eventually = (owner, table, rows) =>
+  waitFor(async () => expect(await owner.stored(table)).toMatchObject(rows));
+
+test('acceptance check 8: Overdue invoice', async () => {
+  const invoice = sent({ due_date: '2026-03-15' });
+  const owner = await openInvoices({ invoices: [invoice] });
+  await pressOption('Overdue');
+  await press(/5 days overdue/);
+  await press('Mark paid');
+  await chooseDay('Date paid', '2026-03-18');
+  await press('Add to income');
+  await see('Paid on');
+
+  await press('Back');
+  await see('Nothing is overdue.');
+  await pressOption('Paid');
+  await see('41 · Due Mar 15, 2026');
+  await eventually(owner, 'entries', [
+    { type: 'income', amount_cents: 250_000, date: '2026-03-18', invoice_id: invoice.id },
+  ]);
+
+  visit('/clients');
+  await see('1 client should send you a 1099-NEC');
+});
+
+test('acceptance check 9: Recurrence', async () => {
+  const schedule = { issue_date: '2026-02-20', recurrence: 'monthly', next_run: '2026-03-20' };
+  await openInvoices({ invoices: [sent({ ...schedule, due_date: '2026-03-22' })] });
+  await backend.runDailyJobs();
+
+  await pressOption('Draft');
+  await see('42 · Due Apr 19, 2026');
+  await pressOption('Sent');
+  await press(/41 · Due/);
+  await see('Monthly, next on Apr 20, 2026');
+});
+
+test('an invoice for a new client is made, previewed and shared offline, and syncs later', async () => {
+  const owner = await openInvoices({ clients: [] });
+  await see('Send your first invoice');
+  setOnline(false);
+  await press('New invoice');
+  await press('Client: Add your first client');
+  await fill('Name', '<b>Zoë</b>');
+  await press('Save client');
+  await see('<b>Zoë</b>');
+  await fill('Description', 'Posters');
+  await fill('Quantity', '1.5');
+  await fill('Unit price', '33.33');
+  await press('Save invoice');
+
+  await press('Preview');
+  await screen.findByLabelText('Invoice PDF');
+  await press('Send');
+  await see('Marked as sent');
+  expect(device.printed.at(-1)).toMatch(/&#60;b&#62;Zoë.*\$50\.00/);
+  expect(device.shared).toMatchObject([{ name: 'Invoice-INV-0001.pdf' }]);
+
+  setOnline(true);
+  await eventually(owner, 'invoices', [{ status: 'sent', pdf_key: expect.any(String) }]);
+});
+
+test('a deposit in the books is linked, and stays when the payment is undone', async () => {
+  const deposit = makeRow('entries', {
+    type: 'income',
+    amount_cents: 250_000,
+    date: '2026-03-19',
+    vendor: 'ACH FERN CO',
+    category_id: CATEGORY_IDS.uncategorizedIncome,
+  });
+  const invoice = sent({});
+  const owner = await openInvoices({ invoices: [invoice], entries: [deposit] });
+  await press(/41 · Due/);
+  await press('Mark paid');
+  await press(/ACH FERN CO/);
+  await eventually(owner, 'entries', [{ id: deposit.id, invoice_id: invoice.id }]);
+
+  await press(/Undo payment/);
+  await confirm('Mark unpaid');
+  await eventually(owner, 'entries', [{ id: deposit.id, invoice_id: null, deleted_at: null }]);
+});
