@@ -1,8 +1,8 @@
 import { yearTablesSchema, type TaxTables, type YearTables } from './schema';
-import tables2024 from './years/2024.json';
-import tables2025 from './years/2025.json';
-import tables2026 from './years/2026.json';
-import tables2027 from './years/2027.json';
+import tables2024 from './years/2024.json' with { type: 'json' };
+import tables2025 from './years/2025.json' with { type: 'json' };
+import tables2026 from './years/2026.json' with { type: 'json' };
+import tables2027 from './years/2027.json' with { type: 'json' };
 
 /** What ships with the app, so that a first start needs no server. */
 export const BUNDLED_TABLES: TaxTables = [
