@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Tokens } from '@bookkeeping/core/accounts';
+
 export const PASSWORD = 'correct horse battery';
 
 export const newEmail = () => `${randomUUID()}@example.com`;
@@ -30,9 +32,9 @@ export function apiClient(url: string, commonHeaders: Record<string, string> = {
 }
 
 /** A client that carries the access token of a sign-in's answer. */
-export const signedInClient = (url: string, tokens) => ({
+export const signedInClient = (url: string, tokens: Tokens) => ({
   ...apiClient(url, { authorization: `Bearer ${tokens.access_token}` }),
-  userId: tokens.user_id as string,
+  userId: tokens.user_id,
   tokens,
 });
 

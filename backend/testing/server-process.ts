@@ -5,7 +5,13 @@ import { createInterface } from 'node:readline';
 /** Runs the built command, as an operator would, on a free port. It can be killed outright. */
 export async function spawnServer(command: string, settings: Record<string, string>) {
   const child = spawn(process.execPath, [command], {
-    env: { PORT: '0', LOG_LEVEL: 'error', AUTH_RATE_LIMIT: '100000', ...settings },
+    env: {
+      NODE_ENV: 'production',
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      AUTH_RATE_LIMIT: '100000',
+      ...settings,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -7,7 +7,7 @@ import { rowSchema, type RowOf } from './row';
 export const conflictSchema = rowSchema({
   table: field.requiredText('name'),
   row_id: field.id,
-  lost: z.record(z.string(), z.unknown()),
+  lost: z.record(z.string(), field.anyValue),
 });
 
 export type Conflict = RowOf<typeof conflictSchema>;
