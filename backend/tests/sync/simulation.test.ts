@@ -26,3 +26,9 @@ test(
     expect(conflicts).toBeGreaterThan(HISTORIES);
   },
 );
+
+test('two tabs whose answers cross end up with what the server has', async () => {
+  const db = await openMemoryDatabase();
+  await expect(runHistory(db, 1832)).resolves.toBeDefined();
+  await db.destroy();
+});

@@ -26,6 +26,8 @@ export interface ExchangeOptions {
 /** An answer, with how far the server's clock was ahead of the device's when it came. */
 type Timed<Answer> = Answer & { clockOffsetMs: number };
 
+const earlier = (a: string | null, b: string | null) => (a && b ? (a < b ? a : b) : null);
+
 const tooLarge = ({ table, row }: Outgoing): PushResult => ({
   table,
   id: row.id,
@@ -65,11 +67,11 @@ export class Exchange {
       if (this.isRestored(answer)) await this.refill(answer.epoch);
       else {
         // Going back to the cursor fetches again any page that another tab took in meanwhile.
-        await this.journal.update((state) =>
-          state.progress.epoch === epoch
-            ? [...planResults(state, changes, answer.results), this.nextTurn(answer, { cursor })]
-            : [],
-        );
+        await this.journal.update((state) => {
+          if (state.progress.epoch !== epoch) return [];
+          const turn = this.nextTurn(answer, { cursor: earlier(cursor, state.progress.cursor) });
+          return [...planResults(state, changes, answer.results), turn];
+        });
       }
     } catch (error) {
       if (!(error instanceof TransportError && error.status === TOO_LARGE)) throw error;
