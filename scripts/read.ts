@@ -9,6 +9,7 @@ export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unk
 const READERS: Record<string, () => Promise<{ read: Reader }>> = {
   invoices: () => import('./readers/invoices'),
   receipt: () => import('./readers/receipt'),
+  statement: () => import('./readers/statement'),
 };
 
 const [kind = '', ...files] = process.argv.slice(2);

@@ -47,7 +47,7 @@ function cleanCell(cell: string): string {
     .trim();
 }
 
-function countLineEnds(text: string, from: number, to: number): number {
+export function countLineEnds(text: string, from: number, to: number): number {
   let count = 0;
   for (let at = text.indexOf('\n', from); at !== -1 && at < to; at = text.indexOf('\n', at + 1)) {
     count++;

@@ -1,0 +1,69 @@
+// What banks, cards and processors call their columns. A role's names are listed best first, and an
+// earlier role has the first pick.
+import type { ColumnNames } from '../table';
+
+/** Matches any of the names whole, with or without a unit or a time zone after it. */
+const named = (names: string) => new RegExp(`^(${names})( in)?( usd| us| utc| gmt| et| pt)?$`);
+
+export const COLUMN_NAMES = {
+  date: [
+    named('(transaction|trans|tran|txn|purchase|activity) (creation )?(date|dt)( time)?'),
+    named('date( ?time)?|date of transaction'),
+    named('(date )?(created|started|initiated)( date| at| on| time)?'),
+    named('(date )?(post|posted|posting|booking|run|order|sale|payment)( date| at| on)?'),
+    /^(?!.*\b(due|available|statement|payout|deposit)\b).*\b(date|day|timestamp)\b/,
+    /date|time|effective|completed|finished/,
+  ],
+  posted: [/\b(post|posted|posting|clearing|completed|finished)\b/],
+  time: [named('time')],
+  zone: [named('time ?zone')],
+  balance: [named('((running|current|cash|account|daily posted|ledger) )?bal(ance)?')],
+  out: [
+    named('(amount )?(debits?|withdrawals?|dr)( amount| amt)?|withdrawals? debits?'),
+    named('(money|paid|funds|cash) out|outflow|out|spent|charges?|expenses?|purchases'),
+    /^(?!.*(credit|deposit|card|date))(.* )?(debits?|withdrawals?)\b/,
+    named('payments?'),
+  ],
+  in: [
+    named('(amount )?(credits?|deposits?|cr)( amount| amt)?|deposits? credits?'),
+    named('(money|paid|funds|cash) in|inflow|in|received|income|payments?'),
+    /^(?!.*(debit|withdrawal|card|date|\bid\b))(.* )?(credits?|deposits?)\b/,
+  ],
+  net: [named('net( amount| total)?|amount net')],
+  refunded: [named('converted amount refunded'), named('amount refunded')],
+  amount: [
+    named('total collected|converted amount'),
+    named('gross( transaction)?( amount)?'),
+    named('((transaction|trans|txn) )?(amount|amt)( total)?'),
+    /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed)\b).*\bamount\b/,
+    named('total|value|sum|cost|price|debit credit|credit debit'),
+  ],
+  fee: [
+    named('((processing|transaction|service|source|stripe|pay ?pal) )?fees?( amount| taxes)?'),
+    named('amount fee'),
+  ],
+  currency: [named('converted currency'), named('(source )?currency( code)?')],
+  status: [named('(transaction |payment )?status|state|pending')],
+  balance_impact: [named('balance impact')],
+  description: [
+    named('payee( name)?|counterparty( name)?|name of sender receiver'),
+    named('name'),
+    named('((transaction|trans|txn|full) )?(description|desc)'),
+    named('(merchant|vendor)( name)?|title|action'),
+    /description|payee|merchant(?! cat)/,
+    named('(transaction )?(details?|summary|narrative|particulars)|transaction'),
+    named('(customer|client)( name)?|recipient|paid to'),
+  ],
+  from: [named('from|source name|sender')],
+  to: [named('to|target name|recipient')],
+  type: [
+    named('reporting category|(transaction|trans|txn|event|activity) type'),
+    named('type'),
+    named('description|transaction|details'),
+  ],
+  memo: [named('memo|notes?|action|bank description|(customer|client)( name)?')],
+  label: [named('category( name)?'), /\bcategory$/],
+  account: [named('(source )?account( name| type| number)?')],
+} satisfies ColumnNames<string>;
+
+export type Role = keyof typeof COLUMN_NAMES;

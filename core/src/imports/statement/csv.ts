@@ -1,0 +1,74 @@
+import { derivedId } from '../../model';
+import {
+  cellOf,
+  FileError,
+  findDateOrder,
+  readTable,
+  valuesOf,
+  wordsOf,
+  type Table,
+} from '../table';
+import { sampleOf } from './cells';
+import { COLUMN_NAMES } from './column-names';
+import { readCsvRows } from './csv-rows';
+import { findColumns, widthOf } from './find-columns';
+import { moneyReader } from './money';
+import { statementOf } from './outcome';
+import { OTHER_PROCESSOR, processorOfTable } from './processors';
+import { findSigns, isCard } from './signs';
+import type { Doubts, Mapping, StatementFile } from './types';
+
+const EVIDENCE_ROWS = 2000;
+const CARD_TITLE = /\b(credit card|barclays)\b/i;
+
+function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts: Doubts } {
+  const known = processorOfTable(table);
+  const columns = findColumns(table, known !== undefined);
+  const hasFeesAndNet = columns.fee !== undefined && columns.net !== undefined;
+  const processor = known ?? (hasFeesAndNet ? OTHER_PROCESSOR : undefined);
+  const dates = findDateOrder(valuesOf(table.rows, columns.date, columns.posted));
+  const doubts: Doubts = dates.doubt ? { date_order: dates.doubt } : {};
+  const mapping = {
+    source: processor ?? 'bank',
+    columns,
+    date_order: dates.order,
+    flip_signs: false,
+  };
+  if (processor) return { mapping, doubts };
+
+  const evidence = { ...table, rows: table.rows.slice(0, EVIDENCE_ROWS) };
+  const header = (table.header ?? []).map(wordsOf).join(', ');
+  const read = () => statementOf(readCsvRows(evidence, mapping, timeZone), 'bank').rows;
+  if (moneyReader(evidence.rows, mapping).reliesOnSigns) {
+    const signs = findSigns(read(), header);
+    mapping.flip_signs = signs.flip;
+    if (signs.doubt) doubts.flip_signs = signs.doubt;
+  }
+
+  const rows = read();
+  const ofSeveralAccounts = rows.some((row) => row.on_card) && rows.some((row) => !row.on_card);
+  const titledCard = table.above.some(({ cells }) => CARD_TITLE.test(cells.join(' ')));
+  if (!ofSeveralAccounts && (titledCard || isCard(rows, header, mapping.flip_signs))) {
+    mapping.source = 'card';
+  }
+  return { mapping, doubts };
+}
+
+export function openCsv(text: string, timeZone: string): StatementFile {
+  const table = readTable(text, COLUMN_NAMES);
+  if (table.rows.length === 0) throw new FileError('This file has no rows below its header.');
+
+  const sample = sampleOf(table.rows, 50);
+  const columns = Array.from({ length: widthOf(table) }, (_unused, column) => ({
+    name: table.header?.[column] || `Column ${column + 1}`,
+    example: sample.map((row) => cellOf(row, column)).find(Boolean) ?? '',
+  }));
+
+  return {
+    columns,
+    layout: derivedId('layout', ...columns.map(({ name }) => wordsOf(name))),
+    account: null,
+    ...findMapping(table, timeZone),
+    read: (mapping) => statementOf(readCsvRows(table, mapping, timeZone), mapping.source),
+  };
+}

@@ -1,0 +1,110 @@
+// What the words on a statement say about a row.
+import { isProcessor, processorMentionedIn } from './processors';
+import type { StatementRow } from './types';
+
+/** Matches any of the patterns, in any letter case. */
+const anyOf = (...patterns: RegExp[]) =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
+
+/** How a card's own statement acknowledges a payment. */
+export const CARD_PAYMENT_RECEIVED = anyOf(
+  /\b(payment|pymt|pmt|autopay)\b.{0,30}\bthank/,
+  /\bthank you\b.{0,20}\bpayment/,
+  /^(directpay (full|minimum)|ach deposit internet transfer from account ending)/,
+  /^(online|mobile) (banking )?payment from (chk|sav)\b/,
+  /^capital one (mobile|online|autopay) pymt/,
+);
+
+/** Words that a card's statement has no use for. */
+export const BANK_ONLY = anyOf(
+  /\b(payroll|direct dep|mobile deposit|zelle|ppd|ccd|checkcard|check card|debit card)\b/,
+  /\b(atm withdrawal|interest paid|authorized on|wire)\b|^(check\W+\d|deposit\b|pos\b)/,
+);
+
+export const MONEY_IN =
+  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle) from|invoice)\b/i;
+export const MONEY_OUT =
+  /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle) to)\b/i;
+
+export const REFUND =
+  /\b(refund(ed)?|return(ed)?|reversal|rfnd|chargeback|dispute|credit voucher)\b/i;
+
+/** A processor's row that charges the owner, and so is no refund to a client. */
+export const FEE = /(\b|_)(fees?|marketing|membership|connects)\b/i;
+
+const PAYMENT_WORD = /\b(e-?pay(ment)?|auto ?pay|directpay|payments?|py?mts?|pymnt|pmnt)\b/i;
+
+const CARD_ISSUER = anyOf(
+  /\b(amex|american express|discover|barclay(card|s)|synchrony|applecard|apple card|comenity)\b/,
+  /\b(citi ?(card|autopay)|chase credit|cardmember serv|(bk|bank) of amer\w* (visa|mc))/,
+  /\bcapital one(?! (auto(?!pay)|360))/,
+  /\b(credit ?ca?rd|cr ?card|cc)\b/,
+);
+
+const CARD_PAYMENT_SENT = anyOf(
+  /\bcrcardpmt\b|\bio autopay\b/,
+  /\b(payment|pmt|transfer) to .{0,30}\b(card|crd|visa|mastercard)\b/,
+  /(?<!(debit|check|recurring|gift) )(?<=\w )card (auto ?pay|payment|py?mt)\b(?! to)/,
+);
+
+const OWN_ACCOUNT = /(sav(ings?)?|sv|ck|chk|checking|share|money market|mma|brokerage|way2save)/
+  .source;
+
+const MOVE_BETWEEN_ACCOUNTS = anyOf(
+  new RegExp(
+    `\\b(transfer|xfer|trnsfr|tfr|withdrawal|deposit)\\b.{0,20}\\b(to|from|fr)\\b.{0,40}\\b${OWN_ACCOUNT}\\b`,
+  ),
+  new RegExp(`^(to|from) ${OWN_ACCOUNT}\\b|\\b${OWN_ACCOUNT} (transfer|xfer)\\b`),
+  /\b(transfer(red)?|xfer) (to|from) .{0,20}(\bacc(oun)?t\b|[x*.•]{2}\d{3}|\bvs \w+-)/,
+  /^((online|internet|mobile|web|usaa) )(banking |funds )?(transfer|xfer)( (to|from|deposit|withdrawal|cr|db))?[^a-z]*$/,
+  /^(internal|account) transfer\b|^transfer between\b|\bowner'?s? (draw|contribution)/,
+);
+
+const TRANSFER_LABEL =
+  /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$/i;
+
+/** Banks call these transfers too, but the money comes from or goes to someone else. */
+const THIRD_PARTY = /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll)\b/i;
+
+const PROCESSOR_TRANSFER = anyOf(
+  /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|conver(sion|ted))\b/,
+  /\b((standard|instant|bank) transfer|(bank|card) deposit|to (your )?bank|hold|reserve)\b/,
+  /^deposits?\.?$/,
+);
+
+function isProcessorTransfer({ type, description }: StatementRow, source: string): boolean {
+  const kind = type || description;
+  if (source === 'Stripe' && /^transfer$/i.test(kind)) return true;
+  return PROCESSOR_TRANSFER.test(kind) && !FEE.test(kind);
+}
+
+function isBankTransfer({ description, type, label, amount_cents }: StatementRow): boolean {
+  if (CARD_PAYMENT_RECEIVED.test(description) && amount_cents > 0) return true;
+  if (FEE.test(description) || /\bzelle\b/i.test(description)) return false;
+  if (MOVE_BETWEEN_ACCOUNTS.test(description)) return true;
+  if (amount_cents < 0) {
+    if (CARD_PAYMENT_SENT.test(description)) return true;
+    if (CARD_ISSUER.test(description) && PAYMENT_WORD.test(description)) return true;
+  }
+  return (
+    (TRANSFER_LABEL.test(type) || TRANSFER_LABEL.test(label)) &&
+    !THIRD_PARTY.test(description) &&
+    !processorMentionedIn(description)
+  );
+}
+
+function isPaymentToThisCard({ description, type, label, amount_cents }: StatementRow): boolean {
+  if (amount_cents < 0 || REFUND.test(`${type} ${description}`)) return false;
+  return (
+    /^payment\.?$/i.test(type) ||
+    (PAYMENT_WORD.test(description) && !/\b(reward|cash ?back)/i.test(description)) ||
+    /^credit card payments?$/i.test(label) ||
+    /\b(transfer|checking)\b/i.test(description)
+  );
+}
+
+/** Whether a row only moves the owner's money from one of their accounts to another. */
+export function isTransfer(row: StatementRow, source: string): boolean {
+  if (isProcessor(source)) return isProcessorTransfer(row, source);
+  return row.on_card ? isPaymentToThisCard(row) : isBankTransfer(row);
+}

@@ -1,0 +1,2 @@
+export { isExpenseWording } from './suggestions';
+export * from './vendor-name';

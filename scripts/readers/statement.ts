@@ -1,0 +1,25 @@
+import { FileError, mappingProblem, openStatement } from '@bookkeeping/core/imports';
+import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
+
+import type { Reader } from '../read';
+
+export const read: Reader = (bytes, warn) => {
+  const file = openStatement(bytes, DEFAULT_TIME_ZONE);
+  const problem = mappingProblem(file, file.mapping);
+  if (problem) throw new FileError(problem);
+
+  const { rows, skipped } = file.read(file.mapping);
+  for (const doubt of Object.values(file.doubts)) warn(doubt);
+  for (const { line, reason } of skipped) warn(`Skipped line ${line}. ${reason}.`);
+  if (rows.length === 0) throw new FileError('No row of this file moves any money.');
+
+  return {
+    rows: rows.map(({ date, amount_cents, description, fee_cents, transfer }) => ({
+      date,
+      amount_cents,
+      description,
+      ...(fee_cents !== 0 && { fee_cents }),
+      ...(transfer && { transfer }),
+    })),
+  };
+};
