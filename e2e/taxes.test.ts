@@ -1,0 +1,119 @@
+import { readFile } from 'node:fs/promises';
+
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import { formatMoney } from '@bookkeeping/core/model';
+import { BUNDLED_TABLES, servedTables, withYears } from '@bookkeeping/core/tax-tables';
+
+import { button, choose, confirm, expect, field, openSection, option, test, text } from './support';
+
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+const income = (date, amount_cents) => ({
+  type: 'income',
+  date,
+  amount_cents,
+  category_id: CATEGORY_IDS.clientWork,
+});
+
+test('acceptance check 2: Tax estimate', async ({ page, openApp }) => {
+  await openApp({ profile: { income_tax_rate: 22 } });
+  await button(page, 'Add income').click();
+  await field(page, 'Amount').fill('10,000');
+  await button(page, 'Save').click();
+  await button(page, 'Add expense').click();
+  await field(page, 'Amount').fill('$1,000');
+  await choose(page, 'Category', 'Office expenses');
+  await button(page, 'Save').click();
+  await openSection(page, 'Taxes');
+
+  const tax = group(page, 'Your tax');
+  await expect(group(tax, 'Net profit')).toContainText('$9,000.00$36,000.00');
+  await expect(group(tax, 'Net profit')).toContainText('3 months elapsed');
+  await expect(group(tax, 'Self-employment tax')).toContainText('$1,271.66');
+  await expect(group(tax, 'Total tax')).toContainText('$12,447.11');
+  await expect(group(page, 'What to pay')).toContainText('Pay $3,111.78 by April 15');
+  await expect(page.getByRole('main')).toContainText('figures are estimates');
+});
+
+test("the estimate moves as it is refined, and ends as the API's", async ({ page, openApp }) => {
+  const owner = await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
+  await openSection(page, 'Taxes');
+  await button(page, 'Refine my estimate').click();
+  await option(page, 'IRS brackets').click();
+  await field(page, 'Expected profit for the year').fill('60,000');
+  const estimate = page.getByRole('status', { name: 'Your estimate' });
+  await expect(estimate).toContainText('$12,037.20');
+
+  await button(page, 'Next').click();
+  await field(page, 'Your wages from a job').fill('20k');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter an amount like 1,250.00')).toBeVisible();
+  await field(page, 'Your wages from a job').fill('20,000');
+  await expect(estimate).toContainText('$14,050.80');
+  await button(page, 'Save').click();
+
+  await expect.poll(() => owner.stored('tax_years')).toHaveLength(1);
+  const { quarters } = await owner.call('get', '/estimate/2026');
+  for (const { quarter, remaining_cents } of quarters) {
+    await expect(group(page, `Quarter ${quarter}`)).toContainText(
+      `Remaining${formatMoney(remaining_cents)}`,
+    );
+  }
+});
+
+test('the worksheet and the due dates download', async ({ page, openApp }) => {
+  await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
+  await openSection(page, 'Taxes');
+  async function download(name) {
+    const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+    return readFile(await file.path(), 'latin1');
+  }
+  expect(await download(/Worksheet as a PDF/)).toMatch(/^%PDF/);
+  expect(await download(/Add due dates/)).toContain('DTSTART;VALUE=DATE:20270115');
+});
+
+test.describe('on January 6', () => {
+  test.use({ now: '2027-01-06T16:00:00.000Z', serviceWorkers: 'block' });
+
+  test("Home and Taxes lead to last year's fourth payment", async ({ page, openApp }) => {
+    const tax_payments = [
+      { quarter: 1, date: '2026-05-02', amount_cents: 500_000 },
+      { quarter: 2, date: '2026-08-20', amount_cents: 600_000 },
+    ];
+    await openApp({ rows: { entries: [income('2026-02-01', 6_000_000)], tax_payments } });
+    await expect(group(page, 'Next tax payment')).toContainText('Pay $9,745.18 by January 15');
+    await button(page, 'See how to pay').click();
+    await expect(group(page, 'Quarter 3')).toContainText('Late');
+
+    await button(page, 'Record payment').click();
+    await expect(option(page, '2026')).toBeChecked();
+    await button(page, 'Save payment').click();
+    await expect(group(page, 'What to pay')).toContainText('Nothing to pay by January 15');
+
+    await button(page, /Jan 6, 2027/).click();
+    await field(page, 'Amount').fill('9,000');
+    await button(page, 'Save payment').click();
+    await expect(group(page, 'What to pay')).toContainText('Pay $745.18 by January 15');
+
+    await button(page, /Jan 6, 2027/).click();
+    await button(page, 'Delete payment').click();
+    await confirm(page, 'Delete');
+    await expect(group(page, 'What to pay')).toContainText('Pay $9,745.18 by January 15');
+  });
+
+  test("a rate from the server is picked up, and kept for when it can't be reached", async ({
+    page,
+    openApp,
+  }) => {
+    const mileage_rates = [{ from: '2027-01-01', cents_per_mile: 80 }];
+    const json = servedTables(withYears([{ ...BUNDLED_TABLES[3], mileage_rates }]), 2027);
+    await page.route('**/tables/2027', (route) => route.fulfill({ json }));
+    await openApp({ rows: { trips: [{ date: '2027-01-04', miles: 100 }] } });
+    await openSection(page, 'Taxes');
+    await expect(group(page, 'Trips')).toContainText('$80.00');
+
+    await page.route('**/tables/*', (route) => route.abort());
+    await page.goto('/');
+    await openSection(page, 'Taxes');
+    await expect(group(page, 'Trips')).toContainText('$80.00');
+  });
+});

@@ -1,0 +1,65 @@
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+
+import {
+  choose,
+  device,
+  fill,
+  openApp,
+  openSection,
+  press,
+  pressOption,
+  screen,
+  see,
+  setOnline,
+  visit,
+  waitFor,
+  within,
+} from './support';
+
+const income = (date, amount_cents) => ({
+  type: 'income',
+  date,
+  amount_cents,
+  category_id: CATEGORY_IDS.clientWork,
+});
+
+test('acceptance check 2: Tax estimate', async () => {
+  await openApp({ profile: { income_tax_rate: 22 }, path: '/entries/new?type=income' });
+  await fill('Amount', '10,000');
+  await press('Save');
+  await see('Pay $3,457.53 by April 15');
+  visit('/entries/new?type=expense');
+  await fill('Amount', '$1,000');
+  await choose('Category', 'Office expenses');
+  await press('Save');
+  await openSection('Taxes');
+
+  await see('Pay $3,111.78 by April 15');
+  const tax = within(await screen.findByLabelText('Your tax'));
+  expect(tax.getByLabelText('Net profit')).toHaveTextContent(
+    /\$9,000\.00\$36,000\.00.*3 months elapsed/,
+  );
+  expect(tax.getByLabelText('Self-employment tax')).toHaveTextContent(/\$1,271\.66/);
+});
+
+test('offline, the user chooses the car method, records a payment and shares the due dates', async () => {
+  const fuel = { date: '2026-02-02', amount_cents: 100_000, category_id: CATEGORY_IDS.car };
+  const rows = { entries: [income('2026-02-01', 1_000_000), fuel], trips: [{ miles: 2000 }] };
+  const owner = await openApp({ rows, path: '/taxes' });
+  await see(/the larger counts: \$1,450\.00 of trips/);
+  setOnline(false);
+
+  await pressOption('Deduct car costs');
+  await see('Pay $3,111.78 by April 15');
+  await press('Record payment');
+  await fill('Amount', '3,000');
+  await press('Save payment');
+  await see('Pay $111.78 by April 15');
+  await press(/Add due dates/);
+  await waitFor(() => expect(device.shared).toMatchObject([{ name: 'tax-due-dates-2026.ics' }]));
+
+  setOnline(true);
+  await waitFor(async () => {
+    expect((await owner.call('get', '/estimate/2026')).quarters[0].remaining_cents).toBe(11_178);
+  });
+});
