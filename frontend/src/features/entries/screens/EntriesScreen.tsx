@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Button, EmptyState, Screen, SearchBox } from '@/components/ui';
+import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useHasColumns } from '@/theme/use-theme';
 import { field, type Entry } from '@bookkeeping/core/model';
 
@@ -34,6 +35,7 @@ export function EntriesScreen() {
   };
   const summary = (
     <View className="gap-3">
+      <ReviewNotice />
       <ShownTotals listing={listing} />
     </View>
   );
