@@ -1,13 +1,12 @@
-import { Slot } from 'expo-router';
-
 import { RootFrame } from '@/features/navigation/components/RootFrame';
+import { RootNavigator } from '@/features/navigation/components/RootNavigator';
 import { SessionProvider } from '@/providers/SessionProvider';
 
 export default function RootLayout() {
   return (
     <RootFrame>
       <SessionProvider>
-        <Slot />
+        <RootNavigator />
       </SessionProvider>
     </RootFrame>
   );

@@ -75,12 +75,10 @@ const nestsWithin = (value: unknown, levels: number): boolean =>
   (levels > 0 && Object.values(value ?? {}).every((inner) => nestsWithin(inner, levels - 1)));
 
 /** Any JSON value that can be written out and compared without running out of stack. */
-export const anyValue = z
-  .unknown()
-  .refine((value) => nestsWithin(value, MAX_NESTING), {
-    error: 'Is nested too deeply',
-    abort: true,
-  });
+export const anyValue = z.unknown().refine((value) => nestsWithin(value, MAX_NESTING), {
+  error: 'Is nested too deeply',
+  abort: true,
+});
 
 /** Any JSON value that fits on a page. */
 export const json = anyValue.refine(

@@ -7,19 +7,16 @@ import {
   type Books,
   type Day,
 } from '../model';
+import type { Worksheet } from '../tax';
 import { bucketSharesOf } from './buckets';
 import { goalFor } from './goals';
 
-/** The year so far, from the tax worksheet. */
-export interface YearSoFar {
-  year: number;
-  income_cents: number;
-  net_cents: number;
-  tax_paid_cents: number;
-  tax_due_cents: number;
-}
+/** What the rings take from the tax worksheet. */
+type YearSoFar = Pick<Worksheet, 'year' | 'on' | 'paid_cents' | 'due_to_date_cents'> & {
+  to_date: { income_cents: number; net_cents: number };
+};
 
-export interface Ring {
+interface Ring {
   part_cents: number;
   whole_cents: number;
   /** From 0 to 100, or null when there is nothing to measure against. */
@@ -38,19 +35,22 @@ function prorate(yearlyCents: number, year: number, today: Day): number {
   return scaleCents(yearlyCents, daysSoFar, daysBetween(from, to) + 1);
 }
 
-export function healthRings(books: Books<'goals' | 'bucket_plans'>, soFar: YearSoFar, today: Day) {
-  const yearlyGoal = goalFor(books.goals, soFar.year)?.amount_cents ?? 0;
+export function healthRings(books: Books<'goals' | 'bucket_plans'>, worksheet: YearSoFar) {
+  const { year, on, paid_cents, due_to_date_cents } = worksheet;
+  const { income_cents, net_cents } = worksheet.to_date;
+  const yearlyGoal = goalFor(books.goals, year)?.amount_cents ?? 0;
   const planned_cents = percentOf(
-    Math.max(soFar.income_cents, 0),
+    Math.max(income_cents, 0),
     bucketSharesOf(books.bucket_plans).taxes_pct,
   );
   return {
-    pace: ring(soFar.income_cents, prorate(yearlyGoal, soFar.year, today)),
-    margin: ring(soFar.net_cents, soFar.income_cents),
+    pace: ring(income_cents, prorate(yearlyGoal, year, on)),
+    margin: ring(net_cents, income_cents),
     taxCover: {
-      ...ring(soFar.tax_paid_cents + planned_cents, soFar.tax_due_cents),
-      paid_cents: soFar.tax_paid_cents,
+      ...ring(paid_cents + planned_cents, due_to_date_cents),
+      paid_cents,
       planned_cents,
+      paid_percent: ring(paid_cents, due_to_date_cents).percent ?? 0,
     },
   };
 }

@@ -50,34 +50,34 @@ describe('goals', () => {
 });
 
 describe('health rings', () => {
-  const nothing = {
-    year: 2026,
-    income_cents: 0,
-    net_cents: 0,
-    tax_paid_cents: 0,
-    tax_due_cents: 0,
-  };
-  const percents = (rings) => Object.values(rings).map((ring) => ring.percent);
-  const books = makeBooks({ goals: [makeRow('goals', { amount_cents: 3_650_000 })] });
+  const goals = [makeRow('goals', { amount_cents: 3_650_000 })];
+
+  function percents(rows, { on = '2026-04-10', income = 0, net = 0, paid = 0, due = 0 }) {
+    const to_date = { income_cents: income, net_cents: net };
+    const rings = healthRings(makeBooks(rows), {
+      year: 2026,
+      on,
+      to_date,
+      paid_cents: paid,
+      due_to_date_cents: due,
+    });
+    return Object.values(rings).map((ring) => ring.percent);
+  }
 
   test('have no value without data', () => {
-    expect(percents(healthRings(makeBooks(), nothing, '2026-04-10'))).toEqual([null, null, null]);
+    expect(percents({}, {})).toEqual([null, null, null]);
   });
 
   test('follow their formulas', () => {
-    const soFar = {
-      year: 2026,
-      income_cents: 800_000,
-      net_cents: 600_000,
-      tax_paid_cents: 40_000,
-      tax_due_cents: 400_000,
-    };
     // April 10 is day 100, so the goal so far is $10,000; the taxes bucket holds $1,600.
-    expect(percents(healthRings(books, soFar, '2026-04-10'))).toEqual([80, 75, 50]);
+    expect(
+      percents({ goals }, { income: 800_000, net: 600_000, paid: 40_000, due: 400_000 }),
+    ).toEqual([80, 75, 50]);
   });
 
   test('stay between 0 and 100', () => {
-    const soFar = { ...nothing, income_cents: 9_000_000, net_cents: -1, tax_due_cents: 1 };
-    expect(percents(healthRings(books, soFar, '2027-01-06'))).toEqual([100, 0, 100]);
+    expect(percents({ goals }, { on: '2027-01-06', income: 9_000_000, net: -1, due: 1 })).toEqual([
+      100, 0, 100,
+    ]);
   });
 });

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Card, Divider, Icon, IconTile, Text } from '@/components/ui';
 import { FREE_INVOICES_A_MONTH } from '@bookkeeping/core/access';
 
+import { Purchase } from './Purchase';
+
 const REASONS = {
   trips:
     'Your trial has ended, and logging trips is part of Pro. The trips that you have logged still count.',
@@ -34,6 +36,7 @@ export function Paywall({ reason }: { reason: keyof typeof REASONS }) {
         ))}
       </View>
       <Divider />
+      <Purchase />
     </Card>
   );
 }

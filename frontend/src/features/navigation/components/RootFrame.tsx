@@ -16,7 +16,9 @@ export function RootFrame({ children }: { children: ReactNode }) {
 
   return (
     <GestureHandlerRootView>
-      <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
+      <ThemeProvider
+        value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      >
         <StatusBar style="auto" />
         <FeedbackProvider>{children}</FeedbackProvider>
       </ThemeProvider>

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo, Text } from '@/components/ui';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useProfile } from '@/hooks/use-books';
 
 import { MAIN_SECTIONS, MORE_SECTIONS, useOpenSection } from '../sections';
@@ -34,6 +35,9 @@ export function Sidebar() {
           ))}
         </View>
       </ScrollView>
+      <View className="px-7 py-3">
+        <SyncStatus />
+      </View>
     </View>
   );
 }

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { Notice } from '@/components/ui';
+import { useBooks, useProfile, useRows } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
+import { yearOf } from '@bookkeeping/core/model';
+import { profileChanges } from '@bookkeeping/core/tax';
+
+/** Around New Year: offers the year that has begun, or the one that holds the entries. */
+export function YearNotice() {
+  const profile = useProfile();
+  const books = useBooks('entries', 'tax_years');
+  const entries = useRows('entries');
+  const thisYear = yearOf(useToday());
+  const [year, setYear] = useViewedYear();
+  const save = useSave();
+  const yearsInUse = useMemo(() => new Set(entries.map((entry) => yearOf(entry.date))), [entries]);
+
+  if (profile.tax_year < thisYear) {
+    const moveOn = () => save(profileChanges(books, profile, { ...profile, tax_year: thisYear }));
+    return (
+      <Notice
+        icon="calendar-outline"
+        title={`${thisYear} has begun`}
+        message={`${profile.tax_year} stays one tap away, and you still see its last payment.`}
+        action={{ label: `Move on to ${thisYear}`, onPress: moveOn }}
+      />
+    );
+  }
+  if (yearsInUse.has(year) || !yearsInUse.has(year - 1)) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon="calendar-outline"
+      message={`There are no entries in ${year} yet.`}
+      action={{ label: `Show ${year - 1}`, onPress: () => setYear(year - 1) }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import { MetricCard, MetricRow } from '@/components/ui';
+import { showEntries } from '@/features/entries/navigation';
+import { useBooks } from '@/hooks/use-books';
+import { useToday } from '@/hooks/use-today';
+import { profitOf, totalsOf } from '@bookkeeping/core/books';
+import { formatMoney, yearToDate, type EntryType } from '@bookkeeping/core/model';
+
+export function YearTotals({ year }: { year: number }) {
+  const books = useBooks('entries', 'categories');
+  const today = useToday();
+  const totals = useMemo(() => totalsOf(books, yearToDate(year, today)), [books, year, today]);
+  const profit = profitOf(totals);
+  const openEntries = (type?: EntryType) => () => showEntries({ ...yearToDate(year, today), type });
+
+  return (
+    <MetricRow>
+      <MetricCard
+        label="Income"
+        icon="arrow-down"
+        color="positive"
+        value={formatMoney(totals.income_cents)}
+        hint={`In ${year}, to date`}
+        onPress={openEntries('income')}
+      />
+      <MetricCard
+        label="Expenses"
+        icon="arrow-up"
+        value={formatMoney(totals.expense_cents)}
+        hint="Business share"
+        onPress={openEntries('expense')}
+      />
+      <MetricCard
+        label="Profit"
+        icon="trending-up"
+        color={profit < 0 ? 'negative' : undefined}
+        value={formatMoney(profit)}
+        hint="Income less expenses"
+        onPress={openEntries()}
+      />
+    </MetricRow>
+  );
+}

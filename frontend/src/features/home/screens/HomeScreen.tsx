@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+
+import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
+import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
+import { PlanBanner } from '@/features/billing/components/PlanBanner';
+import { MonthlyChartCard } from '@/features/entries/components/MonthlyChartCard';
+import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
+import { ReviewNotice } from '@/features/review/components/ReviewNotice';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { NextPaymentCard } from '@/features/taxes/components/NextPaymentCard';
+import { useFromBooks } from '@/hooks/use-books';
+import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useIsWide } from '@/theme/use-theme';
+import { isLive } from '@bookkeeping/core/model';
+
+import { HealthCard } from '../components/HealthCard';
+import { QuickAdd } from '../components/QuickAdd';
+import { YearNotice } from '../components/YearNotice';
+import { YearTotals } from '../components/YearTotals';
+
+function greetingAt(hour: number) {
+  if (hour < 12) return 'Good morning';
+  return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export function HomeScreen() {
+  const [year] = useViewedYear();
+  const hasEntries = useFromBooks((store) => store.rows('entries').some(isLive));
+  const isWide = useIsWide();
+
+  return (
+    <Screen eyebrow={greetingAt(new Date().getHours())} title="Overview" actions={<YearSwitcher />}>
+      {!isWide && <SyncStatus />}
+      <ConfirmEmailNotice />
+      <YearNotice />
+      <ReviewNotice />
+      <Columns>
+        <Column main>
+          {hasEntries ? <NextPaymentCard /> : <FirstEntryPrompt />}
+          <YearTotals year={year} />
+          {hasEntries && isWide && <MonthlyChartCard year={year} />}
+        </Column>
+        <Column>
+          <QuickAdd />
+          <HealthCard year={year} />
+          {hasEntries && !isWide && <MonthlyChartCard year={year} />}
+          {hasEntries && <TopCategoriesCard year={year} />}
+        </Column>
+      </Columns>
+      <PlanBanner />
+    </Screen>
+  );
+}
+
+function FirstEntryPrompt() {
+  return (
+    <EmptyState
+      icon="wallet-outline"
+      title="Add your first entry"
+      message="Log money in or out, or bring in a whole statement. Your tax estimate follows from it."
+    >
+      <Button label="Add an entry" icon="add" onPress={() => router.push('/entries/new')} />
+      <Button
+        label="Import a statement"
+        variant="secondary"
+        onPress={() => router.push('/import')}
+      />
+    </EmptyState>
+  );
+}

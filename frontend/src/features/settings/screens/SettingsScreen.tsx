@@ -1,0 +1,99 @@
+import { router, type Href } from 'expo-router';
+import type { ComponentProps } from 'react';
+
+import { Column, Columns, ListRow, RowGroup, Screen } from '@/components/ui';
+import { SignOutButton } from '@/features/account/components/SignOutButton';
+import { useAccess } from '@/features/billing/hooks/use-access';
+import { planSummary } from '@/features/billing/plan-summary';
+import { useProfile } from '@/hooks/use-books';
+import { FILING_STATUS_LABELS } from '@bookkeeping/core/model';
+
+export function SettingsScreen() {
+  const profile = useProfile();
+  const taxChoices = `${FILING_STATUS_LABELS[profile.filing_status]} · ${profile.income_tax_rate}% · ${profile.tax_year}`;
+
+  return (
+    <Screen eyebrow={profile.business_name} title="Settings" underMore>
+      <Columns>
+        <Column>
+          <RowGroup label="Business">
+            <LinkRow
+              to="/settings/profile"
+              icon="briefcase-outline"
+              title="Profile"
+              subtitle={taxChoices}
+            />
+            <LinkRow
+              to="/settings/profile"
+              icon="image-outline"
+              title="Logo and payment link"
+              subtitle={profile.payment_link ?? 'What your invoices carry'}
+            />
+            <LinkRow
+              to="/upgrade"
+              icon="sparkles-outline"
+              title="Subscription"
+              subtitle={planSummary(useAccess()).title}
+            />
+          </RowGroup>
+          <RowGroup label="Books">
+            <LinkRow
+              to="/settings/categories"
+              icon="pricetags-outline"
+              title="Categories"
+              subtitle="Add, rename and archive"
+            />
+            <LinkRow
+              to="/settings/rules"
+              icon="flash-outline"
+              title="Rules"
+              subtitle="How imported rows are filed"
+            />
+          </RowGroup>
+        </Column>
+        <Column>
+          <RowGroup label="Your data">
+            <LinkRow
+              to="/settings/sync"
+              icon="sync-outline"
+              title="Sync"
+              subtitle="Status, and anything that needs you"
+            />
+            <LinkRow
+              to="/settings/export"
+              icon="download-outline"
+              title="Export all data"
+              subtitle="Spreadsheets and receipts in one ZIP"
+            />
+            <LinkRow
+              to="/settings/privacy"
+              icon="shield-checkmark-outline"
+              title="Privacy"
+              subtitle="Your data is not sold"
+            />
+          </RowGroup>
+          <RowGroup label="Account">
+            <LinkRow
+              to="/settings/password"
+              icon="key-outline"
+              title="Password"
+              subtitle="Set or change it"
+            />
+            <LinkRow
+              to="/settings/delete-account"
+              icon="trash-outline"
+              tone="negative"
+              title="Delete account"
+              subtitle="Erases your books everywhere"
+            />
+          </RowGroup>
+          <SignOutButton />
+        </Column>
+      </Columns>
+    </Screen>
+  );
+}
+
+function LinkRow({ to, ...row }: ComponentProps<typeof ListRow> & { to: Href }) {
+  return <ListRow {...row} onPress={() => router.push(to)} />;
+}

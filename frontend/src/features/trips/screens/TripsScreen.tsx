@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  EmptyState,
+  ListRow,
+  MetricCard,
+  MetricRow,
+  Screen,
+  Text,
+  YearSwitcher,
+} from '@/components/ui';
+import { Paywall } from '@/features/billing/components/Paywall';
+import { useHasPro } from '@/features/billing/hooks/use-access';
+import { PendingMark } from '@/features/sync/components/PendingMark';
+import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
+import { useBooks } from '@/hooks/use-books';
+import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
+import { mileageLog, type PricedTrip } from '@bookkeeping/core/mileage';
+import { countOf, formatDay, formatMoney, yearRange, yearToDate } from '@bookkeeping/core/model';
+
+export function TripsScreen() {
+  const [year] = useViewedYear();
+  const today = useToday();
+  const hasPro = useHasPro();
+  const tables = useTaxTables();
+  const { trips } = useBooks('trips');
+  const listed = useMemo(
+    () => mileageLog(trips, tables, yearRange(year)).trips.reverse(),
+    [trips, tables, year],
+  );
+  const soFar = useMemo(
+    () => mileageLog(trips, tables, yearToDate(year, today)),
+    [trips, tables, year, today],
+  );
+  const addButton = hasPro && (
+    <Button label="Log a trip" icon="add" onPress={() => router.push('/trips/new')} />
+  );
+
+  return (
+    <Screen eyebrow="Mileage" title="Trips" actions={<YearSwitcher />} underMore fixed>
+      <FlashList
+        data={listed}
+        keyExtractor={(trip) => trip.id}
+        renderItem={({ item }) => <TripRow trip={item} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            {!hasPro && <Paywall reason="trips" />}
+            <MetricRow>
+              <MetricCard
+                label="Miles"
+                icon="speedometer-outline"
+                value={soFar.miles.toLocaleString('en-US')}
+                hint={`In ${year}, to date`}
+              />
+              <MetricCard
+                label="Deduction"
+                icon="cut-outline"
+                value={formatMoney(soFar.deduction_cents)}
+                hint={soFar.rate_pending ? 'At the latest known rate' : 'At the IRS mileage rate'}
+              />
+            </MetricRow>
+            {listed.length > 0 && <View className="md:self-start">{addButton}</View>}
+          </View>
+        }
+        ListEmptyComponent={
+          hasPro ? (
+            <EmptyState
+              icon="car-outline"
+              title={`No trips in ${year}`}
+              message="Log the miles that you drive for work, and each one lowers your tax estimate."
+            >
+              {addButton}
+            </EmptyState>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+function TripRow({ trip }: { trip: PricedTrip }) {
+  return (
+    <ListRow
+      card
+      className="mb-2"
+      icon="car-outline"
+      title={trip.purpose || 'Trip'}
+      subtitle={[trip.from_label, trip.to_label].filter(Boolean).join(' to ')}
+      amount={formatMoney(trip.deduction_cents)}
+      onPress={() => router.push(`/trips/${trip.id}`)}
+      footer={
+        <>
+          <Text variant="hint">{formatDay(trip.date)}</Text>
+          <Badge label={countOf(trip.miles, 'mile')} />
+          {trip.rate_pending && <Badge label="Rate pending" tone="caution" />}
+          <PendingMark table="trips" id={trip.id} />
+        </>
+      }
+    />
+  );
+}
