@@ -1,0 +1,51 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { launchBackend } from '@bookkeeping/backend/launch';
+import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
+
+export { expect };
+
+export const PHONE_WIDTH = { width: 390, height: 844 };
+
+export async function signIn(page: Page, { email, password }) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Every test has the real backend, the built web client, and one clock for both. */
+export const test = base.extend({
+  now: [TEST_NOW, { option: true }],
+
+  backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const backend = await launchBackend({ webDir: 'frontend/dist', mail: true });
+      await use(backend);
+      await backend.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ backend }, use) => use(backend.url),
+
+  context: async ({ context, backend, now }, use) => {
+    await backend.setNow(now);
+    await context.clock.setSystemTime(now);
+    const crashes = [];
+    context.on('weberror', (error) => crashes.push(error.error()));
+    await use(context);
+    expect(crashes).toEqual([]);
+  },
+
+  /** Makes an onboarded owner with the given profile and rows, signs in, and opens `path`. */
+  openApp: ({ page, backend, now }, use) =>
+    use(async ({ path, ...books } = {}) => {
+      const owner = await createOwner(backend.url, { now, ...books });
+      await page.goto('/');
+      await signIn(page, owner);
+      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      if (path) await page.goto(path);
+      return owner;
+    }),
+});

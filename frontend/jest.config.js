@@ -1,0 +1,49 @@
+const path = require('node:path');
+
+// Published as ES modules or as source, so Babel has to see them.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'nativewind',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'uuid',
+  'ensure-string',
+  'entities',
+  '@exodus/bytes',
+];
+
+const native = (name) => path.join(__dirname, 'tests/support/native', name);
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,tests}/**/*.test.{ts,tsx}'],
+  resolver: '<rootDir>/tests/support/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./tests/support/babel.config.js'),
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  moduleNameMapper: {
+    '\\.css$': native('empty.ts'),
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^axios$': require.resolve('axios'),
+    '^\\./ExpoSQLite$': native('sqlite.ts'),
+    '^expo-file-system$': native('file-system.ts'),
+    '^expo-secure-store$': native('secure-store.ts'),
+    '^expo-(document-picker|image-picker|print|sharing)$': native('system-sheets.ts'),
+    '^@react-native-community/netinfo$': native('netinfo.ts'),
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

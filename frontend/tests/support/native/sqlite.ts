@@ -1,0 +1,54 @@
+// expo-sqlite's native half on a real SQLite, so that its JavaScript half runs unchanged.
+import Database from 'better-sqlite3';
+import { mkdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { device } from '../device';
+
+class NativeStatement {
+  statement;
+  rows = [];
+
+  async runAsync(_database, values, blobs, positional) {
+    const named = Object.entries({ ...values, ...blobs });
+    const bound = positional
+      ? named.map(([, value]) => value)
+      : Object.fromEntries(named.map(([name, value]) => [name.slice(1), value]));
+
+    if (!this.statement.reader) {
+      const { changes, lastInsertRowid } = this.statement.run(bound);
+      return { changes, lastInsertRowId: lastInsertRowid, firstRowValues: [] };
+    }
+    this.rows = this.statement.raw().all(bound);
+    return { changes: 0, lastInsertRowId: 0, firstRowValues: this.rows.shift() ?? [] };
+  }
+
+  stepAsync = async () => this.rows.shift() ?? null;
+  getAllAsync = async () => this.rows.splice(0);
+  getColumnNamesAsync = async () =>
+    this.statement.reader ? this.statement.columns().map(({ name }) => name) : [];
+  finalizeAsync = async () => {};
+}
+
+class NativeDatabase {
+  constructor(file) {
+    this.database = new Database(file);
+  }
+
+  initAsync = async () => {};
+  execAsync = async (source) => void this.database.exec(source);
+  closeAsync = async () => void this.database.close();
+  isInTransactionAsync = async () => this.database.inTransaction;
+
+  async prepareAsync(target, source) {
+    target.statement = this.database.prepare(source);
+  }
+}
+
+export default {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: device.folder('SQLite'),
+  ensureDatabasePathExistsAsync: async (file) => mkdirSync(path.dirname(file), { recursive: true }),
+  deleteDatabaseAsync: async (file) => rmSync(file),
+};

@@ -1,0 +1,93 @@
+// Importing this gives a test file a real backend, and each of its tests a new phone.
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { launchBackend } from '@bookkeeping/backend/launch';
+import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
+
+import { device, eraseDevice } from './device';
+import { networkState } from './native/netinfo';
+import { startRadio } from './radio';
+import { fill, press } from './screen';
+
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+const REAL_TIMERS = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
+export let backend;
+let radio;
+
+beforeAll(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  backend = await launchBackend({ mail: true, webDir: 'dist' });
+  radio = await startRadio(backend.url);
+  device.server = radio.url;
+});
+
+beforeEach(() => setClocks(TEST_NOW));
+
+afterEach(async () => {
+  await cleanupAsync();
+  eraseDevice();
+});
+
+afterAll(async () => {
+  jest.useRealTimers();
+  radio.stop();
+  await backend.stop();
+});
+
+/** Sets the phone's clock and the server's. */
+export async function setClocks(now: string) {
+  jest.useFakeTimers({ now: Date.parse(now), advanceTimers: true, doNotFake: REAL_TIMERS });
+  await backend.setNow(now);
+}
+
+export function setOnline(online: boolean) {
+  device.online = online;
+  if (!online) radio.dropConnections();
+  act(() => device.networkListeners.forEach((listener) => listener(networkState())));
+}
+
+/** Starts the app, or starts it again on what it has stored. */
+export function launchApp() {
+  if (!screen.isDetached) screen.unmount();
+  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+}
+
+export async function signIn({ email, password }) {
+  await fill('Email', email);
+  await fill('Password', password);
+  await press('Sign in');
+}
+
+/** Follows a link inside the app. */
+export const visit = (path: string) => act(() => router.navigate(path));
+
+/** Makes an onboarded owner with the given profile and rows, signs in, and opens `path`. */
+export async function openApp({ path, now = TEST_NOW, ...books } = {}) {
+  await setClocks(now);
+  const owner = await createOwner(backend.url, { now, ...books });
+  launchApp();
+  await signIn(owner);
+  await screen.findByRole('tab', { name: 'Home' });
+  if (path) visit(path);
+  return owner;
+}

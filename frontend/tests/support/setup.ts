@@ -1,0 +1,37 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    get expoConfig() {
+      const { server, extra } = jest.requireActual('./device').device;
+      return { scheme: 'bookkeeping', extra: { apiUrl: server, ...extra } };
+    },
+  },
+}));
+
+// Nothing is laid out here, so lists are told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  };
+});
+
+// The icon font loads in the background, which would update every icon outside a test's steps.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
