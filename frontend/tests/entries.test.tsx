@@ -1,0 +1,50 @@
+import { fireEvent } from '@testing-library/react-native';
+
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+
+import { choose, chooseDay, confirm, fill, openApp, press, screen, see, waitFor } from './support';
+
+const entries = [
+  { vendor: 'Paper Depot', amount_cents: 4510 },
+  { vendor: 'Café Uno', amount_cents: 2400, category_id: CATEGORY_IDS.meals },
+];
+
+test('acceptance check 3: Search', async () => {
+  await openApp({ rows: { entries }, path: '/entries' });
+  await see('Café Uno');
+  await fill('Search entries', 'paper');
+  await see('Paper Depot');
+  expect(screen.queryByText('Café Uno')).toBeNull();
+
+  await choose('Type filter', 'Income');
+  await see('No entries match');
+  expect(screen.queryByText('Paper Depot')).toBeNull();
+});
+
+test('a refused amount keeps the form, which then saves on the chosen day', async () => {
+  const owner = await openApp({ rows: { entries }, path: '/entries/new' });
+  await fill('Vendor', 'cafe uno');
+  await chooseDay('Date', '2026-01-01');
+  await fill('Amount', '0');
+  await press('Save');
+  await see('Must be more than $0');
+
+  await fill('Amount', '12.4');
+  await press('Save');
+  const saved = { amount_cents: 1240, date: '2026-01-01', category_id: CATEGORY_IDS.meals };
+  await waitFor(async () =>
+    expect(await owner.stored('entries')).toContainEqual(expect.objectContaining(saved)),
+  );
+});
+
+test('a long press selects entries to delete, and Undo brings them back', async () => {
+  await openApp({ rows: { entries }, path: '/entries' });
+  fireEvent(await screen.findByRole('button', { name: /^Paper Depot,/ }), 'longPress');
+  await press('Select all');
+  await press('Delete selected');
+  await confirm('Delete');
+  await see('No entries yet');
+
+  await press('Undo');
+  await screen.findByLabelText('Expenses shown: $69.10');
+});
