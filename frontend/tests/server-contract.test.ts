@@ -1,0 +1,118 @@
+// The app's own clients, against the real backend and against the stand-in.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createAuthApi } from '@/api/auth-api';
+import { createMediaApi } from '@/api/media-api';
+import { createSignedInHttp } from '@/api/signed-in-http';
+import { createSyncTransport } from '@/api/sync-transport';
+import { newId } from '@/services/ids';
+import { MediaLibrary } from '@/services/media-library';
+import { createStandIn } from '@/services/stand-in';
+import { TEST_USER } from '@/services/stand-in/routes';
+import { openFileStore } from '@/services/storage/file-store';
+import { makeRow } from '@bookkeeping/core/testing';
+
+import { device, setOnline, waitFor } from './support';
+
+const PHOTO = {
+  bytes: new Uint8Array(readFileSync(path.join(__dirname, '../assets/icon.png'))),
+  type: 'image/png',
+};
+
+async function connect(server, credentials) {
+  const auth = createAuthApi(server, {});
+  let tokens = await auth.signUp(credentials);
+  const calls = { refreshes: 0, endings: [] };
+  const api = createSignedInHttp(server, {
+    accessToken: 'expired',
+    async refresh() {
+      calls.refreshes++;
+      tokens = await auth.refresh(tokens.refresh_token);
+      return tokens.access_token;
+    },
+    onEnd: (reason) => calls.endings.push(reason),
+  });
+  return { auth, api, calls, tokens, email: credentials.email };
+}
+
+const real = () =>
+  connect({ url: device.server }, { ...TEST_USER, email: `${newId()}@example.com` });
+const standIn = async () => connect({ url: '', adapter: await createStandIn() }, TEST_USER);
+
+const openLibrary = async (name, api) =>
+  MediaLibrary.open(await openFileStore(name), createMediaApi(api), (work) => work());
+
+describe.each([
+  ['the real backend', real],
+  ['the stand-in', standIn],
+])('%s', (_name, start) => {
+  test('refuses a wrong password', async () => {
+    const { auth, email } = await start();
+    await expect(auth.signIn({ email, password: 'not the password' })).rejects.toMatchObject({
+      status: 401,
+      message: 'Wrong email or code',
+    });
+  });
+
+  test('answers calls made with an expired token after one shared refresh', async () => {
+    const { api, calls, email } = await start();
+    const answers = await Promise.all([api.get('/account'), api.get('/account')]);
+    expect(answers.map(({ data }) => data.email)).toEqual([email, email]);
+    expect(calls).toEqual({ refreshes: 1, endings: [] });
+  });
+
+  test('wakes a waiting pull with a pushed row', async () => {
+    const sync = createSyncTransport((await start()).api);
+    const waiting = sync.pull({ since: (await sync.pull({})).cursor, wait: 20 });
+    await sync.push({ changes: { entries: [makeRow('entries', { vendor: 'Paper Depot' })] } });
+    expect((await waiting).changes.entries).toMatchObject([{ vendor: 'Paper Depot' }]);
+  });
+
+  test('gives a file back as it was sent, however often', async () => {
+    const media = createMediaApi((await start()).api);
+    const key = newId();
+    await expect(media.download(key)).rejects.toMatchObject({ status: 404, code: 'not_found' });
+    await media.upload(key, PHOTO);
+    await media.upload(key, PHOTO);
+    expect(await media.download(key)).toEqual(PHOTO);
+  });
+});
+
+test('only a refused refresh ends the session, never an unreachable server', async () => {
+  const { auth, api, calls, tokens } = await real();
+  await auth.logOut(tokens.refresh_token);
+  setOnline(false);
+  await expect(api.get('/account')).rejects.toMatchObject({ status: null });
+  expect(calls.endings).toEqual([]);
+
+  setOnline(true);
+  // The first call may still pick a connection that was dropped.
+  await waitFor(() => expect(api.get('/account')).rejects.toMatchObject({ status: 401 }));
+  expect(calls.endings).toEqual(['expired']);
+});
+
+test('queued files outlive a restart, and a refused one holds up no other', async () => {
+  const { api } = await real();
+  setOnline(false);
+  const before = await openLibrary('phone', api);
+  const refused = await before.add({ bytes: new Uint8Array([1, 2, 3]), type: 'image/png' });
+  const key = await before.add(PHOTO);
+  await before.close();
+
+  const after = await openLibrary('phone', api);
+  expect(after.queued()).toHaveLength(2);
+  setOnline(true);
+  after.wake();
+  const refusal = 'Only images and PDFs can be stored.';
+  await waitFor(() => expect(after.queued()).toEqual([{ key: refused, refusal }]));
+  await after.close();
+
+  const tablet = await openLibrary('tablet', api);
+  await tablet.read(key);
+  setOnline(false);
+  expect(await tablet.read(key)).toEqual(PHOTO);
+  await tablet.requeueAll();
+  expect(tablet.queued()).toEqual([{ key }]);
+  await tablet.close();
+});
