@@ -1,2 +1,3 @@
 export { isExpenseWording } from './suggestions';
 export * from './vendor-name';
+export { ruleFor } from './rules';
