@@ -18,6 +18,10 @@
         background: var(--page);
         -webkit-font-smoothing: antialiased;
       }
+      input[type='date'] {
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+      }
       #root {
         display: flex;
       }

@@ -14,7 +14,7 @@ export function DateBox({ label, value, onChange, ...state }: DateBoxProps) {
       onChange={(event) => onChange(event.target.value)}
       className={clsx(
         boxClasses(state),
-        'w-full font-sans text-[16px] text-ink outline-none focus-within:border-brand',
+        'w-full text-[16px] text-ink outline-none focus-within:border-brand',
       )}
     />
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
@@ -10,7 +11,7 @@ import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { NextPaymentCard } from '@/features/taxes/components/NextPaymentCard';
 import { useFromBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { useIsWide } from '@/theme/use-theme';
+import { useHasColumns, useIsWide } from '@/theme/use-theme';
 import { isLive } from '@bookkeeping/core/model';
 
 import { HealthCard } from '../components/HealthCard';
@@ -27,23 +28,29 @@ export function HomeScreen() {
   const [year] = useViewedYear();
   const hasEntries = useFromBooks((store) => store.rows('entries').some(isLive));
   const isWide = useIsWide();
+  const hasColumns = useHasColumns();
 
   return (
     <Screen eyebrow={greetingAt(new Date().getHours())} title="Overview" actions={<YearSwitcher />}>
-      {!isWide && <SyncStatus />}
+      {!isWide && (
+        <View className="-my-3">
+          <SyncStatus />
+        </View>
+      )}
       <ConfirmEmailNotice />
       <YearNotice />
       <ReviewNotice />
       <Columns>
         <Column main>
           {hasEntries ? <NextPaymentCard /> : <FirstEntryPrompt />}
+          {!hasColumns && <QuickAdd />}
           <YearTotals year={year} />
-          {hasEntries && isWide && <MonthlyChartCard year={year} />}
+          {hasEntries && hasColumns && <MonthlyChartCard year={year} />}
         </Column>
         <Column>
-          <QuickAdd />
+          {hasColumns && <QuickAdd />}
           <HealthCard year={year} />
-          {hasEntries && !isWide && <MonthlyChartCard year={year} />}
+          {hasEntries && !hasColumns && <MonthlyChartCard year={year} />}
           {hasEntries && <TopCategoriesCard year={year} />}
         </Column>
       </Columns>

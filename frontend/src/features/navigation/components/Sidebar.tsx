@@ -22,7 +22,7 @@ export function Sidebar() {
       <View className="flex-row items-center gap-3 px-5 pb-5 pt-8">
         <Logo />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={2}>
             {useProfile().business_name}
           </Text>
           <Text variant="hint">Bookkeeping</Text>
