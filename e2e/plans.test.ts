@@ -1,0 +1,42 @@
+import { button, expect, field, openSection, test, text } from './support';
+
+test('acceptance check 6: Mileage', async ({ page, openApp }) => {
+  const owner = await openApp({ path: '/upgrade' });
+  await button(page, 'Get Pro').click();
+  await expect(text(page, /You have Pro/)).toBeVisible();
+
+  await page.goto('/trips/new');
+  await field(page, 'Date').fill('2025-06-02');
+  await field(page, 'Miles').fill('12.5');
+  await expect(text(page, '$8.75')).toBeVisible();
+  await field(page, 'Purpose').fill('Client meeting');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => owner.stored('trips'))
+    .toMatchObject([{ rate_cents_used: 70, deduction_cents: 875 }]);
+});
+
+test('acceptance check 7: Trial expiry', async ({ page, openApp, backend }) => {
+  const owner = await openApp({ rows: { trips: [{ purpose: 'Site visit' }] } });
+  const afterTrial = '2026-04-10T16:00:00.000Z';
+  await backend.setNow(afterTrial);
+  await page.clock.setSystemTime(afterTrial);
+  const invoice = (number) => ({ number, updated_at: afterTrial });
+  await owner.save({ invoices: ['1', '2'].map(invoice) });
+
+  await page.goto('/trips');
+  await expect(text(page, 'Upgrade to Pro')).toBeVisible();
+  await expect(text(page, 'Site visit')).toBeVisible();
+
+  await openSection(page, 'Invoices');
+  await button(page, 'New invoice').first().click();
+  await expect(field(page, 'Due date')).toBeVisible();
+
+  await owner.save({ invoices: [invoice('3')] });
+  await expect(owner.save({ invoices: [invoice('4')] })).rejects.toThrow('3 invoices a month');
+  await page.reload();
+  await expect(text(page, 'Upgrade to Pro')).toBeVisible();
+
+  await button(page, 'Get Pro').click();
+  await expect(field(page, 'Due date')).toBeVisible();
+});
