@@ -14,6 +14,10 @@ import { fill, press } from './screen';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+// With a cold cache, compiling the app takes minutes. Here that counts against no test's time limit.
+const routes = getMockContext('./app');
+routes.keys().forEach((route) => routes(route));
+
 const REAL_TIMERS = [
   'hrtime',
   'nextTick',
@@ -35,6 +39,8 @@ export let backend;
 let radio;
 
 beforeAll(async () => {
+  // Real storage and a real server answer when they will, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   backend = await launchBackend({ mail: true, webDir: 'dist' });
   radio = await startRadio(backend.url);
@@ -69,7 +75,7 @@ export function setOnline(online: boolean) {
 /** Starts the app, or starts it again on what it has stored. */
 export function launchApp() {
   if (!screen.isDetached) screen.unmount();
-  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+  render(<ExpoRoot context={routes} location="/" />);
 }
 
 export async function signIn({ email, password }) {

@@ -2,8 +2,6 @@ import clsx from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useColors } from '@/theme/use-theme';
-
 import { Icon } from './Icon';
 
 export interface BoxState {
@@ -45,17 +43,15 @@ export function TextBox({
   ...props
 }: TextBoxProps) {
   const [focused, setFocused] = useState(false);
-  const colors = useColors();
   return (
     <View className={clsx(boxClasses({ invalid, doubtful, focused }), className)}>
       {leading}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
-        placeholderTextColor={colors.muted}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={clsx(
-          'min-w-0 flex-1 py-3 text-ink web:outline-none',
+          'min-w-0 flex-1 py-3 text-ink placeholder:text-muted web:outline-none',
           large ? 'text-[24px] font-extrabold' : 'text-[16px]',
           props.multiline && 'min-h-[84px]',
         )}
