@@ -1,4 +1,4 @@
-import { foldText, isLive, type Rule } from '../model';
+import { byId, foldText, isLive, live, type Books, type EntryType, type Rule } from '../model';
 import { vendorName } from './vendor-name';
 
 /** A text's words, each between spaces, so that "Shell" is not found in "Shelley". */
@@ -24,4 +24,10 @@ export function ruleFor(rules: readonly Rule[], text: string): Rule | undefined 
   return rules
     .filter((rule) => isLive(rule) && wordsOfRule(rule).trim() && words.includes(wordsOfRule(rule)))
     .sort((a, b) => b.contains.length - a.contains.length || a.id.localeCompare(b.id))[0];
+}
+
+/** The rules that can file money in, or money out. */
+export function rulesOfKind(books: Books<'rules' | 'categories'>, kind: EntryType): Rule[] {
+  const categories = byId(books.categories);
+  return live(books.rules).filter((rule) => categories.get(rule.category_id)?.kind === kind);
 }

@@ -1,0 +1,111 @@
+import { CATEGORY_IDS, choosableCategories, isUncategorized } from '../books';
+import {
+  byId,
+  live,
+  sumOf,
+  type Books,
+  type Category,
+  type Entry,
+  type EntryType,
+} from '../model';
+import { ruleFor, rulesOfKind, wordsOf } from './rules';
+import { categoryByWords } from './suggestions';
+import { isIrsEntry } from './tax-payments';
+
+export interface Filing {
+  category: Category;
+  business_pct: number;
+}
+
+export interface VendorGroup {
+  key: string;
+  type: EntryType;
+  /** Empty if the rows name nobody. */
+  vendor: string;
+  /** The latest first. */
+  entries: [Entry, ...Entry[]];
+  /** Less refunds. */
+  total_cents: number;
+  suggestion?: Filing;
+}
+
+export interface ReviewList {
+  /** Those with a suggestion first, then the largest. */
+  groups: VendorGroup[];
+  /** These are confirmed one by one, the earliest first. */
+  irsPayments: Entry[];
+  waiting: number;
+}
+
+type ReviewBooks = Books<'entries' | 'categories' | 'rules'>;
+
+const vendorKey = ({ type, vendor }: Entry) => `${type}${wordsOf(vendor ?? '')}`;
+export const isTransfer = (id: string) =>
+  id === CATEGORY_IDS.transferIn || id === CATEGORY_IDS.transferOut;
+
+/** Each vendor's latest filed entry. A transfer says nothing about what else a bank charges. */
+function latestFiled(entries: readonly Entry[]): Map<string, Entry> {
+  const latest = new Map<string, Entry>();
+  for (const entry of entries) {
+    if (!entry.reviewed || !entry.vendor || entry.splits?.length) continue;
+    if (isTransfer(entry.category_id)) continue;
+    const key = vendorKey(entry);
+    if (entry.date >= (latest.get(key)?.date ?? '')) latest.set(key, entry);
+  }
+  return latest;
+}
+
+/** Suggests what the import proposed, else a rule, else the user's habit, else what the words say. */
+function suggester(books: ReviewBooks, entries: readonly Entry[]) {
+  const choosable = byId(choosableCategories(books).filter(({ id }) => !isUncategorized(id)));
+  const habits = latestFiled(entries);
+  const rules = { income: rulesOfKind(books, 'income'), expense: rulesOfKind(books, 'expense') };
+
+  const filingOf = (source?: { category_id?: string; business_pct?: number }) => {
+    const category = choosable.get(source?.category_id ?? '');
+    return category && { category, business_pct: source?.business_pct ?? 100 };
+  };
+
+  return (entry: Entry): Filing | undefined => {
+    const { type, vendor, note, origin } = entry;
+    const byWords = () => categoryByWords(type, vendor ?? '', note ?? '', origin?.label ?? '');
+    return (
+      filingOf(entry) ??
+      filingOf(ruleFor(rules[type], vendor ?? '')) ??
+      filingOf(habits.get(vendorKey(entry))) ??
+      filingOf({ category_id: byWords() }) ??
+      (type === 'income' ? filingOf({ category_id: CATEGORY_IDS.clientWork }) : undefined)
+    );
+  };
+}
+
+/** What waits to be filed. Rows proposed for different categories never share a group. */
+export function reviewList(books: ReviewBooks): ReviewList {
+  const entries = live(books.entries);
+  const waiting = entries
+    .filter((entry) => !entry.reviewed)
+    .sort((a, b) => b.date.localeCompare(a.date));
+
+  const irsPayments: Entry[] = [];
+  const byVendor = new Map<string, VendorGroup['entries']>();
+  for (const entry of waiting) {
+    const key = entry.vendor ? `${vendorKey(entry)}${entry.category_id}` : entry.id;
+    if (isIrsEntry(entry)) irsPayments.push(entry);
+    else if (byVendor.has(key)) byVendor.get(key)?.push(entry);
+    else byVendor.set(key, [entry]);
+  }
+
+  const suggest = suggester(books, entries);
+  const groups = [...byVendor].map(([key, rows]) => ({
+    key,
+    type: rows[0].type,
+    vendor: rows[0].vendor ?? '',
+    entries: rows,
+    total_cents: sumOf(rows, ({ refund, amount_cents }) => (refund ? -amount_cents : amount_cents)),
+    suggestion: suggest(rows[0]),
+  }));
+  groups.sort(
+    (a, b) => Number(!a.suggestion) - Number(!b.suggestion) || b.total_cents - a.total_cents,
+  );
+  return { groups, irsPayments: irsPayments.reverse(), waiting: waiting.length };
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { Button, Card, ListRow } from '@/components/ui';
+import { useRows } from '@/hooks/use-books';
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import type { Filing, VendorGroup } from '@bookkeeping/core/review';
+
+import { amountProps, describeFiling, describeRows, groupName } from '../words';
+
+const PERSONAL = { income: CATEGORY_IDS.personalIncome, expense: CATEGORY_IDS.personalExpense };
+
+interface GroupCardProps {
+  group: VendorGroup;
+  onFile: (filing: Filing) => unknown;
+  onChoose: () => void;
+  onOpen: () => void;
+}
+
+/** A vendor's waiting rows, with the ways to settle them in one tap. */
+export function GroupCard({ group, onFile, onChoose, onOpen }: GroupCardProps) {
+  const { type, suggestion } = group;
+  const name = groupName(group);
+  const personal = useRows('categories').find(({ id }) => id === PERSONAL[type]);
+
+  return (
+    <Card flush>
+      <View className="md:flex-row md:items-center">
+        <View className="md:flex-1">
+          <ListRow
+            title={name}
+            subtitle={describeRows(group)}
+            {...amountProps(type, group.total_cents)}
+            onPress={onOpen}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-2 px-4 pb-3 md:w-1/2 md:justify-end md:pt-3">
+          {suggestion && (
+            <Button
+              small
+              variant="tinted"
+              icon="checkmark"
+              className="max-w-full"
+              label={describeFiling(suggestion)}
+              aria-label={`File ${name} as ${describeFiling(suggestion)}`}
+              onPress={() => onFile(suggestion)}
+            />
+          )}
+          {personal && suggestion?.category.business !== false && (
+            <Button
+              small
+              variant="secondary"
+              label={personal.name}
+              aria-label={`File ${name} as ${personal.name}`}
+              onPress={() => onFile({ category: personal, business_pct: 100 })}
+            />
+          )}
+          <Button
+            small
+            variant={suggestion ? 'secondary' : 'tinted'}
+            label={suggestion ? 'Other' : 'Choose a category'}
+            aria-label={`Choose a category for ${name}`}
+            onPress={onChoose}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

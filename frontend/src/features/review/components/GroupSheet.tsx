@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { NumberField, ToggleField, useCloseGuard, useSchemaForm } from '@/components/form';
+import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
+import { CategoryField } from '@/features/categories/components/CategoryField';
+import { useBooksStore } from '@/hooks/use-books';
+import { countOf, formatDay } from '@bookkeeping/core/model';
+import { filingFormSchema, type VendorGroup } from '@bookkeeping/core/review';
+
+import { useFileGroup } from '../hooks/use-file-group';
+import { amountProps, groupName } from '../words';
+
+const ROWS_AT_A_TIME = 25;
+
+/** Files a vendor with a business share or a rule, and leads to each of its rows. */
+export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: () => void }) {
+  const { type, entries, suggestion } = group;
+  const store = useBooksStore();
+  const file = useFileGroup();
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const { control, handleSubmit, formState } = useSchemaForm(filingFormSchema, {
+    category_id: suggestion?.category.id ?? '',
+    business_pct: String(suggestion?.business_pct ?? 100),
+    always: false,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+
+  const submit = handleSubmit(async ({ category_id, business_pct, always }) => {
+    const category = store.find('categories', category_id);
+    if (category && (await file(group, { category, business_pct }, always))) onClose();
+  });
+
+  const openEntry = (id: string) => {
+    onClose();
+    router.push(`/entries/${id}`);
+  };
+
+  return (
+    <Sheet title={groupName(group)} onClose={close}>
+      <CategoryField control={control} name="category_id" label="Category" kind={type} />
+      {type === 'expense' && (
+        <NumberField control={control} name="business_pct" label="Business share" unit="%" />
+      )}
+      {group.vendor ? (
+        <ToggleField
+          control={control}
+          name="always"
+          label="Always file this vendor here"
+          hint="Later imports follow this rule."
+        />
+      ) : null}
+      <Button
+        label={`File ${countOf(entries.length, 'row')}`}
+        busy={formState.isSubmitting}
+        onPress={submit}
+      />
+      <RowGroup label="Or open one row">
+        {entries.slice(0, shown).map(({ id, date, note, account, refund, amount_cents }) => (
+          <ListRow
+            key={id}
+            title={formatDay(date)}
+            subtitle={[account, note].filter(Boolean).join(' · ')}
+            {...amountProps(type, refund ? -amount_cents : amount_cents)}
+            onPress={() => openEntry(id)}
+          />
+        ))}
+      </RowGroup>
+      {shown < entries.length && (
+        <Button label="Show more" variant="plain" onPress={() => setShown(shown * 2)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { Field } from '@/components/form';
+import { Button, Notice, Segmented, Sheet, Text } from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
+import { nowInstant } from '@/services/clock';
+import { formatDay, formatMoney, QUARTERS, yearOf, type Entry } from '@bookkeeping/core/model';
+import {
+  confirmTaxPayment,
+  fileAsPersonal,
+  likelyPeriod,
+  recordedPayment,
+  type TaxPeriod,
+} from '@bookkeeping/core/review';
+
+import { useUndoableSave } from '../hooks/use-undoable-save';
+
+/** Asks what a payment to the IRS was for. */
+export function IrsPaymentSheet({ entry, onClose }: { entry: Entry; onClose: () => void }) {
+  const books = useBooks('entries', 'tax_payments');
+  const save = useUndoableSave();
+  const [period, setPeriod] = useState<TaxPeriod>(
+    () => recordedPayment(books, entry) ?? likelyPeriod(entry.date),
+  );
+  const years = new Set([yearOf(entry.date) - 1, yearOf(entry.date), period.tax_year]);
+
+  const confirm = async () => {
+    const changes = confirmTaxPayment(books, entry, period, nowInstant());
+    if (await save(changes, `Counted toward Q${period.quarter} ${period.tax_year}`)) onClose();
+  };
+  const leaveOut = async () => {
+    if (await save({ entries: [fileAsPersonal(entry)] }, 'Filed as Personal')) onClose();
+  };
+
+  return (
+    <Sheet title="Payment to the IRS" onClose={onClose}>
+      <Text>
+        You paid {formatMoney(entry.amount_cents)} on {formatDay(entry.date)}. Which quarter’s
+        estimated tax was it?
+      </Text>
+      <Field label="Tax year">
+        <Segmented
+          label="Tax year"
+          options={[...years].map((value) => ({ value, label: String(value) }))}
+          value={period.tax_year}
+          onChange={(tax_year) => setPeriod({ ...period, tax_year })}
+        />
+      </Field>
+      <Field label="Quarter">
+        <Segmented
+          label="Quarter"
+          options={QUARTERS.map((value) => ({ value, label: `Q${value}` }))}
+          value={period.quarter}
+          onChange={(quarter) => setPeriod({ ...period, quarter })}
+        />
+      </Field>
+      {recordedPayment(books, entry, period) && (
+        <Notice message="You have already recorded this payment. It will count once." />
+      )}
+      <Button label="Confirm tax payment" onPress={confirm} />
+      <Button label="Not an estimated payment" variant="neutral" onPress={leaveOut} />
+      <Text variant="hint">
+        Tax paid with a return, or a penalty, is not an estimated payment. Neither kind is an
+        expense.
+      </Text>
+    </Sheet>
+  );
+}

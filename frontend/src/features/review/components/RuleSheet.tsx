@@ -1,0 +1,73 @@
+import { useWatch } from 'react-hook-form';
+
+import {
+  NumberField,
+  TextField,
+  ToggleField,
+  useCloseGuard,
+  useSchemaForm,
+} from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
+import { CategoryField } from '@/features/categories/components/CategoryField';
+import { useBooks, useRow } from '@/hooks/use-books';
+import { useDelete } from '@/hooks/use-save';
+import { nowInstant } from '@/services/clock';
+import { newId } from '@/services/ids';
+import { countOf, type Rule } from '@bookkeeping/core/model';
+import { applyRule, ruleFormSchema } from '@bookkeeping/core/review';
+
+import { useUndoableSave } from '../hooks/use-undoable-save';
+
+export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void }) {
+  const books = useBooks('entries', 'categories', 'rules');
+  const save = useUndoableSave();
+  const remove = useDelete('rules');
+  const { control, handleSubmit, formState } = useSchemaForm(ruleFormSchema, {
+    contains: rule?.contains ?? '',
+    category_id: rule?.category_id ?? '',
+    business_pct: String(rule?.business_pct ?? 100),
+    earlier: false,
+  });
+  const close = useCloseGuard(formState.isDirty, onClose);
+  const isIncome = useRow('categories', useWatch({ control, name: 'category_id' }))?.kind === 'income';
+
+  const submit = handleSubmit(async ({ earlier, ...fields }) => {
+    const business_pct = isIncome ? 100 : fields.business_pct;
+    const draft = { ...(rule ?? { id: newId() }), ...fields, business_pct };
+    const entries = earlier ? applyRule(books, draft, nowInstant()) : [];
+    const moved = earlier ? `, and ${countOf(entries.length, 'entry', 'entries')} filed` : '';
+    if (await save({ rules: [draft], entries }, `Rule saved${moved}`)) onClose();
+  });
+
+  return (
+    <Sheet title={rule ? 'Edit rule' : 'New rule'} onClose={close}>
+      <TextField
+        control={control}
+        name="contains"
+        label="Vendor or payer contains"
+        hint="Whole words, in any letter case."
+      />
+      <CategoryField control={control} name="category_id" label="Category" />
+      {!isIncome && (
+        <NumberField control={control} name="business_pct" label="Business share" unit="%" />
+      )}
+      <ToggleField
+        control={control}
+        name="earlier"
+        label="Apply to earlier entries"
+        hint="In every year. Transfers, splits and invoice payments stay as they are."
+      />
+      <Button label="Save rule" busy={formState.isSubmitting} onPress={submit} />
+      {rule && (
+        <Button
+          label="Delete rule"
+          variant="destructive"
+          onPress={async () =>
+            (await remove([rule], 'rule', 'The entries that it filed stay as they are.')) &&
+            onClose()
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { Button, EmptyState, ListRow, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
+import { useBooks } from '@/hooks/use-books';
+import { countOf, formatDay, type Entry } from '@bookkeeping/core/model';
+import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/review';
+
+import { GroupCard } from '../components/GroupCard';
+import { GroupSheet } from '../components/GroupSheet';
+import { IrsPaymentSheet } from '../components/IrsPaymentSheet';
+import { useFileGroup } from '../hooks/use-file-group';
+import { useUndoableSave } from '../hooks/use-undoable-save';
+import { amountProps, groupName } from '../words';
+
+const GROUPS_AT_A_TIME = 60;
+
+export function ReviewScreen() {
+  const books = useBooks('entries', 'categories', 'rules');
+  const { groups, irsPayments, waiting } = useMemo(() => reviewList(books), [books]);
+  const save = useUndoableSave();
+  const file = useFileGroup();
+  const [limit, setLimit] = useState(GROUPS_AT_A_TIME);
+  const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>({});
+  const { group, pick, irs } = opened;
+  const close = () => setOpened({});
+
+  const shown = groups.slice(0, limit);
+  // Only what the user can see is accepted.
+  const suggested = shown.filter(({ suggestion }) => suggestion);
+  const unknown = shown.filter(({ suggestion }) => !suggestion);
+  const acceptAll = () =>
+    save(acceptSuggestions(suggested), `Filed ${countOf(suggested.length, 'vendor')}`);
+
+  const cardOf = (item: VendorGroup) => (
+    <GroupCard
+      key={item.key}
+      group={item}
+      onFile={(filing) => file(item, filing)}
+      onChoose={() => setOpened({ pick: item })}
+      onOpen={() => setOpened({ group: item })}
+    />
+  );
+
+  return (
+    <Screen
+      back="/entries"
+      eyebrow="Entries"
+      title="To review"
+      subtitle={
+        waiting > 0
+          ? `${countOf(waiting, 'row is', 'rows are')} waiting. One tap files all of a vendor’s rows.`
+          : undefined
+      }
+      actions={
+        <Button small label="Rules" variant="secondary" onPress={() => router.push('/settings/rules')} />
+      }
+    >
+      {waiting === 0 && (
+        <EmptyState
+          icon="checkmark-done"
+          tone="positive"
+          title="Everything is filed"
+          message="Rows from the statements that you import wait here until they have a category."
+        >
+          <Button label="See what to pay" onPress={() => router.navigate('/taxes')} />
+        </EmptyState>
+      )}
+      {irsPayments.length > 0 && (
+        <RowGroup label="Paid to the IRS">
+          {irsPayments.map((entry) => (
+            <ListRow
+              key={entry.id}
+              icon="business"
+              title={formatDay(entry.date)}
+              subtitle="Confirm its year and quarter"
+              {...amountProps(entry.type, entry.amount_cents)}
+              onPress={() => setOpened({ irs: entry })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {suggested.length > 0 && <SectionLabel>Suggested</SectionLabel>}
+      {suggested.map(cardOf)}
+      {suggested.length > 1 && (
+        <Button label={`Accept ${suggested.length} suggestions`} icon="checkmark-done" onPress={acceptAll} />
+      )}
+      {unknown.length > 0 && <SectionLabel>Need a category</SectionLabel>}
+      {unknown.map(cardOf)}
+      {limit < groups.length && (
+        <Button label="Show more vendors" variant="plain" onPress={() => setLimit(limit * 2)} />
+      )}
+
+      {group && <GroupSheet group={group} onClose={close} />}
+      {irs && <IrsPaymentSheet entry={irs} onClose={close} />}
+      {pick && (
+        <CategoryPicker
+          kind={pick.type}
+          title={`File ${groupName(pick)} as`}
+          onPick={(category) => file(pick, { category, business_pct: 100 })}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { countOf, formatDay, formatMoney, type EntryType } from '@bookkeeping/core/model';
+import type { Filing, VendorGroup } from '@bookkeeping/core/review';
+
+export const groupName = ({ vendor }: VendorGroup) => vendor || 'No name';
+
+export const describeFiling = ({ category, business_pct }: Filing) =>
+  business_pct === 100 ? category.name : `${category.name}, ${business_pct}% business`;
+
+export const describeRows = ({ entries }: VendorGroup) =>
+  entries.length === 1
+    ? formatDay(entries[0].date)
+    : `${countOf(entries.length, 'row')} · latest ${formatDay(entries[0].date)}`;
+
+/** An amount as a row shows it. Money that came in, a vendor's refund too, has a plus. */
+export function amountProps(type: EntryType, cents: number) {
+  const isMoneyIn = type === 'income' ? cents > 0 : cents < 0;
+  return {
+    amount: `${isMoneyIn ? '+' : '−'}${formatMoney(Math.abs(cents))}`,
+    amountColor: isMoneyIn ? ('positive' as const) : undefined,
+  };
+}
