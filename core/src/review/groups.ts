@@ -1,13 +1,5 @@
 import { CATEGORY_IDS, choosableCategories, isUncategorized } from '../books';
-import {
-  byId,
-  live,
-  sumOf,
-  type Books,
-  type Category,
-  type Entry,
-  type EntryType,
-} from '../model';
+import { byId, live, sumOf, type Books, type Category, type Entry, type EntryType } from '../model';
 import { ruleFor, rulesOfKind, wordsOf } from './rules';
 import { categoryByWords } from './suggestions';
 import { isIrsEntry } from './tax-payments';

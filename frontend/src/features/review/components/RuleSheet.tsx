@@ -29,7 +29,8 @@ export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void 
     earlier: false,
   });
   const close = useCloseGuard(formState.isDirty, onClose);
-  const isIncome = useRow('categories', useWatch({ control, name: 'category_id' }))?.kind === 'income';
+  const isIncome =
+    useRow('categories', useWatch({ control, name: 'category_id' }))?.kind === 'income';
 
   const submit = handleSubmit(async ({ earlier, ...fields }) => {
     const business_pct = isIncome ? 100 : fields.business_pct;

@@ -22,7 +22,9 @@ export function ReviewScreen() {
   const save = useUndoableSave();
   const file = useFileGroup();
   const [limit, setLimit] = useState(GROUPS_AT_A_TIME);
-  const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>({});
+  const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>(
+    {},
+  );
   const { group, pick, irs } = opened;
   const close = () => setOpened({});
 
@@ -54,7 +56,12 @@ export function ReviewScreen() {
           : undefined
       }
       actions={
-        <Button small label="Rules" variant="secondary" onPress={() => router.push('/settings/rules')} />
+        <Button
+          small
+          label="Rules"
+          variant="secondary"
+          onPress={() => router.push('/settings/rules')}
+        />
       }
     >
       {waiting === 0 && (
@@ -84,7 +91,11 @@ export function ReviewScreen() {
       {suggested.length > 0 && <SectionLabel>Suggested</SectionLabel>}
       {suggested.map(cardOf)}
       {suggested.length > 1 && (
-        <Button label={`Accept ${suggested.length} suggestions`} icon="checkmark-done" onPress={acceptAll} />
+        <Button
+          label={`Accept ${suggested.length} suggestions`}
+          icon="checkmark-done"
+          onPress={acceptAll}
+        />
       )}
       {unknown.length > 0 && <SectionLabel>Need a category</SectionLabel>}
       {unknown.map(cardOf)}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
+import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import {
   caveatsOf,
@@ -41,6 +42,7 @@ export function TaxesScreen() {
       {unpaid && unpaid.year !== year && (
         <UnpaidNotice payment={unpaid} onOpen={() => setYear(unpaid.year)} />
       )}
+      <ReviewNotice />
       <Columns>
         <Column main>
           <PayCard payment={payment} onRecord={record} />
