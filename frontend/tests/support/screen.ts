@@ -1,8 +1,10 @@
 // Each step waits for its control to appear, as a person would.
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-const pressRole = (role) => async (name: string | RegExp) =>
+const pressRole = (role) => async (name: string | RegExp) => {
+  // Not returned: a handler's promise may be waiting for the answer to a dialog.
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+};
 
 export const press = pressRole('button');
 export const pressOption = pressRole('radio');
