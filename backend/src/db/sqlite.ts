@@ -6,6 +6,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -13,9 +14,28 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { hasCode } from '../errors';
 
 const LOCK_WAIT_MS = 30_000;
+const KEPT_STATEMENTS = 200;
 
-/** A plain `begin` that reads and then writes fails at once if another process wrote meanwhile. */
 class LockingDriver extends SqliteDriver {
+  private lastInLine = Promise.resolve();
+  private letNextIn = () => {};
+
+  /** Callers wait in line. Kysely alone wakes them all at each release, which swamps a busy server. */
+  override async acquireConnection() {
+    const ahead = this.lastInLine;
+    let leave = () => {};
+    this.lastInLine = new Promise((resolve) => (leave = resolve));
+    await ahead;
+    this.letNextIn = leave;
+    return super.acquireConnection();
+  }
+
+  override async releaseConnection() {
+    await super.releaseConnection();
+    this.letNextIn();
+  }
+
+  /** A plain `begin` that reads and then writes fails at once if another process wrote meanwhile. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
@@ -42,6 +62,23 @@ async function switchToWal(database: Sqlite.Database) {
   }
 }
 
+/** Preparing a statement takes longer than running it, and Kysely prepares on every call. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    prepare(sql) {
+      if (kept.size > KEPT_STATEMENTS) kept.clear();
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      kept.set(sql, statement);
+      return statement;
+    },
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+}
+
 export async function sqliteDialect(file: string): Promise<Dialect> {
   const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   await switchToWal(database);
@@ -51,7 +88,7 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   // Replaced and erased rows must not linger in the file's free space.
   database.pragma('secure_delete = ON');
 
-  const config = { database };
+  const config = { database: keepingStatements(database) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new LockingDriver(config),
     createAdapter: () => new TransactionalDdlAdapter(),

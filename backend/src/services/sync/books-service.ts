@@ -19,6 +19,7 @@ import type { Clock } from '../../clock';
 import { lockClock, readClock, setClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
 import { readEpoch, wasEverRestored } from '../../db/epoch';
+import { groupCommits, type Commit } from '../../db/group-commits';
 import type { Db } from '../../db/schema';
 
 const PAGE_ROWS = 2_000;
@@ -35,10 +36,15 @@ type Work<T> = (ledger: OpenLedger, transaction: { db: Db; rowCount: number }) =
 
 /** The one way in and out of users' books, for devices, routes and jobs alike. */
 export class BooksService {
-  constructor(private readonly parts: Parts) {}
+  private readonly commitInGroup: Commit;
+  private readonly commitAlone: Commit = (work) => this.parts.db.transaction().execute(work);
+
+  constructor(private readonly parts: Parts) {
+    this.commitInGroup = groupCommits(parts.db);
+  }
 
   push(userId: string, { changes, refill }: PushRequest): Promise<PushResponse> {
-    return this.transact(userId, async (ledger, { db, rowCount }) => {
+    return this.transact(this.commitInGroup, userId, async (ledger, { db, rowCount }) => {
       // A refill escapes plan limits, so only a server that has been restored takes one.
       const request = { changes, refill: refill && (await wasEverRestored(db)) };
       const steps = [accountSizeStep(rowCount), ...this.parts.steps];
@@ -91,7 +97,7 @@ export class BooksService {
 
   /** A write by the server itself. The steps settle after it, and devices hear of it. */
   update<T>(userId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
-    return this.transact(userId, async (ledger) => {
+    return this.transact(this.commitAlone, userId, async (ledger) => {
       const result = await work(ledger);
       await settle(ledger, this.parts.steps);
       return result;
@@ -106,10 +112,8 @@ export class BooksService {
     });
   }
 
-  private async transact<T>(userId: string, work: Work<T>): Promise<T> {
-    const { result, isChanged } = await this.parts.db
-      .transaction()
-      .execute((db) => this.write(db, userId, work));
+  private async transact<T>(commit: Commit, userId: string, work: Work<T>): Promise<T> {
+    const { result, isChanged } = await commit((db) => this.write(db, userId, work));
     if (isChanged) this.parts.news.wake(userId);
     return result;
   }
