@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import { button, choose, expect, field, option, test, text } from './support';
 
+test.use({ serviceWorkers: 'allow' });
+
 const RECEIPT = `      PAPER DEPOT
      12 Main Street
 03/12/2026       2:02 PM

@@ -72,7 +72,7 @@ test('the worksheet and the due dates download', async ({ page, openApp }) => {
 });
 
 test.describe('on January 6', () => {
-  test.use({ now: '2027-01-06T16:00:00.000Z', serviceWorkers: 'block' });
+  test.use({ now: '2027-01-06T16:00:00.000Z' });
 
   test("Home and Taxes lead to last year's fourth payment", async ({ page, openApp }) => {
     const tax_payments = [
