@@ -1,6 +1,6 @@
 import type { TextFragment } from '@bookkeeping/core/receipts';
 
-import type { Photo } from '../photo/types';
+import type { Photo } from '../images/types';
 
 export interface RecognitionProgress {
   stage: 'downloading' | 'reading';

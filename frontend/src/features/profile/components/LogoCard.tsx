@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { Badge, Button, Card, Icon, Text, useFeedback } from '@/components/ui';
 import { useMedia, useMediaPending, useMediaUri } from '@/providers/use-media';
 import { pickPhoto } from '@/services/files';
-import { shrinkImage } from '@/services/images';
-
-const LOGO_SIZE = { longestSide: 600, format: 'png' } as const;
+import { scaleLogo } from '@/services/images';
 
 export function LogoCard({
   logoKey,
@@ -25,10 +23,8 @@ export function LogoCard({
     networkMode: 'always',
     onError: toastError,
     async mutationFn(source: string) {
-      const logo = await shrinkImage(source, LOGO_SIZE).catch(() => {
-        throw new Error('That picture could not be read. Use a PNG or a JPEG.');
-      });
-      onChange(await media.add(logo));
+      const { bytes, type } = await scaleLogo(source);
+      onChange(await media.add({ bytes, type }));
     },
   });
 

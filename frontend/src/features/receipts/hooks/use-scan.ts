@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useFeedback } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import { useMedia } from '@/providers/use-media';
-import { scalePhoto } from '@/services/photo';
+import { scalePhoto } from '@/services/images';
 import { recognizeText } from '@/services/text-recognition';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';

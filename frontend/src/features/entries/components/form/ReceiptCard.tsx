@@ -7,7 +7,7 @@ import { useRow } from '@/hooks/use-books';
 import { useMedia, useMediaPending } from '@/providers/use-media';
 import { pickPhoto } from '@/services/files';
 import { newId } from '@/services/ids';
-import { scalePhoto } from '@/services/photo';
+import { scalePhoto } from '@/services/images';
 
 import { ReceiptPhoto } from './ReceiptPhoto';
 import type { EntryForm } from '../../hooks/use-entry-form';
