@@ -139,3 +139,10 @@ test('a report downloads as CSV and as PDF', async ({ page, openApp }) => {
   expect(String(await download(page, 'Export CSV'))).toContain('31,Net profit,-45.10');
   expect(String(await download(page, 'Export PDF'))).toMatch(/^%PDF/);
 });
+
+test('a year with nothing in it says how to start its reports', async ({ page, openApp }) => {
+  await openApp({ path: '/reports' });
+  await expect(text(page, 'Nothing to report for 2026')).toBeVisible();
+  await button(page, 'Add income').click();
+  await expect(field(page, 'Amount')).toBeVisible();
+});

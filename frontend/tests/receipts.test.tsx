@@ -103,6 +103,7 @@ test('acceptance check 12: Export', async () => {
   visit('/settings/export');
   await press('Export all data');
   await see('1 file could not be fetched');
+  await see('Exported from this device alone');
 
   const zip = await JSZip.loadAsync(device.shared[0].bytes);
   const sheets =

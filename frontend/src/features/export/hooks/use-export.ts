@@ -2,25 +2,32 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
-import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import { useMedia } from '@/providers/use-media';
+import { useOpenSession } from '@/providers/use-session';
 import { shareFile } from '@/services/files';
 import type { ExportProgress } from '@bookkeeping/core/export';
-import { TABLE_NAMES } from '@bookkeeping/core/model';
+import { TABLE_NAMES, type Books } from '@bookkeeping/core/model';
+
+const SYNCING = { stage: 'syncing', share: 0 } as const;
 
 export function useExport() {
-  const books = useBooks(...TABLE_NAMES);
+  const { books: store, engine } = useOpenSession();
   const tables = useTaxTables();
   const media = useMedia();
   const today = useToday();
-  const [progress, setProgress] = useState<ExportProgress>();
+  const [progress, setProgress] = useState<ExportProgress | typeof SYNCING>();
 
   const { mutate, data, error } = useMutation({
     networkMode: 'always',
-    onMutate: () => setProgress({ stage: 'collecting', share: 0 }),
+    onMutate: () => setProgress(SYNCING),
     onSettled: () => setProgress(undefined),
     mutationFn: async () => {
+      await engine.sync();
+      const isCurrent = engine.status().error === null;
+      const books = Object.fromEntries(
+        TABLE_NAMES.map((name) => [name, store.rows(name)]),
+      ) as Books;
       const { exportAllData } = await import('@bookkeeping/core/export');
       const { bytes, ...contents } = await exportAllData({
         books,
@@ -29,7 +36,7 @@ export function useExport() {
         onProgress: setProgress,
       });
       await shareFile({ name: `bookkeeping-${today}.zip`, type: 'application/zip', bytes });
-      return contents;
+      return { ...contents, isCurrent };
     },
   });
   return { start: () => mutate(), progress, result: data, error };

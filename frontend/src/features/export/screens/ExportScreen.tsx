@@ -3,7 +3,11 @@ import { countOf } from '@bookkeeping/core/model';
 
 import { useExport } from '../hooks/use-export';
 
-const STAGES = { collecting: 'Collecting your receipts…', packing: 'Packing the ZIP…' };
+const STAGES = {
+  syncing: 'Checking your other devices…',
+  collecting: 'Collecting your receipts…',
+  packing: 'Packing the ZIP…',
+};
 const MISSING_SHOWN = 10;
 
 export function ExportScreen() {
@@ -40,11 +44,22 @@ export function ExportScreen() {
       {error && (
         <Notice tone="negative" title="The export did not finish" message={error.message} />
       )}
-      {result?.missing.length === 0 && (
+      {result && !result.isCurrent && (
+        <Notice
+          tone="caution"
+          title="Exported from this device alone"
+          message="The server could not be reached, so the latest changes from your other devices may be missing. Export again when you are online."
+        />
+      )}
+      {result?.isCurrent && result.missing.length === 0 && (
         <Notice
           tone="positive"
           title="Your export is ready"
-          message={`It has all your records and ${countOf(result.included, 'file')}.`}
+          message={
+            result.included > 0
+              ? `It has all your records and ${countOf(result.included, 'file')}.`
+              : 'It has all your records.'
+          }
         />
       )}
       {result && result.missing.length > 0 && (

@@ -14,7 +14,7 @@ export function ScanScreen() {
       narrow
       eyebrow="Entries"
       title="Scan a receipt"
-      subtitle="It is read on this device."
+      subtitle="Receipts are read right on your device."
       back="/"
     >
       {state.step === 'reading' ? (

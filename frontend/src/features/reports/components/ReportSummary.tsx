@@ -33,7 +33,7 @@ export function ReportSummary({ report }: { report: Report }) {
   const [title, hint, cents] =
     'sections' in report
       ? ['Net profit', 'as in your tax estimate', report.net_cents]
-      : ['Mileage deduction', countOf(report.miles, 'mile'), report.deduction_cents];
+      : ['Business miles', countOf(report.miles, 'mile'), report.deduction_cents];
 
   return (
     <Card>

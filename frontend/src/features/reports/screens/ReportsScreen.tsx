@@ -1,6 +1,17 @@
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { Column, Columns, optionsOf, Screen, Segmented, Text, YearSwitcher } from '@/components/ui';
+import {
+  Button,
+  Column,
+  Columns,
+  EmptyState,
+  optionsOf,
+  Screen,
+  Segmented,
+  Text,
+  YearSwitcher,
+} from '@/components/ui';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
 import { useViewedYear } from '@/hooks/use-viewed-year';
@@ -25,6 +36,9 @@ export function ReportsScreen() {
     () => REPORTS[kind]({ books, tables, on, year }),
     [kind, books, tables, on, year],
   );
+  const isBlank =
+    'sections' in report &&
+    report.sections.every(({ rows }) => rows.every(({ cents }) => cents === 0));
 
   return (
     <Screen
@@ -35,24 +49,38 @@ export function ReportsScreen() {
       actions={<YearSwitcher />}
     >
       <Segmented label="Report" options={OPTIONS} value={kind} onChange={setKind} />
-      <Columns>
-        <Column>
-          <ReportSummary report={report} />
-          {kind === 'profit' && <TopCategoriesCard year={year} />}
-        </Column>
-        <Column main>
-          {'sections' in report ? (
-            <StatementCards statement={report} />
-          ) : (
-            <MileageList log={report} />
-          )}
-          {report.notes.map((note) => (
-            <Text key={note} variant="hint" className="px-1">
-              {note}
-            </Text>
-          ))}
-        </Column>
-      </Columns>
+      {isBlank ? (
+        <EmptyState
+          icon="document-text-outline"
+          title={`Nothing to report for ${year}`}
+          message="Add income or expenses, and your reports fill in by themselves."
+        >
+          <Button
+            label="Add income"
+            icon="add"
+            onPress={() => router.push('/entries/new?type=income')}
+          />
+        </EmptyState>
+      ) : (
+        <Columns>
+          <Column>
+            <ReportSummary report={report} />
+            {kind === 'profit' && <TopCategoriesCard year={year} />}
+          </Column>
+          <Column main>
+            {'sections' in report ? (
+              <StatementCards statement={report} />
+            ) : (
+              <MileageList log={report} />
+            )}
+            {report.notes.map((note) => (
+              <Text key={note} variant="hint" className="px-1">
+                {note}
+              </Text>
+            ))}
+          </Column>
+        </Columns>
+      )}
     </Screen>
   );
 }
