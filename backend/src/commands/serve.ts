@@ -7,7 +7,7 @@ const stopRequested = () =>
     // A terminal and npm may each pass on the same Ctrl-C, so the listeners stay.
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
     // npm passes a signal only to its shell, and some shells then leave this process behind.
-    if (process.env.npm_lifecycle_event === 'serve') {
+    if (['serve', 'start'].includes(process.env.npm_lifecycle_event ?? '')) {
       const shell = process.ppid;
       setInterval(() => process.ppid !== shell && resolve(undefined), 500).unref();
     }
