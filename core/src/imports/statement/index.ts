@@ -1,4 +1,5 @@
 import { textOfFile } from '../table';
+import type { Role } from './column-names';
 import { openCsv } from './csv';
 import { isOfx, openOfx } from './ofx';
 import type { Mapping, StatementFile } from './types';
@@ -19,4 +20,19 @@ export function mappingProblem(file: StatementFile, { columns }: Mapping): strin
   if (columns.date === undefined) return 'No column of dates was found.';
   const money = columns.amount ?? columns.net ?? columns.in ?? columns.out;
   return money === undefined ? 'No column of amounts was found.' : null;
+}
+
+/** The user's choice of a column. Money is in one column or in two, so either clears the other. */
+export function withColumn(mapping: Mapping, role: Role, column: number | undefined): Mapping {
+  const rivals: Partial<Record<Role, Role[]>> = {
+    amount: ['in', 'out'],
+    in: ['amount'],
+    out: ['amount'],
+  };
+  const cleared: string[] = column === undefined ? [role] : (rivals[role] ?? []);
+  const columns = Object.entries({ ...mapping.columns, [role]: column });
+  return {
+    ...mapping,
+    columns: Object.fromEntries(columns.filter(([name]) => !cleared.includes(name))),
+  };
 }

@@ -1,3 +1,5 @@
+import './text-decoder';
+
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 

@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
-import { Badge, Button, Card, CardHead, ListRow, Notice, RowGroup, Text } from '@/components/ui';
+import { Badge, Card, CardHead, ListRow, Notice, RowGroup, Text } from '@/components/ui';
+import { usePaged } from '@/hooks/use-paged';
 import type {
   InvoiceImportPlan,
   PlannedInvoice,
@@ -10,17 +9,6 @@ import { STANDING_LABELS } from '@bookkeeping/core/invoices';
 import { countOf, formatDay, formatMoney, sumOf } from '@bookkeeping/core/model';
 
 import { STANDING_TONES } from './StandingBadge';
-
-const PAGE_SIZE = 20;
-
-/** The first of many items, and a button for more while there are any. */
-function usePaged<Item>(items: readonly Item[], noun: string) {
-  const [count, setCount] = useState(PAGE_SIZE);
-  const more = items.length > count && (
-    <Button small variant="plain" label={`Show more ${noun}`} onPress={() => setCount(count * 3)} />
-  );
-  return [items.slice(0, count), more] as const;
-}
 
 interface ImportPreviewProps {
   plan: InvoiceImportPlan;

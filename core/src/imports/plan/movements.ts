@@ -1,0 +1,81 @@
+// What each row of a statement means for the books.
+import { CATEGORY_IDS, uncategorizedId } from '../../books';
+import { derivedId, foldText, type EntryType } from '../../model';
+import { isExpenseWording, isIrsPayment } from '../../review';
+import { isProcessor, type StatementRow } from '../statement';
+import { FEE, REFUND } from '../statement/wording';
+
+interface Meaning {
+  type: EntryType;
+  refund: boolean;
+  category_id: string;
+}
+
+/** One entry's worth of a row: the row itself, its fee, or what was given back of it. */
+export interface Movement extends Meaning {
+  /** The same whenever and wherever this account's row is imported. */
+  id: string;
+  row: StatementRow;
+  amount_cents: number;
+  isFee: boolean;
+}
+
+/** Money out is negative. */
+export const signedCents = (money: Omit<Meaning, 'category_id'> & { amount_cents: number }) =>
+  (money.type === 'income') === money.refund ? -money.amount_cents : money.amount_cents;
+
+export const transferId = (type: EntryType) =>
+  type === 'income' ? CATEGORY_IDS.transferIn : CATEGORY_IDS.transferOut;
+
+export const isTransfer = ({ type, category_id }: Meaning) => category_id === transferId(type);
+
+export const accountKey = (account: string) => foldText(account).trim().replace(/\s+/g, ' ');
+
+const meaning = (type: EntryType, refund = false, category_id = uncategorizedId(type)) => ({
+  type,
+  refund,
+  category_id,
+});
+
+const feeOf = (cents: number) => meaning('expense', cents > 0, CATEGORY_IDS.fees);
+
+function meaningOf(row: StatementRow, source: string): Meaning {
+  const isIn = row.amount_cents > 0;
+  const type = isIn ? 'income' : 'expense';
+  const words = `${row.type} ${row.description}`;
+
+  if (!isIn && isIrsPayment(row.description)) {
+    return meaning(type, false, CATEGORY_IDS.personalExpense);
+  }
+  if (row.transfer) return meaning(type, false, transferId(type));
+  if (isProcessor(source)) {
+    if (!isIn && FEE.test(row.type || row.description)) return feeOf(row.amount_cents);
+    return REFUND.test(words) ? meaning(isIn ? 'expense' : 'income', true) : meaning(type);
+  }
+  const isRefund =
+    isIn && (row.on_card || (REFUND.test(words) && isExpenseWording(row.description, row.label)));
+  return isRefund ? meaning('expense', true) : meaning(type);
+}
+
+export function movementsOf(rows: readonly StatementRow[], account: string, source: string) {
+  const key = accountKey(account);
+  const seen = new Map<string, number>();
+  const movements: Movement[] = [];
+
+  for (const row of rows) {
+    const cause = [row.date, row.amount_cents, accountKey(row.description)].join(' ');
+    // Counting the occurrences keeps two equal fares on one day apart.
+    const occurrence = (seen.get(cause) ?? 0) + 1;
+    seen.set(cause, occurrence);
+
+    const add = (part: string, cents: number, what: Meaning) => {
+      if (cents === 0) return;
+      const id = derivedId('statement', key, cause, occurrence, part);
+      movements.push({ ...what, id, row, amount_cents: Math.abs(cents), isFee: part === 'fee' });
+    };
+    add('row', row.amount_cents, meaningOf(row, source));
+    add('fee', row.fee_cents, feeOf(row.fee_cents));
+    add('refund', row.refunded_cents, meaning('income', true));
+  }
+  return movements;
+}

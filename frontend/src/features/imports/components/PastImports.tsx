@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { Button, ListRow, RowGroup, useFeedback } from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
+import { localDayOf, nowInstant } from '@/services/clock';
+import { pastImports, undoImport } from '@bookkeeping/core/imports';
+import { countOf, formatDay, type Import } from '@bookkeeping/core/model';
+
+export function PastImports({ onUndone }: { onUndone: () => void }) {
+  const books = useBooks('imports', 'entries');
+  const save = useSave();
+  const { confirm } = useFeedback();
+  const imports = useMemo(() => pastImports(books), [books]);
+  if (imports.length === 0) return null;
+
+  async function undo(statement: Import) {
+    const isSure = await confirm({
+      title: 'Undo this import?',
+      message: `The entries that ${statement.file_name} added are removed, with your changes to them. Entries that you typed and invoice payments stay.`,
+      confirmLabel: 'Undo import',
+    });
+    if (!isSure) return;
+    if (await save(undoImport(books, statement, nowInstant()), 'Import undone')) onUndone();
+  }
+
+  return (
+    <RowGroup label="Past imports">
+      {imports.map(({ statement, count }) => (
+        <ListRow
+          key={statement.id}
+          icon="document-text-outline"
+          title={`${statement.account} · ${countOf(count, 'entry', 'entries')}`}
+          subtitle={`${formatDay(localDayOf(new Date(statement.imported_at)))} · ${statement.file_name}`}
+          trailing={<Button small variant="tinted" label="Undo" onPress={() => undo(statement)} />}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,8 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+// Expo's decoder reads only UTF-8, and spreadsheets also save UTF-16 and Windows-1252.
+Object.defineProperty(globalThis, 'TextDecoder', {
+  value: TextDecoder,
+  configurable: true,
+  writable: true,
+});

@@ -1,0 +1,16 @@
+import { device, openApp, press, see, waitFor } from './support';
+
+const STATEMENT = `Date,Description,Amount
+03/14/2026,CAFÉ LUNE,-19.99
+03/15/2026,DEPOSIT FERN CO,1450.00`;
+
+test('a statement that was saved as UTF-16 is imported, and syncs', async () => {
+  const owner = await openApp({ path: '/import' });
+  const bytes = Buffer.from(`\ufeff${STATEMENT}`, 'utf16le');
+  device.fileToPick = { name: 'march.csv', mimeType: 'text/csv', bytes };
+  await press('Choose a file');
+  await see('CAFÉ LUNE');
+  await press('Import 2 entries');
+  await see('Imported 2 entries');
+  await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(2));
+});
