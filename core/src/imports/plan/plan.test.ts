@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { importChanges, planImport, rememberedMapping, undoImport } from '.';
 import { CATEGORY_IDS, totalsOf } from '../../books';
+import { markPaid } from '../../invoices';
 import { live, TABLE_NAMES } from '../../model';
 import { makeBooks, makeRow, openDevice } from '../../testing';
 import { fixture, read } from '../testing/files';
@@ -131,4 +132,12 @@ test('a deleted row stays away, and an undone import can be made again', async (
   expect(entries()).toEqual([]);
   await add('Bank', file);
   expect(totals()).toEqual([0, 2275]);
+});
+
+test('a deposit matches the payment of an invoice that was marked paid', async () => {
+  const lines = [{ description: 'Design', qty: 1, unit_cents: 145_000 }];
+  const invoice = makeRow('invoices', { status: 'sent', lines, total_cents: 145_000 });
+  await store.save(markPaid(books(), invoice, '2026-03-04'));
+  await add('Bank', csv('2026-03-14,DEPOSIT FERN CO,1450.00'));
+  expect(entries()).toMatchObject([{ invoice_id: invoice.id, account: 'Bank' }]);
 });
