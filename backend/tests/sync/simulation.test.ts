@@ -27,8 +27,11 @@ test(
   },
 );
 
-test('two tabs whose answers cross end up with what the server has', async () => {
+test.each([
+  ['two tabs whose answers cross end up with what the server has', 1832],
+  ['an edit of a version that lost does not replace the winner unseen', 5029],
+])('%s', async (_name, seed) => {
   const db = await openMemoryDatabase();
-  await expect(runHistory(db, 1832)).resolves.toBeDefined();
+  await expect(runHistory(db, seed)).resolves.toBeDefined();
   await db.destroy();
 });

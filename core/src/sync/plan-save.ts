@@ -64,8 +64,12 @@ function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
 
   // What this tab has itself saved since, as before an Undo, was not unseen.
   const [seen, lineage] = [lineageOf(opened), lineageOf(current)];
+  // A version that was replaced before it was sent leaves only its parent in the lineage.
+  const [openedParent] = opened.revs;
+  const wasReplacedUnsent =
+    author.made(openedRev) && (openedParent === undefined || lineage.includes(openedParent));
   const leadsToCurrent =
-    lineage.includes(openedRev) || author.made(openedRev) || openedRev === ORIGIN_REV;
+    lineage.includes(openedRev) || wasReplacedUnsent || openedRev === ORIGIN_REV;
   const isAllSeen = lineage.every((rev) => seen.includes(rev) || author.made(rev));
   return leadsToCurrent && isAllSeen ? current : opened;
 }
