@@ -1,6 +1,6 @@
 // Money that passes through a processor is on two statements. The processor's counts it, and the
 // bank's or the card's row becomes a transfer for as long as that statement is in the books.
-import { uncategorizedId } from '../../books';
+import { partsOf, uncategorizedId } from '../../books';
 import {
   addDays,
   daysBetween,
@@ -47,16 +47,25 @@ function countedBy({ id, account, mapping }: Import, entries: readonly Entry[]):
 
 function settled(entry: Entry, isCounted: boolean): Entry | null {
   if (!entry.origin) return null;
-  const { former_category_id: former, ...origin } = entry.origin;
+  const { former_category_id: former, former_split_ids: formerParts, ...origin } = entry.origin;
   const transfer = transferId(entry.type);
+  const isTransfer = partsOf(entry).every((part) => part.category_id === transfer);
+  const fileParts = (categoryOf: (index: number) => string) =>
+    entry.splits?.map((part, index) => ({ ...part, category_id: categoryOf(index) })) ?? null;
 
-  if (isCounted && !former && entry.category_id !== transfer && !entry.splits?.length) {
-    const remembering = { ...origin, former_category_id: entry.category_id };
-    return { ...entry, category_id: transfer, reviewed: true, origin: remembering };
+  if (isCounted && !former && !isTransfer) {
+    const remembering = {
+      ...origin,
+      former_category_id: entry.category_id,
+      ...(entry.splits && { former_split_ids: entry.splits.map((part) => part.category_id) }),
+    };
+    const splits = fileParts(() => transfer);
+    return { ...entry, category_id: transfer, splits, reviewed: true, origin: remembering };
   }
-  if (!isCounted && former && entry.category_id === transfer) {
+  if (!isCounted && former && isTransfer) {
+    const splits = fileParts((index) => formerParts?.[index] ?? former);
     const reviewed = former !== uncategorizedId(entry.type);
-    return { ...entry, category_id: former, reviewed, origin };
+    return { ...entry, category_id: former, splits, reviewed, origin };
   }
   return null;
 }

@@ -37,6 +37,8 @@ export const originSchema = z.object({
   processor: field.text('name').optional(),
   /** The category that the entry gave up because its processor's statement counts the money. */
   former_category_id: field.id.optional(),
+  /** The same for each part of a split. */
+  former_split_ids: z.array(field.id).max(100).optional(),
 });
 
 export type Origin = z.output<typeof originSchema>;
