@@ -13,6 +13,8 @@ module.exports = {
     screens: { md: `${WIDE_FROM}px`, lg: `${COLUMNS_FROM}px` },
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour an empty field with this.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--${name})`])),
     },
     extend: {

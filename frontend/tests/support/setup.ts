@@ -35,3 +35,12 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// This library trusts the built-in decoder wherever it finds Node's Buffer, which a phone lacks.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
