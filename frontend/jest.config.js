@@ -46,4 +46,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // An app never exits, so its libraries leave timers running.
+  forceExit: true,
+};
