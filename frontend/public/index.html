@@ -25,6 +25,12 @@
       #root {
         display: flex;
       }
+      /* The router collapses a covered screen, and a list whose rows have no height draws hundreds
+         of them. So the sections are hidden with their layout kept. */
+      [aria-hidden='true']:has([data-testid='section']) {
+        display: flex !important;
+        visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid var(--brand);
         outline-offset: 2px;

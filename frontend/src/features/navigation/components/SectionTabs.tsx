@@ -29,7 +29,9 @@ function SectionFrame({ children }: { children: ReactNode }) {
   const isOpen = useIsFocused();
   return (
     <SafeAreaInsetsContext value={screenInsets}>
-      <View className={clsx('flex-1', !isOpen && 'web:invisible')}>{children}</View>
+      <View testID="section" className={clsx('flex-1', !isOpen && 'web:invisible')}>
+        {children}
+      </View>
     </SafeAreaInsetsContext>
   );
 }
