@@ -11,7 +11,7 @@ interface RowDescription {
 const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
   profiles: () => ({ title: 'Your profile', href: '/settings/profile' }),
   categories: ({ name }) => ({ title: `Category “${name}”`, href: '/settings/categories' }),
-  clients: ({ id, name }) => ({ title: `Client “${name}”`, href: `/clients/${id}` }),
+  clients: ({ name }) => ({ title: `Client “${name}”`, href: '/clients' }),
   receipts: () => ({ title: 'A scanned receipt' }),
   invoices: ({ id, number }) => ({ title: `Invoice ${number}`, href: `/invoices/${id}` }),
   imports: ({ file_name }) => ({ title: `Import of ${file_name}`, href: '/import' }),
