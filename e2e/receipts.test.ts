@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import { readFile } from 'node:fs/promises';
 
-import { button, choose, expect, field, option, test, text } from './support';
+import { button, choose, expect, field, goOffline, option, test, text } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -103,8 +103,7 @@ test('an unreadable photo is kept, and the next scan works offline', async ({
   await expect(text(page, "Couldn't read this receipt")).toBeVisible(RECOGNITION);
   await expect(button(page, 'View receipt')).toBeVisible();
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Try another photo').click();
   await choosePhoto(page, receipt);
   await expect(field(page, 'Amount')).toHaveValue('62.10', RECOGNITION);

@@ -1,16 +1,23 @@
 import { createOwner } from '@bookkeeping/backend/owner';
 
-import { button, choose, confirm, expect, field, openSection, signIn, test, text } from './support';
+import {
+  button,
+  choose,
+  confirm,
+  expect,
+  field,
+  goOffline,
+  openSection,
+  signIn,
+  storedForOffline,
+  test,
+  text,
+} from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
 const status = (page, label) => button(page, `Sync status: ${label}`).first();
 const vendorsOf = async (owner) => (await owner.stored('entries')).map(({ vendor }) => vendor);
-
-async function goOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await page.context().setOffline(true);
-}
 
 async function addExpense(page, vendor) {
   await page.goto('/entries/new?type=expense');
@@ -41,6 +48,25 @@ test('acceptance check 11: Offline sync', async ({ page, context, openApp }) => 
   await expect(status(page, 'Synced')).toBeVisible();
   await expect(text(page, 'Pending')).toHaveCount(0);
   expect(await vendorsOf(owner)).toEqual(['Paper Depot']);
+});
+
+test('a page that loaded past the service worker still opens other screens offline', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp();
+  await storedForOffline(page);
+  const devTools = await context.newCDPSession(page);
+  await Promise.all([
+    page.waitForEvent('load'),
+    devTools.send('Page.reload', { ignoreCache: true }),
+  ]);
+  await devTools.send('Network.clearBrowserCache');
+
+  await goOffline(page);
+  await openSection(page, 'Settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
 });
 
 test('two tabs stay in step offline, send each row once, and sign out together', async ({
@@ -139,7 +165,7 @@ test('when storage is full, Save says so and keeps the form', async ({
   openApp,
 }) => {
   const owner = await openApp();
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await storedForOffline(page);
   await context.addInitScript(() => {
     const { add } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.add = function (...args) {

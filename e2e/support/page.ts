@@ -25,3 +25,12 @@ export async function choose(page: Page, label: string, choice: string) {
 
 export const confirm = (page: Page, answer: string) =>
   page.getByTestId('confirm-dialog').getByRole('button', exactly(answer)).click();
+
+/** Waits until the service worker holds the whole web client, and serves this page. */
+export const storedForOffline = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+
+export async function goOffline(page: Page) {
+  await storedForOffline(page);
+  await page.context().setOffline(true);
+}

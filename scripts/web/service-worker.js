@@ -15,7 +15,7 @@ export async function addServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATHS],
-    clientsClaim: true,
+    importScripts: ['claim-pages.js'],
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -19,6 +19,10 @@ export function installForOffline(onUpdate: (apply: () => void) => void): void {
     isControlled = true;
   });
 
+  // The first visit, a forced reload and a load that overlaps the install all bypass the worker,
+  // and their screens could not be fetched once offline.
+  void navigator.serviceWorker.ready.then(({ active }) => active?.postMessage({ type: 'CLAIM' }));
+
   // Offline, or with workers turned off, the app still runs; the next visit tries again.
   const ignore = () => {};
   worker.register().catch(ignore);
