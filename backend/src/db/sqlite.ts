@@ -15,6 +15,7 @@ import { hasCode } from '../errors';
 
 const LOCK_WAIT_MS = 30_000;
 const KEPT_STATEMENTS = 200;
+const CHECKPOINT_PAGES = 8_000;
 
 class LockingDriver extends SqliteDriver {
   private lastInLine = Promise.resolve();
@@ -87,6 +88,9 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   database.pragma('foreign_keys = ON');
   // Replaced and erased rows must not linger in the file's free space.
   database.pragma('secure_delete = ON');
+  database.pragma('temp_store = MEMORY');
+  // A large push touches pages all over an index. Copied out less often, each is written once.
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 
   const config = { database: keepingStatements(database) };
   return Object.assign(new SqliteDialect(config), {

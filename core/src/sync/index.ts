@@ -1,11 +1,12 @@
 export { applyPush, settle } from './apply-push';
 export type * from './books-store';
-export { fieldLabel } from './check-row';
+export { compileRowChecks, fieldLabel } from './check-row';
+export * from './chunks';
 export * from './conflicts';
 export * from './engine';
 export * from './local-books';
 export * from './open-ledger';
-export { unpacker } from './packing';
+export { packColumn, unpack } from './packing';
 export * from './ports';
 export type * from './push-step';
 export * from './serially';

@@ -1,8 +1,8 @@
-import { LocalState, type Operation } from './local-state';
+import { chunksOf } from './chunks';
+import { LocalState, ROWS_PER_OPERATION, type Operation } from './local-state';
 import type { SyncClock, SyncStorage } from './ports';
 import { serially } from './serially';
 
-const ITEMS_PER_RECORD = 5_000;
 const SPARE_ITEMS = 2_000;
 const QUIET_MS = 3_000;
 
@@ -84,7 +84,7 @@ export class Journal {
   private advance(operations: Operation[], position: number): void {
     for (const operation of operations) {
       if (operation.op === 'reset') this.storedItems = 0;
-      this.storedItems += 'items' in operation ? operation.items.length : 1;
+      this.storedItems += sizeOf(operation);
       this.state.apply(operation);
     }
     this.position = position;
@@ -102,11 +102,14 @@ export class Journal {
   }
 }
 
-/** Keeps each record small enough for a phone, and drops an operation with nothing in it. */
+function sizeOf(operation: Operation): number {
+  if (operation.op === 'confirm') return operation.rows.count;
+  return 'items' in operation ? operation.items.length : 1;
+}
+
+/** Splits a long list, and drops an empty one. */
 function toRecords(operation: Operation): Operation[] {
   if (!('items' in operation)) return [operation];
-  return Array.from({ length: Math.ceil(operation.items.length / ITEMS_PER_RECORD) }, (_, n) => {
-    const items = operation.items.slice(n * ITEMS_PER_RECORD, (n + 1) * ITEMS_PER_RECORD);
-    return { ...operation, items } as Operation;
-  });
+  const lists = chunksOf<unknown>(operation.items, ROWS_PER_OPERATION);
+  return lists.map((items) => ({ ...operation, items }) as Operation);
 }

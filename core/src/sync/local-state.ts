@@ -1,6 +1,10 @@
 // What a device holds, and the few operations that change it. Both are stored as JSON.
-import { unpacker } from './packing';
-import type { SyncRow } from './wire';
+import { chunksOf } from './chunks';
+import { pack, unpack } from './packing';
+import type { PackedRows, SyncRow } from './wire';
+
+// Keeps each stored operation small enough for a phone.
+export const ROWS_PER_OPERATION = 5_000;
 
 /** A saved version that the server has not confirmed. */
 export interface Pending {
@@ -29,10 +33,14 @@ export type OutboxItem = [id: string, versions: Pending[]];
 export type Operation =
   | { op: 'reset' }
   | { op: 'progress'; set: Partial<Progress> }
-  | { op: 'confirm'; table: string; items: SyncRow[] }
-  | { op: 'confirm-packed'; table: string; fields: string[]; items: unknown[][] }
+  | { op: 'confirm'; table: string; rows: PackedRows }
+  /** The server has stored these pending versions as they are. */
+  | { op: 'accept'; table: string; items: [id: string, rev: string | null][] }
   | { op: 'forget'; table: string; items: string[] }
   | { op: 'queue'; table: string; items: OutboxItem[] };
+
+export const confirming = (table: string, rows: readonly SyncRow[]): Operation[] =>
+  chunksOf(rows, ROWS_PER_OPERATION).map((chunk) => ({ op: 'confirm', table, rows: pack(chunk) }));
 
 const START: Progress = {
   epoch: null,
@@ -60,8 +68,33 @@ export class LocalTable {
     return (this.shown = [...rows.values()]);
   }
 
-  /** Changes one row, and keeps the same array of rows unless the change shows. */
-  change(id: string, edit: () => void): void {
+  confirm(row: SyncRow): void {
+    this.change(row.id, () => this.confirmed.set(row.id, row));
+  }
+
+  forget(id: string): void {
+    this.change(id, () => this.confirmed.delete(id));
+  }
+
+  queue(id: string, versions: Pending[]): void {
+    this.change(id, () =>
+      versions.length ? this.outbox.set(id, versions) : this.outbox.delete(id),
+    );
+  }
+
+  accept(id: string, rev: string | null): void {
+    const versions = this.outbox.get(id) ?? [];
+    const sent = versions.find(({ row }) => row.rev === rev);
+    // After a lost reply, the server's fuller copy of this version may be here already.
+    if (sent && this.confirmed.get(id)?.rev !== rev) this.confirm(sent.row);
+    this.queue(
+      id,
+      versions.filter((version) => version !== sent),
+    );
+  }
+
+  /** Keeps the same array of rows unless the change shows. */
+  private change(id: string, edit: () => void): void {
     const before = this.shown && this.find(id);
     edit();
     if (this.shown && before !== this.find(id)) this.shown = undefined;
@@ -90,20 +123,16 @@ export class LocalState {
       this.progress = { ...this.progress, ...operation.set };
       return;
     }
-    if (operation.op === 'confirm-packed') {
-      const items = operation.items.map(unpacker(operation.fields));
-      return this.apply({ op: 'confirm', table: operation.table, items });
-    }
     const table = this.table(operation.table);
-    const { confirmed, outbox } = table;
-    if (operation.op === 'confirm') {
-      for (const row of operation.items) table.change(row.id, () => confirmed.set(row.id, row));
-    } else if (operation.op === 'forget') {
-      for (const id of operation.items) table.change(id, () => confirmed.delete(id));
-    } else {
-      for (const [id, versions] of operation.items) {
-        table.change(id, () => (versions.length ? outbox.set(id, versions) : outbox.delete(id)));
-      }
+    switch (operation.op) {
+      case 'confirm':
+        return unpack(operation.rows).forEach((row) => table.confirm(row));
+      case 'accept':
+        return operation.items.forEach(([id, rev]) => table.accept(id, rev));
+      case 'forget':
+        return operation.items.forEach((id) => table.forget(id));
+      case 'queue':
+        return operation.items.forEach(([id, versions]) => table.queue(id, versions));
     }
   }
 
@@ -113,7 +142,7 @@ export class LocalState {
       { op: 'reset' },
       { op: 'progress', set: this.progress },
       ...[...this.tables].flatMap(([table, { confirmed, outbox }]): Operation[] => [
-        { op: 'confirm', table, items: [...confirmed.values()] },
+        ...confirming(table, [...confirmed.values()]),
         { op: 'queue', table, items: [...outbox] },
       ]),
     ];

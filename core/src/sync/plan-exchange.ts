@@ -1,6 +1,12 @@
 // How each answer from the server changes what a device holds.
 import { TABLE_NAMES } from '../model';
-import type { LocalState, Operation, OutboxItem, Pending } from './local-state';
+import {
+  confirming,
+  type LocalState,
+  type Operation,
+  type OutboxItem,
+  type Pending,
+} from './local-state';
 import { ORIGIN_REV, versionOf } from './version';
 import type { PullResponse, PushResult, RowsByTable, SyncRow } from './wire';
 
@@ -48,9 +54,10 @@ export function planResults(
 ): Operation[] {
   const conflicts = results.flatMap(({ conflict }) => conflict ?? []);
   const operations = Object.entries(pushed).flatMap(([table, rows]): Operation[] => {
-    const { confirmed, outbox } = state.table(table);
+    const { outbox } = state.table(table);
     const resultOf = new Map(results.filter((r) => r.table === table).map((r) => [r.id, r]));
-    const stored: SyncRow[] = [];
+    const accepted: [string, string | null][] = [];
+    const standing: SyncRow[] = [];
     const queued: OutboxItem[] = [];
 
     for (const { id, rev } of rows) {
@@ -61,18 +68,20 @@ export function planResults(
       if (result?.status === 'rejected') {
         const reason = result.reason ?? 'The server did not accept this.';
         queued.push([id, versions.map((each) => (each === sent ? { ...sent, reason } : each))]);
-        continue;
+      } else if (result?.row) {
+        standing.push(result.row);
+        queued.push([id, versions.filter((each) => each !== sent)]);
+      } else {
+        accepted.push([id, rev]);
       }
-      queued.push([id, versions.filter((each) => each !== sent)]);
-      // After a lost reply, the server's fuller copy of this version may be here already.
-      if (result?.row || confirmed.get(id)?.rev !== rev) stored.push(result?.row ?? sent.row);
     }
     return [
-      { op: 'confirm', table, items: stored },
+      { op: 'accept', table, items: accepted },
+      ...confirming(table, standing),
       { op: 'queue', table, items: queued },
     ];
   });
-  return [...operations, { op: 'confirm', table: 'conflicts', items: conflicts }];
+  return [...operations, ...confirming('conflicts', conflicts)];
 }
 
 /** A row that a restored server will not take back is no longer confirmed: it needs attention. */
@@ -92,11 +101,6 @@ export function planRefusedRefill(state: LocalState, results: readonly PushResul
 }
 
 export const planPage = ({ changes, packed = {} }: PullResponse): Operation[] => [
-  ...Object.entries(changes).map(([table, items]): Operation => ({ op: 'confirm', table, items })),
-  ...Object.entries(packed).map(([table, { fields, rows }]): Operation => ({
-    op: 'confirm-packed',
-    table,
-    fields,
-    items: rows,
-  })),
+  ...Object.entries(changes).flatMap(([table, rows]) => confirming(table, rows)),
+  ...Object.entries(packed).map(([table, rows]): Operation => ({ op: 'confirm', table, rows })),
 ];

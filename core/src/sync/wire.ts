@@ -48,14 +48,21 @@ export interface PullQuery {
   since?: string;
   /** Seconds to hold the call open until there is news. */
   wait?: number;
-  /** Allows rows to come in `packed`, which is half the size. */
+  /** Allows rows to come in `packed`, which is a fifth of the size. */
   packed?: boolean;
 }
 
-/** Rows as lists of values, with their fields named once. */
+/** With no `picks`, `values` has one value for each row, or one for them all. */
+export interface PackedColumn {
+  values: unknown[];
+  /** For each row, the place of its value in `values`. */
+  picks?: number[];
+}
+
+/** Rows laid out field by field. */
 export interface PackedRows {
-  fields: string[];
-  rows: unknown[][];
+  count: number;
+  columns: Record<string, PackedColumn>;
 }
 
 export interface PullResponse extends ServerAnswer {

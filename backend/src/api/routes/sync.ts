@@ -10,6 +10,7 @@ const BODY_LIMIT = 16 * 1024 * 1024;
 
 const tags = ['Sync'];
 const rowsByTable = z.record(z.string(), z.array(z.unknown()));
+const packedRows = z.object({ count: z.int(), columns: z.unknown() });
 const answer = { server_time: field.instant, epoch: z.string() };
 
 const pushSchema = {
@@ -38,7 +39,7 @@ const pullSchema = {
   summary: 'Pull the rows that changed',
   querystring: z.object({
     since: z.literal('').or(field.instant).optional().describe('The cursor of the last page'),
-    packed: z.stringbool().optional().describe('Send rows as lists of values, in `packed`'),
+    packed: z.stringbool().optional().describe('Send rows field by field, in `packed`'),
     wait: z.coerce
       .number()
       .min(0)
@@ -48,9 +49,7 @@ const pullSchema = {
   response: {
     200: z.object({
       changes: rowsByTable,
-      packed: z
-        .record(z.string(), z.object({ fields: z.array(z.string()), rows: z.array(z.unknown()) }))
-        .optional(),
+      packed: z.record(z.string(), packedRows).optional(),
       cursor: field.instant,
       has_more: z.boolean(),
       remaining: z.int(),

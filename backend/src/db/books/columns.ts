@@ -2,9 +2,9 @@
 import * as z from 'zod';
 
 import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '@bookkeeping/core/model';
-import { unpacker, type SyncRow } from '@bookkeeping/core/sync';
+import { packColumn, type PackedRows, type SyncRow } from '@bookkeeping/core/sync';
 
-type Kind = 'plain' | 'number' | 'flag' | 'json';
+type Kind = 'plain' | 'flag' | 'json';
 
 const SERVER_FIELDS: Record<string, Kind> = { user_id: 'plain', created_at: 'plain' };
 const PLAN_FIELDS: Record<string, Kind> = {
@@ -18,13 +18,13 @@ function kindOf(schema: z.core.$ZodType): Kind {
   const { def } = schema._zod;
   if ('innerType' in def) return kindOf(def.innerType as z.core.$ZodType);
   if (def.type === 'boolean') return 'flag';
-  if (def.type === 'number') return 'number';
   return JSON_TYPES.includes(def.type) ? 'json' : 'plain';
 }
 
-// SQLite's JSON keeps only 15 digits of a fraction.
-const exactly = (name: string) =>
-  `case when "${name}" <> round("${name}") then json(quote("${name}")) else "${name}" end`;
+const DECODERS: Partial<Record<Kind, (stored: unknown) => unknown>> = {
+  flag: (stored) => (stored === null ? null : stored === 1),
+  json: (stored) => stored && JSON.parse(String(stored)),
+};
 
 function describe(table: TableName) {
   const fields = Object.entries<z.ZodType>(TABLE_SCHEMAS[table].shape);
@@ -33,34 +33,38 @@ function describe(table: TableName) {
     ...SERVER_FIELDS,
     ...(table === 'profiles' ? PLAN_FIELDS : {}),
   });
-  const placesOf = (wanted: Kind) => columns.flatMap(([, kind], at) => (kind === wanted ? at : []));
-  const [flags, jsons] = [placesOf('flag'), placesOf('json')];
   const names = columns.map(([name]) => name);
 
   return {
     names,
-    unpack: unpacker(names),
 
-    /** A row as one JSON list, which a driver hands over several times faster than its columns. */
-    asList: {
-      sqlite: `json_array(${columns.map(([name, kind]) => (kind === 'number' ? exactly(name) : `"${name}"`))})`,
-      postgres: `json_build_array(${names.map((name) => `"${name}"`)})::text`,
+    /** Each column as one JSON list, which a driver hands over several times faster than rows. */
+    asLists: {
+      sqlite: names.map((name) => `json_group_array("${name}") as "${name}"`).join(),
+      postgres: names
+        .map((name) => `coalesce(json_agg("${name}")::text, '[]') as "${name}"`)
+        .join(),
     },
 
     /** Adds the row's column values to a statement's parameters. */
     encode(row: SyncRow, parameters: unknown[]): void {
       for (const [name, kind] of columns) {
         const value = row[name] ?? null;
-        if (value === null || kind === 'plain' || kind === 'number') parameters.push(value);
+        if (value === null || kind === 'plain') parameters.push(value);
         else parameters.push(kind === 'flag' ? Number(value) : JSON.stringify(value));
       }
     },
 
-    decode(list: string): unknown[] {
-      const values = JSON.parse(list);
-      for (const at of flags) if (values[at] !== null) values[at] = values[at] === 1;
-      for (const at of jsons) values[at] &&= JSON.parse(values[at]);
-      return values;
+    decode(lists: Record<string, string>): PackedRows {
+      const packed: PackedRows = { count: 0, columns: {} };
+      for (const [name, kind] of columns) {
+        const stored: unknown[] = JSON.parse(lists[name]!);
+        const column = packColumn(stored);
+        const decoder = DECODERS[kind];
+        packed.count = stored.length;
+        packed.columns[name] = decoder ? { ...column, values: column.values.map(decoder) } : column;
+      }
+      return packed;
     },
   };
 }

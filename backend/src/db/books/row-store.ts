@@ -1,7 +1,13 @@
 import { CompiledQuery, SqliteAdapter } from 'kysely';
 
 import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
-import type { PackedRows, RowSource, SyncRow } from '@bookkeeping/core/sync';
+import {
+  chunksOf,
+  unpack,
+  type PackedRows,
+  type RowSource,
+  type SyncRow,
+} from '@bookkeeping/core/sync';
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
@@ -12,10 +18,6 @@ const VALUES_PER_LOOKUP = 5_000;
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
 const marks = (count: number) => `(${Array(count).fill('?').join()})`;
-
-function* chunksOf<T>(items: readonly T[], size: number) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
 
 const everyTable = (select: (table: TableName) => string) =>
   TABLE_NAMES.map(select).join(' union all ');
@@ -31,7 +33,7 @@ export class RowStore implements RowSource {
   ) {}
 
   async all(table: TableName): Promise<SyncRow[]> {
-    return (await this.select(table, '', [])).map(COLUMNS[table].unpack);
+    return unpack(await this.select(table, '', []));
   }
 
   async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {
@@ -40,12 +42,11 @@ export class RowStore implements RowSource {
     for (const chunk of chunksOf([...new Set(values)], VALUES_PER_LOOKUP)) {
       found.push(await this.select(table, `and "${field}" in ${marks(chunk.length)}`, chunk));
     }
-    return found.flat().map(COLUMNS[table].unpack);
+    return found.flatMap(unpack);
   }
 
-  async changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
-    const rows = await this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
-    return { fields: COLUMNS[table].names, rows };
+  changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
+    return this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
   }
 
   /** The tables that have changed since a stamp, and in how many rows. */
@@ -95,12 +96,12 @@ export class RowStore implements RowSource {
   }
 
   private async select(table: TableName, condition: string, parameters: unknown[]) {
-    const { asList, decode } = COLUMNS[table];
-    const records = await this.run<{ list: string }>(
-      `select ${asList[this.dialect]} as list from ${table} where user_id = ? ${condition}`,
+    const { asLists, decode } = COLUMNS[table];
+    const [lists] = await this.run<Record<string, string>>(
+      `select ${asLists[this.dialect]} from ${table} where user_id = ? ${condition}`,
       [this.userId, ...parameters],
     );
-    return records.map(({ list }) => decode(list));
+    return decode(lists!);
   }
 
   private get dialect() {

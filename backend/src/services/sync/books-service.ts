@@ -1,7 +1,10 @@
+import * as z from 'zod';
+
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
 import type { Books, TableName } from '@bookkeeping/core/model';
 import {
   applyPush,
+  compileRowChecks,
   OpenLedger,
   settle,
   type Ledger,
@@ -23,6 +26,8 @@ import { groupCommits, type Commit } from '../../db/group-commits';
 import type { Db } from '../../db/schema';
 
 const PAGE_ROWS = 2_000;
+
+compileRowChecks(z.compile);
 
 interface Parts {
   db: Db;

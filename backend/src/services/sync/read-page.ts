@@ -1,4 +1,4 @@
-import { unpacker, type PackedRows, type PullResponse } from '@bookkeeping/core/sync';
+import { unpack, type PackedRows, type PullResponse } from '@bookkeeping/core/sync';
 
 import { readClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
@@ -34,15 +34,13 @@ export const readPage = (database: Db, userId: string, after: number, size: numb
       let remaining = total;
       for (const { name } of counts) {
         const changed = await store.changedBetween(name, after, through);
-        if (changed.rows.length > 0) packed[name] = changed;
-        remaining -= changed.rows.length;
+        if (changed.count > 0) packed[name] = changed;
+        remaining -= changed.count;
       }
       return { ...pageUpTo(through, epoch), packed, remaining, has_more: remaining > 0 };
     });
 
 export const unpackPage = ({ packed = {}, ...page }: Page): Page => ({
   ...page,
-  changes: Object.fromEntries(
-    Object.entries(packed).map(([table, { fields, rows }]) => [table, rows.map(unpacker(fields))]),
-  ),
+  changes: Object.fromEntries(Object.entries(packed).map(([table, rows]) => [table, unpack(rows)])),
 });
