@@ -9,6 +9,7 @@ export const dataPaths = (dataDir: string) => ({
   media: join(dataDir, 'media'),
   drafts: join(dataDir, 'drafts'),
   deletedAccounts: join(dataDir, 'deleted-accounts'),
+  taxTables: join(dataDir, 'tax-tables'),
 });
 
 /** Makes a folder that only the server's own system user can read. */

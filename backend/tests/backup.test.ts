@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -60,6 +60,25 @@ test('a backup from either database opens whole on a new SQLite server', async (
   expect(await entriesOf(moved)).toEqual(await entriesOf(user));
   expect((await moved.get(`/media/${user.key}`)).body).toEqual(user.image);
   expect((await fresh.post('/auth/refresh', user.tokens)).status).toBe(200);
+});
+
+test("the operator's tax tables move with a backup, and never replace newer ones", async () => {
+  const user = await sampleAccount(server);
+  const tables = join(server.context.config.dataDir, 'tax-tables');
+  const correctWageBase = (dollars) =>
+    writeFile(join(tables, '2026.json'), JSON.stringify({ social_security_wage_base: dollars }));
+  const wageBaseOf = async (client) => (await client.get('/estimate/2026')).body.wage_base_cents;
+  await mkdir(tables);
+  await correctWageBase(190_000);
+  await createBackup(server.context, folder);
+  await correctWageBase(200_000);
+
+  const fresh = await startAnother();
+  await restoreBackup(fresh.context, folder);
+  await restoreBackup(server.context, folder);
+
+  expect(await wageBaseOf(await fresh.signIn(user.email))).toBe(190_000_00);
+  expect(await wageBaseOf(user)).toBe(200_000_00);
 });
 
 test('a restore does not bring back a deleted account', async () => {

@@ -12,6 +12,7 @@ import {
 
 import type { Context } from '../context';
 import { hasCode } from '../errors';
+import { dataPaths } from '../files';
 
 const YEAR_FILE = /^\d{4}\.json$/i;
 
@@ -36,7 +37,7 @@ export async function readTaxTables({
   config,
   log,
 }: Pick<Context, 'config' | 'log'>): Promise<TaxTables> {
-  const folder = join(config.dataDir, 'tax-tables');
+  const folder = dataPaths(config.dataDir).taxTables;
   const names = await readdir(folder).catch((error: unknown) => {
     if (hasCode(error, 'ENOENT')) return [];
     throw error;

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { BOOK_TABLES, copyDeletionMarks, copyFiles, copyRows, SESSION_TABLES } from './copy';
+import { BOOK_TABLES, copyServerFolders, copyFiles, copyRows, SESSION_TABLES } from './copy';
 import type { Context } from '../../context';
 import { openDatabase } from '../../db/open';
 import type { Db } from '../../db/schema';
@@ -36,7 +36,7 @@ async function fillBackup(context: Context, folder: string) {
   try {
     const accounts = await copyAccounts(context, backup);
     const copied = await copyFiles(backup, context.config.dataDir, folder);
-    await copyDeletionMarks(context.config.dataDir, folder);
+    await copyServerFolders(context.config.dataDir, folder);
     return { accounts, ...copied };
   } finally {
     await backup.destroy();

@@ -1,13 +1,12 @@
 // Both databases hold the same columns, so rows move between them as they are.
 import type { Kysely } from 'kysely';
 import { existsSync } from 'node:fs';
-import { copyFile, readdir, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { copyFile, cp, rename } from 'node:fs/promises';
 
 import { TABLE_NAMES } from '@bookkeeping/core/model';
 
 import type { Db } from '../../db/schema';
-import { dataPaths, flush, makePrivateFolder, placeDurably, withDraft } from '../../files';
+import { dataPaths, flush, placeDurably, withDraft } from '../../files';
 import { mediaPath } from '../media';
 
 export const SESSION_TABLES = ['sessions', 'refresh_tokens'];
@@ -56,10 +55,12 @@ async function copyWhole(source: string, draft: string, target: string) {
   await placeDurably(target, () => rename(draft, target));
 }
 
-export async function copyDeletionMarks(fromDir: string, toDir: string) {
-  const [from, to] = [dataPaths(fromDir).deletedAccounts, dataPaths(toDir).deletedAccounts];
-  if (!existsSync(from)) return;
-  await makePrivateFolder(to);
-  for (const mark of await readdir(from)) await writeFile(join(to, mark), '');
-  await flush(to);
+/** Copies the marks of deleted accounts and the operator's tax tables, replacing none. */
+export async function copyServerFolders(fromDir: string, toDir: string) {
+  for (const folder of ['deletedAccounts', 'taxTables'] as const) {
+    const [from, to] = [dataPaths(fromDir)[folder], dataPaths(toDir)[folder]];
+    if (!existsSync(from)) continue;
+    await cp(from, to, { recursive: true, force: false, dereference: true });
+    await flush(to);
+  }
 }

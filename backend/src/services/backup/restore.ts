@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import {
   anyTable,
   BOOK_TABLES,
-  copyDeletionMarks,
+  copyServerFolders,
   copyFiles,
   copyRows,
   SESSION_TABLES,
@@ -76,7 +76,7 @@ export async function restoreBackup(context: Context, source: string) {
     throw new SetupError(`${source} is not a folder that the backup command wrote.`);
   }
   return withBackup(context, source, async (backup) => {
-    await copyDeletionMarks(source, config.dataDir);
+    await copyServerFolders(source, config.dataDir);
     await dropDeletedAccounts(backup, config.dataDir);
     const copied = await copyFiles(backup, source, config.dataDir);
     const users = await backup.selectFrom('users').selectAll().execute();
