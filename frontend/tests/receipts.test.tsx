@@ -31,7 +31,7 @@ jest.mock('expo-image-manipulator', () => {
       release() {},
       saveAsync: async () => ({ uri }),
     };
-    const context = { resize: () => context, renderAsync: async () => image };
+    const context = { release() {}, resize: () => context, renderAsync: async () => image };
     return context;
   }
   return { ImageManipulator: { manipulate }, SaveFormat: {} };
