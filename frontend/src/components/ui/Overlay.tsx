@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
-interface OverlayProps {
+import { useKeyboardDismissal } from '@/services/keyboard';
+
+import { TopLayer } from './TopLayer';
+
+export interface OverlayProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
@@ -9,14 +13,9 @@ interface OverlayProps {
 
 /** Dims the screen. Escape, Android's Back and a press outside all close it. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  useKeyboardDismissal();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <TopLayer label={label} onClose={onClose}>
       <View
         aria-hidden
         className="absolute inset-0 bg-scrim"
@@ -24,6 +23,6 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
         onResponderRelease={onClose}
       />
       {children}
-    </Modal>
+    </TopLayer>
   );
 }

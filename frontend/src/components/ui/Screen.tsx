@@ -1,9 +1,10 @@
 import clsx from 'clsx';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard, FormScroll } from '@/services/keyboard';
 import { goBack } from '@/services/navigation';
 import { useWindowTitle } from '@/services/window';
 import { useIsWide } from '@/theme/use-theme';
@@ -92,25 +93,14 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      {/* iOS makes room for the keyboard inside the scroll view; Android needs the padding. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={Platform.OS === 'android'}
-        className="flex-1"
-      >
-        {fixed ? (
-          page
-        ) : (
-          <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
-            {page}
-          </ScrollView>
-        )}
+      <AboveKeyboard>
+        {fixed ? page : <FormScroll>{page}</FormScroll>}
         {footer ? (
           <View className="border-t border-line bg-card py-2">
             <View className={column}>{footer}</View>
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard, FormScroll } from '@/services/keyboard';
 import { FLOATING_SHADOW } from '@/theme/palette';
 
 import { IconButton } from './Button';
@@ -25,31 +26,32 @@ export function Sheet({ title, onClose, tall, header, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        className="flex-1 items-center justify-end md:justify-center"
-      >
+      <AboveKeyboard>
         <View
-          className={clsx(
-            'max-h-[88%] w-full rounded-t-sheet bg-card md:max-w-dialog md:rounded-sheet',
-            tall && 'h-[640px]',
-          )}
-          style={[FLOATING_SHADOW, { paddingBottom: insets.bottom }]}
+          pointerEvents="box-none"
+          className="flex-1 items-center justify-end md:justify-center"
         >
-          <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line md:opacity-0" />
-          <View className="flex-row items-center gap-3 py-1 pl-5 pr-3">
-            <Text variant="heading" level={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+          <View
+            className={clsx(
+              'max-h-[88%] w-full rounded-t-sheet bg-card md:max-w-dialog md:rounded-sheet',
+              tall && 'h-[640px]',
+            )}
+            style={[FLOATING_SHADOW, { paddingBottom: insets.bottom }]}
+          >
+            <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line md:opacity-0" />
+            <View className="flex-row items-center gap-3 py-1 pl-5 pr-3">
+              <Text variant="heading" level={2} className="flex-1">
+                {title}
+              </Text>
+              <IconButton label="Close" icon="close" onPress={onClose} />
+            </View>
+            {header ? <View className="px-5 pb-2">{header}</View> : null}
+            <FormScroll>
+              <View className="gap-4 px-5 pb-6 pt-1">{children}</View>
+            </FormScroll>
           </View>
-          {header ? <View className="px-5 pb-2">{header}</View> : null}
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-4 px-5 pb-6 pt-1">{children}</View>
-          </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <FeedbackOutlet />
     </Overlay>
   );

@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { returnKeyOf } from '@/services/keyboard';
+
 import { Icon } from './Icon';
 
 export interface BoxState {
@@ -64,6 +66,7 @@ export function TextBox({
           onBlur?.(event);
         }}
         {...props}
+        {...returnKeyOf(props)}
       />
       {trailing}
     </View>

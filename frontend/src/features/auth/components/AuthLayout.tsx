@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo, Text } from '@/components/ui';
+import { AboveKeyboard, FormScroll } from '@/services/keyboard';
 import { useHasColumns } from '@/theme/use-theme';
 
 import { Showcase } from './Showcase';
@@ -12,16 +13,8 @@ export function AuthLayout({ children }: { children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 flex-row bg-page">
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={Platform.OS === 'android'}
-        className="flex-1"
-      >
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}
-        >
+      <AboveKeyboard>
+        <FormScroll contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
           <View className="w-full max-w-[440px] grow justify-center gap-4 self-center px-5 py-8">
             <View className="flex-row items-center gap-3 pb-4">
               <Logo size={44} />
@@ -32,8 +25,8 @@ export function AuthLayout({ children }: { children: ReactNode }) {
             </View>
             {children}
           </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+        </FormScroll>
+      </AboveKeyboard>
       {useHasColumns() && <Showcase />}
     </View>
   );

@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FeedbackProvider } from '@/components/ui';
+import { KeyboardProvider } from '@/services/keyboard';
 import { useColors } from '@/theme/use-theme';
 
 /** What every screen stands on, signed in or not. */
@@ -20,7 +21,9 @@ export function RootFrame({ children }: { children: ReactNode }) {
         value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       >
         <StatusBar style="auto" />
-        <FeedbackProvider>{children}</FeedbackProvider>
+        <KeyboardProvider>
+          <FeedbackProvider>{children}</FeedbackProvider>
+        </KeyboardProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
   );
