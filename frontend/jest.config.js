@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-// Published as ES modules or as source, so Babel has to see them.
+// Published as ES modules or as source, so they have to be compiled.
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -22,17 +22,8 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,tests}/**/*.test.{ts,tsx}'],
-  resolver: '<rootDir>/tests/support/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: require.resolve('./tests/support/babel.config.js'),
-        caller: { name: 'metro', bundler: 'metro', platform },
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/transform.js', { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper: {
     '\\.css$': native('empty.ts'),
@@ -49,6 +40,4 @@ const project = (platform) => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
-  // An app never exits, so its libraries leave timers running.
-  forceExit: true,
 };

@@ -1,7 +1,8 @@
 // Importing this gives a test file a real backend, and each of its tests a new phone.
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { requireContext } from 'expo-router/internal/testing';
+import { resolve } from 'node:path';
 import { Dimensions } from 'react-native';
 
 import { launchBackend } from '@bookkeeping/backend/launch';
@@ -11,11 +12,12 @@ import { device, eraseDevice } from './device';
 import { networkState } from './native/netinfo';
 import { startRadio } from './radio';
 import { fill, press } from './screen';
+import { stopTimers } from './timers';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
-// With a cold cache, compiling the app takes minutes. Here that counts against no test's time limit.
-const routes = getMockContext('./app');
+// Loading the app here counts against no test's time limit.
+const routes = requireContext(resolve('app'));
 routes.keys().forEach((route) => routes(route));
 
 const REAL_TIMERS = [
@@ -58,6 +60,7 @@ afterAll(async () => {
   jest.useRealTimers();
   radio.stop();
   await backend.stop();
+  stopTimers();
 });
 
 /** Sets the phone's clock and the server's. */

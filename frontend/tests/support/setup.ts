@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -33,6 +31,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The icon font loads in the background, which would update every icon outside a test's steps.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
