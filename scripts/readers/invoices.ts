@@ -20,6 +20,9 @@ export const read: Reader = (bytes, warn) => {
   if (doubt) warn(doubt);
   const { invoices, skipped } = readInvoices(table, mapping, DEFAULT_TIME_ZONE);
   for (const { line, reason } of skipped) warn(`line ${line}: ${reason}`);
+  if (invoices.length === 0) {
+    throw new Error(`No invoice of this file can be imported. ${skipped[0]?.reason ?? ''}`.trim());
+  }
 
   return {
     invoices: invoices.map(

@@ -1,4 +1,4 @@
-import { FileError, mappingProblem, openStatement } from '@bookkeeping/core/imports';
+import { FileError, finish, mappingProblem, openStatement } from '@bookkeeping/core/imports';
 import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
 
 import type { Reader } from '../read';
@@ -8,10 +8,13 @@ export const read: Reader = (bytes, warn) => {
   const problem = mappingProblem(file, file.mapping);
   if (problem) throw new FileError(problem);
 
-  const { rows, skipped } = file.read(file.mapping);
+  const { rows, skipped } = finish(file.read(file.mapping));
   for (const doubt of Object.values(file.doubts)) warn(doubt);
   for (const { line, reason } of skipped) warn(`Skipped line ${line}. ${reason}.`);
-  if (rows.length === 0) throw new FileError('No row of this file moves any money.');
+  if (rows.length === 0) {
+    const cause = skipped.find((row) => row.unreadable)?.reason ?? 'None of them moves any money';
+    throw new FileError(`No row of this file can be imported. ${cause}.`);
+  }
 
   return {
     rows: rows.map(({ date, amount_cents, description, fee_cents, transfer }) => ({

@@ -1,5 +1,5 @@
 import { cellOf, matchColumns, readAmount, type TableRow } from '../imports/table';
-import { plainAmount, sumOf } from '../model';
+import { groupBy, plainAmount, sumOf } from '../model';
 
 const NAMES = {
   number: [/^invoice number$/],
@@ -29,11 +29,8 @@ export function invoicesOfLedger(header: readonly string[], rows: readonly Table
   if (columns.amount === undefined || columns.account === undefined) return null;
   const centsOf = (row: TableRow) => readAmount(cellOf(row, columns.amount)) ?? 0;
 
-  const byNumber = new Map<string, TableRow[]>();
-  for (const row of rows) {
-    const number = cellOf(row, columns.number);
-    if (number) byNumber.set(number, [...(byNumber.get(number) ?? []), row]);
-  }
+  const numberOf = (row: TableRow) => cellOf(row, columns.number);
+  const byNumber = groupBy(rows.filter(numberOf), numberOf);
 
   const invoices = [...byNumber].flatMap(([number, postings]) => {
     const receivable = postings.filter((row) => /receivable/i.test(cellOf(row, columns.account)));

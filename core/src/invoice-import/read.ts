@@ -1,4 +1,5 @@
 import { nameKey } from '../books';
+import type { SkippedRow } from '../imports/statement';
 import { FileError, findDateOrder, readTable, textOfFile, type TableRow } from '../imports/table';
 import { field, type Day } from '../model';
 import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
@@ -16,13 +17,9 @@ export interface FileInvoice extends Figures, Standing {
   due_date: Day | null;
 }
 
-export interface SkippedRow {
-  line: number;
-  reason: string;
-}
-
 export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
   const { header, rows } = readTable(textOfFile(bytes), COLUMN_NAMES);
+  if (rows.length === 0) throw new FileError('This file has no rows below its header.');
   if (header) return invoicesOfLedger(header, rows) ?? { header, rows };
 
   // Names that are not known still help the user to choose the columns.
@@ -84,8 +81,9 @@ function readInvoice(rows: Rows, cells: Cells): FileInvoice {
 
   const address = cells.text(row, 'email');
   const email = address && field.email.safeParse(address).success ? address : null;
-  const client = cells.text(row, 'client') || email;
-  const number = cells.text(row, 'number') || null;
+  const client = cells.text(row, 'client').replaceAll('\n', ' ') || email;
+  // A spreadsheet may save the number 61 as 61.0.
+  const number = cells.text(row, 'number').replace(/^(\d+)\.0$/, '$1') || null;
   const issue_date = cells.issueDate(row);
   if (!client) throw problem('It has no client.');
   if (!issue_date) throw problem('It has no issue date.');
@@ -118,7 +116,7 @@ export function readInvoices(table: InvoiceTable, mapping: InvoiceMapping, timeZ
       invoices.push(readInvoice(rows, cells));
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
-      skipped.push({ line: error.row.line, reason: error.message });
+      skipped.push({ line: error.row.line, reason: error.message, unreadable: true });
     }
   }
   return { invoices, skipped };

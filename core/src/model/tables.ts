@@ -64,6 +64,16 @@ export const live = <R extends { deleted_at?: string | null }>(rows: readonly R[
 export const byId = <R extends { id: string }>(rows: readonly R[]): Map<string, R> =>
   new Map(rows.map((row) => [row.id, row]));
 
+/** As `Map.groupBy`, which Hermes lacks. */
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
 export function combineChanges(...all: Changes[]): Changes {
   const tables = TABLE_NAMES.filter((table) => all.some((changes) => changes[table]?.length));
   return Object.fromEntries(

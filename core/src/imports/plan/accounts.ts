@@ -1,7 +1,7 @@
 // What earlier imports tell about the next one.
-import { isLive, live, type Books, type Import } from '../../model';
-import { isProcessor, type Mapping, type StatementFile } from '../statement';
-import { accountKey } from './movements';
+import { live, type Books, type Import } from '../../model';
+import { isProcessor, mappingProblem, type Mapping, type StatementFile } from '../statement';
+import { accountKey, entriesByImport } from './movements';
 
 const latestFirst = (imports: readonly Import[]) =>
   live(imports).sort((a, b) => b.imported_at.localeCompare(a.imported_at));
@@ -10,12 +10,23 @@ export const accountNames = (imports: readonly Import[]) => [
   ...new Set(latestFirst(imports).map(({ account }) => account)),
 ];
 
-/** A repeated row is only known within its account, so a familiar file gets its earlier name. */
+/**
+ * A familiar file gets its earlier name, and with it the way that it was read. Many banks and cards
+ * share a layout, so a file that is surely of another kind gets a name of its own.
+ */
 export function suggestedAccount(imports: readonly Import[], file: StatementFile): string {
   const { source } = file.mapping;
-  const earlier = latestFirst(imports).find(({ layout }) => layout === file.layout);
+  const sameLayout = latestFirst(imports).filter(({ layout }) => layout === file.layout);
+  const isUnsure = file.doubts.flip_signs ?? mappingProblem(file, file.mapping);
+  const earlier =
+    sameLayout.find(({ mapping }) => mapping.source === source) ??
+    (isUnsure ? sameLayout[0] : undefined);
   const plain = isProcessor(source) ? source : source === 'card' ? 'Credit card' : 'Checking';
-  return file.account ?? earlier?.account ?? plain;
+
+  const taken = new Set(accountNames(imports).map(accountKey));
+  let unused = plain;
+  for (let count = 2; taken.has(accountKey(unused)); count++) unused = `${plain} ${count}`;
+  return file.account ?? earlier?.account ?? unused;
 }
 
 /** How this account's last file with the same columns was read. */
@@ -31,13 +42,9 @@ export const rememberedMapping = (
 
 /** The imports that can be undone, the latest first, each with how many entries it holds. */
 export function pastImports({ imports, entries }: Books<'imports' | 'entries'>) {
-  const counts = new Map<string, number>();
-  for (const entry of entries) {
-    const id = isLive(entry) && entry.origin?.import_id;
-    if (id) counts.set(id, (counts.get(id) ?? 0) + 1);
-  }
+  const entriesOf = entriesByImport(live(entries));
   return latestFirst(imports).map((statement) => ({
     statement,
-    count: counts.get(statement.id) ?? 0,
+    count: entriesOf.get(statement.id)?.length ?? 0,
   }));
 }

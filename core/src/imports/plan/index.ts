@@ -1,4 +1,6 @@
 export * from './accounts';
 export type { Match } from './matches';
-export { isTransfer, signedCents, type Movement } from './movements';
+export { isTransfer, signedCents, type Movement, type Reading } from './movements';
 export * from './plan';
+export * from './read-movements';
+export * from './undo';

@@ -1,9 +1,18 @@
 // What each row of a statement means for the books.
 import { CATEGORY_IDS, uncategorizedId } from '../../books';
-import { derivedId, foldText, type EntryType } from '../../model';
+import {
+  derivedId,
+  foldText,
+  groupBy,
+  type Day,
+  type Entry,
+  type EntryType,
+  type Import,
+} from '../../model';
 import { isExpenseWording, isIrsPayment } from '../../review';
 import { isProcessor, type StatementRow } from '../statement';
 import { FEE, REFUND } from '../statement/wording';
+import { mapInSteps, type Work } from '../work';
 
 interface Meaning {
   type: EntryType;
@@ -16,9 +25,13 @@ export interface Movement extends Meaning {
   /** The same whenever and wherever this account's row is imported. */
   id: string;
   row: StatementRow;
+  date: Day;
   amount_cents: number;
   isFee: boolean;
 }
+
+/** Whose statement a file is, and how it is read. */
+export type Reading = Pick<Import, 'account' | 'layout' | 'mapping'>;
 
 /** Money out is negative. */
 export const signedCents = (money: Omit<Meaning, 'category_id'> & { amount_cents: number }) =>
@@ -28,6 +41,14 @@ export const transferId = (type: EntryType) =>
   type === 'income' ? CATEGORY_IDS.transferIn : CATEGORY_IDS.transferOut;
 
 export const isTransfer = ({ type, category_id }: Meaning) => category_id === transferId(type);
+
+export const isSale = ({ type, refund }: Meaning) => type === 'income' && !refund;
+
+/** The day that an entry has on its statement. */
+export const listedDay = (entry: Entry) => entry.origin?.day ?? entry.date;
+
+export const entriesByImport = (entries: readonly Entry[]) =>
+  groupBy(entries, (entry) => entry.origin?.import_id);
 
 export const accountKey = (account: string) => foldText(account).trim().replace(/\s+/g, ' ');
 
@@ -57,25 +78,35 @@ function meaningOf(row: StatementRow, source: string): Meaning {
   return isRefund ? meaning('expense', true) : meaning(type);
 }
 
-export function movementsOf(rows: readonly StatementRow[], account: string, source: string) {
+export function* movementsOf(
+  rows: readonly StatementRow[],
+  { account, mapping }: Reading,
+): Work<Movement[]> {
   const key = accountKey(account);
   const seen = new Map<string, number>();
-  const movements: Movement[] = [];
 
-  for (const row of rows) {
+  const byRow = yield* mapInSteps(rows, (row) => {
     const cause = [row.date, row.amount_cents, accountKey(row.description)].join(' ');
     // Counting the occurrences keeps two equal fares on one day apart.
     const occurrence = (seen.get(cause) ?? 0) + 1;
     seen.set(cause, occurrence);
 
-    const add = (part: string, cents: number, what: Meaning) => {
-      if (cents === 0) return;
-      const id = derivedId('statement', key, cause, occurrence, part);
-      movements.push({ ...what, id, row, amount_cents: Math.abs(cents), isFee: part === 'fee' });
-    };
-    add('row', row.amount_cents, meaningOf(row, source));
-    add('fee', row.fee_cents, feeOf(row.fee_cents));
-    add('refund', row.refunded_cents, meaning('income', true));
-  }
-  return movements;
+    const movement = (part: string, cents: number, { type, refund, category_id }: Meaning) => ({
+      id: derivedId('statement', key, cause, occurrence, part),
+      row,
+      date: row.date,
+      amount_cents: Math.abs(cents),
+      isFee: part === 'fee',
+      type,
+      refund,
+      category_id,
+    });
+    const { amount_cents, fee_cents, refunded_cents } = row;
+    return [
+      movement('row', amount_cents, meaningOf(row, mapping.source)),
+      ...(fee_cents ? [movement('fee', fee_cents, feeOf(fee_cents))] : []),
+      ...(refunded_cents ? [movement('refund', refunded_cents, meaning('income', true))] : []),
+    ];
+  });
+  return byRow.flat();
 }

@@ -22,7 +22,7 @@ export function entryMaker(books: Books<'rules' | 'categories'>, statement: Impo
   const { account, imported_at, mapping } = statement;
   const viaProcessor = isProcessor(mapping.source);
 
-  return (movement: Movement): Entry => {
+  return (movement: Movement): Entry & { create_only: true } => {
     const { id, type, refund, amount_cents, category_id, row, isFee } = movement;
     const text = row.description.slice(0, TEXT_LIMITS.line);
     const rule = category_id === uncategorizedId(type) ? ruleFor(rules[type], text) : undefined;
@@ -52,6 +52,7 @@ export function entryMaker(books: Books<'rules' | 'categories'>, statement: Impo
       account,
       import_key: id,
       origin: originOf(movement, statement),
+      create_only: true,
     };
   };
 }

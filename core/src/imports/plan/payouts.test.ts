@@ -1,23 +1,80 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { settlePayouts } from './payouts';
-import { CATEGORY_IDS, totalsOf } from '../../books';
-import { makeBooks, makeRow } from '../../testing';
+import { CATEGORY_IDS } from '../../books';
+import { linkDeposit, markPaid } from '../../invoices';
+import { makeRow } from '../../testing';
+import { csv, fixture } from '../testing/files';
+import { openImporter } from '../testing/importer';
 
-test('a split payout stops counting while its processor’s statement is in the books', () => {
-  const statement = { id: crypto.randomUUID(), account: 'Stripe', mapping: { source: 'stripe' } };
-  const income = { type: 'income', amount_cents: 10_800, category_id: CATEGORY_IDS.clientWork };
-  const sale = makeRow('entries', { ...income, origin: { import_id: statement.id } });
-  const payout = makeRow('entries', {
-    ...income,
-    origin: { import_id: crypto.randomUUID(), processor: 'stripe' },
-    splits: [
-      { category_id: CATEGORY_IDS.clientWork, amount_cents: 10_000 },
-      { category_id: CATEGORY_IDS.salesTax, amount_cents: 800 },
-    ],
+let add, books, entries, save, totals, undo;
+beforeEach(async () => void ({ add, books, entries, save, totals, undo } = await openImporter()));
+
+const STRIPE = `id,Type,Amount,Fee,Net,Created (UTC),Description
+  txn_00000000000000001,charge,1000.00,30.00,970.00,2026-03-09 18:04,Cover art`;
+const BANK = csv('2026-03-12,STRIPE TRANSFER,970.00');
+const FROM_THE_SALE = [100_000, 3000];
+const FROM_THE_PAYOUT = [97_000, 0];
+
+test.each([
+  ['Bank', 'PayPal'],
+  ['PayPal', 'Bank'],
+])('a payout counts once when %s comes before %s, and after an undo', async (...order) => {
+  const files = {
+    PayPal: fixture('paypal.csv'),
+    Bank: csv(
+      '2026-03-02,PAYPAL TRANSFER PPD,500.00',
+      '2026-08-04,PAYPAL INST XFER INKLOOM,-19.99',
+      '2026-09-02,PAYPAL TRANSFER PPD,1394.22',
+    ),
+  };
+  const ids = {};
+  for (const account of order) ids[account] = await add(account, files[account]);
+  // The payout in March is from before PayPal's statement, so only the bank has it.
+  expect(totals()).toEqual([50_000 + 145_000, 1999 + 5110 + 468]);
+
+  await undo(ids.PayPal);
+  expect(totals()).toEqual([50_000 + 139_422, 1999]);
+});
+
+test('a split payout stops counting while its processor’s statement is in the books', async () => {
+  await add('Bank', BANK);
+  const splits = [
+    { category_id: CATEGORY_IDS.clientWork, amount_cents: 90_000 },
+    { category_id: CATEGORY_IDS.salesTax, amount_cents: 7000 },
+  ];
+  await save({ entries: [{ ...entries()[0], ...splits[0], amount_cents: 97_000, splits }] });
+  const stripe = await add('Stripe', STRIPE);
+  expect(totals()).toEqual(FROM_THE_SALE);
+
+  await undo(stripe);
+  expect(entries()).toMatchObject([{ splits }]);
+});
+
+describe.each(['before', 'after'])('a sale whose invoice was marked paid %s its import', (when) => {
+  async function addSale() {
+    const lines = [{ description: 'Cover art', qty: 1, unit_cents: 100_000 }];
+    const invoice = makeRow('invoices', { status: 'sent', lines, total_cents: 100_000 });
+    if (when === 'before') await save(markPaid(books(), invoice, '2026-03-14'));
+    const id = await add('Stripe', STRIPE);
+    const sale = entries().find(({ amount_cents }) => amount_cents === 100_000);
+    if (when === 'after') await save(linkDeposit(books(), invoice, sale));
+    return id;
+  }
+
+  test('counts once when that import is undone, and when it is made again', async () => {
+    await add('Bank', BANK);
+    await undo(await addSale());
+    expect(totals()).toEqual(FROM_THE_PAYOUT);
+    await add('Stripe', STRIPE);
+    expect(totals()).toEqual(FROM_THE_SALE);
   });
 
-  const [transfer] = settlePayouts([statement], [sale, payout]);
-  expect(totalsOf(makeBooks({ entries: [sale, transfer] })).income_cents).toBe(10_800);
-  expect(settlePayouts([], [transfer])).toEqual([payout]);
+  test('outlives the undo, and gives way to its payout for as long as the bank has that', async () => {
+    await undo(await addSale());
+    expect(totals()).toEqual([100_000, 0]);
+    const bank = await add('Bank', BANK);
+    expect(totals()).toEqual(FROM_THE_PAYOUT);
+    await undo(bank);
+    expect(totals()).toEqual([100_000, 0]);
+  });
 });

@@ -3,7 +3,7 @@
 import { partsOf, uncategorizedId } from '../../books';
 import {
   addDays,
-  daysBetween,
+  byId,
   foldText,
   isLive,
   isWithin,
@@ -12,72 +12,98 @@ import {
   type Import,
 } from '../../model';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
-import { byAmount } from './matches';
-import { accountKey, transferId } from './movements';
+import { accountKey, entriesByImport, isSale, listedDay, transferId } from './movements';
+import { nearestFirst, pairUp } from './pairs';
 
 /** How long after a processor's row its money can reach the bank. */
 const PAYOUT_DAYS = 10;
 
-type Counts = (entry: Entry) => boolean;
-
-/** Tells which of a bank's or a card's entries one processor's statement already counts. */
-function countedBy({ id, account, mapping }: Import, entries: readonly Entry[]): Counts {
-  const own = entries.filter((entry) => entry.origin?.import_id === id && isLive(entry));
-  const days = own.map(({ date }) => date).sort();
-  const last = days.at(-1);
-  if (!last) return () => false;
-
-  const period = { from: days[0], to: addDays(last, PAYOUT_DAYS) };
-  const amounts = byAmount(own);
+function naming({ account, mapping }: Import, bankRows: readonly Entry[]): Entry[] {
   const name = accountKey(account);
-  const isNamedIn = ({ origin, note }: Entry) =>
+  return bankRows.filter(({ origin, note }) =>
     mapping.source === OTHER_PROCESSOR
       ? foldText(note ?? '').includes(name)
-      : origin?.processor === mapping.source;
-
-  return (entry) => {
-    if (!isNamedIn(entry)) return false;
-    if (entry.type === 'income' && !entry.refund) return isWithin(entry.date, period);
-    // A purchase through a processor need not be on the seller's statement, so it must be listed.
-    return (amounts.get(entry.amount_cents) ?? []).some(
-      ({ date }) => Math.abs(daysBetween(date, entry.date)) <= PAYOUT_DAYS,
-    );
-  };
+      : origin?.processor === mapping.source,
+  );
 }
 
-function settled(entry: Entry, isCounted: boolean): Entry | null {
-  if (!entry.origin) return null;
-  const { former_category_id: former, former_split_ids: formerParts, ...origin } = entry.origin;
-  const transfer = transferId(entry.type);
-  const isTransfer = partsOf(entry).every((part) => part.category_id === transfer);
-  const fileParts = (categoryOf: (index: number) => string) =>
-    entry.splits?.map((part, index) => ({ ...part, category_id: categoryOf(index) })) ?? null;
+/** Those of a bank's rows that the processor's own entries already count. */
+function countedBy(own: readonly Entry[], bankRows: readonly Entry[]): Entry[] {
+  const days = own.map(listedDay).sort();
+  const last = days.at(-1);
+  if (!last) return [];
+  const period = { from: days[0], to: addDays(last, PAYOUT_DAYS) };
+  const payouts = bankRows.filter((entry) => isSale(entry) && isWithin(entry.date, period));
+  // A purchase through a processor need not be on the seller's statement, so it must be listed.
+  const others = bankRows.filter((entry) => !isSale(entry));
+  return [...payouts, ...pairUp(others, own, nearestFirst(PAYOUT_DAYS)).keys()];
+}
 
-  if (isCounted && !former && !isTransfer) {
-    const remembering = {
-      ...origin,
-      former_category_id: entry.category_id,
-      ...(entry.splits && { former_split_ids: entry.splits.map((part) => part.category_id) }),
-    };
-    const splits = fileParts(() => transfer);
-    return { ...entry, category_id: transfer, splits, reviewed: true, origin: remembering };
-  }
-  if (!isCounted && former && isTransfer) {
-    const splits = fileParts((index) => formerParts?.[index] ?? former);
-    const reviewed = former !== uncategorizedId(entry.type);
-    return { ...entry, category_id: former, splits, reviewed, origin };
-  }
-  return null;
+/** A sale that outlived its statement's undo gives way to the payout that holds it, if that counts. */
+function isPaidOut(sale: Entry, bankRows: readonly Entry[], counted: Set<Entry>): boolean {
+  const [payout] = bankRows
+    .filter((entry) => isSale(entry) && entry.date >= listedDay(sale))
+    .sort((a, b) => a.date.localeCompare(b.date));
+  return payout !== undefined && !counted.has(payout) && !isAllTransfer(asFiled(payout));
+}
+
+const isAllTransfer = (entry: Entry) =>
+  partsOf(entry).every((part) => part.category_id === transferId(entry.type));
+
+const refiled = (entry: Entry, categoryOf: (index: number) => string) =>
+  entry.splits?.map((part, index) => ({ ...part, category_id: categoryOf(index) })) ?? null;
+
+/** Takes an entry out of the totals, and remembers how it was filed. The user's later choice stands. */
+function givingWay(entry: Entry): Entry {
+  if (!entry.origin || entry.origin.former_category_id || isAllTransfer(entry)) return entry;
+  const transfer = transferId(entry.type);
+  const origin = {
+    ...entry.origin,
+    former_category_id: entry.category_id,
+    ...(entry.splits && { former_split_ids: entry.splits.map((part) => part.category_id) }),
+  };
+  const splits = refiled(entry, () => transfer);
+  return { ...entry, category_id: transfer, splits, reviewed: true, origin };
+}
+
+/** An entry as it was before it gave way, if it did. */
+export function asFiled(entry: Entry): Entry {
+  if (!entry.origin?.former_category_id || !isAllTransfer(entry)) return entry;
+  const { former_category_id: former, former_split_ids: formerParts, ...origin } = entry.origin;
+  const splits = refiled(entry, (index) => formerParts?.[index] ?? former);
+  const reviewed = former !== uncategorizedId(entry.type);
+  return { ...entry, category_id: former, splits, reviewed, origin };
 }
 
 /** The entries that must change, given the imports and entries as they are about to be. */
-export function settlePayouts(imports: readonly Import[], entries: readonly Entry[]): Entry[] {
-  const processors = live(imports).filter(({ mapping }) => isProcessor(mapping.source));
-  const processorIds = new Set(processors.map(({ id }) => id));
-  const counters = processors.map((statement) => countedBy(statement, entries));
-  const isCounted: Counts = (entry) => counters.some((counts) => counts(entry));
+function settlePayouts(imports: readonly Import[], entries: readonly Entry[]): Entry[] {
+  const processors = imports.filter(({ mapping }) => isProcessor(mapping.source));
+  const entriesOf = entriesByImport(live(entries));
+  const ownOf = ({ id }: Import) => entriesOf.get(id) ?? [];
+  const bankRows = imports.filter((statement) => !processors.includes(statement)).flatMap(ownOf);
 
-  return entries
-    .filter((entry) => isLive(entry) && entry.origin && !processorIds.has(entry.origin.import_id))
-    .flatMap((entry) => settled(entry, isCounted(entry)) ?? []);
+  const counted = new Set(
+    live(processors).flatMap((one) => countedBy(ownOf(one), naming(one, bankRows))),
+  );
+  const undone = processors.filter((statement) => !isLive(statement));
+  for (const statement of undone) {
+    const named = naming(statement, bankRows);
+    for (const sale of ownOf(statement)) if (isPaidOut(sale, named, counted)) counted.add(sale);
+  }
+
+  return [...bankRows, ...undone.flatMap(ownOf)].flatMap((entry) => {
+    const settled = counted.has(entry) ? givingWay(entry) : asFiled(entry);
+    return settled === entry ? [] : settled;
+  });
+}
+
+/** The changed entries, with whatever else must change for payouts to count once. */
+export function withPayouts(
+  imports: readonly Import[],
+  entries: readonly Entry[],
+  changed: Entry[],
+) {
+  if (!imports.some(({ mapping }) => isProcessor(mapping.source))) return changed;
+  const after = [...byId([...entries, ...changed]).values()];
+  return [...byId([...changed, ...settlePayouts(imports, after)]).values()];
 }

@@ -2,12 +2,13 @@ import {
   cellOf,
   dayReader,
   readAmount,
+  sampleOf,
   valuesOf,
   wordsOf,
   type Table,
   type TableRow,
 } from '../table';
-import { isBlank, sampleOf, textOf } from './cells';
+import { isBlank, textOf } from './cells';
 import { moneyReader } from './money';
 import { leftOut, noMoney, quoted, unreadable, type ReadRow } from './outcome';
 import { isProcessor } from './processors';
@@ -65,11 +66,7 @@ function otherParty(row: TableRow, { columns }: Mapping, cents: number): string 
   return textOf(row, cents > 0 !== isRequest ? columns.from : columns.to);
 }
 
-export function readCsvRows(
-  { header, rows }: Table,
-  mapping: Mapping,
-  timeZone: string,
-): ReadRow[] {
+export function csvRowReader({ header, rows }: Table, mapping: Mapping, timeZone: string) {
   const { columns } = mapping;
   const money = moneyReader(rows, mapping);
   const cards = cardAccounts(rows, mapping);
@@ -102,7 +99,7 @@ export function readCsvRows(
       : noMoney(row.line, 'Not a transaction');
   }
 
-  return rows.map((row): ReadRow => {
+  return (row: TableRow): ReadRow => {
     const { line } = row;
     const skipped = unmoved(row, mapping, header);
     if (skipped) return skipped;
@@ -121,22 +118,17 @@ export function readCsvRows(
     const written = textOf(row, columns.description);
     const amount_cents =
       sign * amounts.amount_cents || -(readAmount(AMOUNT_IN_WORDS.exec(written)?.[1] ?? '') ?? 0);
-    if (
-      amount_cents === 0 &&
-      columns.amount !== undefined &&
-      isBlank(cellOf(row, columns.amount))
-    ) {
-      return unreadable(line, 'amount', '');
-    }
+    if (amount_cents === 0 && money.isMissing(row)) return unreadable(line, 'amount', '');
 
     const type = textOf(row, columns.type);
     const memo = textOf(row, columns.memo);
     const description = written || otherParty(row, mapping, amount_cents) || memo || type;
     return {
-      ...amounts,
       line,
       date,
       amount_cents,
+      fee_cents: amounts.fee_cents,
+      refunded_cents: amounts.refunded_cents,
       description,
       memo: memo === description ? '' : memo,
       type,
@@ -145,5 +137,5 @@ export function readCsvRows(
       on_card: mapping.source === 'card' || cards.has(cellOf(row, columns.account)),
       transfer: false,
     };
-  });
+  };
 }

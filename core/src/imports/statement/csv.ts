@@ -1,6 +1,6 @@
 import { derivedId } from '../../model';
 import {
-  cellOf,
+  columnSamples,
   FileError,
   findDateOrder,
   readTable,
@@ -8,10 +8,10 @@ import {
   wordsOf,
   type Table,
 } from '../table';
-import { sampleOf } from './cells';
+import { finish } from '../work';
 import { COLUMN_NAMES } from './column-names';
-import { readCsvRows } from './csv-rows';
-import { findColumns, widthOf } from './find-columns';
+import { csvRowReader } from './csv-rows';
+import { findColumns } from './find-columns';
 import { moneyReader } from './money';
 import { statementOf } from './outcome';
 import { OTHER_PROCESSOR, processorOfTable } from './processors';
@@ -20,6 +20,9 @@ import type { Doubts, Mapping, StatementFile } from './types';
 
 const EVIDENCE_ROWS = 2000;
 const CARD_TITLE = /\b(credit card|barclays)\b/i;
+
+const readCsv = (table: Table, mapping: Mapping, timeZone: string) =>
+  statementOf(table.rows, csvRowReader(table, mapping, timeZone), mapping.source);
 
 function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts: Doubts } {
   const known = processorOfTable(table);
@@ -38,7 +41,7 @@ function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts
 
   const evidence = { ...table, rows: table.rows.slice(0, EVIDENCE_ROWS) };
   const header = (table.header ?? []).map(wordsOf).join(', ');
-  const read = () => statementOf(readCsvRows(evidence, mapping, timeZone), 'bank').rows;
+  const read = () => finish(readCsv(evidence, mapping, timeZone)).rows;
   if (moneyReader(evidence.rows, mapping).reliesOnSigns) {
     const signs = findSigns(read(), header);
     mapping.flip_signs = signs.flip;
@@ -58,17 +61,12 @@ export function openCsv(text: string, timeZone: string): StatementFile {
   const table = readTable(text, COLUMN_NAMES);
   if (table.rows.length === 0) throw new FileError('This file has no rows below its header.');
 
-  const sample = sampleOf(table.rows, 50);
-  const columns = Array.from({ length: widthOf(table) }, (_unused, column) => ({
-    name: table.header?.[column] || `Column ${column + 1}`,
-    example: sample.map((row) => cellOf(row, column)).find(Boolean) ?? '',
-  }));
-
+  const columns = columnSamples(table);
   return {
     columns,
     layout: derivedId('layout', ...columns.map(({ name }) => wordsOf(name))),
     account: null,
     ...findMapping(table, timeZone),
-    read: (mapping) => statementOf(readCsvRows(table, mapping, timeZone), mapping.source),
+    read: (mapping) => readCsv(table, mapping, timeZone),
   };
 }

@@ -1,6 +1,6 @@
 // Which way the money goes, in a file whose amounts have no sign.
-import { cellOf, wordsOf, type TableRow } from '../table';
-import { markOf, mostly, sampleOf } from './cells';
+import { cellOf, mostly, sampleOf, wordsOf, type TableRow } from '../table';
+import { markOf } from './cells';
 import { MONEY_IN, MONEY_OUT } from './wording';
 
 /** 1 for money in, -1 for money out, and 0 if the row does not say. */
@@ -8,6 +8,7 @@ type Direction = (row: TableRow) => number;
 
 const EXPLICIT_IN = /^(credit|cr|c|crdt|in|income|inflow|incoming|money in)$/;
 const EXPLICIT_OUT = /^(debit|dr|db|d|dbit|out|expense|outflow|outgoing|money out)$/;
+const PAYMENT = /^payment\.?$/i;
 const KIND_IN =
   /^(\w+ )?(credit|deposit|dep|refund|return|dividend|receive|received|reward)( \w+)?$/;
 const KIND_OUT =
@@ -28,9 +29,12 @@ function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | n
   const width = Math.max(0, ...sample.map(({ cells }) => cells.length));
   const scores = Array.from({ length: width }, (_unused, column) => {
     const cells = sample.map((row) => cellOf(row, column));
-    const known = cells.filter((cell) => directionOfWord(cell, onlyExplicit)).length;
+    const known = cells.map((cell) => directionOfWord(cell, onlyExplicit)).filter(Boolean);
     const explicit = cells.filter((cell) => directionOfWord(cell, true)).length;
-    return known * 2 > sample.length ? known + explicit : 0;
+    // A sheet of income can say "Sale" or "Design fee" on every row.
+    const tellsApart =
+      explicit > 0 || known.includes(1) || cells.some((cell) => PAYMENT.test(cell));
+    return tellsApart && known.length * 2 > sample.length ? known.length + explicit : 0;
   });
   const column = scores.indexOf(Math.max(1, ...scores));
   if (column === -1) return null;
@@ -39,7 +43,7 @@ function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | n
   const onCard = !sample.some((row) => /deposit/i.test(cellOf(row, column)));
   return (row) => {
     const cell = cellOf(row, column);
-    if (/^payment\.?$/i.test(cell)) return onCard ? 1 : -1;
+    if (PAYMENT.test(cell)) return onCard ? 1 : -1;
     if (/^interest\.?$/i.test(cell)) return onCard ? -1 : 1;
     return directionOfWord(cell, onlyExplicit);
   };

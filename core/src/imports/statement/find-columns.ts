@@ -4,13 +4,15 @@ import {
   isDate,
   isWrittenDate,
   matchColumns,
+  mostly,
+  widthOf,
   valuesOf,
   wordsOf,
   type Columns,
   type Table,
   type TableRow,
 } from '../table';
-import { centsOf, isBlank, mostly, sampleOf } from './cells';
+import { centsOf, isBlank } from './cells';
 import { COLUMN_NAMES, type Role } from './column-names';
 
 interface Profile {
@@ -27,9 +29,6 @@ const anyCents = (cell: string) => centsOf(cell, '.') ?? centsOf(cell, ',');
 const holdsMoney = ({ values }: Profile) => mostly(values, (cell) => anyCents(cell) !== null);
 const holdsWords = ({ values }: Profile) =>
   mostly(values, (cell) => /[^\d\s.,$()+*/:-]/.test(cell));
-
-export const widthOf = ({ header, rows }: Table) =>
-  header?.length ?? Math.max(0, ...sampleOf(rows).map(({ cells }) => cells.length));
 
 function best(profiles: Profile[], score: (profile: Profile) => number): number | undefined {
   const scores = profiles.map(score);

@@ -2,7 +2,7 @@ import { textOfFile } from '../table';
 import type { Role } from './column-names';
 import { openCsv } from './csv';
 import { isOfx, openOfx } from './ofx';
-import type { Mapping, StatementFile } from './types';
+import type { Mapping, StatementFile, StatementRow } from './types';
 
 export type { Role } from './column-names';
 export { isProcessor, OTHER_PROCESSOR, PROCESSOR_NAMES } from './processors';
@@ -35,4 +35,11 @@ export function withColumn(mapping: Mapping, role: Role, column: number | undefi
     ...mapping,
     columns: Object.fromEntries(columns.filter(([name]) => !cleared.includes(name))),
   };
+}
+
+/** The user's word on which way a row's money went. Only cards write their charges as positive. */
+export function withDirection(mapping: Mapping, row: StatementRow, isIn: boolean): Mapping {
+  if (row.amount_cents > 0 === isIn) return mapping;
+  const flip_signs = !mapping.flip_signs;
+  return { ...mapping, flip_signs, source: flip_signs ? 'card' : 'bank' };
 }

@@ -1,6 +1,6 @@
 // How a table's rows give their amounts: signed, in two columns, or with a word for the direction.
-import { cellOf, findDecimalMark, valuesOf, type DecimalMark, type TableRow } from '../table';
-import { centsOf, mostly, sampleOf } from './cells';
+import { cellOf, findDecimalMark, mostly, sampleOf, valuesOf, type TableRow } from '../table';
+import { centsOf, isBlank } from './cells';
 import { directionReader } from './directions';
 import { leftOut, unreadable } from './outcome';
 import { isProcessor } from './processors';
@@ -8,28 +8,39 @@ import type { Mapping, SkippedRow, StatementRow } from './types';
 
 export type Money = Pick<StatementRow, 'amount_cents' | 'fee_cents' | 'refunded_cents'>;
 
+type Cents = (row: TableRow, column?: number) => number | null;
+
+/** A column that does not show its decimal mark has the one of the others. */
+function centsReader(rows: readonly TableRow[], columns: (number | undefined)[]): Cents {
+  const common = findDecimalMark(valuesOf(rows, ...columns));
+  const marks = new Map(columns.map((at) => [at, findDecimalMark(valuesOf(rows, at), common)]));
+  return (row, at) => (at === undefined ? 0 : centsOf(cellOf(row, at), marks.get(at) ?? common));
+}
+
 /** The sign that most of a column's amounts have. One with the other sign reverses a row. */
-function usualSign(rows: readonly TableRow[], column: number | undefined, mark: DecimalMark) {
-  const amounts = valuesOf(rows, column).map((cell) => centsOf(cell, mark) ?? 0);
-  return mostly(amounts.filter(Boolean), (cents) => cents < 0) ? -1 : 1;
+function usualSign(rows: readonly TableRow[], column: number | undefined, cents: Cents) {
+  const amounts = rows.map((row) => cents(row, column) ?? 0).filter(Boolean);
+  return mostly(amounts, (amount) => amount < 0) ? -1 : 1;
 }
 
 export interface MoneyReader {
   /** False where the file itself says which way each row's money goes. */
   reliesOnSigns: boolean;
   read(row: TableRow): Money | SkippedRow;
+  /** Whether a row has no amount at all, as against an amount of zero. */
+  isMissing(row: TableRow): boolean;
 }
 
 /** Reads money as the file writes it, before any flipping. */
 export function moneyReader(rows: readonly TableRow[], { columns, source }: Mapping): MoneyReader {
   const { amount, fee, net, refunded, out, in: credit } = columns;
-  const mark = findDecimalMark(valuesOf(rows, amount, out, credit, fee, net));
-  const cents = (row: TableRow, column?: number) => centsOf(cellOf(row, column), mark);
-  const sample = sampleOf(rows);
-  const outSign = usualSign(rows, out, mark);
-  const inSign = usualSign(rows, credit, mark);
-  const feeSign = -usualSign(sample, fee, mark);
+  const sample = sampleOf(rows, 5000);
+  const cents = centsReader(sample, [amount, out, credit, fee, net]);
+  const outSign = usualSign(sample, out, cents);
+  const inSign = usualSign(sample, credit, cents);
+  const feeSign = -usualSign(sample, fee, cents);
   const inTwoColumns = amount === undefined && (out ?? credit) !== undefined;
+  const amountColumns = inTwoColumns ? [out, credit] : [amount ?? net];
 
   const unsigned = amount !== undefined && rows.every((row) => (cents(row, amount) ?? 0) >= 0);
   const directionOf = unsigned
@@ -42,7 +53,7 @@ export function moneyReader(rows: readonly TableRow[], { columns, source }: Mapp
     : null;
 
   function read(row: TableRow): Money | SkippedRow {
-    for (const column of inTwoColumns ? [out, credit] : [amount ?? net]) {
+    for (const column of amountColumns) {
       if (cents(row, column) === null) return unreadable(row.line, 'amount', cellOf(row, column));
     }
     const writtenFee = cents(row, fee);
@@ -68,5 +79,6 @@ export function moneyReader(rows: readonly TableRow[], { columns, source }: Mapp
     return { amount_cents: of(net) || fee_cents, fee_cents: 0, refunded_cents: 0 };
   }
 
-  return { read, reliesOnSigns: !inTwoColumns && !directionOf };
+  const isMissing = (row: TableRow) => amountColumns.every((at) => isBlank(cellOf(row, at)));
+  return { read, isMissing, reliesOnSigns: !inTwoColumns && !directionOf };
 }

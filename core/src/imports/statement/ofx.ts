@@ -96,10 +96,6 @@ export function openOfx(text: string, timeZone: string): StatementFile {
       flip_signs: false,
     },
     doubts: {},
-    read: (mapping) =>
-      statementOf(
-        transactions.map((transaction) => readRow(transaction, mapping)),
-        mapping.source,
-      ),
+    read: (mapping) => statementOf(transactions, (row) => readRow(row, mapping), mapping.source),
   };
 }

@@ -2,6 +2,7 @@
 import type { SkippedRow, Statement, StatementRow } from './types';
 import { isTransfer } from './wording';
 import { formatMoney, MAX_CENTS } from '../../model';
+import { mapInSteps, type Work } from '../work';
 
 export type ReadRow = StatementRow | SkippedRow;
 
@@ -22,18 +23,25 @@ export const quoted = (cell: string) => `“${cell.length > 40 ? `${cell.slice(0
 export const unreadable = (line: number, what: 'date' | 'amount' | 'fee', cell: string) =>
   leftOut(line, cell ? `The ${what} ${quoted(cell)} cannot be read` : `The ${what} is missing`);
 
-export function statementOf(read: readonly ReadRow[], source: string): Statement {
-  const statement: Statement = { rows: [], skipped: [] };
-  for (const row of read) {
-    if ('reason' in row) {
-      statement.skipped.push(row);
-    } else if (row.amount_cents === 0) {
-      statement.skipped.push(noMoney(row.line, 'The amount is $0.00'));
-    } else if (Math.max(Math.abs(row.amount_cents), Math.abs(row.fee_cents)) > MAX_CENTS) {
-      statement.skipped.push(leftOut(row.line, `The amount is over ${formatMoney(MAX_CENTS)}`));
-    } else {
-      statement.rows.push({ ...row, transfer: isTransfer(row, source) });
-    }
+function checked(row: ReadRow, source: string): ReadRow {
+  if ('reason' in row) return row;
+  if (row.amount_cents === 0) return noMoney(row.line, 'The amount is $0.00');
+  if (
+    Math.max(Math.abs(row.amount_cents), Math.abs(row.fee_cents), row.refunded_cents) > MAX_CENTS
+  ) {
+    return leftOut(row.line, `The amount is over ${formatMoney(MAX_CENTS)}`);
   }
-  return statement;
+  return isTransfer(row, source) ? { ...row, transfer: true } : row;
+}
+
+export function* statementOf<Written>(
+  written: readonly Written[],
+  readRow: (row: Written) => ReadRow,
+  source: string,
+): Work<Statement> {
+  const read = yield* mapInSteps(written, (row) => checked(readRow(row), source));
+  return {
+    rows: read.filter((row): row is StatementRow => !('reason' in row)),
+    skipped: read.filter((row) => 'reason' in row),
+  };
 }

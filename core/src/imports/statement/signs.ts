@@ -1,40 +1,47 @@
 // Banks write spending as negative, and many cards as positive. Only the rows can tell which.
-import { mostly } from './cells';
+import { mostly } from '../table';
 import { directionOfWord } from './directions';
 import type { StatementRow } from './types';
-import { BANK_ONLY, CARD_PAYMENT_RECEIVED, MONEY_IN, MONEY_OUT } from './wording';
-import { sumOf } from '../../model';
-import { isExpenseWording } from '../../review';
+import { BANK_ONLY, CARD_PAYMENT_RECEIVED, FEE, isShop, MONEY_IN, MONEY_OUT } from './wording';
+import { groupBy, sumOf } from '../../model';
 
 const CERTAIN = 3;
 const CARD_COLUMNS =
   /\b(card ?(member|holder|no|number)|purchased by|mcc)\b|\bpost(ed)? date\b.*\bcategory\b/;
 const BANK_COLUMNS = /\b(bal|balance|check)\b/;
-const SHOP = /\w ?\*|#\d| 0\d{3}\b|\.com\b| [A-Z]{3,} +[A-Z]{2}$/;
+const INCOME_COLUMNS = /(^|, )(client|customer|payer)( name)?(,|$)/;
+
+/** What a client pays is large, or a round sum. A shop's charges seldom are either. */
+const isLikeAnInvoice = ({ amount_cents }: StatementRow) =>
+  amount_cents >= 50_000 || (amount_cents >= 10_000 && amount_cents % 100 === 0);
 
 /** How surely a row's words say that it is money in (positive) or money out (negative). */
-function expectedDirection({ description, type, label }: StatementRow): number {
+function wordedDirection({ description, type }: StatementRow): number {
   if (CARD_PAYMENT_RECEIVED.test(description)) return CERTAIN;
-  const worded =
-    directionOfWord(type) ||
-    Number(MONEY_IN.test(description)) - Number(MONEY_OUT.test(description));
-  if (worded) return 2 * worded;
-  return SHOP.test(description) || isExpenseWording(description, label) ? -1 : 0;
+  const byText = Number(MONEY_IN.test(description)) - Number(MONEY_OUT.test(description));
+  return 2 * (directionOfWord(type) || byText);
 }
 
-/** A shop gives back less than it charged, so its total shows which sign a charge has. */
-function votesOfRefunds(rows: readonly StatementRow[]): number {
-  const shops = new Map<string, number[]>();
-  for (const { description, amount_cents } of rows) {
-    const shop = description.toLowerCase().replace(/\b(refund|return|credit)\b|[^a-z]/g, '');
-    shops.set(shop, [...(shops.get(shop) ?? []), amount_cents]);
-  }
-  return sumOf([...shops], ([shop, amounts]) =>
-    shop && amounts.some((cents) => cents > 0) && amounts.some((cents) => cents < 0)
-      ? -Math.sign(sumOf(amounts, (cents) => cents))
-      : 0,
-  );
+/**
+ * How surely one payee's rows say that the signs are right as written. A payee has one vote however
+ * many rows it has, since a client can be named like a shop.
+ */
+function voteOf(rows: readonly StatementRow[]): number {
+  const worded = sumOf(rows, (row) => wordedDirection(row) * Math.sign(row.amount_cents));
+  const positive = rows.filter((row) => row.amount_cents > 0);
+  const mayBeClient = mostly(positive, isLikeAnInvoice);
+  const isConsultingFee = mayBeClient && rows.some((row) => FEE.test(row.description));
+  if (worded && !isConsultingFee) return Math.max(-CERTAIN, Math.min(worded, CERTAIN));
+  if (mayBeClient) return 0;
+
+  // A shop gives back less than it charged, so its total shows which sign a charge has.
+  const chargeSign = Math.sign(sumOf(rows, (row) => row.amount_cents));
+  if (positive.length > 0 && positive.length < rows.length) return -2 * chargeSign;
+  return rows.some((row) => isShop(row.description, row.label)) ? -chargeSign : 0;
 }
+
+const payeeOf = ({ description }: StatementRow) =>
+  description.toLowerCase().replace(/\b(refund|return|credit)\b|[^a-z]/g, '');
 
 export interface SignFinding {
   flip: boolean;
@@ -45,10 +52,9 @@ export interface SignFinding {
 export function findSigns(rows: readonly StatementRow[], header: string): SignFinding {
   const mostlyPositive = mostly(rows, (row) => row.amount_cents > 0);
   const cardHeader = CARD_COLUMNS.test(header) && !BANK_COLUMNS.test(header);
+  if (!cardHeader && INCOME_COLUMNS.test(header)) return { flip: false, doubt: null };
   const asWritten =
-    sumOf(rows, (row) => expectedDirection(row) * Math.sign(row.amount_cents)) +
-    votesOfRefunds(rows) +
-    (mostlyPositive ? -2 * Number(cardHeader) : 1);
+    sumOf([...groupBy(rows, payeeOf).values()], voteOf) + (mostlyPositive && cardHeader ? -2 : 1);
 
   const flip = asWritten < 0;
   if (Math.abs(asWritten) >= CERTAIN || (!flip && !mostlyPositive)) return { flip, doubt: null };

@@ -1,5 +1,6 @@
 import type { Day, Import } from '../../model';
-import type { Columns } from '../table';
+import type { Columns, ColumnSample } from '../table';
+import type { Work } from '../work';
 import type { Role } from './column-names';
 
 export interface Mapping extends Omit<Import['mapping'], 'columns'> {
@@ -43,7 +44,7 @@ export type Doubts = Partial<Record<'date_order' | 'flip_signs', string>>;
 
 export interface StatementFile {
   /** What the user can choose from. OFX names its own fields, and so has none. */
-  columns: { name: string; example: string }[];
+  columns: ColumnSample[];
   /** The same for files with the same columns. */
   layout: string;
   /** The account, if the file names it. */
@@ -51,5 +52,5 @@ export interface StatementFile {
   /** The mapping that the file itself suggests. */
   mapping: Mapping;
   doubts: Doubts;
-  read(mapping: Mapping): Statement;
+  read(mapping: Mapping): Work<Statement>;
 }

@@ -1,6 +1,7 @@
 // What the words on a statement say about a row.
 import { isProcessor, processorMentionedIn } from './processors';
 import type { StatementRow } from './types';
+import { isExpenseWording } from '../../review';
 
 /** Matches any of the patterns, in any letter case. */
 const anyOf = (...patterns: RegExp[]) =>
@@ -26,13 +27,18 @@ export const MONEY_IN =
 export const MONEY_OUT =
   /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle) to)\b/i;
 
+const SHOP = /\w ?\*|#\d| 0\d{3}\b|\.com\b| [A-Z]{3,} +[A-Z]{2}$/;
+
+export const isShop = (description: string, label = '') =>
+  SHOP.test(description) || isExpenseWording(description, label);
+
 export const REFUND =
   /\b(refund(ed)?|return(ed)?|reversal|rfnd|chargeback|dispute|credit voucher)\b/i;
 
 /** A processor's row that charges the owner, and so is no refund to a client. */
 export const FEE = /(\b|_)(fees?|marketing|membership|connects)\b/i;
 
-const PAYMENT_WORD = /\b(e-?pay(ment)?|auto ?pay|directpay|payments?|py?mts?|pymnt|pmnt)\b/i;
+export const PAYMENT_WORD = /\b(e-?pay(ment)?|auto ?pay|directpay|payments?|py?mts?|pymnt|pmnt)\b/i;
 
 const CARD_ISSUER = anyOf(
   /\b(amex|american express|discover|barclay(card|s)|synchrony|applecard|apple card|comenity)\b/,
@@ -64,7 +70,7 @@ const TRANSFER_LABEL =
   /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$/i;
 
 /** Banks call these transfers too, but the money comes from or goes to someone else. */
-const THIRD_PARTY = /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll)\b/i;
+export const THIRD_PARTY = /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll)\b/i;
 
 const PROCESSOR_TRANSFER = anyOf(
   /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|conver(sion|ted))\b/,

@@ -8,12 +8,16 @@ const SPACED_THOUSANDS = /(\d)[ '’](?=\d{3}(?!\d))/g;
 const COMPUTED = /^[-+]?\d+(?:\.\d+)?e[-+]?\d{1,2}$|^-?\d+\.\d{9,}$/i;
 
 /** A column uses decimal commas if more of its amounts end like "12,50" than like "12.50". */
-export function findDecimalMark(amounts: readonly string[]): DecimalMark {
+export function findDecimalMark(
+  amounts: readonly string[],
+  otherwise: DecimalMark = '.',
+): DecimalMark {
   let commasAhead = 0;
   for (const amount of amounts) {
     const mark = /([.,])(?:\d{1,2}|\d{4,})\D*$/.exec(amount)?.[1];
     if (mark) commasAhead += mark === ',' ? 1 : -1;
   }
+  if (commasAhead === 0) return otherwise;
   return commasAhead > 0 ? ',' : '.';
 }
 

@@ -1,6 +1,7 @@
 import { isWrittenDate } from './dates';
 import { checkRowCount } from './file';
 import { MAX_TITLE_ROWS, readRows, type TableRow } from './rows';
+import { sampleOf } from './sampling';
 import { foldText } from '../../model';
 
 export interface Table {
@@ -66,4 +67,28 @@ export const cellOf = (row: TableRow, column: number | undefined): string =>
 /** All that the given columns hold, without the blanks. */
 export function valuesOf(rows: readonly TableRow[], ...columns: (number | undefined)[]): string[] {
   return columns.flatMap((column) => rows.map((row) => cellOf(row, column)).filter(Boolean));
+}
+
+interface Cells {
+  header: readonly string[] | null;
+  rows: readonly TableRow[];
+}
+
+export const widthOf = ({ header, rows }: Cells) =>
+  header?.length ?? Math.max(0, ...sampleOf(rows).map(({ cells }) => cells.length));
+
+export interface ColumnSample {
+  name: string;
+  example: string;
+}
+
+const EXAMPLE_LENGTH = 60;
+
+/** What a user can tell each column by. */
+export function columnSamples(table: Cells): ColumnSample[] {
+  const rows = sampleOf(table.rows, 50);
+  return Array.from({ length: widthOf(table) }, (_unused, column) => ({
+    name: table.header?.[column] || `Column ${column + 1}`,
+    example: valuesOf(rows, column)[0]?.slice(0, EXAMPLE_LENGTH) ?? '',
+  }));
 }

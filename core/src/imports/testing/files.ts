@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { openStatement } from '../statement';
+import { finish } from '../work';
 
 export const bytesOf = (text) => new TextEncoder().encode(text.replace(/^\n|^ +/gm, ''));
 
@@ -9,7 +10,7 @@ export const fixture = (name) => readFileSync(new URL(`../fixtures/${name}`, imp
 /** Reads a file's text or bytes by the mapping that it suggests. */
 export function read(content, timeZone = 'America/New_York') {
   const file = openStatement(typeof content === 'string' ? bytesOf(content) : content, timeZone);
-  return { ...file, ...file.read(file.mapping) };
+  return { ...file, ...finish(file.read(file.mapping)) };
 }
 
 /** "2026-03-02 -1999 INKLOOM", with any fee and a mark for a transfer. */
@@ -17,3 +18,14 @@ export const brief = ({ date, amount_cents, description, fee_cents, transfer }) 
   [date, amount_cents, description, fee_cents && `fee ${fee_cents}`, transfer && '(transfer)']
     .filter(Boolean)
     .join(' ');
+
+/** Both take rows such as "2026-03-02,INKLOOM,-19.99". */
+export const csv = (...rows) => ['Date,Description,Amount', ...rows].join('\n');
+
+export function ofx(...rows) {
+  const transactions = rows.map((row) => {
+    const [date, name, amount] = row.split(',');
+    return `<STMTTRN><DTPOSTED>${date.replaceAll('-', '')}<TRNAMT>${amount}<NAME>${name}</STMTTRN>`;
+  });
+  return `OFXHEADER:100\n<OFX>${transactions.join('\n')}</OFX>`;
+}

@@ -31,6 +31,8 @@ export const originSchema = z.object({
   import_id: field.id,
   /** True if the entry was in the books before the statement. */
   matched: z.boolean().optional(),
+  /** The statement's day for such an entry. */
+  day: field.day.optional(),
   /** The bank's own category. */
   label: field.text('name').optional(),
   /** The payment processor on the other side of a bank's or a card's row. */
@@ -39,6 +41,8 @@ export const originSchema = z.object({
   former_category_id: field.id.optional(),
   /** The same for each part of a split. */
   former_split_ids: z.array(field.id).max(100).optional(),
+  /** The import that has the other side of a proposed transfer, and the category given up for it. */
+  paired: z.object({ import_id: field.id, category_id: field.id }).optional(),
 });
 
 export type Origin = z.output<typeof originSchema>;

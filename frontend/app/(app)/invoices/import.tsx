@@ -1,1 +1,1 @@
-export { ImportInvoicesScreen as default } from '@/features/invoices/screens/ImportInvoicesScreen';
+export { ImportInvoicesScreen as default } from '@/features/invoice-import/screens/ImportInvoicesScreen';

@@ -8,15 +8,21 @@ import { field } from '@bookkeeping/core/model';
 
 interface AccountFieldProps {
   value: string;
+  /** Whether the file is read as this account's last one was. */
+  isRemembered: boolean;
   onChange: (account: string) => void;
 }
 
-export function AccountField({ value, onChange }: AccountFieldProps) {
+export function AccountField({ value, isRemembered, onChange }: AccountFieldProps) {
   const names = accountNames(useRows('imports'));
   return (
     <Field
       label="Account"
-      hint="Give each account its own name and keep to it, so that nothing is added twice."
+      hint={
+        isRemembered
+          ? 'Read like this account’s last file. For another account, type its name.'
+          : 'Give each account a name of its own.'
+      }
       error={value.trim() ? undefined : 'Name the account'}
     >
       <TextBox

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Field, FieldRow } from '@/components/form';
-import { Button, Notice, optionsOf, Segmented, SelectBox, Toggle } from '@/components/ui';
+import { Field } from '@/components/form';
+import { Button, optionsOf, SelectBox, Toggle } from '@/components/ui';
 import {
   mappingProblem,
   OTHER_PROCESSOR,
@@ -11,6 +11,8 @@ import {
   type Mapping,
   type StatementFile,
 } from '@bookkeeping/core/imports';
+
+import { ColumnFields, DateOrderField } from './table-fields';
 
 const SOURCES = [
   { value: 'bank', label: 'Bank account' },
@@ -25,7 +27,6 @@ const ROLES = optionsOf({
   in: 'Money in',
   out: 'Money out',
 });
-const DATE_ORDERS = optionsOf({ month_first: 'Month first', day_first: 'Day first' });
 
 interface MappingFieldsProps {
   file: StatementFile;
@@ -36,14 +37,6 @@ interface MappingFieldsProps {
 
 export function MappingFields({ file, mapping, doubts, onChange }: MappingFieldsProps) {
   const [showsColumns, setShowsColumns] = useState(() => mappingProblem(file, mapping) !== null);
-  const columns = [
-    { value: undefined, label: 'Not in this file' },
-    ...file.columns.map(({ name, example }, at) => ({
-      value: at,
-      label: name,
-      hint: example.slice(0, 60),
-    })),
-  ];
 
   return (
     <>
@@ -55,40 +48,26 @@ export function MappingFields({ file, mapping, doubts, onChange }: MappingFields
           onChange={(source) => onChange({ ...mapping, source })}
         />
       </Field>
-      {doubts.flip_signs && <Notice tone="caution" message={doubts.flip_signs} />}
       <Toggle
         label="Flip the signs"
         hint="Switch this if money in and money out are swapped."
         value={mapping.flip_signs}
         onChange={(flip_signs) => onChange({ ...mapping, flip_signs })}
       />
-      {(showsColumns || doubts.date_order) && (
-        <Field
-          label="Order of dates"
-          doubtful={Boolean(doubts.date_order)}
-          hint={doubts.date_order}
-        >
-          <Segmented
-            label="Order of dates"
-            options={DATE_ORDERS}
-            value={mapping.date_order}
-            onChange={(date_order) => onChange({ ...mapping, date_order })}
-          />
-        </Field>
-      )}
       {showsColumns && (
-        <FieldRow>
-          {ROLES.map(({ value: role, label }) => (
-            <Field key={role} inRow label={label}>
-              <SelectBox
-                label={label}
-                options={columns}
-                value={mapping.columns[role]}
-                onChange={(column) => onChange(withColumn(mapping, role, column))}
-              />
-            </Field>
-          ))}
-        </FieldRow>
+        <ColumnFields
+          roles={ROLES}
+          columns={file.columns}
+          value={mapping.columns}
+          onChange={(role, column) => onChange(withColumn(mapping, role, column))}
+        />
+      )}
+      {(showsColumns || doubts.date_order) && (
+        <DateOrderField
+          value={mapping.date_order}
+          doubt={doubts.date_order}
+          onChange={(date_order) => onChange({ ...mapping, date_order })}
+        />
       )}
       {!showsColumns && file.columns.length > 0 && (
         <Button

@@ -1,94 +1,104 @@
 import { useState } from 'react';
 
-import { Button, Card, Notice, Screen } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
-import { useSave } from '@/hooks/use-save';
-import { nowInstant } from '@/services/clock';
-import { newId } from '@/services/ids';
-import { importChanges, type StatementFile } from '@bookkeeping/core/imports';
+import { Button, Card, Notice } from '@/components/ui';
+import { withDirection, type StatementFile } from '@bookkeeping/core/imports';
 import { countOf } from '@bookkeeping/core/model';
 
 import { AccountField } from './AccountField';
+import { DirectionCard } from './DirectionCard';
+import { PreviewScreen, type OpenedFile } from './FileImport';
 import { MappingFields } from './MappingFields';
 import { MatchesCard } from './MatchesCard';
-import { PlanRows, PlanTotals, SkippedRows } from './PlanSummary';
+import { PlanRows, PlanTotals } from './PlanSummary';
+import { RepeatsCard } from './RepeatsCard';
+import { SkippedRows } from './SkippedRows';
+import { WorkProgress } from './WorkProgress';
 import { useImportDraft } from '../hooks/use-import-draft';
+import { useSaveImport } from '../hooks/use-save-import';
 
 interface StatementPreviewProps {
-  name: string;
-  file: StatementFile;
-  onChooseAnother: () => void;
+  file: OpenedFile<StatementFile>;
   onImported: (outcome: string) => void;
 }
 
-const nextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
 /** A whole screen: how an opened file is read, what it gives, and the button that imports it. */
-export function StatementPreview({
-  name,
-  file,
-  onChooseAnother,
-  onImported,
-}: StatementPreviewProps) {
-  const books = useBooks('entries', 'imports', 'rules', 'categories');
-  const save = useSave();
-  const draft = useImportDraft(file);
+export function StatementPreview({ file, onImported }: StatementPreviewProps) {
+  const draft = useImportDraft(file.content);
+  const saving = useSaveImport();
   const [declined, setDeclined] = useState<readonly string[]>([]);
-  const [saving, setSaving] = useState(false);
-  const { plan, mapping } = draft;
-  const entries = countOf(plan.fresh.length, 'entry', 'entries');
+  const [isAnswered, setAnswered] = useState(false);
+  const { plan, read, reading } = draft;
+  const unsureRow = draft.doubts.flip_signs ? read?.example : undefined;
+  const entries = countOf(plan?.fresh.length ?? 0, 'entry', 'entries');
 
   async function importAll() {
-    setSaving(true);
-    // Lets the button show that it is busy before a long file takes the thread.
-    await nextFrame();
+    if (!plan) return;
     const matches = plan.matches.filter(({ entry }) => !declined.includes(entry.id));
-    const statement = {
-      id: newId(),
-      account: draft.account.trim(),
-      file_name: name,
-      imported_at: nowInstant(),
-      layout: file.layout,
-      mapping,
-    };
-    const changes = importChanges(books, { ...plan, matches }, statement);
-    if (await save(changes)) onImported(`Imported ${entries}`);
-    else setSaving(false);
+    if (!(await saving.save({ ...plan, matches }, reading, file.name))) return;
+    onImported(`Imported ${entries}`);
+    file.close();
   }
 
+  function obstacle() {
+    if (!read) return 'Reading the file';
+    if (read.problem) return 'Choose the columns first';
+    if (unsureRow && !isAnswered) return 'Answer the question first';
+    if (!reading.account) return 'Name the account first';
+    return plan?.fresh.length ? undefined : 'Nothing new to import';
+  }
+
+  const share = saving.share ?? draft.share;
+  const footer =
+    share === undefined ? (
+      <Button
+        label={obstacle() ?? `Import ${entries}`}
+        disabled={obstacle() !== undefined || !draft.isCurrent}
+        busy={saving.isBusy}
+        onPress={importAll}
+      />
+    ) : (
+      <WorkProgress label={saving.isBusy ? 'Importing' : 'Reading the file'} share={share} />
+    );
+
   return (
-    <Screen
-      narrow
-      eyebrow={name}
-      title="Import a statement"
-      back="/entries"
-      footer={
-        <Button
-          label={plan.fresh.length > 0 ? `Import ${entries}` : 'Nothing new to import'}
-          disabled={!draft.isReady}
-          busy={saving}
-          onPress={importAll}
+    <PreviewScreen file={file} footer={footer}>
+      {read?.problem && <Notice tone="caution" message={`${read.problem} Choose it below.`} />}
+      {unsureRow && (
+        <DirectionCard
+          row={unsureRow}
+          isAnswered={isAnswered}
+          onAnswer={(isIn) => {
+            setAnswered(true);
+            draft.setMapping(
+              withDirection(read?.reading.mapping ?? reading.mapping, unsureRow, isIn),
+            );
+          }}
         />
-      }
-    >
-      {draft.problem ? (
-        <Notice tone="caution" message={`${draft.problem} Choose it below.`} />
-      ) : (
-        <PlanTotals plan={plan} />
+      )}
+      {!read?.problem && <PlanTotals plan={plan} />}
+      {plan && (
+        <RepeatsCard
+          {...plan.repeated}
+          value={!draft.keepsRepeats}
+          onChange={(isSame) => draft.setKeepsRepeats(!isSame)}
+        />
       )}
       <Card form>
-        <AccountField value={draft.account} onChange={draft.setAccount} />
+        <AccountField
+          value={draft.account}
+          isRemembered={draft.isRemembered}
+          onChange={draft.setAccount}
+        />
         <MappingFields
-          file={file}
-          mapping={mapping}
+          file={file.content}
+          mapping={reading.mapping}
           doubts={draft.doubts}
           onChange={draft.setMapping}
         />
       </Card>
-      <MatchesCard matches={plan.matches} declined={declined} onChange={setDeclined} />
-      <SkippedRows skipped={draft.skipped} />
-      <PlanRows movements={plan.fresh} />
-      <Button variant="plain" label="Choose another file" onPress={onChooseAnother} />
-    </Screen>
+      {plan && <MatchesCard matches={plan.matches} declined={declined} onChange={setDeclined} />}
+      {read && <SkippedRows skipped={read.skipped} />}
+      {plan && <PlanRows plan={plan} />}
+    </PreviewScreen>
   );
 }

@@ -1,47 +1,68 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useBooks } from '@/hooks/use-books';
 import {
-  mappingProblem,
   planImport,
+  readMovements,
   rememberedMapping,
   suggestedAccount,
+  type FileMovements,
   type Mapping,
-  type Statement,
+  type Reading,
   type StatementFile,
 } from '@bookkeeping/core/imports';
 
-const NOTHING_READ: Statement = { rows: [], skipped: [] };
+import { doWork, useProgress } from './use-progress';
+
+/** Reads the file anew whenever the user changes how. The last result stays until the next. */
+function useMovements(file: StatementFile, reading: Reading) {
+  const [read, setRead] = useState<FileMovements>();
+  const { share, track } = useProgress();
+
+  useEffect(() => {
+    let isWanted = true;
+    void track((pace) => doWork(readMovements(file, reading), pace, () => isWanted)).then(
+      (result) => result && setRead(result),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [file, reading, track]);
+
+  return { read, share };
+}
 
 /** The user's choices for an opened file, and what importing it would add. */
 export function useImportDraft(file: StatementFile) {
   const books = useBooks('entries', 'imports');
   const [account, setAccount] = useState(() => suggestedAccount(books.imports, file));
   const [corrected, setMapping] = useState<Mapping>();
-  // Planning a long file again must not hold up typing.
-  const plannedAccount = useDeferredValue(account);
+  const [keepsRepeats, setKeepsRepeats] = useState(false);
 
-  const remembered = rememberedMapping(books.imports, file, plannedAccount);
+  const remembered = rememberedMapping(books.imports, file, account);
   const mapping = corrected ?? remembered ?? file.mapping;
-  const problem = mappingProblem(file, mapping);
-  const { rows, skipped } = useMemo(
-    () => (problem ? NOTHING_READ : file.read(mapping)),
-    [file, mapping, problem],
+  const reading = useMemo(
+    () => ({ account: account.trim(), layout: file.layout, mapping }),
+    [account, file, mapping],
   );
+  const { read, share } = useMovements(file, reading);
   const plan = useMemo(
-    () => planImport(books, rows, plannedAccount, mapping.source),
-    [books, rows, plannedAccount, mapping.source],
+    () => read && planImport(books, read.movements, read.reading, keepsRepeats),
+    [books, read, keepsRepeats],
   );
 
   return {
     account,
     setAccount,
-    mapping,
+    reading,
     setMapping,
+    keepsRepeats,
+    setKeepsRepeats,
+    isRemembered: remembered !== undefined,
     doubts: remembered ? {} : file.doubts,
-    problem,
-    skipped,
+    read,
+    share,
     plan,
-    isReady: account === plannedAccount && account.trim() !== '' && plan.fresh.length > 0,
+    isCurrent: read?.reading === reading,
   };
 }

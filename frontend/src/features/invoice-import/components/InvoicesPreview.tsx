@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { Field } from '@/components/form';
-import { Button, Card, Notice, Screen, Segmented } from '@/components/ui';
+import { Button, Card, Notice, Segmented } from '@/components/ui';
+import { PreviewScreen, type OpenedFile } from '@/features/imports/components/FileImport';
+import { SkippedRows } from '@/features/imports/components/SkippedRows';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { goBack } from '@/services/navigation';
@@ -16,22 +18,17 @@ import {
 } from '@bookkeeping/core/invoice-import';
 import { countOf, formatMoney, sumOf } from '@bookkeeping/core/model';
 
-import { ImportColumns } from './ImportColumns';
-import { ImportPreview } from './ImportPreview';
+import { ColumnsCard } from './ColumnsCard';
+import { PlannedInvoices } from './PlannedInvoices';
 
 const INCOME_CHOICES = [
   { value: true, label: 'Add as income' },
   { value: false, label: 'Don’t add' },
 ];
 
-interface ImportReviewProps {
-  name: string;
-  table: InvoiceTable;
-  onChooseAnother: () => void;
-}
-
 /** A whole screen: the columns of an opened file, what they give, and the button that imports it. */
-export function ImportReview({ name, table, onChooseAnother }: ImportReviewProps) {
+export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
+  const table = file.content;
   const books = useBooks('invoices', 'clients');
   const { time_zone } = useProfile();
   const save = useSave();
@@ -54,11 +51,8 @@ export function ImportReview({ name, table, onChooseAnother }: ImportReviewProps
   }
 
   return (
-    <Screen
-      narrow
-      eyebrow={name}
-      title="Import invoices"
-      back="/invoices"
+    <PreviewScreen
+      file={file}
       footer={
         <Button
           label={isUnanswered ? 'Answer the income question first' : `Import ${invoices}`}
@@ -86,9 +80,9 @@ export function ImportReview({ name, table, onChooseAnother }: ImportReviewProps
           </Field>
         </Card>
       )}
-      <ImportColumns table={table} mapping={mapping} onChange={setMapping} />
-      {missing.length === 0 && <ImportPreview plan={plan} skipped={read.skipped} />}
-      <Button variant="plain" label="Choose another file" onPress={onChooseAnother} />
-    </Screen>
+      <ColumnsCard table={table} mapping={mapping} onChange={setMapping} />
+      <SkippedRows skipped={read.skipped} />
+      <PlannedInvoices plan={plan} />
+    </PreviewScreen>
   );
 }

@@ -1,23 +1,12 @@
-import { Badge, Card, CardHead, ListRow, Notice, RowGroup, Text } from '@/components/ui';
+import { Badge, ListRow, Notice, RowGroup } from '@/components/ui';
+import { STANDING_TONES } from '@/features/invoices/components/StandingBadge';
 import { usePaged } from '@/hooks/use-paged';
-import type {
-  InvoiceImportPlan,
-  PlannedInvoice,
-  SkippedRow,
-} from '@bookkeeping/core/invoice-import';
+import type { InvoiceImportPlan, PlannedInvoice } from '@bookkeeping/core/invoice-import';
 import { STANDING_LABELS } from '@bookkeeping/core/invoices';
 import { countOf, formatDay, formatMoney, sumOf } from '@bookkeeping/core/model';
 
-import { STANDING_TONES } from './StandingBadge';
-
-interface ImportPreviewProps {
-  plan: InvoiceImportPlan;
-  skipped: readonly SkippedRow[];
-}
-
-export function ImportPreview({ plan, skipped }: ImportPreviewProps) {
+export function PlannedInvoices({ plan }: { plan: InvoiceImportPlan }) {
   const [invoices, moreInvoices] = usePaged(plan.invoices, 'invoices');
-  const [problems, moreProblems] = usePaged(skipped, 'rows');
   const total = formatMoney(sumOf(plan.invoices, (invoice) => invoice.total_cents));
   const clients = countOf(plan.newClients.length, 'new client');
 
@@ -27,20 +16,6 @@ export function ImportPreview({ plan, skipped }: ImportPreviewProps) {
         <Notice
           message={`Skipping ${countOf(plan.alreadyHere, 'invoice')} that you already have.`}
         />
-      )}
-      {skipped.length > 0 && (
-        <Card>
-          <CardHead
-            icon="warning-outline"
-            tone="caution"
-            title={`${countOf(skipped.length, 'row')} left out`}
-            hint="You can fix the file and import it again. Nothing is added twice."
-          />
-          {problems.map(({ line, reason }) => (
-            <Text key={line}>{`Line ${line}: ${reason}`}</Text>
-          ))}
-          {moreProblems}
-        </Card>
       )}
       {invoices.length > 0 && (
         <RowGroup label={`${countOf(plan.invoices.length, 'invoice')} · ${total} · ${clients}`}>

@@ -1,0 +1,31 @@
+import { isLive, type Books, type Changes, type Entry, type Import } from '../../model';
+import { undoCreation } from '../../sync';
+import { isProcessor } from '../statement';
+import { isSale } from './movements';
+import { withdrawMoves } from './moves';
+import { asFiled, withPayouts } from './payouts';
+
+/**
+ * Removes what an import added. An entry that it only matched stays, and so does a deposit that has
+ * since paid an invoice.
+ */
+export function undoImport(
+  books: Books<'entries' | 'imports'>,
+  statement: Import,
+  now: string,
+): Changes {
+  function undo(entry: Entry): Entry {
+    // A sale that stays keeps its origin, by which it gives way to the payout that holds its money.
+    const origin = isProcessor(statement.mapping.source) && isSale(entry) ? entry.origin : null;
+    if (entry.origin?.matched)
+      return { ...asFiled(entry), account: null, import_key: null, origin };
+    const paysInvoice = entry.invoice_id && isLive(entry);
+    return paysInvoice ? { ...asFiled(entry), origin } : undoCreation(entry, now);
+  }
+
+  const own = books.entries.filter((entry) => entry.origin?.import_id === statement.id);
+  const changed = [...own.map(undo), ...withdrawMoves(books.entries, statement)];
+  const undone = { ...statement, deleted_at: now };
+  const imports = books.imports.map((other) => (other.id === undone.id ? undone : other));
+  return { imports: [undone], entries: withPayouts(imports, books.entries, changed) };
+}

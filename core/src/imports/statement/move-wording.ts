@@ -1,0 +1,38 @@
+// Whether the words on two rows of one amount, in two accounts, allow that they are one move.
+// Taking a client's payment for a move would hide income, so each row must fit by itself.
+import { processorMentionedIn } from './processors';
+import { FEE, isShop, PAYMENT_WORD, REFUND, THIRD_PARTY } from './wording';
+import { isIrsPayment, vendorName } from '../../review';
+
+export interface MoveSide {
+  text: string;
+  onCard: boolean;
+  /** Known to be one, by its words or by the user's choice. */
+  isTransfer: boolean;
+}
+
+const BANKING =
+  /\b(transfer|xfer|trnsfr|tfr|p2p|moneyline|bank|bk|credit union|fcu|checking|savings)\b/i;
+const NAMELESS = /^((ach|online|electronic|external) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
+const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;
+
+const isSomeoneElse = ({ text, isTransfer }: MoveSide) =>
+  !isTransfer &&
+  (FEE.test(text) ||
+    REFUND.test(text) ||
+    REWARD.test(text) ||
+    isIrsPayment(text) ||
+    processorMentionedIn(text) !== undefined ||
+    (isShop(text) && !BANKING.test(text)));
+
+const readsAsMove = ({ text, isTransfer }: MoveSide) =>
+  isTransfer || NAMELESS.test(text) || (BANKING.test(text) && !THIRD_PARTY.test(text));
+
+export function mayBeOneMove(out: MoveSide, into: MoveSide): boolean {
+  if (out.onCard || isSomeoneElse(out) || isSomeoneElse(into)) return false;
+  if (into.onCard) {
+    return [out, into].some((side) => readsAsMove(side) || PAYMENT_WORD.test(side.text));
+  }
+  // Money that owners send to themselves has their name at both ends.
+  return (readsAsMove(out) && readsAsMove(into)) || vendorName(out.text) === vendorName(into.text);
+}

@@ -1,0 +1,31 @@
+// A long file takes seconds. Its work comes in steps, so that a screen can draw between them.
+
+/** Each step gives the share that is done, from 0 to 1. */
+export type Work<Result> = Generator<number, Result, void>;
+
+const ITEMS_PER_STEP = 500;
+
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result,
+): Work<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.push(convert(item)) % ITEMS_PER_STEP === 0) yield results.length / items.length;
+  }
+  return results;
+}
+
+/** Does all of the work at once. */
+export function finish<Result>(work: Work<Result>): Result {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
+
+/** Work that is one part of a whole, of which it takes the shares `from` to `to`. */
+export function* partOf<Result>(work: Work<Result>, from: number, to: number): Work<Result> {
+  let step = work.next();
+  for (; !step.done; step = work.next()) yield from + (to - from) * step.value;
+  return step.value;
+}

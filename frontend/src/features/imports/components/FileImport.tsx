@@ -1,0 +1,76 @@
+// What importing statements and importing invoices share: choosing a file, and the preview's frame.
+import { useMutation } from '@tanstack/react-query';
+import type { Href } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+
+import { Button, Notice, Screen } from '@/components/ui';
+import { pickDocument, type PickedFile } from '@/services/files';
+import { checkFileSize } from '@bookkeeping/core/imports';
+
+interface Page {
+  title: string;
+  back: Href;
+}
+
+export interface OpenedFile<Content> {
+  name: string;
+  content: Content;
+  page: Page;
+  chooseAnother: () => void;
+  close: () => void;
+}
+
+interface FileImportProps<Content> extends Page {
+  /** Throws an error that is fit to show. */
+  open: (bytes: Uint8Array) => Content;
+  preview: (file: OpenedFile<Content>) => ReactNode;
+  /** What shows until a file is open. Its button takes `choose`. */
+  children: (choose: { busy: boolean; onPress: () => void }) => ReactNode;
+}
+
+export function FileImport<Content>({
+  open,
+  preview,
+  children,
+  ...page
+}: FileImportProps<Content>) {
+  const { data, error, isPending, submittedAt, mutate, reset } = useMutation({
+    async mutationFn({ name, size, read }: PickedFile) {
+      checkFileSize(size);
+      return { name, content: open(await read()) };
+    },
+    networkMode: 'always',
+    gcTime: 0,
+  });
+
+  async function choose() {
+    const picked = await pickDocument();
+    if (picked) mutate(picked);
+  }
+
+  if (data) {
+    const file = { ...data, page, chooseAnother: choose, close: reset };
+    return <Fragment key={submittedAt}>{preview(file)}</Fragment>;
+  }
+  return (
+    <Screen narrow {...page}>
+      {error && <Notice tone="negative" message={error.message} />}
+      {children({ busy: isPending, onPress: choose })}
+    </Screen>
+  );
+}
+
+interface PreviewScreenProps {
+  file: OpenedFile<unknown>;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function PreviewScreen({ file, footer, children }: PreviewScreenProps) {
+  return (
+    <Screen narrow {...file.page} eyebrow={file.name} footer={footer}>
+      {children}
+      <Button variant="plain" label="Choose another file" onPress={file.chooseAnother} />
+    </Screen>
+  );
+}

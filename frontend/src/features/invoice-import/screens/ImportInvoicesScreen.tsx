@@ -1,0 +1,35 @@
+import { Button, EmptyState } from '@/components/ui';
+import { Paywall } from '@/features/billing/components/Paywall';
+import { useHasPro } from '@/features/billing/hooks/use-access';
+import { FileImport } from '@/features/imports/components/FileImport';
+import { openInvoiceFile } from '@bookkeeping/core/invoice-import';
+
+import { InvoicesPreview } from '../components/InvoicesPreview';
+
+export function ImportInvoicesScreen() {
+  const hasPro = useHasPro();
+  return (
+    <FileImport
+      // A plan that ends closes the file that is open.
+      key={String(hasPro)}
+      title="Import invoices"
+      back="/invoices"
+      open={openInvoiceFile}
+      preview={(file) => <InvoicesPreview file={file} />}
+    >
+      {(choose) =>
+        hasPro ? (
+          <EmptyState
+            icon="download-outline"
+            title="Bring your invoices with you"
+            message="Export them as CSV from QuickBooks, FreshBooks, Wave, Xero, Stripe or any spreadsheet. You see what was read before anything is added."
+          >
+            <Button label="Choose a CSV file" {...choose} />
+          </EmptyState>
+        ) : (
+          <Paywall reason="import" />
+        )
+      }
+    </FileImport>
+  );
+}
