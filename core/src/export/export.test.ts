@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { exportAllData } from '.';
 import { TABLE_NAMES } from '../model';
-import { BUNDLED_TABLES } from '../tax-tables';
+import { BUNDLED_TABLES as tables } from '../tax-tables';
 import { makeBooks, makeRow } from '../testing';
 
 test('the ZIP has every table and image, and names the image that could not be had', async () => {
@@ -22,8 +22,10 @@ test('the ZIP has every table and image, and names the image that could not be h
     return { bytes: new TextEncoder().encode(key), type: 'image/jpeg' };
   };
 
-  const { bytes, missing } = await exportAllData({ books, tables: BUNDLED_TABLES, readFile });
-  const zip = await JSZip.loadAsync(bytes);
+  const pieces = [];
+  const write = (piece) => pieces.push(piece);
+  const { missing } = await exportAllData({ books, tables, readFile, write });
+  const zip = await JSZip.loadAsync(Buffer.concat(pieces));
   const text = (name) => zip.file(name).async('string');
 
   expect(Object.keys(zip.files)).toEqual(
@@ -37,4 +39,61 @@ test('the ZIP has every table and image, and names the image that could not be h
   expect(await text('invoice_lines.csv')).toContain(`"'=1+1",1.5,33.33,50.00`);
   expect(missing).toEqual(['Receipt of Mar 1, 2026 from ../Café']);
   expect(await text('missing-files.txt')).toBe(missing[0]);
+});
+
+const PHOTO_BYTES = 1_000_000;
+const photoBooks = makeBooks({
+  receipts: Array.from({ length: 20 }, (_, index) =>
+    makeRow('receipts', { image_key: `${index}` }),
+  ),
+});
+const photoOf = (key) => ({
+  bytes: new Uint8Array(PHOTO_BYTES).fill(Number(key)),
+  type: 'image/png',
+});
+
+test('photos are written as they are read, and never all held at once', async () => {
+  const pieces = [];
+  let unwritten = -20 * PHOTO_BYTES; // The first read of each only finds it.
+  let most = 0;
+  await exportAllData({
+    books: photoBooks,
+    tables,
+    async readFile(key) {
+      most = Math.max(most, (unwritten += PHOTO_BYTES));
+      return photoOf(key);
+    },
+    write(piece) {
+      pieces.push(piece);
+      unwritten -= piece.length;
+    },
+  });
+
+  expect(most).toBeLessThan(8 * PHOTO_BYTES);
+  const zip = await JSZip.loadAsync(Buffer.concat(pieces), { checkCRC32: true });
+  const last = await zip.file('receipts/unattached_20.png').async('nodebuffer');
+  expect(last.equals(photoOf('19').bytes)).toBe(true);
+});
+
+test('a full disk, a file that vanishes and too many bytes each end the export with an error', async () => {
+  const exportWith = (options) =>
+    exportAllData({
+      books: photoBooks,
+      tables,
+      readFile: async (key) => photoOf(key),
+      write() {},
+      ...options,
+    });
+  const fail = (message) => {
+    throw new Error(message);
+  };
+  let reads = 0;
+
+  await expect(exportWith({ write: () => fail('Disk full') })).rejects.toThrow('Disk full');
+  await expect(
+    exportWith({ readFile: async (key) => (++reads > 22 ? fail('Gone') : photoOf(key)) }),
+  ).rejects.toThrow('Gone');
+  await expect(
+    exportWith({ readFile: async () => ({ bytes: { length: 250e6 }, type: 'image/png' }) }),
+  ).rejects.toThrow('at most 4 GB');
 });

@@ -1,10 +1,9 @@
-import JSZip from 'jszip';
-
 import { toCsv } from '../documents';
-import type { Books } from '../model';
+import { sumOf, type Books } from '../model';
 import type { TaxTables } from '../tax-tables';
 import { sheetsOf } from './sheets';
-import { storedFiles } from './stored-files';
+import { storedFiles, type StoredFile } from './stored-files';
+import { writeZip, type ZipEntry } from './zip';
 
 export interface ExportProgress {
   stage: 'collecting' | 'packing';
@@ -12,55 +11,68 @@ export interface ExportProgress {
   share: number;
 }
 
-interface ExportSources {
+interface ExportOptions {
   books: Books;
   tables: TaxTables;
+  /** It is called twice for each file, so it should keep what it downloads. */
   readFile: (key: string) => Promise<{ bytes: Uint8Array; type: string }>;
+  /** Takes the ZIP, piece by piece. */
+  write: (bytes: Uint8Array) => void;
   onProgress?: (progress: ExportProgress) => void;
 }
 
 const PARALLEL_READS = 6;
+// A ZIP counts bytes in 32 bits and files in 16. This leaves room for the sheets.
+const MAX_BYTES = 4_000_000_000;
+const MAX_FILES = 65_000;
 
 /** Everything the user has, as a ZIP. A file that cannot be had is named, and stops nothing. */
-export async function exportAllData({ books, tables, readFile, onProgress }: ExportSources) {
-  const zip = new JSZip();
+export async function exportAllData(options: ExportOptions) {
+  const { books, tables, readFile, write, onProgress } = options;
   const files = storedFiles(books);
-  const paths = new Map<string, string>();
-  const waiting = [...files].reverse();
-  let done = 0;
-  let reported = '';
-
-  // Once for each percent is all that a bar can show.
-  function report(stage: ExportProgress['stage'], share: number) {
-    const step = `${stage} ${Math.floor(share * 100)}`;
-    if (step !== reported) onProgress?.({ stage, share });
-    reported = step;
+  const found = await collect(files, options);
+  if (found.length > MAX_FILES || sumOf(found, ({ size }) => size) > MAX_BYTES) {
+    throw new Error('One ZIP holds at most 4 GB and 65,000 files, and your files are more.');
   }
 
-  async function collect() {
-    for (let next = waiting.pop(); next; next = waiting.pop()) {
-      const file = await readFile(next.key).catch(() => null);
-      if (file) {
-        const path = `${next.stem}.${extensionOf(file.type)}`;
-        paths.set(next.key, path);
-        zip.file(path, file.bytes);
-      }
-      report('collecting', ++done / files.length);
-    }
-  }
-  await Promise.all(Array.from({ length: PARALLEL_READS }, collect));
-
-  // Only text is compressed: photos would not shrink.
-  for (const [name, cells] of sheetsOf(books, tables, paths)) {
-    zip.file(`${name}.csv`, toCsv(cells), { compression: 'DEFLATE' });
-  }
+  const paths = new Map(found.map(({ key, path }) => [key, path]));
   const missing = files.filter(({ key }) => !paths.has(key)).map((file) => file.description);
-  if (missing.length > 0) zip.file('missing-files.txt', missing.join('\r\n'));
+  const entries: ZipEntry[] = [
+    ...sheetsOf(books, tables, paths).map(([name, cells]) => ({
+      path: `${name}.csv`,
+      content: toCsv(cells),
+    })),
+    ...found.map(({ key, path }) => ({ path, content: async () => (await readFile(key)).bytes })),
+  ];
+  if (missing.length > 0)
+    entries.push({ path: 'missing-files.txt', content: missing.join('\r\n') });
 
-  const bytes = await zip.generateAsync({ type: 'uint8array' }, ({ percent }) =>
-    report('packing', percent / 100),
-  );
-  return { bytes, included: paths.size, missing };
+  await writeZip(entries, {
+    write,
+    onProgress: (share) => onProgress?.({ stage: 'packing', share }),
+  });
+  return { included: found.length, missing };
 }
 
-const extensionOf = (type: string) => /\/(\w+)/.exec(type.replace('jpeg', 'jpg'))?.[1] ?? 'bin';
+/** Finds out which files can be had, since the sheets name them. It holds on to none of them. */
+async function collect(files: readonly StoredFile[], { readFile, onProgress }: ExportOptions) {
+  const found: { key: string; path: string; size: number }[] = [];
+  const waiting = [...files].reverse();
+  // Once for each percent is all that a bar can show.
+  const step = Math.ceil(files.length / 100);
+  let done = 0;
+
+  async function readWaiting() {
+    for (let next = waiting.pop(); next; next = waiting.pop()) {
+      const { key, stem } = next;
+      const file = await readFile(key).catch(() => null);
+      if (file) found.push({ key, path: `${stem}.${extensionOf(file)}`, size: file.bytes.length });
+      if (++done % step === 0) onProgress?.({ stage: 'collecting', share: done / files.length });
+    }
+  }
+  await Promise.all(Array.from({ length: PARALLEL_READS }, readWaiting));
+  return found;
+}
+
+const extensionOf = ({ type }: { type: string }) =>
+  /\/(\w+)/.exec(type.replace('jpeg', 'jpg'))?.[1] ?? 'bin';

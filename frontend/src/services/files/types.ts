@@ -11,3 +11,9 @@ export interface PickedFile extends Omit<FileContent, 'bytes'> {
   size: number;
   read: () => Promise<Uint8Array>;
 }
+
+/** Shares a file that may be too large for memory, once `writeAll` has written each piece. */
+export type ShareAsWritten = <Result>(
+  file: Omit<FileContent, 'bytes'>,
+  writeAll: (write: (bytes: Uint8Array) => void) => Promise<Result>,
+) => Promise<Result>;

@@ -7,6 +7,7 @@ import { derivedId } from '@bookkeeping/core/model';
 import { LocalBooks, SyncEngine } from '@bookkeeping/core/sync';
 
 import { systemClock as clock } from '../clock';
+import { eraseTemporaryFiles } from '../files';
 import { MediaLibrary } from '../media-library';
 import { onReconnect } from '../network';
 import { eraseFileStore, openFileStore } from '../storage/file-store';
@@ -89,4 +90,5 @@ export async function openSession(saved: SavedSession, api: AxiosInstance): Prom
 export async function eraseLocalCopy(saved: SavedSession) {
   await eraseJournal(copyName(saved));
   await eraseFileStore(copyName(saved));
+  eraseTemporaryFiles();
 }

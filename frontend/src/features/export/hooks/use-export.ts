@@ -5,7 +5,7 @@ import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
 import { useToday } from '@/hooks/use-today';
 import { useMedia } from '@/providers/use-media';
 import { useOpenSession } from '@/providers/use-session';
-import { shareFile } from '@/services/files';
+import { shareAsWritten } from '@/services/files';
 import type { ExportProgress } from '@bookkeeping/core/export';
 import { TABLE_NAMES, type Books } from '@bookkeeping/core/model';
 
@@ -19,7 +19,6 @@ export function useExport() {
   const [progress, setProgress] = useState<ExportProgress | typeof SYNCING>();
 
   const { mutate, data, error } = useMutation({
-    networkMode: 'always',
     onMutate: () => setProgress(SYNCING),
     onSettled: () => setProgress(undefined),
     mutationFn: async () => {
@@ -29,13 +28,11 @@ export function useExport() {
         TABLE_NAMES.map((name) => [name, store.rows(name)]),
       ) as Books;
       const { exportAllData } = await import('@bookkeeping/core/export');
-      const { bytes, ...contents } = await exportAllData({
-        books,
-        tables,
-        readFile: media.read,
-        onProgress: setProgress,
-      });
-      await shareFile({ name: `bookkeeping-${today}.zip`, type: 'application/zip', bytes });
+      const contents = await shareAsWritten(
+        { name: `bookkeeping-${today}.zip`, type: 'application/zip' },
+        (write) =>
+          exportAllData({ books, tables, readFile: media.read, write, onProgress: setProgress }),
+      );
       return { ...contents, isCurrent };
     },
   });

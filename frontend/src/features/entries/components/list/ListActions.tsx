@@ -8,8 +8,6 @@ import { countEntries } from '../../hooks/use-delete-entries';
 import { useExportEntries } from '../../hooks/use-export-entries';
 import type { Listing } from '../../hooks/use-listing';
 
-const SHEET_CLOSE_MS = 300;
-
 interface ListActionsProps {
   listing: Listing;
   onAdd: () => void;
@@ -76,9 +74,11 @@ export function ListActions({ listing, onAdd, onSelect }: ListActionsProps) {
             {count > 0 &&
               item('checkbox-outline', 'Select entries', 'To recategorize or delete', onSelect)}
             {count > 0 &&
-              item('share-outline', 'Export as CSV', `The ${countEntries(count)} shown`, () =>
-                // iOS cannot open its share sheet above one that is closing.
-                setTimeout(exportEntries, SHEET_CLOSE_MS),
+              item(
+                'share-outline',
+                'Export as CSV',
+                `The ${countEntries(count)} shown`,
+                exportEntries,
               )}
             {item('pricetags-outline', 'Categories', 'Add, rename or archive', () =>
               router.push('/settings/categories'),
