@@ -1,19 +1,24 @@
-import type { TextElement, TextLine } from 'expo-mlkit-ocr';
+import { requireOptionalNativeModule } from 'expo';
+import type { RecognitionResult, TextElement, TextLine } from 'expo-mlkit-ocr';
 
 import type { TextFragment } from '@bookkeeping/core/receipts';
 
 import { ENGINE_FAILED, type RecognizeText } from './types';
 
+interface Engine {
+  recognizeText(uri: string): Promise<RecognitionResult>;
+}
+
 /** ML Kit on Android and Vision on iOS. Neither reports progress or confidence here. */
 export const recognizeText: RecognizeText = async ({ uri }) => {
-  try {
-    // Importing it throws where its native half is missing, as in Expo Go.
-    const engine = await import('expo-mlkit-ocr');
-    const { blocks } = await engine.recognizeText(uri);
-    return blocks.flatMap((block) => block.lines.map(toFragment));
-  } catch (cause) {
+  // Expo Go lacks it, and importing its package there is a fatal error that cannot be caught.
+  const engine = requireOptionalNativeModule<Engine>('ExpoMlkitOcr');
+  if (!engine) throw new Error('Expo Go has no text recognition.');
+
+  const { blocks } = await engine.recognizeText(uri).catch((cause) => {
     throw new Error(ENGINE_FAILED, { cause });
-  }
+  });
+  return blocks.flatMap((block) => block.lines.map(toFragment));
 };
 
 const centreOf = ({ boundingBox: box }: TextElement) => ({
