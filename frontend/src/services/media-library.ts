@@ -41,8 +41,7 @@ export class MediaLibrary {
   }
 
   /** Gives the file's key, which a row may hold at once, online or not. */
-  add = async (file: MediaFile): Promise<string> => {
-    const key = newId();
+  add = async (file: MediaFile, key = newId()): Promise<string> => {
     await this.files.write(key, file, { pending: true });
     await this.readQueue();
     this.wake();

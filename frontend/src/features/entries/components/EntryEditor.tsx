@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button, Column, Columns, Screen } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
+import type { NewPhoto } from '@/providers/use-new-photo';
 import { blankEntryValues, type EntryFormValues } from '@bookkeeping/core/books';
 import type { Entry } from '@bookkeeping/core/model';
 
@@ -17,6 +18,8 @@ interface EntryEditorProps {
   /** The entry to edit, as it was when the screen opened. Without it, the form adds one. */
   opened?: Entry;
   initial?: Partial<EntryFormValues>;
+  /** The photo of `initial`'s new receipt. */
+  scanned?: NewPhoto;
   /** Pre-filled fields that the user should check. */
   doubtful?: DoubtfulFields;
   /** Stands above the form until it is saved. */
@@ -30,6 +33,7 @@ export function EntryEditor({
   title,
   opened,
   initial,
+  scanned,
   doubtful = [],
   notice,
   onAddAnother,
@@ -39,7 +43,7 @@ export function EntryEditor({
     ...blankEntryValues(initial?.type ?? 'expense', today),
     ...initial,
   }));
-  const { form, saveThen, leave } = useEntryForm(values, opened);
+  const { form, newPhoto, saveThen, leave } = useEntryForm(values, opened, scanned);
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const close = () => leave('/entries');
   const saveAndClose = () => saveThen(close);
@@ -81,7 +85,7 @@ export function EntryEditor({
         </Column>
         <Column>
           <HowItCounts form={form} />
-          <ReceiptCard form={form} />
+          <ReceiptCard form={form} {...newPhoto} />
           {opened && <EntryActions entry={opened} onDeleted={close} />}
         </Column>
       </Columns>

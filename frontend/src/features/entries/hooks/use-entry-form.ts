@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
+import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
 import {
@@ -17,30 +18,32 @@ import type { Entry } from '@bookkeeping/core/model';
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, CheckedEntryForm>;
 
 /** The entry form's state, its guard against losing what was typed, and its save. */
-export function useEntryForm(values: EntryFormValues, opened?: Entry) {
+export function useEntryForm(values: EntryFormValues, opened?: Entry, scanned?: NewPhoto) {
   const store = useBooksStore();
   const save = useSave();
+  const newPhoto = useNewPhoto(scanned);
   const form: EntryForm = useSchemaForm(entryFormSchema, values);
   const leave = useLeaveGuard(form.formState.isDirty || values.new_receipt !== null);
   // A second press must not add the entry twice, also while the screen is on its way out.
   const isTaken = useRef(false);
 
+  function saveEntry(checked: CheckedEntryForm) {
+    const books = {
+      entries: store.rows('entries'),
+      clients: store.rows('clients'),
+      receipts: store.rows('receipts'),
+    };
+    const changes = entryChanges(checked, { books, opened, now: nowInstant(), newId });
+    return save(changes, checked.type === 'income' ? 'Income saved' : 'Expense saved');
+  }
+
   const saveThen = (onSaved: (saved: CheckedEntryForm) => void) =>
     form.handleSubmit(async (checked) => {
       if (isTaken.current) return;
       isTaken.current = true;
-      const books = {
-        entries: store.rows('entries'),
-        clients: store.rows('clients'),
-        receipts: store.rows('receipts'),
-      };
-      const changes = entryChanges(checked, { books, opened, now: nowInstant(), newId });
-      isTaken.current = await save(
-        changes,
-        checked.type === 'income' ? 'Income saved' : 'Expense saved',
-      );
+      isTaken.current = (await newPhoto.store()) && (await saveEntry(checked));
       if (isTaken.current) onSaved(checked);
     })();
 
-  return { form, saveThen, leave };
+  return { form, newPhoto, saveThen, leave };
 }

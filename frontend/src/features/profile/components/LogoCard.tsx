@@ -3,35 +3,32 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, Icon, Text, useFeedback } from '@/components/ui';
-import { useMedia, useMediaPending, useMediaUri } from '@/providers/use-media';
+import { useMediaPending, useMediaUri } from '@/providers/use-media';
+import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { pickPhoto } from '@/services/files';
 import { scaleLogo } from '@/services/images';
 
-export function LogoCard({
-  logoKey,
-  onChange,
-}: {
+interface LogoCardProps {
   logoKey: string | null;
-  onChange: (key: string | null) => void;
-}) {
-  const media = useMedia();
-  const uri = useMediaUri(logoKey);
+  /** The logo that was chosen and is not saved yet. */
+  chosen: NewPhoto | undefined;
+  /** Gets nothing when the logo is removed. */
+  onChange: (logo?: NewPhoto) => void;
+}
+
+export function LogoCard({ logoKey, chosen, onChange }: LogoCardProps) {
+  const savedUri = useMediaUri(chosen ? null : logoKey);
+  const uri = chosen?.uri ?? savedUri;
   const pending = useMediaPending(logoKey);
   const { toastError } = useFeedback();
 
-  const upload = useMutation({
-    networkMode: 'always',
+  const choose = useMutation({
     onError: toastError,
-    async mutationFn(source: string) {
-      const { bytes, type } = await scaleLogo(source);
-      onChange(await media.add({ bytes, type }));
+    async mutationFn() {
+      const picked = await pickPhoto();
+      if (picked) onChange(withKey(await scaleLogo(picked.uri)));
     },
   });
-
-  async function chooseLogo() {
-    const photo = await pickPhoto();
-    if (photo) upload.mutate(photo.uri);
-  }
 
   return (
     <Card>
@@ -56,12 +53,10 @@ export function LogoCard({
               label={logoKey ? 'Change logo' : 'Add a logo'}
               variant="tinted"
               small
-              busy={upload.isPending}
-              onPress={chooseLogo}
+              busy={choose.isPending}
+              onPress={choose.mutate}
             />
-            {logoKey && (
-              <Button label="Remove" variant="plain" small onPress={() => onChange(null)} />
-            )}
+            {logoKey && <Button label="Remove" variant="plain" small onPress={() => onChange()} />}
           </View>
         </View>
       </View>

@@ -4,6 +4,7 @@ import { useLeaveGuard, useSchemaForm } from '@/components/form';
 import { Button, Card, Screen } from '@/components/ui';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
+import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
 import { deviceTimeZone } from '@/services/clock';
 import { profileChanges } from '@bookkeeping/core/tax';
 
@@ -14,6 +15,7 @@ import { profileForm } from '../profile-form';
 export function ProfileScreen() {
   const [opened] = useState(useProfile());
   const [logoKey, setLogoKey] = useState(opened.logo_key);
+  const newLogo = useNewPhoto();
   const books = useBooks('entries', 'tax_years');
   const save = useSave();
   const form = useSchemaForm(profileForm, {
@@ -25,9 +27,15 @@ export function ProfileScreen() {
   const leave = useLeaveGuard(form.formState.isDirty || logoKey !== opened.logo_key);
 
   const submit = form.handleSubmit(async (values) => {
+    if (!(await newLogo.store())) return;
     const edited = { ...opened, ...values, logo_key: logoKey, time_zone: deviceTimeZone() };
     if (await save(profileChanges(books, opened, edited), 'Profile saved')) leave('/settings');
   });
+
+  function changeLogo(logo?: NewPhoto) {
+    newLogo.setPhoto(logo);
+    setLogoKey(logo?.key ?? null);
+  }
 
   return (
     <Screen
@@ -40,7 +48,7 @@ export function ProfileScreen() {
       <Card form>
         <ProfileFields form={form} onSubmit={submit} />
       </Card>
-      <LogoCard logoKey={logoKey} onChange={setLogoKey} />
+      <LogoCard logoKey={logoKey} chosen={newLogo.photo} onChange={changeLogo} />
       <Button label="Save" busy={form.formState.isSubmitting} onPress={submit} />
     </Screen>
   );

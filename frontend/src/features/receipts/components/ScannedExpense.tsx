@@ -9,14 +9,14 @@ import { scannedEntry } from '@bookkeeping/core/receipts';
 import type { Scanned } from '../hooks/use-scan';
 
 export function ScannedExpense({
-  imageKey,
+  photo,
   receipt,
   failure,
   onRetake,
 }: Scanned & { onRetake: () => void }) {
   const books = useBooks('entries', 'clients', 'categories');
   const [{ values, doubtful }] = useState(() =>
-    scannedEntry(receipt, { id: newId(), image_key: imageKey }, books),
+    scannedEntry(receipt, { id: newId(), image_key: photo.key }, books),
   );
 
   const notice = receipt.fields ? (
@@ -33,6 +33,12 @@ export function ScannedExpense({
     />
   );
   return (
-    <EntryEditor title="Scanned expense" initial={values} doubtful={doubtful} notice={notice} />
+    <EntryEditor
+      title="Scanned expense"
+      initial={values}
+      scanned={photo}
+      doubtful={doubtful}
+      notice={notice}
+    />
   );
 }

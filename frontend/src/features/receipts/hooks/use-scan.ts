@@ -2,14 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
-import { useMedia } from '@/providers/use-media';
+import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { scalePhoto } from '@/services/images';
 import { recognizeText } from '@/services/text-recognition';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';
 
 export interface Scanned {
-  imageKey: string;
+  photo: NewPhoto;
   receipt: ParsedReceipt;
   /** Why recognition did not run. */
   failure?: string;
@@ -24,14 +24,13 @@ type ScanState =
 export function useScan() {
   const [state, setState] = useState<ScanState>({ step: 'choosing' });
   const reading = useRef<AbortController>(undefined);
-  const media = useMedia();
   const today = useToday();
   const { toastError } = useFeedback();
 
   useEffect(() => () => reading.current?.abort(), []);
 
   async function read(source: string, signal: AbortSignal) {
-    const photo = await scalePhoto(source);
+    const photo = withKey(await scalePhoto(source));
     const onProgress = (progress?: RecognitionProgress) =>
       setState({ step: 'reading', uri: photo.uri, progress });
     onProgress();
@@ -40,8 +39,7 @@ export function useScan() {
       (error: Error) => ({ fragments: [], failure: error.message }),
     );
     if (signal.aborted) return;
-    const imageKey = await media.add({ bytes: photo.bytes, type: photo.type });
-    setState({ step: 'confirming', imageKey, receipt: parseReceipt(fragments, today), failure });
+    setState({ step: 'confirming', photo, receipt: parseReceipt(fragments, today), failure });
   }
 
   /** `getPhoto` gives an address, or nothing when the user cancels. */

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { Badge, Button, Card, CardHead, Text, useFeedback } from '@/components/ui';
 import { useRow } from '@/hooks/use-books';
-import { useMedia, useMediaPending } from '@/providers/use-media';
+import { useMediaPending, useMediaUri } from '@/providers/use-media';
+import { withKey, type NewPhotoState } from '@/providers/use-new-photo';
 import { pickPhoto } from '@/services/files';
 import { newId } from '@/services/ids';
 import { scalePhoto } from '@/services/images';
@@ -14,25 +15,27 @@ import type { EntryForm } from '../../hooks/use-entry-form';
 
 const EDITED = { shouldDirty: true };
 
-export function ReceiptCard({ form: { control, setValue } }: { form: EntryForm }) {
-  const [savedId, added] = useWatch({ control, name: ['receipt_id', 'new_receipt'] });
-  const saved = useRow('receipts', savedId);
-  const imageKey = (added ?? saved)?.image_key;
-  const isPending = useMediaPending(imageKey);
-  const media = useMedia();
+export function ReceiptCard({ form, photo, setPhoto }: { form: EntryForm } & NewPhotoState) {
+  const { control, setValue } = form;
+  const savedId = useWatch({ control, name: 'receipt_id' });
+  const savedKey = useRow('receipts', savedId)?.image_key;
+  const savedUri = useMediaUri(savedKey);
+  const isPending = useMediaPending(savedKey) && !photo;
   const { toastError } = useFeedback();
   const [isAdding, setAdding] = useState(false);
-  const hasReceipt = Boolean(added ?? savedId);
+  const hasReceipt = Boolean(photo ?? savedId);
 
   async function attach() {
     const picked = await pickPhoto();
     if (!picked) return;
     setAdding(true);
-    const image_key = await media.add(await scalePhoto(picked.uri));
-    setValue('new_receipt', { id: newId(), image_key }, EDITED);
+    const added = withKey(await scalePhoto(picked.uri));
+    setPhoto(added);
+    setValue('new_receipt', { id: newId(), image_key: added.key }, EDITED);
   }
 
   function remove() {
+    setPhoto(undefined);
     setValue('new_receipt', null, EDITED);
     setValue('receipt_id', null, EDITED);
   }
@@ -46,7 +49,7 @@ export function ReceiptCard({ form: { control, setValue } }: { form: EntryForm }
         trailing={isPending && <Badge label="Pending" icon="cloud-upload-outline" />}
       />
       {hasReceipt ? (
-        <ReceiptPhoto imageKey={imageKey} />
+        <ReceiptPhoto uri={photo?.uri ?? savedUri} />
       ) : (
         <Text color="muted">Keep the proof with the entry, for tax time.</Text>
       )}

@@ -2,11 +2,9 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 
 import { Sheet, Text, Touchable } from '@/components/ui';
-import { useMediaUri } from '@/providers/use-media';
 
 /** A preview that opens at full width, where a long receipt scrolls. */
-export function ReceiptPhoto({ imageKey }: { imageKey: string | undefined }) {
-  const uri = useMediaUri(imageKey);
+export function ReceiptPhoto({ uri }: { uri: string | undefined }) {
   const [aspectRatio, setAspectRatio] = useState(3 / 4);
   const [isOpen, setOpen] = useState(false);
   if (!uri) return <Text color="muted">The photo has not reached this device yet.</Text>;
