@@ -1,61 +1,32 @@
 import JSZip from 'jszip';
 
-import { choose, device, openApp, press, screen, see, setOnline, visit, waitFor } from './support';
+import {
+  choose,
+  confirm,
+  device,
+  openApp,
+  press,
+  screen,
+  see,
+  setOnline,
+  signIn,
+  visit,
+  waitFor,
+} from './support';
 
 const PHOTO = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, ...Buffer.from('JFIF\0')]);
-const mockCamera = { granted: true, photo: PHOTO };
+const PRINT = 'Paper Depot|03/12/2026|Toner 45.00|Subtotal 45.00|Tax 3.60|Total 48.60|Visa 48.60';
+const PHOTO_IN_ZIP = 'receipts/2026-03-12-paper-depot.jpg';
 
-jest.mock('expo-camera', () => {
-  const { useEffect, useImperativeHandle } = jest.requireActual('react');
-  const { File, Paths } = jest.requireActual('expo-file-system');
-  async function takePictureAsync() {
-    const file = new File(Paths.cache, 'photo.jpg');
-    file.write(mockCamera.photo);
-    return { uri: file.uri };
-  }
-  function CameraView({ ref, onCameraReady }) {
-    useImperativeHandle(ref, () => ({ takePictureAsync }));
-    useEffect(() => void onCameraReady(), [onCameraReady]);
-    return null;
-  }
-  return { CameraView, useCameraPermissions: () => [{ granted: mockCamera.granted }] };
-});
-
-jest.mock('expo-image-manipulator', () => {
-  function manipulate(source) {
-    const uri = source.uri ?? source;
-    const image = {
-      uri,
-      width: 3000,
-      height: 4000,
-      release() {},
-      saveAsync: async () => ({ uri }),
-    };
-    const context = { release() {}, resize: () => context, renderAsync: async () => image };
-    return context;
-  }
-  return { ImageManipulator: { manipulate }, SaveFormat: {} };
-});
-
-jest.mock('expo-mlkit-ocr', () => {
-  const lines = [
-    'Paper Depot',
-    '03/12/2026',
-    'Toner 45.00',
-    'Subtotal 45.00',
-    'Tax 3.60',
-    'Total 48.60',
-    'Visa 48.60',
-  ].map((text, row) => ({
-    text,
-    boundingBox: { x: 0, y: row * 40, width: 300, height: 30 },
-    elements: [],
-  }));
-  return { recognizeText: async () => ({ blocks: [{ lines }] }) };
-});
+const lines = PRINT.split('|').map((text, row) => ({
+  text,
+  boundingBox: { x: 0, y: row * 40, width: 300, height: 30 },
+  elements: [],
+}));
 
 beforeEach(() => {
-  mockCamera.granted = true;
+  device.inViewfinder = PHOTO;
+  globalThis.expo.modules.ExpoMlkitOcr = { recognizeText: async () => ({ blocks: [{ lines }] }) };
 });
 
 async function scanAndSave() {
@@ -86,7 +57,7 @@ test('acceptance check 4: Receipt scan', async () => {
 });
 
 test('acceptance check 5: Camera refused', async () => {
-  mockCamera.granted = false;
+  device.cameraAllowed = false;
   await openApp({ path: '/scan' });
   await see('Camera access is off');
   await see('Enter manually');
@@ -94,6 +65,19 @@ test('acceptance check 5: Camera refused', async () => {
   device.fileToPick = { name: 'receipt.jpg', mimeType: 'image/jpeg', bytes: PHOTO };
   await press('Choose from library');
   expect(await screen.findByDisplayValue('48.60')).toBeTruthy();
+});
+
+test('in Expo Go a scan ends in manual entry, and a discarded photo is not kept', async () => {
+  delete globalThis.expo.modules.ExpoMlkitOcr;
+  await openApp({ path: '/scan' });
+  await press('Take photo');
+  await see(/Expo Go has no text recognition/);
+  await screen.findByRole('button', { name: 'View receipt' });
+
+  await press('Back');
+  await confirm('Discard');
+  await see('Add your first entry');
+  expect(device.filesIn('documents')).not.toContainEqual(PHOTO);
 });
 
 test('acceptance check 12: Export', async () => {
@@ -111,7 +95,27 @@ test('acceptance check 12: Export', async () => {
   expect(Object.keys(zip.files)).toEqual(
     expect.arrayContaining(sheets.split(' ').map((name) => `${name}.csv`)),
   );
-  expect([...(await zip.file('receipts/2026-03-12-paper-depot.jpg').async('uint8array'))]).toEqual([
-    ...PHOTO,
-  ]);
+  expect(await zip.file(PHOTO_IN_ZIP).async('nodebuffer')).toEqual(PHOTO);
+});
+
+test('signing out leaves no photo behind, and an export has what only the server holds', async () => {
+  const owner = await openApp({ path: '/scan' });
+  await scanAndSave();
+  await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(1));
+  await screen.findByRole('button', { name: 'Sync status: Synced' });
+  expect(device.filesIn('documents')).toContainEqual(PHOTO);
+
+  visit('/settings');
+  await press('Sign out');
+  await signIn(owner);
+  await screen.findByRole('tab', { name: 'Home' });
+  expect([...device.filesIn('documents'), ...device.filesIn('cache')]).not.toContainEqual(PHOTO);
+
+  await owner.save({ entries: [{ vendor: 'From the laptop' }] });
+  visit('/settings/export');
+  await press('Export all data');
+  await see('Your export is ready');
+  const zip = await JSZip.loadAsync(device.shared[0].bytes);
+  expect(await zip.file('entries.csv').async('string')).toContain('From the laptop');
+  expect(await zip.file(PHOTO_IN_ZIP).async('nodebuffer')).toEqual(PHOTO);
 });

@@ -1,4 +1,5 @@
 // The part of expo-file-system that the app uses, on a real folder.
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -31,12 +32,21 @@ export class File extends Location {
     return fs.statSync(this.path).size;
   }
 
-  create({ overwrite } = {}) {
+  create({ overwrite, intermediates } = {}) {
+    if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
   write(content) {
     fs.writeFileSync(this.path, content);
+  }
+
+  open() {
+    const descriptor = fs.openSync(this.path, 'r+');
+    return {
+      writeBytes: (bytes) => void fs.writeSync(descriptor, bytes),
+      close: () => fs.closeSync(descriptor),
+    };
   }
 
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
@@ -50,3 +60,11 @@ export const Paths = {
     return new Directory(device.folder('documents'));
   },
 };
+
+/** Expo's modules hand over a copy, under a name of their own, in a folder of the cache. */
+export function cacheFile(folder, content) {
+  const file = new File(Paths.cache, folder, randomUUID());
+  file.create({ intermediates: true });
+  file.write(content);
+  return file;
+}

@@ -1,5 +1,8 @@
+// expo-secure-store's native half, so that its own checks of keys and values run.
 import { device } from '../device';
 
-export const getItemAsync = async (key) => device.keychain.get(key) ?? null;
-export const setItemAsync = async (key, value) => void device.keychain.set(key, value);
-export const deleteItemAsync = async (key) => void device.keychain.delete(key);
+export default {
+  getValueWithKeyAsync: async (key) => device.keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => void device.keychain.set(key, value),
+  deleteValueWithKeyAsync: async (key) => void device.keychain.delete(key),
+};

@@ -30,15 +30,22 @@ class NativeStatement {
   finalizeAsync = async () => {};
 }
 
+const open = new Set<NativeDatabase>();
+
 class NativeDatabase {
   constructor(file) {
     this.database = new Database(file);
+    open.add(this);
   }
 
   initAsync = async () => {};
   execAsync = async (source) => void this.database.exec(source);
-  closeAsync = async () => void this.database.close();
   isInTransactionAsync = async () => this.database.inTransaction;
+
+  async closeAsync() {
+    this.database.close();
+    open.delete(this);
+  }
 
   async prepareAsync(target, source) {
     target.statement = this.database.prepare(source);
@@ -50,5 +57,10 @@ export default {
   NativeStatement,
   defaultDatabaseDirectory: device.folder('SQLite'),
   ensureDatabasePathExistsAsync: async (file) => mkdirSync(path.dirname(file), { recursive: true }),
-  deleteDatabaseAsync: async (file) => rmSync(file),
+  async deleteDatabaseAsync(file) {
+    if ([...open].some(({ database }) => database.name === file)) {
+      throw new Error(`Unable to delete ${file}, which is open`);
+    }
+    rmSync(file);
+  },
 };
