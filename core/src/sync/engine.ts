@@ -52,6 +52,7 @@ export class SyncEngine {
   private lastStatus: SyncStatus | undefined;
   private cancelRetry: (() => void) | undefined;
   private isStarted = false;
+  private isInForeground = false;
   private interruptions = 0;
 
   constructor(private readonly options: EngineOptions) {
@@ -63,15 +64,21 @@ export class SyncEngine {
 
   /** Call at launch and on return to the foreground. */
   start(): void {
-    this.isStarted = true;
+    this.isStarted = this.isInForeground = true;
     void this.sync();
+  }
+
+  /** Call on going to the background. Saves still go up, but no call is held open for news. */
+  stopListening(): void {
+    this.isInForeground = false;
+    this.interruptListening();
   }
 
   /** Starts nothing more. Resolves when the round that is under way has ended. */
   stop(): Promise<void> {
     this.isStarted = false;
     this.cancelRetry?.();
-    this.interruptListening();
+    this.stopListening();
     return this.inTurn(async () => {});
   }
 
@@ -151,7 +158,7 @@ export class SyncEngine {
   private async listen(): Promise<void> {
     if (this.isListening) return;
     this.isListening = true;
-    while (this.isStarted && !this.failure) {
+    while (this.isInForeground && !this.failure) {
       const { interruptions } = this;
       try {
         const takeIn = await this.exchange.listen(LISTEN_SECONDS);

@@ -14,7 +14,6 @@ import type { PullResponse, PushRequest, PushResponse, PushResult, ServerAnswer 
 
 const BATCH_ROWS = 5_000;
 const CLOCK_TOLERANCE_MS = 1_000;
-const TOO_LARGE = 413;
 
 export interface ExchangeOptions {
   transport: SyncTransport;
@@ -27,6 +26,8 @@ export interface ExchangeOptions {
 type Timed<Answer> = Answer & { clockOffsetMs: number };
 
 const earlier = (a: string | null, b: string | null) => (a && b ? (a < b ? a : b) : null);
+
+const isTooLarge = (error: unknown) => error instanceof TransportError && error.status === 413;
 
 const tooLarge = ({ table, row }: Outgoing): PushResult => ({
   table,
@@ -74,7 +75,7 @@ export class Exchange {
         });
       }
     } catch (error) {
-      if (!(error instanceof TransportError && error.status === TOO_LARGE)) throw error;
+      if (!isTooLarge(error)) throw error;
       if (batch.length === 1) {
         await this.journal.update((state) => planResults(state, changes, batch.map(tooLarge)));
       }
@@ -126,10 +127,17 @@ export class Exchange {
     const rows = confirmedRows(this.journal.state);
     const rejected: PushResult[] = [];
     while (rows.length > 0) {
-      const batch = rows.splice(0, this.batchRows);
-      const answer = await this.send({ changes: toChanges(batch), refill: true }, batch.length);
-      if (answer.epoch !== epoch) return;
-      rejected.push(...answer.results.filter(({ status }) => status === 'rejected'));
+      const batch = rows.slice(0, this.batchRows);
+      try {
+        const answer = await this.send({ changes: toChanges(batch), refill: true }, batch.length);
+        if (answer.epoch !== epoch) return;
+        rejected.push(...answer.results.filter(({ status }) => status === 'rejected'));
+      } catch (error) {
+        if (!isTooLarge(error)) throw error;
+        if (batch.length > 1) continue;
+        rejected.push(...batch.map(tooLarge));
+      }
+      rows.splice(0, batch.length);
     }
     await this.options.onRefill?.();
     await this.journal.update((state) => {

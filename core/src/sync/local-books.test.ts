@@ -142,6 +142,16 @@ test('a started device hears of a save on another with no timer', async () => {
   for (const { engine } of [phone, web]) await engine.stop();
 });
 
+test('in the background a save still goes up, and no call is held open', async () => {
+  const { books, engine } = await openDevice(transport);
+  engine.start();
+  engine.stopListening();
+  await books.save({ entries: [makeRow('entries')] });
+  await vi.waitFor(() => expect(engine.status()).toMatchObject({ state: 'synced', pending: 0 }));
+  expect(transport.pull.mock.calls.filter(([{ wait }]) => wait)).toEqual([]);
+  await engine.stop();
+});
+
 test('failures back off up to a minute, and a reconnect ends the wait', async () => {
   const clock = new ManualClock();
   const { engine } = await openDevice(transport, { clock, random: () => 0.5 });
@@ -173,4 +183,19 @@ test('a row too large for the server needs attention, and the others go up', asy
   await engine.sync();
   expect(books.rejected()).toMatchObject([{ row: { note: 'Huge' } }]);
   expect((await server.pull()).changes.entries).toHaveLength(3);
+});
+
+test('a refill gets through a proxy that takes only small requests', async () => {
+  const { books, engine } = await openDevice(transport);
+  await books.save({ entries: Array.from({ length: 200 }, () => makeRow('entries')) });
+  await engine.sync();
+
+  server = new StandInServer({ userId: 'user', clock: new ManualClock(), epoch: 'restored' });
+  transport.push.mockImplementation(async (request) => {
+    if (JSON.stringify(request).length > 10_000) throw new TransportError('Too large', 413);
+    return server.push(request);
+  });
+  await engine.sync();
+  expect(engine.status()).toMatchObject({ state: 'synced', rejected: 0 });
+  expect((await server.pull()).changes.entries).toHaveLength(200);
 });

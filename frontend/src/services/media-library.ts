@@ -90,7 +90,8 @@ export class MediaLibrary {
       if (this.isClosed || this.queue.length === 0) return;
       // Whatever went wrong, the file is still queued, and that is what schedules the retry.
       await this.lock(() => this.uploadQueued()).catch(() => {});
-      if (this.isClosed || this.queue.length === 0) this.failures = 0;
+      // A refused file waits for the next wake, so that it does not use up a data plan.
+      if (this.isClosed || this.queue.every(({ refusal }) => refusal)) this.failures = 0;
       else this.retry = setTimeout(() => this.wake(), retryDelayMs(++this.failures, Math.random));
     });
   }

@@ -39,13 +39,15 @@ function keepInStep(server: string, engine: SyncEngine, media: MediaLibrary) {
   };
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') resume();
-    if (state === 'background') void engine.stop();
+    if (state === 'background') engine.stopListening();
   });
   const stopWatching = onReconnect(server, () => {
     engine.wake();
     media.wake();
   });
   resume();
+  // A browser has few connections to one server, and hidden tabs must not hold them all.
+  if (AppState.currentState === 'background') engine.stopListening();
 
   return () => {
     appState.remove();
