@@ -9,7 +9,7 @@ import { createSyncTransport } from '@/api/sync-transport';
 import { newId } from '@/services/ids';
 import { MediaLibrary } from '@/services/media-library';
 import { createStandIn } from '@/services/stand-in';
-import { TEST_USER } from '@/services/stand-in/routes';
+import { TEST_USER } from '@/services/stand-in/account-routes';
 import { openFileStore } from '@/services/storage/file-store';
 import { makeRow } from '@bookkeeping/core/testing';
 
@@ -53,6 +53,17 @@ describe.each([
       status: 401,
       message: 'Wrong email or code',
     });
+  });
+
+  test('changes the password, given the current one', async () => {
+    const { auth, api, email } = await start();
+    const password = 'a better password';
+    const change = (current_password) =>
+      api.put('/account/password', { current_password, password });
+    await expect(change('a guess')).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
+    await change(TEST_USER.password);
+    await expect(auth.signIn({ ...TEST_USER, email })).rejects.toMatchObject({ status: 401 });
+    await expect(auth.signIn({ email, password })).resolves.toHaveProperty('access_token');
   });
 
   test('answers calls made with an expired token after one shared refresh', async () => {
