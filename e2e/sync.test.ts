@@ -1,51 +1,41 @@
 import { createOwner } from '@bookkeeping/backend/owner';
 
 import {
+  addExpense,
+  addLogo,
   button,
-  choose,
   confirm,
   expect,
   field,
+  fillExpense,
   goOffline,
+  logoOf,
   openSection,
   signIn,
+  spoilAmounts,
   storedForOffline,
+  syncStatus,
   test,
   text,
+  vendorsOf,
 } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
-const status = (page, label) => button(page, `Sync status: ${label}`).first();
-const vendorsOf = async (owner) => (await owner.stored('entries')).map(({ vendor }) => vendor);
-
-async function addExpense(page, vendor) {
-  await page.goto('/entries/new?type=expense');
-  await field(page, 'Amount').fill('42.50');
-  await field(page, 'Vendor').fill(vendor);
-  await choose(page, 'Category', /^Office/);
-  await button(page, 'Save').click();
-}
-
-async function addAndSee(page, vendor) {
-  await addExpense(page, vendor);
-  await expect(text(page, vendor)).toBeVisible();
-}
-
 test('acceptance check 11: Offline sync', async ({ page, context, openApp }) => {
   const owner = await openApp();
   await goOffline(page);
-  await addAndSee(page, 'Paper Depot');
+  await addExpense(page, 'Paper Depot');
 
   const cold = await page.reload();
   expect(cold.fromServiceWorker()).toBe(true);
   await expect(text(page, 'Paper Depot')).toBeVisible();
   await expect(text(page, 'Pending')).toBeVisible();
-  await expect(status(page, 'Offline · 1 pending')).toBeVisible();
+  await expect(syncStatus(page, 'Offline · 1 pending')).toBeVisible();
   expect(await vendorsOf(owner)).toEqual([]);
 
   await context.setOffline(false);
-  await expect(status(page, 'Synced')).toBeVisible();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
   await expect(text(page, 'Pending')).toHaveCount(0);
   expect(await vendorsOf(owner)).toEqual(['Paper Depot']);
 });
@@ -77,9 +67,9 @@ test('two tabs stay in step offline, send each row once, and sign out together',
   const owner = await openApp({ path: '/entries' });
   await goOffline(page);
   const second = await context.newPage();
-  await addAndSee(second, 'Second tab');
+  await addExpense(second, 'Second tab');
   await expect(text(page, 'Second tab')).toBeVisible();
-  await addAndSee(page, 'First tab');
+  await addExpense(page, 'First tab');
   await expect(text(second, 'First tab')).toBeVisible();
 
   await openSection(page, 'Settings');
@@ -88,8 +78,8 @@ test('two tabs stay in step offline, send each row once, and sign out together',
   await confirm(page, 'Stay signed in');
 
   await context.setOffline(false);
-  await expect(status(page, 'Synced')).toBeVisible();
-  expect((await vendorsOf(owner)).sort()).toEqual(['First tab', 'Second tab']);
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await vendorsOf(owner)).toEqual(['First tab', 'Second tab']);
 
   await button(page, 'Sign out').click();
   await expect(text(second, 'Welcome back')).toBeVisible();
@@ -106,18 +96,18 @@ test('a conflict shows both versions, and the one that lost can be kept', async 
   await page.goto(`/entries/${entry.id}`);
   await field(page, 'Amount').fill('50');
   await button(page, 'Save').click();
-  await expect(status(page, 'Offline · 1 pending')).toBeVisible();
+  await expect(syncStatus(page, 'Offline · 1 pending')).toBeVisible();
   await owner.save({ entries: [{ ...entry, amount_cents: 6000, rev: 'other', revs: ['first'] }] });
 
   await context.setOffline(false);
-  await status(page, 'Needs attention').click();
+  await syncStatus(page, 'Needs attention').click();
   await button(page, /Compare the two versions/).click();
   await expect(text(page, 'Differs')).toHaveCount(1);
   await expect(text(page, '$50.00')).toBeVisible();
   await expect(text(page, '$60.00')).toBeVisible();
 
   await button(page, 'Keep other').click();
-  await expect(status(page, 'Synced')).toBeVisible();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
   expect(await owner.stored('entries')).toMatchObject([{ amount_cents: 6000 }]);
   expect(await owner.stored('conflicts')).toEqual([]);
 });
@@ -130,14 +120,9 @@ test('unsent rows and files outlive a forced sign-out, unseen by another user', 
 }) => {
   const owner = await openApp();
   await goOffline(page);
-  await addAndSee(page, 'Paper Depot');
-  await page.goto('/settings/profile');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a logo').click();
-  await (await chooser).setFiles('frontend/assets/icon.png');
-  await expect(text(page, 'Upload pending')).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(status(page, 'Offline · 3 pending')).toBeVisible();
+  await addExpense(page, 'Paper Depot');
+  await addLogo(page);
+  await expect(syncStatus(page, 'Offline · 3 pending')).toBeVisible();
 
   const { password } = owner;
   await owner.call('put', '/account/password', { current_password: password, password });
@@ -146,17 +131,16 @@ test('unsent rows and files outlive a forced sign-out, unseen by another user', 
 
   const stranger = await createOwner(backend.url);
   await signIn(page, stranger);
-  await expect(status(page, 'Synced')).toBeVisible();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
   await expect(text(page, 'Add your first entry')).toBeVisible();
   expect(await vendorsOf(stranger)).toEqual([]);
   await openSection(page, 'Settings');
   await button(page, 'Sign out').click();
 
   await signIn(page, owner);
-  await expect(status(page, 'Synced')).toBeVisible();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
   expect(await vendorsOf(owner)).toEqual(['Paper Depot']);
-  const [{ logo_key }] = await owner.stored('profiles');
-  expect(String(await owner.call('get', `/media/${logo_key}`))).toContain('PNG');
+  expect(await logoOf(owner)).toContain('PNG');
 });
 
 test('when storage is full, Save says so and keeps the form', async ({
@@ -173,7 +157,8 @@ test('when storage is full, Save says so and keeps the form', async ({
       throw new DOMException('', 'QuotaExceededError');
     };
   });
-  await addExpense(page, 'Paper Depot');
+  await fillExpense(page, 'Paper Depot');
+  await button(page, 'Save').click();
   await expect(text(page, /storage is full/)).toBeVisible();
   await expect(field(page, 'Vendor')).toHaveValue('Paper Depot');
 
@@ -184,15 +169,10 @@ test('when storage is full, Save says so and keeps the form', async ({
 
 test('a refused row waits with its reason, to be fixed or discarded', async ({ page, openApp }) => {
   const owner = await openApp();
-  // The form would stop a bad amount, so this one is spoiled on its way to the server.
-  await page
-    .context()
-    .route('**/sync', (route) =>
-      route.continue({ postData: route.request().postData()?.replaceAll(':4250,', ':0,') }),
-    );
-  await addAndSee(page, 'Paper Depot');
-  await addAndSee(page, 'Ink Shop');
-  await status(page, 'Needs attention').click();
+  await spoilAmounts(page);
+  await addExpense(page, 'Paper Depot');
+  await addExpense(page, 'Ink Shop');
+  await syncStatus(page, 'Needs attention').click();
   await expect(text(page, 'Amount: Must be more than $0')).toHaveCount(2);
 
   await button(page, /^Discard Ink Shop/).click();
@@ -200,8 +180,26 @@ test('a refused row waits with its reason, to be fixed or discarded', async ({ p
   await button(page, /^Fix Paper Depot/).click();
   await field(page, 'Amount').fill('45');
   await button(page, 'Save').click();
-  await expect(status(page, 'Synced')).toBeVisible();
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
   expect(await owner.stored('entries')).toMatchObject([
     { vendor: 'Paper Depot', amount_cents: 4500 },
   ]);
+});
+
+test('a first download shows its progress, and goes on after a failure', async ({
+  page,
+  backend,
+}) => {
+  const owner = await createOwner(backend.url, { rows: { entries: Array(2_000).fill({}) } });
+  await owner.save({ entries: Array(500).fill({ vendor: 'Last page' }) });
+  await page.context().route(/since=/, (route) => route.abort());
+  await page.goto('/entries');
+  await signIn(page, owner);
+  await expect(text(page, /^2,0\d\d of 2,5\d\d records$/)).toBeVisible();
+  await expect(button(page, 'Try again')).toBeVisible();
+
+  await page.context().unrouteAll();
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
 });

@@ -1,2 +1,4 @@
 export * from './page';
+export * from './plain-http';
+export * from './sync';
 export * from './test';

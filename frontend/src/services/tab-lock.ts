@@ -5,3 +5,5 @@ export const tabLock =
   (_name: string): SyncLock =>
   (work) =>
     work();
+
+export const strictTabLock = tabLock;
