@@ -135,11 +135,14 @@ describe('auto-send', () => {
   const schedule = { next_run: '2027-02-01', auto_send: true };
   const mailsToClient = () => server.inbox().filter(({ to }) => to === client.email);
 
-  test('mails the PDF once, with replies going to the owner', async () => {
+  test('mails the PDF once and keeps it, with replies going to the owner', async () => {
     const { owner, state } = await setUp(now, schedule, { mail: true });
     await Promise.all([server.runDailyJobs(), server.runDailyJobs()]);
 
-    expect((await state()).repeats).toMatchObject([{ status: 'sent', email_status: 'sent' }]);
+    const { repeats } = await state();
+    expect(repeats).toMatchObject([{ status: 'sent', email_status: 'sent' }]);
+    const copy = await owner.get(`/media/${repeats[0].pdf_key}`);
+    expect(copy.headers.get('content-type')).toBe('application/pdf');
     expect(mailsToClient()).toHaveLength(1);
     const [{ raw }] = mailsToClient();
     expect(raw).toContain('Subject: Invoice 101 from Sample Studio');
@@ -162,7 +165,9 @@ describe('auto-send', () => {
     await runAt('2027-02-01T16:01:00Z');
     await push({ ...waiting, rev: 'edit', updated_at: '2027-02-01T15:30:00Z', notes: 'Thanks' });
     const { repeats } = await runAt('2027-02-01T17:01:00Z');
-    expect(repeats).toMatchObject([{ notes: 'Thanks', email_status: 'sent' }]);
+    expect(repeats).toMatchObject([
+      { notes: 'Thanks', email_status: 'sent', pdf_key: expect.any(String) },
+    ]);
     expect(mailsToClient()).toHaveLength(1);
   });
 

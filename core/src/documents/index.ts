@@ -9,4 +9,3 @@ export {
   PREVIEW_WIDTH,
   TAG_STYLES,
 } from './page-style';
-export * from './pdfmake';

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { html, multiline } from './html';
 import { pdfPage, pdfTable } from './page';
-import { fitsPdfmakeFont } from './pdfmake';
+import { fitsPdfFont } from '../pdf/font';
 
 test('text stays text, in an element and in an attribute', () => {
   const name = `<b>"Tom" & 'Jo'</b>`;
@@ -28,6 +28,6 @@ test('a page keeps the spaces in a sentence and none between its blocks', () => 
 });
 
 test('the built-in font is trusted only with the scripts that it has', () => {
-  expect(['Zoë Łukasz', 'Nguyễn', 'Ελένη', 'Дарья – €5'].every(fitsPdfmakeFont)).toBe(true);
-  expect(['山田', 'شركة', 'प्रिया', 'Cake 🎂'].some(fitsPdfmakeFont)).toBe(false);
+  expect(['Zoë Łukasz', 'Nguyễn', 'Ελένη', 'Дарья – €5'].every(fitsPdfFont)).toBe(true);
+  expect(['山田', 'شركة', 'प्रिया', 'Cake 🎂'].some(fitsPdfFont)).toBe(false);
 });

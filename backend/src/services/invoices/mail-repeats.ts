@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import {
@@ -11,7 +12,7 @@ import {
 import { byId, live, type Invoice } from '@bookkeeping/core/model';
 
 import type { Context } from '../../context';
-import { openFile } from '../media';
+import { openFile, storeFile } from '../media';
 
 /** For one owner in one run. The rest wait for the next. */
 const MAX_MAILS = 100;
@@ -29,14 +30,22 @@ async function readLogo(context: Context, userId: string, key: string | null) {
     : undefined;
 }
 
-async function attachmentOf(document: InvoiceDocument) {
-  const { drawPdf } = await import('./draw-pdf');
-  const page = invoicePage(document);
-  const pdf = await drawPdf(`Invoice ${document.invoice.number}`, page);
-  return {
-    filename: invoiceFileName(document.invoice, pdf ? 'pdf' : 'html'),
-    content: pdf ?? Buffer.from(page),
-  };
+/** Gives null for a page with letters that the font lacks, since they would print as boxes. */
+async function pdfOf({ number }: Invoice, page: string) {
+  const [{ drawPdf, fitsPdfFont }, { DOMParser }] = await Promise.all([
+    import('@bookkeeping/core/pdf'),
+    import('linkedom'),
+  ]);
+  if (!fitsPdfFont(page)) return null;
+  return Buffer.from(await drawPdf(`Invoice ${number}`, page, { DOMParser }));
+}
+
+async function keepCopy(context: Context, userId: string, id: string, pdf: Buffer) {
+  const pdf_key = await storeFile(context, userId, Readable.from([pdf]));
+  await context.books.update(userId, async (ledger) => {
+    const invoice = await ledger.find('invoices', id);
+    if (invoice && !invoice.pdf_key) await ledger.derive('invoices', { ...invoice, pdf_key });
+  });
 }
 
 /** Tells whether this call made the change, which only one of several at once can. */
@@ -61,7 +70,9 @@ async function mailOnce(context: Context, owner: Owner, document: InvoiceDocumen
     return;
   }
 
-  const attachments = [await attachmentOf(document)];
+  const page = invoicePage(document);
+  const pdf = await pdfOf(invoice, page);
+  const filename = invoiceFileName(invoice, pdf ? 'pdf' : 'html');
   if (!(await moveStatus(context, owner.id, invoice.id, ['waiting', 'sent']))) return;
   try {
     await context.mailer.send({
@@ -69,12 +80,16 @@ async function mailOnce(context: Context, owner: Owner, document: InvoiceDocumen
       to: client.email,
       senderName: profile.business_name,
       replyTo: owner.email,
-      attachments,
+      attachments: [{ filename, content: pdf ?? Buffer.from(page) }],
     });
   } catch (error) {
     await moveStatus(context, owner.id, invoice.id, ['sent', 'waiting']);
     throw error;
   }
+  if (!pdf) return;
+  await keepCopy(context, owner.id, invoice.id, pdf).catch((err: unknown) =>
+    context.log.warn({ err, invoiceId: invoice.id }, 'A mailed invoice’s PDF could not be kept'),
+  );
 }
 
 export interface Owner {

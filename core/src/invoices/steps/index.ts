@@ -1,11 +1,11 @@
-import { keepEmailStatus, settleSchedules, settleTotals } from './settle-derived';
+import { keepWhatWasMailed, settleSchedules, settleTotals } from './settle-derived';
 import { settleNumbers } from './settle-numbers';
 import { settlePayments } from './settle-payments';
 import type { PushStep } from '../../sync';
 
 export const INVOICE_STEPS: readonly PushStep[] = [
   { settle: settleTotals },
-  { settle: keepEmailStatus },
+  { settle: keepWhatWasMailed },
   { settle: settleNumbers },
   { settle: settleSchedules },
   { settle: settlePayments },

@@ -37,12 +37,14 @@ export async function settleSchedules(ledger: Ledger): Promise<void> {
   }
 }
 
-/** An edit made while a repeat was waiting to be mailed must not have it mailed again. */
-export async function keepEmailStatus(ledger: Ledger): Promise<void> {
+/** An edit made while a repeat was being mailed must not have it mailed again, or lose its PDF. */
+export async function keepWhatWasMailed(ledger: Ledger): Promise<void> {
   for (const { row, before } of ledger.written('invoices')) {
-    const isEdit = before && before.updated_at !== row.updated_at;
-    if (isEdit && before.email_status !== row.email_status) {
-      await ledger.derive('invoices', { ...row, email_status: before.email_status });
+    if (!before || before.updated_at === row.updated_at) continue;
+    const { email_status } = before;
+    const pdf_key = row.pdf_key ?? (email_status === 'sent' ? before.pdf_key : null);
+    if (row.email_status !== email_status || row.pdf_key !== pdf_key) {
+      await ledger.derive('invoices', { ...row, email_status, pdf_key });
     }
   }
 }

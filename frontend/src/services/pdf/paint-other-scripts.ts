@@ -2,10 +2,10 @@ import {
   BODY_STYLE,
   CELL_PADDING,
   CLASS_STYLES,
-  fitsPdfmakeFont,
   PAGE,
   TAG_STYLES,
 } from '@bookkeeping/core/documents';
+import { fitsPdfFont } from '@bookkeeping/core/pdf';
 
 const BLOCKS = 'h1, h2, h3, p, th, td';
 const PIXELS_PER_POINT = 4;
@@ -18,7 +18,7 @@ const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z]*[\u0590-\u08ff]/;
  */
 export function paintOtherScripts(body: HTMLElement): void {
   for (const block of body.querySelectorAll(BLOCKS)) {
-    if (fitsPdfmakeFont(block.textContent) || block.querySelector(BLOCKS)) continue;
+    if (fitsPdfFont(block.textContent) || block.querySelector(BLOCKS)) continue;
 
     for (const lineBreak of block.querySelectorAll('br')) lineBreak.replaceWith('\n');
     const pen = penFor(block);
