@@ -106,6 +106,22 @@ test('an invoice is previewed, sent as a PDF with its link, and voided', async (
     .toMatchObject([{ status: 'void', total_cents: 19_598, pdf_key: expect.any(String) }]);
 });
 
+test('an invoice is paid for as long as its income is in the books', async ({ page, openApp }) => {
+  const owner = await openApp({ rows: { clients: [client], invoices: [overdue] } });
+  await openSection(page, 'Invoices');
+  await markPaid(page, '41');
+  await button(page, /Income entry/).click();
+  await button(page, 'Delete entry').click();
+  await expect(text(page, /Invoice 41 becomes unpaid/)).toBeVisible();
+  await confirm(page, 'Delete');
+  await expect(text(page, '5 days overdue')).toBeVisible();
+
+  await page.goto('/entries/trash');
+  await button(page, /^Restore/).click();
+  await expect.poll(() => owner.stored('entries')).toMatchObject([{ invoice_id: overdue.id }]);
+  await expect.poll(() => owner.stored('invoices')).toMatchObject([{ status: 'paid' }]);
+});
+
 test('two offline devices end with distinct numbers and one income entry', async ({
   page,
   openApp,

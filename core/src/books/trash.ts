@@ -2,10 +2,6 @@ import { byId, isLive, type Books, type Changes, type Entry } from '../model';
 import { descending, newestFirst } from './listing';
 import { wasUndone } from '../sync/version';
 
-export const restoreEntry = (entry: Entry): Changes => ({
-  entries: [{ ...entry, deleted_at: null }],
-});
-
 /**
  * The entries that the user deleted, the last one first. What undoing an import or un-paying an
  * invoice removed is not among them: it comes back by importing or by marking paid again.

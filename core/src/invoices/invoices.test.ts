@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { CATEGORY_IDS, totalsOf } from '../books';
+import { CATEGORY_IDS, listTrash, totalsOf } from '../books';
 import { invoiceSchema, invoiceTotals } from '../model';
 import { makeBooks, makeRow } from '../testing';
 import { clientYears } from './clients';
 import { invoicePage } from './document';
 import { invoiceDraft, invoiceFormSchema, newInvoiceText, typedTotals } from './form';
 import { nextInvoiceNumber } from './numbers';
-import { linkDeposit, markPaid, markUnpaid, matchingDeposits } from './payment';
+import { linkDeposit, markPaid, markUnpaid, matchingDeposits, withPaidInvoices } from './payment';
 import { describeStanding, invoicesByTab } from './status';
 
 const NOW = '2026-04-10T15:00:00.000Z';
@@ -116,6 +116,29 @@ describe('payments', () => {
       invoices: [{ status: 'sent', paid_at: null }],
       entries: [{ deleted_at: NOW }],
     });
+  });
+
+  describe('deleting the income entry', () => {
+    const paid = markPaid(makeBooks(), invoice, '2026-04-01');
+    const entry = makeRow('entries', paid.entries[0]);
+    const deleted = withPaidInvoices(paid, [{ ...entry, deleted_at: NOW }]);
+
+    test('makes the invoice unpaid, until the entry is restored from the trash', () => {
+      expect(deleted.invoices).toMatchObject([{ status: 'sent', paid_on: null }]);
+      expect(listTrash(deleted)).toMatchObject([{ id: entry.id }]);
+      expect(withPaidInvoices(deleted, [entry])).toEqual({ ...paid, entries: [entry] });
+    });
+
+    test.each([{ status: 'void' }, { status: 'paid', income_entry_id: deposit().id }])(
+      'and restoring it leaves an invoice alone that has become %j',
+      (change) => {
+        const invoices = [{ ...deleted.invoices[0], ...change }];
+        expect(withPaidInvoices({ invoices }, [entry])).toEqual({
+          invoices: [],
+          entries: [{ ...entry, invoice_id: null }],
+        });
+      },
+    );
   });
 
   test('only free deposits of the right amount, time and client are offered', () => {

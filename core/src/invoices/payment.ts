@@ -147,12 +147,44 @@ export const releaseEntry = (entry: Entry, invoiceId: string, now: string): Entr
   deleted_at: isMadeByMarkPaid(entry, invoiceId) ? now : entry.deleted_at,
 });
 
-export function markUnpaid(books: Books<'entries'>, invoice: Invoice, now: string): Changes {
-  const status = invoice.sent_at || invoice.imported ? 'sent' : 'draft';
-  return {
-    invoices: [{ ...invoice, status, paid_at: null, paid_on: null, income_entry_id: null }],
-    entries: books.entries
-      .filter((entry) => isIncomeOf(entry, invoice.id))
-      .map((entry) => releaseEntry(entry, invoice.id, now)),
-  };
+const asUnpaid = (invoice: Invoice, income_entry_id: string | null): Invoice => ({
+  ...invoice,
+  status: invoice.sent_at || invoice.imported ? 'sent' : 'draft',
+  paid_at: null,
+  paid_on: null,
+  income_entry_id,
+});
+
+export const markUnpaid = (books: Books<'entries'>, invoice: Invoice, now: string): Changes => ({
+  invoices: [asUnpaid(invoice, null)],
+  entries: books.entries
+    .filter((entry) => isIncomeOf(entry, invoice.id))
+    .map((entry) => releaseEntry(entry, invoice.id, now)),
+});
+
+/**
+ * Saves entries that were just deleted or restored, with the invoices that they pay: those become
+ * unpaid, or paid again. An invoice goes on naming a deleted entry, which keeps that in the trash.
+ */
+export function withPaidInvoices(books: Books<'invoices'>, changed: readonly Entry[]): Changes {
+  const known = byId(books.invoices);
+  const invoices: Invoice[] = [];
+  const entries = changed.map((entry) => {
+    const invoice = entry.invoice_id && known.get(entry.invoice_id);
+    if (!invoice || entry.type !== 'income' || entry.refund) return entry;
+
+    const isPaidByAnother = invoice.status === 'paid' && invoice.income_entry_id !== entry.id;
+    if (!isLive(entry)) {
+      if (invoice.status === 'paid') invoices.push(asUnpaid(invoice, entry.id));
+    } else if (isPaidByAnother || invoice.status === 'void' || !isLive(invoice)) {
+      return { ...entry, invoice_id: null };
+    } else if (invoice.status !== 'paid') {
+      invoices.push(asPaid(invoice, entry.date, entry.id));
+    }
+    return entry;
+  });
+  return { entries, invoices };
 }
+
+export const restoreEntry = (books: Books<'invoices'>, entry: Entry) =>
+  withPaidInvoices(books, [{ ...entry, deleted_at: null }]);

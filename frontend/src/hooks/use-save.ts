@@ -1,7 +1,7 @@
 import { useFeedback } from '@/components/ui';
 import { nowInstant } from '@/services/clock';
 import { feelDelete, feelSave } from '@/services/haptics';
-import type { Changes, Draft, Row, TableName } from '@bookkeeping/core/model';
+import type { Changes, Row, TableName } from '@bookkeeping/core/model';
 
 import { useBooksStore } from './use-books';
 
@@ -23,15 +23,20 @@ export function useSave() {
   };
 }
 
-/** Gives a function that asks, deletes, and offers Undo. `noun` is such as "trip" or "3 entries". */
-export function useDelete<T extends TableName>(table: T) {
+/**
+ * Gives a function that asks, deletes, and offers Undo. `noun` is such as "trip" or "3 entries".
+ * `changesFor` is for rows whose deletion and return change others too.
+ */
+export function useDelete<T extends TableName>(
+  table: T,
+  changesFor = (rows: Row<T>[]): Changes => ({ [table]: rows }),
+) {
   const store = useBooksStore();
   const save = useSave();
   const { toast, confirm } = useFeedback();
 
-  const mark = (rows: readonly Row<T>[], deleted_at: string | null): Changes => ({
-    [table]: rows.map((row) => ({ ...store.find(table, row.id), deleted_at }) as Draft<T>),
-  });
+  const mark = (rows: readonly Row<T>[], deleted_at: string | null) =>
+    changesFor(rows.map((row) => ({ ...(store.find(table, row.id) ?? row), deleted_at })));
 
   return async (
     rows: readonly Row<T>[],

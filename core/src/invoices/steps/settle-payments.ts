@@ -12,7 +12,7 @@ function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undef
  * Brings back an entry that was released for an un-paying that did not stand. One that the user
  * deleted by itself is still linked, and stays deleted.
  */
-async function restoreEntry(ledger: Ledger, { id, income_entry_id }: Invoice): Promise<void> {
+async function relinkEntry(ledger: Ledger, { id, income_entry_id }: Invoice): Promise<void> {
   const entry = income_entry_id && (await ledger.find('entries', income_entry_id));
   if (!entry || entry.invoice_id) return;
   const deleted_at = entry.id === incomeEntryId(id) ? null : entry.deleted_at;
@@ -44,6 +44,6 @@ export async function settlePayments(ledger: Ledger): Promise<void> {
     for (const entry of entries.filter((other) => other !== kept)) {
       await ledger.derive('entries', releaseEntry(entry, invoice.id, ledger.now));
     }
-    if (isPaid && !kept) await restoreEntry(ledger, invoice);
+    if (isPaid && !kept) await relinkEntry(ledger, invoice);
   }
 }

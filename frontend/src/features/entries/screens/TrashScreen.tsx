@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Button, EmptyState, ListRow, Screen } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { listTrash, restoreEntry } from '@bookkeeping/core/books';
+import { listTrash } from '@bookkeeping/core/books';
+import { restoreEntry } from '@bookkeeping/core/invoices';
 import { formatDay, type Entry } from '@bookkeeping/core/model';
 
 import { entryLooks } from '../entry-look';
@@ -30,7 +31,7 @@ export function TrashScreen() {
               label="Restore"
               aria-label={`Restore ${title}, ${amount}`}
               variant="tinted"
-              onPress={() => save(restoreEntry(entry), 'Entry restored')}
+              onPress={() => save(restoreEntry(books, entry), 'Entry restored')}
             />
           }
         />
