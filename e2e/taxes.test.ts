@@ -81,7 +81,7 @@ test.describe('on January 6', () => {
     ];
     await openApp({ rows: { entries: [income('2026-02-01', 6_000_000)], tax_payments } });
     await expect(group(page, 'Next tax payment')).toContainText('Pay $9,745.18 by January 15');
-    await button(page, 'See how to pay').click();
+    await openSection(page, 'Taxes');
     await expect(group(page, 'Quarter 3')).toContainText('Late');
 
     await button(page, 'Record payment').click();

@@ -6,8 +6,8 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 
 /** Moves the year that Home, Taxes, Reports and the other yearly screens share. */
-export function YearSwitcher() {
-  const [year, setYear] = useViewedYear();
+export function YearSwitcher({ startAt }: { startAt?: number }) {
+  const [year, setYear] = useViewedYear(startAt);
   return (
     <View className="flex-row items-center rounded-field border border-line bg-card">
       <IconButton label="Previous year" icon="chevron-back" onPress={() => setYear(year - 1)} />

@@ -9,9 +9,15 @@ import { DIRECT_PAY_URL, type NextPayment } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
 
-export function PayCard({ payment, onRecord }: { payment: NextPayment; onRecord: () => void }) {
+interface PayCardProps {
+  payment: NextPayment;
+  viewedYear: number;
+  onRecord: () => void;
+}
+
+export function PayCard({ payment, viewedYear, onRecord }: PayCardProps) {
   const { year, amount_cents, least_cents, due_date } = payment;
-  const [viewedYear, setYear] = useViewedYear();
+  const [, setYear] = useViewedYear();
   const { toastError } = useFeedback();
   const isOpen = useToday() <= due_date && amount_cents > 0;
 

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useLeaveGuard, useSchemaForm } from '@/components/form';
 import { Button, Card, ProgressBar, Screen, Text } from '@/components/ui';
-import { useViewedYear } from '@/hooks/use-viewed-year';
 import { formatMoney } from '@bookkeeping/core/model';
 import {
   DISCLAIMER,
@@ -17,10 +16,11 @@ import {
 import { stepsFor } from '../components/refine-steps';
 import { RefineQuestion } from '../components/RefineQuestion';
 import { useSaveSettings } from '../hooks/use-save-settings';
+import { useTaxesYear } from '../hooks/use-taxes-year';
 import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
 
 export function RefineScreen() {
-  const [year] = useViewedYear();
+  const [year] = useTaxesYear();
   const input = useEstimateInput();
   const saved = useWorksheet(year);
   const saveSettings = useSaveSettings(year);
@@ -64,6 +64,7 @@ export function RefineScreen() {
       key={index}
       narrow
       back="/taxes"
+      eyebrow={`Taxes · ${year}`}
       title="Refine my estimate"
       subtitle={DISCLAIMER}
       footer={footer}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
-import { useViewedYear } from '@/hooks/use-viewed-year';
 import {
   caveatsOf,
   DISCLAIMER,
@@ -23,10 +22,11 @@ import { QuarterCards } from '../components/QuarterCards';
 import { SetAsideCard } from '../components/SetAsideCard';
 import { TaxFiles } from '../components/TaxFiles';
 import { UnpaidNotice } from '../components/UnpaidNotice';
+import { useTaxesYear } from '../hooks/use-taxes-year';
 import { useNextPayments, useWorksheet } from '../hooks/use-worksheet';
 
 export function TaxesScreen() {
-  const [year, setYear] = useViewedYear();
+  const [year, setYear] = useTaxesYear();
   const worksheet = useWorksheet(year);
   const { next, unpaid } = useNextPayments();
   const [editing, setEditing] = useState<PaymentFields>();
@@ -38,14 +38,19 @@ export function TaxesScreen() {
     setEditing({ tax_year: payment.year, quarter, amount_cents, date: worksheet.on });
 
   return (
-    <Screen eyebrow="Federal" title="Taxes" subtitle={DISCLAIMER} actions={<YearSwitcher />}>
+    <Screen
+      eyebrow="Federal"
+      title="Taxes"
+      subtitle={DISCLAIMER}
+      actions={<YearSwitcher startAt={year} />}
+    >
       {unpaid && unpaid.year !== year && (
         <UnpaidNotice payment={unpaid} onOpen={() => setYear(unpaid.year)} />
       )}
       <ReviewNotice />
       <Columns>
         <Column main>
-          <PayCard payment={payment} onRecord={record} />
+          <PayCard payment={payment} viewedYear={year} onRecord={record} />
         </Column>
         <Column>
           <SetAsideCard worksheet={worksheet} />
