@@ -40,3 +40,13 @@ test('acceptance check 7: Trial expiry', async ({ page, openApp, backend }) => {
   await button(page, 'Get Pro').click();
   await expect(field(page, 'Due date')).toBeVisible();
 });
+
+test('the last known plan stands when billing cannot be reached', async ({ page, openApp }) => {
+  const owner = await openApp();
+  await owner.call('post', '/billing/purchase', { plan: 'yearly' });
+  await expect(text(page, 'Pro')).toBeVisible();
+
+  await page.route('**/billing/status', (route) => route.abort());
+  await Promise.all([page.waitForRequest('**/billing/status'), page.goto('/upgrade')]);
+  await expect(text(page, /You have Pro until/)).toBeVisible();
+});

@@ -18,5 +18,5 @@ test('a purchase reaches the profile, and restores until it expires', async () =
 
   server.advanceClock(32 * DAY_MS);
   const later = await server.signIn(user.email);
-  expect((await later.post('/billing/restore')).body.proActive).toBe(false);
+  expect((await later.get('/billing/status')).body.proActive).toBe(false);
 });

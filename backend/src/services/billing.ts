@@ -22,7 +22,7 @@ export const purchase = ({ books }: Context, userId: string, plan: BillingPlan) 
     return status;
   });
 
-export async function restorePurchase({ books, clock }: Context, userId: string) {
+export async function readStatus({ books, clock }: Context, userId: string) {
   const [profile] = (await books.read(userId, ['profiles'])).profiles;
   return profile
     ? billingStatusOf(profile, clock().toISOString())

@@ -4,27 +4,22 @@ import { View } from 'react-native';
 import { Button, optionsOf, Segmented, Text } from '@/components/ui';
 import type { BillingPlan } from '@bookkeeping/core/access';
 
-import { useBilling } from '../hooks/use-billing';
+import { RestoreButton } from './RestoreButton';
+import { useBillingChange } from '../hooks/use-billing';
 
 const PLANS = optionsOf<BillingPlan>({ monthly: 'One month', yearly: 'One year' });
 
 export function Purchase() {
   const [plan, setPlan] = useState<BillingPlan>('yearly');
-  const { purchase, restore } = useBilling();
+  const purchase = useBillingChange((billing) => billing.purchase(plan));
   return (
     <View className="gap-3">
       <Segmented label="Plan" options={PLANS} value={plan} onChange={setPlan} />
-      <Button label="Get Pro" busy={purchase.isPending} onPress={() => purchase.mutate(plan)} />
+      <Button label="Get Pro" busy={purchase.isPending} onPress={purchase.mutate} />
       <Text variant="hint" className="text-center">
         Nothing is charged: this app takes no payments and asks for no card.
       </Text>
-      <Button
-        label="Restore purchase"
-        variant="plain"
-        small
-        busy={restore.isPending}
-        onPress={() => restore.mutate()}
-      />
+      <RestoreButton />
     </View>
   );
 }

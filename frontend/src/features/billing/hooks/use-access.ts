@@ -3,11 +3,14 @@ import { useToday } from '@/hooks/use-today';
 import { nowInstant } from '@/services/clock';
 import { accessAt, invoiceAllowance, type Access } from '@bookkeeping/core/access';
 
-/** Read from the local profile, so the last known status holds while the server cannot be reached. */
+import { useBillingStatus } from './use-billing';
+
 export function useAccess(): Access {
   // A trial also runs out in an app that is left open.
   useToday();
-  return accessAt(useProfile(), nowInstant());
+  const { proActive, expiresAt } = useBillingStatus();
+  const profile = { ...useProfile(), pro_active: proActive, pro_expires_at: expiresAt };
+  return accessAt(profile, nowInstant());
 }
 
 export const useHasPro = () => useAccess().plan !== 'free';

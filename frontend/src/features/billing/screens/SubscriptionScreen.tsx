@@ -1,17 +1,16 @@
-import { Button, EmptyState, Notice, Screen } from '@/components/ui';
-import { useProfile } from '@/hooks/use-books';
+import { EmptyState, Notice, Screen } from '@/components/ui';
 import { localDayOf } from '@/services/clock';
 import { formatDay } from '@bookkeeping/core/model';
 
 import { Paywall } from '../components/Paywall';
+import { RestoreButton } from '../components/RestoreButton';
 import { useAccess } from '../hooks/use-access';
-import { useBilling } from '../hooks/use-billing';
+import { useBillingStatus } from '../hooks/use-billing';
 import { planSummary } from '../plan-summary';
 
 export function SubscriptionScreen() {
   const access = useAccess();
-  const { pro_expires_at: expiresAt } = useProfile();
-  const { restore } = useBilling();
+  const { expiresAt } = useBillingStatus();
   const until = expiresAt ? ` until ${formatDay(localDayOf(new Date(expiresAt)))}` : '';
 
   return (
@@ -22,13 +21,7 @@ export function SubscriptionScreen() {
           title={`You have Pro${until}`}
           message={`${planSummary(access).message} Nothing is charged, and nothing renews by itself.`}
         >
-          <Button
-            label="Restore purchase"
-            variant="secondary"
-            small
-            busy={restore.isPending}
-            onPress={() => restore.mutate()}
-          />
+          <RestoreButton />
         </EmptyState>
       ) : (
         <>
