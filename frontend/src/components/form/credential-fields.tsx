@@ -48,6 +48,12 @@ export function PasswordField<Values extends FieldValues, Output>({
   );
 }
 
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: Omit<Props<Values, Output>, 'label'>,
+) {
+  return <PasswordField isNew label="New password" {...props} />;
+}
+
 export function CodeField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   return <TextField large autoFocus inputMode="numeric" autoComplete="one-time-code" {...props} />;
 }

@@ -1,4 +1,4 @@
-import { PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
+import { NewPasswordField, PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
 import { Card, Notice, Screen, Text, useFeedback } from '@/components/ui';
 import { goBack } from '@/services/navigation';
 import { passwordChangeSchema } from '@bookkeeping/core/accounts';
@@ -24,13 +24,7 @@ function PasswordChangeForm({ hasPassword }: { hasPassword: boolean }) {
       ) : (
         <Text>You sign in with one-time codes. Add a password to use either.</Text>
       )}
-      <PasswordField
-        isNew
-        control={control}
-        name="password"
-        label="New password"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={control} name="password" onSubmitEditing={submit} />
       <SubmitCall call={change} label="Save password" onPress={submit} />
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { WithCode, WithPassword } from '@/api/auth-api';
-import { CodeField, PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
+import { CodeField, NewPasswordField, SubmitCall, useSchemaForm } from '@/components/form';
 import { codeSignInSchema, passwordResetSchema } from '@bookkeeping/core/accounts';
 
 import { useSignIn } from '../hooks/use-sign-in';
@@ -29,13 +29,7 @@ export function PasswordResetForm({ email }: { email: string }) {
   return (
     <>
       <CodeField control={control} name="code" label="Code" onSubmitEditing={submit} />
-      <PasswordField
-        isNew
-        control={control}
-        name="password"
-        label="New password"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={control} name="password" onSubmitEditing={submit} />
       <SubmitCall call={reset} label="Set password and sign in" onPress={submit} />
     </>
   );
