@@ -1,64 +1,39 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { CATEGORY_IDS } from '@bookkeeping/core/books';
-
 import { expect, PHONE_WIDTH, test } from './support';
+import { goToStop, SIGNED_OUT_TOUR, TOUR, TOUR_ROWS } from './support/tour';
 
-const SECTIONS = [
-  '/',
-  '/entries',
-  '/invoices',
-  '/taxes',
-  '/trips',
-  '/clients',
-  '/planner',
-  '/reports',
-  '/settings',
-];
-const FORMS = ['/entries/new', '/invoices/new', '/trips/new', '/taxes/refine', '/scan', '/upgrade'];
-const SETTINGS = [
-  'profile',
-  'categories',
-  'sync',
-  'export',
-  'privacy',
-  'password',
-  'delete-account',
-];
-
-const rows = {
-  entries: [{ type: 'income', amount_cents: 900_000, category_id: CATEGORY_IDS.clientWork }, {}],
-  clients: [{}],
-  trips: [{}],
-  invoices: [{}],
-};
-
-const LOOKS = {
-  'wide and light': {},
-  'narrow and dark': { viewport: PHONE_WIDTH, colorScheme: 'dark' },
-};
-
-for (const [look, options] of Object.entries(LOOKS)) {
-  test.describe(look, () => {
-    test.use(options);
-
-    test('every screen opens by its link, and axe finds nothing serious', async ({
-      page,
-      openApp,
-    }) => {
-      test.slow();
-      await openApp({ rows });
-      const findings = [];
-      for (const path of [...SECTIONS, ...FORMS, ...SETTINGS.map((name) => `/settings/${name}`)]) {
-        await page.goto(path);
-        await expect(page.getByRole('heading', { level: 1 })).not.toHaveText('Not found');
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        for (const { id, impact, nodes } of violations) {
-          if (impact === 'serious' || impact === 'critical')
-            findings.push(`${path} ${id}: ${nodes[0].html.slice(0, 150)}`);
-        }
-      }
-      expect(findings).toEqual([]);
-    });
-  });
+async function seriousFindings(page) {
+  // The only frame holds a PDF, so axe needs no pass over frames, which is slow.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], iframes: false })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
+
+/** Checks each stop narrow and dark, and then wide and light, as the next one opens. */
+async function checkStops(page, stops, owner?) {
+  const looks = { dark: PHONE_WIDTH, light: page.viewportSize() };
+  for (const [name, stop] of Object.entries(stops)) {
+    await goToStop(page, stop, owner);
+    for (const [colorScheme, size] of Object.entries(looks)) {
+      await page.setViewportSize(size);
+      await page.emulateMedia({ colorScheme });
+      await expect.poll(() => seriousFindings(page), `${name}, ${colorScheme}`).toEqual([]);
+    }
+  }
+}
+
+test.describe('axe finds nothing serious', () => {
+  for (const [area, stops] of Object.entries(SIGNED_OUT_TOUR)) {
+    test(area, ({ page }) => checkStops(page, stops));
+  }
+  for (const [area, stops] of Object.entries(TOUR)) {
+    test(area, async ({ page, openApp }) =>
+      checkStops(page, stops, await openApp({ rows: TOUR_ROWS })),
+    );
+  }
+});
