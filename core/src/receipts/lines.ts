@@ -33,12 +33,18 @@ export const GUESS = 0.5;
 // Fragments share a line when their centres are within this many heights of the same level.
 const SAME_LINE = 0.6;
 
+// Far beyond any receipt. They bound the work on a photo of something else, such as a newspaper.
+const MAX_FRAGMENTS = 1_000;
+const MAX_LINE_LENGTH = 300;
+
 const centreX = ({ box }: TextFragment) => box.x + box.width / 2;
 const centreY = ({ box }: TextFragment) => box.y + box.height / 2;
 
 /** Joins fragments into lines, top to bottom, however tilted or curled the paper is. */
 export function joinLines(found: readonly TextFragment[]): Line[] {
-  const fragments = found.filter(({ text, box }) => text.trim() && box.height > 0);
+  const fragments = found
+    .filter(({ text, box }) => text.trim() && box.height > 0)
+    .slice(0, MAX_FRAGMENTS);
   const pieces = fragments.map((fragment) => ({
     fragment,
     slope: slopeAround(fragment, fragments),
@@ -99,7 +105,8 @@ function toLine(fragments: TextFragment[]): Line {
       .map(({ text }) => text)
       .join(' ')
       .replace(/[\s\0]+/g, ' ')
-      .trim(),
+      .trim()
+      .slice(0, MAX_LINE_LENGTH),
     confidence: Math.min(...fragments.map(({ confidence = 1 }) => confidence)),
     left: Math.min(...fragments.map(({ box }) => box.x)),
     right: Math.max(...fragments.map(({ box }) => box.x + box.width)),

@@ -126,3 +126,15 @@ test('whatever an engine finds, what is read can be saved', () => {
     { numRuns: 300 },
   );
 });
+
+test('endless lines and thousands of fragments neither hang it nor hide the total', () => {
+  const unit = fc.constantFrom('a', 'a0', '-', '$ ', '1,', '1.00 ', '1/');
+  fc.assert(
+    fc.property(fc.array(unit, { minLength: 1, maxLength: 3 }), (units) => {
+      const line = `${units.join('').repeat(100_000)}z`;
+      expect(parse(`${line}|Total  4.00`).fields.amount_cents).toBe(400);
+    }),
+    { numRuns: 20 },
+  );
+  expect(parse(`Total  4.00${'|word  word'.repeat(20_000)}`).fields.amount_cents).toBe(400);
+});
