@@ -24,18 +24,18 @@ export function Field({
 }: FieldFrame & { error?: string; children: ReactNode }) {
   return (
     <View className={clsx('gap-1.5', inRow && 'min-w-[140px] flex-1')}>
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="label" className="shrink">
-          {label}
-        </Text>
-        {doubtful && <Badge label="Check this" tone="caution" />}
-      </View>
+      <Text variant="label">{label}</Text>
       {children}
       {error ? (
         <Text variant="hint" color="negative" role="alert">
           {error}
         </Text>
       ) : null}
+      {doubtful && !error && (
+        <View className="flex-row">
+          <Badge label="Check this" tone="caution" icon="eye-outline" />
+        </View>
+      )}
       {hint && !error ? <Text variant="hint">{hint}</Text> : null}
     </View>
   );

@@ -1,10 +1,16 @@
 // The camera and the image tools. They pass bytes along, and draw nothing.
+import { createPermissionHook } from 'expo-modules-core';
 import { useEffect, useImperativeHandle } from 'react';
 
 import { device } from '../device';
 import { cacheFile, File } from './file-system';
 
-export const useCameraPermissions = () => [{ granted: device.cameraAllowed }];
+const getPermission = async () => ({ granted: device.cameraAllowed });
+
+export const useCameraPermissions = createPermissionHook({
+  getMethod: getPermission,
+  requestMethod: getPermission,
+});
 
 export function CameraView({ ref, onCameraReady }) {
   useImperativeHandle(ref, () => ({

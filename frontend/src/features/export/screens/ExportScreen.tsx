@@ -1,5 +1,16 @@
-import { Button, Card, CardHead, Notice, ProgressBar, Screen, Text } from '@/components/ui';
-import { countOf } from '@bookkeeping/core/model';
+import {
+  Button,
+  Card,
+  CardHead,
+  Divider,
+  FigureLine,
+  Notice,
+  ProgressBar,
+  Screen,
+  Text,
+} from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
+import { countOf, isLive } from '@bookkeeping/core/model';
 
 import { useExport } from '../hooks/use-export';
 
@@ -9,6 +20,29 @@ const STAGES = {
   packing: 'Packing the ZIP…',
 };
 const MISSING_SHOWN = 10;
+
+const COUNTED = [
+  ['entries', 'Entries'],
+  ['receipts', 'Receipts'],
+  ['invoices', 'Invoices'],
+  ['trips', 'Trips'],
+] as const;
+
+function Counts() {
+  const books = useBooks('entries', 'receipts', 'invoices', 'trips');
+  return (
+    <>
+      <Divider />
+      {COUNTED.map(([table, label]) => (
+        <FigureLine
+          key={table}
+          label={label}
+          value={books[table].filter(isLive).length.toLocaleString('en-US')}
+        />
+      ))}
+    </>
+  );
+}
 
 export function ExportScreen() {
   const { start, progress, result, error } = useExport();
@@ -26,6 +60,7 @@ export function ExportScreen() {
           It holds a spreadsheet (CSV) for each kind of record, from entries to invoice lines, and
           every receipt image, also those from your other devices.
         </Text>
+        <Counts />
         {progress && (
           <>
             <Text variant="label" aria-live="polite">
@@ -67,7 +102,7 @@ export function ExportScreen() {
           tone="caution"
           title={`${countOf(result.missing.length, 'file')} could not be fetched`}
           message={[
-            ...result.missing.slice(0, MISSING_SHOWN),
+            ...result.missing.slice(0, MISSING_SHOWN).map((file) => `• ${file}`),
             'The ZIP has everything else, and lists these in missing-files.txt. Go online here and on the device that added them, then export again.',
           ].join('\n')}
         />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Platform, View } from 'react-native';
+import { Linking, Platform, useWindowDimensions, View } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
 import { useCamera } from '@/services/camera';
@@ -22,6 +22,9 @@ const WITHOUT_CAMERA = {
   },
 };
 
+// The height of the title, the buttons and the system's bars.
+const AROUND_FRAME = 330;
+
 const LIBRARY_LABEL = Platform.OS === 'web' ? 'Choose a photo' : 'Choose from library';
 
 /** The camera where it is allowed, and always the library and manual entry. */
@@ -31,16 +34,20 @@ export function PhotoSources({
   onPhoto: (getPhoto: () => Promise<string | undefined>) => void;
 }) {
   const { status, preview, takePhoto } = useCamera();
+  const frameHeight = Math.max(useWindowDimensions().height - AROUND_FRAME, 280);
+  const small = status === 'allowed';
   const alternatives = (
     <>
       <Button
+        small={small}
         label={LIBRARY_LABEL}
         icon="images-outline"
-        variant={status === 'allowed' ? 'secondary' : 'primary'}
+        variant={small ? 'secondary' : 'primary'}
         className="grow"
         onPress={() => onPhoto(async () => (await pickPhoto())?.uri)}
       />
       <Button
+        small={small}
         label="Enter manually"
         icon="create-outline"
         variant="secondary"
@@ -54,12 +61,23 @@ export function PhotoSources({
     return (
       <EmptyState icon="scan-outline" {...WITHOUT_CAMERA[status]}>
         {alternatives}
+        {status === 'refused' && Platform.OS !== 'web' && (
+          <Button
+            label="Open settings"
+            variant="plain"
+            className="grow"
+            onPress={() => Linking.openSettings()}
+          />
+        )}
       </EmptyState>
     );
   }
   return (
     <>
-      <View className="h-[380px] overflow-hidden rounded-card bg-sunken">{preview}</View>
+      {/* iOS crops the photo to this frame, so it is as tall as the buttons allow. */}
+      <View className="overflow-hidden rounded-card bg-sunken" style={{ height: frameHeight }}>
+        {preview}
+      </View>
       <Button
         label="Take photo"
         icon="camera"

@@ -5,7 +5,7 @@ import { Button, Card, ProgressBar, Text } from '@/components/ui';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 
 const STAGES = {
-  downloading: 'Getting the receipt reader, for the first scan only…',
+  downloading: 'Getting ready for your first scan…',
   reading: 'Reading the receipt…',
 };
 
