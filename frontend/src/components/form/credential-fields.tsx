@@ -3,12 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 
 import { MIN_PASSWORD_LENGTH } from '@bookkeeping/core/accounts';
 
-import { IconButton } from '../ui';
+import { IconButton, type TextBoxProps } from '../ui';
 import { TextField, type BoundField } from './fields';
 
-type Props<Values extends FieldValues, Output> = BoundField<Values, Output> & {
-  onSubmitEditing?: () => void;
-};
+type Props<Values extends FieldValues, Output> = BoundField<Values, Output> &
+  Pick<TextBoxProps, 'enterKeyHint'> & { onSubmitEditing?: () => void };
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -17,6 +16,7 @@ export function EmailField<Values extends FieldValues, Output>(props: Props<Valu
     <TextField
       inputMode="email"
       autoComplete="email"
+      enterKeyHint="next"
       placeholder="you@example.com"
       {...AS_TYPED}
       {...props}
@@ -31,6 +31,7 @@ export function PasswordField<Values extends FieldValues, Output>({
   const [shown, setShown] = useState(false);
   return (
     <TextField
+      enterKeyHint="go"
       secureTextEntry={!shown}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
@@ -55,5 +56,14 @@ export function NewPasswordField<Values extends FieldValues, Output>(
 }
 
 export function CodeField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  return <TextField large autoFocus inputMode="numeric" autoComplete="one-time-code" {...props} />;
+  return (
+    <TextField
+      large
+      autoFocus
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      enterKeyHint="go"
+      {...props}
+    />
+  );
 }

@@ -20,7 +20,12 @@ function PasswordChangeForm({ hasPassword }: { hasPassword: boolean }) {
   return (
     <Card form>
       {hasPassword ? (
-        <PasswordField control={control} name="current_password" label="Current password" />
+        <PasswordField
+          control={control}
+          name="current_password"
+          label="Current password"
+          enterKeyHint="next"
+        />
       ) : (
         <Text>You sign in with one-time codes. Add a password to use either.</Text>
       )}

@@ -50,7 +50,13 @@ export function CodeFlow({ way, email, onSwitch }: WayProps<keyof typeof FLOWS>)
   return (
     <>
       <AuthStep title={title} subtitle={subtitle}>
-        <EmailField control={control} name="email" label="Email" onSubmitEditing={send} />
+        <EmailField
+          control={control}
+          name="email"
+          label="Email"
+          enterKeyHint="go"
+          onSubmitEditing={send}
+        />
         <SubmitCall call={request} label="Send code" onPress={send} />
       </AuthStep>
       <Button

@@ -39,6 +39,7 @@ function ServerSheet({ onClose }: { onClose: () => void }) {
         name="address"
         label="Server address"
         inputMode="url"
+        enterKeyHint="go"
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={submit}

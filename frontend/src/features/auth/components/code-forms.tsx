@@ -28,7 +28,13 @@ export function PasswordResetForm({ email }: { email: string }) {
 
   return (
     <>
-      <CodeField control={control} name="code" label="Code" onSubmitEditing={submit} />
+      <CodeField
+        control={control}
+        name="code"
+        label="Code"
+        enterKeyHint="next"
+        onSubmitEditing={submit}
+      />
       <NewPasswordField control={control} name="password" onSubmitEditing={submit} />
       <SubmitCall call={reset} label="Set password and sign in" onPress={submit} />
     </>

@@ -60,6 +60,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
         control={control}
         name="name"
         label="Name"
+        enterKeyHint="next"
         autoFocus={!client}
         autoCapitalize="words"
         onSubmitEditing={submit}

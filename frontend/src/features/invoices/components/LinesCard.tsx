@@ -78,12 +78,18 @@ function LineFields({ control, index, onRemove }: LineFieldsProps) {
         control={control}
         name={`lines.${index}.description`}
         label="Description"
+        enterKeyHint="next"
         placeholder="What you did or sold"
         multiline={line.description.includes('\n')}
       />
       <View className="flex-row gap-3">
         <View className="flex-[2]">
-          <NumberField control={control} name={`lines.${index}.qty`} label="Quantity" />
+          <NumberField
+            control={control}
+            name={`lines.${index}.qty`}
+            label="Quantity"
+            enterKeyHint="next"
+          />
         </View>
         <View className="flex-[3]">
           <AmountField control={control} name={`lines.${index}.unit_cents`} label="Unit price" />

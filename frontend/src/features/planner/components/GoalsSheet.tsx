@@ -31,7 +31,13 @@ export function GoalsSheet({ year, goals, onClose }: GoalsSheetProps) {
 
   return (
     <Sheet title={`Income goals for ${year}`} onClose={useCloseGuard(formState.isDirty, onClose)}>
-      <AmountField control={control} name="month" label="Monthly goal" onSubmitEditing={submit} />
+      <AmountField
+        control={control}
+        name="month"
+        label="Monthly goal"
+        enterKeyHint="next"
+        onSubmitEditing={submit}
+      />
       <AmountField
         control={control}
         name="year"

@@ -41,6 +41,7 @@ export function ProfileFields({ form, onSubmit }: { form: ProfileForm; onSubmit:
           control={control}
           name="income_tax_rate"
           label="Income tax rate"
+          enterKeyHint="next"
           unit="%"
           inRow
           onSubmitEditing={onSubmit}

@@ -44,6 +44,7 @@ export function TripEditor({ trip }: { trip?: Trip }) {
           control={control}
           name="miles"
           label="Miles"
+          enterKeyHint="next"
           unit="mi"
           placeholder="0.0"
           large
@@ -56,6 +57,7 @@ export function TripEditor({ trip }: { trip?: Trip }) {
           control={control}
           name="purpose"
           label="Purpose"
+          enterKeyHint="next"
           placeholder="Client meeting"
           hint="Driving to your regular workplace does not count."
           onSubmitEditing={submit}
@@ -65,10 +67,18 @@ export function TripEditor({ trip }: { trip?: Trip }) {
             control={control}
             name="from_label"
             label="From"
+            enterKeyHint="next"
             inRow
             onSubmitEditing={submit}
           />
-          <TextField control={control} name="to_label" label="To" inRow onSubmitEditing={submit} />
+          <TextField
+            control={control}
+            name="to_label"
+            label="To"
+            enterKeyHint="next"
+            inRow
+            onSubmitEditing={submit}
+          />
         </FieldRow>
         <TextField control={control} name="vehicle" label="Vehicle" onSubmitEditing={submit} />
       </Card>

@@ -57,6 +57,7 @@ export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsPro
       <AmountField
         {...bind('amount')}
         label="Amount"
+        enterKeyHint="next"
         large
         autoFocus={getValues('amount') === ''}
         onSubmitEditing={onSubmit}
