@@ -8,11 +8,13 @@ const MARKED = /^(.*\d\)?) ?(CR|DR|DB)\.?$/i;
 /** Exports fill empty cells in many ways. */
 export const isBlank = (cell: string) => NOTHING.test(cell);
 
+const oneLine = (gap: string) => (/[\0\n]/.test(gap) ? ' ' : gap);
+
 /** A cell's text on one line. Some banks leave HTML entities in it. */
 export function textOf(row: TableRow, column: number | undefined): string {
   const cell = cellOf(row, column);
   if (isBlank(cell)) return '';
-  return (cell.includes('&') ? decodeHTMLStrict(cell) : cell).replace(/\s*[\0\n]\s*/g, ' ');
+  return (cell.includes('&') ? decodeHTMLStrict(cell) : cell).replace(/[\s\0]+/g, oneLine);
 }
 
 /** Signed cents: 0 for a blank cell, and null for one that is no amount. */

@@ -7,7 +7,7 @@ const named = (names: string) => new RegExp(`^(${names})( in)?( usd| us| utc| gm
 
 export const COLUMN_NAMES = {
   date: [
-    named('(transaction|trans|tran|txn|purchase|activity) (creation )?(date|dt)( time)?'),
+    named('(transaction|trans|tran|txn|purchase|activity) (creation )?(date|dt|time)( time)?'),
     named('date( ?time)?|date of transaction'),
     named('(date )?(created|started|initiated)( date| at| on| time)?'),
     named('(date )?(post|posted|posting|booking|run|order|sale|payment)( date| at| on)?'),
@@ -33,7 +33,7 @@ export const COLUMN_NAMES = {
   refunded: [named('converted amount refunded'), named('amount refunded')],
   amount: [
     named('total collected|converted amount'),
-    named('gross( transaction)?( amount)?'),
+    named('gross( transaction)?( amount| earnings)?|product sales|sale price'),
     named('((transaction|trans|txn) )?(amount|amt)( total)?'),
     /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed)\b).*\bamount\b/,
     named('total|value|sum|cost|price|debit credit|credit debit'),
@@ -47,12 +47,12 @@ export const COLUMN_NAMES = {
   balance_impact: [named('balance impact')],
   description: [
     named('payee( name)?|counterparty( name)?|name of sender receiver'),
-    named('name'),
+    named('name|buyer name|guest'),
     named('((transaction|trans|txn|full) )?(description|desc)'),
     named('(merchant|vendor)( name)?|title|action'),
     /description|payee|merchant(?! cat)/,
     named('(transaction )?(details?|summary|narrative|particulars)|transaction'),
-    named('(customer|client)( name)?|recipient|paid to'),
+    named('(customer|client|buyer)( name)?|recipient|paid to'),
   ],
   from: [named('from|source name|sender')],
   to: [named('to|target name|recipient')],
@@ -61,7 +61,11 @@ export const COLUMN_NAMES = {
     named('type'),
     named('description|transaction|details'),
   ],
-  memo: [named('memo|notes?|action|bank description|(customer|client)( name)?')],
+  memo: [
+    named(
+      'memo|notes?|action|(bank|extended) description|additional info|text|(customer|client)( name)?',
+    ),
+  ],
   label: [named('category( name)?'), /\bcategory$/],
   account: [named('(source )?account( name| type| number)?')],
 } satisfies ColumnNames<string>;

@@ -13,9 +13,10 @@ import { moneyReader } from './money';
 import { leftOut, noMoney, quoted, unreadable, type ReadRow } from './outcome';
 import { isProcessor } from './processors';
 import type { Mapping, SkippedRow } from './types';
-import { CARD_PAYMENT_RECEIVED } from './wording';
+import { CARD_PAYMENT_RECEIVED, describedBy } from './wording';
 
-const FAILED = /\b(fail|declin|denied|cancel|void|expired|reject|blocked|uncaptured|incomplete)/i;
+const FAILED =
+  /\b(fail|declin|denied|cancel|void|expired|reject|blocked|revert|uncaptured|incomplete)/i;
 const NOT_POSTED = /^(pending|processing|scheduled|authori[sz]ed|forecasted|unposted|hold)/i;
 const ONLY_A_NOTICE = /authorization|(invoice|request) (sent|received)|(cart|invoice) item/i;
 const SUMMARY =
@@ -121,8 +122,9 @@ export function csvRowReader({ header, rows }: Table, mapping: Mapping, timeZone
     if (amount_cents === 0 && money.isMissing(row)) return unreadable(line, 'amount', '');
 
     const type = textOf(row, columns.type);
-    const memo = textOf(row, columns.memo);
-    const description = written || otherParty(row, mapping, amount_cents) || memo || type;
+    const note = textOf(row, columns.memo);
+    const text = written || otherParty(row, mapping, amount_cents) || note || type;
+    const { description, memo } = describedBy(text, note);
     return {
       line,
       date,
@@ -130,7 +132,7 @@ export function csvRowReader({ header, rows }: Table, mapping: Mapping, timeZone
       fee_cents: amounts.fee_cents,
       refunded_cents: amounts.refunded_cents,
       description,
-      memo: memo === description ? '' : memo,
+      memo,
       type,
       // Bookkeeping tools mark the owner's private rows in the type.
       label: /^personal$/i.test(type) ? type : textOf(row, columns.label),

@@ -27,7 +27,7 @@ const readCsv = (table: Table, mapping: Mapping, timeZone: string) =>
 function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts: Doubts } {
   const known = processorOfTable(table);
   const columns = findColumns(table, known !== undefined);
-  const hasFeesAndNet = columns.fee !== undefined && columns.net !== undefined;
+  const hasFeesAndNet = (columns.fee ?? columns.amount) !== undefined && columns.net !== undefined;
   const processor = known ?? (hasFeesAndNet ? OTHER_PROCESSOR : undefined);
   const dates = findDateOrder(valuesOf(table.rows, columns.date, columns.posted));
   const doubts: Doubts = dates.doubt ? { date_order: dates.doubt } : {};

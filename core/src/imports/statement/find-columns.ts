@@ -60,6 +60,10 @@ function columnsByName(header: string[], profiles: Profile[], isProcessor: boole
     delete columns.in;
     delete columns.out;
   }
+  // Beside a gross, a plain amount or total is what is left after the fees.
+  if (/gross|sales/.test(profiles[columns.amount ?? -1]?.name ?? '')) {
+    columns.net ??= profiles.find(({ name }) => /^(amount|total)$/.test(name))?.column;
+  }
   // A broker's amounts already include its fees.
   if (profiles.some(({ name }) => name === 'symbol')) delete columns.fee;
   return columns;

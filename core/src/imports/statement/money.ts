@@ -72,6 +72,8 @@ export function moneyReader(rows: readonly TableRow[], { columns, source }: Mapp
     if (cellOf(row, net) && of(net) !== 0) {
       if (amount === undefined || of(net) === gross) gross = of(net) - fee_cents;
       else if (Math.abs(of(net) - gross) === Math.abs(fee_cents)) fee_cents = of(net) - gross;
+      // Fees may stand in several columns, or in none.
+      else if (fee === undefined && gross !== 0) fee_cents = of(net) - gross;
     }
     if (gross !== 0) {
       return { amount_cents: gross, fee_cents, refunded_cents: Math.abs(of(refunded)) };

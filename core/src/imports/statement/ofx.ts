@@ -4,7 +4,8 @@ import { decodeHTMLStrict } from 'entities';
 import { checkRowCount, dayReader, FileError, readAmount } from '../table';
 import { statementOf, unreadable, type ReadRow } from './outcome';
 import type { Mapping, StatementFile } from './types';
-import { countLineEnds } from '../table/rows';
+import { describedBy } from './wording';
+import { clipped, countLineEnds } from '../table/rows';
 
 type Fields = Partial<Record<string, string>>;
 
@@ -14,7 +15,7 @@ interface Transaction {
   fields: Fields;
 }
 
-const TAG = /<(\/?[A-Z][\w.]*)>\s*(?:<!\[CDATA\[([^\]]*)\]\]>|([^<]*))/gi;
+const TAG = /<(\/?[A-Z][\w.]*)>\s*(?:<!\[CDATA\[([^\]]{0,500})\]\]>|([^<]*))/gi;
 const ALWAYS_OUT = /^(DEBIT|CHECK|FEE|SRVCHG|DIRECTDEBIT)$/i;
 
 export const isOfx = (text: string) => /<OFX[\s>]/i.test(text.slice(0, 2000));
@@ -36,7 +37,10 @@ function scan(text: string): { file: Fields; transactions: Transaction[] } {
       checkRowCount(transactions.length);
     } else if (tag === '/STMTTRN' || tag === '/BANKTRANLIST') fields = file;
     else if (tag === 'CCSTMTRS' || tag === 'STMTRS') on_card = tag === 'CCSTMTRS';
-    else fields[tag] ??= (literal ?? decodeHTMLStrict(value)).replace(/[\0-\x1f]/g, ' ').trim();
+    else
+      fields[tag] ??= (literal ?? decodeHTMLStrict(clipped(value)))
+        .replace(/[\0-\x1f]/g, ' ')
+        .trim();
   }
   return { file, transactions };
 }
@@ -76,8 +80,7 @@ export function openOfx(text: string, timeZone: string): StatementFile {
       amount_cents: reversed ? -cents : cents,
       fee_cents: 0,
       refunded_cents: 0,
-      description: NAME || MEMO || TRNTYPE,
-      memo: NAME ? MEMO : '',
+      ...describedBy(NAME || MEMO || TRNTYPE, MEMO),
       type: TRNTYPE,
       label: '',
       on_card: mapping.source === 'card' || (on_card && !allCards),

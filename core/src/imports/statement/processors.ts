@@ -22,7 +22,7 @@ const PROCESSORS: Processor[] = [
   { name: 'Venmo', signature: /\|(amount total|funding source)\|/, mention: /\bvenmo\b/i },
   {
     name: 'Square',
-    signature: /\|(total collected|net total|pan suffix)\|/,
+    signature: /\|(total collected|pan suffix)\|/,
     mention: /\bsquare inc\b|^square$|\bsq\d{6}\b|^sqc ?\*square/i,
   },
   {
@@ -41,8 +41,11 @@ const PROCESSORS: Processor[] = [
     signature: /\|(transfer ?wise id|source amount after fees)\|/,
     mention: /\b(transferwise|wise (us )?(inc|ltd))\b|^wise$/i,
   },
-  { name: 'Shopify', signature: /\|payout status\|/, mention: /\bshopify\b/i },
   { name: 'eBay', signature: /\|buyer username\|/, mention: /\bebay\b/i },
+  { name: 'Shopify', signature: /\|payout status\|/, mention: /\bshopify\b/i },
+  { name: 'Amazon', signature: /\|fba fees\|/, mention: /\b(amazon|amzn)/i },
+  { name: 'Gumroad', signature: /\|purchase email\|/, mention: /\bgumroad\b/i },
+  { name: 'Airbnb', signature: /\|cleaning fee\|/, mention: /\bairbnb\b/i },
 ];
 
 export const PROCESSOR_NAMES = PROCESSORS.map(({ name }) => name);

@@ -7,7 +7,7 @@ import { groupBy, sumOf } from '../../model';
 
 const CERTAIN = 3;
 const CARD_COLUMNS =
-  /\b(card ?(member|holder|no|number)|purchased by|mcc)\b|\bpost(ed)? date\b.*\bcategory\b/;
+  /\b(card ?(member|holder|no|number|last)|purchased by|mcc)\b|\bpost(ed)? date\b.*\bcategory\b/;
 const BANK_COLUMNS = /\b(bal|balance|check)\b/;
 const INCOME_COLUMNS = /(^|, )(client|customer|payer)( name)?(,|$)/;
 

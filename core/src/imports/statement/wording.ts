@@ -32,6 +32,15 @@ const SHOP = /\w ?\*|#\d| 0\d{3}\b|\.com\b| [A-Z]{3,} +[A-Z]{2}$/;
 export const isShop = (description: string, label = '') =>
   SHOP.test(description) || isExpenseWording(description, label);
 
+const ONLY_A_KIND =
+  /^((pos|point of sale|ach|external|electronic|preauthorized|recurring|card|debit|credit|purchase|withdrawal|deposit|transaction)\b\W*){2,}$/i;
+
+/** Some banks describe a row only by its kind, as in "POS PURCHASE", and name the payee in the memo. */
+export const describedBy = (text: string, memo: string) =>
+  memo && ONLY_A_KIND.test(text)
+    ? { description: `${text} ${memo}`, memo: '' }
+    : { description: text, memo: memo === text ? '' : memo };
+
 export const REFUND =
   /\b(refund(ed)?|return(ed)?|reversal|rfnd|chargeback|dispute|credit voucher)\b/i;
 
@@ -53,14 +62,14 @@ const CARD_PAYMENT_SENT = anyOf(
   /(?<!(debit|check|recurring|gift) )(?<=\w )card (auto ?pay|payment|py?mt)\b(?! to)/,
 );
 
-const OWN_ACCOUNT = /(sav(ings?)?|sv|ck|chk|checking|share|money market|mma|brokerage|way2save)/
-  .source;
+const OWN_ACCOUNT =
+  /(sav(ings?)?|sv|ck|chk|checking|share|money market|mma|brokerage|way2save|(\w+ )?vault)/.source;
 
 const MOVE_BETWEEN_ACCOUNTS = anyOf(
   new RegExp(
     `\\b(transfer|xfer|trnsfr|tfr|withdrawal|deposit)\\b.{0,20}\\b(to|from|fr)\\b.{0,40}\\b${OWN_ACCOUNT}\\b`,
   ),
-  new RegExp(`^(to|from) ${OWN_ACCOUNT}\\b|\\b${OWN_ACCOUNT} (transfer|xfer)\\b`),
+  new RegExp(`^(\\w\\w )?(to|from) ${OWN_ACCOUNT}\\b|\\b${OWN_ACCOUNT} (transfer|xfer)\\b`),
   /\b(transfer(red)?|xfer) (to|from) .{0,20}(\bacc(oun)?t\b|[x*.•]{2}\d{3}|\bvs \w+-)/,
   /^((online|internet|mobile|web|usaa) )(banking |funds )?(transfer|xfer)( (to|from|deposit|withdrawal|cr|db))?[^a-z]*$/,
   /^(internal|account) transfer\b|^transfer between\b|\bowner'?s? (draw|contribution)/,
@@ -70,7 +79,8 @@ const TRANSFER_LABEL =
   /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$/i;
 
 /** Banks call these transfers too, but the money comes from or goes to someone else. */
-export const THIRD_PARTY = /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll)\b/i;
+export const THIRD_PARTY =
+  /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll|(payment|received) from)\b/i;
 
 const PROCESSOR_TRANSFER = anyOf(
   /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|conver(sion|ted))\b/,
@@ -80,7 +90,7 @@ const PROCESSOR_TRANSFER = anyOf(
 
 function isProcessorTransfer({ type, description }: StatementRow, source: string): boolean {
   const kind = type || description;
-  if (source === 'Stripe' && /^transfer$/i.test(kind)) return true;
+  if (['Stripe', 'Amazon'].includes(source) && /^transfer$/i.test(kind)) return true;
   return PROCESSOR_TRANSFER.test(kind) && !FEE.test(kind);
 }
 

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { checkRowCount, FileError } from './file';
+import { countOf, field } from '../../model';
 
 export interface TableRow {
   /** Where the row starts in the file, from 1. */
@@ -13,6 +14,7 @@ export const MAX_TITLE_ROWS = 60;
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_CHARACTERS = 50_000;
+const MAX_COLUMNS = 1000;
 const UNUSUAL = /[^ -~]|^="/;
 
 /** The separator that cuts the most rows into the same, and the most, cells. */
@@ -38,7 +40,11 @@ function closeUpQuotes(text: string, separator: string): string {
   return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
 }
 
-function cleanCell(cell: string): string {
+/** No more of a text could be stored, and a longer one would only slow the patterns that read it. */
+export const clipped = (text: string) => text.slice(0, field.TEXT_LIMITS.note);
+
+function cleanCell(written: string): string {
+  const cell = clipped(written);
   if (!UNUSUAL.test(cell)) return cell.trim();
   return cell
     .replace(/^="(.*)"$/, '$1')
@@ -73,6 +79,10 @@ export function readRows(text: string): TableRow[] {
         throw new FileError(`Line ${line} has a quotation mark that is never closed.`);
       }
       const cells = data.map(cleanCell);
+      if (cells.slice(MAX_COLUMNS).some(Boolean)) {
+        throw new FileError(`Line ${line} has more than ${countOf(MAX_COLUMNS, 'column')}.`);
+      }
+      cells.splice(MAX_COLUMNS);
       if (cells.some(Boolean)) rows.push({ line, cells });
       checkRowCount(rows.length - MAX_TITLE_ROWS);
       line += lineEnds;

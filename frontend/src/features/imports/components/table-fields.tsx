@@ -19,7 +19,7 @@ export function ColumnFields<Role extends string>({
   onChange,
 }: ColumnFieldsProps<Role>) {
   const options = [
-    { value: undefined, label: 'Not in this file' },
+    { value: undefined, label: 'None' },
     ...columns.map(({ name, example }, at) => ({ value: at, label: name, hint: example })),
   ];
   return (
