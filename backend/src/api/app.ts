@@ -42,6 +42,8 @@ async function addCalls(api: Api, context: Context) {
     encodings: ['br', 'gzip'],
     // A small compressed body could unpack into a huge one.
     globalDecompression: false,
+    // At these levels a page of rows takes less time to compress than to hand to another thread.
+    syncThreshold: 1024 * 1024,
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 1 },
   });
