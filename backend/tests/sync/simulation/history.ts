@@ -70,6 +70,12 @@ export async function runHistory(db, seed: number) {
     else void books.save(markPaid({ entries }, invoice, '2026-03-02'));
   }
 
+  /** Set against a payment, this can leave an unpaid invoice with its income entry. */
+  function editInvoice({ books }) {
+    const invoice = pick(books.rows('invoices'));
+    if (invoice) void books.save({ invoices: [{ ...invoice, notes: `Edit ${++serial}` }] });
+  }
+
   function importRow({ books }) {
     const { rev, revs, updated_at, ...row } = makeRow('entries', {
       id: derivedId('import', pick([1, 2])),
@@ -102,6 +108,7 @@ export async function runHistory(db, seed: number) {
     [3, resolveConflict],
     [2, importRow],
     [5, workOnInvoice],
+    [seed % 5 === 0 ? 5 : 0, editInvoice],
     [4, ({ books }) => void books.journal.catchUp()],
     [1, ({ books }) => void books.journal.update((state) => state.snapshot())],
     [5, ({ engine }) => void engine.sync()],
