@@ -3,11 +3,17 @@ import { View } from 'react-native';
 
 import { Button, ListRow, RowGroup, Text, useFeedback } from '@/components/ui';
 import { useOpenSession } from '@/providers/use-session';
+import { differences } from '@bookkeeping/core/sync';
 
 import { describeRow } from '../describe-row';
 import { useOpenConflicts, useQueuedFiles, useRejectedRows } from '../hooks/use-sync-status';
 
 const MOST_SHOWN = 50;
+
+const differingLabels = (current: object, lost: object) =>
+  differences(current, lost)
+    .map(({ label }) => label.toLowerCase())
+    .join(', ');
 
 interface RefusedItem {
   key: string;
@@ -22,7 +28,7 @@ function RefusedRow({ item: { title, reason, href, discard } }: { item: RefusedI
   const { confirm, toastError } = useFeedback();
 
   async function askAndDiscard() {
-    const message = 'It never reached the server, so it cannot be brought back.';
+    const message = 'The server does not have it, so it cannot be brought back.';
     if (await confirm({ title: 'Discard this change?', message, confirmLabel: 'Discard' })) {
       await discard().catch(toastError);
     }
@@ -84,13 +90,13 @@ export function AttentionList() {
     <View className="gap-3">
       {conflicts.length > 0 && (
         <RowGroup label="Changed in two places">
-          {conflicts.slice(0, MOST_SHOWN).map(({ conflict, table, current }) => (
+          {conflicts.slice(0, MOST_SHOWN).map(({ conflict, table, current, lost }) => (
             <ListRow
               key={conflict.id}
               icon="git-compare-outline"
               tone="caution"
               title={describeRow(table, current).title}
-              subtitle="Compare the two versions and keep one."
+              subtitle={`Compare the two versions: ${differingLabels(current, lost)}`}
               onPress={() => router.push(`/settings/conflicts/${conflict.id}`)}
             />
           ))}

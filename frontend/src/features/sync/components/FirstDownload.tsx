@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, Logo, Notice, ProgressBar, Text } from '@/components/ui';
+import { Button, Card, Logo, Notice, ProgressBar, Text } from '@/components/ui';
 import { SignOutButton } from '@/features/account/components/SignOutButton';
 import { useOpenSession } from '@/providers/use-session';
 import { useColors } from '@/theme/use-theme';
@@ -24,12 +24,12 @@ export function FirstDownload() {
           </Text>
         </View>
         {download && (
-          <>
+          <Card>
             <ProgressBar label="Download" share={download.received / download.total} />
             <Text variant="hint" tabular className="text-center">
               {download.received.toLocaleString('en-US')} of {countOf(download.total, 'record')}
             </Text>
-          </>
+          </Card>
         )}
         {!download && !error && <ActivityIndicator color={brand} aria-label="Loading" />}
         {error && (

@@ -24,7 +24,7 @@ function FieldLine({ field }: { field: ComparedField }) {
   const { label, differs } = field;
   return (
     <View className={clsx('gap-1 border-t border-line px-card py-3', differs && 'bg-caution-tint')}>
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row items-center gap-1">
         <Text variant="hint" color={differs ? 'label' : 'muted'}>
           {label}
         </Text>

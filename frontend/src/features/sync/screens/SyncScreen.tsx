@@ -42,8 +42,12 @@ export function SyncScreen() {
           </View>
         </View>
         <Divider />
-        <FigureLine label="Changes waiting" value={pending.toLocaleString('en-US')} />
-        <FigureLine label="Files waiting" value={files.length.toLocaleString('en-US')} />
+        {pending > 0 && (
+          <FigureLine label="Changes waiting" value={pending.toLocaleString('en-US')} />
+        )}
+        {files.length > 0 && (
+          <FigureLine label="Files waiting" value={files.length.toLocaleString('en-US')} />
+        )}
         <Text variant="hint">Syncing with {saved.server}</Text>
         <Button
           label="Sync now"
