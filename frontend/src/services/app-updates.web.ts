@@ -14,7 +14,7 @@ export function installForOffline(onUpdate: (apply: () => void) => void): void {
 
   // Every tab follows, since the old version's files are gone. One with an unsaved form asks first.
   let isControlled = navigator.serviceWorker.controller !== null;
-  worker.addEventListener('controlling', () => {
+  navigator.serviceWorker.addEventListener('controllerchange', () => {
     if (isControlled) location.reload();
     isControlled = true;
   });
