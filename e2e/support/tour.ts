@@ -92,10 +92,12 @@ export const TOUR = {
   entries: {
     entries: ['/entries'],
     'date filter': ['/entries', ...open(/^Dates? filter/)],
+    trash: ['/entries/trash'],
+  },
+  'entry form': {
     'new entry': ['/entries/new', press('Split into parts')],
     'category picker': ['/entries/new', ...open(/^Category:/)],
     'delete entry': [`/entries/${expense.id}`, ...open('Delete entry')],
-    trash: ['/entries/trash'],
   },
   importing: {
     import: ['/import'],
@@ -126,9 +128,11 @@ export const TOUR = {
     refine: ['/taxes/refine', pick('IRS brackets')],
     'refine step 2': ['/taxes/refine', pick('IRS brackets'), press('Next')],
   },
-  planning: {
+  trips: {
     trips: ['/trips'],
     trip: [`/trips/${trip.id}`],
+  },
+  reports: {
     planner: ['/planner'],
     goals: ['/planner', ...open(/goals$/)],
     reports: ['/reports'],
@@ -139,6 +143,8 @@ export const TOUR = {
     profile: ['/settings/profile'],
     categories: ['/settings/categories'],
     'new category': ['/settings/categories', ...open('Add category')],
+  },
+  rules: {
     rules: ['/settings/rules'],
     'new rule': ['/settings/rules', ...open('New rule')],
   },

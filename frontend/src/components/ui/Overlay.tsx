@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useKeyboardDismissal } from '@/services/keyboard';
+import { useFocusReturn } from '@/services/window';
 
 import { TopLayer } from './TopLayer';
 
@@ -14,6 +15,7 @@ export interface OverlayProps {
 /** Dims the screen. Escape, Android's Back and a press outside all close it. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   useKeyboardDismissal();
+  useFocusReturn();
   return (
     <TopLayer label={label} onClose={onClose}>
       <View
