@@ -3,6 +3,7 @@ const COLORS = {
   page: ['#F8FAFC', '#0B1120'],
   card: ['#FFFFFF', '#151D2E'],
   sunken: ['#F1F5F9', '#1F293D'],
+  thumb: ['#FFFFFF', '#364361'],
   line: ['#E5E7EB', '#2B364B'],
   scrim: ['#0F172A73', '#000000A6'],
 

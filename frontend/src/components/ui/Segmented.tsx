@@ -8,6 +8,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   hint?: string;
+  /** How many things it holds, for options that are tabs. */
+  count?: number;
 }
 
 export const optionsOf = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>
@@ -24,7 +26,11 @@ export interface ChoiceProps<Value> {
 /** A choice among a few short options. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-field bg-sunken p-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-field bg-sunken p-0.5"
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -35,13 +41,18 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             aria-label={option.label}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-11 flex-auto items-center justify-center rounded-[11px] border px-2.5',
-              chosen ? 'border-line bg-card' : 'border-transparent',
+              'min-h-11 max-w-full flex-auto flex-row items-center justify-center gap-1.5 rounded-[11px] border px-2',
+              chosen ? 'border-line bg-thumb' : 'border-transparent',
             )}
           >
-            <Text variant="label" color={chosen ? 'ink' : 'muted'} className="text-center">
+            <Text variant="label" color={chosen ? 'ink' : 'muted'} className="shrink text-center">
               {option.label}
             </Text>
+            {option.count ? (
+              <Text variant="caption" color={chosen ? 'brand-ink' : 'muted'} tabular>
+                {option.count}
+              </Text>
+            ) : null}
           </Touchable>
         );
       })}

@@ -14,6 +14,7 @@ export { Logo } from './Logo';
 export { MetricCard, MetricRow } from './MetricCard';
 export { Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
+export { Point, type PointProps } from './Point';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { optionsOf, Segmented, type ChoiceProps, type Option } from './Segmented';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Card, Divider, Icon, IconTile, Text } from '@/components/ui';
+import { Card, Divider, IconTile, Point, Text, type PointProps } from '@/components/ui';
 import { FREE_INVOICES_A_MONTH } from '@bookkeeping/core/access';
 
 import { Purchase } from './Purchase';
@@ -13,30 +13,39 @@ const REASONS = {
   general: 'Your books, taxes, reports and exports stay free on every plan.',
 };
 
-const BENEFITS = ['Unlimited invoices', 'Mileage tracking', 'Invoice import'];
+const BENEFITS: PointProps[] = [
+  {
+    icon: 'document-text-outline',
+    title: 'Unlimited invoices',
+    message: 'Repeating ones included.',
+  },
+  { icon: 'car-outline', title: 'Mileage tracking', message: 'Each mile lowers your tax.' },
+  {
+    icon: 'download-outline',
+    title: 'Invoice import',
+    message: 'From a CSV file of another tool.',
+  },
+];
 
 export function Paywall({ reason }: { reason: keyof typeof REASONS }) {
   return (
     <Card form>
-      <View className="flex-row items-center gap-4">
+      <View className="items-center gap-1">
         <IconTile name="sparkles" large />
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading" level={2}>
-            Upgrade to Pro
-          </Text>
-          <Text color="muted">{REASONS[reason]}</Text>
-        </View>
+        <Text variant="metric" level={2} className="pt-2 text-center">
+          Upgrade to Pro
+        </Text>
+        <Text color="muted" className="max-w-[380px] text-center">
+          {REASONS[reason]}
+        </Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+      <View className="w-full max-w-[380px] gap-4 self-center">
         {BENEFITS.map((benefit) => (
-          <View key={benefit} className="flex-row items-center gap-2">
-            <Icon name="checkmark-circle" color="positive" />
-            <Text color="ink">{benefit}</Text>
-          </View>
+          <Point key={benefit.title} {...benefit} />
         ))}
+        <Divider />
+        <Purchase />
       </View>
-      <Divider />
-      <Purchase />
     </Card>
   );
 }

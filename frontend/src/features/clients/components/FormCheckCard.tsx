@@ -17,7 +17,7 @@ export function FormCheckCard({ year, thresholdCents, clients }: FormCheckCardPr
         title="1099 check"
         hint={`Businesses that paid you ${formatDollars(thresholdCents)} or more directly in ${year}`}
       />
-      <Text variant="heading">
+      <Text variant="strong">
         {owing.length > 0
           ? `${countOf(owing.length, 'client')} should send you a 1099-NEC`
           : 'No client owes you a 1099-NEC'}

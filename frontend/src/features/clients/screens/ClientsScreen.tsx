@@ -57,7 +57,7 @@ export function ClientsScreen() {
           ListHeaderComponent={
             <View className="gap-3 pb-2">
               <FormCheckCard year={year} thresholdCents={thresholdCents} clients={clients} />
-              <View className="flex-row items-center justify-between">
+              <View className="flex-row flex-wrap items-center justify-between">
                 <SectionLabel>{`Paid in ${year}`}</SectionLabel>
                 {addButton}
               </View>

@@ -1,4 +1,4 @@
-import { Card, Divider, FigureLine, Text } from '@/components/ui';
+import { Card, CardHead, Divider, FigureLine, Text } from '@/components/ui';
 import { formatQuantity, invoiceSummary } from '@bookkeeping/core/invoices';
 import { formatMoney, lineCents, type Invoice } from '@bookkeeping/core/model';
 
@@ -6,6 +6,7 @@ export function ChargesCard({ invoice }: { invoice: Invoice }) {
   const summary = invoiceSummary(invoice);
   return (
     <Card>
+      <CardHead title="Charges" />
       {invoice.lines.map((line, index) => (
         <FigureLine
           key={index}

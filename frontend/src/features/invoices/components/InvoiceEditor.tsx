@@ -50,6 +50,7 @@ export function InvoiceEditor({ invoice }: { invoice?: Invoice }) {
   return (
     <Screen
       narrow
+      eyebrow="Get paid"
       title={opened ? 'Edit invoice' : 'New invoice'}
       back={opened ? address : '/invoices'}
       footer={<Button label="Save invoice" busy={formState.isSubmitting} onPress={submit} />}

@@ -37,7 +37,6 @@ export function SendButton({ invoice, ...look }: SendButtonProps) {
   const { confirm, toastError } = useFeedback();
 
   const { mutate, isPending } = useMutation({
-    networkMode: 'always',
     onError: toastError,
     async mutationFn() {
       const { file, lacksLogo } = await makePdf(invoice);

@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Divider, FigureLine, Screen, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Columns,
+  Divider,
+  FigureLine,
+  Screen,
+  Text,
+} from '@/components/ui';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useRow } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
@@ -20,13 +30,10 @@ import { useRoutedInvoice } from '../hooks/use-routed-invoice';
 
 export function InvoiceScreen() {
   const invoice = useRoutedInvoice();
-  const [paying, setPaying] = useState(false);
   if (!invoice) return <MissingInvoice />;
-  const isDraft = invoice.status === 'draft';
 
   return (
     <Screen
-      narrow
       eyebrow="Invoice"
       title={invoice.number}
       back="/invoices"
@@ -43,34 +50,51 @@ export function InvoiceScreen() {
       }
     >
       <InvoiceNotices invoice={invoice} />
-      <SummaryCard invoice={invoice} />
-      <View className="flex-row flex-wrap gap-3">
-        {isOpen(invoice) && (
-          <Button
-            label="Mark paid"
-            icon="checkmark"
-            variant={isDraft ? 'secondary' : 'primary'}
-            className="min-w-[140px] flex-1"
-            onPress={() => setPaying(true)}
-          />
-        )}
-        <Button
-          label="Preview"
-          icon="eye-outline"
-          variant="secondary"
-          className="min-w-[140px] flex-1"
-          onPress={() => router.push(`/invoices/${invoice.id}/preview`)}
-        />
-        <SendButton
-          invoice={invoice}
-          variant={isDraft ? 'primary' : 'secondary'}
-          className="min-w-[140px] flex-1"
-        />
-      </View>
-      <ChargesCard invoice={invoice} />
-      <InvoiceActions invoice={invoice} />
-      {paying && <MarkPaidSheet invoice={invoice} onClose={() => setPaying(false)} />}
+      <Columns>
+        <Column>
+          <SummaryCard invoice={invoice} />
+          <NextSteps invoice={invoice} />
+        </Column>
+        <Column main>
+          <ChargesCard invoice={invoice} />
+          <InvoiceActions invoice={invoice} />
+        </Column>
+      </Columns>
     </Screen>
+  );
+}
+
+/** The likeliest step stands first and alone: sending a draft, or recording a payment. */
+function NextSteps({ invoice }: { invoice: Invoice }) {
+  const [paying, setPaying] = useState(false);
+  const lookFor = (status: Invoice['status']) =>
+    invoice.status === status
+      ? ({ variant: 'primary', className: 'w-full' } as const)
+      : ({ variant: 'secondary', className: 'flex-auto' } as const);
+
+  const send = <SendButton key="send" invoice={invoice} {...lookFor('draft')} />;
+  const pay = isOpen(invoice) && (
+    <Button
+      key="pay"
+      label="Mark paid"
+      icon="checkmark"
+      onPress={() => setPaying(true)}
+      {...lookFor('sent')}
+    />
+  );
+
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {invoice.status === 'draft' ? [send, pay] : [pay, send]}
+      <Button
+        label="Preview"
+        icon="eye-outline"
+        variant="secondary"
+        className="flex-auto"
+        onPress={() => router.push(`/invoices/${invoice.id}/preview`)}
+      />
+      {paying && <MarkPaidSheet invoice={invoice} onClose={() => setPaying(false)} />}
+    </View>
   );
 }
 

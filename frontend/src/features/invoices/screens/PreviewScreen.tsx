@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button, Card, Notice, Screen, Text } from '@/components/ui';
+import { Button, Card, Notice, Screen, Text, useFeedback } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
+import { shareFile } from '@/services/files';
 import type { Invoice } from '@bookkeeping/core/model';
 
 import { MissingInvoice } from '../components/MissingInvoice';
@@ -20,15 +21,16 @@ export function PreviewScreen() {
 
   const link = payment_link
     ? { label: 'Try payment link', onPress: () => openBrowserAsync(payment_link) }
-    : { label: 'Add payment link', onPress: () => router.push('/settings') };
+    : { label: 'Add payment link', onPress: () => router.push('/settings/profile') };
 
   return (
     <Screen
       fixed
       narrow
-      eyebrow={invoice.number}
+      eyebrow={`Invoice ${invoice.number}`}
       title="Preview"
       back={`/invoices/${invoice.id}`}
+      actions={<PdfFileButton invoice={invoice} />}
       footer={
         <View className="flex-row flex-wrap gap-3">
           <Button variant="secondary" className="flex-auto" {...link} />
@@ -41,6 +43,26 @@ export function PreviewScreen() {
   );
 }
 
+/** Hands over the file without marking it sent, also where no PDF can be shown in place. */
+function PdfFileButton({ invoice }: { invoice: Invoice }) {
+  const makePdf = useInvoicePdf();
+  const { toastError } = useFeedback();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => shareFile((await makePdf(invoice)).file),
+    onError: toastError,
+  });
+  return (
+    <Button
+      small
+      variant="secondary"
+      icon="download-outline"
+      label="Get PDF"
+      busy={isPending}
+      onPress={mutate}
+    />
+  );
+}
+
 function Preview({ invoice }: { invoice: Invoice }) {
   const makePdf = useInvoicePdf();
   const profile = useProfile();
@@ -48,8 +70,6 @@ function Preview({ invoice }: { invoice: Invoice }) {
     queryKey: ['invoice-pdf', invoice, profile],
     queryFn: () => makePdf(invoice),
     placeholderData: (earlier) => earlier,
-    networkMode: 'always',
-    retry: false,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -42,6 +42,7 @@ export function ProfileFields({ form, onSubmit }: { form: ProfileForm; onSubmit:
           name="income_tax_rate"
           label="Income tax rate"
           enterKeyHint="next"
+          hint="From 0 to 50"
           unit="%"
           inRow
           onSubmitEditing={onSubmit}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, EmptyState, ListRow, RowGroup } from '@/components/ui';
+import { Badge, Button, EmptyState, ListRow, RowGroup, Text } from '@/components/ui';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 import { routeOf, type MileageReport } from '@bookkeeping/core/reports';
 
@@ -24,13 +24,13 @@ export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
           <ListRow
             key={trip.id}
             title={trip.purpose || 'Business trip'}
-            subtitle={[
-              formatDay(trip.date),
-              routeOf(trip),
-              `${trip.miles} mi at ${trip.rate_cents_used}¢`,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={routeOf(trip)}
+            footer={
+              <>
+                <Text variant="hint">{formatDay(trip.date)}</Text>
+                <Badge label={`${trip.miles} mi at ${trip.rate_cents_used}¢`} />
+              </>
+            }
             amount={formatMoney(trip.deduction_cents)}
           />
         ))}

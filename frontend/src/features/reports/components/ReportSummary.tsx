@@ -19,7 +19,6 @@ const FORMATS = {
 export function ReportSummary({ report }: { report: Report }) {
   const { toastError } = useFeedback();
   const { mutate, isPending, variables } = useMutation({
-    networkMode: 'always',
     onError: toastError,
     mutationFn: async (format: keyof typeof FORMATS) => {
       const { type, render } = FORMATS[format];
@@ -33,13 +32,13 @@ export function ReportSummary({ report }: { report: Report }) {
   const [title, hint, cents] =
     'sections' in report
       ? ['Net profit', 'as in your tax estimate', report.net_cents]
-      : ['Business miles', countOf(report.miles, 'mile'), report.deduction_cents];
+      : ['Mileage deduction', countOf(report.miles, 'mile'), report.deduction_cents];
 
   return (
     <Card>
       <CardHead icon="document-text-outline" title={title} hint={`${report.period} · ${hint}`} />
       <Text variant="figure">{formatMoney(cents)}</Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {(['pdf', 'csv'] as const).map((format) => (
           <Button
             key={format}
@@ -47,7 +46,7 @@ export function ReportSummary({ report }: { report: Report }) {
             label={`Export ${format.toUpperCase()}`}
             icon="share-outline"
             variant={format === 'pdf' ? 'primary' : 'secondary'}
-            className="flex-1"
+            className="flex-auto"
             busy={isPending && variables === format}
             onPress={() => mutate(format)}
           />

@@ -14,7 +14,9 @@ import {
 } from '@/components/ui';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
+import { useRows } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { yearOf } from '@bookkeeping/core/model';
 import { deductionsReport, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 
 import { MileageList } from '../components/MileageList';
@@ -50,17 +52,7 @@ export function ReportsScreen() {
     >
       <Segmented label="Report" options={OPTIONS} value={kind} onChange={setKind} />
       {isBlank ? (
-        <EmptyState
-          icon="document-text-outline"
-          title={`Nothing to report for ${year}`}
-          message="Add income or expenses, and your reports fill in by themselves."
-        >
-          <Button
-            label="Add income"
-            icon="add"
-            onPress={() => router.push('/entries/new?type=income')}
-          />
-        </EmptyState>
+        <NothingToReport />
       ) : (
         <Columns>
           <Column>
@@ -82,5 +74,26 @@ export function ReportsScreen() {
         </Columns>
       )}
     </Screen>
+  );
+}
+
+/** Early in a year, the reports that an accountant wants are last year's. */
+function NothingToReport() {
+  const [year, setYear] = useViewedYear();
+  const hasLastYear = useRows('entries').some(({ date }) => yearOf(date) === year - 1);
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      title={`Nothing to report for ${year}`}
+      message="Add income or expenses, and your reports fill in by themselves."
+    >
+      {hasLastYear && <Button label={`Show ${year - 1}`} onPress={() => setYear(year - 1)} />}
+      <Button
+        label="Add income"
+        icon="add"
+        variant={hasLastYear ? 'secondary' : 'primary'}
+        onPress={() => router.push('/entries/new?type=income')}
+      />
+    </EmptyState>
   );
 }

@@ -11,6 +11,7 @@ import {
   MetricCard,
   MetricRow,
   Screen,
+  SectionLabel,
   Text,
   YearSwitcher,
 } from '@/components/ui';
@@ -39,7 +40,7 @@ export function TripsScreen() {
     [trips, tables, year, today],
   );
   const addButton = hasPro && (
-    <Button label="Log a trip" icon="add" onPress={() => router.push('/trips/new')} />
+    <Button small label="Log a trip" icon="add" onPress={() => router.push('/trips/new')} />
   );
 
   return (
@@ -65,7 +66,12 @@ export function TripsScreen() {
                 hint={soFar.rate_pending ? 'At the latest known rate' : 'At the IRS mileage rate'}
               />
             </MetricRow>
-            {listed.length > 0 && <View className="md:self-start">{addButton}</View>}
+            {listed.length > 0 && (
+              <View className="-mb-1 flex-row flex-wrap items-center justify-between">
+                <SectionLabel>{`${countOf(listed.length, 'trip')} in ${year}`}</SectionLabel>
+                {addButton}
+              </View>
+            )}
           </View>
         }
         ListEmptyComponent={
