@@ -37,6 +37,17 @@ const footer = (page: number, pages: number): Content => ({
   marginTop: 14,
 });
 
+interface Block {
+  margin?: number[];
+}
+
+/** pdfmake starts an empty page for a last margin that does not fit. */
+function withoutLastMargin(blocks: Block[]): Content {
+  const last = blocks.at(-1);
+  if (last?.margin) last.margin = [...last.margin.slice(0, 3), 0];
+  return blocks as Content;
+}
+
 /** `window` is the browser's, or anything else that has a `DOMParser`. */
 export async function drawPdf(
   title: string,
@@ -50,7 +61,7 @@ export async function drawPdf(
     pageMargins: PAGE.margin,
     defaultStyle: { ...BODY_STYLE, lineHeight: 1.1 },
     styles: CLASS_STYLES,
-    content: htmlToPdfmake(markup, options) as Content,
+    content: withoutLastMargin(htmlToPdfmake(markup, options) as Block[]),
     footer,
   });
   return new Uint8Array(await pdf.getBuffer());
