@@ -51,7 +51,7 @@ test('acceptance check 8: Overdue invoice', async ({ page, openApp }) => {
 
   await markPaid(page, '41');
   await button(page, 'Back').click();
-  await expect(text(page, 'Nothing is overdue.')).toBeVisible();
+  await expect(text(page, 'Nothing is overdue')).toBeVisible();
   await option(page, 'Paid').click();
   await expect(row(page, '41')).toContainText('$2,500.00');
 

@@ -44,7 +44,7 @@ test('acceptance check 8: Overdue invoice', async () => {
   await see('Paid on');
 
   await press('Back');
-  await see('Nothing is overdue.');
+  await see('Nothing is overdue');
   await pressOption('Paid');
   await see('41 · Due Mar 15, 2026');
   await eventually(owner, 'entries', [

@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useRoomForText } from '@/theme/use-theme';
+
 import { Badge, Text } from '../ui';
 
 export interface FieldFrame {
@@ -22,8 +24,9 @@ export function Field({
   error,
   children,
 }: FieldFrame & { error?: string; children: ReactNode }) {
+  const room = useRoomForText(140);
   return (
-    <View className={clsx('gap-1.5', inRow && 'min-w-[140px] flex-1')}>
+    <View className={clsx('gap-1.5', inRow && 'flex-1')} style={inRow && room}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

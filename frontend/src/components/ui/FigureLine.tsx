@@ -14,8 +14,8 @@ interface FigureLineProps {
 /** A line of a sum: its name at the left, its figure at the right. */
 export function FigureLine({ label, value, hint, total, color }: FigureLineProps) {
   return (
-    <View className="flex-row items-start justify-between gap-4">
-      <View className="flex-1 gap-0.5">
+    <View className="flex-row flex-wrap items-start justify-end gap-x-4">
+      <View className="shrink grow basis-[40%] gap-0.5">
         <Text variant={total ? 'strong' : 'body'}>{label}</Text>
         {hint ? <Text variant="hint">{hint}</Text> : null}
       </View>

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useRoomForText } from '@/theme/use-theme';
+
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
@@ -16,26 +18,28 @@ interface MetricCardProps {
 /** One figure. Put several in a `MetricRow`. */
 export function MetricCard({ label, value, hint, icon, color, onPress }: MetricCardProps) {
   return (
-    <Card
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={`${label}: ${value}`}
-      onPress={onPress}
-      className="min-w-[150px] flex-1"
-    >
-      <View className="gap-1">
-        <View className="flex-row items-center gap-1.5">
-          {icon && <Icon name={icon} size={14} color={color} />}
-          <Text variant="eyebrow" className="shrink">
-            {label}
+    <View className="flex-1" style={useRoomForText(150)}>
+      <Card
+        accessible
+        role={onPress ? 'button' : 'group'}
+        aria-label={`${label}: ${value}`}
+        onPress={onPress}
+        className="grow"
+      >
+        <View className="gap-1">
+          <View className="flex-row items-center gap-1.5">
+            {icon && <Icon name={icon} size={14} color={color} />}
+            <Text variant="eyebrow" className="shrink">
+              {label}
+            </Text>
+          </View>
+          <Text variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
           </Text>
+          {hint ? <Text variant="hint">{hint}</Text> : null}
         </View>
-        <Text variant="metric" color={color} numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </Text>
-        {hint ? <Text variant="hint">{hint}</Text> : null}
-      </View>
-    </Card>
+      </Card>
+    </View>
   );
 }
 

@@ -1,6 +1,8 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 
+import { useRoomForText } from '@/theme/use-theme';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,6 +26,7 @@ interface NoticeProps {
 
 /** A message in the flow of a page. A negative one is announced to screen readers. */
 export function Notice({ title, message, tone = 'brand', icon, action }: NoticeProps) {
+  const room = useRoomForText(170);
   const { tint, ink } = TONES[tone];
   return (
     <View
@@ -33,7 +36,7 @@ export function Notice({ title, message, tone = 'brand', icon, action }: NoticeP
         tint,
       )}
     >
-      <View className="min-w-[170px] flex-1 flex-row items-center gap-3">
+      <View className="flex-1 flex-row items-center gap-3" style={room}>
         <Icon name={icon ?? ICONS[tone]} color={ink} />
         <View className="flex-1 gap-0.5">
           {title ? (

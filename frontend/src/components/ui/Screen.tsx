@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, FormScroll } from '@/services/keyboard';
 import { goBack } from '@/services/navigation';
 import { useWindowTitle } from '@/services/window';
-import { useIsWide } from '@/theme/use-theme';
+import { useIsWide, useRoomForText } from '@/theme/use-theme';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -45,6 +45,7 @@ export function Screen({
 }: ScreenProps) {
   useWindowTitle(title);
   const insets = useSafeAreaInsets();
+  const titleRoom = useRoomForText(130);
   const backTo = !useIsWide() && underMore ? '/more' : back;
   const column = clsx('w-full self-center px-5 md:px-7', narrow ? 'max-w-form' : 'max-w-page');
 
@@ -59,7 +60,7 @@ export function Screen({
             onPress={() => goBack(backTo)}
           />
         )}
-        <View className="min-w-[130px] flex-1">
+        <View className="flex-1" style={titleRoom}>
           {eyebrow ? (
             <Text variant="eyebrow" numberOfLines={1}>
               {eyebrow}

@@ -41,7 +41,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             aria-label={option.label}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-11 max-w-full flex-auto flex-row items-center justify-center gap-1.5 rounded-[11px] border px-2',
+              'min-h-11 max-w-full flex-auto flex-row items-center justify-center gap-1.5 rounded-[11px] border px-1',
               chosen ? 'border-line bg-thumb' : 'border-transparent',
             )}
           >

@@ -33,6 +33,8 @@ const VARIANTS = {
 } satisfies Record<string, [classes: string, color: TextColor]>;
 
 const FIGURES = new Set(['figure', 'metric', 'amount']);
+// These are large already. At twice the size, an amount would break across lines.
+const LARGEST = new Set(['title', 'figure']);
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
@@ -56,6 +58,7 @@ export function Text({
   const [classes, usualColor] = VARIANTS[variant];
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST.has(variant) ? 1.4 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       className={clsx(classes, COLORS[color ?? usualColor], className)}
       style={[(tabular ?? FIGURES.has(variant)) && TABULAR, style]}

@@ -78,9 +78,7 @@ function CategoryLine({ name, cents, fill, icon, onPress }: CategoryLineProps) {
       onPress={onPress}
     >
       <View className={clsx('h-2.5 w-2.5 rounded-full', fill)} />
-      <Text numberOfLines={1} className="flex-1">
-        {name}
-      </Text>
+      <Text className="flex-1">{name}</Text>
       <Text variant="amount">{formatMoney(cents)}</Text>
       <Icon name={icon} size={14} color="faint" />
     </Touchable>

@@ -1,7 +1,7 @@
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AmountField, NumberField, TextField } from '@/components/form';
+import { AmountField, FieldRow, NumberField, TextField } from '@/components/form';
 import { Button, Card, Divider, FigureLine, IconButton, Notice, Text } from '@/components/ui';
 import { BLANK_LINE, typedTotals } from '@bookkeeping/core/invoices';
 import { formatMoney, MAX_INVOICE_LINES } from '@bookkeeping/core/model';
@@ -82,19 +82,15 @@ function LineFields({ control, index, onRemove }: LineFieldsProps) {
         placeholder="What you did or sold"
         multiline={line.description.includes('\n')}
       />
-      <View className="flex-row gap-3">
-        <View className="flex-[2]">
-          <NumberField
-            control={control}
-            name={`lines.${index}.qty`}
-            label="Quantity"
-            enterKeyHint="next"
-          />
-        </View>
-        <View className="flex-[3]">
-          <AmountField control={control} name={`lines.${index}.unit_cents`} label="Unit price" />
-        </View>
-      </View>
+      <FieldRow>
+        <NumberField inRow control={control} name={`lines.${index}.qty`} label="Quantity" />
+        <AmountField
+          inRow
+          control={control}
+          name={`lines.${index}.unit_cents`}
+          label="Unit price"
+        />
+      </FieldRow>
       <View className="pt-1">
         <Divider />
       </View>

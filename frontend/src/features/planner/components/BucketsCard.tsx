@@ -6,6 +6,7 @@ import { useSchemaForm } from '@/components/form';
 import { Button, Card, CardHead, Divider, Notice, Text, TextBox } from '@/components/ui';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
+import { useRoomForText } from '@/theme/use-theme';
 import {
   BUCKET_TOTAL_MESSAGE,
   BUCKETS,
@@ -34,6 +35,7 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
   const { id } = useProfile();
   const saved = bucketSharesOf(useBooks('bucket_plans').bucket_plans);
   const save = useSave();
+  const { minWidth: boxWidth } = useRoomForText(84);
   const { control, reset, formState } = useSchemaForm(bucketsForm, typedShares(saved));
   useEffect(() => reset(typedShares(saved), { keepDirtyValues: true }), [reset, saved]);
 
@@ -75,15 +77,16 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
               control={control}
               name={bucket}
               render={({ field }) => (
-                <TextBox
-                  label={BUCKET_LABELS[bucket]}
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={submit}
-                  inputMode="numeric"
-                  trailing={<Text color="muted">%</Text>}
-                  className="w-[84px]"
-                />
+                <View style={{ width: boxWidth }}>
+                  <TextBox
+                    label={BUCKET_LABELS[bucket]}
+                    value={field.value}
+                    onChangeText={field.onChange}
+                    onSubmitEditing={submit}
+                    inputMode="numeric"
+                    trailing={<Text color="muted">%</Text>}
+                  />
+                </View>
               )}
             />
           </View>

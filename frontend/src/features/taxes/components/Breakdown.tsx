@@ -15,8 +15,8 @@ function Line({ line, columns }: { line: BreakdownLine; columns: string[] }) {
       aria-label={line.label}
       className={clsx('gap-0.5', isResult && 'border-t border-line pt-3')}
     >
-      <View className="flex-row gap-2">
-        <Text variant={isResult ? 'strong' : 'body'} color="ink" className="flex-1">
+      <View className="flex-row flex-wrap justify-end gap-x-2">
+        <Text variant={isResult ? 'strong' : 'body'} color="ink" className="shrink grow basis-1/3">
           {line.label}
         </Text>
         {line.cents.map((cents, index) => (

@@ -25,7 +25,7 @@ function QuarterCard({ line }: { line: QuarterLine }) {
       aria-label={name}
       className="grow basis-[210px] md:basis-[45%] min-[1240px]:basis-0"
     >
-      <View className="flex-row items-start justify-between gap-2">
+      <View className="flex-row flex-wrap items-start justify-between gap-2">
         <View className="shrink">
           <Text variant="strong" level={3}>
             {name}
