@@ -182,3 +182,30 @@ for (const [timezoneId, now, today] of [
     });
   });
 }
+
+test('a PDF is kept as an entry’s receipt, and another kind of file is refused', async ({
+  page,
+  openApp,
+}) => {
+  const id = crypto.randomUUID();
+  const owner = await openApp({ path: `/entries/${id}`, rows: { entries: [{ id }] } });
+  async function attach(content) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Attach a file').click();
+    await (
+      await chooser
+    ).setFiles({ name: 'a.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
+  }
+
+  await attach('Only words');
+  await expect(text(page, /^That file cannot be a receipt/)).toBeVisible();
+  await attach('%PDF-1.4 receipt');
+  await expect(text(page, 'PDF receipt')).toBeVisible();
+  await button(page, /^Save/).click();
+  await expect.poll(() => owner.stored('receipts')).toHaveLength(1);
+
+  await page.goto(`/entries/${id}`);
+  const download = page.waitForEvent('download');
+  await button(page, 'View receipt').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.4 receipt');
+});

@@ -4,15 +4,17 @@ import { createReadStream, existsSync } from 'node:fs';
 import { rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { MAX_STORED_MEGABYTES } from '@bookkeeping/core/receipts';
+
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { dataPaths, placeDurably, withDraft } from '../files';
 
 const MB = 1024 * 1024;
-export const MAX_FILE_BYTES = 20 * MB;
+export const MAX_FILE_BYTES = MAX_STORED_MEGABYTES * MB;
 
 export const fileTooLarge = () =>
-  new ApiError(413, 'file_too_large', `A file can be at most ${MAX_FILE_BYTES / MB} MB.`);
+  new ApiError(413, 'file_too_large', `A file can be at most ${MAX_STORED_MEGABYTES} MB.`);
 
 export const mediaPath = (dataDir: string, file: { user_id: string; sha256: string }) =>
   join(dataPaths(dataDir).media, file.user_id, file.sha256);

@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import type { MediaFile } from '@/api/media-api';
 import type { MediaLibrary } from '@/services/media-library';
 
 import { useOpenSession } from './use-session';
@@ -21,6 +22,23 @@ export function useMediaUri(key: Key): string | undefined {
     retry: true,
   });
   return data ?? undefined;
+}
+
+export interface ShownFile extends MediaFile {
+  uri: string;
+}
+
+/** For a file that may be something other than an image. */
+export function useMediaFile(key: Key): ShownFile | undefined {
+  const { media } = useOpenSession();
+  const uri = useMediaUri(key);
+  return useQuery({
+    queryKey: ['media', key, 'content'],
+    queryFn: key && uri ? async () => ({ ...(await media.read(key)), uri }) : skipToken,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+  }).data;
 }
 
 /** Whether the file has yet to reach the server. */

@@ -2,16 +2,15 @@ import { useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
 import { newId } from '@/services/ids';
-import type { Photo } from '@/services/images';
 
-import { useMedia } from './use-media';
+import { useMedia, type ShownFile } from './use-media';
 
-/** A photo with the key that rows will know it by. */
-export interface NewPhoto extends Photo {
+/** A photo, or a receipt's PDF, with the key that rows will know it by. */
+export interface NewPhoto extends ShownFile {
   key: string;
 }
 
-export const withKey = (photo: Photo): NewPhoto => ({ ...photo, key: newId() });
+export const withKey = <File extends ShownFile>(photo: File) => ({ ...photo, key: newId() });
 
 /** Holds a form's photo in memory, so that one in a discarded form is never stored or uploaded. */
 export function useNewPhoto(initial?: NewPhoto) {

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { Badge, Button, Card, CardHead, Text, useFeedback } from '@/components/ui';
 import { useRow } from '@/hooks/use-books';
-import { useMediaPending, useMediaUri } from '@/providers/use-media';
+import { useMediaPending } from '@/providers/use-media';
 import { withKey, type NewPhotoState } from '@/providers/use-new-photo';
-import { pickPhoto } from '@/services/files';
 import { newId } from '@/services/ids';
-import { scalePhoto } from '@/services/images';
 
-import { ReceiptPhoto } from './ReceiptPhoto';
+import { CameraSheet } from './CameraSheet';
+import { ReceiptView, SavedReceiptView } from './ReceiptView';
 import type { EntryForm } from '../../hooks/use-entry-form';
+import { fromCamera, fromFiles, fromLibrary, type ReceiptSource } from '../../receipt-sources';
 
 const EDITED = { shouldDirty: true };
 
@@ -19,19 +19,17 @@ export function ReceiptCard({ form, photo, setPhoto }: { form: EntryForm } & New
   const { control, setValue } = form;
   const savedId = useWatch({ control, name: 'receipt_id' });
   const savedKey = useRow('receipts', savedId)?.image_key;
-  const savedUri = useMediaUri(savedKey);
   const isPending = useMediaPending(savedKey) && !photo;
   const { toastError } = useFeedback();
-  const [isAdding, setAdding] = useState(false);
-  const hasReceipt = Boolean(photo ?? savedId);
+  const [isCameraOpen, setCameraOpen] = useState(false);
 
-  async function attach() {
-    const picked = await pickPhoto();
-    if (!picked) return;
-    setAdding(true);
-    const added = withKey(await scalePhoto(picked.uri));
+  async function attach(source: ReceiptSource) {
+    const file = await source().catch(toastError);
+    if (!file) return;
+    const added = withKey(file);
     setPhoto(added);
     setValue('new_receipt', { id: newId(), image_key: added.key }, EDITED);
+    setCameraOpen(false);
   }
 
   function remove() {
@@ -48,28 +46,45 @@ export function ReceiptCard({ form, photo, setPhoto }: { form: EntryForm } & New
         icon="receipt-outline"
         trailing={isPending && <Badge label="Pending" icon="cloud-upload-outline" />}
       />
-      {hasReceipt ? (
-        <ReceiptPhoto uri={photo?.uri ?? savedUri} />
+      {(photo ?? savedId) ? (
+        <>
+          {photo ? <ReceiptView file={photo} /> : <SavedReceiptView fileKey={savedKey} />}
+          <Button small variant="secondary" label="Remove receipt" onPress={remove} />
+        </>
       ) : (
-        <Text color="muted">Keep the proof with the entry, for tax time.</Text>
+        <>
+          <Text color="muted">Keep the proof with the entry: a photo or a PDF.</Text>
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              {...action}
+              label="Camera"
+              aria-label="Photograph the receipt"
+              icon="camera-outline"
+              onPress={() => setCameraOpen(true)}
+            />
+            <Button
+              {...action}
+              label="Photo"
+              aria-label="Attach a photo"
+              icon="image-outline"
+              onPress={() => attach(fromLibrary)}
+            />
+            <Button
+              {...action}
+              label="File"
+              aria-label="Attach a file"
+              icon="document-outline"
+              onPress={() => attach(fromFiles)}
+            />
+          </View>
+        </>
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...action}
-          label={hasReceipt ? 'Replace' : 'Attach a photo'}
-          aria-label={hasReceipt ? 'Replace receipt' : 'Attach a photo'}
-          icon="image-outline"
-          busy={isAdding}
-          onPress={() =>
-            attach()
-              .catch(toastError)
-              .finally(() => setAdding(false))
-          }
+      {isCameraOpen && (
+        <CameraSheet
+          onTake={(take) => attach(fromCamera(take))}
+          onClose={() => setCameraOpen(false)}
         />
-        {hasReceipt && (
-          <Button {...action} label="Remove" aria-label="Remove receipt" onPress={remove} />
-        )}
-      </View>
+      )}
     </Card>
   );
 }

@@ -1,0 +1,28 @@
+import type { ShownFile } from '@/providers/use-media';
+import { pickDocument, pickPhoto } from '@/services/files';
+import { scalePhoto } from '@/services/images';
+import { isPdf, MAX_STORED_MEGABYTES, PDF_TYPE } from '@bookkeeping/core/receipts';
+
+/** Gives null when the user cancels, and rejects with a message that is fit to show. */
+export type ReceiptSource = () => Promise<ShownFile | null>;
+
+export const fromCamera = (takePhoto: () => Promise<string>) => async () =>
+  scalePhoto(await takePhoto());
+
+export async function fromLibrary() {
+  const picked = await pickPhoto();
+  return picked && scalePhoto(picked.uri);
+}
+
+export async function fromFiles() {
+  const picked = await pickDocument([PDF_TYPE, 'image/*']);
+  if (!picked) return null;
+  if (picked.size > MAX_STORED_MEGABYTES * 1024 * 1024) {
+    throw new Error(`A receipt can be at most ${MAX_STORED_MEGABYTES} MB.`);
+  }
+  const bytes = await picked.read();
+  if (isPdf(bytes)) return { uri: picked.uri, bytes, type: PDF_TYPE };
+  return scalePhoto(picked.uri).catch(() => {
+    throw new Error('That file cannot be a receipt. Choose a PDF, a JPEG or a PNG.');
+  });
+}
