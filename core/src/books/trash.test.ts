@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { markPaid, markUnpaid } from '../invoices';
 import { LocalBooks, undoCreation } from '../sync';
 import { makeBooks, makeRow, ManualClock, MemoryStorage } from '../testing';
 import { listTrash, revertEntries } from './trash';
@@ -16,11 +17,12 @@ test('the trash holds what the user deleted, the last one first', () => {
 });
 
 test('the payment of an invoice that was marked unpaid cannot be restored', () => {
-  const unpaid = makeRow('invoices', { status: 'sent' });
-  const entries = [deletedOn('2026-03-01', { type: 'income', invoice_id: unpaid.id })];
-  const paid = { ...unpaid, status: 'paid', income_entry_id: entries[0].id };
-  expect(listTrash(makeBooks({ entries, invoices: [unpaid] }))).toEqual([]);
-  expect(listTrash(makeBooks({ entries, invoices: [paid] }))).toEqual(entries);
+  const invoice = makeRow('invoices', { status: 'sent', total_cents: 5000 });
+  const payment = makeRow('entries', markPaid(makeBooks(), invoice, '2026-03-01').entries[0]);
+  const trashOf = (entries) => listTrash(makeBooks({ entries, invoices: [invoice] }));
+  const now = '2026-03-02T12:00:00.000Z';
+  expect(trashOf(markUnpaid({ entries: [payment] }, invoice, now).entries)).toEqual([]);
+  expect(trashOf([{ ...payment, deleted_at: now }])).toHaveLength(1);
 });
 
 test('an undone import does not fill the trash', async () => {

@@ -1,11 +1,12 @@
 import { nameKey } from '../books';
 import { DEFAULT_DAYS_TO_PAY } from '../invoices/form';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../invoices/numbers';
-import { incomeEntryId, paidFields, paymentEntry } from '../invoices/payment';
+import { paidFields, paymentEntry } from '../invoices/payment';
 import {
   addDays,
   byId,
   derivedId,
+  incomeEntryId,
   live,
   yearOf,
   type Books,

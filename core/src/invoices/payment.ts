@@ -4,8 +4,8 @@ import { CATEGORY_IDS, partsOf, uncategorizedId } from '../books';
 import {
   addDays,
   byId,
-  derivedId,
   field,
+  incomeEntryId,
   invoiceTotals,
   isLive,
   scaleCents,
@@ -27,9 +27,6 @@ type Payable = Pick<
 // Clients sometimes pay before the invoice is written.
 const EARLY_PAYMENT_DAYS = 30;
 const MAX_DEPOSITS_OFFERED = 5;
-
-/** Two devices that both mark an invoice paid make this same entry. */
-export const incomeEntryId = (invoiceId: string) => derivedId('invoice income', invoiceId);
 
 export const isIncomeOf = (entry: Entry, invoiceId: string) =>
   entry.invoice_id === invoiceId && entry.type === 'income' && !entry.refund && isLive(entry);

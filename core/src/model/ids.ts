@@ -6,3 +6,6 @@ const NAMESPACE = 'b6f1c0de-52a7-4e0b-9a54-7d1f3c8e2a90';
 /** The id of a row that two devices could each create, so that they create the same row. */
 export const derivedId = (...cause: (string | number)[]): string =>
   v5(JSON.stringify(cause), NAMESPACE);
+
+/** Two devices that both mark an invoice paid make this same entry. */
+export const incomeEntryId = (invoiceId: string) => derivedId('invoice income', invoiceId);

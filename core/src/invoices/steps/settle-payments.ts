@@ -1,6 +1,6 @@
-import type { Entry, Invoice } from '../../model';
+import { incomeEntryId, type Entry, type Invoice } from '../../model';
 import type { Ledger } from '../../sync';
-import { incomeEntryId, isIncomeOf, isMadeByMarkPaid, releaseEntry } from '../payment';
+import { isIncomeOf, isMadeByMarkPaid, releaseEntry } from '../payment';
 
 /** A deposit is money that the bank saw, so it outranks the entry that Mark paid made. */
 function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undefined {

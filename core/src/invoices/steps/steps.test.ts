@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 
 import { INVOICE_STEPS } from '.';
 import { CATEGORY_IDS } from '../../books';
-import { byId, live } from '../../model';
+import { byId, incomeEntryId, live } from '../../model';
 import { StandInServer } from '../../sync';
 import { makeBooks, makeRow } from '../../testing';
-import { incomeEntryId, linkDeposit, markPaid, markUnpaid } from '../payment';
+import { linkDeposit, markPaid, markUnpaid } from '../payment';
 
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const minute = (count) => new Date(NOW - 86_400_000 + count * 60_000).toISOString();
