@@ -1,6 +1,6 @@
 import { makeRow } from '@bookkeeping/core/testing';
 
-import { button, confirm, expect, test, text } from './support';
+import { button, choose, confirm, expect, field, option, test, text } from './support';
 
 const STATEMENT = `Date,Description,Amount
 03/02/2026,INKLOOM SUBSCRIPTION,-19.99
@@ -8,7 +8,7 @@ const STATEMENT = `Date,Description,Amount
 03/15/2026,PAPER SHOP,abc
 03/20/2026,CHASE CREDIT CRD AUTOPAY,-812.44`;
 
-async function pickStatement(page, label) {
+async function pickStatement(page, label, content = STATEMENT) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, label).click(),
@@ -16,7 +16,7 @@ async function pickStatement(page, label) {
   await chooser.setFiles({
     name: 'march.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(STATEMENT),
+    buffer: Buffer.from(content),
   });
 }
 
@@ -38,5 +38,42 @@ test('a statement is previewed, imported once and undone', async ({ page, openAp
   await confirm(page, 'Undo import');
   await expect(text(page, 'Import undone')).toBeVisible();
   await pickStatement(page, 'Choose a file');
+  await expect(button(page, 'Import 3 entries')).toBeEnabled();
+});
+
+test('a file in doubt is asked about, corrected, and read the same way next time', async ({
+  page,
+  openApp,
+}) => {
+  const month = (number) => `Day,Who,Ours,Theirs\n0${number}/14/2026,Quarry,90.00,42.10`;
+  await openApp({ path: '/import' });
+  await pickStatement(page, 'Choose a file', month(2));
+  await expect(button(page, 'Answer the question first')).toBeDisabled();
+  await button(page, 'Correct the columns').click();
+  await choose(page, 'Amount', /^Theirs/);
+  await option(page, 'I spent it').click();
+  await expect(text(page, '-$42.10')).toBeVisible();
+  await button(page, 'Import 1 entry').click();
+
+  await pickStatement(page, 'Import another file', month(3));
+  await expect(text(page, '-$42.10')).toBeVisible();
+  await expect(button(page, 'Import 1 entry')).toBeEnabled();
+});
+
+test('a declined match stays apart, and the same rows in other words are skipped', async ({
+  page,
+  openApp,
+}) => {
+  const typed = makeRow('entries', { vendor: 'Inkloom', amount_cents: 1999 });
+  const owner = await openApp({ path: '/import', rows: { entries: [typed] } });
+  await pickStatement(page, 'Choose a file');
+  await field(page, /INKLOOM SUBSCRIPTION/).click();
+  await button(page, 'Import 3 entries').click();
+  await expect.poll(() => owner.stored('entries')).toHaveLength(4);
+
+  const reworded = STATEMENT.replace('Description', 'Payee').replace(/,[A-Z ]{9,},/g, ',ACH,');
+  await pickStatement(page, 'Import another file', reworded);
+  await expect(button(page, 'Nothing new to import')).toBeDisabled();
+  await field(page, 'Same account as Checking').click();
   await expect(button(page, 'Import 3 entries')).toBeEnabled();
 });

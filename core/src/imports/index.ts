@@ -1,4 +1,4 @@
 export * from './plan';
 export * from './statement';
 export * from './table';
-export { finish, partOf, type Work } from './work';
+export { atPace, finish } from './work';

@@ -1,4 +1,5 @@
 // A long file takes seconds. Its work comes in steps, so that a screen can draw between them.
+import type { Pace } from '../sync';
 
 /** Each step gives the share that is done, from 0 to 1. */
 export type Work<Result> = Generator<number, Result, void>;
@@ -28,4 +29,14 @@ export function* partOf<Result>(work: Work<Result>, from: number, to: number): W
   let step = work.next();
   for (; !step.done; step = work.next()) yield from + (to - from) * step.value;
   return step.value;
+}
+
+/** Does work at a pace. It gives up, with no result, once it is no longer wanted. */
+export async function atPace<Result>(work: Work<Result>, pace: Pace, isWanted = () => true) {
+  while (isWanted()) {
+    const step = work.next();
+    if (step.done) return step.value;
+    await pace(step.value);
+  }
+  return undefined;
 }

@@ -1,6 +1,13 @@
 import { nameKey } from '../books';
 import type { SkippedRow } from '../imports/statement';
-import { FileError, findDateOrder, readTable, textOfFile, type TableRow } from '../imports/table';
+import {
+  FileError,
+  findDateOrder,
+  MIN_COLUMNS,
+  readTable,
+  textOfFile,
+  type TableRow,
+} from '../imports/table';
 import { field, type Day } from '../model';
 import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
 import { COLUMN_NAMES, datesIn, guessColumns, missingFields, type InvoiceColumns } from './columns';
@@ -22,15 +29,11 @@ export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
   if (rows.length === 0) throw new FileError('This file has no rows below its header.');
   if (header) return invoicesOfLedger(header, rows) ?? { header, rows };
 
-  // Names that are not known still help the user to choose the columns.
-  const [first, ...rest] = rows;
-  if (!first || first.cells.length < 3) {
+  const cells = rows[0]?.cells ?? [];
+  if (cells.length < MIN_COLUMNS) {
     throw new FileError('This is not a table of invoices. It needs a client, a date and a total.');
   }
-  const isNames = first.cells.every((cell) => !/\d/.test(cell));
-  return isNames
-    ? { header: first.cells, rows: rest }
-    : { header: first.cells.map(() => ''), rows };
+  return { header: cells.map(() => ''), rows };
 }
 
 export const dateOrderOf = ({ rows }: InvoiceTable, columns: InvoiceColumns) =>

@@ -1,5 +1,8 @@
 import type { Changes, Row, TableName } from '../model';
 
+/** Long work awaits this between its steps, with the share that is done, so that a screen can draw. */
+export type Pace = (share: number) => Promise<void>;
+
 /** The device's copy of the books, as screens see it. */
 export interface BooksStore {
   /** Deleted rows are included. The array stays the same object until its table changes. */
@@ -11,6 +14,6 @@ export interface BooksStore {
    * Checks and stores all of the changes or none, and resolves once they would outlive a crash.
    * It rejects with an error whose message is fit to show.
    */
-  save(changes: Changes): Promise<void>;
+  save(changes: Changes, pace?: Pace): Promise<void>;
   subscribe(listener: () => void): () => void;
 }

@@ -1,3 +1,4 @@
+import type { Pace } from './books-store';
 import { chunksOf } from './chunks';
 import { LocalState, ROWS_PER_OPERATION, type Operation } from './local-state';
 import type { SyncClock, SyncStorage } from './ports';
@@ -7,7 +8,10 @@ const SPARE_ITEMS = 2_000;
 const QUIET_MS = 3_000;
 
 /** Looks at the state and says what to change. It runs again if another tab wrote first. */
-export type Plan = (state: LocalState, position: number) => Operation[];
+export type Plan = (state: LocalState, position: number) => Operation[] | Promise<Operation[]>;
+
+/** The share of a long save that planning takes. The rest is writing it out. */
+export const PLANNING_SHARE = 0.8;
 
 /** Keeps the state in memory equal to the replay of the stored operations. */
 export class Journal {
@@ -39,8 +43,8 @@ export class Journal {
   }
 
   /** The state changes only once the operations are stored. */
-  update(plan: Plan): Promise<void> {
-    return this.inTurn(() => this.write(plan));
+  update(plan: Plan, pace?: Pace): Promise<void> {
+    return this.inTurn(() => this.write(plan, pace));
   }
 
   subscribe(listener: () => void): () => void {
@@ -66,11 +70,15 @@ export class Journal {
     return true;
   }
 
-  private async write(plan: Plan): Promise<void> {
+  private async write(plan: Plan, pace?: Pace): Promise<void> {
     while (this.isOpen) {
-      const operations = plan(this.state, this.position).flatMap(toRecords);
+      const operations = (await plan(this.state, this.position)).flatMap(toRecords);
       if (operations.length === 0) return;
-      const texts = operations.map((operation) => JSON.stringify(operation));
+      const texts: string[] = [];
+      for (const operation of operations) {
+        const share = texts.push(JSON.stringify(operation)) / operations.length;
+        if (pace && share < 1) await pace(PLANNING_SHARE + (1 - PLANNING_SHARE) * share);
+      }
       const dropEarlier = operations[0]?.op === 'reset';
       if (await this.storage.append(this.position, texts, { dropEarlier })) {
         this.advance(operations, this.position + texts.length);

@@ -199,3 +199,17 @@ test('a refill gets through a proxy that takes only small requests', async () =>
   expect(engine.status()).toMatchObject({ state: 'synced', rejected: 0 });
   expect((await server.pull()).changes.entries).toHaveLength(200);
 });
+
+test('a long save tells its progress, and shows none of its rows until it has stored all', async () => {
+  const { books } = await openDevice(transport);
+  const entries = Array.from({ length: 1200 }, () => makeRow('entries'));
+  const seen = [];
+  const pace = async (share) => void seen.push([share > 0 && share < 1, books.rows('entries')]);
+
+  const refused = books.save({ entries: [...entries, { id: 'bad' }] }, pace);
+  await expect(refused).rejects.toThrow();
+  await books.save({ entries }, pace);
+  expect(seen.length).toBeGreaterThan(2);
+  expect(seen).toEqual(seen.map(() => [true, []]));
+  expect(books.rows('entries')).toHaveLength(1200);
+});

@@ -1,5 +1,5 @@
 import type { Changes, Row, TableName } from '../model';
-import type { BooksStore } from './books-store';
+import type { BooksStore, Pace } from './books-store';
 import { Journal } from './journal';
 import type { Operation, OutboxItem, Pending } from './local-state';
 import { planSave } from './plan-save';
@@ -61,13 +61,13 @@ export class LocalBooks implements BooksStore {
     return this.options.clock.now() + this.journal.state.progress.clockOffsetMs;
   }
 
-  async save(changes: Changes): Promise<void> {
+  async save(changes: Changes, pace?: Pace): Promise<void> {
     const author = {
       nowMs: this.now(),
       newRev: () => this.signature + this.randomText(7),
       made: (rev: string) => rev.startsWith(this.signature),
     };
-    await this.journal.update(planSave(changes, author));
+    await this.journal.update(planSave(changes, author, pace), pace);
     for (const listener of this.saveListeners) listener();
   }
 

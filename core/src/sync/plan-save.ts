@@ -1,8 +1,9 @@
 // Turns drafts into pending versions, each of which names the version that it was made against.
-import { MAX_ANCESTORS, TABLE_NAMES, type Changes, type TableName } from '../model';
+import { MAX_ANCESTORS, sumOf, TABLE_NAMES, type Changes, type TableName } from '../model';
+import type { Pace } from './books-store';
 import { checkRow } from './check-row';
-import type { Plan } from './journal';
-import type { Pending } from './local-state';
+import { PLANNING_SHARE, type Plan } from './journal';
+import type { Operation, Pending } from './local-state';
 import {
   ancestorList,
   lineageOf,
@@ -24,15 +25,22 @@ export interface Author {
 
 type AnyDraft = Partial<SyncRow> & { id: string };
 
+const DRAFTS_PER_STEP = 500;
+
 export const planSave =
-  (changes: Changes, author: Author): Plan =>
-  (state, position) => {
+  (changes: Changes, author: Author, pace?: Pace): Plan =>
+  async (state, position) => {
     const now = toInstant(author.nowMs);
-    return TABLE_NAMES.map((table) => {
+    const total = sumOf(TABLE_NAMES, (table) => changes[table]?.length ?? 0);
+    const operations: Operation[] = [];
+    let done = 0;
+
+    for (const table of TABLE_NAMES) {
       const { confirmed, outbox } = state.table(table);
       const queued = new Map<string, Pending[]>();
 
       for (const draft of (changes[table] ?? []) as readonly AnyDraft[]) {
+        if (++done % DRAFTS_PER_STEP === 0) await pace?.((PLANNING_SHARE * done) / total);
         const versions = queued.get(draft.id) ?? outbox.get(draft.id) ?? [];
         const last = versions.at(-1);
         const onServer = confirmed.get(draft.id);
@@ -51,8 +59,9 @@ export const planSave =
         const others = replacesLast ? versions.slice(0, -1) : versions;
         queued.set(draft.id, [...others, { row, savedAt: position + 1 }]);
       }
-      return { op: 'queue', table, items: [...queued] };
-    });
+      operations.push({ op: 'queue', table, items: [...queued] });
+    }
+    return operations;
   };
 
 /** The version that the draft replaces knowingly: the one it opened, if another has come since. */

@@ -8,11 +8,11 @@ import { useBooksStore } from './use-books';
 /** Gives a function that saves and says so, or shows why it could not. It tells which happened. */
 export function useSave() {
   const store = useBooksStore();
-  const { toast, toastError } = useFeedback();
+  const { toast, toastError, track } = useFeedback();
 
   return async (changes: Changes, confirmation?: string): Promise<boolean> => {
     try {
-      await store.save(changes);
+      await track('Saving', (pace) => store.save(changes, pace));
     } catch (error) {
       toastError(error);
       return false;

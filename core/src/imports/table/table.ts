@@ -45,16 +45,24 @@ export function matchColumns<Field extends string>(
 }
 
 const MIN_KNOWN_NAMES = 2;
+/** A date, a name and an amount. */
+export const MIN_COLUMNS = 3;
 
-/** Reads delimited text. Its header is the row near the top that names the most known columns. */
+/** The row that names the most known columns. Failing that, a first full row that has no figures. */
+function findHeader(top: readonly TableRow[], names: ColumnNames<string>): number {
+  const known = top.map(({ cells }) =>
+    cells.some(isWrittenDate) ? 0 : Object.keys(matchColumns(cells, names)).length,
+  );
+  const named = known.indexOf(Math.max(MIN_KNOWN_NAMES, ...known));
+  if (named !== -1) return named;
+  const first = top.findIndex(({ cells }) => cells.filter(Boolean).length >= MIN_COLUMNS);
+  return top[first]?.cells.some((cell) => /\d/.test(cell)) ? -1 : first;
+}
+
+/** Reads delimited text, whose header may stand below titles. */
 export function readTable(text: string, names: ColumnNames<string>): Table {
   const all = readRows(text);
-  const known = all
-    .slice(0, MAX_TITLE_ROWS)
-    .map(({ cells }) =>
-      cells.some(isWrittenDate) ? 0 : Object.keys(matchColumns(cells, names)).length,
-    );
-  const at = known.indexOf(Math.max(MIN_KNOWN_NAMES, ...known));
+  const at = findHeader(all.slice(0, MAX_TITLE_ROWS), names);
   const rows = all.slice(at + 1);
   checkRowCount(rows.length);
   return { header: all[at]?.cells ?? null, above: all.slice(0, Math.max(at, 0)), rows };

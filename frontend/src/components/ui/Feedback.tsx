@@ -8,16 +8,20 @@ import {
   type ReactNode,
 } from 'react';
 
+import { useProgress, type Track } from '@/hooks/use-progress';
 import { useProvided } from '@/hooks/use-provided';
 
 import { ConfirmDialog, type Question } from './ConfirmDialog';
 import { Toast, type Message } from './Toast';
+import { WorkCover } from './WorkProgress';
 
 interface Feedback {
   toast: (message: Message) => void;
   /** Shows what went wrong; errors in this app carry a message that is fit to show. */
   toastError: (error: unknown) => void;
   confirm: (question: Question) => Promise<boolean>;
+  /** Runs a task, and covers the screen with its progress if it is long. */
+  track: Track;
 }
 
 interface Outlets {
@@ -35,6 +39,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<Message>();
   const [asking, setAsking] = useState<Question & { onAnswer: (confirmed: boolean) => void }>();
   const [outlets, setOutlets] = useState<string[]>([]);
+  const { progress, track } = useProgress();
 
   const feedback = useMemo<Feedback>(
     () => ({
@@ -45,8 +50,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         new Promise<boolean>((onAnswer) => setAsking({ ...question, onAnswer })).finally(() =>
           setAsking(undefined),
         ),
+      track,
     }),
-    [],
+    [track],
   );
   const hideMessage = useCallback(() => setMessage(undefined), []);
   const register = useCallback((id: string) => {
@@ -56,6 +62,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   const content = (
     <>
+      {progress && <WorkCover {...progress} />}
       {message && <Toast message={message} onDone={hideMessage} />}
       {asking && <ConfirmDialog {...asking} />}
     </>

@@ -25,4 +25,5 @@ export { SearchBox, TextBox, type TextBoxProps } from './TextBox';
 export { Toggle } from './Toggle';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { WorkProgress } from './WorkProgress';
 export { YearSwitcher } from './YearSwitcher';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Card, Notice } from '@/components/ui';
+import { Button, Card, Notice, WorkProgress } from '@/components/ui';
 import { withDirection, type StatementFile } from '@bookkeeping/core/imports';
 import { countOf } from '@bookkeeping/core/model';
 
@@ -12,7 +12,6 @@ import { MatchesCard } from './MatchesCard';
 import { PlanRows, PlanTotals } from './PlanSummary';
 import { RepeatsCard } from './RepeatsCard';
 import { SkippedRows } from './SkippedRows';
-import { WorkProgress } from './WorkProgress';
 import { useImportDraft } from '../hooks/use-import-draft';
 import { useSaveImport } from '../hooks/use-save-import';
 
@@ -47,18 +46,16 @@ export function StatementPreview({ file, onImported }: StatementPreviewProps) {
     return plan?.fresh.length ? undefined : 'Nothing new to import';
   }
 
-  const share = saving.share ?? draft.share;
-  const footer =
-    share === undefined ? (
-      <Button
-        label={obstacle() ?? `Import ${entries}`}
-        disabled={obstacle() !== undefined || !draft.isCurrent}
-        busy={saving.isBusy}
-        onPress={importAll}
-      />
-    ) : (
-      <WorkProgress label={saving.isBusy ? 'Importing' : 'Reading the file'} share={share} />
-    );
+  const footer = draft.progress ? (
+    <WorkProgress {...draft.progress} />
+  ) : (
+    <Button
+      label={obstacle() ?? `Import ${entries}`}
+      disabled={obstacle() !== undefined || !draft.isCurrent}
+      busy={saving.isBusy}
+      onPress={importAll}
+    />
+  );
 
   return (
     <PreviewScreen file={file} footer={footer}>

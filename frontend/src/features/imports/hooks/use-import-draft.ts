@@ -1,7 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useBooks } from '@/hooks/use-books';
+import { useProgress } from '@/hooks/use-progress';
 import {
+  atPace,
   planImport,
   readMovements,
   rememberedMapping,
@@ -12,24 +14,22 @@ import {
   type StatementFile,
 } from '@bookkeeping/core/imports';
 
-import { doWork, useProgress } from './use-progress';
-
 /** Reads the file anew whenever the user changes how. The last result stays until the next. */
 function useMovements(file: StatementFile, reading: Reading) {
   const [read, setRead] = useState<FileMovements>();
-  const { share, track } = useProgress();
+  const { progress, track } = useProgress();
 
   useEffect(() => {
     let isWanted = true;
-    void track((pace) => doWork(readMovements(file, reading), pace, () => isWanted)).then(
-      (result) => result && setRead(result),
-    );
+    void track('Reading the file', (pace) =>
+      atPace(readMovements(file, reading), pace, () => isWanted),
+    ).then((result) => result && setRead(result));
     return () => {
       isWanted = false;
     };
   }, [file, reading, track]);
 
-  return { read, share };
+  return { read, progress };
 }
 
 /** The user's choices for an opened file, and what importing it would add. */
@@ -45,7 +45,7 @@ export function useImportDraft(file: StatementFile) {
     () => ({ account: account.trim(), layout: file.layout, mapping }),
     [account, file, mapping],
   );
-  const { read, share } = useMovements(file, reading);
+  const { read, progress } = useMovements(file, reading);
   const plan = useMemo(
     () => read && planImport(books, read.movements, read.reading, keepsRepeats),
     [books, read, keepsRepeats],
@@ -61,7 +61,7 @@ export function useImportDraft(file: StatementFile) {
     isRemembered: remembered !== undefined,
     doubts: remembered ? {} : file.doubts,
     read,
-    share,
+    progress,
     plan,
     isCurrent: read?.reading === reading,
   };
