@@ -7,7 +7,7 @@ import type { ReceivedMail } from './mailbox';
 import type { TestServerOptions } from './test-server';
 
 // Jest has no `import.meta` and Playwright no `__dirname`, so the folder is found as a package.
-const HERE = dirname(
+export const TESTING_DIR = dirname(
   createRequire(join(process.cwd(), 'package.json')).resolve('@bookkeeping/backend/launch'),
 );
 
@@ -15,7 +15,7 @@ export type LaunchedBackend = Awaited<ReturnType<typeof launchBackend>>;
 
 /** The real backend in a process of its own, for tests that run outside vitest. */
 export async function launchBackend(options: TestServerOptions = {}) {
-  const child = fork(join(HERE, 'backend-process.ts'), [JSON.stringify(options)], {
+  const child = fork(join(TESTING_DIR, 'backend-process.ts'), [JSON.stringify(options)], {
     execArgv: ['--import', 'tsx'],
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });

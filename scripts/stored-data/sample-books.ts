@@ -1,0 +1,74 @@
+// A few rows of every table, with the kinds of value that a change of format could spoil.
+import { randomUUID } from 'node:crypto';
+
+import { CATEGORY_IDS } from '@bookkeeping/core/books';
+
+const [category, client, receipt, statement, entry] = Array.from({ length: 5 }, () => randomUUID());
+
+const part = (category_id, amount_cents) => ({ category_id, amount_cents, business_pct: 100 / 3 });
+
+export const sampleBooks = (userId: string, imageKey: string) => ({
+  categories: [{ id: category, name: 'Props', schedule_line: '22' }],
+  clients: [{ id: client, name: 'Café Müller 東京', email: 'pay@example.com' }],
+  receipts: [
+    { id: receipt, image_key: imageKey, ocr_text: 'TOTAL\n12.34', parsed_json: { total: 1234 } },
+  ],
+  invoices: [
+    {
+      client_id: client,
+      number: 'INV-007',
+      tax_pct: 8.875,
+      recurrence: 'monthly',
+      lines: [{ description: 'Logo “final” 🎨', qty: 1.5, unit_cents: 3_333 }],
+    },
+  ],
+  imports: [
+    {
+      id: statement,
+      account: 'Checking',
+      file_name: 'march.csv',
+      imported_at: '2026-03-05T09:00:00.000Z',
+      layout: 'sample',
+      mapping: {
+        source: 'bank',
+        columns: { date: 0, amount: 1 },
+        date_order: 'month_first',
+        flip_signs: false,
+      },
+    },
+  ],
+  entries: [
+    { vendor: 'Paper Depot', amount_cents: 1_234, receipt_id: receipt, note: 'Two\nlines' },
+    {
+      vendor: 'Hardware store',
+      amount_cents: 900,
+      splits: [part(category, 600), part(CATEGORY_IDS.office, 300)],
+    },
+    {
+      type: 'income',
+      amount_cents: 250_000,
+      category_id: CATEGORY_IDS.clientWork,
+      client_id: client,
+    },
+    { vendor: 'Imported', account: 'Checking', reviewed: false, origin: { import_id: statement } },
+    { vendor: 'Deleted', deleted_at: '2026-03-10T09:00:00.000Z' },
+    // Two rival versions of one entry, of which the server makes a conflict.
+    { id: entry, vendor: 'Changed twice', amount_cents: 5_000, rev: 'a' },
+    { id: entry, vendor: 'Changed twice', amount_cents: 6_000, rev: 'b' },
+  ],
+  trips: [{ miles: 12.3, purpose: 'Client visit' }],
+  tax_payments: [{ amount_cents: 120_000 }],
+  tax_years: [{ wages_cents: 9_999_999_999 }],
+  goals: [{ amount_cents: 8_000_000 }],
+  bucket_plans: [
+    {
+      id: userId,
+      needs_pct: 45,
+      wants_pct: 15,
+      savings_pct: 10,
+      investments_pct: 5,
+      taxes_pct: 25,
+    },
+  ],
+  rules: [{ contains: 'paper' }],
+});
