@@ -3,6 +3,8 @@ import type { Config } from './config';
 import { openContext, type Context, type Surroundings } from './context';
 import { hasCode, SetupError } from './errors';
 
+const SWEEP_MS = 100;
+
 export interface Server {
   url: string;
   context: Context;
@@ -27,7 +29,9 @@ export async function startServer(config: Config, surroundings?: Surroundings): 
   const context = await openContext(config, surroundings);
   const app = await buildApp(context);
   const stop = async () => {
-    await app.close();
+    // A connection that goes idle only after closing began would hold the server for over a minute.
+    const sweeping = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
+    await app.close().finally(() => clearInterval(sweeping));
     await context.close();
   };
   try {

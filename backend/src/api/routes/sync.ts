@@ -87,8 +87,6 @@ export const syncRoutes: Routes = (api, { books }) => {
     } finally {
       clearTimeout(timer);
       held.delete(call);
-      // A connection that goes idle after the server began to close would hold it open.
-      if (isClosing) void reply.header('connection', 'close');
     }
   });
 };
