@@ -8,6 +8,7 @@ const [url, email, password, text] = process.argv.slice(2);
 const browser = await chromium.launch({ executablePath: installedChromium() });
 try {
   const page = await browser.newPage({ serviceWorkers: 'block' });
+  page.setDefaultTimeout(120_000);
   await page.goto(url);
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);

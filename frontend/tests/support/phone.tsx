@@ -17,7 +17,7 @@ import { stopTimers } from './timers';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 // Loading the app here counts against no test's time limit.
-const routes = requireContext(resolve('app'));
+export const routes = requireContext(resolve('app'));
 routes.keys().forEach((route) => routes(route));
 
 const REAL_TIMERS = [

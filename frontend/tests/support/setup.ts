@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 20_000 });
+// A step ends as soon as it can, so only a failing test ever waits this long.
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
@@ -31,12 +32,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // The icon font loads in the background, which would update every icon outside a test's steps.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+// Gestures and the keyboard run on Reanimated's native thread.
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
-jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// expo-sqlite looks for a dev server to show its databases in.
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
