@@ -12,7 +12,7 @@ import {
 import { TransportError, type SyncClock, type SyncTransport } from './ports';
 import type { PullResponse, PushRequest, PushResponse, PushResult, ServerAnswer } from './wire';
 
-const BATCH_ROWS = 5_000;
+const BATCH_ROWS = 2_500;
 const CLOCK_TOLERANCE_MS = 1_000;
 
 export interface ExchangeOptions {
