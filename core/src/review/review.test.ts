@@ -38,6 +38,7 @@ describe('rules', () => {
     ['PURCHASE AUTHORIZED ON 03/04 SHELL OIL 57444 PORTLAND OR', 'Shell Oil'],
     ['ADOBE *CREATIVE CLD 408-536-6000 CA', 'Adobe Creative CLD'],
     ["SQ *JOE'S CAFÉ #12", "Joe's Café"],
+    ['DEPOSIT FERN CO', 'Fern Co'],
     ['ZOOM.US 888-799-9666 CA', 'Zoom'],
   ])('a rule made from the vendor of "%s" matches that text', (text, vendor) => {
     const rule = makeRow('rules', { contains: vendor });

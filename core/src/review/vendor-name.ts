@@ -10,6 +10,7 @@ const LEAD = new RegExp(
     /(zelle|quickpay with zelle|wire|online|mobile)?( ?(payment|transfer|deposit|withdrawal))? ?\b(to|from)\b/,
     /(sq|tst|sp|pp|py|pos|in|wpy|fs|paddle\.net|paypal|cke|clv|bt|aplpay|gglpay) ?\*/,
     /(aplpay|sp|paypal +inst xfer|refund( from)?|purchase)\b|orig co name:/,
+    /deposit\b(?! +(id|ref|made|no|at)\b)/,
     /\d\d?\/\d\d?(\/\d+)?\b/,
   ]
     .map(({ source }) => source)

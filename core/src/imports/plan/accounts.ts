@@ -12,14 +12,18 @@ export const accountNames = (imports: readonly Import[]) => [
 
 /**
  * A familiar file gets its earlier name, and with it the way that it was read. Many banks and cards
- * share a layout, so a file that is surely of another kind gets a name of its own.
+ * share a layout, so a file that is surely of another kind gets a name of its own, after
+ * `source`, the kind that the user says it is.
  */
-export function suggestedAccount(imports: readonly Import[], file: StatementFile): string {
-  const { source } = file.mapping;
+export function suggestedAccount(
+  imports: readonly Import[],
+  file: StatementFile,
+  source = file.mapping.source,
+): string {
   const sameLayout = latestFirst(imports).filter(({ layout }) => layout === file.layout);
   const isUnsure = file.doubts.flip_signs ?? mappingProblem(file, file.mapping);
   const earlier =
-    sameLayout.find(({ mapping }) => mapping.source === source) ??
+    sameLayout.find(({ mapping }) => mapping.source === file.mapping.source) ??
     (isUnsure ? sameLayout[0] : undefined);
   const plain = isProcessor(source) ? source : source === 'card' ? 'Credit card' : 'Checking';
 

@@ -23,6 +23,7 @@ describe.each([
 
   test.each([
     ['FIRST PELLAM WEB PAY 8841', 'PAYMENT RECEIVED', 'card'],
+    ['FIRST PELLAM WEB PAY', 'ACH 0312', 'card'],
     ['CHASE CREDIT CRD AUTOPAY', 'ACH 20260312', 'card'],
     ['ALLY BANK $TRANSFER ORLA', 'Requested transfer from PELLAM SAVINGS', 'bank'],
     ['ONLINE TRANSFER TO SAV 4411', 'DEPOSIT', 'bank'],

@@ -2,7 +2,7 @@
 // Taking a client's payment for a move would hide income, so each row must fit by itself.
 import { processorMentionedIn } from './processors';
 import { FEE, isShop, PAYMENT_WORD, REFUND, THIRD_PARTY } from './wording';
-import { isIrsPayment, vendorName } from '../../review';
+import { isExpenseWording, isIrsPayment, vendorName } from '../../review';
 
 export interface MoveSide {
   text: string;
@@ -16,6 +16,12 @@ const BANKING =
 const NAMELESS = /^((ach|online|electronic|external) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
 const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;
 
+const readsAsBill = (text: string) => PAYMENT_WORD.test(text) || /\b(pay|ach)\b/i.test(text);
+
+/** A payment's reference can look like a shop's number, so only a bill's words count. */
+const readsAsPurchase = (text: string) =>
+  !BANKING.test(text) && (readsAsBill(text) ? isExpenseWording(text, '') : isShop(text));
+
 const isSomeoneElse = ({ text, isTransfer }: MoveSide) =>
   !isTransfer &&
   (FEE.test(text) ||
@@ -23,7 +29,7 @@ const isSomeoneElse = ({ text, isTransfer }: MoveSide) =>
     REWARD.test(text) ||
     isIrsPayment(text) ||
     processorMentionedIn(text) !== undefined ||
-    (isShop(text) && !BANKING.test(text)));
+    readsAsPurchase(text));
 
 const readsAsMove = ({ text, isTransfer }: MoveSide) =>
   isTransfer || NAMELESS.test(text) || (BANKING.test(text) && !THIRD_PARTY.test(text));
@@ -31,7 +37,7 @@ const readsAsMove = ({ text, isTransfer }: MoveSide) =>
 export function mayBeOneMove(out: MoveSide, into: MoveSide): boolean {
   if (out.onCard || isSomeoneElse(out) || isSomeoneElse(into)) return false;
   if (into.onCard) {
-    return [out, into].some((side) => readsAsMove(side) || PAYMENT_WORD.test(side.text));
+    return readsAsMove(out) || readsAsMove(into) || readsAsBill(out.text) || readsAsBill(into.text);
   }
   // Money that owners send to themselves has their name at both ends.
   return (readsAsMove(out) && readsAsMove(into)) || vendorName(out.text) === vendorName(into.text);

@@ -1,5 +1,5 @@
 import { Field } from '@/components/form';
-import { Card, Segmented } from '@/components/ui';
+import { Card, Segmented, Text } from '@/components/ui';
 import type { StatementRow } from '@bookkeeping/core/imports';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 
@@ -20,10 +20,10 @@ export function DirectionCard({ row, isAnswered, onAnswer }: DirectionCardProps)
   return (
     <Card>
       <Field
-        label={`Did you receive or spend ${amount} on ${formatDay(row.date)}?`}
-        hint={`${row.description || `Line ${row.line}`}. The file does not say, and your answer settles all of its rows.`}
-        doubtful={!isAnswered}
+        label={`Did you receive or spend this ${amount}?`}
+        hint="The file does not say. Your answer settles all of its rows."
       >
+        <Text>{[row.description, formatDay(row.date)].filter(Boolean).join(' · ')}</Text>
         <Segmented
           label="Received or spent"
           options={DIRECTIONS}

@@ -24,8 +24,8 @@ export function MatchesCard({ matches, declined, onChange }: MatchesCardProps) {
       {shown.map(({ movement: { row }, entry }) => (
         <Toggle
           key={entry.id}
-          label={`${formatMoney(entry.amount_cents)} · ${row.description} · ${formatDay(row.date)}`}
-          hint={`Same as ${entry.vendor ?? entry.note ?? 'your entry'}, ${formatDay(entry.date)}`}
+          label={`${formatMoney(entry.amount_cents)} · ${row.description}`}
+          hint={`${formatDay(row.date)}. Looks like ${entry.vendor ?? entry.note ?? 'your entry'} on ${formatDay(entry.date)}.`}
           value={!declined.includes(entry.id)}
           onChange={(isSame) =>
             onChange(isSame ? declined.filter((id) => id !== entry.id) : [...declined, entry.id])

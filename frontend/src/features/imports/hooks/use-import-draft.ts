@@ -35,10 +35,11 @@ function useMovements(file: StatementFile, reading: Reading) {
 /** The user's choices for an opened file, and what importing it would add. */
 export function useImportDraft(file: StatementFile) {
   const books = useBooks('entries', 'imports');
-  const [account, setAccount] = useState(() => suggestedAccount(books.imports, file));
+  const [typed, setAccount] = useState<string>();
   const [corrected, setMapping] = useState<Mapping>();
   const [keepsRepeats, setKeepsRepeats] = useState(false);
 
+  const account = typed ?? suggestedAccount(books.imports, file, corrected?.source);
   const remembered = rememberedMapping(books.imports, file, account);
   const mapping = corrected ?? remembered ?? file.mapping;
   const reading = useMemo(

@@ -71,7 +71,17 @@ export function ReviewScreen() {
           title="Everything is filed"
           message="Rows from the statements that you import wait here until they have a category."
         >
-          <Button label="See what to pay" onPress={() => router.navigate('/taxes')} />
+          <Button
+            label="See what to pay"
+            className="grow md:grow-0"
+            onPress={() => router.navigate('/taxes')}
+          />
+          <Button
+            variant="tinted"
+            label="Import a statement"
+            className="grow md:grow-0"
+            onPress={() => router.replace('/import')}
+          />
         </EmptyState>
       )}
       {irsPayments.length > 0 && (
