@@ -9,7 +9,7 @@ export function pngOf(size = 200) {
   return Buffer.concat([pixel, randomBytes(size - pixel.length)]);
 }
 
-export function formWith(content: Buffer | string, field = 'file') {
+export function formWith(content: Buffer<ArrayBuffer> | string, field = 'file') {
   const form = new FormData();
   form.append(field, new Blob([content], { type: 'image/png' }), 'receipt.png');
   return form;
