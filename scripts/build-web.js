@@ -5,6 +5,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { filesAt } from './support/files.js';
 import { EXPO_ENV, fromRoot, run } from './support/run.js';
 import { compress } from './web/compress.js';
+import { subsetIcons } from './web/icons.js';
 import { addServiceWorker } from './web/service-worker.js';
 import { addTextRecognition } from './web/text-recognition.js';
 
@@ -31,7 +32,8 @@ function fingerprint() {
 const wanted = fingerprint();
 if (!existsSync(FINGERPRINT) || readFileSync(FINGERPRINT, 'utf8') !== wanted) {
   console.log('Building the web client. The first time takes a minute or two.');
-  run('npx expo export --platform web', { cwd: 'frontend', env: EXPO_ENV });
+  const env = { ...EXPO_ENV, ICON_SUBSET: await subsetIcons() };
+  run('npx expo export --platform web', { cwd: 'frontend', env });
   await addTextRecognition(OUTPUT);
   await addServiceWorker(OUTPUT);
   await compress(OUTPUT);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { lazy, Suspense, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Button, EmptyState, Screen, SearchBox } from '@/components/ui';
@@ -7,7 +7,6 @@ import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useHasColumns } from '@/theme/use-theme';
 import { field, type Entry } from '@bookkeeping/core/model';
 
-import { EntryCards } from '../components/list/EntryCards';
 import { EntryTable } from '../components/list/EntryTable';
 import { FilterChips } from '../components/list/FilterChips';
 import { ListActions } from '../components/list/ListActions';
@@ -18,6 +17,9 @@ import { useDeleteEntries } from '../hooks/use-delete-entries';
 import { useEntryFilter } from '../hooks/use-entry-filter';
 import { useListing } from '../hooks/use-listing';
 import { useSelection } from '../hooks/use-selection';
+
+// The libraries behind its swipe are a fifth of the web client, and a table needs none of them.
+const EntryCards = lazy(() => import('../components/list/EntryCards'));
 
 export function EntriesScreen() {
   const filters = useEntryFilter();
@@ -82,7 +84,14 @@ export function EntriesScreen() {
           />
         </>
       ) : (
-        <EntryCards listing={listing} selection={selection} header={summary} onDelete={onDelete} />
+        <Suspense fallback={summary}>
+          <EntryCards
+            listing={listing}
+            selection={selection}
+            header={summary}
+            onDelete={onDelete}
+          />
+        </Suspense>
       )}
       {moving && (
         <RecategorizePicker

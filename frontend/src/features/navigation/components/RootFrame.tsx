@@ -4,7 +4,6 @@ import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FeedbackProvider } from '@/components/ui';
 import { KeyboardProvider } from '@/services/keyboard';
@@ -16,15 +15,13 @@ export function RootFrame({ children }: { children: ReactNode }) {
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider
-        value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
-      >
-        <StatusBar style="auto" />
-        <KeyboardProvider>
-          <FeedbackProvider>{children}</FeedbackProvider>
-        </KeyboardProvider>
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+    >
+      <StatusBar style="auto" />
+      <KeyboardProvider>
+        <FeedbackProvider>{children}</FeedbackProvider>
+      </KeyboardProvider>
+    </ThemeProvider>
   );
 }

@@ -1,11 +1,14 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
 
 import { Card, CardHead, Text } from '@/components/ui';
 import { useColors } from '@/theme/use-theme';
 import { formatDollars, monthName, monthOf } from '@bookkeeping/core/model';
 import type { MonthPoint } from '@bookkeeping/core/tax';
+
+const LineChart = lazy(async () => ({
+  default: (await import('react-native-gifted-charts')).LineChart,
+}));
 
 const AXIS_WIDTH = 56;
 const EDGE = 10;
@@ -52,35 +55,38 @@ export function BuildUpChart({ months }: { months: MonthPoint[] }) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <LineChart
-            key={`${width} ${months.length}`}
-            data={months.map(({ month, built_up_cents }) => ({
-              value: built_up_cents,
-              label: monthName(monthOf(month)).charAt(0),
-            }))}
-            data2={months.map(({ paid_cents }) => ({ value: paid_cents }))}
-            width={plotWidth}
-            height={140}
-            spacing={(plotWidth - 2 * EDGE) / Math.max(months.length - 1, 1)}
-            initialSpacing={EDGE}
-            endSpacing={0}
-            disableScroll
-            maxValue={roundUp(top / SECTIONS) * SECTIONS}
-            noOfSections={SECTIONS}
-            formatYLabel={(cents) => formatDollars(Math.round(Number(cents)))}
-            yAxisLabelWidth={AXIS_WIDTH}
-            yAxisThickness={0}
-            yAxisTextStyle={axisText}
-            xAxisLabelTextStyle={axisText}
-            xAxisColor={colors.line}
-            rulesColor={colors.line}
-            thickness={3}
-            hideDataPoints={months.length > 1}
-            color1={colors.brand}
-            color2={colors.positive}
-            dataPointsColor1={colors.brand}
-            dataPointsColor2={colors.positive}
-          />
+          <Suspense>
+            <LineChart
+              key={`${width} ${months.length}`}
+              data={months.map(({ month, built_up_cents }) => ({
+                value: built_up_cents,
+                label: monthName(monthOf(month)).charAt(0),
+              }))}
+              data2={months.map(({ paid_cents }) => ({ value: paid_cents }))}
+              width={plotWidth}
+              height={140}
+              spacing={(plotWidth - 2 * EDGE) / Math.max(months.length - 1, 1)}
+              initialSpacing={EDGE}
+              endSpacing={0}
+              disableScroll
+              maxValue={roundUp(top / SECTIONS) * SECTIONS}
+              noOfSections={SECTIONS}
+              formatYLabel={(cents) => formatDollars(Math.round(Number(cents)))}
+              yAxisLabelWidth={AXIS_WIDTH}
+              yAxisThickness={0}
+              yAxisTextStyle={axisText}
+              xAxisLabelTextStyle={axisText}
+              xAxisColor={colors.line}
+              rulesType="solid"
+              rulesColor={colors.line}
+              thickness={3}
+              hideDataPoints={months.length > 1}
+              color1={colors.brand}
+              color2={colors.positive}
+              dataPointsColor1={colors.brand}
+              dataPointsColor2={colors.positive}
+            />
+          </Suspense>
         )}
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">

@@ -1,6 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon, ListRow, Text } from '@/components/ui';
 import { formatDay, type Entry } from '@bookkeeping/core/model';
@@ -12,27 +14,36 @@ import type { Listing } from '../../hooks/use-listing';
 import type { Selection } from '../../hooks/use-selection';
 import { openEntry } from '../../navigation';
 
-interface CardActions {
+interface EntryCardsProps {
+  listing: Listing;
   selection: Selection;
+  header: ReactElement;
   onDelete: (entries: readonly Entry[]) => Promise<unknown>;
 }
 
-export function EntryCards({
-  listing,
-  header,
-  ...actions
-}: CardActions & { listing: Listing; header: ReactElement }) {
+export default function EntryCards({ listing, selection, header, onDelete }: EntryCardsProps) {
+  const deleteEntries = useLatestCallback(onDelete);
   return (
-    <EntryLines
-      listing={listing}
-      header={header}
-      renderMonth={(month) => (
-        <View className="px-1 pb-2 pt-3">
-          <MonthHeading month={month} />
-        </View>
-      )}
-      renderEntry={(entry) => <EntryCard entry={entry} lookOf={listing.lookOf} {...actions} />}
-    />
+    <GestureHandlerRootView>
+      <EntryLines
+        listing={listing}
+        header={header}
+        renderMonth={(month) => (
+          <View className="px-1 pb-2 pt-3">
+            <MonthHeading month={month} />
+          </View>
+        )}
+        renderEntry={(entry) => (
+          <EntryCard
+            entry={entry}
+            lookOf={listing.lookOf}
+            isSelected={selection.isActive ? selection.has(entry) : undefined}
+            onMark={selection.mark}
+            onDelete={deleteEntries}
+          />
+        )}
+      />
+    </GestureHandlerRootView>
   );
 }
 
@@ -44,14 +55,23 @@ const renderDeleteHint = () => (
   </View>
 );
 
-function EntryCard({
+interface EntryCardProps extends Pick<EntryCardsProps, 'onDelete'> {
+  entry: Entry;
+  lookOf: LookOf;
+  /** Undefined while entries are not being selected. */
+  isSelected?: boolean;
+  onMark: Selection['mark'];
+}
+
+const EntryCard = memo(function EntryCard({
   entry,
   lookOf,
-  selection,
+  isSelected,
+  onMark,
   onDelete,
-}: CardActions & { entry: Entry; lookOf: LookOf }) {
+}: EntryCardProps) {
   const look = lookOf(entry);
-  const isSelected = selection.has(entry);
+  const isSelecting = isSelected !== undefined;
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the end of a drag is also a click.
   const isSwiping = useRef(false);
@@ -62,7 +82,7 @@ function EntryCard({
   }, [entry.id]);
 
   const press = () => {
-    if (selection.isActive) selection.mark([entry], !isSelected);
+    if (isSelecting) onMark([entry], !isSelected);
     else if (!isSwiping.current) openEntry(entry);
   };
 
@@ -70,7 +90,7 @@ function EntryCard({
     <View className="pb-2">
       <Swipeable
         ref={swipeable}
-        enabled={!selection.isActive}
+        enabled={!isSelecting}
         rightThreshold={60}
         renderRightActions={renderDeleteHint}
         onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
@@ -86,9 +106,9 @@ function EntryCard({
           amount={look.amount}
           amountColor={look.color}
           aria-label={look.spoken}
-          role={selection.isActive ? 'checkbox' : 'button'}
-          aria-checked={selection.isActive ? isSelected : undefined}
-          trailing={selection.isActive ? <Tick checked={isSelected} /> : undefined}
+          role={isSelecting ? 'checkbox' : 'button'}
+          aria-checked={isSelected}
+          trailing={isSelecting ? <Tick checked={isSelected} /> : undefined}
           footer={
             <>
               <Text variant="hint">{formatDay(entry.date)}</Text>
@@ -98,9 +118,9 @@ function EntryCard({
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={() => void onDelete([entry])}
           onPress={press}
-          onLongPress={() => !isSwiping.current && selection.mark([entry], true)}
+          onLongPress={() => !isSwiping.current && onMark([entry], true)}
         />
       </Swipeable>
     </View>
   );
-}
+});
