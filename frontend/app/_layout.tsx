@@ -1,3 +1,4 @@
+import { LinkAfterSignIn } from '@/features/navigation/components/LinkAfterSignIn';
 import { RootFrame } from '@/features/navigation/components/RootFrame';
 import { RootNavigator } from '@/features/navigation/components/RootNavigator';
 import { SessionProvider } from '@/providers/SessionProvider';
@@ -7,6 +8,7 @@ export default function RootLayout() {
     <RootFrame>
       <SessionProvider>
         <RootNavigator />
+        <LinkAfterSignIn />
       </SessionProvider>
     </RootFrame>
   );
