@@ -1,4 +1,4 @@
-import { createContext, useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
 
 import {
   isLive,
@@ -10,6 +10,7 @@ import {
 } from '@bookkeeping/core/model';
 import type { BooksStore } from '@bookkeeping/core/sync';
 
+import { BooksFeedContext } from './books-feed';
 import { useProvided } from './use-provided';
 
 export const BooksContext = createContext<BooksStore | null>(null);
@@ -19,8 +20,16 @@ export const useBooksStore = () => useProvided(BooksContext);
 /** `read` must give the same value for as long as what it reads has not changed. */
 export function useFromBooks<Value>(read: (store: BooksStore) => Value): Value {
   const store = useBooksStore();
-  const subscribe = useCallback((listener: () => void) => store.subscribe(listener), [store]);
-  return useSyncExternalStore(subscribe, () => read(store));
+  const feed = use(BooksFeedContext);
+  const subscribe = useCallback(
+    (listener: () => void) => (feed ? feed.add(listener) : store.subscribe(listener)),
+    [feed, store],
+  );
+  const latest = useRef<{ value: Value }>(undefined);
+  return useSyncExternalStore(subscribe, () => {
+    if (!latest.current || !feed?.isPaused) latest.current = { value: read(store) };
+    return latest.current.value;
+  });
 }
 
 /** Whole tables, deleted rows included. The result stays the same object until one of them changes. */

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -11,7 +12,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { tint, ink } = TONES[tone];
   return (
     <View className={clsx('max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5', tint)}>
@@ -21,4 +22,4 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/palette';
@@ -16,9 +17,9 @@ interface IconProps {
 }
 
 /** Always decoration: the control or the text beside it carries the name. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});
 
 interface IconTileProps {
   name: IconName;
@@ -26,7 +27,7 @@ interface IconTileProps {
   large?: boolean;
 }
 
-export function IconTile({ name, tone = 'brand', large }: IconTileProps) {
+export const IconTile = memo(function IconTile({ name, tone = 'brand', large }: IconTileProps) {
   const { tint, ink } = TONES[tone];
   return (
     <View
@@ -39,4 +40,4 @@ export function IconTile({ name, tone = 'brand', large }: IconTileProps) {
       <Icon name={name} size={large ? 26 : 18} color={ink} />
     </View>
   );
-}
+});

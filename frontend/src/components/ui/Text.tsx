@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -46,7 +47,7 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   level,
@@ -65,4 +66,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { openSection } from '@/services/navigation';
@@ -11,7 +12,11 @@ interface SectionLinkProps {
   inSidebar?: boolean;
 }
 
-export function SectionLink({ section, open, inSidebar }: SectionLinkProps) {
+export const SectionLink = memo(function SectionLink({
+  section,
+  open,
+  inSidebar,
+}: SectionLinkProps) {
   const color = open ? 'brand-ink' : 'muted';
   return (
     <Touchable
@@ -41,4 +46,4 @@ export function SectionLink({ section, open, inSidebar }: SectionLinkProps) {
       </Text>
     </Touchable>
   );
-}
+});

@@ -12,6 +12,8 @@ const keyOf = (line: Line) => (isHeading(line) ? line.month : line.id);
 const typeOf = (line: Line) => (isHeading(line) ? 'heading' : 'entry');
 // Otherwise a new entry would be added above the top edge, unseen.
 const FREE_POSITION = { disabled: true };
+// Half the usual, since every line that is kept ready out of view is redrawn at each keystroke.
+const DRAW_DISTANCE = 120;
 
 interface EntryLinesProps {
   listing: Listing;
@@ -40,6 +42,7 @@ export function EntryLines({
     <FlashList
       ref={list}
       data={listing.lines}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item }) => (isHeading(item) ? renderMonth(item) : renderEntry(item))}

@@ -1,18 +1,19 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { formatDay, PAYMENT_METHOD_LABELS, type Entry } from '@bookkeeping/core/model';
 
 import { EntryMarks, Tick } from './EntryMarks';
-import type { EntryLook } from '../../entry-look';
+import type { LookOf } from '../../entry-look';
 
 const COLUMNS = {
   Date: 'w-[92px]',
   Name: 'flex-[5]',
   Category: 'flex-[3]',
   Method: 'w-[88px]',
-  Amount: 'w-[108px] items-end',
+  Amount: 'w-[108px] text-right',
 };
 const ROW = 'min-h-11 flex-row items-center gap-3 border-b border-line pr-4';
 
@@ -21,18 +22,20 @@ export const rowIdOf = ({ id }: Entry) => `entry-${id}`;
 interface TickCellProps {
   label: string;
   checked: boolean;
+  /** One tick in the list can be reached with Tab, as a region that scrolls must. */
+  isTabStop?: boolean;
   /** `extend` is true with Shift held. */
   onToggle: (extend: boolean) => void;
 }
 
-function TickCell({ label, checked, onToggle }: TickCellProps) {
+function TickCell({ label, checked, isTabStop, onToggle }: TickCellProps) {
   return (
     <View role="cell" className="-mr-2">
       <Pressable
         role="checkbox"
         aria-label={label}
         aria-checked={checked}
-        tabIndex={-1}
+        tabIndex={isTabStop ? 0 : -1}
         className="h-11 w-12 items-center justify-center"
         onPress={({ nativeEvent }) => onToggle('shiftKey' in nativeEvent && !!nativeEvent.shiftKey)}
       >
@@ -47,23 +50,35 @@ export function HeaderRow({ isAll, onToggle }: { isAll: boolean; onToggle: () =>
     <View role="row" className={ROW}>
       <TickCell label="Select all shown" checked={isAll} onToggle={onToggle} />
       {Object.entries(COLUMNS).map(([name, width]) => (
-        <View key={name} role="columnheader" className={width}>
-          <Text variant="label">{name}</Text>
-        </View>
+        <Text key={name} role="columnheader" variant="label" className={width}>
+          {name}
+        </Text>
       ))}
     </View>
   );
 }
 
-interface EntryRowProps extends Pick<TickCellProps, 'onToggle'> {
+interface EntryRowProps {
   entry: Entry;
-  look: EntryLook;
+  lookOf: LookOf;
   isSelected: boolean;
   isCursor: boolean;
-  onOpen: () => void;
+  showsCursor: boolean;
+  onOpen: (entry: Entry) => void;
+  onToggle: (entry: Entry, extend: boolean) => void;
 }
 
-export function EntryRow({ entry, look, isSelected, isCursor, onOpen, onToggle }: EntryRowProps) {
+/** A keystroke in the search box redraws every row, so a row has as few elements as it can. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+  lookOf,
+  isSelected,
+  isCursor,
+  showsCursor,
+  onOpen,
+  onToggle,
+}: EntryRowProps) {
+  const look = lookOf(entry);
   const detail = entry.note === look.title ? null : entry.note;
   return (
     <Pressable
@@ -73,17 +88,20 @@ export function EntryRow({ entry, look, isSelected, isCursor, onOpen, onToggle }
       aria-selected={isSelected}
       tabIndex={-1}
       className={clsx(ROW, 'web:outline-none', isSelected ? 'bg-selected' : 'hover:bg-page')}
-      onPress={onOpen}
+      onPress={() => onOpen(entry)}
     >
-      {isCursor && (
+      {showsCursor && (
         <View pointerEvents="none" className="absolute inset-0 rounded-md border-2 border-brand" />
       )}
-      <TickCell label={`Select ${look.title}`} checked={isSelected} onToggle={onToggle} />
-      <View role="cell" className={COLUMNS.Date}>
-        <Text color="muted" tabular>
-          {formatDay(entry.date)}
-        </Text>
-      </View>
+      <TickCell
+        label={`Select ${look.title}`}
+        checked={isSelected}
+        isTabStop={isCursor}
+        onToggle={(extend) => onToggle(entry, extend)}
+      />
+      <Text role="cell" color="muted" tabular className={COLUMNS.Date}>
+        {formatDay(entry.date)}
+      </Text>
       <View role="cell" className={clsx(COLUMNS.Name, 'flex-row items-center gap-2')}>
         <Text color="ink" numberOfLines={1} className="shrink font-semibold">
           {look.title}
@@ -93,19 +111,15 @@ export function EntryRow({ entry, look, isSelected, isCursor, onOpen, onToggle }
         </Text>
         <EntryMarks entry={entry} look={look} />
       </View>
-      <View role="cell" className={COLUMNS.Category}>
-        <Text numberOfLines={1}>{look.category}</Text>
-      </View>
-      <View role="cell" className={COLUMNS.Method}>
-        <Text color="muted" numberOfLines={1}>
-          {PAYMENT_METHOD_LABELS[entry.payment_method]}
-        </Text>
-      </View>
-      <View role="cell" className={COLUMNS.Amount}>
-        <Text variant="amount" color={look.color}>
-          {look.amount}
-        </Text>
-      </View>
+      <Text role="cell" numberOfLines={1} className={COLUMNS.Category}>
+        {look.category}
+      </Text>
+      <Text role="cell" color="muted" numberOfLines={1} className={COLUMNS.Method}>
+        {PAYMENT_METHOD_LABELS[entry.payment_method]}
+      </Text>
+      <Text role="cell" variant="amount" color={look.color} className={COLUMNS.Amount}>
+        {look.amount}
+      </Text>
     </Pressable>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Card, Text } from '@/components/ui';
 import type { Entry } from '@bookkeeping/core/model';
@@ -45,6 +46,14 @@ export function EntryTable({ listing, selection, tableRef, ...commands }: EntryT
     moveTo(entries.indexOf(entry), extend);
     tableRef.current?.focus();
   };
+  const open = useLatestCallback((entry: Entry) => {
+    point(entry);
+    openEntry(entry);
+  });
+  const toggle = useLatestCallback((entry: Entry, extend: boolean) => {
+    point(entry, extend);
+    if (!extend) selection.mark([entry], !selection.has(entry));
+  });
   // What the browser has and React Native's types lack.
   const webProps = {
     onKeyDown,
@@ -78,17 +87,12 @@ export function EntryTable({ listing, selection, tableRef, ...commands }: EntryT
             renderEntry={(entry) => (
               <EntryRow
                 entry={entry}
-                look={lookOf(entry)}
+                lookOf={lookOf}
                 isSelected={selection.has(entry)}
-                isCursor={hasFocus && entry === cursor}
-                onOpen={() => {
-                  point(entry);
-                  openEntry(entry);
-                }}
-                onToggle={(extend) => {
-                  point(entry, extend);
-                  if (!extend) selection.mark([entry], !selection.has(entry));
-                }}
+                isCursor={entry === cursor}
+                showsCursor={hasFocus && entry === cursor}
+                onOpen={open}
+                onToggle={toggle}
               />
             )}
           />
