@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
+
 export { AppFrame as default } from '@/features/navigation/components/AppFrame';
 
-// A link straight to a form still has the tabs behind it.
-export const unstable_settings = { anchor: '(tabs)' };
+// On a phone, a link straight to a form has the tabs behind it. A browser has its own history.
+export const unstable_settings = Platform.OS === 'web' ? {} : { anchor: '(tabs)' };

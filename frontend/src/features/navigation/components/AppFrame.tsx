@@ -13,7 +13,10 @@ export function AppFrame() {
       <View className="flex-1 flex-row">
         {useIsWide() && <Sidebar />}
         <View className="flex-1">
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false }}>
+            {/* The first screen is where signing in leads. */}
+            <Stack.Screen name="(tabs)" />
+          </Stack>
         </View>
       </View>
     </ViewedYearProvider>

@@ -16,7 +16,7 @@ export function LinkAfterSignIn() {
     wasSignedOut.current ||= status === 'signed-out';
     if (!hasDownloaded || !hasProfile || !link.current) return;
     if (wasSignedOut.current && !NO_DESTINATION.includes(link.current)) {
-      router.replace(link.current as Href, { withAnchor: true });
+      router.replace(link.current as Href);
     }
     link.current = null;
   }, [status, hasDownloaded, hasProfile]);
