@@ -9,6 +9,8 @@ module.exports = {
   content: ['./{app,src}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element carries fifty variables, and each change of style takes longer.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     screens: { md: `${WIDE_FROM}px`, lg: `${COLUMNS_FROM}px` },
     colors: {

@@ -1,4 +1,4 @@
-import { byId, sumOf, type Books, type Day, type Entry } from '../model';
+import { byId, groupBy, sumOf, type Books, type Entry } from '../model';
 import { filterEntries, type EntryFilter } from './filter';
 import { emptyTotals, partsOf, totalsBy, type Totals } from './totals';
 
@@ -22,12 +22,7 @@ const addedAt = (entry: Entry) => entry.created_at ?? entry.updated_at;
 /** By day, and within a day by arrival, so that editing an entry does not move it. */
 export function newestFirst(entries: readonly Entry[]): Entry[] {
   // Sorting each day by itself takes a fraction of the comparisons.
-  const days = new Map<Day, Entry[]>();
-  for (const entry of entries) {
-    const day = days.get(entry.date);
-    if (day) day.push(entry);
-    else days.set(entry.date, [entry]);
-  }
+  const days = groupBy(entries, (entry) => entry.date);
   const sorted: Entry[] = [];
   for (const [, day] of [...days].sort(([a], [b]) => descending(a, b))) {
     day.sort((a, b) => descending(addedAt(a), addedAt(b)) || descending(a.id, b.id));
@@ -36,11 +31,12 @@ export function newestFirst(entries: readonly Entry[]): Entry[] {
   return sorted;
 }
 
+/** With the newest first, a day is in the month at hand for as long as it sorts after "YYYY-MM". */
 function splitByMonth(entries: readonly Entry[]) {
   const months: Omit<EntryMonth, 'totals'>[] = [];
   let current: (typeof months)[number] | undefined;
   for (const entry of entries) {
-    if (current && entry.date.startsWith(current.month)) current.entries.push(entry);
+    if (current && entry.date > current.month) current.entries.push(entry);
     else months.push((current = { month: entry.date.slice(0, 7), entries: [entry] }));
   }
   return months;

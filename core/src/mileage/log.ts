@@ -1,6 +1,6 @@
-import { isLive, isWithin, sumOf, type DayRange, type Trip } from '../model';
+import { groupBy, isLive, isWithin, sumOf, type DayRange, type Trip } from '../model';
 import type { TaxTables } from '../tax-tables';
-import { mileageRateOn, priceTrip } from './pricing';
+import { mileageRates, priceAt } from './pricing';
 
 export type PricedTrip = Trip & { rate_pending: boolean };
 
@@ -12,16 +12,23 @@ export interface MileageLog {
   rate_pending: boolean;
 }
 
-/** The live trips in a range, priced by the tables at hand rather than by what the rows stored. */
+/** The live trips in a range by day, priced by the tables at hand rather than by what the rows stored. */
+export function drivingDays(all: readonly Trip[], tables: TaxTables, range: DayRange) {
+  const rateOn = mileageRates(tables);
+  const counted = all.filter((trip) => isLive(trip) && isWithin(trip.date, range));
+  return [...groupBy(counted, (trip) => trip.date)].map(([day, trips]) => {
+    const rate = rateOn(day);
+    const cents = sumOf(trips, ({ miles }) => priceAt(rate, miles).deduction_cents);
+    return { day, trips, rate, cents };
+  });
+}
+
 export function mileageLog(all: readonly Trip[], tables: TaxTables, range: DayRange): MileageLog {
-  const trips = all
-    .filter((trip) => isLive(trip) && isWithin(trip.date, range))
-    .map((trip) => ({
-      ...trip,
-      ...priceTrip(trip, tables),
-      rate_pending: mileageRateOn(trip.date, tables).pending,
-    }))
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  const trips = drivingDays(all, tables, range)
+    .sort((a, b) => (a.day < b.day ? -1 : 1))
+    .flatMap(({ trips, rate }) =>
+      trips.map((trip) => ({ ...trip, ...priceAt(rate, trip.miles), rate_pending: rate.pending })),
+    );
 
   return {
     trips,

@@ -13,21 +13,25 @@ export interface RateInForce {
   pending: boolean;
 }
 
-export function mileageRateOn(day: Day, tables: TaxTables): RateInForce {
+/** Gives a function that finds the rate in force on a day. */
+export function mileageRates(tables: TaxTables): (day: Day) => RateInForce {
   const rates = RATES_BEFORE_THE_TABLES.concat(...tables.map((year) => year.mileage_rates));
-  const year = yearOf(day);
-  const own = rates.filter(({ from }) => from <= day && yearOf(from) === year).pop();
-  const rate = own ?? rates.reduce((latest, next) => (next.from < latest.from ? latest : next));
-  return { cents_per_mile: rate.cents_per_mile, pending: !own };
+  const latest = rates.reduce((found, next) => (next.from < found.from ? found : next));
+  return (day) => {
+    const own = rates.filter(({ from }) => from <= day && yearOf(from) === yearOf(day)).pop();
+    return { cents_per_mile: (own ?? latest).cents_per_mile, pending: !own };
+  };
 }
+
+export const mileageRateOn = (day: Day, tables: TaxTables) => mileageRates(tables)(day);
 
 export type TripPrice = Pick<Trip, 'rate_cents_used' | 'deduction_cents'>;
 
 /** A trip's two derived fields. Miles and rates both have one decimal, so tenths are exact. */
-export function priceTrip(trip: Pick<Trip, 'date' | 'miles'>, tables: TaxTables): TripPrice {
-  const rate = mileageRateOn(trip.date, tables).cents_per_mile;
-  return {
-    rate_cents_used: rate,
-    deduction_cents: scaleCents(Math.round(trip.miles * 10), Math.round(rate * 10), 100),
-  };
-}
+export const priceAt = ({ cents_per_mile }: RateInForce, miles: number): TripPrice => ({
+  rate_cents_used: cents_per_mile,
+  deduction_cents: scaleCents(Math.round(miles * 10), Math.round(cents_per_mile * 10), 100),
+});
+
+export const priceTrip = (trip: Pick<Trip, 'date' | 'miles'>, tables: TaxTables) =>
+  priceAt(mileageRateOn(trip.date, tables), trip.miles);

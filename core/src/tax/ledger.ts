@@ -1,6 +1,6 @@
 import { totalsBy, type Totals } from '../books';
-import { mileageLog } from '../mileage';
-import { monthOf, sumOf, yearToDate, type Books, type Day } from '../model';
+import { drivingDays } from '../mileage';
+import { groupBy, monthOf, sumOf, yearToDate, type Books, type Day } from '../model';
 import type { TaxTables } from '../tax-tables';
 
 export const TAX_BOOKS = [
@@ -41,7 +41,11 @@ export const carCostCategoryIds = (books: Books<'categories'>) =>
 export function readLedger({ books, tables, year, on }: EstimateInput): Ledger {
   const range = yearToDate(year, on);
   const carCosts = carCostCategoryIds(books);
-  const log = mileageLog(books.trips, tables, range);
+  const driven = drivingDays(books.trips, tables, range);
+  const drivenByMonth = [...groupBy(driven, ({ day }) => monthOf(day))].map(([month, days]) => ({
+    month,
+    cents: sumOf(days, ({ cents }) => cents),
+  }));
   // Car costs go under the month's negative, which keeps the keys cheap on large books.
   const groups = [
     ...totalsBy(books, range, ({ date }, categoryId) =>
@@ -51,7 +55,7 @@ export function readLedger({ books, tables, year, on }: EstimateInput): Ledger {
 
   return {
     hasEntries: groups.length > 0,
-    ratePending: log.rate_pending,
+    ratePending: driven.some(({ rate }) => rate.pending),
     through(month) {
       const counted = groups.filter((group) => group.month <= month);
       return {
@@ -59,9 +63,7 @@ export function readLedger({ books, tables, year, on }: EstimateInput): Ledger {
         expense_cents: sumOf(counted, (group) => group.expense_cents),
         deductible_cents: sumOf(counted, (group) => group.deductible_cents),
         car_costs_cents: sumOf(counted, (group) => (group.isCarCost ? group.deductible_cents : 0)),
-        trips_cents: sumOf(log.trips, (trip) =>
-          monthOf(trip.date) <= month ? trip.deduction_cents : 0,
-        ),
+        trips_cents: sumOf(drivenByMonth, (trips) => (trips.month <= month ? trips.cents : 0)),
       };
     },
   };

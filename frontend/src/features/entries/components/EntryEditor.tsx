@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { FormStateSubscribe } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, Screen } from '@/components/ui';
@@ -44,7 +45,6 @@ export function EntryEditor({
     ...initial,
   }));
   const { form, newPhoto, saveThen, leave } = useEntryForm(values, opened, scanned);
-  const { isSubmitting, isSubmitSuccessful } = form.formState;
   const close = () => leave('/entries');
   const saveAndClose = () => saveThen(close);
 
@@ -62,11 +62,16 @@ export function EntryEditor({
           }
         />
       )}
-      <Button
-        label="Save"
-        busy={isSubmitting}
-        className="grow-[3] md:w-48 md:grow-0"
-        onPress={saveAndClose}
+      <FormStateSubscribe
+        control={form.control}
+        render={({ isSubmitting }) => (
+          <Button
+            label="Save"
+            busy={isSubmitting}
+            className="grow-[3] md:w-48 md:grow-0"
+            onPress={saveAndClose}
+          />
+        )}
       />
     </View>
   );
@@ -78,7 +83,10 @@ export function EntryEditor({
       back="/entries"
       footer={footer}
     >
-      {!isSubmitting && !isSubmitSuccessful && notice}
+      <FormStateSubscribe
+        control={form.control}
+        render={(state) => !state.isSubmitting && !state.isSubmitSuccessful && notice}
+      />
       <Columns>
         <Column main>
           <EntryFields form={form} opened={opened} doubtful={doubtful} onSubmit={saveAndClose} />

@@ -1,22 +1,18 @@
-import { useMemo } from 'react';
-
 import { Notice } from '@/components/ui';
-import { useBooks, useProfile, useRows } from '@/hooks/use-books';
+import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { yearOf } from '@bookkeeping/core/model';
+import { isLive, yearOf } from '@bookkeeping/core/model';
 import { profileChanges } from '@bookkeeping/core/tax';
 
 /** Around New Year: offers the year that has begun, or the one that holds the entries. */
 export function YearNotice() {
   const profile = useProfile();
   const books = useBooks('entries', 'tax_years');
-  const entries = useRows('entries');
   const thisYear = yearOf(useToday());
   const [year, setYear] = useViewedYear();
   const save = useSave();
-  const yearsInUse = useMemo(() => new Set(entries.map((entry) => yearOf(entry.date))), [entries]);
 
   if (profile.tax_year < thisYear) {
     const moveOn = () => save(profileChanges(books, profile, { ...profile, tax_year: thisYear }));
@@ -29,7 +25,9 @@ export function YearNotice() {
       />
     );
   }
-  if (yearsInUse.has(year) || !yearsInUse.has(year - 1)) return null;
+  const isInUse = (wanted: number) =>
+    books.entries.some((entry) => isLive(entry) && yearOf(entry.date) === wanted);
+  if (isInUse(year) || !isInUse(year - 1)) return null;
   return (
     <Notice
       tone="neutral"

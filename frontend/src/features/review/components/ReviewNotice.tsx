@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { Notice } from '@/components/ui';
-import { useRows } from '@/hooks/use-books';
-import { countOf } from '@bookkeeping/core/model';
+import { useBooks } from '@/hooks/use-books';
+import { countOf, isLive } from '@bookkeeping/core/model';
 
 /** Says how many imported rows have not been filed, if any. */
 export function ReviewNotice() {
-  const entries = useRows('entries');
-  const waiting = useMemo(() => entries.filter((entry) => !entry.reviewed).length, [entries]);
+  const { entries } = useBooks('entries');
+  const waiting = useMemo(
+    () => entries.filter((entry) => !entry.reviewed && isLive(entry)).length,
+    [entries],
+  );
   if (waiting === 0) return null;
 
   return (
