@@ -209,3 +209,19 @@ test('a PDF is kept as an entry’s receipt, and another kind of file is refused
   await button(page, 'View receipt').click();
   expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.4 receipt');
 });
+
+test('typing goes on when a search takes a scrolled list back to its top', async ({
+  page,
+  openApp,
+}) => {
+  const entries = Array.from({ length: 60 }, (_, index) => ({ vendor: `Shop ${index}` }));
+  await openApp({ rows: { entries }, path: '/entries' });
+  await page.getByRole('grid').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(text(page, 'March 2026')).not.toBeInViewport();
+
+  await field(page, 'Search entries').pressSequentially('s');
+  await expect(text(page, 'March 2026')).toBeInViewport();
+  await page.keyboard.type('hop 59', { delay: 50 });
+  await expect(field(page, 'Search entries')).toHaveValue('shop 59');
+});

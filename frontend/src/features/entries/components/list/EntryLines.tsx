@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { formatMonth, type EntryMonth } from '@bookkeeping/core/books';
@@ -14,6 +14,8 @@ const typeOf = (line: Line) => (isHeading(line) ? 'heading' : 'entry');
 const FREE_POSITION = { disabled: true };
 // Half the usual, since every line that is kept ready out of view is redrawn at each keystroke.
 const DRAW_DISTANCE = 120;
+// A browser counts any scroll as a drag, so the search box would lose the focus mid-word.
+const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface EntryLinesProps {
   listing: Listing;
@@ -49,7 +51,7 @@ export function EntryLines({
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={KEYBOARD_DISMISS}
     />
   );
 }
