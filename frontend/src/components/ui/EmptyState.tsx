@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
           {message}
         </Text>
         {children ? (
-          <View className="flex-row flex-wrap justify-center gap-2 self-stretch pt-3">
+          <View className="justify-center gap-2 self-stretch pt-3 md:flex-row md:flex-wrap">
             {children}
           </View>
         ) : null}

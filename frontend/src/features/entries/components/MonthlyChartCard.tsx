@@ -30,8 +30,8 @@ export function MonthlyChartCard({ year }: { year: number }) {
   return (
     <Card>
       <CardHead title="Month by month" icon="bar-chart-outline" />
-      <View className="gap-1">
-        <View className="flex-row items-center gap-2">
+      <View>
+        <View className="flex-row items-end gap-2">
           <Text variant="caption">{formatDollars(peak)}</Text>
           <View className="h-px flex-1 bg-line" />
         </View>

@@ -52,9 +52,9 @@ export function HomeScreen() {
           <HealthCard year={year} />
           {hasEntries && !hasColumns && <MonthlyChartCard year={year} />}
           {hasEntries && <TopCategoriesCard year={year} />}
+          <PlanBanner />
         </Column>
       </Columns>
-      <PlanBanner />
     </Screen>
   );
 }
