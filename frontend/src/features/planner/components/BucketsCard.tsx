@@ -35,7 +35,8 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
   const { id } = useProfile();
   const saved = bucketSharesOf(useBooks('bucket_plans').bucket_plans);
   const save = useSave();
-  const { minWidth: boxWidth } = useRoomForText(84);
+  const nameRoom = useRoomForText(100);
+  const boxRoom = useRoomForText(84);
   const { control, reset, formState } = useSchemaForm(bucketsForm, typedShares(saved));
   useEffect(() => reset(typedShares(saved), { keepDirtyValues: true }), [reset, saved]);
 
@@ -67,9 +68,12 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
       </View>
       <View className="gap-2">
         {BUCKETS.map((bucket) => (
-          <View key={bucket} className="flex-row items-center gap-3">
+          <View
+            key={bucket}
+            className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1"
+          >
             <View className={`h-2.5 w-2.5 rounded-full ${SWATCHES[bucket]}`} />
-            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2" style={nameRoom}>
               <Text color="ink">{BUCKET_LABELS[bucket]}</Text>
               <Text variant="amount">{amounts ? formatMoney(amounts[bucket]) : '—'}</Text>
             </View>
@@ -77,7 +81,7 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
               control={control}
               name={bucket}
               render={({ field }) => (
-                <View style={{ width: boxWidth }}>
+                <View className="w-0" style={boxRoom}>
                   <TextBox
                     label={BUCKET_LABELS[bucket]}
                     value={field.value}

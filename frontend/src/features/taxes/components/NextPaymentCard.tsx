@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-
-import { Button, Card, Divider, Text } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { openSection } from '@/services/navigation';
 import { DISCLAIMER } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
+import { CardFooter } from './CardFooter';
 import { UnpaidNotice } from './UnpaidNotice';
 import { useNextPayments } from '../hooks/use-worksheet';
 
@@ -23,18 +22,11 @@ export function NextPaymentCard() {
     <Card role="group" aria-label="Next tax payment">
       <Answer payment={next} />
       {unpaid && <UnpaidNotice payment={unpaid} onOpen={() => openTaxes(unpaid.year)} />}
-      <Divider />
-      <View className="flex-row items-center gap-3">
-        <Text variant="hint" className="flex-1">
-          {DISCLAIMER}
-        </Text>
-        <Button
-          small
-          variant="tinted"
-          label={next.amount_cents > 0 ? 'See how to pay' : 'See the estimate'}
-          onPress={() => openTaxes(next.year)}
-        />
-      </View>
+      <CardFooter
+        note={DISCLAIMER}
+        label={next.amount_cents > 0 ? 'See how to pay' : 'See the estimate'}
+        onPress={() => openTaxes(next.year)}
+      />
     </Card>
   );
 }

@@ -1,13 +1,14 @@
 import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 
-import { Button, Card, Divider, Text, useFeedback } from '@/components/ui';
+import { Button, Card, Text, useFeedback } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { formatMoney } from '@bookkeeping/core/model';
 import { DIRECT_PAY_URL, type NextPayment } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
+import { CardFooter } from './CardFooter';
 
 interface PayCardProps {
   payment: NextPayment;
@@ -49,13 +50,11 @@ export function PayCard({ payment, viewedYear, onRecord }: PayCardProps) {
         </Text>
       )}
       {year !== viewedYear && (
-        <>
-          <Divider />
-          <View className="flex-row items-center gap-3">
-            <Text className="flex-1">The rest of this page is about {viewedYear}.</Text>
-            <Button small variant="secondary" label={`See ${year}`} onPress={() => setYear(year)} />
-          </View>
-        </>
+        <CardFooter
+          note={`The rest of this page is about ${viewedYear}.`}
+          label={`See ${year}`}
+          onPress={() => setYear(year)}
+        />
       )}
     </Card>
   );

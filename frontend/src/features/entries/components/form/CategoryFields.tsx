@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AmountField, FieldRow, NumberField } from '@/components/form';
 import { Button, IconButton, Text } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
+import { useRoomForText } from '@/theme/use-theme';
 import { describeUnassigned, nextPart, unassignedCents } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
 
@@ -41,9 +43,9 @@ export function CategoryFields({ form, type }: CategoryFieldsProps) {
             <CategoryField control={control} name="category_id" label="Category" kind={type} />
           </View>
           {type === 'expense' && (
-            <View className="w-[108px]">
+            <ShareColumn>
               <NumberField control={control} name="business_pct" label="Business share" unit="%" />
-            </View>
+            </ShareColumn>
           )}
         </View>
         <Button
@@ -85,14 +87,14 @@ export function CategoryFields({ form, type }: CategoryFieldsProps) {
               inRow
             />
             {type === 'expense' && (
-              <View className="w-[108px]">
+              <ShareColumn>
                 <NumberField
                   control={control}
                   name={`splits.${index}.business_pct`}
                   label={`Part ${index + 1} share`}
                   unit="%"
                 />
-              </View>
+              </ShareColumn>
             )}
           </FieldRow>
         </View>
@@ -135,5 +137,13 @@ function Unassigned({ form: { control, setValue } }: { form: EntryForm }) {
     <Text variant="label" color={isSubmitted ? 'negative' : 'caution-ink'} aria-live="polite">
       {describeUnassigned(cents)}
     </Text>
+  );
+}
+
+function ShareColumn({ children }: { children: ReactNode }) {
+  return (
+    <View className="w-0" style={useRoomForText(108)}>
+      {children}
+    </View>
   );
 }
