@@ -60,6 +60,16 @@ test("the estimate moves as it is refined, and ends as the API's", async ({ page
   }
 });
 
+test("the browser's Back takes an open sheet away with its screen", async ({ page, openApp }) => {
+  await openApp();
+  await openSection(page, 'Taxes');
+  await button(page, 'Record payment').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(text(page, 'Overview')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('the worksheet and the due dates download', async ({ page, openApp }) => {
   await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
   await openSection(page, 'Taxes');

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +25,10 @@ interface SheetProps {
 /** A bottom sheet on phones and a dialog on wide screens. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, tall, header, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // The browser's Back can leave the screen beneath, and the sheet must not stay over the next one.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
+
   return (
     <Overlay label={title} onClose={onClose}>
       <AboveKeyboard>

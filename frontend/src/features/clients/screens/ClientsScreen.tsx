@@ -32,7 +32,14 @@ export function ClientsScreen() {
     () => clientYears(books, { year, today, thresholdCents }),
     [books, year, today, thresholdCents],
   );
-  const addButton = <Button small icon="add" label="New client" onPress={() => setEditing({})} />;
+  const addButton = (
+    <Button
+      small={clients.length > 0}
+      icon="add"
+      label="New client"
+      onPress={() => setEditing({})}
+    />
+  );
 
   return (
     <Screen

@@ -23,7 +23,7 @@ export function PayCard({ payment, viewedYear, onRecord }: PayCardProps) {
   const isOpen = useToday() <= due_date && amount_cents > 0;
 
   return (
-    <Card role="group" aria-label="What to pay">
+    <Card role="group" aria-label="What to pay" className="grow justify-between">
       <Answer payment={payment} />
       {isOpen && least_cents !== null && least_cents < amount_cents && (
         <Text>

@@ -40,7 +40,12 @@ export function TripsScreen() {
     [trips, tables, year, today],
   );
   const addButton = hasPro && (
-    <Button small label="Log a trip" icon="add" onPress={() => router.push('/trips/new')} />
+    <Button
+      small={listed.length > 0}
+      label="Log a trip"
+      icon="add"
+      onPress={() => router.push('/trips/new')}
+    />
   );
 
   return (
