@@ -5,6 +5,7 @@ import { Paywall } from '@/features/billing/components/Paywall';
 import { useHasPro } from '@/features/billing/hooks/use-access';
 import { NotFoundScreen } from '@/features/navigation/screens/NotFoundScreen';
 import { useRow } from '@/hooks/use-books';
+import { isLive } from '@bookkeeping/core/model';
 
 import { TripEditor } from '../components/TripEditor';
 
@@ -18,7 +19,7 @@ export function NewTripScreen() {
 
 export function EditTripScreen() {
   const trip = useRow('trips', useLocalSearchParams<{ id: string }>().id);
-  if (!trip) return <NotFoundScreen />;
+  if (!trip || !isLive(trip)) return <NotFoundScreen />;
   return (
     <Screen eyebrow="Mileage" title="Edit trip" back="/trips" narrow>
       <TripEditor trip={trip} />
