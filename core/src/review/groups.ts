@@ -1,5 +1,14 @@
 import { CATEGORY_IDS, choosableCategories, isUncategorized } from '../books';
-import { byId, live, sumOf, type Books, type Category, type Entry, type EntryType } from '../model';
+import {
+  byId,
+  groupBy,
+  live,
+  sumOf,
+  type Books,
+  type Category,
+  type Entry,
+  type EntryType,
+} from '../model';
 import { ruleFor, rulesOfKind, wordsOf } from './rules';
 import { categoryByWords } from './suggestions';
 import { isIrsEntry } from './tax-payments';
@@ -78,14 +87,11 @@ export function reviewList(books: ReviewBooks): ReviewList {
     .filter((entry) => !entry.reviewed)
     .sort((a, b) => b.date.localeCompare(a.date));
 
-  const irsPayments: Entry[] = [];
-  const byVendor = new Map<string, VendorGroup['entries']>();
-  for (const entry of waiting) {
-    const key = entry.vendor ? `${vendorKey(entry)}${entry.category_id}` : entry.id;
-    if (isIrsEntry(entry)) irsPayments.push(entry);
-    else if (byVendor.has(key)) byVendor.get(key)?.push(entry);
-    else byVendor.set(key, [entry]);
-  }
+  const irsPayments = new Set(waiting.filter(isIrsEntry));
+  const byVendor = groupBy(
+    waiting.filter((entry) => !irsPayments.has(entry)),
+    (entry) => (entry.vendor ? `${vendorKey(entry)}${entry.category_id}` : entry.id),
+  );
 
   const suggest = suggester(books, entries);
   const groups = [...byVendor].map(([key, rows]) => ({
@@ -99,5 +105,5 @@ export function reviewList(books: ReviewBooks): ReviewList {
   groups.sort(
     (a, b) => Number(!a.suggestion) - Number(!b.suggestion) || b.total_cents - a.total_cents,
   );
-  return { groups, irsPayments: irsPayments.reverse(), waiting: waiting.length };
+  return { groups, irsPayments: [...irsPayments].reverse(), waiting: waiting.length };
 }

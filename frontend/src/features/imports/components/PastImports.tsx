@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { Button, ListRow, RowGroup, useFeedback } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useBooks, useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { localDayOf, nowInstant } from '@/services/clock';
 import { pastImports, undoImport } from '@bookkeeping/core/imports';
@@ -9,6 +9,7 @@ import { countOf, formatDay, type Import } from '@bookkeeping/core/model';
 
 export function PastImports({ onUndone }: { onUndone: () => void }) {
   const books = useBooks('imports', 'entries');
+  const store = useBooksStore();
   const save = useSave();
   const { confirm } = useFeedback();
   const imports = useMemo(() => pastImports(books), [books]);
@@ -21,7 +22,9 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
       confirmLabel: 'Undo import',
     });
     if (!isSure) return;
-    if (await save(undoImport(books, statement, nowInstant()), 'Import undone')) onUndone();
+    // Sync may have changed the books while the question was open.
+    const current = { imports: store.rows('imports'), entries: store.rows('entries') };
+    if (await save(undoImport(current, statement, nowInstant()), 'Import undone')) onUndone();
   }
 
   return (

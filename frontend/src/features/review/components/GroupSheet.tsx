@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { NumberField, ToggleField, useCloseGuard, useSchemaForm } from '@/components/form';
 import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
 import { useBooksStore } from '@/hooks/use-books';
+import { usePaged } from '@/hooks/use-paged';
 import { countOf, formatDay } from '@bookkeeping/core/model';
 import { filingFormSchema, type VendorGroup } from '@bookkeeping/core/review';
 
 import { useFileGroup } from '../hooks/use-file-group';
 import { amountProps, groupName } from '../words';
 
-const ROWS_AT_A_TIME = 25;
-
 /** Files a vendor with a business share or a rule, and leads to each of its rows. */
 export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: () => void }) {
   const { type, entries, suggestion } = group;
   const store = useBooksStore();
   const file = useFileGroup();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [shown, more] = usePaged(entries, 'rows');
   const { control, handleSubmit, formState } = useSchemaForm(filingFormSchema, {
     category_id: suggestion?.category.id ?? '',
     business_pct: String(suggestion?.business_pct ?? 100),
@@ -56,7 +54,7 @@ export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: ()
         onPress={submit}
       />
       <RowGroup label="Or open one row">
-        {entries.slice(0, shown).map(({ id, date, note, account, refund, amount_cents }) => (
+        {shown.map(({ id, date, note, account, refund, amount_cents }) => (
           <ListRow
             key={id}
             title={formatDay(date)}
@@ -66,9 +64,7 @@ export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: ()
           />
         ))}
       </RowGroup>
-      {shown < entries.length && (
-        <Button label="Show more" variant="plain" onPress={() => setShown(shown * 2)} />
-      )}
+      {more}
     </Sheet>
   );
 }

@@ -4,6 +4,8 @@ import { useMemo, useState } from 'react';
 import { Button, EmptyState, ListRow, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
 import { useBooks } from '@/hooks/use-books';
+import { usePaged } from '@/hooks/use-paged';
+import { openSection } from '@/services/navigation';
 import { countOf, formatDay, type Entry } from '@bookkeeping/core/model';
 import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/review';
 
@@ -21,14 +23,13 @@ export function ReviewScreen() {
   const { groups, irsPayments, waiting } = useMemo(() => reviewList(books), [books]);
   const save = useUndoableSave();
   const file = useFileGroup();
-  const [limit, setLimit] = useState(GROUPS_AT_A_TIME);
+  const [shown, more] = usePaged(groups, 'vendors', GROUPS_AT_A_TIME);
   const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>(
     {},
   );
   const { group, pick, irs } = opened;
   const close = () => setOpened({});
 
-  const shown = groups.slice(0, limit);
   // Only what the user can see is accepted.
   const suggested = shown.filter(({ suggestion }) => suggestion);
   const unknown = shown.filter(({ suggestion }) => !suggestion);
@@ -74,7 +75,7 @@ export function ReviewScreen() {
           <Button
             label="See what to pay"
             className="grow md:grow-0"
-            onPress={() => router.navigate('/taxes')}
+            onPress={() => openSection('/taxes')}
           />
           <Button
             variant="tinted"
@@ -109,9 +110,7 @@ export function ReviewScreen() {
       )}
       {unknown.length > 0 && <SectionLabel>Need a category</SectionLabel>}
       {unknown.map(cardOf)}
-      {limit < groups.length && (
-        <Button label="Show more vendors" variant="plain" onPress={() => setLimit(limit * 2)} />
-      )}
+      {more}
 
       {group && <GroupSheet group={group} onClose={close} />}
       {irs && <IrsPaymentSheet entry={irs} onClose={close} />}
