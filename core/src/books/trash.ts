@@ -1,4 +1,4 @@
-import { byId, incomeEntryId, isLive, type Books, type Changes, type Entry } from '../model';
+import { byId, incomeEntryIds, isLive, type Books, type Changes, type Entry } from '../model';
 import { descending, newestFirst } from './listing';
 import { wasUndone } from '../sync/version';
 
@@ -7,7 +7,7 @@ import { wasUndone } from '../sync/version';
  * invoice removed is not among them: it comes back by importing or by marking paid again.
  */
 export function listTrash(books: Books<'entries' | 'invoices'>): Entry[] {
-  const markedPaid = new Set(books.invoices.map(({ id }) => incomeEntryId(id)));
+  const markedPaid = new Set(books.invoices.flatMap(({ id }) => incomeEntryIds(id)));
   // Deleting a payment by itself leaves it linked, and un-paying does not.
   const wasUnpaid = ({ id, invoice_id, import_key }: Entry) =>
     !invoice_id && !import_key && markedPaid.has(id);

@@ -6,6 +6,7 @@ import {
   byId,
   field,
   incomeEntryId,
+  incomeEntryIds,
   invoiceTotals,
   isLive,
   scaleCents,
@@ -33,7 +34,7 @@ export const isIncomeOf = (entry: Entry, invoiceId: string) =>
 
 /** An entry that a statement has confirmed is a real deposit, whatever made it first. */
 export const isMadeByMarkPaid = (entry: Entry, invoiceId: string) =>
-  entry.id === incomeEntryId(invoiceId) && !entry.import_key;
+  !entry.import_key && incomeEntryIds(invoiceId).includes(entry.id);
 
 /** Sales tax is collected for the state, so its share of a payment is not income. */
 function salesTaxSplits(invoice: Payable, amount_cents: number, category_id: string) {
@@ -77,11 +78,21 @@ const asPaid = (invoice: Invoice, day: Day, entryId: string | null): Invoice => 
 export const paymentFormSchema = (today: Day) =>
   z.object({ day: field.day.refine((day) => day <= today, 'Must not be in the future') });
 
+/** Marking paid again reuses the entry, unless that is now the bank's word or another invoice's. */
+function freeEntryId(books: Books<'entries'>, invoiceId: string, after = invoiceId): string {
+  const id = incomeEntryId(after);
+  const held = books.entries.find((entry) => entry.id === id);
+  const isTaken = held?.invoice_id
+    ? held.invoice_id !== invoiceId
+    : held?.import_key && isLive(held);
+  return isTaken ? freeEntryId(books, invoiceId, id) : id;
+}
+
 export function markPaid(books: Books<'entries'>, invoice: Invoice, day: Day): Changes {
   const balance = balanceOf(invoice);
   if (balance === 0) return { invoices: [asPaid(invoice, day, null)] };
 
-  const id = incomeEntryId(invoice.id);
+  const id = freeEntryId(books, invoice.id);
   const entry = {
     ...books.entries.find((earlier) => earlier.id === id),
     ...paymentEntry(invoice, balance, day),

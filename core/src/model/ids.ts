@@ -9,3 +9,9 @@ export const derivedId = (...cause: (string | number)[]): string =>
 
 /** Two devices that both mark an invoice paid make this same entry. */
 export const incomeEntryId = (invoiceId: string) => derivedId('invoice income', invoiceId);
+
+/** That entry's id, and the next one, for when the first has become a deposit that paid for other work. */
+export function incomeEntryIds(invoiceId: string): string[] {
+  const first = incomeEntryId(invoiceId);
+  return [first, incomeEntryId(first)];
+}

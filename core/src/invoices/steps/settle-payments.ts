@@ -1,4 +1,4 @@
-import { incomeEntryId, type Entry, type Invoice } from '../../model';
+import { incomeEntryIds, type Entry, type Invoice } from '../../model';
 import type { Ledger } from '../../sync';
 import { isIncomeOf, isMadeByMarkPaid, releaseEntry } from '../payment';
 
@@ -15,7 +15,7 @@ function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undef
 async function relinkEntry(ledger: Ledger, { id, income_entry_id }: Invoice): Promise<void> {
   const entry = income_entry_id && (await ledger.find('entries', income_entry_id));
   if (!entry || entry.invoice_id) return;
-  const deleted_at = entry.id === incomeEntryId(id) ? null : entry.deleted_at;
+  const deleted_at = incomeEntryIds(id).includes(entry.id) ? null : entry.deleted_at;
   await ledger.derive('entries', { ...entry, invoice_id: id, deleted_at });
 }
 
