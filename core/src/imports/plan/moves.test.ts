@@ -39,6 +39,10 @@ describe.each([
     ['ONLINE TRANSFER TO SAV 4411', 'STRIPE TRANSFER', 'bank', [75_000, 0]],
     ['CHECK 1042', 'MOBILE DEPOSIT', 'bank', [75_000, 75_000]],
     ['CHASE CREDIT CRD AUTOPAY', 'QUARRY ART RETURN', 'card', [0, -75_000]],
+    ['CHASE CREDIT CRD AUTOPAY', 'DEPOSIT', 'bank', [75_000, 0]],
+    ['WITHDRAWAL', 'WIRE TRANSFER FROM FERN CORP ACCT 99812', 'bank', [75_000, 75_000]],
+    ['ZELLE PAYMENT TO MARA LOPEZ', 'PAYMENT THANK YOU', 'card', [0, 75_000]],
+    ['CHECK 1042', 'PAYMENT THANK YOU', 'card', [0, 75_000]],
     ['DELTA AIR LINES', 'PAYMENT THANK YOU', 'card', [0, 75_000]],
   ])('"%s" and "%s" only share an amount', async (out, into, source, expected) => {
     await addBoth(out, into, source);

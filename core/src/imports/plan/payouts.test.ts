@@ -36,6 +36,12 @@ test.each([
   expect(totals()).toEqual([50_000 + 139_422, 1999]);
 });
 
+test('a purchase on a marketplace is no part of a sale there for the same amount', async () => {
+  await add('Card', csv('2026-03-10,ETSY.COM - BEADSHOP,-25.00'));
+  await add('Etsy', csv('2026-03-04,Order 1041,25.00'), { source: 'Etsy', flip_signs: false });
+  expect(totals()).toEqual([2500, 2500]);
+});
+
 test('a split payout stops counting while its processor’s statement is in the books', async () => {
   await add('Bank', BANK);
   const splits = [

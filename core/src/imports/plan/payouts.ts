@@ -12,7 +12,15 @@ import {
   type Import,
 } from '../../model';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
-import { accountKey, entriesByImport, isSale, listedDay, transferId } from './movements';
+import {
+  accountKey,
+  entriesByImport,
+  isSale,
+  isTransfer,
+  listedDay,
+  signedCents,
+  transferId,
+} from './movements';
 import { nearestFirst, pairUp } from './pairs';
 
 /** How long after a processor's row its money can reach the bank. */
@@ -27,6 +35,10 @@ function naming({ account, mapping }: Import, bankRows: readonly Entry[]): Entry
   );
 }
 
+/** A processor lists a purchase as the bank does, and the money that funded it the other way round. */
+const isListedAs = (bankRow: Entry, own: Entry) =>
+  signedCents(bankRow) === (isTransfer(own) ? -signedCents(own) : signedCents(own));
+
 /** Those of a bank's rows that the processor's own entries already count. */
 function countedBy(own: readonly Entry[], bankRows: readonly Entry[]): Entry[] {
   const days = own.map(listedDay).sort();
@@ -36,7 +48,7 @@ function countedBy(own: readonly Entry[], bankRows: readonly Entry[]): Entry[] {
   const payouts = bankRows.filter((entry) => isSale(entry) && isWithin(entry.date, period));
   // A purchase through a processor need not be on the seller's statement, so it must be listed.
   const others = bankRows.filter((entry) => !isSale(entry));
-  return [...payouts, ...pairUp(others, own, nearestFirst(PAYOUT_DAYS)).keys()];
+  return [...payouts, ...pairUp(others, own, nearestFirst(PAYOUT_DAYS), isListedAs).keys()];
 }
 
 /** A sale that outlived its statement's undo gives way to the payout that holds it, if that counts. */

@@ -1,7 +1,7 @@
 // Whether the words on two rows of one amount, in two accounts, allow that they are one move.
 // Taking a client's payment for a move would hide income, so each row must fit by itself.
 import { processorMentionedIn } from './processors';
-import { FEE, isShop, PAYMENT_WORD, REFUND, THIRD_PARTY } from './wording';
+import { FEE, isCardPaymentSent, isShop, PAYMENT_WORD, REFUND, THIRD_PARTY } from './wording';
 import { isExpenseWording, isIrsPayment, vendorName } from '../../review';
 
 export interface MoveSide {
@@ -14,6 +14,7 @@ export interface MoveSide {
 const BANKING =
   /\b(transfer|xfer|trnsfr|tfr|p2p|moneyline|bank|bk|credit union|fcu|checking|savings)\b/i;
 const NAMELESS = /^((ach|online|electronic|external) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
+const NEVER_PAYS_A_CARD = /\b(zelle|payroll)\b|^check\W+\d+$/i;
 const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;
 
 const readsAsBill = (text: string) => PAYMENT_WORD.test(text) || /\b(pay|ach)\b/i.test(text);
@@ -37,8 +38,10 @@ const readsAsMove = ({ text, isTransfer }: MoveSide) =>
 export function mayBeOneMove(out: MoveSide, into: MoveSide): boolean {
   if (out.onCard || isSomeoneElse(out) || isSomeoneElse(into)) return false;
   if (into.onCard) {
+    if (NEVER_PAYS_A_CARD.test(out.text)) return false;
     return readsAsMove(out) || readsAsMove(into) || readsAsBill(out.text) || readsAsBill(into.text);
   }
+  if (isCardPaymentSent(out.text)) return false;
   // Money that owners send to themselves has their name at both ends.
   return (readsAsMove(out) && readsAsMove(into)) || vendorName(out.text) === vendorName(into.text);
 }

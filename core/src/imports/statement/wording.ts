@@ -62,6 +62,9 @@ const CARD_PAYMENT_SENT = anyOf(
   /(?<!(debit|check|recurring|gift) )(?<=\w )card (auto ?pay|payment|py?mt)\b(?! to)/,
 );
 
+export const isCardPaymentSent = (text: string) =>
+  CARD_PAYMENT_SENT.test(text) || (CARD_ISSUER.test(text) && PAYMENT_WORD.test(text));
+
 const OWN_ACCOUNT =
   /(sav(ings?)?|sv|ck|chk|checking|share|money market|mma|brokerage|way2save|(\w+ )?vault)/.source;
 
@@ -97,11 +100,10 @@ function isProcessorTransfer({ type, description }: StatementRow, source: string
 function isBankTransfer({ description, type, label, amount_cents }: StatementRow): boolean {
   if (CARD_PAYMENT_RECEIVED.test(description) && amount_cents > 0) return true;
   if (FEE.test(description) || /\bzelle\b/i.test(description)) return false;
+  // A client's wire names the account that it came from, too.
+  if (amount_cents > 0 && /\b(wire|invoice)\b/i.test(description)) return false;
   if (MOVE_BETWEEN_ACCOUNTS.test(description)) return true;
-  if (amount_cents < 0) {
-    if (CARD_PAYMENT_SENT.test(description)) return true;
-    if (CARD_ISSUER.test(description) && PAYMENT_WORD.test(description)) return true;
-  }
+  if (amount_cents < 0 && isCardPaymentSent(description)) return true;
   return (
     (TRANSFER_LABEL.test(type) || TRANSFER_LABEL.test(label)) &&
     !THIRD_PARTY.test(description) &&
