@@ -104,6 +104,6 @@ test('a bank’s file does not get the name and signs of a card with the same co
   const card = csv('2026-03-02,PAPER SHOP,204.18', '2026-03-09,PAYMENT - THANK YOU,-90.00');
   const bank = csv('2026-03-02,DEPOSIT FERN CO,900.00', '2026-03-09,ATM WITHDRAWAL,-90.00');
   await add('Checking', card);
-  const names = [card, bank].map((file) => suggestedAccount(books().imports, read(file)));
+  const names = [card, bank].map((file) => suggestedAccount(books(), read(file)));
   expect(names).toEqual(['Checking', 'Checking 2']);
 });

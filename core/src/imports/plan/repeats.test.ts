@@ -6,8 +6,8 @@ import { makeRow } from '../../testing';
 import { csv, ofx } from '../testing/files';
 import { NOW, openImporter } from '../testing/importer';
 
-let add, entries, save, totals;
-beforeEach(async () => void ({ add, entries, save, totals } = await openImporter()));
+let add, entries, save, suggestedName, totals;
+beforeEach(async () => void ({ add, entries, save, suggestedName, totals } = await openImporter()));
 
 const MARCH = [
   '2026-03-02,Inkloom,-20.00',
@@ -40,6 +40,32 @@ test('another account keeps the charge that it happens to share', async () => {
   await add('Bank', csv(...MARCH));
   await add('Card', csv(MARCH[0], '2026-03-05,Hostwren,-8.20', '2026-03-15,Cameras,-300.00'));
   expect(entries()).toHaveLength(6);
+});
+
+test('a card whose only charge is a subscription that another card has too keeps it', async () => {
+  await add('Visa', csv(...MARCH));
+  await add('Amex', csv(MARCH[0]));
+  expect(entries()).toHaveLength(4);
+});
+
+test.each([
+  ['two processors', 'Tom Bell,60.00', 'Venmo', 'PayPal'],
+  ['two banks', 'Ana Ruiz,60.00', 'bank', 'bank'],
+])('the same weekly fee through %s is twice the money', async (_where, row, one, other) => {
+  const weekly = (text) => ['02', '09', '16'].map((day) => `2026-03-${day},${text}`);
+  await add('One', csv(...weekly('Tom Bell,60.00')), { source: one, flip_signs: false });
+  await add('Other', ofx(...weekly(row)), { source: other });
+  expect(totals()).toEqual([36_000, 0]);
+});
+
+test('a second account at the same bank gets its own name, and each keeps its rows', async () => {
+  const first = [...MARCH, '2026-03-20,Delta,-300.00'];
+  const second = [MARCH[0], '2026-03-05,Hostwren,-8.20', '2026-03-18,Cameras,-99.00'];
+  for (const rows of [first, second]) await add(suggestedName(csv(...rows)), csv(...rows));
+  expect(entries()).toHaveLength(7);
+
+  const later = [first, second].map((rows) => csv(rows.at(-1), '2026-04-02,Inkloom,-20.00'));
+  expect(later.map(suggestedName)).toEqual(['Checking', 'Checking 2']);
 });
 
 test('the user can say that a look-alike is another account', async () => {

@@ -1,7 +1,15 @@
 // A row's id rests on its account's name and its text. The same account under another name, or in
 // a format with other words and days, shows itself by listing the same amounts over the same days.
-import { addDays, foldText, isWithin, live, type Books, type Import } from '../../model';
-import { isProcessor } from '../statement';
+import {
+  addDays,
+  foldText,
+  isWithin,
+  live,
+  type Books,
+  type Entry,
+  type Import,
+} from '../../model';
+import { isProcessor, OTHER_PROCESSOR } from '../statement';
 import { mostly } from '../table';
 import {
   accountKey,
@@ -27,6 +35,26 @@ interface Listed extends DatedAmount {
 const inOrder = (rows: Listed[]) =>
   rows.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
 
+const listedInFile = (movements: readonly Movement[]) =>
+  inOrder(
+    movements.map((movement) => ({
+      id: movement.id,
+      date: movement.date,
+      amount_cents: signedCents(movement),
+      text: movement.row.description,
+    })),
+  );
+
+const listedInBooks = (entries: readonly Entry[]) =>
+  inOrder(
+    entries.map((entry) => ({
+      id: entry.id,
+      date: listedDay(entry),
+      amount_cents: signedCents(entry),
+      text: `${entry.vendor ?? ''} ${entry.note ?? ''}`,
+    })),
+  );
+
 /** The rows that fall on the days which the others cover. Both are in order. */
 function during(rows: Listed[], others: Listed[], slackDays: number): Listed[] {
   const [first, last] = [others[0], others.at(-1)];
@@ -38,7 +66,14 @@ function during(rows: Listed[], others: Listed[], slackDays: number): Listed[] {
 function compare(earlier: Listed[], rows: Listed[], slackDays: number) {
   const [theirs, ours] = [during(earlier, rows, slackDays), during(rows, earlier, slackDays)];
   const pairs = [...pairUp(theirs, ours, earliestFirst(POSTING_DAYS))];
-  return { pairs, compared: Math.max(theirs.length, ours.length) };
+  const lengths = [theirs.length, ours.length];
+  return { pairs, compared: Math.max(...lengths), fewest: Math.min(...lengths) };
+}
+
+/** How many rows a file shares with an account, or -1 if their common days show it to be another's. */
+export function sharedRows(entries: readonly Entry[], movements: readonly Movement[]): number {
+  const { pairs, fewest } = compare(listedInBooks(entries), listedInFile(movements), 0);
+  return fewest >= TELLING_PAIRS && pairs.length * 2 < fewest ? -1 : pairs.length;
 }
 
 function shareAWord([one, other]: [Listed, Listed]): boolean {
@@ -46,8 +81,16 @@ function shareAWord([one, other]: [Listed, Listed]): boolean {
   return words.some((word) => foldText(other.text).includes(word));
 }
 
-/** The ids of the rows that an earlier statement has, if it is of the same account. */
-function repeatedIds(earlier: Listed[], rows: Listed[]): string[] {
+/** Two accounts can share a subscription or a weekly fee, so another name needs more proof. */
+function isTelling(pairs: [Listed, Listed][], earlier: Import, reading: Reading): boolean {
+  const isSameName = accountKey(earlier.account) === accountKey(reading.account);
+  const amounts = new Set(pairs.map(([{ amount_cents }]) => amount_cents));
+  if ((isSameName ? pairs.length : amounts.size) >= TELLING_PAIRS) return true;
+  return (isSameName || earlier.layout !== reading.layout) && mostly(pairs, shareAWord);
+}
+
+/** The rows that both lists have, if those are most of what they list over their common days. */
+function commonRows(earlier: Listed[], rows: Listed[]): [Listed, Listed][] {
   const strict = compare(earlier, rows, 0);
   // One format may give the day of a purchase, and another the day that it posted.
   const shifted = strict.pairs.filter(([one, other]) => one.date !== other.date);
@@ -55,18 +98,23 @@ function repeatedIds(earlier: Listed[], rows: Listed[]): string[] {
   const overlaps = strict.compared > 0;
   const { pairs, compared } =
     daysAgree || !overlaps ? strict : compare(earlier, rows, POSTING_DAYS);
-  const isTelling = pairs.length >= TELLING_PAIRS || mostly(pairs, shareAWord);
-  return isTelling && pairs.length * 2 > compared ? pairs.map(([, { id }]) => id) : [];
+  return pairs.length * 2 > compared ? pairs : [];
 }
 
-/** Between files that are read alike, the ids have settled it. Banks and processors never repeat. */
+/** A card's file can be taken for a bank's, and a processor's can go unrecognized. */
+function mayBeOneSource(one: string, other: string): boolean {
+  if (isProcessor(one) !== isProcessor(other)) return false;
+  return !isProcessor(one) || one === other || [one, other].includes(OTHER_PROCESSOR);
+}
+
+/** Between files that are read alike, the ids have settled it. */
 function mayRepeat(earlier: Import, { account, layout, mapping }: Reading): boolean {
   const isReadAlike =
     accountKey(earlier.account) === accountKey(account) &&
     earlier.layout === layout &&
     earlier.mapping.columns.date === mapping.columns.date &&
     earlier.mapping.columns.description === mapping.columns.description;
-  return !isReadAlike && isProcessor(earlier.mapping.source) === isProcessor(mapping.source);
+  return !isReadAlike && mayBeOneSource(earlier.mapping.source, mapping.source);
 }
 
 /** For each of the movements that an earlier import holds under another id, that import. */
@@ -82,23 +130,12 @@ export function findRepeats(
   if (statements.length === 0) return repeats;
 
   const entriesOf = entriesByImport(books.entries);
-  const rows = inOrder(
-    movements.map((movement) => ({
-      id: movement.id,
-      date: movement.date,
-      amount_cents: signedCents(movement),
-      text: movement.row.description,
-    })),
-  );
+  const rows = listedInFile(movements);
   for (const statement of statements) {
-    const earlier = (entriesOf.get(statement.id) ?? []).map((entry) => ({
-      id: entry.id,
-      date: listedDay(entry),
-      amount_cents: signedCents(entry),
-      text: `${entry.vendor ?? ''} ${entry.note ?? ''}`,
-    }));
     const unpaired = rows.filter(({ id }) => !repeats.has(id));
-    for (const id of repeatedIds(inOrder(earlier), unpaired)) repeats.set(id, statement);
+    const pairs = commonRows(listedInBooks(entriesOf.get(statement.id) ?? []), unpaired);
+    if (!isTelling(pairs, statement, reading)) continue;
+    for (const [, { id }] of pairs) repeats.set(id, statement);
   }
   return repeats;
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { totalsOf } from '../../books';
 import { live, TABLE_NAMES } from '../../model';
 import { makeBooks, openDevice } from '../../testing';
-import { importChanges, planImport, readMovements, undoImport } from '../plan';
+import { importChanges, planImport, readMovements, suggestedAccount, undoImport } from '../plan';
 import { finish } from '../work';
 import { read } from './files';
 
@@ -21,6 +21,12 @@ export async function openImporter() {
     entries: () => live(store.rows('entries')),
     totals: () => [totalsOf(books()).income_cents, totalsOf(books()).expense_cents],
     undo: (id) => store.save(undoImport(books(), store.find('imports', id), NOW)),
+
+    suggestedName(content) {
+      const file = read(content);
+      const { movements } = finish(readMovements(file, { ...file, account: '' }));
+      return suggestedAccount(books(), file, movements);
+    },
 
     async add(account, content, { timeZone, keepsRepeats, ...corrections } = {}) {
       const file = read(content, timeZone);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import { useBooks } from '@/hooks/use-books';
 import { useProgress } from '@/hooks/use-progress';
@@ -14,22 +14,34 @@ import {
   type StatementFile,
 } from '@bookkeeping/core/imports';
 
-/** Reads the file anew whenever the user changes how. The last result stays until the next. */
-function useMovements(file: StatementFile, reading: Reading) {
-  const [read, setRead] = useState<FileMovements>();
+interface Reads {
+  /** The account's name rests on this one, since a new name leads to a new reading. */
+  first?: FileMovements;
+  /** The latest, which stays until the next. */
+  read?: FileMovements;
+}
+
+const withRead = ({ first }: Reads, read: FileMovements): Reads => ({ first: first ?? read, read });
+
+/** Reads the file anew whenever the user changes how. */
+function useMovements(
+  file: StatementFile,
+  reading: Reading,
+  onRead: (read: FileMovements) => void,
+) {
   const { progress, track } = useProgress();
 
   useEffect(() => {
     let isWanted = true;
     void track('Reading the file', (pace) =>
       atPace(readMovements(file, reading), pace, () => isWanted),
-    ).then((result) => result && setRead(result));
+    ).then((result) => result && onRead(result));
     return () => {
       isWanted = false;
     };
-  }, [file, reading, track]);
+  }, [file, reading, track, onRead]);
 
-  return { read, progress };
+  return progress;
 }
 
 /** The user's choices for an opened file, and what importing it would add. */
@@ -38,15 +50,20 @@ export function useImportDraft(file: StatementFile) {
   const [typed, setAccount] = useState<string>();
   const [corrected, setMapping] = useState<Mapping>();
   const [keepsRepeats, setKeepsRepeats] = useState(false);
+  const [{ first, read }, noteRead] = useReducer(withRead, {});
 
-  const account = typed ?? suggestedAccount(books.imports, file, corrected?.source);
+  const source = corrected?.source;
+  const account = useMemo(
+    () => typed ?? suggestedAccount(books, file, first?.movements, source),
+    [typed, books, file, first, source],
+  );
   const remembered = rememberedMapping(books.imports, file, account);
   const mapping = corrected ?? remembered ?? file.mapping;
   const reading = useMemo(
     () => ({ account: account.trim(), layout: file.layout, mapping }),
     [account, file, mapping],
   );
-  const { read, progress } = useMovements(file, reading);
+  const progress = useMovements(file, reading, noteRead);
   const plan = useMemo(
     () => read && planImport(books, read.movements, read.reading, keepsRepeats),
     [books, read, keepsRepeats],
