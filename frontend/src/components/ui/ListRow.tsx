@@ -44,27 +44,25 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
-      <View className="flex-1 gap-1.5">
-        {/* An amount that would crowd the title moves beneath it. */}
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-          <View className="shrink grow basis-1/2 gap-0.5">
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="hint" numberOfLines={3}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {amount ? (
-            <Text variant="amount" color={amountColor}>
-              {amount}
+      {/* An amount that would crowd the title moves beneath it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[55%] gap-0.5">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="hint" numberOfLines={3}>
+              {subtitle}
             </Text>
           ) : null}
+          {footer ? (
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">{footer}</View>
+          ) : null}
         </View>
-        {footer ? (
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">{footer}</View>
+        {amount ? (
+          <Text variant="amount" color={amountColor}>
+            {amount}
+          </Text>
         ) : null}
       </View>
       {trailing ?? (press.onPress && <Icon name="chevron-forward" size={16} color="faint" />)}
