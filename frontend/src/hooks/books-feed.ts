@@ -7,9 +7,14 @@ import type { BooksStore } from '@bookkeeping/core/sync';
 export class BooksFeed extends Listeners {
   isPaused = false;
 
+  /** Lets whatever renders from now on read the books as they are. */
+  resume() {
+    this.isPaused = false;
+  }
+
   /** Catches up, and follows the store until the returned function is called. */
   follow(store: BooksStore): () => void {
-    this.isPaused = false;
+    this.resume();
     this.notify();
     const unsubscribe = store.subscribe(() => this.notify());
     return () => {

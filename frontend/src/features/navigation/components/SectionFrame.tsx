@@ -12,6 +12,8 @@ import { useIsWide } from '@/theme/use-theme';
 function useFeedWhile(isOpen: boolean) {
   const store = useBooksStore();
   const [feed] = useState(() => new BooksFeed());
+  // Ahead of the effect, so that a section is not drawn with its old rows first.
+  if (isOpen) feed.resume();
   useLayoutEffect(() => (isOpen ? feed.follow(store) : undefined), [isOpen, feed, store]);
   return feed;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
@@ -27,7 +27,8 @@ interface PayeeFieldProps {
 export function PayeeField({ form, type, isNew, doubtful, onSubmit }: PayeeFieldProps) {
   const { name, label, placeholder } = PAYEES[type];
   const { field, fieldState } = useController({ control: form.control, name });
-  const books = useBooks('entries', 'categories', 'clients');
+  // Read once, or the form's own save would go through all the entries again before it closes.
+  const [books] = useState(useBooks('entries', 'categories', 'clients'));
   const payees = useMemo(() => knownPayees(books, type), [books, type]);
   const brought = useRef(usualFiling(type));
 
