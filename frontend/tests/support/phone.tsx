@@ -78,7 +78,8 @@ export function setOnline(online: boolean) {
 /** Starts the app, or starts it again on what it has stored. */
 export function launchApp() {
   if (!screen.isDetached) screen.unmount();
-  render(<ExpoRoot context={routes} location="/" />);
+  // On Android the router goes back to its last screen when it is given the same routes again.
+  render(<ExpoRoot context={requireContext(resolve('app'))} location="/" />);
 }
 
 export async function signIn({ email, password }) {
