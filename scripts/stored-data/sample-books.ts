@@ -29,6 +29,7 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
       file_name: 'march.csv',
       imported_at: '2026-03-05T09:00:00.000Z',
       layout: 'sample',
+      also_lists: ['0123456789ab'],
       mapping: {
         source: 'bank',
         columns: { date: 0, amount: 1 },

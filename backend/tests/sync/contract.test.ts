@@ -61,7 +61,14 @@ describe.each(Object.keys(SERVERS))('the %s', (name) => {
       receipts: { parsed_json: { total: [1, null] }, confidence: 0 },
       trips: { miles: 10, rate_cents_used: 72.5, deduction_cents: 725 },
       tax_years: { wages_cents: 9_999_999_999 },
-      imports: { account: 'Chase', file_name: 'a.csv', imported_at: NOW, layout: 'a', mapping },
+      imports: {
+        account: 'Chase',
+        file_name: 'a.csv',
+        imported_at: NOW,
+        layout: 'a',
+        mapping,
+        also_lists: ['0123456789ab'],
+      },
       bucket_plans: {
         id: userId,
         needs_pct: 50,

@@ -56,7 +56,14 @@ const TABLES: Record<string, Record<string, ColumnDataType>> = {
     imported_tax_cents: WHOLE,
     prepaid_cents: WHOLE,
   },
-  imports: { account: TEXT, file_name: TEXT, imported_at: TEXT, layout: TEXT, mapping: JSON_TEXT },
+  imports: {
+    account: TEXT,
+    file_name: TEXT,
+    imported_at: TEXT,
+    layout: TEXT,
+    mapping: JSON_TEXT,
+    also_lists: JSON_TEXT,
+  },
   entries: {
     type: TEXT,
     category_id: TEXT,

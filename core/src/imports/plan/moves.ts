@@ -98,12 +98,27 @@ export function proposeMove(entry: Entry, import_id: string | undefined): Entry 
   return { ...entry, category_id: transferId(entry.type), reviewed: false, origin };
 }
 
-/** The proposals that rested on an import, taken back. Those that the user has filed stand. */
-export function withdrawMoves(entries: readonly Entry[], statement: Import): Entry[] {
-  return entries.flatMap((entry) => {
-    if (entry.origin?.paired?.import_id !== statement.id || entry.reviewed) return [];
+/**
+ * The proposals that rested on an import, taken back. Those that the user has filed stand, and one
+ * whose other side is `kept` by another import now rests on that.
+ */
+export function withdrawMoves(
+  entries: readonly Entry[],
+  statement: Import,
+  kept: readonly Entry[],
+): Entry[] {
+  const proposed = live(entries).filter(
+    ({ origin, reviewed }) => origin?.paired?.import_id === statement.id && !reviewed,
+  );
+  const isOpposite = (one: Entry, other: Entry) => signedCents(one) === -signedCents(other);
+  const otherSides = pairUp(proposed, kept, nearestFirst(POSTING_DAYS), isOpposite);
+
+  return proposed.flatMap((entry) => {
+    if (!entry.origin?.paired) return [];
     const { paired, ...origin } = entry.origin;
+    const import_id = otherSides.get(entry)?.origin?.import_id;
+    if (import_id) return { ...entry, origin: { ...origin, paired: { ...paired, import_id } } };
     const reviewed = paired.category_id !== uncategorizedId(entry.type);
-    return isLive(entry) ? { ...entry, category_id: paired.category_id, reviewed, origin } : [];
+    return { ...entry, category_id: paired.category_id, reviewed, origin };
   });
 }

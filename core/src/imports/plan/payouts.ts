@@ -21,6 +21,7 @@ import {
   signedCents,
   transferId,
 } from './movements';
+import { alsoListed } from './overlaps';
 import { nearestFirst, pairUp } from './pairs';
 
 /** How long after a processor's row its money can reach the bank. */
@@ -39,9 +40,13 @@ function naming({ account, mapping }: Import, bankRows: readonly Entry[]): Entry
 const isListedAs = (bankRow: Entry, own: Entry) =>
   signedCents(bankRow) === (isTransfer(own) ? -signedCents(own) : signedCents(own));
 
-/** Those of a bank's rows that the processor's own entries already count. */
-function countedBy(own: readonly Entry[], bankRows: readonly Entry[]): Entry[] {
-  const days = own.map(listedDay).sort();
+/** The bank's rows that a processor's file counts. It covers the days of its `overlap` too. */
+function countedBy(
+  own: readonly Entry[],
+  overlap: readonly Entry[],
+  bankRows: readonly Entry[],
+): Entry[] {
+  const days = [...own, ...overlap].map(listedDay).sort();
   const last = days.at(-1);
   if (!last) return [];
   const period = { from: days[0], to: addDays(last, PAYOUT_DAYS) };
@@ -90,12 +95,15 @@ export function asFiled(entry: Entry): Entry {
 /** The entries that must change, given the imports and entries as they are about to be. */
 function settlePayouts(imports: readonly Import[], entries: readonly Entry[]): Entry[] {
   const processors = imports.filter(({ mapping }) => isProcessor(mapping.source));
-  const entriesOf = entriesByImport(live(entries));
+  const liveEntries = live(entries);
+  const entriesOf = entriesByImport(liveEntries);
   const ownOf = ({ id }: Import) => entriesOf.get(id) ?? [];
   const bankRows = imports.filter((statement) => !processors.includes(statement)).flatMap(ownOf);
 
   const counted = new Set(
-    live(processors).flatMap((one) => countedBy(ownOf(one), naming(one, bankRows))),
+    live(processors).flatMap((one) =>
+      countedBy(ownOf(one), alsoListed(one, liveEntries), naming(one, bankRows)),
+    ),
   );
   const undone = processors.filter((statement) => !isLive(statement));
   for (const statement of undone) {

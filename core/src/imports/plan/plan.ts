@@ -5,6 +5,7 @@ import { findMatches, type Match } from './matches';
 import { signedCents, type Movement, type Reading } from './movements';
 import { findMoves, proposeMove } from './moves';
 import { entryMaker, originOf } from './new-entry';
+import { shortKey } from './overlaps';
 import { withPayouts } from './payouts';
 import { findRepeats } from './repeats';
 
@@ -17,6 +18,8 @@ export interface ImportPlan {
   alreadyHere: number;
   /** What earlier imports hold in other words or under another account's name. */
   repeated: { count: number; imports: Import[] };
+  /** The entries that stand for the rows which are skipped. */
+  overlap: Entry[];
   in_cents: number;
   out_cents: number;
 }
@@ -33,9 +36,11 @@ export function planImport(
   const known = new Set(held.map((entry) => entry.import_key));
   const unknown = movements.filter(({ id }) => !known.has(id));
   const listed = new Set(movements.flatMap(({ id }) => (known.has(id) ? id : [])));
-  const unlisted = held.filter((entry) => !listed.has(entry.import_key ?? ''));
+  const isListed = (entry: Entry) => listed.has(entry.import_key ?? '');
+  const unlisted = held.filter((entry) => !isListed(entry));
 
   const repeats = findRepeats({ ...books, entries: unlisted }, unknown, reading);
+  const repeated = [...repeats.values()];
   const fresh = keepsRepeats ? unknown : unknown.filter(({ id }) => !repeats.has(id));
   const matches = findMatches(books.entries, fresh);
   const matched = new Set(matches.map(({ movement }) => movement));
@@ -45,22 +50,24 @@ export function planImport(
     matches,
     moves: findMoves(books, unmatched, reading),
     alreadyHere: movements.length - unknown.length,
-    repeated: { count: repeats.size, imports: [...new Set(repeats.values())] },
+    repeated: { count: repeats.size, imports: [...new Set(repeated.map((one) => one.statement))] },
+    overlap: [...held.filter(isListed), ...(keepsRepeats ? [] : repeated.map((one) => one.entry))],
     in_cents: sumOf(fresh, (movement) => Math.max(0, signedCents(movement))),
     out_cents: sumOf(fresh, (movement) => Math.max(0, -signedCents(movement))),
   };
 }
 
-export type NewImport = Omit<Import, 'updated_at' | 'deleted_at' | 'rev' | 'revs'>;
+export type NewImport = Omit<Import, 'also_lists' | 'updated_at' | 'deleted_at' | 'rev' | 'revs'>;
 
 /** `plan.matches` holds the matches that the user accepted. */
 export function* importChanges(
   books: Books<'entries' | 'imports' | 'rules' | 'categories'>,
-  { fresh, matches, moves }: ImportPlan,
+  { fresh, matches, moves, overlap }: ImportPlan,
   draft: NewImport,
 ): Work<Changes> {
   const unsaved = { updated_at: draft.imported_at, deleted_at: null, rev: null, revs: [] };
-  const statement = { ...draft, ...unsaved };
+  const also_lists = overlap.map(shortKey);
+  const statement = { ...draft, also_lists, ...unsaved };
   const makeEntry = entryMaker(books, statement);
   const matched = new Set(matches.map(({ movement }) => movement));
   const created = yield* mapInSteps(
@@ -79,5 +86,5 @@ export function* importChanges(
 
   const changed = [...created, ...confirmed, ...otherSides];
   const entries = withPayouts([...books.imports, statement], books.entries, changed);
-  return { imports: [draft], entries };
+  return { imports: [{ ...draft, also_lists }], entries };
 }

@@ -3,6 +3,7 @@
 import {
   addDays,
   foldText,
+  groupBy,
   isWithin,
   live,
   type Books,
@@ -11,14 +12,7 @@ import {
 } from '../../model';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
 import { mostly } from '../table';
-import {
-  accountKey,
-  entriesByImport,
-  listedDay,
-  signedCents,
-  type Movement,
-  type Reading,
-} from './movements';
+import { accountKey, listedDay, signedCents, type Movement, type Reading } from './movements';
 import { earliestFirst, pairUp, POSTING_DAYS, type DatedAmount } from './pairs';
 
 /** Fewer equal amounts than this can be chance. */
@@ -30,6 +24,7 @@ const STRAY_SHARE = 0.1;
 interface Listed extends DatedAmount {
   id: string;
   text: string;
+  entry?: Entry;
 }
 
 const inOrder = (rows: Listed[]) =>
@@ -52,6 +47,7 @@ const listedInBooks = (entries: readonly Entry[]) =>
       date: listedDay(entry),
       amount_cents: signedCents(entry),
       text: `${entry.vendor ?? ''} ${entry.note ?? ''}`,
+      entry,
     })),
   );
 
@@ -117,25 +113,39 @@ function mayRepeat(earlier: Import, { account, layout, mapping }: Reading): bool
   return !isReadAlike && mayBeOneSource(earlier.mapping.source, mapping.source);
 }
 
-/** For each of the movements that an earlier import holds under another id, that import. */
+interface Repeat {
+  statement: Import;
+  entry: Entry;
+}
+
+/** The live imports' entries, by the import whose reading gave them their keys. */
+function entriesByReading({ entries, imports }: Books<'entries' | 'imports'>) {
+  const liveIds = new Set(live(imports).map(({ id }) => id));
+  const held = entries.filter(({ origin }) => origin && liveIds.has(origin.import_id));
+  return groupBy(held, ({ origin }) => origin?.first_import_id ?? origin?.import_id);
+}
+
+/** For each of the movements that an earlier import read under another id, that import and entry. */
 export function findRepeats(
   books: Books<'entries' | 'imports'>,
   movements: readonly Movement[],
   reading: Reading,
-): Map<string, Import> {
-  const repeats = new Map<string, Import>();
-  const statements = live(books.imports)
+): Map<string, Repeat> {
+  const repeats = new Map<string, Repeat>();
+  const statements = books.imports
     .filter((earlier) => mayRepeat(earlier, reading))
     .sort((a, b) => a.imported_at.localeCompare(b.imported_at));
   if (statements.length === 0) return repeats;
 
-  const entriesOf = entriesByImport(books.entries);
+  const entriesOf = entriesByReading(books);
   const rows = listedInFile(movements);
   for (const statement of statements) {
+    const entries = entriesOf.get(statement.id);
+    if (!entries) continue;
     const unpaired = rows.filter(({ id }) => !repeats.has(id));
-    const pairs = commonRows(listedInBooks(entriesOf.get(statement.id) ?? []), unpaired);
+    const pairs = commonRows(listedInBooks(entries), unpaired);
     if (!isTelling(pairs, statement, reading)) continue;
-    for (const [, { id }] of pairs) repeats.set(id, statement);
+    for (const [{ entry }, { id }] of pairs) if (entry) repeats.set(id, { statement, entry });
   }
   return repeats;
 }

@@ -3,11 +3,12 @@ import { undoCreation } from '../../sync';
 import { isProcessor } from '../statement';
 import { isSale } from './movements';
 import { withdrawMoves } from './moves';
+import { handOver } from './overlaps';
 import { asFiled, withPayouts } from './payouts';
 
 /**
- * Removes what an import added. An entry that it only matched stays, and so does a deposit that has
- * since paid an invoice.
+ * Removes what an import added. An entry that it only matched stays, as does one that another import
+ * lists too, and a deposit that has since paid an invoice.
  */
 export function undoImport(
   books: Books<'entries' | 'imports'>,
@@ -23,9 +24,13 @@ export function undoImport(
     return paysInvoice ? { ...asFiled(entry), origin } : undoCreation(entry, now);
   }
 
-  const own = books.entries.filter((entry) => entry.origin?.import_id === statement.id);
-  const changed = [...own.map(undo), ...withdrawMoves(books.entries, statement)];
   const undone = { ...statement, deleted_at: now };
   const imports = books.imports.map((other) => (other.id === undone.id ? undone : other));
+  const own = books.entries.filter((entry) => entry.origin?.import_id === statement.id);
+  const kept = handOver(own, imports);
+  const changed = [
+    ...own.map((entry) => kept.get(entry) ?? undo(entry)),
+    ...withdrawMoves(books.entries, statement, [...kept.values()]),
+  ];
   return { imports: [undone], entries: withPayouts(imports, books.entries, changed) };
 }

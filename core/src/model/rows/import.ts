@@ -14,6 +14,10 @@ const mappingSchema = z.object({
   flip_signs: z.boolean(),
 });
 
+/** Cut to this length, the keys of the longest file fit into one push. */
+export const SHORT_KEY_LENGTH = 12;
+const MAX_KEYS = 600_000;
+
 /** One imported statement. An account's latest import also remembers how to read its files. */
 export const importSchema = rowSchema({
   account: field.requiredText('name'),
@@ -22,6 +26,8 @@ export const importSchema = rowSchema({
   /** The same for files with the same columns. */
   layout: field.text('name'),
   mapping: mappingSchema,
+  /** The end of the `import_key` of each entry that the file listed and the books had already. */
+  also_lists: field.optional(z.array(field.text('name').max(SHORT_KEY_LENGTH)).max(MAX_KEYS)),
 });
 
 export type Import = RowOf<typeof importSchema>;
@@ -29,6 +35,8 @@ export type Import = RowOf<typeof importSchema>;
 /** What an entry keeps of the statement that listed it. */
 export const originSchema = z.object({
   import_id: field.id,
+  /** The undone import that gave the entry its `import_key`, if another has taken the entry over. */
+  first_import_id: field.id.optional(),
   /** True if the entry was in the books before the statement. */
   matched: z.boolean().optional(),
   /** The statement's day for such an entry. */
