@@ -16,6 +16,12 @@ test('acceptance check 6: Mileage', async ({ page, openApp }) => {
     .toMatchObject([{ rate_cents_used: 70, deduction_cents: 875 }]);
 });
 
+test('a link to a deleted trip leads to no editor', async ({ page, openApp }) => {
+  const trip = { id: crypto.randomUUID(), deleted_at: '2026-03-02T12:00:00.000Z' };
+  await openApp({ rows: { trips: [trip] }, path: `/trips/${trip.id}` });
+  await expect(text(page, 'There is nothing here')).toBeVisible();
+});
+
 test('acceptance check 7: Trial expiry', async ({ page, openApp, backend }) => {
   const owner = await openApp({ rows: { trips: [{ purpose: 'Site visit' }] } });
   const afterTrial = '2026-04-10T16:00:00.000Z';

@@ -1,1 +1,1 @@
-export { EditTripScreen as default } from '@/features/trips/screens/TripScreens';
+export { EditTripScreen as default } from '@/features/trips/screens/EditTripScreen';

@@ -1,1 +1,1 @@
-export { NewTripScreen as default } from '@/features/trips/screens/TripScreens';
+export { NewTripScreen as default } from '@/features/trips/screens/NewTripScreen';
