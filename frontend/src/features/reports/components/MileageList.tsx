@@ -1,13 +1,10 @@
-import { useState } from 'react';
-
-import { Badge, Button, EmptyState, ListRow, RowGroup, Text } from '@/components/ui';
+import { Badge, EmptyState, ListRow, RowGroup, Text } from '@/components/ui';
+import { usePaged } from '@/hooks/use-paged';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 import { routeOf, type MileageReport } from '@bookkeeping/core/reports';
 
-const PAGE = 30;
-
 export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
-  const [shown, setShown] = useState(PAGE);
+  const [shown, more] = usePaged(trips, 'trips');
   if (trips.length === 0) {
     return (
       <EmptyState
@@ -18,30 +15,22 @@ export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
     );
   }
   return (
-    <>
-      <RowGroup>
-        {trips.slice(0, shown).map((trip) => (
-          <ListRow
-            key={trip.id}
-            title={trip.purpose || 'Business trip'}
-            subtitle={routeOf(trip)}
-            footer={
-              <>
-                <Text variant="hint">{formatDay(trip.date)}</Text>
-                <Badge label={`${trip.miles} mi at ${trip.rate_cents_used}¢`} />
-              </>
-            }
-            amount={formatMoney(trip.deduction_cents)}
-          />
-        ))}
-      </RowGroup>
-      {trips.length > shown && (
-        <Button
-          label="Show more trips"
-          variant="secondary"
-          onPress={() => setShown(shown + PAGE)}
+    <RowGroup>
+      {shown.map((trip) => (
+        <ListRow
+          key={trip.id}
+          title={trip.purpose || 'Business trip'}
+          subtitle={routeOf(trip)}
+          footer={
+            <>
+              <Text variant="hint">{formatDay(trip.date)}</Text>
+              <Badge label={`${trip.miles} mi at ${trip.rate_cents_used}¢`} />
+            </>
+          }
+          amount={formatMoney(trip.deduction_cents)}
         />
-      )}
-    </>
+      ))}
+      {more}
+    </RowGroup>
   );
 }
