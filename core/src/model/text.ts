@@ -6,6 +6,10 @@ export function foldText(text: string): string {
   return NOT_ASCII.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
 }
 
-/** "1 entry", "1,200 entries" */
+export const formatCount = (count: number) => count.toLocaleString('en-US');
+
+/** "1 trip", "1,200 trips" */
 export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+export const countEntries = (count: number) => countOf(count, 'entry', 'entries');

@@ -1,10 +1,13 @@
-import { makeDay, type Day } from '@bookkeeping/core/model';
+import { formatDay, makeDay, type Day } from '@bookkeeping/core/model';
 import type { SyncClock } from '@bookkeeping/core/sync';
 
 export const nowInstant = () => new Date().toISOString();
 
 export const localDayOf = (date: Date): Day =>
   makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
+
+/** The day on which an instant fell here, as screens show it. */
+export const formatLocalDay = (instant: string) => formatDay(localDayOf(new Date(instant)));
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 

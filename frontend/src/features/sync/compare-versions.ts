@@ -1,4 +1,4 @@
-import { localDayOf } from '@/services/clock';
+import { formatLocalDay } from '@/services/clock';
 import {
   field as rules,
   FILING_STATUS_LABELS,
@@ -43,7 +43,7 @@ function showText(field: string, text: string, names: Names): string {
   if (field === 'category_id') return names.find('categories', text)?.name ?? 'Unknown';
   if (field === 'client_id') return names.find('clients', text)?.name ?? 'Unknown';
   if (/_(id|key)$/.test(field)) return `Attached (${text.slice(0, 4)})`;
-  if (field.endsWith('_at')) return formatDay(localDayOf(new Date(text)));
+  if (field.endsWith('_at')) return formatLocalDay(text);
   if (CHOICES.includes(field)) return fieldLabel(text);
   if (rules.day.safeParse(text).success) return formatDay(text);
   return CHOICE_LABELS[field]?.[text] ?? text;

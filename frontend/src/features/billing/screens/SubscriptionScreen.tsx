@@ -1,6 +1,5 @@
 import { EmptyState, Notice, Screen } from '@/components/ui';
-import { localDayOf } from '@/services/clock';
-import { formatDay } from '@bookkeeping/core/model';
+import { formatLocalDay } from '@/services/clock';
 
 import { Paywall } from '../components/Paywall';
 import { RestoreButton } from '../components/RestoreButton';
@@ -11,7 +10,7 @@ import { planSummary } from '../plan-summary';
 export function SubscriptionScreen() {
   const access = useAccess();
   const { expiresAt } = useBillingStatus();
-  const until = expiresAt ? ` until ${formatDay(localDayOf(new Date(expiresAt)))}` : '';
+  const until = expiresAt ? ` until ${formatLocalDay(expiresAt)}` : '';
 
   return (
     <Screen eyebrow="Settings" title="Subscription" back="/settings" narrow>

@@ -4,7 +4,7 @@ import { Button, Divider, Text, useFeedback } from '@/components/ui';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { openSection } from '@/services/navigation';
 import { categoryRemoval, type CategoryUse } from '@bookkeeping/core/books';
-import { countOf, type Category } from '@bookkeeping/core/model';
+import { countEntries, countOf, type Category } from '@bookkeeping/core/model';
 
 interface CategoryActionsProps {
   category: Category;
@@ -14,7 +14,7 @@ interface CategoryActionsProps {
 
 function whyItStays(use: CategoryUse | undefined) {
   if (!use) return 'Imports and invoices file entries here';
-  const users = use.entries ? countOf(use.entries, 'entry', 'entries') : countOf(use.rules, 'rule');
+  const users = use.entries ? countEntries(use.entries) : countOf(use.rules, 'rule');
   return `It is used by ${users}`;
 }
 

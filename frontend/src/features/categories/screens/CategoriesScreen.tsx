@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { Button, ListRow, RowGroup, Screen, Segmented } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { categoryUses, describeCategory, listCategories } from '@bookkeeping/core/books';
-import { countOf, type Category, type EntryType } from '@bookkeeping/core/model';
+import { countEntries, type Category, type EntryType } from '@bookkeeping/core/model';
 
 import { CategoryActions } from '../components/CategoryActions';
 import { CategorySheet } from '../components/CategorySheet';
@@ -33,7 +33,7 @@ export function CategoriesScreen() {
 
   const subtitleOf = (category: Category) => {
     const count = uses.get(category.id)?.entries;
-    return describeCategory(category) + (count ? ` · ${countOf(count, 'entry', 'entries')}` : '');
+    return describeCategory(category) + (count ? ` · ${countEntries(count)}` : '');
   };
 
   return (

@@ -1,9 +1,7 @@
 import { useBooksStore } from '@/hooks/use-books';
 import { useDelete } from '@/hooks/use-save';
 import { withPaidInvoices } from '@bookkeeping/core/invoices';
-import { countOf, formatMoney, type Entry } from '@bookkeeping/core/model';
-
-export const countEntries = (count: number) => countOf(count, 'entry', 'entries');
+import { countEntries, formatMoney, type Entry } from '@bookkeeping/core/model';
 
 /** Gives a function that asks, moves entries to the trash, and offers Undo. */
 export function useDeleteEntries() {

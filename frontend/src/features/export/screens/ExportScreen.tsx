@@ -10,7 +10,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
-import { countOf, isLive } from '@bookkeeping/core/model';
+import { countOf, formatCount, isLive } from '@bookkeeping/core/model';
 
 import { useExport } from '../hooks/use-export';
 
@@ -37,7 +37,7 @@ function Counts() {
         <FigureLine
           key={table}
           label={label}
-          value={books[table].filter(isLive).length.toLocaleString('en-US')}
+          value={formatCount(books[table].filter(isLive).length)}
         />
       ))}
     </>

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { Button, ListRow, RowGroup, useFeedback } from '@/components/ui';
 import { useBooks, useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { localDayOf, nowInstant } from '@/services/clock';
+import { formatLocalDay, nowInstant } from '@/services/clock';
 import { pastImports, undoImport } from '@bookkeeping/core/imports';
-import { countOf, formatDay, type Import } from '@bookkeeping/core/model';
+import { countEntries, type Import } from '@bookkeeping/core/model';
 
 export function PastImports({ onUndone }: { onUndone: () => void }) {
   const books = useBooks('imports', 'entries');
@@ -33,8 +33,8 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
         <ListRow
           key={statement.id}
           icon="document-text-outline"
-          title={`${statement.account} · ${countOf(count, 'entry', 'entries')}`}
-          subtitle={`${formatDay(localDayOf(new Date(statement.imported_at)))} · ${statement.file_name}`}
+          title={`${statement.account} · ${countEntries(count)}`}
+          subtitle={`${formatLocalDay(statement.imported_at)} · ${statement.file_name}`}
           trailing={<Button small variant="tinted" label="Undo" onPress={() => undo(statement)} />}
         />
       ))}

@@ -1,7 +1,7 @@
 import { ListRow, MetricCard, MetricRow, Notice, RowGroup } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
 import { isTransfer, signedCents, type ImportPlan, type Movement } from '@bookkeeping/core/imports';
-import { countOf, formatDay, formatMoney } from '@bookkeeping/core/model';
+import { countEntries, formatDay, formatMoney } from '@bookkeeping/core/model';
 
 const FIRST_ROWS = 8;
 
@@ -16,9 +16,7 @@ export function PlanTotals({ plan }: { plan: ImportPlan | undefined }) {
         <MetricCard label="Money out" value={figure(plan?.out_cents)} />
       </MetricRow>
       {known > 0 && (
-        <Notice
-          message={`Skipping ${countOf(known, 'entry', 'entries')} that you imported before.`}
-        />
+        <Notice message={`Skipping ${countEntries(known)} that you imported before.`} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button, Card, Notice, WorkProgress } from '@/components/ui';
 import { withDirection, type StatementFile } from '@bookkeeping/core/imports';
-import { countOf } from '@bookkeeping/core/model';
+import { countEntries } from '@bookkeeping/core/model';
 
 import { AccountField } from './AccountField';
 import { DirectionCard } from './DirectionCard';
@@ -28,7 +28,7 @@ export function StatementPreview({ file, onImported }: StatementPreviewProps) {
   const [isAnswered, setAnswered] = useState(false);
   const { plan, read, reading } = draft;
   const unsureRow = draft.doubts.flip_signs ? read?.example : undefined;
-  const entries = countOf(plan?.fresh.length ?? 0, 'entry', 'entries');
+  const entries = countEntries(plan?.fresh.length ?? 0);
 
   async function importAll() {
     if (!plan) return;

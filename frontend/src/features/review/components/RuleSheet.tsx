@@ -13,7 +13,7 @@ import { useBooks, useRow } from '@/hooks/use-books';
 import { useDelete } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { countOf, type Rule } from '@bookkeeping/core/model';
+import { countEntries, type Rule } from '@bookkeeping/core/model';
 import { applyRule, ruleFormSchema } from '@bookkeeping/core/review';
 
 import { useUndoableSave } from '../hooks/use-undoable-save';
@@ -36,7 +36,7 @@ export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void 
     const business_pct = isIncome ? 100 : fields.business_pct;
     const draft = { ...(rule ?? { id: newId() }), ...fields, business_pct };
     const entries = earlier ? applyRule(books, draft, nowInstant()) : [];
-    const moved = earlier ? `, and ${countOf(entries.length, 'entry', 'entries')} filed` : '';
+    const moved = earlier ? `, and ${countEntries(entries.length)} filed` : '';
     if (await save({ rules: [draft], entries }, `Rule saved${moved}`)) onClose();
   });
 

@@ -4,7 +4,7 @@ import { Button, Card, Logo, Notice, ProgressBar, Text } from '@/components/ui';
 import { SignOutButton } from '@/features/account/components/SignOutButton';
 import { useOpenSession } from '@/providers/use-session';
 import { useColors } from '@/theme/use-theme';
-import { countOf } from '@bookkeeping/core/model';
+import { countOf, formatCount } from '@bookkeeping/core/model';
 
 import { useEngineStatus } from '../hooks/use-sync-status';
 
@@ -27,7 +27,7 @@ export function FirstDownload() {
           <Card>
             <ProgressBar label="Download" share={download.received / download.total} />
             <Text variant="hint" tabular className="text-center">
-              {download.received.toLocaleString('en-US')} of {countOf(download.total, 'record')}
+              {formatCount(download.received)} of {countOf(download.total, 'record')}
             </Text>
           </Card>
         )}

@@ -2,8 +2,7 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, Text } from '@/components/ui';
-import { localDayOf } from '@/services/clock';
-import { formatDay } from '@bookkeeping/core/model';
+import { formatLocalDay } from '@/services/clock';
 
 import type { ComparedField } from '../compare-versions';
 
@@ -15,9 +14,11 @@ const SIDES: { side: Side; title: string; button: string }[] = [
 ];
 
 function formatInstant(instant: string) {
-  const date = new Date(instant);
-  const time = date.toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' });
-  return `${formatDay(localDayOf(date))}, ${time}`;
+  const time = new Date(instant).toLocaleTimeString('en-US', {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return `${formatLocalDay(instant)}, ${time}`;
 }
 
 function FieldLine({ field }: { field: ComparedField }) {

@@ -1,5 +1,5 @@
 import type { IconName, Tone } from '@/components/ui';
-import { countOf } from '@bookkeeping/core/model';
+import { countOf, formatCount } from '@bookkeeping/core/model';
 
 import { useEngineStatus, useOpenConflicts, useQueuedFiles } from './use-sync-status';
 
@@ -18,7 +18,7 @@ export function useSyncSummary(): SyncSummary {
   const toDecide = useOpenConflicts().length + rejected + refusedFiles;
   const pending = pendingRows + files.length - refusedFiles;
   const withPending = (label: string) =>
-    pending > 0 ? `${label} · ${pending.toLocaleString('en-US')} pending` : label;
+    pending > 0 ? `${label} · ${formatCount(pending)} pending` : label;
 
   if (toDecide > 0) {
     const detail = `${countOf(toDecide, 'change')} could not sync without you. Nothing is lost.`;
@@ -34,7 +34,7 @@ export function useSyncSummary(): SyncSummary {
     return { label: withPending('Not syncing'), detail, icon: 'alert-circle', tone: 'negative' };
   }
   if (pending > 0 || state === 'syncing') {
-    const label = pending > 0 ? `${pending.toLocaleString('en-US')} pending` : 'Syncing';
+    const label = pending > 0 ? `${formatCount(pending)} pending` : 'Syncing';
     return {
       label,
       detail: 'Bringing this device and the server in step.',

@@ -11,6 +11,7 @@ import {
   useFeedback,
 } from '@/components/ui';
 import { useOpenSession } from '@/providers/use-session';
+import { formatCount } from '@bookkeeping/core/model';
 
 import { AttentionList } from '../components/AttentionList';
 import { useEngineStatus, useQueuedFiles } from '../hooks/use-sync-status';
@@ -42,12 +43,8 @@ export function SyncScreen() {
           </View>
         </View>
         <Divider />
-        {pending > 0 && (
-          <FigureLine label="Changes waiting" value={pending.toLocaleString('en-US')} />
-        )}
-        {files.length > 0 && (
-          <FigureLine label="Files waiting" value={files.length.toLocaleString('en-US')} />
-        )}
+        {pending > 0 && <FigureLine label="Changes waiting" value={formatCount(pending)} />}
+        {files.length > 0 && <FigureLine label="Files waiting" value={formatCount(files.length)} />}
         <Text variant="hint">Syncing with {saved.server}</Text>
         <Button
           label="Sync now"

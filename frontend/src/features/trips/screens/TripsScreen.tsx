@@ -23,7 +23,14 @@ import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { mileageLog, type PricedTrip } from '@bookkeeping/core/mileage';
-import { countOf, formatDay, formatMoney, yearRange, yearToDate } from '@bookkeeping/core/model';
+import {
+  countOf,
+  formatCount,
+  formatDay,
+  formatMoney,
+  yearRange,
+  yearToDate,
+} from '@bookkeeping/core/model';
 
 export function TripsScreen() {
   const [year] = useViewedYear();
@@ -61,7 +68,7 @@ export function TripsScreen() {
               <MetricCard
                 label="Miles"
                 icon="speedometer-outline"
-                value={soFar.miles.toLocaleString('en-US')}
+                value={formatCount(soFar.miles)}
                 hint={`In ${year}, to date`}
               />
               <MetricCard

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { Button, IconButton, ListRow, RowGroup, Sheet, type IconName } from '@/components/ui';
 import { useHasColumns } from '@/theme/use-theme';
+import { countEntries } from '@bookkeeping/core/model';
 
-import { countEntries } from '../../hooks/use-delete-entries';
 import { useExportEntries } from '../../hooks/use-export-entries';
 import type { Listing } from '../../hooks/use-listing';
 

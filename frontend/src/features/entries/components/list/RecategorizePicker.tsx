@@ -4,8 +4,7 @@ import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { recategorize, revertEntries } from '@bookkeeping/core/books';
 import type { Category, Entry } from '@bookkeeping/core/model';
-
-import { countEntries } from '../../hooks/use-delete-entries';
+import { countEntries } from '@bookkeeping/core/model';
 
 interface RecategorizePickerProps {
   entries: readonly Entry[];

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, IconButton, Text } from '@/components/ui';
+import { formatCount } from '@bookkeeping/core/model';
 
 import type { Selection } from '../../hooks/use-selection';
 import type { TableCommands } from '../../hooks/use-table-keys';
@@ -17,7 +18,7 @@ export function SelectionBar({ selection, onDelete, onRecategorize }: SelectionB
       <View className="flex-row items-center gap-1 md:flex-1">
         <IconButton label="Stop selecting" icon="close" onPress={selection.end} />
         <Text variant="strong" aria-live="polite" className="grow md:grow-0">
-          {entries.length.toLocaleString('en-US')} selected
+          {formatCount(entries.length)} selected
         </Text>
         <Button
           small

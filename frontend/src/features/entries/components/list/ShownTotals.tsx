@@ -2,9 +2,8 @@ import { View } from 'react-native';
 
 import { Text, type TextColor } from '@/components/ui';
 import { profitOf } from '@bookkeeping/core/books';
-import { formatMoney } from '@bookkeeping/core/model';
+import { countEntries, formatMoney } from '@bookkeeping/core/model';
 
-import { countEntries } from '../../hooks/use-delete-entries';
 import type { Listing } from '../../hooks/use-listing';
 
 export function ShownTotals({ listing: { totals, entries } }: { listing: Listing }) {
