@@ -53,12 +53,9 @@ export function useRows<T extends TableName>(table: T): readonly Row<T>[] {
 export const useRow = <T extends TableName>(table: T, id: string | null | undefined) =>
   useFromBooks((store) => (id ? store.find(table, id) : undefined));
 
-export const useOptionalProfile = () =>
-  useFromBooks((store) => store.rows('profiles').find(isLive));
-
 /** For every screen past onboarding. */
 export function useProfile(): Profile {
-  const profile = useOptionalProfile();
+  const profile = useFromBooks((store) => store.rows('profiles').find(isLive));
   if (!profile) throw new Error('This screen needs a profile.');
   return profile;
 }

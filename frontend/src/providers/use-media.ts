@@ -35,7 +35,6 @@ export function useMediaFile(key: Key): ShownFile | undefined {
   return useQuery({
     queryKey: ['media', key, 'content'],
     queryFn: key && uri ? async () => ({ ...(await media.read(key)), uri }) : skipToken,
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,
   }).data;

@@ -3,8 +3,6 @@ import { keptSize } from '@bookkeeping/core/receipts';
 import { redraw } from './redraw';
 import type { Size } from './types';
 
-export type { Photo } from './types';
-
 const LOGO_LONGEST_SIDE = 600;
 
 function logoSize({ width, height }: Size): Size {

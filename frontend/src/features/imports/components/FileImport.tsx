@@ -39,8 +39,6 @@ export function FileImport<Content>({
       checkFileSize(size);
       return { name, content: open(await read()) };
     },
-    networkMode: 'always',
-    gcTime: 0,
   });
 
   async function choose() {

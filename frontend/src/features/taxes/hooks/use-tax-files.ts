@@ -12,11 +12,10 @@ export function useTaxFiles(worksheet: Worksheet) {
   const { year, on } = worksheet;
   const { business_name } = useProfile();
   const books = useBooks('tax_payments');
-  // Files are made on the device, so they must not wait for a connection.
-  const options = { onError: useFeedback().toastError, networkMode: 'always' } as const;
+  const { toastError } = useFeedback();
 
   const pdf = useMutation({
-    ...options,
+    onError: toastError,
     async mutationFn() {
       const bytes = await renderPdf(
         worksheetPage(worksheet, business_name, paymentsOf(books, year)),
@@ -25,7 +24,7 @@ export function useTaxFiles(worksheet: Worksheet) {
     },
   });
   const calendar = useMutation({
-    ...options,
+    onError: toastError,
     async mutationFn() {
       const bytes = new TextEncoder().encode(dueDatesCalendar(year, on));
       await shareFile({ name: `tax-due-dates-${year}.ics`, type: 'text/calendar', bytes });

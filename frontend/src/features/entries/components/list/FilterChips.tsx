@@ -5,6 +5,7 @@ import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/
 import { categoryOptions, KIND_LABELS } from '@/features/categories/category-options';
 import { useBooks, useRow } from '@/hooks/use-books';
 import { categoryUses, describeRange, listCategories } from '@bookkeeping/core/books';
+import { sortClients } from '@bookkeeping/core/invoices';
 import { live } from '@bookkeeping/core/model';
 
 import { DateRangeSheet } from './DateRangeSheet';
@@ -71,9 +72,7 @@ function ChoiceSheet({ name, filter, change, onClose }: ChoiceSheetProps) {
         ),
       ),
     client: () =>
-      live(books.clients)
-        .map(({ id, name: label }) => ({ value: id, label }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
+      sortClients(live(books.clients)).map(({ id, name: label }) => ({ value: id, label })),
   };
   return (
     <OptionSheet<string | undefined>
