@@ -6,7 +6,7 @@ import { useIsWide } from '@/theme/use-theme';
 import { foldText } from '@bookkeeping/core/model';
 
 import { Icon } from './Icon';
-import type { ChoiceProps, Option } from './Segmented';
+import type { ChoiceProps, Option } from './options';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { SearchBox } from './TextBox';

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
-import { MonthlyChartCard } from '@/features/entries/components/MonthlyChartCard';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
@@ -15,6 +14,7 @@ import { useHasColumns, useIsWide } from '@/theme/use-theme';
 import { isLive } from '@bookkeeping/core/model';
 
 import { HealthCard } from '../components/HealthCard';
+import { MonthlyChartCard } from '../components/MonthlyChartCard';
 import { QuickAdd } from '../components/QuickAdd';
 import { YearNotice } from '../components/YearNotice';
 import { YearTotals } from '../components/YearTotals';

@@ -3,12 +3,11 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardHead, Divider, Text, Touchable } from '@/components/ui';
+import { showEntries } from '@/features/entries/navigation';
 import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import { monthlyTotals, type MonthTotals } from '@bookkeeping/core/books';
 import { formatDollars, formatMoney, monthName, shortMonthName } from '@bookkeeping/core/model';
-
-import { showEntries } from '../navigation';
 
 const SERIES = [
   { type: 'income', label: 'Income', figure: 'income_cents', fill: 'bg-series-1' },
