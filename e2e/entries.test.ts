@@ -1,8 +1,18 @@
-import { readFile } from 'node:fs/promises';
-
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 
-import { button, choose, confirm, expect, field, option, PHONE_WIDTH, test, text } from './support';
+import {
+  button,
+  choose,
+  confirm,
+  download,
+  expect,
+  field,
+  option,
+  PHONE_WIDTH,
+  test,
+  text,
+  upload,
+} from './support';
 
 const { clientWork, meals, travel } = CATEGORY_IDS;
 const entries = [
@@ -18,12 +28,7 @@ const entries = [
 ];
 
 const row = (page, title) => page.getByRole('row', { name: new RegExp(`^${title},`) });
-
-async function exported(page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  return readFile(await (await download).path(), 'utf8');
-}
+const exported = async (page) => (await download(page, 'Export CSV')).text;
 
 test('acceptance check 3: Search', async ({ page, openApp }) => {
   await openApp({ rows: { entries }, path: '/entries' });
@@ -189,13 +194,9 @@ test('a PDF is kept as an entry’s receipt, and another kind of file is refused
 }) => {
   const id = crypto.randomUUID();
   const owner = await openApp({ path: `/entries/${id}`, rows: { entries: [{ id }] } });
-  async function attach(content) {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Attach a file').click();
-    await (
-      await chooser
-    ).setFiles({ name: 'a.pdf', mimeType: 'application/pdf', buffer: Buffer.from(content) });
-  }
+  const pdf = { name: 'a.pdf', mimeType: 'application/pdf' };
+  const attach = (content) =>
+    upload(page, 'Attach a file', { ...pdf, buffer: Buffer.from(content) });
 
   await attach('Only words');
   await expect(text(page, /^That file cannot be a receipt/)).toBeVisible();
@@ -205,9 +206,7 @@ test('a PDF is kept as an entry’s receipt, and another kind of file is refused
   await expect.poll(() => owner.stored('receipts')).toHaveLength(1);
 
   await page.goto(`/entries/${id}`);
-  const download = page.waitForEvent('download');
-  await button(page, 'View receipt').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toBe('%PDF-1.4 receipt');
+  expect((await download(page, 'View receipt')).text).toBe('%PDF-1.4 receipt');
 });
 
 test('typing goes on when a search takes a scrolled list back to its top', async ({

@@ -1,6 +1,17 @@
 import { makeRow } from '@bookkeeping/core/testing';
 
-import { button, choose, confirm, expect, field, option, test, text } from './support';
+import {
+  button,
+  choose,
+  confirm,
+  csvFile,
+  expect,
+  field,
+  option,
+  test,
+  text,
+  upload,
+} from './support';
 
 const STATEMENT = `Date,Description,Amount
 03/02/2026,INKLOOM SUBSCRIPTION,-19.99
@@ -8,17 +19,7 @@ const STATEMENT = `Date,Description,Amount
 03/15/2026,PAPER SHOP,abc
 03/20/2026,CHASE CREDIT CRD AUTOPAY,-812.44`;
 
-async function pickStatement(page, label, content = STATEMENT) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, label).click(),
-  ]);
-  await chooser.setFiles({
-    name: 'march.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
-}
+const pickStatement = (page, label, content = STATEMENT) => upload(page, label, csvFile(content));
 
 test('a statement is previewed, imported once and undone', async ({ page, openApp }) => {
   const typed = makeRow('entries', { vendor: 'Inkloom', amount_cents: 1999 });

@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
 import { makeRow } from '@bookkeeping/core/testing';
 
 import {
   button,
   choose,
   confirm,
+  download,
   expect,
   field,
   openSection,
@@ -13,6 +12,7 @@ import {
   signIn,
   test,
   text,
+  upload,
 } from './support';
 
 test.use({ now: '2026-03-20T15:00:00.000Z' });
@@ -89,13 +89,9 @@ test('an invoice is previewed, sent as a PDF with its link, and voided', async (
 
   await button(page, 'Preview').click();
   await expect(page.getByTitle('Invoice PDF')).toBeVisible();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Send').click(),
-  ]);
-  const pdf = await readFile(await download.path(), 'latin1');
-  expect(download.suggestedFilename()).toBe('Invoice-INV-0001.pdf');
-  expect(pdf).toMatch(/^%PDF.*\/URI \(https:\/\/pay\.example\/zoe\)/s);
+  const pdf = await download(page, 'Send');
+  expect(pdf.name).toBe('Invoice-INV-0001.pdf');
+  expect(pdf.text).toMatch(/^%PDF.*\/URI \(https:\/\/pay\.example\/zoe\)/s);
 
   await expect(button(page, 'Send again')).toBeVisible();
   await button(page, 'Back').click();
@@ -170,11 +166,7 @@ test('an import asks about income, feeds the 1099 check, and adds nothing twice'
 }) => {
   async function pickFile() {
     await button(page, 'Import invoices').click();
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      button(page, 'Choose a CSV file').click(),
-    ]);
-    await chooser.setFiles('core/src/invoice-import/fixtures/xero.csv');
+    await upload(page, 'Choose a CSV file', 'core/src/invoice-import/fixtures/xero.csv');
   }
   await openApp({ path: '/invoices' });
   await pickFile();

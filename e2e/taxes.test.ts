@@ -1,10 +1,19 @@
-import { readFile } from 'node:fs/promises';
-
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { formatMoney } from '@bookkeeping/core/model';
 import { BUNDLED_TABLES, servedTables, withYears } from '@bookkeeping/core/tax-tables';
 
-import { button, choose, confirm, expect, field, openSection, option, test, text } from './support';
+import {
+  button,
+  choose,
+  confirm,
+  download,
+  expect,
+  field,
+  openSection,
+  option,
+  test,
+  text,
+} from './support';
 
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 const income = (date, amount_cents) => ({
@@ -73,12 +82,8 @@ test("the browser's Back takes an open sheet away with its screen", async ({ pag
 test('the worksheet and the due dates download', async ({ page, openApp }) => {
   await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
   await openSection(page, 'Taxes');
-  async function download(name) {
-    const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-    return readFile(await file.path(), 'latin1');
-  }
-  expect(await download(/Worksheet as a PDF/)).toMatch(/^%PDF/);
-  expect(await download(/Add due dates/)).toContain('DTSTART;VALUE=DATE:20270115');
+  expect((await download(page, /Worksheet as a PDF/)).text).toMatch(/^%PDF/);
+  expect((await download(page, /Add due dates/)).text).toContain('DTSTART;VALUE=DATE:20270115');
 });
 
 test.describe('on January 6', () => {

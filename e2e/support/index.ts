@@ -1,3 +1,4 @@
+export * from './files';
 export * from './page';
 export * from './plain-http';
 export * from './sync';

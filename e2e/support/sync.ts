@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { upload } from './files';
 import { button, choose, field, text } from './page';
 
 export const syncStatus = (page: Page, label: string) =>
@@ -24,9 +25,7 @@ export async function addExpense(page: Page, vendor: string) {
 /** Saves one row and one file. */
 export async function addLogo(page: Page) {
   await page.goto('/settings/profile');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a logo').click();
-  await (await chooser).setFiles('frontend/assets/icon.png');
+  await upload(page, 'Add a logo', 'frontend/assets/icon.png');
   await expect(button(page, 'Add a logo')).toBeHidden();
   await button(page, 'Save').click();
   await expect(text(page, 'Profile saved')).toBeVisible();

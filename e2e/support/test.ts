@@ -3,14 +3,16 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { launchBackend } from '@bookkeeping/backend/launch';
 import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
 
+import { button, field } from './page';
+
 export { expect };
 
 export const PHONE_WIDTH = { width: 390, height: 844 };
 
 export async function signIn(page: Page, { email, password }) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
 }
 
 /** Every test has the real backend, the built web client, and one clock for both. */

@@ -2,6 +2,7 @@
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { makeRow } from '@bookkeeping/core/testing';
 
+import { csvFile, upload } from './files';
 import { button, field, option, text } from './page';
 
 const client = makeRow('clients', { name: 'Fern Co' });
@@ -42,11 +43,7 @@ const see = (words) => (page) => text(page, words).first().waitFor();
 const seeDialog = (page) => page.getByRole('dialog').last().waitFor();
 const open = (name) => [press(name), seeDialog];
 
-const upload = (name, csv) => async (page) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, name).click();
-  await (await chooser).setFiles({ name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-};
+const give = (name, csv) => (page) => upload(page, name, csvFile(csv));
 const STATEMENT = 'Date,Description,Amount\n03/02/2026,INKLOOM,-19.99\n03/15/2026,PAPER SHOP,abc';
 const INVOICES = 'Client,Date,Amount,Status\nTarn Books,03/14/2026,450.00,Paid\nMoss,soon,1,Sent';
 
@@ -101,7 +98,7 @@ export const TOUR = {
   },
   importing: {
     import: ['/import'],
-    'import preview': ['/import', upload('Choose a file', STATEMENT), see(/^Line 3/)],
+    'import preview': ['/import', give('Choose a file', STATEMENT), see(/^Line 3/)],
     review: ['/review'],
     'review vendor': ['/review', tap('Adobe'), seeDialog],
     'review IRS payment': ['/review', tap('Confirm its year and quarter'), seeDialog],
@@ -118,7 +115,7 @@ export const TOUR = {
   },
   clients: {
     'new invoice with errors': ['/invoices/new', press(/^Save/)],
-    'invoice import': ['/invoices/import', upload('Choose a CSV file', INVOICES), see(/^Line 3/)],
+    'invoice import': ['/invoices/import', give('Choose a CSV file', INVOICES), see(/^Line 3/)],
     clients: ['/clients'],
     'edit client': ['/clients', ...open(/Fern Co/)],
   },
