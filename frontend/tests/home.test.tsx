@@ -1,4 +1,4 @@
-import { fill, launchApp, openApp, press, screen, see, waitFor } from './support';
+import { expectStored, fill, launchApp, openApp, press, screen, see } from './support';
 
 test('acceptance check 1: Empty start', async () => {
   await launchApp();
@@ -24,7 +24,5 @@ test('acceptance check 10: Buckets', async () => {
 
   await fill('Wants', '20');
   await press('Save');
-  await waitFor(async () =>
-    expect(await owner.stored('bucket_plans')).toMatchObject([{ wants_pct: 20 }]),
-  );
+  await expectStored(owner, 'bucket_plans', [{ wants_pct: 20 }]);
 });

@@ -6,6 +6,7 @@ import {
   chooseDay,
   confirm,
   device,
+  expectStored,
   fill,
   openApp,
   press,
@@ -14,7 +15,6 @@ import {
   see,
   setOnline,
   visit,
-  waitFor,
 } from './support';
 
 const now = '2026-03-20T15:00:00.000Z';
@@ -30,8 +30,6 @@ const sent = (fields) =>
   });
 const openInvoices = (rows = {}) =>
   openApp({ now, path: '/invoices', rows: { clients: [client], ...rows } });
-const eventually = (owner, table, rows) =>
-  waitFor(async () => expect(await owner.stored(table)).toMatchObject(rows));
 
 test('acceptance check 8: Overdue invoice', async () => {
   const invoice = sent({ due_date: '2026-03-15' });
@@ -47,7 +45,7 @@ test('acceptance check 8: Overdue invoice', async () => {
   await see('Nothing is overdue');
   await pressOption('Paid');
   await see('41 · Due Mar 15, 2026');
-  await eventually(owner, 'entries', [
+  await expectStored(owner, 'entries', [
     { type: 'income', amount_cents: 250_000, date: '2026-03-18', invoice_id: invoice.id },
   ]);
 
@@ -89,7 +87,7 @@ test('an invoice for a new client is made, previewed and shared offline, and syn
   expect(device.shared).toMatchObject([{ name: 'Invoice-INV-0001.pdf' }]);
 
   setOnline(true);
-  await eventually(owner, 'invoices', [{ status: 'sent', pdf_key: expect.any(String) }]);
+  await expectStored(owner, 'invoices', [{ status: 'sent', pdf_key: expect.any(String) }]);
 });
 
 test('a deposit in the books is linked, and stays when the payment is undone', async () => {
@@ -105,9 +103,9 @@ test('a deposit in the books is linked, and stays when the payment is undone', a
   await press(/41 · Due/);
   await press('Mark paid');
   await press(/ACH FERN CO/);
-  await eventually(owner, 'entries', [{ id: deposit.id, invoice_id: invoice.id }]);
+  await expectStored(owner, 'entries', [{ id: deposit.id, invoice_id: invoice.id }]);
 
   await press(/Undo payment/);
   await confirm('Mark unpaid');
-  await eventually(owner, 'entries', [{ id: deposit.id, invoice_id: null, deleted_at: null }]);
+  await expectStored(owner, 'entries', [{ id: deposit.id, invoice_id: null, deleted_at: null }]);
 });

@@ -1,5 +1,6 @@
 import {
   chooseDay,
+  expectStored,
   fill,
   launchApp,
   openApp,
@@ -8,7 +9,6 @@ import {
   see,
   setClocks,
   visit,
-  waitFor,
 } from './support';
 
 test('acceptance check 6: Mileage', async () => {
@@ -22,11 +22,7 @@ test('acceptance check 6: Mileage', async () => {
   await see('$8.75');
   await fill('Purpose', 'Client meeting');
   await press('Save');
-  await waitFor(async () =>
-    expect(await owner.stored('trips')).toMatchObject([
-      { date: '2025-06-02', deduction_cents: 875 },
-    ]),
-  );
+  await expectStored(owner, 'trips', [{ date: '2025-06-02', deduction_cents: 875 }]);
 });
 
 test('acceptance check 7: Trial expiry', async () => {

@@ -83,12 +83,8 @@ test('the app can be pointed at another server, which never gets these books', a
 
 test('with the stand-ins the app runs with no server', async () => {
   device.extra = { standIns: true };
-  try {
-    setOnline(false);
-    launchApp();
-    await signIn({ email: 'test@example.com', password: 'test-password' });
-    expect(await see('Set up your books')).toHaveLength(1);
-  } finally {
-    device.extra = undefined;
-  }
+  setOnline(false);
+  launchApp();
+  await signIn({ email: 'test@example.com', password: 'test-password' });
+  expect(await see('Set up your books')).toHaveLength(1);
 });

@@ -8,6 +8,8 @@ const newPhone = () => ({
   online: true,
   keychain: new Map<string, string>(),
   cameraAllowed: true,
+  /** The settings that the app was built with. */
+  extra: {},
   /** The bytes of the next photo. */
   inViewfinder: undefined,
   /** What the next document or photo picker returns; without it, the user cancels. */

@@ -1,5 +1,5 @@
 // Importing this gives a test file a real backend, and each of its tests a new phone.
-import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
 import { resolve } from 'node:path';
@@ -101,3 +101,7 @@ export async function openApp({ path, now = TEST_NOW, ...books } = {}) {
   if (path) visit(path);
   return owner;
 }
+
+/** Waits until the server holds these rows, and no others, in one of the owner's tables. */
+export const expectStored = (owner, table: string, rows: object[]) =>
+  waitFor(async () => expect(await owner.stored(table)).toMatchObject(rows));
