@@ -215,6 +215,7 @@ test('typing goes on when a search takes a scrolled list back to its top', async
 }) => {
   const entries = Array.from({ length: 60 }, (_, index) => ({ vendor: `Shop ${index}` }));
   await openApp({ rows: { entries }, path: '/entries' });
+  await expect(text(page, 'March 2026')).toBeInViewport();
   await page.getByRole('grid').hover();
   await page.mouse.wheel(0, 2000);
   await expect(text(page, 'March 2026')).not.toBeInViewport();

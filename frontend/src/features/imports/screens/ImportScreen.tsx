@@ -29,17 +29,8 @@ export function ImportScreen() {
               title={outcome}
               message="Add your other accounts, then file everything by vendor. Money out is not deducted until it is filed."
             >
-              <Button
-                label="Review entries"
-                className="grow md:grow-0"
-                onPress={() => router.replace('/review')}
-              />
-              <Button
-                variant="tinted"
-                label="Import another file"
-                className="grow md:grow-0"
-                {...choose}
-              />
+              <Button label="Review entries" onPress={() => router.replace('/review')} />
+              <Button variant="tinted" label="Import another file" {...choose} />
             </EmptyState>
           ) : (
             <EmptyState

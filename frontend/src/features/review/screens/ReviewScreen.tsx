@@ -72,15 +72,10 @@ export function ReviewScreen() {
           title="Everything is filed"
           message="Rows from the statements that you import wait here until they have a category."
         >
-          <Button
-            label="See what to pay"
-            className="grow md:grow-0"
-            onPress={() => openSection('/taxes')}
-          />
+          <Button label="See what to pay" onPress={() => openSection('/taxes')} />
           <Button
             variant="tinted"
             label="Import a statement"
-            className="grow md:grow-0"
             onPress={() => router.replace('/import')}
           />
         </EmptyState>

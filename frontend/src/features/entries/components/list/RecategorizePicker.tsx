@@ -3,8 +3,7 @@ import { CategoryPicker } from '@/features/categories/components/CategoryPicker'
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { recategorize, revertEntries } from '@bookkeeping/core/books';
-import type { Category, Entry } from '@bookkeeping/core/model';
-import { countEntries } from '@bookkeeping/core/model';
+import { countEntries, type Category, type Entry } from '@bookkeeping/core/model';
 
 interface RecategorizePickerProps {
   entries: readonly Entry[];
