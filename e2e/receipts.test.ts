@@ -1,29 +1,13 @@
 import JSZip from 'jszip';
+import { readFile } from 'node:fs/promises';
 
 import { button, choose, download, expect, field, goOffline, test, text, upload } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
-const RECEIPT = `      PAPER DEPOT
-     12 Main Street
-03/12/2026       2:02 PM
-
-Toner              45.00
-Copy paper         12.50
-SUBTOTAL           57.50
-TAX                 4.60
-TOTAL              62.10
-VISA               62.10`;
-
-async function photoOf(context, print) {
-  const page = await context.newPage();
-  await page.setContent(
-    `<pre style="font:28px/1.5 monospace;padding:60px;width:460px;rotate:2deg">${print}</pre>`,
-  );
-  const buffer = await page.locator('pre').screenshot();
-  await page.close();
-  return { name: 'receipt.png', mimeType: 'image/png', buffer };
-}
+// Drawn once and kept, since each machine would draw it in fonts of its own.
+const RECEIPT = 'e2e/fixtures/receipt.png';
+const NO_RECEIPT = 'e2e/fixtures/blank.png';
 
 /** A camera that is pointed at the photo. */
 function pointCameraAt(photo) {
@@ -41,8 +25,8 @@ function pointCameraAt(photo) {
 
 const RECOGNITION = { timeout: 90_000 };
 
-test('acceptance check 4: Receipt scan', async ({ page, context, openApp }) => {
-  await page.addInitScript(pointCameraAt, [...(await photoOf(context, RECEIPT)).buffer]);
+test('acceptance check 4: Receipt scan', async ({ page, openApp }) => {
+  await page.addInitScript(pointCameraAt, [...(await readFile(RECEIPT))]);
   const owner = await openApp({ path: '/scan' });
   await button(page, 'Take photo').click();
 
@@ -79,27 +63,21 @@ test('acceptance check 5: Camera refused', async ({ page, openApp }) => {
   await expect(field(page, 'Amount')).toBeVisible();
 });
 
-test('an unreadable photo is kept, and the next scan works offline', async ({
-  page,
-  context,
-  openApp,
-}) => {
-  const [blank, receipt] = [await photoOf(context, ' '), await photoOf(context, RECEIPT)];
+test('an unreadable photo is kept, and the next scan works offline', async ({ page, openApp }) => {
   await openApp({ path: '/scan' });
-  await upload(page, 'Choose a photo', blank);
+  await upload(page, 'Choose a photo', NO_RECEIPT);
   await expect(text(page, "Couldn't read this receipt")).toBeVisible(RECOGNITION);
   await expect(button(page, 'View receipt')).toBeVisible();
 
   await goOffline(page);
   await button(page, 'Try another photo').click();
-  await upload(page, 'Choose a photo', receipt);
+  await upload(page, 'Choose a photo', RECEIPT);
   await expect(field(page, 'Amount')).toHaveValue('62.10', RECOGNITION);
 });
 
-test('acceptance check 12: Export', async ({ page, context, openApp }) => {
-  const photo = await photoOf(context, RECEIPT);
+test('acceptance check 12: Export', async ({ page, openApp }) => {
   await openApp({ path: '/scan' });
-  await upload(page, 'Choose a photo', photo);
+  await upload(page, 'Choose a photo', RECEIPT);
   await expect(field(page, 'Amount')).toHaveValue('62.10', RECOGNITION);
   await choose(page, 'Category', 'Supplies');
   await button(page, 'Save').click();

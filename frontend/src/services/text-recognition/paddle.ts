@@ -14,6 +14,8 @@ import {
 import { sumOf } from '@bookkeeping/core/model';
 import type { TextFragment } from '@bookkeeping/core/receipts';
 
+import { withSpaces } from './spaces';
+
 export interface PaddleModels {
   detection: Uint8Array;
   recognition: Uint8Array;
@@ -31,7 +33,6 @@ const DETECTION_PIXELS = 750_000;
 const MAX_LINES = 400;
 const SAMPLE_LINES = 4;
 const LEGIBLE_CONFIDENCE = 0.85;
-const LIKELY_SPACE = 0.12;
 
 export async function loadPaddle(models: PaddleModels) {
   // Threads need cross-origin isolation, which plain http on a home network cannot have.
@@ -44,8 +45,10 @@ export async function loadPaddle(models: PaddleModels) {
     limitType: 'resize_long',
     boxScoreThreshold: 0.5,
   });
-  const recognizer = new RecognitionService(runtime, favourSpaces(await open(models.recognition)), {
-    charactersDictionary: latinDictionary(models.dictionary),
+  const dictionary = latinDictionary(models.dictionary);
+  const session = withSpaces(await open(models.recognition), dictionary);
+  const recognizer = new RecognitionService(runtime, session, {
+    charactersDictionary: dictionary,
     imageWidth: 96,
   });
 
@@ -92,27 +95,6 @@ export async function loadPaddle(models: PaddleModels) {
 }
 
 const isSideways = (boxes: Box[]) => sumOf(boxes, (box) => box.height - box.width) > 0;
-
-/** The model, trained mostly on Chinese, runs words together even where it half sees a space. */
-function favourSpaces(session: OrtInferenceSession): OrtInferenceSession {
-  const run: OrtInferenceSession['run'] = async (feeds) => {
-    const outputs = await session.run(feeds);
-    for (const { data, dims } of Object.values(outputs)) {
-      // Each step holds a probability for every character, from "none" first to the space last.
-      const [, , characters = 1] = dims;
-      const odds = data as Float32Array;
-      for (let none = 0; none < odds.length; none += characters) {
-        const space = none + characters - 1;
-        const both = (odds[none] ?? 0) + (odds[space] ?? 0);
-        if ((odds[space] ?? 0) < LIKELY_SPACE) continue;
-        odds[space] = both;
-        odds[none] = 0;
-      }
-    }
-    return outputs;
-  };
-  return { inputNames: session.inputNames, outputNames: session.outputNames, run };
-}
 
 /** The model also knows Chinese, which it sees in logos and smudges; those come out as spaces. */
 function latinDictionary(file: Uint8Array): string[] {
