@@ -37,14 +37,14 @@ export function HomeScreen() {
           <SyncStatus />
         </View>
       )}
-      <ConfirmEmailNotice />
-      <YearNotice />
       <ReviewNotice />
       <Columns>
         <Column main>
           {hasEntries ? <NextPaymentCard /> : <FirstEntryPrompt />}
           {!hasColumns && <QuickAdd />}
+          <ConfirmEmailNotice />
           <YearTotals year={year} />
+          <YearNotice />
           {hasEntries && hasColumns && <MonthlyChartCard year={year} />}
         </Column>
         <Column>
