@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { lazy, Suspense, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { Button, EmptyState, Screen, SearchBox } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useHasColumns } from '@/theme/use-theme';
-import { field, type Entry } from '@bookkeeping/core/model';
+import type { Entry } from '@bookkeeping/core/model';
 
+import { EntrySearch } from '../components/list/EntrySearch';
 import { EntryTable } from '../components/list/EntryTable';
 import { FilterChips } from '../components/list/FilterChips';
 import { ListActions } from '../components/list/ListActions';
@@ -56,17 +57,11 @@ export function EntriesScreen() {
     >
       {!listing.isBlank && (
         <View className="gap-2 lg:flex-row lg:items-center">
-          <SearchBox
+          <EntrySearch
             ref={searchBox}
-            label="Search entries"
-            placeholder="Search name, note or amount"
-            className="lg:min-w-[240px] lg:flex-1"
-            maxLength={field.TEXT_LIMITS.line}
-            value={filters.text}
-            onChangeText={filters.setText}
-            onKeyPress={({ nativeEvent }) =>
-              nativeEvent.key === 'ArrowDown' && table.current?.focus()
-            }
+            text={filters.text}
+            onChange={filters.setText}
+            onArrowDown={() => table.current?.focus()}
           />
           <FilterChips {...filters} />
         </View>
