@@ -28,7 +28,7 @@ export function scaleCents(cents: number, numerator: number, denominator: number
   const product = cents * numerator;
   const doubled = 2 * Math.abs(product) + denominator;
   const magnitude = Number.isSafeInteger(doubled)
-    ? (doubled - (doubled % (2 * denominator))) / (2 * denominator)
+    ? Math.floor(doubled / (2 * denominator))
     : Number(
         (2n * BigInt(Math.abs(cents)) * BigInt(Math.abs(numerator)) + BigInt(denominator)) /
           (2n * BigInt(denominator)),

@@ -32,8 +32,8 @@ function describe(table: TableName) {
     ...Object.fromEntries(fields.map(([name, schema]) => [name, kindOf(schema)])),
     ...SERVER_FIELDS,
     ...(table === 'profiles' ? PLAN_FIELDS : {}),
-  });
-  const names = columns.map(([name]) => name);
+  }).map(([name, kind]) => ({ name, kind }));
+  const names = columns.map(({ name }) => name);
 
   return {
     names,
@@ -48,7 +48,7 @@ function describe(table: TableName) {
 
     /** Adds the row's column values to a statement's parameters. */
     encode(row: SyncRow, parameters: unknown[]): void {
-      for (const [name, kind] of columns) {
+      for (const { name, kind } of columns) {
         const value = row[name] ?? null;
         if (value === null || kind === 'plain') parameters.push(value);
         else parameters.push(kind === 'flag' ? Number(value) : JSON.stringify(value));
@@ -57,7 +57,7 @@ function describe(table: TableName) {
 
     decode(lists: Record<string, string>): PackedRows {
       const packed: PackedRows = { count: 0, columns: {} };
-      for (const [name, kind] of columns) {
+      for (const { name, kind } of columns) {
         const stored: unknown[] = JSON.parse(lists[name]!);
         const column = packColumn(stored);
         const decoder = DECODERS[kind];

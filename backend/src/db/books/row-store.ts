@@ -12,8 +12,9 @@ import {
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
 
+// A longer statement takes more time to prepare than it saves.
+const ROWS_PER_WRITE = 100;
 // SQLite takes at most 32,766 parameters.
-const ROWS_PER_WRITE = 500;
 const VALUES_PER_LOOKUP = 5_000;
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();

@@ -20,11 +20,12 @@ async function relinkEntry(ledger: Ledger, { id, income_entry_id }: Invoice): Pr
 }
 
 function touchedInvoiceIds(ledger: Ledger): string[] {
-  const ids = [
-    ...ledger.written('invoices').map(({ row }) => row.id),
-    ...ledger.written('entries').flatMap(({ row, before }) => [row.invoice_id, before?.invoice_id]),
-  ];
-  return [...new Set(ids.filter((id) => typeof id === 'string'))];
+  const ids = new Set(ledger.written('invoices').map(({ row }) => row.id));
+  for (const { row, before } of ledger.written('entries')) {
+    if (row.invoice_id) ids.add(row.invoice_id);
+    if (before?.invoice_id) ids.add(before.invoice_id);
+  }
+  return [...ids];
 }
 
 /** An invoice has at most one live income entry, and none while it is unpaid. */
