@@ -12,7 +12,7 @@ const forbidImports = (files, group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/fixtures/', 'frontend/{ios,android}/', 'data/']),
+  globalIgnores(['**/{dist,.expo,fixtures}/', 'frontend/{ios,android}/', '{data,test-results}/']),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
