@@ -12,7 +12,7 @@ export async function readEstimate(
   day?: Day,
 ): Promise<Worksheet> {
   const [books, tables] = await Promise.all([
-    context.books.read(userId, TAX_BOOKS),
+    context.books.read(userId, TAX_BOOKS, year),
     readTaxTables(context),
   ]);
   const timeZone = books.profiles[0]?.time_zone ?? DEFAULT_TIME_ZONE;

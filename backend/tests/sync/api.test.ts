@@ -33,7 +33,8 @@ test('takes 5,000 rows in a call and no more, and pages them all back', async ()
   expect((await push(5_001)).body.error.message).toBe('Send at most 5,000 rows in one call.');
   await push(5_000);
   await push(10);
-  expect((await user.get('/sync')).body).toMatchObject({ has_more: true, remaining: 10 });
+  const { has_more, row_count, changes } = (await user.get('/sync')).body;
+  expect([has_more, row_count - changes.categories.length]).toEqual([true, 5_010]);
   expect((await pullEntries(httpTransport(user))).entries.size).toBe(5_010);
 });
 

@@ -2,7 +2,6 @@ import { dequal } from 'dequal/lite';
 
 import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalBooks } from './local-books';
-import { rowCounts } from './packing';
 import { TransportError, type SyncLock } from './ports';
 import { serially } from './serially';
 import type { PullResponse } from './wire';
@@ -190,13 +189,11 @@ export class SyncEngine {
     this.notify();
   }
 
-  private notePage(page: PullResponse): void {
-    const counts = rowCounts(page);
+  private notePage({ changes, packed, has_more, row_count }: PullResponse): void {
     // A new profile may bring a plan that allows what was rejected.
-    if (counts.profiles) this.shouldRetryRejected = true;
-    const count = Object.values(counts).reduce((sum, rows) => sum + rows, 0);
-    const received = (this.download?.received ?? 0) + count;
-    this.download = page.has_more ? { received, total: received + page.remaining } : null;
+    if ('profiles' in (packed ?? changes)) this.shouldRetryRejected = true;
+    const received = this.options.books.journal.state.size;
+    this.download = has_more ? { received, total: row_count } : null;
     this.notify();
   }
 

@@ -1,5 +1,5 @@
 // Rows laid out field by field. Most fields repeat a few values, so this is a fifth of the size.
-import type { PackedColumn, PackedRows, PullResponse, SyncRow } from './wire';
+import type { PackedColumn, PackedRows, SyncRow } from './wire';
 
 const ABSENT = -1;
 const SAMPLE_SIZE = 100;
@@ -40,10 +40,3 @@ export function unpack({ count, columns }: PackedRows): SyncRow[] {
   }
   return rows;
 }
-
-/** How many rows a page holds of each table, in either form. */
-export const rowCounts = ({ changes, packed = {} }: PullResponse): Record<string, number> =>
-  Object.fromEntries([
-    ...Object.entries(changes).map(([table, rows]) => [table, rows.length]),
-    ...Object.entries(packed).map(([table, { count }]) => [table, count]),
-  ]);

@@ -70,6 +70,6 @@ export interface PullResponse extends ServerAnswer {
   packed?: Record<string, PackedRows>;
   cursor: string;
   has_more: boolean;
-  /** How many rows the later pages hold. */
-  remaining: number;
+  /** How many rows the account holds, deleted ones included. */
+  row_count: number;
 }

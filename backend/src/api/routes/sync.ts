@@ -52,7 +52,7 @@ const pullSchema = {
       packed: z.record(z.string(), packedRows).optional(),
       cursor: field.instant,
       has_more: z.boolean(),
-      remaining: z.int(),
+      row_count: z.int(),
       ...answer,
     }),
   },

@@ -15,13 +15,15 @@ export const lockClock = (db: Db, userId: string) =>
 export const setClock = (db: Db, userId: string, clock: { stamp: number; row_count: number }) =>
   db.updateTable('sync_clocks').set(clock).where('user_id', '=', userId).execute();
 
+export type ClockReading = Awaited<ReturnType<typeof readClock>>;
+
 /** The user's latest stamp, with the epoch that it belongs to. */
 export async function readClock(db: Db, userId: string) {
-  const { epoch, stamp } = await db
+  const { epoch, stamp, row_count } = await db
     .selectFrom('server_state')
     .leftJoin('sync_clocks', (join) => join.on('user_id', '=', userId))
-    .select(['value as epoch', 'stamp'])
+    .select(['value as epoch', 'stamp', 'row_count'])
     .where('name', '=', 'epoch')
     .executeTakeFirstOrThrow();
-  return { epoch, stamp: stamp ?? 0 };
+  return { epoch, stamp: stamp ?? 0, row_count: row_count ?? 0 };
 }

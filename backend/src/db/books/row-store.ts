@@ -1,6 +1,6 @@
 import { CompiledQuery, SqliteAdapter } from 'kysely';
 
-import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
+import { TABLE_NAMES, type DayRange, type TableName } from '@bookkeeping/core/model';
 import {
   chunksOf,
   unpack,
@@ -16,6 +16,8 @@ import { COLUMNS } from './columns';
 const ROWS_PER_WRITE = 100;
 // SQLite takes at most 32,766 parameters.
 const VALUES_PER_LOOKUP = 5_000;
+
+const BETWEEN_STAMPS = 'and stamp > ? and stamp <= ?';
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
 const marks = (count: number) => `(${Array(count).fill('?').join()})`;
@@ -37,6 +39,10 @@ export class RowStore implements RowSource {
     return unpack(await this.select(table, '', []));
   }
 
+  async entriesWithin({ from, to }: Required<DayRange>): Promise<SyncRow[]> {
+    return unpack(await this.select('entries', 'and "date" between ? and ?', [from, to]));
+  }
+
   async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {
     if (!COLUMNS[table].names.includes(field)) throw new Error(`${table} has no field ${field}`);
     const found = [];
@@ -47,19 +53,18 @@ export class RowStore implements RowSource {
   }
 
   changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
-    return this.select(table, 'and stamp > ? and stamp <= ?', [after, through]);
+    return this.select(table, BETWEEN_STAMPS, [after, through]);
   }
 
-  /** The tables that have changed since a stamp, and in how many rows. */
-  async countChanges(after: number) {
-    const counts = await this.run<{ name: TableName; count: number }>(
+  async tablesChangedBetween(after: number, through: number): Promise<TableName[]> {
+    const tables = await this.run<{ name: TableName }>(
       everyTable(
         (table) =>
-          `select '${table}' as name, count(*) as count from ${table} where user_id = ? and stamp > ?`,
+          `select '${table}' as name where exists (select 1 from ${table} where user_id = ? ${BETWEEN_STAMPS})`,
       ),
-      TABLE_NAMES.flatMap(() => [this.userId, after]),
+      TABLE_NAMES.flatMap(() => [this.userId, after, through]),
     );
-    return counts.filter(({ count }) => count > 0);
+    return tables.map(({ name }) => name);
   }
 
   /** The stamp of the nth change since a stamp, if there are that many. */

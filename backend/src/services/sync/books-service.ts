@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
-import type { Books, TableName } from '@bookkeeping/core/model';
+import { yearRange, type Books, type TableName } from '@bookkeeping/core/model';
 import {
   applyPush,
   compileRowChecks,
@@ -73,12 +73,12 @@ export class BooksService {
       for (;;) {
         // Set before reading, so that a write in between is not missed.
         const woken = new Promise<void>((resolve) => (wake = resolve));
-        const { stamp, epoch } = await readClock(db, userId);
-        if (stamp > after) {
+        const latest = await readClock(db, userId);
+        if (latest.stamp > after) {
           const page = await readPage(db, userId, after, pageRows);
           return { ...(packed ? page : unpackPage(page)), server_time: this.now() };
         }
-        if (!until || until.aborted) return { ...pageUpTo(stamp, epoch), server_time: this.now() };
+        if (!until || until.aborted) return { ...pageUpTo(latest), server_time: this.now() };
         await woken;
       }
     } finally {
@@ -86,8 +86,12 @@ export class BooksService {
     }
   }
 
-  /** Whole tables as of one moment, deleted rows included. */
-  read<T extends TableName>(userId: string, tables: readonly T[]): Promise<Books<T>> {
+  /** Whole tables as of one moment, deleted rows included. A year leaves out other years' entries. */
+  read<T extends TableName>(
+    userId: string,
+    tables: readonly T[],
+    year?: number,
+  ): Promise<Books<T>> {
     return this.parts.db
       .transaction()
       .setAccessMode('read only')
@@ -95,7 +99,10 @@ export class BooksService {
       .execute(async (db) => {
         const store = new RowStore(db, userId);
         const books: Partial<Record<TableName, unknown>> = {};
-        for (const table of tables) books[table] = await store.all(table);
+        for (const table of tables) {
+          const isByYear = table === 'entries' && year;
+          books[table] = await (isByYear ? store.entriesWithin(yearRange(year)) : store.all(table));
+        }
         return books as Books<T>;
       });
   }

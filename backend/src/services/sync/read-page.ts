@@ -1,16 +1,16 @@
 import { unpack, type PackedRows, type PullResponse } from '@bookkeeping/core/sync';
 
-import { readClock } from '../../db/books/clocks';
+import { readClock, type ClockReading } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
 import type { Db } from '../../db/schema';
 
 export type Page = Omit<PullResponse, 'server_time'>;
 
-export const pageUpTo = (stamp: number, epoch: string): Page => ({
+export const pageUpTo = ({ stamp, row_count, epoch }: ClockReading): Page => ({
   changes: {},
   cursor: new Date(stamp).toISOString(),
   has_more: false,
-  remaining: 0,
+  row_count,
   epoch,
 });
 
@@ -24,20 +24,15 @@ export const readPage = (database: Db, userId: string, after: number, size: numb
     .setAccessMode('read only')
     .setIsolationLevel('repeatable read')
     .execute(async (db): Promise<Page> => {
-      const { epoch, stamp: latest } = await readClock(db, userId);
+      const latest = await readClock(db, userId);
       const store = new RowStore(db, userId);
-      const counts = await store.countChanges(after);
-      const total = counts.reduce((sum, { count }) => sum + count, 0);
-      const through = (total > size && (await store.stampOfChange(after, size))) || latest;
+      const stamp = (await store.stampOfChange(after, size)) ?? latest.stamp;
 
       const packed: Record<string, PackedRows> = {};
-      let remaining = total;
-      for (const { name } of counts) {
-        const changed = await store.changedBetween(name, after, through);
-        if (changed.count > 0) packed[name] = changed;
-        remaining -= changed.count;
+      for (const table of await store.tablesChangedBetween(after, stamp)) {
+        packed[table] = await store.changedBetween(table, after, stamp);
       }
-      return { ...pageUpTo(through, epoch), packed, remaining, has_more: remaining > 0 };
+      return { ...pageUpTo({ ...latest, stamp }), packed, has_more: stamp < latest.stamp };
     });
 
 export const unpackPage = ({ packed = {}, ...page }: Page): Page => ({
