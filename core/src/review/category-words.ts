@@ -22,6 +22,7 @@ export const EXPENSE_WORDS: CategoryWords = [
       gym, fitness, peloton, dental, medical, health, healthcare, clinic, salon, barber, pet, petco
       chewy, cinema, entertainment, clothing, mortgage, student loan, daycare, atm, cash ?back
       reward, liquor, vanguard, ira, franchise tax, dept of revenue, estimated taxe, veterinary
+      revenue dept, nys dtf pit, kaiser, blue cross, blue shield, bcbs, aetna, cigna, natural gas
     `),
   ],
   ['interest', words('interest, finance charge')],
@@ -34,7 +35,7 @@ export const EXPENSE_WORDS: CategoryWords = [
   ],
   [
     'advertising',
-    words('ad, advertising, marketing, facebk, linkedin, mailchimp, vistaprint, moo, yelp'),
+    words('ad, advertising, marketing, facebook, linkedin, mailchimp, vistaprint, moo, yelp'),
   ],
   ['fees', words('(processing|transaction|listing|usage|withdrawal) fee, commission, stripe')],
   ['meals', words('uber ?eats, doordash, grubhub')],
@@ -48,12 +49,12 @@ export const EXPENSE_WORDS: CategoryWords = [
       intuit, quickbooks, calendly, icloud, cloudflare, jetbrains, (monthly|annual|pro) plan
     `),
   ],
-  ['rent', words('cowork, coworking, wework, regus, rent, storage')],
+  ['rent', words('cowork, coworking, wework, regus, (office|studio) rent, storage')],
   [
     'utilities',
     words(`
       wireless, verizon, vzwrlss, at&t, att, t-?mobile, comcast, xfinity, spectrum, internet, fiber
-      broadband, telecom, phone, utility, utilities, electric, power
+      broadband, telecom, phone
     `),
   ],
   [
@@ -93,6 +94,8 @@ export const EXPENSE_WORDS: CategoryWords = [
   ['contractors', words('fiverr, upwork, contractor, contract labor')],
   ['licenses', words('license, permit, secretary of state, sales tax')],
   ['repairs', words('repair')],
+  // These are mostly a home's bills, which count only through the home office deduction.
+  ['personalExpense', words('rent, utility, utilities, electric, power')],
 ];
 
 export const INCOME_WORDS: CategoryWords = [
@@ -100,7 +103,7 @@ export const INCOME_WORDS: CategoryWords = [
     'personalIncome',
     words(`
       personal, payroll, paycheck, salary, interest, dividend, tax ref, tax refund, irs, ssa
-      cash ?back, reward, gift
+      cash ?back, reward, gift, [a-z]*taxrfd
     `),
   ],
   ['productSales', words('etsy, shopify, ebay, gumroad, payment for order')],

@@ -36,10 +36,19 @@ describe('rules', () => {
   test.each([
     ['CHECKCARD 0304 TST* FERN & LADLE PELLAM OR', 'Fern & Ladle'],
     ['PURCHASE AUTHORIZED ON 03/04 SHELL OIL 57444 PORTLAND OR', 'Shell Oil'],
-    ['ADOBE *CREATIVE CLD 408-536-6000 CA', 'Adobe Creative CLD'],
+    ['ADOBE *CREATIVE CLD 408-536-6000 CA', 'Adobe'],
     ["SQ *JOE'S CAFÉ #12", "Joe's Café"],
     ['DEPOSIT FERN CO', 'Fern Co'],
     ['ZOOM.US 888-799-9666 CA', 'Zoom'],
+    ['Card Purchase With Pin 03/14 Marlow Goods Pellam OR Card 1234', 'Marlow Goods'],
+    ['Digital Card Purchase - MARLOW GOODS PELLAM OR', 'Marlow Goods'],
+    ['Online ACH Payment 5312345 To Bo Lee (_######1234)', 'Bo Lee'],
+    ['PAYPAL DES:INST XFER ID:INKLOOM INDN:ORLA SAMPLETON CO ID:PAYPALSI77 WEB', 'Inkloom'],
+    ['WIRE TYPE:WIRE IN DATE: 260314 TRN:2026 ORIG:FERN STUDIO ID:123', 'Fern Studio'],
+    ['MOBILE DEPOSIT : REF NUMBER :412345', 'Mobile Deposit'],
+    ['CREDIT KARMA', 'Credit Karma'],
+    ['UBER   *EATS', 'Uber Eats'],
+    ['AMZN Mktp US*GNNBYKFXX', 'Amazon'],
   ])('a rule made from the vendor of "%s" matches that text', (text, vendor) => {
     const rule = makeRow('rules', { contains: vendor });
     expect(vendorName(text)).toBe(vendor);
@@ -102,6 +111,15 @@ describe('groups', () => {
     expect(suggested({ entries, rules })).toBe(travel);
     expect(suggested({ entries })).toBe(meals);
     expect(suggested({ entries: [entries[0]] })).toBe(software);
+  });
+
+  test.each([
+    ['Greystar Rent', 'personalExpense'],
+    ['Kaiser Insurance', 'personalExpense'],
+    ['Studio Rent', 'rent'],
+  ])('suggest no deduction for a household’s bills: %s is %s', (vendor, category) => {
+    const [{ suggestion }] = reviewList(makeBooks({ entries: [waiting(vendor)] })).groups;
+    expect(suggestion.category.id).toBe(CATEGORY_IDS[category]);
   });
 
   test('accepting every suggestion leaves unknown vendors and the IRS waiting', () => {

@@ -17,7 +17,7 @@ import { quarterDueNext } from '../tax/due-dates';
 export type TaxPeriod = Pick<TaxPayment, 'tax_year' | 'quarter'>;
 
 const IRS =
-  /\b(irs|eftps|internal revenue|(u\.? ?s\.?|united states) treas(ury)?|pay1040|payusatax)\b|usataxpy?mt/i;
+  /\b(irs|eftps|internal revenue|(u\.? ?s\.?|united states) ?treas(ury)?|federal tax payment|pay1040|payusatax)\b|usataxpy?mt/i;
 const CARD_FEE = /\bfee\b/i;
 
 /** How long a payment can take to show on a statement. */
