@@ -103,7 +103,7 @@ export const COLUMN_NAMES: ColumnNames<InvoiceField> = {
   quantity: named('(?:item |line )?(?:quantity|qty)', 'hours|hrs|units'),
   tax: named(
     '(?:sales )?tax total|total (?:sales )?tax(?: amount)?',
-    '(?:sales |item |line )?tax(?:es| ?1)?(?: amount)?',
+    '(?:sales |item |line |calculated )?tax(?:es| ?1)?(?: amount)?',
   ),
   second_tax: named('(?:item )?tax ?2(?: amount)?'),
   item: named('item(?: name| product| product service)?|product(?: name| service)?|service'),

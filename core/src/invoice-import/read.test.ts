@@ -124,6 +124,9 @@ describe('other layouts', () => {
     ['Paid', '3/20/26', ''],
     ['Paid', '$1,200', '-'],
     ['Status', 'PAID', 'Not paid yet'],
+    ['Status', 'Paid in full', 'To be paid'],
+    ['Status', 'Deposited', 'Deposit paid'],
+    ['Date paid', 'Yes', 'no'],
   ])('a spreadsheet whose "%s" column says %j', (name, yes, no) => {
     expect(
       summary(

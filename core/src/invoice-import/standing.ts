@@ -10,7 +10,7 @@ export interface Standing {
 
 // The first match decides, so "not paid" and "partially paid" come before "paid".
 const STATUS_WORDS: [RegExp, Invoice['status']][] = [
-  [/partial|\bpart\b|\bnot? (yet )?(paid|received)/, 'sent'],
+  [/partial|\b(part|half|deposit)\b|\b(not?|to be) (yet )?(paid|received)/, 'sent'],
   [/void|cancel|uncollect|delete|writ+e?n? ?off|bad debt|refunded|reversed/, 'void'],
   [/draft|scheduled|unsent|not sent|^saved$/, 'draft'],
   [/\b(paid|closed|settled|completed?|received|deposited)\b|^(y|yes|true|x|1|pd)$/, 'paid'],
@@ -25,7 +25,9 @@ function statedStatus(cell: string): Invoice['status'] | null {
 
 /** Whether an invoice is paid, from whichever of its status, payments and balance the file has. */
 export function standingOf(row: TableRow, total_cents: number, cells: Cells): Standing {
-  const stated = statedStatus(cells.text(row, 'status'));
+  // A sheet's "Paid" column can hold a date on some rows and "yes" on others.
+  const remark = /\d/.test(cells.text(row, 'paid_date')) ? '' : cells.text(row, 'paid_date');
+  const stated = statedStatus(cells.text(row, 'status') || remark);
   if (stated === 'void' || stated === 'draft')
     return { status: stated, paid_cents: 0, paid_on: null };
 
