@@ -1,6 +1,12 @@
 // What earlier imports tell about the next one.
 import { groupBy, live, type Books, type Import } from '../../model';
-import { isProcessor, mappingProblem, type Mapping, type StatementFile } from '../statement';
+import {
+  isProcessor,
+  mappingProblem,
+  OTHER_PROCESSOR,
+  type Mapping,
+  type StatementFile,
+} from '../statement';
 import { accountKey, entriesByImport, type Movement } from './movements';
 import { sharedRows } from './repeats';
 
@@ -42,6 +48,8 @@ export function suggestedAccount(
   const isUnsure = file.doubts.flip_signs ?? mappingProblem(file, file.mapping);
   const sameKind = sameLayout.filter(({ mapping }) => mapping.source === file.mapping.source);
   const earlier = likeliest(books, isUnsure ? [...sameKind, ...sameLayout] : sameKind, movements);
+  // Only its real name finds a processor's payouts on a bank's statement.
+  if (source === OTHER_PROCESSOR) return earlier ?? '';
   const plain = isProcessor(source) ? source : source === 'card' ? 'Credit card' : 'Checking';
 
   const taken = new Set(accountNames(imports).map(accountKey));

@@ -9,9 +9,9 @@ import {
   type EntryType,
   type Import,
 } from '../../model';
-import { isExpenseWording, isIrsPayment } from '../../review';
+import { isIrsPayment } from '../../review';
 import { isProcessor, type StatementRow } from '../statement';
-import { FEE, REFUND } from '../statement/wording';
+import { FEE, isShopRefund, REFUND } from '../statement/wording';
 import { mapInSteps, type Work } from '../work';
 
 interface Meaning {
@@ -63,7 +63,6 @@ const feeOf = (cents: number) => meaning('expense', cents > 0, CATEGORY_IDS.fees
 function meaningOf(row: StatementRow, source: string): Meaning {
   const isIn = row.amount_cents > 0;
   const type = isIn ? 'income' : 'expense';
-  const words = `${row.type} ${row.description}`;
 
   if (!isIn && isIrsPayment(row.description)) {
     return meaning(type, false, CATEGORY_IDS.personalExpense);
@@ -71,11 +70,10 @@ function meaningOf(row: StatementRow, source: string): Meaning {
   if (row.transfer) return meaning(type, false, transferId(type));
   if (isProcessor(source)) {
     if (!isIn && FEE.test(row.type || row.description)) return feeOf(row.amount_cents);
-    return REFUND.test(words) ? meaning(isIn ? 'expense' : 'income', true) : meaning(type);
+    const isRefund = REFUND.test(`${row.type} ${row.description}`);
+    return isRefund ? meaning(isIn ? 'expense' : 'income', true) : meaning(type);
   }
-  const isRefund =
-    isIn && (row.on_card || (REFUND.test(words) && isExpenseWording(row.description, row.label)));
-  return isRefund ? meaning('expense', true) : meaning(type);
+  return isIn && (row.on_card || isShopRefund(row)) ? meaning('expense', true) : meaning(type);
 }
 
 export function* movementsOf(

@@ -68,6 +68,41 @@ test('rules file rows, but never a payment to the IRS', async () => {
   expect(entries().map((entry) => entry.reviewed)).toEqual([false, true]);
 });
 
+const TOTALS = { income: [5000, 0], expense: [0, 5000], refund: [0, -5000], transfer: [0, 0] };
+
+test.each([
+  ['bank', 'PURCHASE RETURN AUTHORIZED ON 03/14 MARLOW GOODS,50', 'refund'],
+  ['bank', 'MARLOW GOODS 03/14 #000123 REFUND,50', 'refund'],
+  ['bank', 'Zelle payment from BO LEE for tax return Conf#12,50', 'income'],
+  ['bank', 'ACH DEPOSIT FROM PELLAM SAVINGS BANK VENDOR PMT,50', 'income'],
+  ['bank', 'Deposit from VAULT MEDIA,50', 'income'],
+  ['bank', 'ALLY BANK DES:$TRANSFER ID:123,50', 'transfer'],
+  ['bank', 'OVERDRAFT PROTECTION FROM 1234567,50', 'transfer'],
+  ['bank', 'HOME DEPOT ONLINE PMT,-50', 'transfer'],
+  ['bank', 'RECURRING PAYMENT AUTHORIZED ON 03/14 ADOBE CC,-50', 'expense'],
+  ['card', 'AMAZON MKTPLACE PMTS,50', 'refund'],
+  ['card', 'ATT*BILL PAYMENT,50', 'refund'],
+])('on a %s’s statement, "%s" counts as %s', async (source, row, meaning) => {
+  await add('Account', csv(`2026-03-14,${row}`), { source, flip_signs: false });
+  expect(totals()).toEqual(TOTALS[meaning]);
+});
+
+test('a ledger, which lists every amount twice, is refused', () => {
+  const ledger = `Date,Account,Description,Debit,Credit
+    2026-03-02,Checking,Fern Co,2400.00,
+    2026-03-02,Sales,Fern Co,,2400.00
+    2026-03-14,Checking,Inkloom,,19.99
+    2026-03-14,Software,Inkloom,19.99,`;
+  expect(() => read(ledger)).toThrow(/lists every amount twice/);
+});
+
+test('an unknown processor is left for the user to name, once', async () => {
+  const file = 'Date,Client,Amount,Fee,Net\n2026-03-02,Fern Co,100.00,3.00,97.00';
+  expect(suggestedAccount(books(), read(file))).toBe('');
+  await add('HoneyBook', file);
+  expect(suggestedAccount(books(), read(file))).toBe('HoneyBook');
+});
+
 test('a typed entry is matched once, and outlives the undo', async () => {
   await save({ entries: [makeRow('entries', { amount_cents: 2000, vendor: 'Typed' })] });
   const file = csv('2026-03-02,INKLOOM,-20.00', '2026-03-03,INKLOOM,-20.00');

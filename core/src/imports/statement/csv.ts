@@ -1,8 +1,10 @@
-import { derivedId } from '../../model';
+import { derivedId, groupBy, sumOf } from '../../model';
 import {
+  cellOf,
   columnSamples,
   FileError,
   findDateOrder,
+  mostly,
   readTable,
   valuesOf,
   wordsOf,
@@ -16,7 +18,7 @@ import { moneyReader } from './money';
 import { statementOf } from './outcome';
 import { OTHER_PROCESSOR, processorOfTable } from './processors';
 import { findSigns, isCard } from './signs';
-import type { Doubts, Mapping, StatementFile } from './types';
+import type { Doubts, Mapping, StatementFile, StatementRow } from './types';
 
 const EVIDENCE_ROWS = 2000;
 const CARD_TITLE = /\b(credit card|barclays)\b/i;
@@ -24,11 +26,27 @@ const CARD_TITLE = /\b(credit card|barclays)\b/i;
 const readCsv = (table: Table, mapping: Mapping, timeZone: string) =>
   statementOf(table.rows, csvRowReader(table, mapping, timeZone), mapping.source);
 
+/** Some banks give a net amount too, which only repeats the amount. */
+function takesFees({ rows }: Table, { amount, fee, net }: Mapping['columns']): boolean {
+  if (net === undefined || (fee ?? amount) === undefined) return false;
+  return (
+    fee !== undefined ||
+    rows.some((row) => cellOf(row, net) && cellOf(row, net) !== cellOf(row, amount))
+  );
+}
+
+/** A bookkeeping tool's ledger has each amount in two accounts, so that a day adds up to nothing. */
+const isDoubleEntry = (rows: readonly StatementRow[]) =>
+  !mostly(rows, (row) => row.transfer) &&
+  mostly(
+    [...groupBy(rows, (row) => row.date).values()],
+    (day) => sumOf(day, (row) => row.amount_cents) === 0,
+  );
+
 function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts: Doubts } {
   const known = processorOfTable(table);
   const columns = findColumns(table, known !== undefined);
-  const hasFeesAndNet = (columns.fee ?? columns.amount) !== undefined && columns.net !== undefined;
-  const processor = known ?? (hasFeesAndNet ? OTHER_PROCESSOR : undefined);
+  const processor = known ?? (takesFees(table, columns) ? OTHER_PROCESSOR : undefined);
   const dates = findDateOrder(valuesOf(table.rows, columns.date, columns.posted));
   const doubts: Doubts = dates.doubt ? { date_order: dates.doubt } : {};
   const mapping = {
@@ -49,6 +67,11 @@ function findMapping(table: Table, timeZone: string): { mapping: Mapping; doubts
   }
 
   const rows = read();
+  if (new Set(valuesOf(evidence.rows, columns.account)).size > 2 && isDoubleEntry(rows)) {
+    throw new FileError(
+      'This is a ledger, which lists every amount twice. Import the statements of your bank and cards instead.',
+    );
+  }
   const ofSeveralAccounts = rows.some((row) => row.on_card) && rows.some((row) => !row.on_card);
   const titledCard = table.above.some(({ cells }) => CARD_TITLE.test(cells.join(' ')));
   if (!ofSeveralAccounts && (titledCard || isCard(rows, header, mapping.flip_signs))) {

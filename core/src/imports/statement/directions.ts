@@ -8,7 +8,7 @@ type Direction = (row: TableRow) => number;
 
 const EXPLICIT_IN = /^(credit|cr|c|crdt|in|income|inflow|incoming|money in)$/;
 const EXPLICIT_OUT = /^(debit|dr|db|d|dbit|out|expense|outflow|outgoing|money out)$/;
-const PAYMENT = /^payment\.?$/i;
+export const PAYMENT = /^payment\.?$/i;
 const KIND_IN =
   /^(\w+ )?(credit|deposit|dep|refund|return|dividend|receive|received|reward)( \w+)?$/;
 const KIND_OUT =

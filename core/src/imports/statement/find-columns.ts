@@ -14,6 +14,7 @@ import {
 } from '../table';
 import { centsOf, isBlank } from './cells';
 import { COLUMN_NAMES, type Role } from './column-names';
+import { directionOfWord, PAYMENT } from './directions';
 
 interface Profile {
   column: number;
@@ -133,6 +134,10 @@ export function findColumns(table: Table, isProcessor: boolean): Columns<Role> {
     columns.description = header
       ? (columns.memo ?? best(isProcessor ? [] : worded, ({ values }) => sumOf(values, lettersOf)))
       : best(worded, ({ values }) => sumOf(values, lettersOf));
+  }
+  if (!header) {
+    const isKind = (cell: string) => directionOfWord(cell) || PAYMENT.test(cell);
+    columns.type = free().find(({ values }) => mostly(values, isKind))?.column;
   }
   return Object.fromEntries(Object.entries(columns).filter(([, column]) => column !== undefined));
 }

@@ -1,7 +1,15 @@
 // Whether the words on two rows of one amount, in two accounts, allow that they are one move.
 // Taking a client's payment for a move would hide income, so each row must fit by itself.
 import { processorMentionedIn } from './processors';
-import { FEE, isCardPaymentSent, isShop, PAYMENT_WORD, REFUND, THIRD_PARTY } from './wording';
+import {
+  BANKING,
+  FEE,
+  isCardPaymentSent,
+  isShop,
+  PAYMENT_WORD,
+  REFUND,
+  THIRD_PARTY,
+} from './wording';
 import { isExpenseWording, isIrsPayment, vendorName } from '../../review';
 
 export interface MoveSide {
@@ -11,8 +19,6 @@ export interface MoveSide {
   isTransfer: boolean;
 }
 
-const BANKING =
-  /\b(transfer|xfer|trnsfr|tfr|p2p|moneyline|bank|bk|credit union|fcu|checking|savings)\b/i;
 const NAMELESS = /^((ach|online|electronic|external) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
 const NEVER_PAYS_A_CARD = /\b(zelle|payroll)\b|^check\W+\d+$/i;
 const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;

@@ -10,6 +10,7 @@ test.each([
   ['FERN CO', ['1200.00', '1450.00', '-45.10']],
   ['ACME SOFTWARE', ['312.45', '88.10', '401.07', '97.66']],
   ['LARKHOLLOW.COM', ['250.00', '250.00', '250.00', '250.00', '-250.00']],
+  ['', ['296.40', '18.00', '-903.18']],
   ['Consulting fee', ['2400.00', '1800.00', '2400.00']],
 ])('deposits from "%s" stay money in, and the user is asked', (payee, amounts) => {
   const { rows, doubts } = read(fromOnePayee(payee, amounts));

@@ -53,8 +53,11 @@ export function findSigns(rows: readonly StatementRow[], header: string): SignFi
   const mostlyPositive = mostly(rows, (row) => row.amount_cents > 0);
   const cardHeader = CARD_COLUMNS.test(header) && !BANK_COLUMNS.test(header);
   if (!cardHeader && INCOME_COLUMNS.test(header)) return { flip: false, doubt: null };
-  const asWritten =
-    sumOf([...groupBy(rows, payeeOf).values()], voteOf) + (mostlyPositive && cardHeader ? -2 : 1);
+  const byPayee = groupBy(
+    rows.filter((row) => row.description),
+    payeeOf,
+  );
+  const asWritten = sumOf([...byPayee.values()], voteOf) + (mostlyPositive && cardHeader ? -2 : 1);
 
   const flip = asWritten < 0;
   if (Math.abs(asWritten) >= CERTAIN || (!flip && !mostlyPositive)) return { flip, doubt: null };

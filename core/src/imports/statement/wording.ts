@@ -16,10 +16,13 @@ export const CARD_PAYMENT_RECEIVED = anyOf(
   /^capital one (mobile|online|autopay) pymt/,
 );
 
+const BY_DEBIT_CARD = /\b(check ?card|debit card|authorized on)\b|^(pos|card purchase)\b/i;
+
 /** Words that a card's statement has no use for. */
 export const BANK_ONLY = anyOf(
-  /\b(payroll|direct dep|mobile deposit|zelle|ppd|ccd|checkcard|check card|debit card)\b/,
-  /\b(atm withdrawal|interest paid|authorized on|wire)\b|^(check\W+\d|deposit\b|pos\b)/,
+  BY_DEBIT_CARD,
+  /\b(payroll|direct dep|mobile deposit|zelle|ppd|ccd|atm withdrawal|interest paid|wire)\b/,
+  /^(check\W+\d|deposit\b)/,
 );
 
 export const MONEY_IN =
@@ -44,6 +47,12 @@ export const describedBy = (text: string, memo: string) =>
 export const REFUND =
   /\b(refund(ed)?|return(ed)?|reversal|rfnd|chargeback|dispute|credit voucher)\b/i;
 
+/** Whether money into a bank account comes back from a shop. A client's note can say "return" too. */
+export const isShopRefund = ({ type, description, label }: StatementRow) =>
+  REFUND.test(`${type} ${description}`) &&
+  !/\b(zelle|wire|invoice)\b/i.test(description) &&
+  (BY_DEBIT_CARD.test(description) || isShop(description, label));
+
 /** A processor's row that charges the owner, and so is no refund to a client. */
 export const FEE = /(\b|_)(fees?|marketing|membership|connects)\b/i;
 
@@ -53,33 +62,43 @@ const CARD_ISSUER = anyOf(
   /\b(amex|american express|discover|barclay(card|s)|synchrony|applecard|apple card|comenity)\b/,
   /\b(citi ?(card|autopay)|chase credit|cardmember serv|(bk|bank) of amer\w* (visa|mc))/,
   /\bcapital one(?! (auto(?!pay)|360))/,
-  /\b(credit ?ca?rd|cr ?card|cc)\b/,
+  /\b(credit ?ca?rd|cr ?card|cc|bankcard|card srvc|credit one|elan web)\b|storeca?rd/,
 );
 
 const CARD_PAYMENT_SENT = anyOf(
-  /\bcrcardpmt\b|\bio autopay\b/,
+  /\b(crcardpmt|ccpymt|io autopay|barclaycard us)\b/,
+  /^(best buy|home depot) +(des:)?(auto pymt|online pmt|payment)\b/,
   /\b(payment|pmt|transfer) to .{0,30}\b(card|crd|visa|mastercard)\b/,
   /(?<!(debit|check|recurring|gift) )(?<=\w )card (auto ?pay|payment|py?mt)\b(?! to)/,
 );
 
 export const isCardPaymentSent = (text: string) =>
-  CARD_PAYMENT_SENT.test(text) || (CARD_ISSUER.test(text) && PAYMENT_WORD.test(text));
+  CARD_PAYMENT_SENT.test(text) ||
+  (CARD_ISSUER.test(text) && PAYMENT_WORD.test(text) && !BY_DEBIT_CARD.test(text));
 
+/** A client can be called "Pellam Savings Bank" or "Vault Media". */
 const OWN_ACCOUNT =
-  /(sav(ings?)?|sv|ck|chk|checking|share|money market|mma|brokerage|way2save|(\w+ )?vault)/.source;
+  /(sav(ings?)?(?! bank)|sv|ck|chk|checking|dda|money market|mma|brokerage|way2save|share (draft|account)|(share|(\w+ )?vault)(?! [a-z]{2}))/
+    .source;
 
 const MOVE_BETWEEN_ACCOUNTS = anyOf(
   new RegExp(
-    `\\b(transfer|xfer|trnsfr|tfr|withdrawal|deposit)\\b.{0,20}\\b(to|from|fr)\\b.{0,40}\\b${OWN_ACCOUNT}\\b`,
+    `\\b(transfer|xfer|trnsfr|tfr|trf|withdrawal|deposit)\\b.{0,20}\\b(to|from|fr)\\b.{0,40}\\b${OWN_ACCOUNT}\\b`,
   ),
   new RegExp(`^(\\w\\w )?(to|from) ${OWN_ACCOUNT}\\b|\\b${OWN_ACCOUNT} (transfer|xfer)\\b`),
   /\b(transfer(red)?|xfer) (to|from) .{0,20}(\bacc(oun)?t\b|[x*.•]{2}\d{3}|\bvs \w+-)/,
   /^((online|internet|mobile|web|usaa) )(banking |funds )?(transfer|xfer)( (to|from|deposit|withdrawal|cr|db))?[^a-z]*$/,
   /^(internal|account) transfer\b|^transfer between\b|\bowner'?s? (draw|contribution)/,
+  /^(save as you go|autosave|overdraft protection (xfer )?(from|to))\b/,
+  // A bank sends these only between accounts that one owner has linked.
+  /^(ally bank|goldman sachs ba|americanexpress|capital one|jpmorgan chase) +(des:)?(\$?transfer|ext trnsfr)\b/,
 );
 
 const TRANSFER_LABEL =
-  /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$/i;
+  /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$|^\[.+\]$/i;
+
+export const BANKING =
+  /\b(transfer|xfer|trnsfr|tfr|p2p|moneyline|bank|bk|credit union|fcu|checking|savings)\b/i;
 
 /** Banks call these transfers too, but the money comes from or goes to someone else. */
 export const THIRD_PARTY =
@@ -104,19 +123,25 @@ function isBankTransfer({ description, type, label, amount_cents }: StatementRow
   if (amount_cents > 0 && /\b(wire|invoice)\b/i.test(description)) return false;
   if (MOVE_BETWEEN_ACCOUNTS.test(description)) return true;
   if (amount_cents < 0 && isCardPaymentSent(description)) return true;
+  // Budgeting apps file a person's payment under transfers, so money in must read like one too.
+  const mayBeOwn = amount_cents < 0 || BANKING.test(description) || PAYMENT_WORD.test(label);
   return (
-    (TRANSFER_LABEL.test(type) || TRANSFER_LABEL.test(label)) &&
+    (TRANSFER_LABEL.test(type) || (TRANSFER_LABEL.test(label) && mayBeOwn)) &&
     !THIRD_PARTY.test(description) &&
     !processorMentionedIn(description)
   );
 }
 
+/** A reward, or a shop with the word in its name, as in "ATT*BILL PAYMENT". */
+const NO_CARD_PAYMENT = /\b(reward|cash ?back|mktplace)|\w ?\* ?[a-z]/i;
+
 function isPaymentToThisCard({ description, type, label, amount_cents }: StatementRow): boolean {
   if (amount_cents < 0 || REFUND.test(`${type} ${description}`)) return false;
   return (
     /^payment\.?$/i.test(type) ||
-    (PAYMENT_WORD.test(description) && !/\b(reward|cash ?back)/i.test(description)) ||
-    /^credit card payments?$/i.test(label) ||
+    CARD_PAYMENT_RECEIVED.test(description) ||
+    (PAYMENT_WORD.test(description) && !NO_CARD_PAYMENT.test(description)) ||
+    TRANSFER_LABEL.test(label) ||
     /\b(transfer|checking)\b/i.test(description)
   );
 }

@@ -3,27 +3,32 @@ import { View } from 'react-native';
 import { Field } from '@/components/form';
 import { Chip, TextBox } from '@/components/ui';
 import { useRows } from '@/hooks/use-books';
-import { accountNames } from '@bookkeeping/core/imports';
+import { accountNames, OTHER_PROCESSOR } from '@bookkeeping/core/imports';
 import { field } from '@bookkeeping/core/model';
 
 interface AccountFieldProps {
   value: string;
+  source: string;
   /** Whether the file is read as this account's last one was. */
   isRemembered: boolean;
   onChange: (account: string) => void;
 }
 
-export function AccountField({ value, isRemembered, onChange }: AccountFieldProps) {
+export function AccountField({ value, source, isRemembered, onChange }: AccountFieldProps) {
   const names = accountNames(useRows('imports'));
+  const advice =
+    source === OTHER_PROCESSOR
+      ? 'Name this processor as your bank does, so that its payouts count once.'
+      : 'Give each account a name of its own.';
   return (
     <Field
       label="Account"
       hint={
         isRemembered
           ? 'Read like this account’s last file. For another account, type its name.'
-          : 'Give each account a name of its own.'
+          : advice
       }
-      error={value.trim() ? undefined : 'Name the account'}
+      error={value.trim() ? undefined : advice}
     >
       <TextBox
         label="Account"

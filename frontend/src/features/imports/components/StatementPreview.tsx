@@ -83,6 +83,7 @@ export function StatementPreview({ file, onImported }: StatementPreviewProps) {
       <Card form>
         <AccountField
           value={draft.account}
+          source={reading.mapping.source}
           isRemembered={draft.isRemembered}
           onChange={draft.setAccount}
         />
