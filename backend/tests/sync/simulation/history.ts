@@ -83,6 +83,23 @@ export async function runHistory(db, seed: number) {
     void books.save({ entries: [{ ...row, note: 'imported', create_only: true }] });
   }
 
+  /** A tab's push is answered only after its twin has pulled another device's edit of that row. */
+  async function overtakeReply() {
+    const [phone, , tab, twin] = devices;
+    await network.drain();
+    const row = pick(plainEntries(tab));
+    if (!row) return;
+    await edit(tab, row);
+    await network.whileRepliesWait(async () => {
+      await phone.restart();
+      await network.drain();
+      await edit(phone, phone.books.find('entries', row.id));
+      await network.drain();
+      await twin.restart();
+      await network.drain(({ method }) => method === 'pull');
+    });
+  }
+
   async function restore() {
     network.dropReplies();
     await everythingSettles();
@@ -118,6 +135,7 @@ export async function runHistory(db, seed: number) {
     [1, (device) => device.restart()],
     [2, async () => (backup = await server.backUp())],
     [seed % 3 === 0 ? 2 : 0, restore],
+    [seed % 7 === 0 ? 1 : 0, overtakeReply],
   ];
   const weighted = actions.flatMap(([weight, act]) => Array(weight).fill(act));
 

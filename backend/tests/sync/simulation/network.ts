@@ -14,7 +14,13 @@ export class Network {
     const call = (method: string) => (body) =>
       new Promise((resolve, reject) => {
         const isHeld = Boolean(body.wait);
-        this.messages.push({ isHeld, send: () => this.server[method](body), resolve, reject });
+        this.messages.push({
+          method,
+          isHeld,
+          send: () => this.server[method](body),
+          resolve,
+          reject,
+        });
       });
     return { push: call('push'), pull: call('pull'), stopWaiting() {} };
   }
@@ -40,14 +46,22 @@ export class Network {
   }
 
   /** Delivers all but the calls that wait for news. */
-  async drain() {
+  async drain(isDue = (_message) => true) {
     await everythingSettles();
     for (let steps = 0; steps < 10_000; steps++) {
-      const next = this.messages.find(({ isHeld }) => !isHeld);
+      const next = this.messages.find((message) => !message.isHeld && isDue(message));
       if (!next) return;
       await this.deliver(next);
     }
     throw new Error('The devices never stop calling');
+  }
+
+  /** The pushes on their way reach the server, and their replies come only after `meanwhile`. */
+  async whileRepliesWait(meanwhile: () => Promise<void>) {
+    const pushes = this.messages.filter(({ method }) => method === 'push');
+    for (const push of pushes) this.take(push).reply ??= await push.send();
+    await meanwhile();
+    this.messages.unshift(...pushes);
   }
 
   private take(message) {

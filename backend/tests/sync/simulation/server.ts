@@ -2,10 +2,11 @@ import { Kysely } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
 
-import { TABLE_NAMES } from '@bookkeeping/core/model';
+import { byId, TABLE_NAMES } from '@bookkeeping/core/model';
 import { pushSteps } from '@bookkeeping/core/steps';
 import { makeRow, ManualClock } from '@bookkeeping/core/testing';
 
+import { expectFairMerge } from './push-rules';
 import { startNewEpoch } from '../../../src/db/epoch';
 import { MIGRATIONS } from '../../../src/db/migrations';
 import { sqliteDialect } from '../../../src/db/sqlite';
@@ -36,9 +37,30 @@ export async function simulatedServer(db) {
   await db.insertInto('users').values({ id: userId, created_at: '' }).execute();
   await service.push(userId, { changes: { profiles: [makeRow('profiles', { id: userId })] } });
 
+  const entries = db.selectFrom('entries').select(['id', 'note', 'updated_at']);
+  const received = new Set<string>();
+
+  async function push(request) {
+    const before = byId(await entries.execute());
+    const answer = overWire(await service.push(userId, overWire(request)));
+    const after = byId(await entries.execute());
+    for (const sent of request.changes.entries?.filter(({ type }) => type === 'expense') ?? []) {
+      expectFairMerge({
+        sent,
+        before: before.get(sent.id),
+        after: after.get(sent.id),
+        isRetry: received.has(sent.id + sent.note),
+        hasLost: answer.results.some(({ id, conflict }) => id === sent.id && conflict),
+        nowMs: clock.now(),
+      });
+      received.add(sent.id + sent.note);
+    }
+    return answer;
+  }
+
   return {
     clock,
-    push: async (request) => overWire(await service.push(userId, overWire(request))),
+    push,
     pull: async (query) => overWire(await service.pull(userId, query)),
     books: () => service.read(userId, TABLE_NAMES),
     async backUp() {
@@ -52,6 +74,7 @@ export async function simulatedServer(db) {
         if (backup[table].length > 0) await db.insertInto(table).values(backup[table]).execute();
       }
       await startNewEpoch(db);
+      received.clear();
     },
     remove: () => db.deleteFrom('users').execute(),
   };
