@@ -40,6 +40,9 @@ async function main() {
 const needsNoTrace = (error: unknown): error is Error =>
   error instanceof SetupError || (error instanceof Error && 'syscall' in error);
 
+// DATA_DIR may be a folder that others can read, and SQLite would make its files readable too.
+process.umask(0o077);
+
 try {
   await main();
 } catch (error) {

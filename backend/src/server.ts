@@ -4,8 +4,9 @@ import { openContext, type Context, type Surroundings } from './context';
 import { hasCode, SetupError } from './errors';
 
 const SWEEP_MS = 100;
+const GRACE_MS = 3_000;
 
-export interface Server {
+interface Server {
   url: string;
   context: Context;
   /** Finishes the calls in progress, then closes the database. */
@@ -31,6 +32,8 @@ export async function startServer(config: Config, surroundings?: Surroundings): 
   const stop = async () => {
     // A connection that goes idle only after closing began would hold the server for over a minute.
     const sweeping = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
+    // A stalled upload never goes idle, nor does a connection that a browser opened in advance.
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     await app.close().finally(() => clearInterval(sweeping));
     await context.close();
   };

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { statSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -45,8 +47,11 @@ test('two servers start at once on new storage, share a sign-in, and stop cleanl
   expect((await run(settings, 'backup', folder)).output).toContain('Backed up 1 account');
   expect((await run(settings, 'restore', folder)).output).toContain('Restored 1 account');
   expect((await user.get('/sync')).body.epoch).not.toBe(epoch);
+  expect(statSync(join(folder, 'books.sqlite')).mode & 0o777).toBe(0o600);
 
-  const { port } = new URL(first.url);
+  const { port, hostname } = new URL(first.url);
+  const silentCaller = connect(Number(port), hostname);
+  onTestFinished(() => void silentCaller.destroy());
   expect(await run({ ...settings, PORT: port })).toEqual({
     code: 1,
     output: `Port ${port} is already in use. Stop what uses it, or set PORT.\n`,
