@@ -102,5 +102,11 @@ test('a restore that cannot finish changes nothing', async () => {
   await expect(restoreBackup(fresh.context, folder)).rejects.toThrow('a different account');
   await expect(fresh.signIn(first.email)).rejects.toThrow('401');
   await writeFile(join(folder, 'books.sqlite'), 'not a database at all');
-  await expect(restoreBackup(fresh.context, folder)).rejects.toThrow('not a database');
+  await expect(restoreBackup(fresh.context, folder)).rejects.toThrow(
+    `${join(folder, 'books.sqlite')}: file is not a database`,
+  );
+  await writeFile(join(folder, 'books.sqlite'), '');
+  await expect(restoreBackup(fresh.context, folder)).rejects.toThrow(
+    'not a folder that the backup',
+  );
 });

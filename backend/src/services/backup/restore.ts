@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -30,7 +30,11 @@ async function withBackup<T>(
   const dataDir = await mkdtemp(join(drafts, 'restore-'));
   try {
     await copyFile(dataPaths(source).database, dataPaths(dataDir).database);
-    const backup = await openDatabase({ dataDir, databaseUrl: undefined }, log);
+    const backup = await openDatabase({ dataDir, databaseUrl: undefined }, log).catch(
+      (error: Error) => {
+        throw new SetupError(error.message.replace(dataDir, () => source));
+      },
+    );
     return await use(backup).finally(() => backup.destroy());
   } finally {
     await rm(dataDir, { recursive: true, force: true });
@@ -72,7 +76,7 @@ export async function restoreBackup(context: Context, source: string) {
   const { db, config } = context;
   const { database, signingKey } = dataPaths(source);
   // A server's own data folder may hold its latest rows outside the database file.
-  if (!existsSync(database) || existsSync(signingKey)) {
+  if (!existsSync(database) || statSync(database).size === 0 || existsSync(signingKey)) {
     throw new SetupError(`${source} is not a folder that the backup command wrote.`);
   }
   return withBackup(context, source, async (backup) => {
