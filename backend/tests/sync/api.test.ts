@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { TABLE_NAMES, TABLE_SCHEMAS } from '@bookkeeping/core/model';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { httpTransport, NOW, pullEntries, scriptEntries, scriptEntry } from './support';
-import { startTestServer } from '../../testing';
+import { PASSWORD, startTestServer } from '../../testing';
 
 let server;
 beforeAll(async () => void (server = await startTestServer({ now: NOW })));
@@ -43,6 +43,20 @@ test('a wait with no news ends empty', async () => {
   const { cursor } = await transport.pull();
   const page = await transport.pull({ since: cursor, wait: 0.05 });
   expect([page.changes, page.cursor, page.has_more]).toEqual([{}, cursor, false]);
+});
+
+test('a device that is signed out while it waits gets no news', async () => {
+  const lost = await server.signUp();
+  const owner = await server.signIn(lost.email);
+  const { cursor } = (await lost.get('/sync')).body;
+  const pull = vi.spyOn(server.context.books, 'pull');
+  const waiting = lost.get(`/sync?since=${cursor}&wait=60`);
+  await expect.poll(() => pull.mock.calls, { timeout: 20_000 }).toHaveLength(1);
+  pull.mockRestore();
+
+  await owner.put('/account/password', { current_password: PASSWORD, password: 'a new password' });
+  await owner.post('/sync', { changes: { entries: scriptEntries(1) } });
+  expect((await waiting).status).toBe(401);
 });
 
 test('a server that was never restored holds a refill to the plan', async () => {

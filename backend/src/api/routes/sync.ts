@@ -4,6 +4,7 @@ import { field } from '@bookkeeping/core/model';
 import { MAX_PUSH_ROWS, MAX_WAIT_SECONDS } from '@bookkeeping/core/sync';
 
 import { ApiError } from '../../errors';
+import { requireSession } from '../../services/accounts/sessions';
 import type { Routes } from '../types';
 
 const BODY_LIMIT = 16 * 1024 * 1024;
@@ -16,6 +17,7 @@ const answer = { server_time: field.instant, epoch: z.string() };
 const pushSchema = {
   tags,
   summary: 'Push rows',
+  description: "Each table's fields are under Schemas.",
   body: z.object({ changes: rowsByTable, refill: z.boolean().optional() }),
   response: {
     200: z.object({
@@ -58,7 +60,8 @@ const pullSchema = {
   },
 };
 
-export const syncRoutes: Routes = (api, { books }) => {
+export const syncRoutes: Routes = (api, context) => {
+  const { books } = context;
   const held = new Set<AbortController>();
   let isClosing = false;
   api.addHook('preClose', async () => {
@@ -75,7 +78,7 @@ export const syncRoutes: Routes = (api, { books }) => {
     return books.push(userId, body);
   });
 
-  api.get('/sync', { schema: pullSchema }, async ({ userId, query }, reply) => {
+  api.get('/sync', { schema: pullSchema }, async ({ userId, sessionId, query }, reply) => {
     const { wait } = query;
     if (wait === 0 || isClosing) return books.pull(userId, query);
     const call = new AbortController();
@@ -83,7 +86,10 @@ export const syncRoutes: Routes = (api, { books }) => {
     reply.raw.once('close', () => call.abort());
     held.add(call);
     try {
-      return await books.pull(userId, query, call.signal);
+      const page = await books.pull(userId, query, call.signal);
+      // The device may have been signed out while it waited.
+      await requireSession(context, { userId, sessionId });
+      return page;
     } finally {
       clearTimeout(timer);
       held.delete(call);

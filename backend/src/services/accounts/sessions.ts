@@ -101,16 +101,20 @@ async function readAccessToken(context: Context, accessToken: string) {
 }
 
 /** The session is looked up on every call, so a sign-out or a deletion takes effect at once. */
-export async function authenticate(context: Context, accessToken: string): Promise<Session> {
-  const { userId, sessionId, expired } = await readAccessToken(context, accessToken);
+export async function requireSession(context: Context, { userId, sessionId }: Session) {
   const session = await context.db
     .selectFrom('sessions')
     .select('id')
     .where('id', '=', sessionId)
     .executeTakeFirst();
   if (!session) throw sessionRefusal(context, userId);
+}
+
+export async function authenticate(context: Context, accessToken: string): Promise<Session> {
+  const { expired, ...session } = await readAccessToken(context, accessToken);
+  await requireSession(context, session);
   if (expired) throw new ApiError(401, 'token_expired', 'The access token has expired.');
-  return { userId, sessionId };
+  return session;
 }
 
 export async function endSession({ db }: Context, refreshToken: string) {
