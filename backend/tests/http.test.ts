@@ -39,6 +39,17 @@ test('the web client is served at every screen, compressed and with the right ca
   expect((await open('/gone.js')).body.error.code).toBe('not_found');
 });
 
+test('the API docs give the fields of each table', async () => {
+  const { components } = (await (await start({})).get('/docs/json')).body;
+  expect(components.schemas.goals.required).toEqual([
+    'id',
+    'updated_at',
+    'period',
+    'amount_cents',
+    'year',
+  ]);
+});
+
 test('sign-in is limited by address, which a caller cannot choose', async () => {
   for (const [TRUST_PROXY, third] of [
     ['false', 429],

@@ -3,6 +3,8 @@ import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
+import { TABLE_NAMES, TABLE_SCHEMAS } from '@bookkeeping/core/model';
+
 import type { Api } from './types';
 import { version } from '../../package.json';
 
@@ -10,13 +12,22 @@ const errorSchema = z
   .object({ error: z.object({ code: z.string(), message: z.string() }) })
   .describe('A refusal, with a message that is fit to show');
 
+/** The sync calls judge rows one by one, so their own schemas do not describe them. */
+const describeRows = () =>
+  Object.fromEntries<object>(
+    TABLE_NAMES.map((table) => [table, z.toJSONSchema(TABLE_SCHEMAS[table], { io: 'input' })]),
+  );
+
 /** OpenAPI docs generated from the routes' schemas: a page at /docs, the document at /docs/json. */
 export async function addDocs(api: Api) {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Self Employed Bookkeeping', version },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        schemas: describeRows(),
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: ({ schema, ...route }) => {
       const answers = schema?.response ?? { 200: z.unknown() };
