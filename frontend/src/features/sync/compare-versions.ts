@@ -23,6 +23,9 @@ const IDENTIFYING = [
   ...['date', 'amount_cents', 'total_cents', 'miles', 'category_id'],
 ];
 
+/** The app's own notes on a row. They go with the version that is kept, and mean little to read. */
+const INTERNAL = ['origin', 'paid_at', 'income_entry_id', 'pdf_key', 'repeats_from'];
+
 const CHOICE_LABELS: Record<string, Record<string, string> | undefined> = {
   filing_status: FILING_STATUS_LABELS,
   payment_method: PAYMENT_METHOD_LABELS,
@@ -42,7 +45,7 @@ const CHOICES = [
 function showText(field: string, text: string, names: Names): string {
   if (field === 'category_id') return names.find('categories', text)?.name ?? 'Unknown';
   if (field === 'client_id') return names.find('clients', text)?.name ?? 'Unknown';
-  if (/_(id|key)$/.test(field)) return `Attached (${text.slice(0, 4)})`;
+  if (/_(id|key)$/.test(field)) return 'Attached';
   if (field.endsWith('_at')) return formatLocalDay(text);
   if (CHOICES.includes(field)) return fieldLabel(text);
   if (rules.day.safeParse(text).success) return formatDay(text);
@@ -66,18 +69,27 @@ function show(field: string, value: unknown, names: Names): string {
     .join(' · ');
 }
 
+export function shownDifferences(current: object, lost: object) {
+  const all = differences(current, lost);
+  const telling = all.filter(({ field }) => !INTERNAL.includes(field));
+  return telling.length > 0 ? telling : all;
+}
+
 export function compareVersions(current: object, lost: object, names: Names): ComparedField[] {
-  const different = differences(current, lost);
+  const different = shownDifferences(current, lost);
   const same = IDENTIFYING.filter(
     (field) => Reflect.get(current, field) && !different.some((other) => other.field === field),
   );
   return [
-    ...different.map((difference) => ({
-      label: difference.label,
-      current: show(difference.field, difference.current, names),
-      lost: show(difference.field, difference.lost, names),
-      differs: true,
-    })),
+    ...different.map(({ field, label, ...values }) => {
+      const [one, other] = [show(field, values.current, names), show(field, values.lost, names)];
+      return {
+        label,
+        current: one,
+        lost: other === one ? `${other} (another)` : other,
+        differs: true,
+      };
+    }),
     ...same.map((field) => {
       const text = show(field, Reflect.get(current, field), names);
       return { label: fieldLabel(field), current: text, lost: text, differs: false };

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { Button, ListRow, RowGroup, Text, useFeedback } from '@/components/ui';
 import { useOpenSession } from '@/providers/use-session';
-import { differences } from '@bookkeeping/core/sync';
 
+import { shownDifferences } from '../compare-versions';
 import { describeRow } from '../describe-row';
 import { useOpenConflicts, useQueuedFiles, useRejectedRows } from '../hooks/use-sync-status';
 
 const MOST_SHOWN = 50;
 
 const differingLabels = (current: object, lost: object) =>
-  differences(current, lost)
+  shownDifferences(current, lost)
     .map(({ label }) => label.toLowerCase())
     .join(', ');
 
