@@ -27,6 +27,6 @@ export function createHttp({ url, adapter }: Server): AxiosInstance {
 
 /** Rejects unless a bookkeeping server answers at the address. */
 export async function checkServer(url: string) {
-  const { status } = await createHttp({ url }).get('/health', { validateStatus: null });
-  if (status !== 200) throw new Error('No bookkeeping server is ready at that address.');
+  const { data } = await createHttp({ url }).get('/health', { validateStatus: null });
+  if (data?.status !== 'ok') throw new Error('No bookkeeping server is ready at that address.');
 }
