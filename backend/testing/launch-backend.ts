@@ -11,8 +11,6 @@ export const TESTING_DIR = dirname(
   createRequire(join(process.cwd(), 'package.json')).resolve('@bookkeeping/backend/launch'),
 );
 
-export type LaunchedBackend = Awaited<ReturnType<typeof launchBackend>>;
-
 /** The real backend in a process of its own, for tests that run outside vitest. */
 export async function launchBackend(options: TestServerOptions = {}) {
   const child = fork(join(TESTING_DIR, 'backend-process.ts'), [JSON.stringify(options)], {

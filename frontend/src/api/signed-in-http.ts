@@ -5,7 +5,7 @@ import { createHttp, type Server } from './http';
 
 export type SessionEnd = 'expired' | 'deleted';
 
-export interface TokenSource {
+interface TokenSource {
   accessToken: string | undefined;
   /** Gives a new access token, or rejects with an `ApiError`. */
   refresh(): Promise<string>;

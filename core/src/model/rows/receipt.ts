@@ -1,5 +1,5 @@
 import * as field from '../fields';
-import { rowSchema, type RowOf } from './row';
+import { rowSchema } from './row';
 
 export const receiptSchema = rowSchema({
   image_key: field.requiredText('name'),
@@ -7,5 +7,3 @@ export const receiptSchema = rowSchema({
   parsed_json: field.optional(field.json),
   confidence: field.optional(field.json),
 });
-
-export type Receipt = RowOf<typeof receiptSchema>;
