@@ -62,7 +62,7 @@ export const PAGE_CSS = [
   'body{font-family:system-ui,sans-serif;line-height:1.3;overflow-wrap:anywhere;print-color-adjust:exact;-webkit-print-color-adjust:exact}',
   `html{background:white}body{margin:${PAGE.margin}pt}@media print{body{margin:0}}`,
   'table{width:100%;table-layout:fixed;border-collapse:collapse}',
-  'tr{break-inside:avoid}th{text-align:left}td{padding:0;vertical-align:top}',
+  'tr,.together{break-inside:avoid}th{text-align:left}td{padding:0;vertical-align:top}',
   `.ruled th,.ruled td{padding:${CELL_PADDING}pt;border-bottom:0.5pt solid ${COLORS.line}}`,
   'img{max-width:160pt;max-height:56pt}',
   cssRule('body', BODY_STYLE),

@@ -27,6 +27,18 @@ test('a page keeps the spaces in a sentence and none between its blocks', () => 
   );
 });
 
+test('rows stay whole across pages, unless one could be taller than a page', () => {
+  const keepsRows = (text) =>
+    /dontBreakRows[^:]*:true/.test(
+      pdfTable({ columns: [{ width: 50 }], rows: [['Design'], [multiline(text)]] }).markup,
+    );
+  expect(['Two\nlines', 'a\n'.repeat(60), 'word '.repeat(900)].map(keepsRows)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
 test('the built-in font is trusted only with the scripts that it has', () => {
   expect(['Zoë Łukasz', 'Nguyễn', 'Ελένη', 'Дарья – €5'].every(fitsPdfFont)).toBe(true);
   expect(['山田', 'شركة', 'प्रिया', 'Cake 🎂'].some(fitsPdfFont)).toBe(false);

@@ -24,6 +24,23 @@ export interface TableContent {
   plain?: boolean;
 }
 
+const cellsOf = (row: TableContent['rows'][number]) => ('strong' in row ? row.strong : row);
+
+/** For each percent of a column's width, this much markup is sure to fit on one page. */
+const FITTING_CHARACTERS = 5;
+
+/** pdfmake loses a row that it may not break and that is taller than a page. */
+const rowsFitAPage = ({ columns, rows }: TableContent) =>
+  columns.every(({ width }, index) =>
+    rows.every((row) => html`${cellsOf(row)[index]}`.markup.length <= FITTING_CHARACTERS * width),
+  );
+
+/** Starts on a new page rather than be divided. Only for what is surely shorter than a page. */
+export const keptTogether = (content: HtmlValue) =>
+  html`<div class="together" data-pdfmake="${JSON.stringify({ unbreakable: true })}">
+    ${content}
+  </div>`;
+
 /** A table whose header repeats on every page. */
 export function pdfTable({ columns, rows, plain }: TableContent): Html {
   const hasHeader = columns.some((column) => column.label);
@@ -32,11 +49,12 @@ export function pdfTable({ columns, rows, plain }: TableContent): Html {
     layout,
     widths: columns.map(({ width }) => `${width}%`),
     headerRows: hasHeader ? 1 : 0,
+    dontBreakRows: rowsFitAPage({ columns, rows }),
   });
   const header = columns.map(({ label, align }) => html`<th class="${align}">${label}</th>`);
   const body = rows.map((row) => {
-    const [cells, weight] = 'strong' in row ? [row.strong, 'strong'] : [row, ''];
-    return html`<tr class="${weight}">
+    const cells = cellsOf(row);
+    return html`<tr class="${'strong' in row && 'strong'}">
       ${columns.map(({ align }, index) => html`<td class="${align}">${cells[index]}</td>`)}
     </tr>`;
   });

@@ -1,5 +1,5 @@
 // A report as a spreadsheet and as a page.
-import { html, pdfPage, pdfTable, toCsv, type CsvCell } from '../documents';
+import { html, keptTogether, pdfPage, pdfTable, toCsv, type CsvCell } from '../documents';
 import { formatDay, formatMoney, plainAmount } from '../model';
 import { routeOf, type MileageReport } from './mileage';
 import { describeParts, type Statement } from './statement';
@@ -46,20 +46,24 @@ function statementCells(statement: Statement): CsvCell[][] {
 
 function statementTables(statement: Statement) {
   const isNumbered = hasLines(statement);
-  return statement.sections.map(({ title, rows }) =>
+  const tables = statement.sections.map(({ title, rows }) =>
     pdfTable({
       columns: [
         ...(isNumbered ? [{ label: 'Line', width: 8 }] : []),
         { label: title, width: isNumbered ? 70 : 78 },
         { label: 'Amount', width: 22, align: 'right' },
       ],
-      rows: rows.map(({ line, label, cents, parts, isTotal }) => {
-        const detail = parts && html`<p class="muted">${describeParts(parts)}</p>`;
+      rows: rows.map((row) => {
+        const { line, label, cents, isTotal } = row;
+        const parts = describeParts(row);
+        const detail = parts && html`<p class="muted">${parts}</p>`;
         const cells = [...(isNumbered ? [line] : []), html`${label}${detail}`, formatMoney(cents)];
         return isTotal ? { strong: cells } : cells;
       }),
     }),
   );
+  // The last section is the few lines that lead to net profit.
+  return [...tables.slice(0, -1), keptTogether(tables.at(-1))];
 }
 
 const mileageCells = ({ trips, miles, deduction_cents }: MileageReport): CsvCell[][] => [

@@ -86,7 +86,8 @@ export function uncategorizedNotes(categories: CategoryYear[]): string[] {
     : [];
 }
 
-export const describeParts = (parts: Amount[]) =>
-  parts
-    .map(({ label, cents }) => (parts.length > 1 ? `${label} ${formatMoney(cents)}` : label))
-    .join(' · ');
+/** What a row is made of, unless that only repeats its name. */
+export const describeParts = ({ label, parts = [] }: StatementRow) =>
+  parts.length > 1
+    ? parts.map((part) => `${part.label} ${formatMoney(part.cents)}`).join(' · ')
+    : parts.find((part) => part.label !== label)?.label;

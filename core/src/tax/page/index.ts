@@ -1,4 +1,4 @@
-import { html, pdfPage, pdfTable } from '../../documents';
+import { html, keptTogether, pdfPage, pdfTable } from '../../documents';
 import { FILING_STATUS_LABELS, formatDay, formatMoney, type TaxPayment } from '../../model';
 import { paymentDueIn } from '../next-payment';
 import { breakdownOf, caveatsOf } from '../words/breakdown';
@@ -25,8 +25,7 @@ function sectionTable({ title, columns, lines }: BreakdownSection) {
       ];
     }),
   });
-  return html`<h2>${title}</h2>
-    ${table}`;
+  return keptTogether([html`<h2>${title}</h2>`, table]);
 }
 
 const quartersTable = ({ quarters }: Worksheet) =>

@@ -8,14 +8,14 @@ export function StatementCards({ statement }: { statement: Statement }) {
   return statement.sections.map(({ title, rows }) => (
     <Card key={title}>
       <CardHead title={title} />
-      {rows.map(({ line, label, cents, parts, isTotal }, index) => (
+      {rows.map((row, index) => (
         <Fragment key={index}>
-          {isTotal && <Divider />}
+          {row.isTotal && <Divider />}
           <FigureLine
-            label={line ? `Line ${line} · ${label}` : label}
-            hint={parts && describeParts(parts)}
-            value={formatMoney(cents)}
-            total={isTotal}
+            label={row.line ? `Line ${row.line} · ${row.label}` : row.label}
+            hint={describeParts(row)}
+            value={formatMoney(row.cents)}
+            total={row.isTotal}
           />
         </Fragment>
       ))}
