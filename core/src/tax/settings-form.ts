@@ -42,7 +42,7 @@ export const settingsFormSchema = z
   .object(ANSWERS)
   .refine((answers) => !answers.prior_year_tax_cents || answers.prior_year_agi_cents !== null, {
     path: ['prior_year_agi_cents'],
-    error: "Enter this too: it decides how much of last year's tax is enough",
+    error: 'Enter this too: it decides how much of that tax is enough',
   });
 
 export type SettingsFormValues = z.input<typeof settingsFormSchema>;

@@ -6,7 +6,7 @@ import { worksheetPage } from './page';
 import { editsBetween, settingsFormSchema, settingsFormValues } from './settings-form';
 import { estimate, income } from './testing/estimate';
 import { caveatsOf } from './words/breakdown';
-import { answerFor } from './words/payment';
+import { answerFor, leewayFor } from './words/payment';
 
 const entries = [income('2026-01-05', 6_000_000)];
 
@@ -18,6 +18,14 @@ test.each([
   ['2027-01-16', entries, [[4, '2027-01-02', 2_100_000]], '2026 is paid in full'],
 ])('the answer on %s is plain (case %#)', (on, entries, payments, headline) => {
   expect(answerFor(paymentDueIn(estimate({ on, entries, payments })), on).headline).toBe(headline);
+});
+
+test('what the safe harbor spares waits for the return only after the fourth payment', () => {
+  const books = { entries: [income('2026-04-02', 6_000_000)], settings: { method: 'brackets' } };
+  const leewayOn = (on) => leewayFor(paymentDueIn(estimate({ on, ...books })));
+  expect(leewayOn('2026-04-10')).toMatch(/^No penalty .* your next payment/);
+  expect(leewayOn('2026-06-10')).toMatch(/^Short of cash.* your next payment/);
+  expect(leewayOn('2027-01-06')).toMatch(/\$10,833\.48.* your tax return/);
 });
 
 test('borrowed tables, a pending rate and an outdated guess are pointed out', () => {

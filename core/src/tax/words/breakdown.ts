@@ -26,21 +26,21 @@ function paymentSection(worksheet: Worksheet) {
 
 // prettier-ignore
 function penaltySection(worksheet: WorksheetBy<'brackets'>) {
-  const { due_date, least_cents } = paymentDueIn(worksheet);
+  const { year, due_date, least_cents } = paymentDueIn(worksheet);
   const basis = worksheet.settings.prior_year_tax_cents === null
-    ? "90% of this year's tax. Give last year's tax under Refine my estimate, and it may be less."
-    : "the smaller of 90% of this year's tax and all of last year's (110% at higher incomes).";
+    ? `90% of ${year}'s tax. Give ${year - 1}'s tax under Refine my estimate, and it may be less.`
+    : `the smaller of 90% of ${year}'s tax and all of ${year - 1}'s (110% at higher incomes).`;
 
   return section('Avoiding a penalty', [
     line('note', 'Least for the year', worksheet.required_annual_cents,
       worksheet.required_annual_cents === 0
-        ? 'There is no penalty when you owe under $1,000 after withholding, or had no tax last year.'
+        ? `There is no penalty when you owe under $1,000 after withholding, or had no tax in ${year - 1}.`
         : `Pay this much on time, withholding included, and there is no penalty. This "safe harbor" is ${basis}`),
     line('note', `Least by ${formatMonthDay(due_date)}`, least_cents ?? 0,
       'The part of that which is due by then, less withholding and payments. It is lower when your income came late in the year.'),
     line('note', 'Penalty so far', worksheet.penalty_cents,
       "Interest at the IRS's rates, for each day that the least amount was late. It is settled with your return."),
-    line('note', `Still due on ${formatMonthDay(returnDueDate(worksheet.year))}`, worksheet.april_balance_cents,
+    line('note', `Still due on ${formatMonthDay(returnDueDate(year))}`, worksheet.april_balance_cents,
       'What you will owe with your return if, from now on, you pay only the least.'),
   ]);
 }

@@ -76,12 +76,24 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
           : `Pay it as soon as you can, and with your tax return by ${formatMonthDay(returnDate)} at the latest.`,
     };
   }
+  const urge =
+    payment.least_cents === 0 ? '' : ' If not, sooner is better: the IRS may charge interest.';
   return {
     headline: `Pay ${amount} by ${date}`,
     detail: `The ${name}, due ${timeLeft(daysBetween(today, due_date))}.`,
     warning:
       late_cents > 0
-        ? `This includes ${formatMoney(late_cents)} that was due earlier. The IRS may charge interest on it, so sooner is better.`
+        ? `This includes ${formatMoney(late_cents)} that was due earlier. If you have paid that, record it.${urge}`
         : undefined,
   };
+}
+
+/** What can wait, when the safe harbor asks less than the estimate. */
+export function leewayFor({ quarter, amount_cents, least_cents }: NextPayment): string | null {
+  if (least_cents === null || least_cents >= amount_cents) return null;
+  // What Schedule AI spares an early payment, a later one asks for.
+  const later = quarter === 4 ? 'can wait for your tax return' : 'can move to your next payment';
+  return least_cents === 0
+    ? `No penalty is building up, so this ${later}.`
+    : `Short of cash? Once you pay ${formatMoney(least_cents)}, no penalty builds up, and the rest ${later}.`;
 }

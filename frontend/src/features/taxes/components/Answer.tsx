@@ -16,7 +16,14 @@ export function Answer({ payment }: { payment: NextPayment }) {
         trailing={isSettled && <Badge label="Paid" tone="positive" icon="checkmark" />}
       />
       <View className="gap-1">
-        <Text variant="figure">{headline}</Text>
+        <Text
+          variant="figure"
+          className="web:text-balance"
+          textBreakStrategy="balanced"
+          lineBreakStrategyIOS="push-out"
+        >
+          {headline}
+        </Text>
         <Text color="muted">{detail}</Text>
       </View>
       {warning ? <Notice tone="caution" icon="time-outline" message={warning} /> : null}

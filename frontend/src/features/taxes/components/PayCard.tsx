@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Button, Card, Text, useFeedback } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { formatMoney } from '@bookkeeping/core/model';
-import { DIRECT_PAY_URL, type NextPayment } from '@bookkeeping/core/tax';
+import { DIRECT_PAY_URL, leewayFor, type NextPayment } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
 import { CardFooter } from './CardFooter';
@@ -17,21 +16,16 @@ interface PayCardProps {
 }
 
 export function PayCard({ payment, viewedYear, onRecord }: PayCardProps) {
-  const { year, amount_cents, least_cents, due_date } = payment;
+  const { year, amount_cents, due_date } = payment;
   const [, setYear] = useViewedYear();
   const { toastError } = useFeedback();
   const isOpen = useToday() <= due_date && amount_cents > 0;
+  const leeway = leewayFor(payment);
 
   return (
     <Card role="group" aria-label="What to pay" className="grow justify-between">
       <Answer payment={payment} />
-      {isOpen && least_cents !== null && least_cents < amount_cents && (
-        <Text>
-          {least_cents === 0
-            ? 'You have paid enough to avoid any further penalty, so this can also wait for your tax return.'
-            : `Short of cash? ${formatMoney(least_cents)} by then avoids any further penalty, and the rest is due with your tax return.`}
-        </Text>
-      )}
+      {isOpen && leeway !== null && <Text>{leeway}</Text>}
       <View className="gap-2 md:flex-row">
         {amount_cents > 0 && (
           <Button

@@ -27,7 +27,8 @@ const amount = (
   askedIf,
 });
 
-const STEPS: { title: string; questions: Question[] }[] = [
+// Years are named, since in January "last year" is the very year that is being refined.
+const allSteps = (year: number): { title: string; questions: Question[] }[] => [
   {
     title: 'The basics',
     questions: [
@@ -109,21 +110,27 @@ const STEPS: { title: string; questions: Question[] }[] = [
     ],
   },
   {
-    title: "Last year's return",
+    title: `Your ${year - 1} return`,
     questions: [
       amount(
         'prior_year_tax_cents',
-        "Last year's total tax",
-        'Form 1040, line 24. Paying about this much avoids a penalty, however well this year goes.',
+        `Total tax for ${year - 1}`,
+        `Form 1040, line 24. Paying about this much on time avoids a penalty, however much you earn in ${year}.`,
       ),
-      amount('prior_year_agi_cents', "Last year's adjusted gross income", 'Form 1040, line 11.'),
+      amount(
+        'prior_year_agi_cents',
+        `Adjusted gross income for ${year - 1}`,
+        'Form 1040, line 11.',
+      ),
     ],
   },
 ];
 
 /** The steps and questions that these answers call for. */
-export const stepsFor = (answers: SettingsFormValues) =>
-  STEPS.map(({ title, questions }) => ({
-    title,
-    questions: questions.filter(({ askedIf }) => askedIf?.(answers) ?? true),
-  })).filter(({ questions }) => questions.length > 0);
+export const stepsFor = (year: number, answers: SettingsFormValues) =>
+  allSteps(year)
+    .map(({ title, questions }) => ({
+      title,
+      questions: questions.filter(({ askedIf }) => askedIf?.(answers) ?? true),
+    }))
+    .filter(({ questions }) => questions.length > 0);

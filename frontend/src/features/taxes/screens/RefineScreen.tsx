@@ -33,7 +33,7 @@ export function RefineScreen() {
   const edits = editsBetween(opened, typed);
   const preview = worksheetOf({ ...input, year, books: withSettings(input.books, year, edits) });
   const change = preview.payable_cents - saved.payable_cents;
-  const steps = stepsFor(typed);
+  const steps = stepsFor(year, typed);
   const { title, questions = [] } = steps[index] ?? {};
   const isLast = index === steps.length - 1;
 
