@@ -11,9 +11,16 @@ test('acceptance check 6: Mileage', async ({ page, openApp }) => {
   await expect(text(page, '$8.75')).toBeVisible();
   await field(page, 'Purpose').fill('Client meeting');
   await button(page, 'Save').click();
+  await expect(text(page, '1 trip in 2025')).toBeVisible();
   await expect
     .poll(() => owner.stored('trips'))
     .toMatchObject([{ rate_cents_used: 70, deduction_cents: 875 }]);
+});
+
+test('Trips says when the year deducts car costs instead', async ({ page, openApp }) => {
+  const tax_years = [{ year: 2026, car_method: 'actual' }];
+  await openApp({ rows: { trips: [{ date: '2026-03-02' }], tax_years }, path: '/trips' });
+  await expect(text(page, /2026 deducts your car costs instead/)).toBeVisible();
 });
 
 test('a link to a deleted trip leads to no editor', async ({ page, openApp }) => {

@@ -13,9 +13,10 @@ import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
 import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import { newId } from '@/services/ids';
 import { priceTrip } from '@bookkeeping/core/mileage';
-import type { Trip } from '@bookkeeping/core/model';
+import { yearOf, type Trip } from '@bookkeeping/core/model';
 
 import { blankTrip, tripForm, typedTrip } from '../trip-form';
 import { DeductionPreview } from './DeductionPreview';
@@ -30,11 +31,14 @@ export function TripEditor({ trip }: { trip?: Trip }) {
   const leave = useLeaveGuard(formState.isDirty);
   const tables = useTaxTables();
   const save = useSave();
+  const [year, setYear] = useViewedYear();
   const deleteTrips = useDelete('trips');
 
   const submit = handleSubmit(async (values) => {
     const edited = { ...opened, ...values, ...priceTrip(values, tables) };
-    if (await save({ trips: [edited] }, 'Trip saved')) leave('/trips');
+    if (!(await save({ trips: [edited] }, 'Trip saved'))) return;
+    if (yearOf(edited.date) !== year) setYear(yearOf(edited.date));
+    leave('/trips');
   });
 
   return (

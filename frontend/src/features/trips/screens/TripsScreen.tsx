@@ -10,6 +10,7 @@ import {
   ListRow,
   MetricCard,
   MetricRow,
+  Notice,
   Screen,
   SectionLabel,
   Text,
@@ -18,9 +19,7 @@ import {
 import { Paywall } from '@/features/billing/components/Paywall';
 import { useHasPro } from '@/features/billing/hooks/use-access';
 import { PendingMark } from '@/features/sync/components/PendingMark';
-import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
-import { useBooks } from '@/hooks/use-books';
-import { useToday } from '@/hooks/use-today';
+import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { mileageLog, type PricedTrip } from '@bookkeeping/core/mileage';
 import {
@@ -31,13 +30,14 @@ import {
   yearRange,
   yearToDate,
 } from '@bookkeeping/core/model';
+import { scheduleCOf } from '@bookkeeping/core/tax';
 
 export function TripsScreen() {
   const [year] = useViewedYear();
-  const today = useToday();
   const hasPro = useHasPro();
-  const tables = useTaxTables();
-  const { trips } = useBooks('trips');
+  const input = useEstimateInput();
+  const { tables, on: today } = input;
+  const { trips } = input.books;
   const listed = useMemo(
     () => mileageLog(trips, tables, yearRange(year)).trips.reverse(),
     [trips, tables, year],
@@ -46,6 +46,7 @@ export function TripsScreen() {
     () => mileageLog(trips, tables, yearToDate(year, today)),
     [trips, tables, year, today],
   );
+  const { car } = useMemo(() => scheduleCOf({ ...input, year }), [input, year]);
   const addButton = hasPro && (
     <Button
       small={listed.length > 0}
@@ -78,6 +79,11 @@ export function TripsScreen() {
                 hint={soFar.rate_pending ? 'At the latest known rate' : 'At the IRS mileage rate'}
               />
             </MetricRow>
+            {car.method === 'actual' && car.trips_cents > 0 && (
+              <Notice
+                message={`${year} deducts your car costs instead of these trips. You can change that under Taxes.`}
+              />
+            )}
             {listed.length > 0 && (
               <View className="-mb-1 flex-row flex-wrap items-center justify-between">
                 <SectionLabel>{`${countOf(listed.length, 'trip')} in ${year}`}</SectionLabel>
