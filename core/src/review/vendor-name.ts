@@ -56,6 +56,7 @@ const CITY =
   /\s((SAN|LOS|LAS|NEW|SANTA|ST|SAINT|FORT|EL|PALO|MOUNTAIN|SALT LAKE|\w+(?= CITY$)) )?\S+$/;
 const LAST_WORDS =
   /([\s,]+(inc|llc|ltd|corp|ach|pay|payment|pmt|ppd|ccd|refund|return|credit|recurring|store|x+)\.?)+$|[\s,.#:/-]+$/i;
+const JOINED_CODE = /(?<=[a-z]{3})(#|[-_/]?(?=\d{4}))/i;
 const CHECK = /^(?:check|chk)\W*(?:no\W*)?(\d+)/i;
 const KEPT_IN_CAPITALS = /^([^aeiouy]+|.{1,2}|irs|usps|ups|aws|atm|usa|at&t)$/i;
 
@@ -76,7 +77,7 @@ function untilFirstCode(text: string): string {
 function inTitleCase(name: string): string {
   if (/[a-z]/.test(name)) return name;
   return name.replace(/[^\s/-]+/g, (word) =>
-    KEPT_IN_CAPITALS.test(word) && !/^(of|to|co|on|in|at|my)$/i.test(word)
+    KEPT_IN_CAPITALS.test(word) && !/^(of|to|co|on|in|at|by|my)$/i.test(word)
       ? word
       : word.charAt(0) + word.slice(1).toLowerCase(),
   );
@@ -96,6 +97,7 @@ export function vendorName(description: string): string {
     .join('')
     .replace(/\bwww\.|\.(com|net|org|io|co|us)\b\S*?(?=[\s*]|$)/gi, '')
     .replace(/\s*\*+\s*/g, ' ')
+    .replace(JOINED_CODE, ' #')
     .trim();
   const uncoded = untilFirstCode(text);
   const name = STATE.test(uncoded) ? uncoded.replace(STATE, '').replace(CITY, '') : uncoded;
