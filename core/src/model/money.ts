@@ -57,6 +57,9 @@ export function formatMoney(cents: number): string {
   return `${cents < 0 ? '-' : ''}$${grouped}`;
 }
 
+/** "+$1,250.00" for money that came in, and "-$45.10" for money that went out. */
+export const formatMovement = (cents: number) => `${cents > 0 ? '+' : ''}${formatMoney(cents)}`;
+
 /** "$1,250": to the nearest dollar, where cents would be noise. */
 export function formatDollars(cents: number): string {
   return formatMoney(scaleCents(cents, 1, 100) * 100).slice(0, -3);

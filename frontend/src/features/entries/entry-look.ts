@@ -3,7 +3,7 @@ import { isMoneyIn, payeeNamer, shownParts } from '@bookkeeping/core/books';
 import {
   byId,
   formatDay,
-  formatMoney,
+  formatMovement,
   sumOf,
   type Books,
   type Entry,
@@ -41,7 +41,7 @@ export function entryLooks(books: Books<'categories' | 'clients'>, categoryId?: 
     const category = filed.map((known) => known?.name ?? 'Uncategorized').join(', ');
     const isCounted = filed.some((known) => known?.business !== false);
     const cents = sumOf(parts, (part) => part.amount_cents);
-    const amount = `${isMoneyIn(entry) ? '+' : '-'}${formatMoney(cents)}`;
+    const amount = formatMovement(isMoneyIn(entry) ? cents : -cents);
     const title = payeeOf(entry) || entry.note || (entry.type === 'income' ? 'Income' : 'Expense');
 
     const marks: EntryLook['marks'] = [];

@@ -1,4 +1,4 @@
-import { countOf, formatDay, formatMoney, type EntryType } from '@bookkeeping/core/model';
+import { countOf, formatDay, formatMovement, type EntryType } from '@bookkeeping/core/model';
 import type { Filing, VendorGroup } from '@bookkeeping/core/review';
 
 export const groupName = ({ vendor }: VendorGroup) => vendor || 'No name';
@@ -13,9 +13,9 @@ export const describeRows = ({ entries }: VendorGroup) =>
 
 /** An amount as a row shows it. Money that came in, a vendor's refund too, has a plus. */
 export function amountProps(type: EntryType, cents: number) {
-  const isMoneyIn = type === 'income' ? cents > 0 : cents < 0;
+  const centsIn = type === 'income' ? cents : -cents;
   return {
-    amount: `${isMoneyIn ? '+' : '−'}${formatMoney(Math.abs(cents))}`,
-    amountColor: isMoneyIn ? ('positive' as const) : undefined,
+    amount: formatMovement(centsIn),
+    amountColor: centsIn > 0 ? ('positive' as const) : undefined,
   };
 }
