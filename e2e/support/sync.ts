@@ -10,6 +10,8 @@ export const vendorsOf = async (owner) =>
   (await owner.stored('entries')).map(({ vendor }) => vendor).sort();
 
 export async function fillExpense(page: Page, vendor: string) {
+  // A tab in the background draws once a second, and every click waits for two frames.
+  await page.bringToFront();
   await page.goto('/entries/new?type=expense');
   await field(page, 'Amount').fill('42.50');
   await field(page, 'Vendor').fill(vendor);
