@@ -2,10 +2,11 @@ import { expect, test } from 'vitest';
 
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
-import { recategorize } from './recategorize';
+import { movingParts, recategorize } from './recategorize';
 
-const { clientWork, meals, office, travel } = CATEGORY_IDS;
-const to = makeBooks().categories.find(({ id }) => id === travel);
+const { clientWork, meals, office, personalExpense, travel } = CATEGORY_IDS;
+const books = makeBooks();
+const to = books.categories.find(({ id }) => id === travel);
 
 const splitWithShares = (first, second) =>
   makeRow('entries', {
@@ -24,7 +25,11 @@ test('entries of the same kind are filed and reviewed, at their own share', () =
 });
 
 test('a split becomes whole, unless its parts have different shares', () => {
-  const [even, uneven] = recategorize([splitWithShares(50, 50), splitWithShares(100, 0)], to);
+  const [even, uneven] = recategorize(
+    [splitWithShares(50, 50), splitWithShares(100, 0)],
+    to,
+    movingParts(books),
+  );
   expect(even).toMatchObject({ category_id: travel, business_pct: 50, splits: null });
   expect(uneven.splits).toEqual([
     { category_id: travel, amount_cents: 60, business_pct: 100 },
@@ -33,6 +38,16 @@ test('a split becomes whole, unless its parts have different shares', () => {
 });
 
 test('from one category, the other parts of a split stay', () => {
-  const [moved] = recategorize([splitWithShares(100, 100)], to, meals);
+  const [moved] = recategorize([splitWithShares(100, 100)], to, movingParts(books, meals));
   expect(moved.splits.map((part) => part.category_id)).toEqual([office, travel]);
+});
+
+test('a personal part stays personal, though a whole personal entry moves', () => {
+  const whole = makeRow('entries', { category_id: personalExpense });
+  const split = splitWithShares(100, 100);
+  split.splits[1].category_id = personalExpense;
+  expect(recategorize([whole, split], to, movingParts(books))).toMatchObject([
+    { category_id: travel },
+    { splits: [{ category_id: travel }, { category_id: personalExpense }] },
+  ]);
 });

@@ -2,7 +2,7 @@ import { useFeedback } from '@/components/ui';
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { recategorize, revertEntries } from '@bookkeeping/core/books';
+import { movingParts, recategorize, revertEntries } from '@bookkeeping/core/books';
 import { countEntries, type Category, type Entry } from '@bookkeeping/core/model';
 
 interface RecategorizePickerProps {
@@ -21,7 +21,8 @@ export function RecategorizePicker({ entries, from, onMoved, onClose }: Recatego
 
   const move = async (category: Category) => {
     const before = entries.filter((entry) => entry.type === category.kind);
-    if (!(await save({ entries: recategorize(before, category, from) }))) return;
+    const parts = movingParts({ categories: store.rows('categories') }, from);
+    if (!(await save({ entries: recategorize(before, category, parts) }))) return;
 
     const left = entries.length - before.length;
     const undo = () =>
