@@ -23,6 +23,7 @@ test('free invoices are counted by the owner’s calendar month', () => {
   const allowance = invoiceAllowance(profile, [
     makeRow('invoices', { created_at: lateOnApril30 }),
     makeRow('invoices', { created_at: lateOnApril30, deleted_at: lateOnApril30 }),
+    makeRow('invoices', { created_at: lateOnApril30, imported: true }),
   ]);
   expect(allowance.left('2026-04-10T12:00:00Z')).toBe(2);
   expect(allowance.left('2026-05-01T12:00:00Z')).toBe(3);

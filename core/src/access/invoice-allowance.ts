@@ -5,7 +5,7 @@ export const FREE_INVOICES_A_MONTH = 3;
 
 export const INVOICE_LIMIT_REASON = `The free plan allows ${FREE_INVOICES_A_MONTH} invoices a month. Get Pro, or wait for next month.`;
 
-/** Counts invoices by the owner's calendar month in which they were made. */
+/** Counts invoices by the owner's calendar month in which they were made, imported ones aside. */
 export function invoiceAllowance(profile: Profile, invoices: readonly Invoice[]) {
   const dayAt = calendarOf(profile.time_zone);
   const monthAt = (instant: string) => dayAt(Date.parse(instant)).slice(0, 7);
@@ -20,6 +20,8 @@ export function invoiceAllowance(profile: Profile, invoices: readonly Invoice[])
         : Math.max(FREE_INVOICES_A_MONTH - madeAt(instant), 0),
     use: (instant: string) => void made.set(monthAt(instant), madeAt(instant) + 1),
   };
-  for (const invoice of live(invoices)) allowance.use(invoice.created_at ?? invoice.updated_at);
+  for (const { imported, created_at, updated_at } of live(invoices)) {
+    if (!imported) allowance.use(created_at ?? updated_at);
+  }
   return allowance;
 }

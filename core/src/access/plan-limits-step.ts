@@ -4,6 +4,7 @@ import { hasProFeatures } from './access';
 import { INVOICE_LIMIT_REASON, invoiceAllowance } from './invoice-allowance';
 
 const TRIP_REASON = 'Logging trips needs Pro now that your trial has ended.';
+const IMPORT_REASON = 'Importing invoices needs Pro now that your trial has ended.';
 
 /**
  * A new row is allowed if the plan permitted it when it was saved, or permits it now. So work done
@@ -14,15 +15,20 @@ export const planLimitsStep: PushStep = {
     if (trips.length + invoices.length === 0) return [];
     const profile = await ledger.find('profiles', ledger.userId);
     if (!profile || hasProFeatures(profile, ledger.now)) return [];
-    return [...refusedTrips(trips, profile), ...(await refusedInvoices(invoices, profile, ledger))];
+
+    const needPro = (table: Refusal['table'], rows: readonly (Trip | Invoice)[], reason: string) =>
+      live(rows)
+        .filter(({ updated_at }) => !hasProFeatures(profile, updated_at))
+        .map(({ id }) => ({ table, id, reason }));
+    const imported = invoices.filter((invoice) => invoice.imported);
+    const made = invoices.filter((invoice) => !invoice.imported);
+    return [
+      ...needPro('trips', trips, TRIP_REASON),
+      ...needPro('invoices', imported, IMPORT_REASON),
+      ...(await refusedInvoices(made, profile, ledger)),
+    ];
   },
 };
-
-function refusedTrips(trips: readonly Trip[], profile: Profile): Refusal[] {
-  return live(trips)
-    .filter((trip) => !hasProFeatures(profile, trip.updated_at))
-    .map(({ id }) => ({ table: 'trips', id, reason: TRIP_REASON }));
-}
 
 async function refusedInvoices(
   invoices: readonly Invoice[],
