@@ -66,7 +66,7 @@ function statementTables(statement: Statement) {
   return [...tables.slice(0, -1), keptTogether(tables.at(-1))];
 }
 
-const mileageCells = ({ trips, miles, deduction_cents }: MileageReport): CsvCell[][] => [
+const mileageCells = ({ trips, miles, deduction_cents, notes }: MileageReport): CsvCell[][] => [
   ['Date', 'From', 'To', 'Purpose', 'Vehicle', 'Miles', 'Cents per mile', 'Deduction', 'Note'],
   ...trips.map((trip) => [
     ...[trip.date, trip.from_label, trip.to_label, trip.purpose, trip.vehicle, trip.miles],
@@ -76,7 +76,7 @@ const mileageCells = ({ trips, miles, deduction_cents }: MileageReport): CsvCell
       trip.rate_pending ? 'Rate pending' : null,
     ],
   ]),
-  ['Total', null, null, null, null, miles, null, plainAmount(deduction_cents), null],
+  ['Total', null, null, null, null, miles, null, plainAmount(deduction_cents), notes.join(' ')],
 ];
 
 const mileageTable = ({ trips, miles, deduction_cents }: MileageReport) =>

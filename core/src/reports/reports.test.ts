@@ -69,3 +69,9 @@ test('what the user typed stays text in the mileage log', () => {
   expect(reportCsv(report)).toContain(`2025-04-01,,,"'=SUM(<b>)",,12.5,70,8.75`);
   expect(reportPage(report)).not.toContain('SUM(<b>)');
 });
+
+test("the mileage log's spreadsheet says when its trips are not deducted", () => {
+  const tax_years = [makeRow('tax_years', { year: 2026, car_method: 'actual' })];
+  const report = mileageReport(inputOf({ trips: [makeRow('trips')], tax_years }));
+  expect(reportCsv(report)).toMatch(/^Total,.*deducts actual car costs/m);
+});
