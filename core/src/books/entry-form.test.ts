@@ -125,6 +125,14 @@ describe('the client', () => {
     expect(clients).toEqual([{ id: entries[0].client_id, name: 'Birch' }]);
   });
 
+  test('comes back from the archive when named again', () => {
+    const clients = [{ ...acme, deleted_at: acme.updated_at }];
+    expect(save(typed({ ...income, client: acme.name }), makeBooks({ clients }))).toMatchObject({
+      entries: [{ client_id: acme.id }],
+      clients: [acme],
+    });
+  });
+
   test('stays the same one when another has its name', () => {
     const twin = makeRow('clients', { name: acme.name });
     const { entries } = edit({ ...income, client_id: twin.id }, {}, { clients: [acme, twin] });

@@ -1,4 +1,12 @@
-import { foldText, isLive, live, type Books, type Entry, type EntryType } from '../model';
+import {
+  foldText,
+  isLive,
+  live,
+  type Books,
+  type Client,
+  type Entry,
+  type EntryType,
+} from '../model';
 import { isUncategorized } from './categories';
 
 /** A vendor or a client, with what the books remember of them. */
@@ -14,6 +22,10 @@ export interface Payee {
 const MAX_SUGGESTIONS = 5;
 
 export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
+
+/** By `nameKey`. An archived client keeps their name, so that their income is not split in two. */
+export const clientsByName = (clients: readonly Client[]) =>
+  new Map([...clients, ...live(clients)].map((client) => [nameKey(client.name), client]));
 
 const isLater = (entry: Entry, other?: Entry) =>
   !other ||

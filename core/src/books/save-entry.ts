@@ -1,9 +1,17 @@
 import { NIL } from 'uuid';
 
-import { entrySchema, live, type Books, type Changes, type Draft, type Entry } from '../model';
+import {
+  entrySchema,
+  isLive,
+  live,
+  type Books,
+  type Changes,
+  type Draft,
+  type Entry,
+} from '../model';
 import { isUncategorized } from './categories';
 import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
-import { nameKey } from './payees';
+import { clientsByName, nameKey } from './payees';
 import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {
@@ -14,22 +22,22 @@ interface SaveContext {
   newId: () => string;
 }
 
-/** The client that a typed name means, with its row when the name is new. */
+/** The client that a typed name means, with its row when it is new or comes back. */
 function resolveClient(
   { type, client: name }: CheckedEntryForm,
   { books, opened, newId }: SaveContext,
-): { id: string | null; created?: Draft<'clients'> } {
+): { id: string | null; added?: Draft<'clients'> } {
   const openedId = opened?.type === type ? opened.client_id : null;
   const current = books.clients.find(({ id }) => id === openedId);
   // The form showed no client for an expense, or for one that has not synced yet.
   if (type === 'expense' || (!name && !current)) return { id: openedId };
   if (!name) return { id: null };
 
-  const candidates = [...(current ? [current] : []), ...live(books.clients)];
-  const known = candidates.find((client) => nameKey(client.name) === nameKey(name));
-  if (known) return { id: known.id };
-  const created = { id: newId(), name };
-  return { id: created.id, created };
+  if (current && nameKey(current.name) === nameKey(name)) return { id: current.id };
+  const known = clientsByName(books.clients).get(nameKey(name));
+  if (known && isLive(known)) return { id: known.id };
+  const added = known ? { ...known, deleted_at: null } : { id: newId(), name };
+  return { id: added.id, added };
 }
 
 /** The receipt that the entry let go of, deleted, unless another entry has it too. */
@@ -71,7 +79,7 @@ export function entryChanges(form: CheckedEntryForm, context: SaveContext): Chan
   };
   return {
     entries: [entry],
-    clients: client.created ? [client.created] : [],
+    clients: client.added ? [client.added] : [],
     receipts: [...(new_receipt ? [new_receipt] : []), ...droppedReceipts(receipt_id, context)],
   };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { nameKey, totalsBy } from '../books';
+import { clientsByName, nameKey, totalsBy } from '../books';
 import {
   clientSchema,
   field,
@@ -12,6 +12,7 @@ import {
   type Books,
   type Client,
   type Day,
+  type Draft,
 } from '../model';
 
 export interface ClientYear {
@@ -58,4 +59,15 @@ export function clientFormSchema(others: readonly Client[]) {
     form_expected: z.boolean(),
     paid_via: clientSchema.shape.paid_via.unwrap(),
   });
+}
+
+/** A new client, or the archived one of that name, brought back. */
+export function addedClient(
+  clients: readonly Client[],
+  values: z.output<ReturnType<typeof clientFormSchema>>,
+  id: string,
+): Draft<'clients'> {
+  const archived = clientsByName(clients).get(nameKey(values.name));
+  if (!archived) return { ...values, id };
+  return { ...archived, ...values, email: values.email ?? archived.email, deleted_at: null };
 }

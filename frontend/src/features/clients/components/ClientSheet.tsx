@@ -7,12 +7,12 @@ import {
   useCloseGuard,
   useSchemaForm,
 } from '@/components/form';
-import { Button, optionsOf, Sheet } from '@/components/ui';
-import { useRows } from '@/hooks/use-books';
+import { Button, optionsOf, Sheet, Text } from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { newId } from '@/services/ids';
-import { clientFormSchema } from '@bookkeeping/core/invoices';
-import { isLive, type Client } from '@bookkeeping/core/model';
+import { addedClient, clientFormSchema } from '@bookkeeping/core/invoices';
+import { isLive, live, type Client } from '@bookkeeping/core/model';
 
 const WAYS_TO_PAY = optionsOf({ direct: 'Directly', card_platform: 'By card or platform' });
 
@@ -25,7 +25,7 @@ interface ClientSheetProps {
 
 export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
   const [id] = useState(() => client?.id ?? newId());
-  const clients = useRows('clients');
+  const { clients, invoices } = useBooks('clients', 'invoices');
   const save = useSave();
   const remove = useDelete('clients');
   const schema = useMemo(
@@ -38,11 +38,14 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
     form_expected: client?.form_expected ?? true,
     paid_via: client?.paid_via ?? 'direct',
   });
+  const repeating = live(invoices).find(({ client_id, next_run }) => client_id === id && next_run);
 
   const submit = handleSubmit(async (values) => {
-    const clients = [{ ...client, ...values, id, deleted_at: null }];
-    if (!(await save({ clients }, 'Client saved'))) return;
-    onSaved?.(id);
+    const saved = client
+      ? { ...client, ...values, deleted_at: null }
+      : addedClient(clients, values, id);
+    if (!(await save({ clients: [saved] }, 'Client saved'))) return;
+    onSaved?.(saved.id);
     onClose();
   });
 
@@ -93,7 +96,10 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
         busy={formState.isSubmitting}
         onPress={submit}
       />
-      {client && isLive(client) && (
+      {repeating && (
+        <Text variant="hint">{`To delete this client, first stop invoice ${repeating.number} from repeating.`}</Text>
+      )}
+      {client && isLive(client) && !repeating && (
         <Button label="Delete client" variant="destructive" onPress={() => deleteClient(client)} />
       )}
     </Sheet>
