@@ -184,3 +184,60 @@ test('an import asks about income, feeds the 1099 check, and adds nothing twice'
   await expect(button(page, /Quillmere/)).toContainText('$1,800.00');
   await expect(page.getByTestId('form-check')).toContainText('No client owes you a 1099-NEC');
 });
+
+test('an invoice whose payment is part of a larger deposit adds no income', async ({
+  page,
+  openApp,
+}) => {
+  const rows = { clients: [client], invoices: [overdue] };
+  const owner = await openApp({ rows, path: `/invoices/${overdue.id}` });
+  await button(page, 'Mark paid').click();
+  await field(page, 'Already in my books').click();
+  await button(page, 'Save as paid').click();
+  await expect.poll(() => owner.stored('invoices')).toMatchObject([{ status: 'paid' }]);
+  expect(await owner.stored('entries')).toEqual([]);
+});
+
+test("a new invoice's due date follows its issue date, until it is chosen", async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ path: '/invoices/new' });
+  await field(page, 'Issue date').fill('2026-01-31');
+  await expect(field(page, 'Due date')).toHaveValue('2026-03-02');
+  await field(page, 'Due date').fill('2026-02-14');
+  await field(page, 'Issue date').fill('2026-02-01');
+  await option(page, 'Monthly').click();
+  await expect(text(page, 'The next one is made on Apr 1, 2026.')).toBeVisible();
+  await expect(field(page, 'Due date')).toHaveValue('2026-02-14');
+});
+
+test('a client can be deleted once nothing repeats, and returns under the same name', async ({
+  page,
+  openApp,
+}) => {
+  const monthly = invoice({ number: '7', issue_date: '2026-03-19', recurrence: 'monthly' });
+  const owner = await openApp({
+    rows: { clients: [client], invoices: [monthly] },
+    path: '/clients',
+  });
+  await button(page, /Fern/).click();
+  await expect(text(page, /first stop invoice 7 from repeating/)).toBeVisible();
+
+  await page.goto(`/invoices/${monthly.id}`);
+  await button(page, /Stop repeating/).click();
+  await confirm(page, 'Stop');
+  await openSection(page, 'Clients');
+  await button(page, /Fern/).click();
+  await button(page, 'Delete client').click();
+  await confirm(page, 'Delete');
+  await expect(text(page, 'Archived')).toBeVisible();
+
+  await button(page, 'New client').click();
+  await field(page, 'Name').fill(client.name);
+  await button(page, 'Save client').click();
+  await expect(text(page, client.email)).toBeVisible();
+  await expect
+    .poll(() => owner.stored('clients'))
+    .toMatchObject([{ id: client.id, deleted_at: null }]);
+});

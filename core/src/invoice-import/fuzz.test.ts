@@ -10,7 +10,7 @@ import {
   readInvoices,
 } from '.';
 import { damaged, LONG_RUNS, quotedCell, unlessRefused } from '../imports/testing/damage';
-import { openDevice } from '../testing';
+import { makeBooks, openDevice } from '../testing';
 
 function read(bytes) {
   const table = openInvoiceFile(bytes);
@@ -25,8 +25,8 @@ test.each(['freshbooks', 'invoice_ninja', 'quickbooks', 'stripe_invoices', 'xero
     for (const bytes of fc.sample(damaged(file), 25)) {
       const { books } = await openDevice({});
       const invoices = unlessRefused(() => read(bytes)) ?? [];
-      const plan = planInvoiceImport({ invoices: [], clients: [] }, invoices);
-      await books.save(invoiceImportChanges(plan, true));
+      const plan = planInvoiceImport(makeBooks(), invoices);
+      await books.save(invoiceImportChanges(makeBooks(), plan, true));
       saved += books.rows('invoices').length;
     }
     expect(saved).toBeGreaterThan(0);

@@ -1,18 +1,16 @@
-import { nameKey } from '../books';
-import { DEFAULT_DAYS_TO_PAY } from '../invoices/form';
+import { clientsByName, nameKey } from '../books';
+import { INVOICE_DAYS, nearestFirst, pairUp } from '../imports/plan/pairs';
+import { couldBePaymentBy } from '../invoices/deposits';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../invoices/numbers';
-import { paidFields, paymentEntry } from '../invoices/payment';
 import {
-  addDays,
   byId,
   derivedId,
-  incomeEntryId,
   live,
   yearOf,
   type Books,
-  type Changes,
   type Day,
   type Draft,
+  type Entry,
 } from '../model';
 import type { FileInvoice } from './read';
 
@@ -26,6 +24,8 @@ export interface PlannedInvoice extends FileInvoice {
 export interface InvoiceImportPlan {
   invoices: PlannedInvoice[];
   newClients: Draft<'clients'>[];
+  /** The payments that the books have already, by their invoice's id. */
+  deposits: Map<string, Entry>;
   /** How many of the file's invoices the books have, or had until the user deleted them. */
   alreadyHere: number;
 }
@@ -47,8 +47,22 @@ function withIds(invoices: readonly FileInvoice[]) {
   });
 }
 
+export const dayPaid = ({ paid_on, issue_date }: FileInvoice) => paid_on ?? issue_date;
+
+function findDeposits(entries: readonly Entry[], invoices: readonly PlannedInvoice[]) {
+  const payments = invoices.map((invoice) => ({
+    invoice,
+    date: dayPaid(invoice),
+    amount_cents: invoice.paid_cents,
+  }));
+  const pairs = pairUp(payments, entries, nearestFirst(INVOICE_DAYS), ({ invoice }, entry) =>
+    couldBePaymentBy(invoice.client_id, entry),
+  );
+  return new Map([...pairs].map(([{ invoice }, entry]) => [invoice.id, entry]));
+}
+
 export function planInvoiceImport(
-  books: Books<'invoices' | 'clients'>,
+  books: Books<'invoices' | 'clients' | 'entries'>,
   fileInvoices: readonly FileInvoice[],
 ): InvoiceImportPlan {
   const stored = byId(books.invoices);
@@ -62,7 +76,7 @@ export function planInvoiceImport(
     ({ id, identity }) => !stored.has(id) && !(identity && known.has(identity)),
   );
 
-  const clientIds = new Map(live(books.clients).map(({ id, name }) => [nameKey(name), id]));
+  const clientIds = new Map([...clientsByName(books.clients)].map(([key, { id }]) => [key, id]));
   const newClients: Draft<'clients'>[] = [];
   function clientIdOf({ client: name, email }: FileInvoice): string {
     const key = nameKey(name);
@@ -91,49 +105,6 @@ export function planInvoiceImport(
     client_id: clientIdOf(invoice),
     newNumber: kept[at] || newNumberFor(invoice),
   }));
-  return { invoices, newClients, alreadyHere: fileInvoices.length - fresh.length };
-}
-
-function changesOf(planned: PlannedInvoice, bookIncome: boolean) {
-  const { id, client_id, status, issue_date, lines, total_cents, paid_cents } = planned;
-  const isPaid = status === 'paid';
-  const paidOn = planned.paid_on ?? issue_date;
-  const isBooked = bookIncome && paid_cents > 0;
-  const entryId = isBooked && isPaid ? incomeEntryId(id) : null;
-  const invoice = {
-    id,
-    client_id,
-    status,
-    issue_date,
-    lines,
-    total_cents,
-    number: planned.newNumber,
-    due_date: planned.due_date ?? addDays(issue_date, DEFAULT_DAYS_TO_PAY),
-    tax_pct: 0,
-    imported: true,
-    imported_tax_cents: planned.tax_cents,
-    prepaid_cents: isPaid ? 0 : paid_cents,
-    create_only: true,
-    ...(isPaid && paidFields(paidOn, entryId)),
-  };
-  if (!isBooked) return { invoice, entries: [] };
-
-  // A part payment stays unlinked: an invoice's one linked entry is the one that settles it.
-  const entry = {
-    id: entryId ?? derivedId('invoice part payment', id),
-    invoice_id: isPaid ? id : null,
-    create_only: true,
-    ...paymentEntry(invoice, paid_cents, paidOn),
-  };
-  return { invoice, entries: [entry] };
-}
-
-/** `bookIncome` also records the payments, for a user whose books do not have them yet. */
-export function invoiceImportChanges(plan: InvoiceImportPlan, bookIncome: boolean): Changes {
-  const changes = plan.invoices.map((planned) => changesOf(planned, bookIncome));
-  return {
-    clients: plan.newClients,
-    invoices: changes.map(({ invoice }) => invoice),
-    entries: changes.flatMap(({ entries }) => entries),
-  };
+  const deposits = findDeposits(books.entries, invoices);
+  return { invoices, newClients, deposits, alreadyHere: fileInvoices.length - fresh.length };
 }

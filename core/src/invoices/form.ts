@@ -9,6 +9,7 @@ import {
   invoiceLineSchema,
   invoiceSchema,
   invoiceTotals,
+  isLive,
   MAX_CENTS,
   numberInput,
   optionalInput,
@@ -19,9 +20,11 @@ import {
   type Invoice,
 } from '../model';
 import { NumberBook, nextInvoiceNumber } from './numbers';
-import { firstRunFrom, type Recurrence } from './schedule';
+import { DAYS_IN_HALF_A_PERIOD, firstRunFrom, type Recurrence } from './schedule';
 
-export const DEFAULT_DAYS_TO_PAY = 30;
+const USUAL_DAYS_TO_PAY = 30;
+
+export const usualDueDate = (issued: Day) => addDays(issued, USUAL_DAYS_TO_PAY);
 
 const { shape } = invoiceSchema;
 
@@ -77,7 +80,7 @@ export const newInvoiceText = (invoices: readonly Invoice[], today: Day): Invoic
   client_id: '',
   number: nextInvoiceNumber(invoices),
   issue_date: today,
-  due_date: addDays(today, DEFAULT_DAYS_TO_PAY),
+  due_date: usualDueDate(today),
   lines: [BLANK_LINE],
   tax_pct: '',
   notes: '',
@@ -112,29 +115,38 @@ export function typedTotals(text: Pick<InvoiceFormText, 'lines' | 'tax_pct'>, op
   });
 }
 
-/** A schedule that is new or changed starts from today: it bills nobody for the past. */
+interface Editing {
+  invoices: readonly Invoice[];
+  today: Day;
+  opened?: Invoice;
+}
+
+/** A schedule that is new or changed bills neither the past nor a period that has its repeat. */
 export function plannedRun(
   { recurrence, issue_date }: { recurrence: Recurrence; issue_date: Day },
-  today: Day,
-  opened?: Invoice,
+  { invoices, today, opened }: Editing,
 ): Pick<Invoice, 'next_run' | 'repeats_from'> {
   if (recurrence === 'none') return { next_run: null, repeats_from: null };
   if (opened?.next_run && opened.recurrence === recurrence && opened.issue_date === issue_date) {
     return { next_run: opened.next_run, repeats_from: opened.repeats_from };
   }
-  const from = today > issue_date ? today : addDays(issue_date, 1);
+  const unbilledFrom = invoices
+    .filter((other) => other.parent_id === opened?.id && isLive(other) && other.status !== 'void')
+    .map((repeat) => addDays(repeat.issue_date, DAYS_IN_HALF_A_PERIOD[recurrence]));
+  const from = [today, addDays(issue_date, 1), ...unbilledFrom].reduce((a, b) => (a > b ? a : b));
   return { next_run: firstRunFrom(recurrence, issue_date, from), repeats_from: issue_date };
 }
 
 export function invoiceDraft(
   values: InvoiceFormValues,
-  { id, today, opened }: { id: string; today: Day; opened?: Invoice },
+  editing: Editing & { id: string },
 ): Draft<'invoices'> {
+  const { id, opened } = editing;
   const imported_tax_cents = values.tax_pct > 0 ? 0 : (opened?.imported_tax_cents ?? 0);
   return {
     ...opened,
     ...values,
-    ...plannedRun(values, today, opened),
+    ...plannedRun(values, editing),
     id,
     imported_tax_cents,
     total_cents: invoiceTotals({ ...values, imported_tax_cents }).total_cents,

@@ -1,5 +1,6 @@
 export * from './actions';
 export * from './clients';
+export * from './deposits';
 export * from './document';
 export * from './form';
 export * from './numbers';

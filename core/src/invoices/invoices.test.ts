@@ -5,10 +5,11 @@ import { CATEGORY_IDS, listTrash, totalsOf } from '../books';
 import { invoiceSchema, invoiceTotals } from '../model';
 import { makeBooks, makeRow } from '../testing';
 import { clientYears } from './clients';
+import { linkDeposit, matchingDeposits } from './deposits';
 import { invoicePage } from './document';
 import { invoiceDraft, invoiceFormSchema, newInvoiceText, typedTotals } from './form';
 import { nextInvoiceNumber } from './numbers';
-import { linkDeposit, markPaid, markUnpaid, matchingDeposits, withPaidInvoices } from './payment';
+import { markPaid, markUnpaid, withPaidInvoices } from './payment';
 import { describeStanding, invoicesByTab } from './status';
 
 const NOW = '2026-04-10T15:00:00.000Z';
@@ -155,12 +156,12 @@ describe('payments', () => {
     expect(matchingDeposits({ entries }, invoice)).toEqual([match]);
   });
 
-  test('a linked deposit counts once, without the tax, and undoing keeps it', () => {
+  test('a linked deposit counts once, without the tax, and undoing keeps all of it', () => {
     const linked = linkDeposit(makeBooks(), invoice, deposit());
     expect(linked.invoices).toMatchObject([{ status: 'paid', paid_on: '2026-03-20' }]);
     expect(incomeOf(linked)).toBe(10_000);
     expect(markUnpaid(linked, linked.invoices[0], NOW).entries).toMatchObject([
-      { invoice_id: null, deleted_at: null },
+      { invoice_id: null, deleted_at: null, splits: null },
     ]);
   });
 });
@@ -187,9 +188,17 @@ describe('the form', () => {
 
   test('a schedule starts after the issue date, and never in the past', () => {
     const values = invoiceFormSchema([]).parse({ ...text, recurrence: 'monthly' });
-    const draftOn = (today) => invoiceDraft(values, { id: text.client_id, today });
+    const draftOn = (today) => invoiceDraft(values, { id: text.client_id, invoices: [], today });
     expect(draftOn('2027-01-31')).toMatchObject({ total_cents: 1999, next_run: '2027-02-28' });
     expect(draftOn('2027-04-02')).toMatchObject({ next_run: '2027-04-30' });
+  });
+
+  test('correcting the issue date does not bill a month again', () => {
+    const opened = makeRow('invoices', { recurrence: 'monthly', issue_date: '2027-01-30' });
+    const invoices = [makeRow('invoices', { parent_id: opened.id, issue_date: '2027-03-30' })];
+    const values = invoiceFormSchema([]).parse({ ...text, recurrence: 'monthly' });
+    const draft = invoiceDraft(values, { id: opened.id, opened, invoices, today: '2027-03-30' });
+    expect(draft.next_run).toBe('2027-04-30');
   });
 });
 

@@ -4,7 +4,8 @@ import { listTrash } from '../books';
 import { csv } from '../imports/testing/files';
 import { NOW, openImporter } from '../imports/testing/importer';
 import { makeRow } from '../testing';
-import { linkDeposit, markPaid, markUnpaid } from './payment';
+import { linkDeposit } from './deposits';
+import { markPaid, markUnpaid } from './payment';
 
 test('a deposit that was taken for the wrong invoice stays when that one is paid', async () => {
   const { add, books, entries, save, totals } = await openImporter();

@@ -1,8 +1,8 @@
+import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
-import { CATEGORY_IDS, partsOf, uncategorizedId } from '../books';
+import { CATEGORY_IDS } from '../books';
 import {
-  addDays,
   byId,
   field,
   incomeEntryId,
@@ -19,15 +19,11 @@ import {
 } from '../model';
 import { balanceOf } from './status';
 
-/** What `paymentEntry` needs to know of an invoice. */
-type Payable = Pick<
+/** What a payment's entry needs to know of an invoice. */
+export type Payable = Pick<
   Invoice,
   'client_id' | 'number' | 'lines' | 'tax_pct' | 'imported_tax_cents' | 'total_cents'
 >;
-
-// Clients sometimes pay before the invoice is written.
-const EARLY_PAYMENT_DAYS = 30;
-const MAX_DEPOSITS_OFFERED = 5;
 
 export const isIncomeOf = (entry: Entry, invoiceId: string) =>
   entry.invoice_id === invoiceId && entry.type === 'income' && !entry.refund && isLive(entry);
@@ -37,7 +33,7 @@ export const isMadeByMarkPaid = (entry: Entry, invoiceId: string) =>
   !entry.import_key && incomeEntryIds(invoiceId).includes(entry.id);
 
 /** Sales tax is collected for the state, so its share of a payment is not income. */
-function salesTaxSplits(invoice: Payable, amount_cents: number, category_id: string) {
+export function salesTaxSplits(invoice: Payable, amount_cents: number, category_id: string) {
   const { tax_cents } = invoiceTotals(invoice);
   const tax = tax_cents && scaleCents(tax_cents, amount_cents, invoice.total_cents);
   if (tax <= 0 || tax >= amount_cents) return null;
@@ -69,7 +65,7 @@ export const paidFields = (day: Day, income_entry_id: string | null) => ({
 });
 
 /** `sent_at` is what tells, when a payment is undone, that the invoice was no draft. */
-const asPaid = (invoice: Invoice, day: Day, entryId: string | null): Invoice => ({
+export const asPaid = (invoice: Invoice, day: Day, entryId: string | null): Invoice => ({
   ...invoice,
   ...paidFields(day, entryId),
   sent_at: invoice.sent_at ?? (invoice.status === 'sent' ? noonOf(invoice.issue_date) : null),
@@ -103,57 +99,18 @@ export function markPaid(books: Books<'entries'>, invoice: Invoice, day: Day): C
   return { invoices: [asPaid(invoice, day, id)], entries: [entry] };
 }
 
-/** Income in the books that could be this invoice's payment, the most recent first. */
-export function matchingDeposits(books: Books<'entries'>, invoice: Invoice): Entry[] {
-  const balance = balanceOf(invoice);
-  const earliest = addDays(invoice.issue_date, -EARLY_PAYMENT_DAYS);
-  return books.entries
-    .filter(
-      (entry) =>
-        entry.amount_cents === balance &&
-        entry.type === 'income' &&
-        entry.date >= earliest &&
-        isLive(entry) &&
-        !entry.refund &&
-        !entry.invoice_id &&
-        (entry.client_id ?? invoice.client_id) === invoice.client_id,
-    )
-    .sort((a, b) => b.date.localeCompare(a.date))
-    .slice(0, MAX_DEPOSITS_OFFERED);
-}
-
-/** Marks an invoice paid by a deposit that is already in the books, so that it counts once. */
-export function linkDeposit(books: Books<'categories'>, invoice: Invoice, deposit: Entry): Changes {
-  const isFiled =
-    byId(books.categories).get(deposit.category_id)?.business &&
-    deposit.category_id !== uncategorizedId('income');
-  const category_id = isFiled ? deposit.category_id : CATEGORY_IDS.clientWork;
-  const splits =
-    partsOf(deposit).length > 1
-      ? deposit.splits
-      : salesTaxSplits(invoice, deposit.amount_cents, category_id);
-
-  return {
-    invoices: [asPaid(invoice, deposit.date, deposit.id)],
-    entries: [
-      {
-        ...deposit,
-        category_id,
-        splits,
-        client_id: invoice.client_id,
-        invoice_id: invoice.id,
-        reviewed: true,
-      },
-    ],
-  };
-}
-
-/** Deletes an entry that Mark paid made, and only unlinks a deposit. */
-export const releaseEntry = (entry: Entry, invoiceId: string, now: string): Entry => ({
-  ...entry,
-  invoice_id: null,
-  deleted_at: isMadeByMarkPaid(entry, invoiceId) ? now : entry.deleted_at,
+/** For a payment that the books hold in another shape: with other invoices', or less a fee. */
+export const markPaidWithoutEntry = (invoice: Invoice, day: Day): Changes => ({
+  invoices: [asPaid(invoice, day, null)],
 });
+
+/** Deletes an entry that Mark paid made. A deposit is unlinked, and holds no sales tax any more. */
+export function releaseEntry(entry: Entry, invoice: Invoice, now: string): Entry {
+  const released = { ...entry, invoice_id: null };
+  if (isMadeByMarkPaid(entry, invoice.id)) return { ...released, deleted_at: now };
+  const taxSplits = salesTaxSplits(invoice, entry.amount_cents, entry.category_id);
+  return dequal(entry.splits, taxSplits) ? { ...released, splits: null } : released;
+}
 
 const asUnpaid = (invoice: Invoice, income_entry_id: string | null): Invoice => ({
   ...invoice,
@@ -167,7 +124,7 @@ export const markUnpaid = (books: Books<'entries'>, invoice: Invoice, now: strin
   invoices: [asUnpaid(invoice, null)],
   entries: books.entries
     .filter((entry) => isIncomeOf(entry, invoice.id))
-    .map((entry) => releaseEntry(entry, invoice.id, now)),
+    .map((entry) => releaseEntry(entry, invoice, now)),
 });
 
 /**

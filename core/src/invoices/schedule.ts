@@ -29,6 +29,7 @@ export interface Schedule {
 
 const DAYS_PER_WEEK = 7;
 const MONTHS_PER_RUN = { monthly: 1, quarterly: 3 };
+export const DAYS_IN_HALF_A_PERIOD = { weekly: 4, monthly: 15, quarterly: 45 };
 
 /** The first run that falls on or after `day`. */
 export function firstRunFrom(period: Period, start: Day, day: Day): Day {

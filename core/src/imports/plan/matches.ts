@@ -1,10 +1,7 @@
 import { isTransfer, signedCents, type Movement } from './movements';
-import { nearestFirst, pairUp, POSTING_DAYS } from './pairs';
+import { INVOICE_DAYS, nearestFirst, pairUp, POSTING_DAYS } from './pairs';
 import { asFiled } from './payouts';
 import { isLive, type Entry } from '../../model';
-
-// An invoice is often marked paid well before or after its check clears.
-const INVOICE_DAYS = 14;
 
 /** A statement's row that seems to be an entry which the user typed, or an invoice's payment. */
 export interface Match {

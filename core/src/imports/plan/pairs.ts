@@ -3,6 +3,9 @@ import { daysBetween, groupBy, type Day } from '../../model';
 /** How long a payment can take to show on a statement. */
 export const POSTING_DAYS = 5;
 
+/** An invoice is often marked paid well before or after its check clears. */
+export const INVOICE_DAYS = 14;
+
 export interface DatedAmount {
   date: Day;
   amount_cents: number;

@@ -1,6 +1,6 @@
 import { incomeEntryIds, type Entry, type Invoice } from '../../model';
 import type { Ledger } from '../../sync';
-import { isIncomeOf, isMadeByMarkPaid, releaseEntry } from '../payment';
+import { isIncomeOf, isMadeByMarkPaid, releaseEntry, salesTaxSplits } from '../payment';
 
 /** A deposit is money that the bank saw, so it outranks the entry that Mark paid made. */
 function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undefined {
@@ -12,11 +12,13 @@ function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undef
  * Brings back an entry that was released for an un-paying that did not stand. One that the user
  * deleted by itself is still linked, and stays deleted.
  */
-async function relinkEntry(ledger: Ledger, { id, income_entry_id }: Invoice): Promise<void> {
+async function relinkEntry(ledger: Ledger, invoice: Invoice): Promise<void> {
+  const { id, income_entry_id } = invoice;
   const entry = income_entry_id && (await ledger.find('entries', income_entry_id));
   if (!entry || entry.invoice_id) return;
   const deleted_at = incomeEntryIds(id).includes(entry.id) ? null : entry.deleted_at;
-  await ledger.derive('entries', { ...entry, invoice_id: id, deleted_at });
+  const splits = entry.splits ?? salesTaxSplits(invoice, entry.amount_cents, entry.category_id);
+  await ledger.derive('entries', { ...entry, invoice_id: id, deleted_at, splits });
 }
 
 function touchedInvoiceIds(ledger: Ledger): string[] {
@@ -43,7 +45,7 @@ export async function settlePayments(ledger: Ledger): Promise<void> {
     const isPaid = invoice.status === 'paid';
     const kept = isPaid ? entryToKeep(invoice, entries) : undefined;
     for (const entry of entries.filter((other) => other !== kept)) {
-      await ledger.derive('entries', releaseEntry(entry, invoice.id, ledger.now));
+      await ledger.derive('entries', releaseEntry(entry, invoice, ledger.now));
     }
     if (isPaid && !kept) await relinkEntry(ledger, invoice);
   }

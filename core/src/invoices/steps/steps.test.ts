@@ -6,7 +6,8 @@ import { CATEGORY_IDS } from '../../books';
 import { byId, incomeEntryId, live } from '../../model';
 import { StandInServer } from '../../sync';
 import { makeBooks, makeRow } from '../../testing';
-import { linkDeposit, markPaid, markUnpaid } from '../payment';
+import { linkDeposit } from '../deposits';
+import { markPaid, markUnpaid } from '../payment';
 
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const minute = (count) => new Date(NOW - 86_400_000 + count * 60_000).toISOString();

@@ -26,10 +26,15 @@ const INCOME_CHOICES = [
   { value: false, label: 'Don’t add' },
 ];
 
+const describeFound = (count: number) =>
+  count === 0
+    ? 'None of it was found in your books.'
+    : `${countOf(count, 'payment was', 'payments were')} found in your books, and will count once.`;
+
 /** A whole screen: the columns of an opened file, what they give, and the button that imports it. */
 export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   const table = file.content;
-  const books = useBooks('invoices', 'clients');
+  const books = useBooks('invoices', 'clients', 'entries', 'categories');
   const { time_zone } = useProfile();
   const save = useSave();
   const [mapping, setMapping] = useState(() => guessMapping(table));
@@ -45,7 +50,7 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
 
   async function importAll() {
     setSaving(true);
-    const changes = invoiceImportChanges(plan, bookIncome ?? false);
+    const changes = invoiceImportChanges(books, plan, bookIncome ?? false);
     if (await save(changes, `Imported ${invoices}`)) goBack('/invoices');
     else setSaving(false);
   }
@@ -69,7 +74,7 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
         <Card>
           <Field
             label={`${formatMoney(paidCents)} of these invoices is paid. Add it to your income?`}
-            hint="Don’t add it if your books have these payments, or you will import them from a bank statement: they would count twice. A payment with no date gets its invoice’s."
+            hint={`${describeFound(plan.deposits.size)} Don’t add it if your books have payments under other dates or amounts: they would count twice. A payment with no date gets its invoice’s.`}
           >
             <Segmented
               label="Paid invoices"

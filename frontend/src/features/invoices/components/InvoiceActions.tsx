@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { ListRow, RowGroup, useFeedback } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useBooks, useRow } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
 import { nowInstant } from '@/services/clock';
@@ -16,7 +16,7 @@ import {
   stopRepeating,
   voidInvoice,
 } from '@bookkeeping/core/invoices';
-import { formatDay, type Invoice } from '@bookkeeping/core/model';
+import { formatDay, formatMoney, isLive, type Invoice } from '@bookkeeping/core/model';
 
 /** The less common things to do with an invoice. */
 export function InvoiceActions({ invoice }: { invoice: Invoice }) {
@@ -27,12 +27,13 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   const { confirm, toastError } = useFeedback();
   const { id, status, next_run, pdf_key } = invoice;
   const entry = books.entries.find((income) => isIncomeOf(income, id));
+  const original = useRow('invoices', invoice.parent_id);
 
   async function undoPayment() {
     const effect =
       entry && isMadeByMarkPaid(entry, id)
         ? 'Its income entry is deleted.'
-        : 'Your entries stay as they are.';
+        : 'No entry is deleted.';
     const question = { title: 'Mark this invoice unpaid?', message: effect };
     if (await confirm({ ...question, confirmLabel: 'Mark unpaid' })) {
       await save(markUnpaid(books, invoice, nowInstant()), 'Marked as unpaid');
@@ -66,6 +67,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
           tone="positive"
           title="Income entry"
           subtitle={formatDay(entry.date)}
+          amount={formatMoney(entry.amount_cents)}
           onPress={() => router.push(`/entries/${entry.id}`)}
         />
       )}
@@ -74,6 +76,14 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
           icon="archive-outline"
           title="PDF as it was sent"
           onPress={() => shareSentCopy(pdf_key)}
+        />
+      )}
+      {original?.next_run && isLive(original) && (
+        <ListRow
+          icon="repeat"
+          title={`A repeat of ${original.number}`}
+          subtitle="Open it to stop repeating"
+          onPress={() => router.push(`/invoices/${original.id}`)}
         />
       )}
       {next_run && (

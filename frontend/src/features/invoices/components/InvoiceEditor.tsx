@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { DateField, FieldRow, TextField, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { Button, Card, Notice, Screen, useFeedback } from '@/components/ui';
@@ -12,8 +12,9 @@ import {
   invoiceFormSchema,
   invoiceText,
   newInvoiceText,
+  usualDueDate,
 } from '@bookkeeping/core/invoices';
-import type { Invoice } from '@bookkeeping/core/model';
+import { field, type Invoice } from '@bookkeeping/core/model';
 
 import { ClientField } from './ClientField';
 import { LinesCard } from './LinesCard';
@@ -34,14 +35,30 @@ export function InvoiceEditor({ invoice }: { invoice?: Invoice }) {
     () => invoiceFormSchema(invoices.filter((other) => other.id !== id)),
     [invoices, id],
   );
-  const { control, handleSubmit, formState } = useSchemaForm(schema, text);
+  const { control, handleSubmit, formState, resetField, subscribe } = useSchemaForm(schema, text);
   const leave = useLeaveGuard(formState.isDirty);
   const address = `/invoices/${id}` as const;
 
+  // A new invoice's due date follows its issue date, until it is chosen.
+  useEffect(
+    () =>
+      subscribe({
+        name: 'issue_date',
+        formState: { values: true, dirtyFields: true },
+        callback: ({ values, dirtyFields }) => {
+          if (opened || dirtyFields?.due_date || !field.day.safeParse(values.issue_date).success)
+            return;
+          const defaultValue = usualDueDate(values.issue_date);
+          if (defaultValue !== values.due_date) resetField('due_date', { defaultValue });
+        },
+      }),
+    [opened, resetField, subscribe],
+  );
+
   const submit = handleSubmit(
     async (values) => {
-      const invoices = [invoiceDraft(values, { id, today, opened })];
-      if (!(await save({ invoices }, 'Invoice saved'))) return;
+      const draft = invoiceDraft(values, { id, invoices, today, opened });
+      if (!(await save({ invoices: [draft] }, 'Invoice saved'))) return;
       leave(opened ? address : () => router.replace(address));
     },
     () => toastError('Check the marked fields.'),

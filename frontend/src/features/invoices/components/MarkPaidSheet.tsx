@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { DateField, useSchemaForm } from '@/components/form';
-import { Button, ListRow, RowGroup, SectionLabel, Sheet, Text } from '@/components/ui';
+import { Button, ListRow, RowGroup, SectionLabel, Sheet, Text, Toggle } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -9,6 +9,7 @@ import {
   balanceOf,
   linkDeposit,
   markPaid,
+  markPaidWithoutEntry,
   matchingDeposits,
   paymentFormSchema,
 } from '@bookkeeping/core/invoices';
@@ -20,6 +21,16 @@ import {
   type Invoice,
 } from '@bookkeeping/core/model';
 
+function describeEffect(invoice: Invoice, isBooked: boolean): string {
+  const [effect, taxNote] = isBooked
+    ? ['Adds nothing to your entries.', 'Split its sales tax out of the entry that you have.']
+    : [
+        `Adds ${formatMoney(balanceOf(invoice))} to your entries on this day.`,
+        'Its sales tax is not counted as income.',
+      ];
+  return invoiceTotals(invoice).tax_cents > 0 ? `${effect} ${taxNote}` : effect;
+}
+
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const books = useBooks('entries', 'categories');
   const today = useToday();
@@ -28,8 +39,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
   const { control, handleSubmit, formState } = useSchemaForm(paymentFormSchema(today), {
     day: today,
   });
-  const taxNote =
-    invoiceTotals(invoice).tax_cents > 0 ? ' Its sales tax is not counted as income.' : '';
+  const [isBooked, setIsBooked] = useState(false);
 
   async function record(changes: Changes) {
     if (await save(changes, 'Marked as paid')) onClose();
@@ -60,13 +70,21 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
         control={control}
         name="day"
         label="Date paid"
-        hint={`Adds ${formatMoney(balanceOf(invoice))} to your entries on this day.${taxNote}`}
+        hint={describeEffect(invoice, isBooked)}
+      />
+      <Toggle
+        label="Already in my books"
+        hint="As part of a larger deposit, or less a fee."
+        value={isBooked}
+        onChange={setIsBooked}
       />
       <Button
-        label="Add to income"
+        label={isBooked ? 'Save as paid' : 'Add to income'}
         variant={deposits.length > 0 ? 'secondary' : 'primary'}
         busy={formState.isSubmitting}
-        onPress={handleSubmit(({ day }) => record(markPaid(books, invoice, day)))}
+        onPress={handleSubmit(({ day }) =>
+          record(isBooked ? markPaidWithoutEntry(invoice, day) : markPaid(books, invoice, day)),
+        )}
       />
     </Sheet>
   );

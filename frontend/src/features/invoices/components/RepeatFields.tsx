@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { SegmentedField, ToggleField } from '@/components/form';
 import { optionsOf } from '@/components/ui';
+import { useRows } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import { plannedRun, RECURRENCE_LABELS } from '@bookkeeping/core/invoices';
 import { field, formatDay } from '@bookkeeping/core/model';
@@ -16,11 +17,12 @@ export function RepeatFields({ control, opened }: EditorPartProps) {
     control,
     name: ['recurrence', 'issue_date', 'client_id'],
   });
+  const invoices = useRows('invoices');
   const today = useToday();
   const outcome = useAutoSendOutcome(clientId);
   const nextRun =
     field.day.safeParse(issue_date).success &&
-    plannedRun({ recurrence, issue_date }, today, opened).next_run;
+    plannedRun({ recurrence, issue_date }, { invoices, today, opened }).next_run;
 
   return (
     <>

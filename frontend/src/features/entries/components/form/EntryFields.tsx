@@ -44,14 +44,15 @@ export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsPro
   // Income has no use for a vendor or items, but text that is there stays in sight.
   const isShown = (name: 'vendor' | 'items') =>
     type === 'expense' || getValues(name) !== '' || Boolean(opened?.[name]);
+  // What pays an invoice stays money in.
+  const paysInvoice = Boolean(opened?.invoice_id);
 
   const chooseType = (chosen: EntryType) =>
     form.reset(withType(getValues(), chosen, opened), { keepDefaultValues: true });
 
   return (
     <Card form>
-      {/* What pays an invoice is income. */}
-      {!opened?.invoice_id && (
+      {!paysInvoice && (
         <Segmented label="Type" options={TYPES} value={type} onChange={chooseType} />
       )}
       <AmountField
@@ -80,7 +81,9 @@ export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsPro
       {isShown('items') && (
         <TextField {...bind('items')} label="Items" placeholder="What you bought" multiline />
       )}
-      <ToggleField control={control} name="refund" label="Refund" hint={REFUND_HINTS[type]} />
+      {!paysInvoice && (
+        <ToggleField control={control} name="refund" label="Refund" hint={REFUND_HINTS[type]} />
+      )}
     </Card>
   );
 }
