@@ -42,6 +42,8 @@ export async function simulatedServer(db) {
 
   async function push(request) {
     const before = byId(await entries.execute());
+    // After a restore, a version's conflict can arrive ahead of the version.
+    const losers = JSON.stringify(await db.selectFrom('conflicts').select('lost').execute());
     const answer = overWire(await service.push(userId, overWire(request)));
     const after = byId(await entries.execute());
     for (const sent of request.changes.entries?.filter(({ type }) => type === 'expense') ?? []) {
@@ -49,7 +51,8 @@ export async function simulatedServer(db) {
         sent,
         before: before.get(sent.id),
         after: after.get(sent.id),
-        isRetry: received.has(sent.id + sent.note),
+        isRetry:
+          received.has(sent.id + sent.note) || (before.has(sent.id) && losers.includes(sent.note)),
         hasLost: answer.results.some(({ id, conflict }) => id === sent.id && conflict),
         nowMs: clock.now(),
       });
