@@ -1,4 +1,5 @@
 import { planLimitsStep } from '../access';
+import { oneEntryPerRowStep } from '../imports/one-entry-step';
 import { INVOICE_STEPS } from '../invoices/steps';
 import { tripPricingStep } from '../mileage';
 import type { PushStep } from '../sync';
@@ -7,5 +8,11 @@ import { BUNDLED_TABLES } from '../tax-tables';
 
 /** Every feature's rule for the server, in the order in which they run. */
 export function pushSteps(readTables = async () => BUNDLED_TABLES): PushStep[] {
-  return [planLimitsStep, ...INVOICE_STEPS, tripPricingStep(readTables), earlierYearsStep];
+  return [
+    planLimitsStep,
+    oneEntryPerRowStep,
+    ...INVOICE_STEPS,
+    tripPricingStep(readTables),
+    earlierYearsStep,
+  ];
 }
