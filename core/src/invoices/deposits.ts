@@ -13,6 +13,7 @@ export const couldBePaymentBy = (clientId: string, entry: Entry) =>
   isLive(entry) &&
   !entry.refund &&
   !entry.invoice_id &&
+  !(entry.reviewed && entry.category_id === CATEGORY_IDS.transferIn) &&
   (entry.client_id ?? clientId) === clientId;
 
 /** Income in the books that could be this invoice's payment, the most recent first. */

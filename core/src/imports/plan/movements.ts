@@ -47,6 +47,9 @@ export const isSale = ({ type, refund }: Meaning) => type === 'income' && !refun
 /** The day that an entry has on its statement. */
 export const listedDay = (entry: Entry) => entry.origin?.day ?? entry.date;
 
+/** The signed amount that an entry has on its statement. */
+export const listedCents = (entry: Entry) => signedCents(entry) - (entry.origin?.fee_cents ?? 0);
+
 export const entriesByImport = (entries: readonly Entry[]) =>
   groupBy(entries, (entry) => entry.origin?.import_id);
 
@@ -59,6 +62,15 @@ const meaning = (type: EntryType, refund = false, category_id = uncategorizedId(
 });
 
 const feeOf = (cents: number) => meaning('expense', cents > 0, CATEGORY_IDS.fees);
+
+/** The fee that a payout's row does not show. */
+export const feeOn = (payout: Movement, cents: number): Movement => ({
+  ...payout,
+  ...feeOf(-cents),
+  id: derivedId('payout fee', payout.id),
+  amount_cents: cents,
+  isFee: true,
+});
 
 function meaningOf(row: StatementRow, source: string): Meaning {
   const isIn = row.amount_cents > 0;

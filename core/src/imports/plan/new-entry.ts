@@ -27,6 +27,7 @@ export function entryMaker(books: Books<'rules' | 'categories'>, statement: Impo
     const text = row.description.slice(0, TEXT_LIMITS.line);
     const rule = category_id === uncategorizedId(type) ? ruleFor(rules[type], text) : undefined;
     const note = isFee ? `Fee on ${text}` : [text, row.memo].filter(Boolean).join('\n');
+    const origin = originOf(movement, statement);
 
     return {
       id,
@@ -41,7 +42,7 @@ export function entryMaker(books: Books<'rules' | 'categories'>, statement: Impo
       category_id: rule?.category_id ?? category_id,
       business_pct: rule?.business_pct ?? 100,
       reviewed: rule !== undefined || category_id === CATEGORY_IDS.fees,
-      vendor: isFee ? account : vendorName(text) || null,
+      vendor: isFee ? (origin.processor ?? account) : vendorName(text) || null,
       note: note.slice(0, TEXT_LIMITS.note) || null,
       payment_method: viaProcessor ? 'other' : row.on_card ? 'card' : 'bank',
       client_id: null,
@@ -51,7 +52,7 @@ export function entryMaker(books: Books<'rules' | 'categories'>, statement: Impo
       splits: null,
       account,
       import_key: id,
-      origin: originOf(movement, statement),
+      origin,
       create_only: true,
     };
   };

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { CATEGORY_IDS } from '../../books';
-import { linkDeposit, markPaid } from '../../invoices';
+import { linkDeposit, markPaid, matchingDeposits } from '../../invoices';
 import { makeRow } from '../../testing';
 import { csv, fixture } from '../testing/files';
 import { openImporter } from '../testing/importer';
@@ -82,5 +82,60 @@ describe.each(['before', 'after'])('a sale whose invoice was marked paid %s its 
     expect(totals()).toEqual(FROM_THE_PAYOUT);
     await undo(bank);
     expect(totals()).toEqual([100_000, 0]);
+  });
+});
+
+describe('next to the days of a processor’s statement', () => {
+  const paidOut = `${STRIPE}
+  txn_00000000000000002,payout,-970.00,0.00,-970.00,2026-03-31 18:04,STRIPE PAYOUT`;
+
+  test.each([
+    ['after them', '2026-04-08'],
+    ['at their start', '2026-03-10'],
+  ])('a payout %s that its sales cannot explain stays income', async (_when, day) => {
+    await add('Bank', csv('2026-04-01,STRIPE TRANSFER,970.00', `${day},STRIPE TRANSFER,4850.00`));
+    await add('Stripe', paidOut);
+    expect(totals()).toEqual([585_000, 3000]);
+  });
+
+  test('a monthly payout of just what the processor held counts once', async () => {
+    await add('Stripe', STRIPE);
+    await add('Bank', csv('2026-04-01,STRIPE TRANSFER,970.00'));
+    expect(totals()).toEqual(FROM_THE_SALE);
+  });
+});
+
+describe('an invoice that is paid through a processor', () => {
+  const lines = [{ description: 'Cover art', qty: 1, unit_cents: 100_000 }];
+  const invoice = makeRow('invoices', { status: 'sent', lines, total_cents: 100_000 });
+
+  test('is matched to its payout less the fee, and counts once with any of the files', async () => {
+    await save(markPaid(books(), invoice, '2026-03-09'));
+    const bank = await add('Bank', BANK);
+    expect(totals()).toEqual(FROM_THE_SALE);
+    expect(await add('Bank', BANK)).toBeUndefined();
+
+    const stripe = await add('Stripe', STRIPE);
+    expect(totals()).toEqual(FROM_THE_SALE);
+    await undo(stripe);
+    expect(totals()).toEqual(FROM_THE_SALE);
+    await undo(bank);
+    expect(totals()).toEqual([100_000, 0]);
+  });
+
+  test('counts once when the bank’s file is undone and the processor’s stays', async () => {
+    await save(markPaid(books(), invoice, '2026-03-09'));
+    const bank = await add('Bank', BANK);
+    const stripe = await add('Stripe', STRIPE);
+    await undo(bank);
+    expect(totals()).toEqual(FROM_THE_SALE);
+    await undo(stripe);
+    expect(totals()).toEqual([100_000, 0]);
+  });
+
+  test('is not offered the payout of a sale that counts already', async () => {
+    await add('Venmo', csv('2026-03-09,Fern Co,1000.00'), { source: 'Venmo', flip_signs: false });
+    await add('Bank', csv('2026-03-12,VENMO CASHOUT,1000.00'));
+    expect(matchingDeposits(books(), invoice)).toMatchObject([{ vendor: 'Fern Co' }]);
   });
 });

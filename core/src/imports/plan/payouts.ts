@@ -1,17 +1,10 @@
 // Money that passes through a processor is on two statements. The processor's counts it, and the
 // bank's or the card's row becomes a transfer for as long as that statement is in the books.
 import { partsOf, uncategorizedId } from '../../books';
-import {
-  addDays,
-  byId,
-  foldText,
-  isLive,
-  isWithin,
-  live,
-  type Entry,
-  type Import,
-} from '../../model';
+import { byId, foldText, groupBy, isLive, live, type Entry, type Import } from '../../model';
+import { wasUndone } from '../../sync';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
+import { coveredPayouts, PAYOUT_DAYS } from './covered-payouts';
 import {
   accountKey,
   entriesByImport,
@@ -24,8 +17,8 @@ import {
 import { alsoListed } from './overlaps';
 import { nearestFirst, pairUp } from './pairs';
 
-/** How long after a processor's row its money can reach the bank. */
-const PAYOUT_DAYS = 10;
+const processorOf = ({ account, mapping }: Import) =>
+  mapping.source === OTHER_PROCESSOR ? accountKey(account) : mapping.source;
 
 function naming({ account, mapping }: Import, bankRows: readonly Entry[]): Entry[] {
   const name = accountKey(account);
@@ -40,20 +33,20 @@ function naming({ account, mapping }: Import, bankRows: readonly Entry[]): Entry
 const isListedAs = (bankRow: Entry, own: Entry) =>
   signedCents(bankRow) === (isTransfer(own) ? -signedCents(own) : signedCents(own));
 
-/** The bank's rows that a processor's file counts. It covers the days of its `overlap` too. */
-function countedBy(
-  own: readonly Entry[],
-  overlap: readonly Entry[],
-  bankRows: readonly Entry[],
-): Entry[] {
-  const days = [...own, ...overlap].map(listedDay).sort();
-  const last = days.at(-1);
-  if (!last) return [];
-  const period = { from: days[0], to: addDays(last, PAYOUT_DAYS) };
-  const payouts = bankRows.filter((entry) => isSale(entry) && isWithin(entry.date, period));
+/** `files` has all the rows that each of one processor's statements lists. */
+function countedBy(files: readonly Entry[][], bankRows: readonly Entry[]): Entry[] {
+  const rows = [...new Set(files.flat())];
+  const periods = files.flatMap((file) => {
+    const days = file.map(listedDay).sort();
+    const [from, to] = [days[0], days.at(-1)];
+    return from && to ? { from, to } : [];
+  });
   // A purchase through a processor need not be on the seller's statement, so it must be listed.
   const others = bankRows.filter((entry) => !isSale(entry));
-  return [...payouts, ...pairUp(others, own, nearestFirst(PAYOUT_DAYS), isListedAs).keys()];
+  return [
+    ...coveredPayouts(bankRows.filter(isSale), { rows, periods }),
+    ...pairUp(others, live(rows), nearestFirst(PAYOUT_DAYS), isListedAs).keys(),
+  ];
 }
 
 /** A sale that outlived its statement's undo gives way to the payout that holds it, if that counts. */
@@ -95,14 +88,16 @@ export function asFiled(entry: Entry): Entry {
 /** The entries that must change, given the imports and entries as they are about to be. */
 function settlePayouts(imports: readonly Import[], entries: readonly Entry[]): Entry[] {
   const processors = imports.filter(({ mapping }) => isProcessor(mapping.source));
-  const liveEntries = live(entries);
-  const entriesOf = entriesByImport(liveEntries);
-  const ownOf = ({ id }: Import) => entriesOf.get(id) ?? [];
+  // A sale that the user deleted still explains its payout.
+  const listed = entries.filter((entry) => !wasUndone(entry));
+  const entriesOf = entriesByImport(listed);
+  const ownOf = ({ id }: Import) => live(entriesOf.get(id) ?? []);
+  const rowsOf = (file: Import) => [...(entriesOf.get(file.id) ?? []), ...alsoListed(file, listed)];
   const bankRows = imports.filter((statement) => !processors.includes(statement)).flatMap(ownOf);
 
   const counted = new Set(
-    live(processors).flatMap((one) =>
-      countedBy(ownOf(one), alsoListed(one, liveEntries), naming(one, bankRows)),
+    [...groupBy(live(processors), processorOf).values()].flatMap((files) =>
+      countedBy(files.map(rowsOf), naming(files[0], bankRows)),
     ),
   );
   const undone = processors.filter((statement) => !isLive(statement));

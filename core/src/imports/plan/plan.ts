@@ -37,9 +37,10 @@ export function planImport(
   const unknown = movements.filter(({ id }) => !known.has(id));
   const listed = new Set(movements.flatMap(({ id }) => (known.has(id) ? id : [])));
   const isListed = (entry: Entry) => listed.has(entry.import_key ?? '');
+  const relisted = held.filter(isListed);
   const unlisted = held.filter((entry) => !isListed(entry));
 
-  const repeats = findRepeats({ ...books, entries: unlisted }, unknown, reading);
+  const repeats = findRepeats({ ...books, entries: unlisted }, unknown, reading, relisted);
   const repeated = [...repeats.values()];
   const fresh = keepsRepeats ? unknown : unknown.filter(({ id }) => !repeats.has(id));
   const matches = findMatches(books.entries, fresh);
@@ -51,7 +52,7 @@ export function planImport(
     moves: findMoves(books, unmatched, reading),
     alreadyHere: movements.length - unknown.length,
     repeated: { count: repeats.size, imports: [...new Set(repeated.map((one) => one.statement))] },
-    overlap: [...held.filter(isListed), ...(keepsRepeats ? [] : repeated.map((one) => one.entry))],
+    overlap: [...relisted, ...(keepsRepeats ? [] : repeated.map((one) => one.entry))],
     in_cents: sumOf(fresh, (movement) => Math.max(0, signedCents(movement))),
     out_cents: sumOf(fresh, (movement) => Math.max(0, -signedCents(movement))),
   };
@@ -71,14 +72,22 @@ export function* importChanges(
   const makeEntry = entryMaker(books, statement);
   const matched = new Set(matches.map(({ movement }) => movement));
   const created = yield* mapInSteps(
-    fresh.filter((movement) => !matched.has(movement)),
+    [
+      ...fresh.filter((movement) => !matched.has(movement)),
+      ...matches.flatMap(({ fee }) => fee ?? []),
+    ],
     (movement) => proposeMove(makeEntry(movement), moves.get(movement)?.origin?.import_id),
   );
-  const confirmed = matches.map(({ movement, entry }) => ({
+  const confirmed = matches.map(({ movement, entry, fee }) => ({
     ...entry,
     account: statement.account,
     import_key: movement.id,
-    origin: { ...originOf(movement, statement), matched: true, day: movement.date },
+    origin: {
+      ...originOf(movement, statement),
+      matched: true,
+      day: movement.date,
+      ...(fee && { fee_cents: fee.amount_cents }),
+    },
   }));
   const otherSides = [...moves.values()]
     .map((entry) => proposeMove(entry, statement.id))

@@ -29,6 +29,19 @@ test.each([
   }
 });
 
+test('a row that the bank reworded on posting is not added by an overlapping file', async () => {
+  await add('Bank', csv(...MARCH, '2026-03-20,ORIG CO NAME:ACME CORP ORIG ID:91,2400.00'));
+  await add(
+    'Bank',
+    csv(
+      MARCH[2],
+      '2026-03-20,ACME CORP PAYMENTS PPD,2400.00',
+      '2026-03-27,ACME CORP PAYMENTS PPD,2400.00',
+    ),
+  );
+  expect(totals()).toEqual([90_000 + 480_000, 6210]);
+});
+
 test('a short file repeats another only if their words agree too', async () => {
   await add('Bank', csv('2026-03-02,Shell,-40.00'));
   await add('Bank', ofx('2026-03-02,SHELL OIL 57444,-40.00'));

@@ -12,7 +12,14 @@ import {
 } from '../../model';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
 import { mostly } from '../table';
-import { accountKey, listedDay, signedCents, type Movement, type Reading } from './movements';
+import {
+  accountKey,
+  listedCents,
+  listedDay,
+  signedCents,
+  type Movement,
+  type Reading,
+} from './movements';
 import { earliestFirst, pairUp, POSTING_DAYS, type DatedAmount } from './pairs';
 
 /** Fewer equal amounts than this can be chance. */
@@ -45,7 +52,7 @@ const listedInBooks = (entries: readonly Entry[]) =>
     entries.map((entry) => ({
       id: entry.id,
       date: listedDay(entry),
-      amount_cents: signedCents(entry),
+      amount_cents: listedCents(entry),
       text: `${entry.vendor ?? ''} ${entry.note ?? ''}`,
       entry,
     })),
@@ -103,14 +110,18 @@ function mayBeOneSource(one: string, other: string): boolean {
   return !isProcessor(one) || one === other || [one, other].includes(OTHER_PROCESSOR);
 }
 
-/** Between files that are read alike, the ids have settled it. */
-function mayRepeat(earlier: Import, { account, layout, mapping }: Reading): boolean {
+/** Between files that are read alike the ids have settled it, unless a bank reworded a shared row. */
+function mayRepeat(
+  earlier: Import,
+  { account, layout, mapping }: Reading,
+  sharesRows: boolean,
+): boolean {
   const isReadAlike =
     accountKey(earlier.account) === accountKey(account) &&
     earlier.layout === layout &&
     earlier.mapping.columns.date === mapping.columns.date &&
     earlier.mapping.columns.description === mapping.columns.description;
-  return !isReadAlike && mayBeOneSource(earlier.mapping.source, mapping.source);
+  return (!isReadAlike || sharesRows) && mayBeOneSource(earlier.mapping.source, mapping.source);
 }
 
 interface Repeat {
@@ -118,22 +129,30 @@ interface Repeat {
   entry: Entry;
 }
 
-/** The live imports' entries, by the import whose reading gave them their keys. */
+/** The import whose reading gave an entry its key. */
+const readerOf = ({ origin }: Entry) => origin?.first_import_id ?? origin?.import_id;
+
+/** The live imports' entries. */
 function entriesByReading({ entries, imports }: Books<'entries' | 'imports'>) {
   const liveIds = new Set(live(imports).map(({ id }) => id));
   const held = entries.filter(({ origin }) => origin && liveIds.has(origin.import_id));
-  return groupBy(held, ({ origin }) => origin?.first_import_id ?? origin?.import_id);
+  return groupBy(held, readerOf);
 }
 
-/** For each of the movements that an earlier import read under another id, that import and entry. */
+/**
+ * For each of the movements that an earlier import read under another id, that import and entry.
+ * `known` are the entries that the file lists under their own ids.
+ */
 export function findRepeats(
   books: Books<'entries' | 'imports'>,
   movements: readonly Movement[],
   reading: Reading,
+  known: readonly Entry[],
 ): Map<string, Repeat> {
+  const sharing = new Set(known.map(readerOf));
   const repeats = new Map<string, Repeat>();
   const statements = books.imports
-    .filter((earlier) => mayRepeat(earlier, reading))
+    .filter((earlier) => mayRepeat(earlier, reading, sharing.has(earlier.id)))
     .sort((a, b) => a.imported_at.localeCompare(b.imported_at));
   if (statements.length === 0) return repeats;
 

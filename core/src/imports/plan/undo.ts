@@ -16,12 +16,13 @@ export function undoImport(
   now: string,
 ): Changes {
   function undo(entry: Entry): Entry {
-    // A sale that stays keeps its origin, by which it gives way to the payout that holds its money.
-    const origin = isProcessor(statement.mapping.source) && isSale(entry) ? entry.origin : null;
-    if (entry.origin?.matched)
-      return { ...asFiled(entry), account: null, import_key: null, origin };
+    const filed = asFiled(entry);
+    // A sale or a payout that stays keeps its origin, by which it gives way to the other.
+    const viaProcessor = isProcessor(statement.mapping.source) || entry.origin?.processor;
+    const origin = viaProcessor && isSale(entry) ? filed.origin : null;
+    if (entry.origin?.matched) return { ...filed, account: null, import_key: null, origin };
     const paysInvoice = entry.invoice_id && isLive(entry);
-    return paysInvoice ? { ...asFiled(entry), origin } : undoCreation(entry, now);
+    return paysInvoice ? { ...filed, origin } : undoCreation(entry, now);
   }
 
   const undone = { ...statement, deleted_at: now };

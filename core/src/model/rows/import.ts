@@ -41,6 +41,8 @@ export const originSchema = z.object({
   matched: z.boolean().optional(),
   /** The statement's day for such an entry. */
   day: field.day.optional(),
+  /** How much less the statement shows for it, since a processor kept a fee. */
+  fee_cents: field.cents.optional(),
   /** The bank's own category. */
   label: field.text('name').optional(),
   /** The payment processor on the other side of a bank's or a card's row. */

@@ -18,7 +18,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
   async function undo(statement: Import) {
     const isSure = await confirm({
       title: 'Undo this import?',
-      message: `The entries that ${statement.file_name} added are removed, with your changes to them. Entries that you typed, invoice payments and rows that another import also lists stay.`,
+      message: `The entries that ${statement.file_name} added are removed, with your changes to them. Entries that you typed, invoice payments, confirmed tax payments and rows that another import also lists stay.`,
       confirmLabel: 'Undo import',
     });
     if (!isSure) return;
