@@ -79,15 +79,16 @@ export function applyRule(
 
   const others = rulesOfKind(books, category.kind).filter(({ id }) => id !== rule.id);
   const candidates = live(books.entries).filter(({ type }) => type === category.kind);
-  const vendors = [...new Set(candidates.map(({ vendor }) => vendor ?? ''))];
-  const matching = new Set(vendors.filter((name) => ruleFor([rule, ...others], name) === rule));
+  // An imported entry's note starts with the bank's text, by which a later import would be filed.
+  const ruleOf = (rules: Rule[], { vendor, note, origin }: Entry) =>
+    ruleFor(rules, (origin && note?.split('\n', 1)[0]) ?? '', vendor ?? '');
+  const isRuled = (entry: Entry) =>
+    ruleOf([rule], entry) && ruleOf([rule, ...others], entry) === rule;
   const isFiledSo = (entry: Entry) =>
     entry.reviewed && entry.category_id === category.id && entry.business_pct === rule.business_pct;
 
   return fileEntries(
-    candidates.filter(
-      (entry) => matching.has(entry.vendor ?? '') && !isBeyondRules(entry) && !isFiledSo(entry),
-    ),
+    candidates.filter((entry) => !isFiledSo(entry) && isRuled(entry) && !isBeyondRules(entry)),
     { category, business_pct: rule.business_pct },
   );
 }

@@ -65,6 +65,21 @@ describe('rules', () => {
     expect(ruleFor([uber], 'HUBER TOOLS')).toBeUndefined();
   });
 
+  test.each([
+    ['Deposit', 'DEPOSIT', 'ACH DEPOSIT ACME CORP INV 1042'],
+    ['Apple', 'APPLE.COM/BILL', 'APPLE PAY SAFEWAY'],
+  ])('for "%s" take "%s", and leave "%s" alone', (contains, own, other) => {
+    const rules = [makeRow('rules', { contains })];
+    expect([ruleFor(rules, own), ruleFor(rules, other)]).toEqual([rules[0], undefined]);
+  });
+
+  test("reach an earlier entry by the bank's text, as they would a later one", () => {
+    const origin = { import_id: crypto.randomUUID() };
+    const entries = [waiting('Amazon', { note: 'AMZN Mktp US*GNNB1', origin })];
+    const rule = makeRow('rules', { contains: 'AMZN', category_id: software });
+    expect(applyRule(makeBooks({ entries }), rule, NOW)).toMatchObject([{ category_id: software }]);
+  });
+
   test("a vendor's second rule replaces its first", () => {
     const first = makeRow('rules', { contains: 'FIGMA' });
     const books = makeBooks({ rules: [first] });

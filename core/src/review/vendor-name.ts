@@ -13,7 +13,7 @@ const LEAD = new RegExp(
     /(pos|ach|check ?card|(online )?bill pay(ment)?( to)?)\b/,
     /(zelle|quickpay with zelle|wire|online|mobile)?( ?(payment|transfer|deposit|withdrawal))? ?\b(to|from)\b/,
     /(sq|tst|sp|pp|py|pos|in|wpy|fs|dd|dnh|paddle\.net|paypal|cke|clv|bt|aplpay|gglpay) ?\*/,
-    /(aplpay|sp|paypal +(des:)?inst xfer( +id| \d{6})?|refund( from)?|purchase)\b/,
+    /(aplpay|(apple|google) pay|sp|paypal +(des:)?inst xfer( +id| \d{6})?|refund( from)?|purchase)\b/,
     // A wire names the other party in a field of its own.
     /orig co name:|(wire|wt|fedwire|chips|book|real time)\b.*?\b(b\/o:|orig:|org=|from:|bnf[:=])/,
     /deposit\b/,
@@ -23,6 +23,11 @@ const LEAD = new RegExp(
     .join('|')})[\\s:-]*`,
   'i',
 );
+const BANK_WORDS = new RegExp(`^( (${KIND_WORD}|check|atm|remote|counter|teller|branch))+ $`, 'i');
+
+/** Whether words, each between spaces, say only how money moved, and name nobody. */
+export const namesNobody = (words: string) => BANK_WORDS.test(words);
+
 const REFERENCE = /^(id|ref|conf(irmation)?|made|no|at)[\s:#.]/i;
 
 /** Names that are cut short, or that run on into an order's code, a ride's day or a branch. */
