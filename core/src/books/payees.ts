@@ -1,4 +1,5 @@
 import {
+  derivedId,
   foldText,
   isLive,
   live,
@@ -26,6 +27,15 @@ export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, '
 /** By `nameKey`. An archived client keeps their name, so that their income is not split in two. */
 export const clientsByName = (clients: readonly Client[]) =>
   new Map([...clients, ...live(clients)].map((client) => [nameKey(client.name), client]));
+
+/** Two devices that each add a client of one name add the same row. */
+export const clientIdOf = (name: string) => derivedId('client', nameKey(name));
+
+/** A client who was renamed keeps their id, so a newcomer with the old name needs another. */
+export function newClientId(clients: readonly Client[], name: string): string {
+  const id = clientIdOf(name);
+  return clients.some((client) => client.id === id) ? newClientId(clients, id) : id;
+}
 
 const isLater = (entry: Entry, other?: Entry) =>
   !other ||

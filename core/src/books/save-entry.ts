@@ -10,8 +10,9 @@ import {
   type Entry,
 } from '../model';
 import { isUncategorized } from './categories';
+import { CATEGORY_IDS } from './default-categories';
 import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
-import { clientsByName, nameKey } from './payees';
+import { clientsByName, nameKey, newClientId } from './payees';
 import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {
@@ -25,7 +26,7 @@ interface SaveContext {
 /** The client that a typed name means, with its row when it is new or comes back. */
 function resolveClient(
   { type, client: name }: CheckedEntryForm,
-  { books, opened, newId }: SaveContext,
+  { books, opened }: SaveContext,
 ): { id: string | null; added?: Draft<'clients'> } {
   const openedId = opened?.type === type ? opened.client_id : null;
   const current = books.clients.find(({ id }) => id === openedId);
@@ -36,7 +37,9 @@ function resolveClient(
   if (current && nameKey(current.name) === nameKey(name)) return { id: current.id };
   const known = clientsByName(books.clients).get(nameKey(name));
   if (known && isLive(known)) return { id: known.id };
-  const added = known ? { ...known, deleted_at: null } : { id: newId(), name };
+  const added = known
+    ? { ...known, deleted_at: null }
+    : { id: newClientId(books.clients, name), name, create_only: true };
   return { id: added.id, added };
 }
 
@@ -68,7 +71,11 @@ export function entryChanges(form: CheckedEntryForm, context: SaveContext): Chan
   const { new_receipt } = form;
   const client = resolveClient(form, context);
   const receipt_id = new_receipt?.id ?? form.receipt_id;
-  const isFiled = !isUncategorized(form.category_id) || form.splits.length > 0;
+  // Only a payment to the IRS waits as Personal, and it waits for its year and quarter.
+  const staysPersonal = [opened, form].every(
+    (one) => one?.category_id === CATEGORY_IDS.personalExpense,
+  );
+  const isFiled = form.splits.length > 0 || !(isUncategorized(form.category_id) || staysPersonal);
 
   const entry: Draft<'entries'> = {
     ...(opened ?? { id: newId() }),

@@ -1,4 +1,4 @@
-import { clientsByName, nameKey } from '../books';
+import { clientIdOf, clientsByName, nameKey } from '../books';
 import { INVOICE_DAYS, nearestFirst, pairUp } from '../imports/plan/pairs';
 import { couldBePaymentBy } from '../invoices/deposits';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../invoices/numbers';
@@ -78,9 +78,9 @@ export function planInvoiceImport(
 
   const clientIds = new Map([...clientsByName(books.clients)].map(([key, { id }]) => [key, id]));
   const newClients: Draft<'clients'>[] = [];
-  function clientIdOf({ client: name, email }: FileInvoice): string {
+  function clientIdFor({ client: name, email }: FileInvoice): string {
     const key = nameKey(name);
-    const id = clientIds.get(key) ?? derivedId('imported client', key);
+    const id = clientIds.get(key) ?? clientIdOf(name);
     if (!clientIds.has(key) && !storedClients.has(id)) {
       newClients.push({ id, name, email, create_only: true });
     }
@@ -102,7 +102,7 @@ export function planInvoiceImport(
   const invoices = fresh.map(({ invoice, id }, at) => ({
     ...invoice,
     id,
-    client_id: clientIdOf(invoice),
+    client_id: clientIdFor(invoice),
     newNumber: kept[at] || newNumberFor(invoice),
   }));
   const deposits = findDeposits(books.entries, invoices);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { clientsByName, nameKey, totalsBy } from '../books';
+import { clientsByName, nameKey, newClientId, totalsBy } from '../books';
 import {
   clientSchema,
   field,
@@ -65,9 +65,8 @@ export function clientFormSchema(others: readonly Client[]) {
 export function addedClient(
   clients: readonly Client[],
   values: z.output<ReturnType<typeof clientFormSchema>>,
-  id: string,
 ): Draft<'clients'> {
   const archived = clientsByName(clients).get(nameKey(values.name));
-  if (!archived) return { ...values, id };
+  if (!archived) return { ...values, id: newClientId(clients, values.name) };
   return { ...archived, ...values, email: values.email ?? archived.email, deleted_at: null };
 }

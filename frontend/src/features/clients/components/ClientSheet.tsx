@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import {
   SegmentedField,
@@ -10,7 +10,6 @@ import {
 import { Button, optionsOf, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
-import { newId } from '@/services/ids';
 import { addedClient, clientFormSchema } from '@bookkeeping/core/invoices';
 import { isLive, live, type Client } from '@bookkeeping/core/model';
 
@@ -24,7 +23,7 @@ interface ClientSheetProps {
 }
 
 export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
-  const [id] = useState(() => client?.id ?? newId());
+  const id = client?.id;
   const { clients, invoices } = useBooks('clients', 'invoices');
   const save = useSave();
   const remove = useDelete('clients');
@@ -43,7 +42,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
   const submit = handleSubmit(async (values) => {
     const saved = client
       ? { ...client, ...values, deleted_at: null }
-      : addedClient(clients, values, id);
+      : addedClient(clients, values);
     if (!(await save({ clients: [saved] }, 'Client saved'))) return;
     onSaved?.(saved.id);
     onClose();
