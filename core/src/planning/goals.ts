@@ -1,4 +1,5 @@
 import { derivedId, live, type Changes, type Goal } from '../model';
+import { NO_ROW_YET } from '../sync';
 
 export type GoalPeriod = Goal['period'];
 
@@ -21,6 +22,14 @@ export function setGoal(
   if (amount_cents === (opened?.amount_cents ?? null)) return {};
   if (amount_cents === null) return { goals: opened ? [{ ...opened, deleted_at: now }] : [] };
   return {
-    goals: [{ id: derivedId('goal', period, year), period, year, ...opened, amount_cents }],
+    goals: [
+      {
+        id: derivedId('goal', period, year),
+        period,
+        year,
+        ...(opened ?? NO_ROW_YET),
+        amount_cents,
+      },
+    ],
   };
 }

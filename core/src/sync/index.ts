@@ -11,5 +11,5 @@ export * from './ports';
 export type * from './push-step';
 export * from './serially';
 export * from './stand-in-server';
-export { undoCreation, wasUndone } from './version';
+export { NO_ROW_YET, undoCreation, wasUndone } from './version';
 export * from './wire';

@@ -7,6 +7,7 @@ import type { Operation, Pending } from './local-state';
 import {
   ancestorList,
   lineageOf,
+  NO_ROW_YET,
   ORIGIN_REV,
   stampOf,
   toInstant,
@@ -68,6 +69,9 @@ export const planSave =
 function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
   if (draft.create_only || !draft.updated_at || !draft.revs) return current;
   const opened = draft as SyncRow;
+  if (opened.updated_at === NO_ROW_YET.updated_at) {
+    return current.deleted_at || author.made(versionOf(current)) ? current : opened;
+  }
   const openedRev = versionOf(opened);
   if (openedRev === versionOf(current)) return current;
 

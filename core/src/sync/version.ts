@@ -48,3 +48,6 @@ export const undoCreation = <R extends { id: string }>(row: R, now: string) => (
 
 export const wasUndone = (row: { deleted_at?: string | null; rev?: string | null }) =>
   Boolean(row.deleted_at && row.rev?.endsWith(UNDO_SUFFIX));
+
+/** What a form opens when its row does not exist yet. One made meanwhile is then a conflict. */
+export const NO_ROW_YET = { updated_at: toInstant(0), deleted_at: null, rev: null, revs: [] };

@@ -9,6 +9,7 @@ import {
   type Profile,
   type TaxYear,
 } from '../model';
+import { NO_ROW_YET } from '../sync';
 
 /** What the profile lends to every year that has none of its own. */
 export type FilingChoices = Pick<Profile, 'filing_status' | 'income_tax_rate'>;
@@ -125,7 +126,7 @@ export function settingsChanges(
     filing_status: filing_status ?? current.filing_status,
     income_tax_rate: income_tax_rate ?? current.income_tax_rate,
   };
-  const draft = { ...draftOfYear(books, year), ...rest };
+  const draft = { ...NO_ROW_YET, ...draftOfYear(books, year), ...rest };
   const [profile] = books.profiles;
 
   if (!choicesDiffer(current, choices)) return { tax_years: [draft] };

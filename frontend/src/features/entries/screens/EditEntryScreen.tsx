@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Button, EmptyState, Notice, Screen } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { ChangedElsewhere } from '@/features/sync/components/ChangedElsewhere';
 import { useBooks, useRow } from '@/hooks/use-books';
 import { openSection } from '@/services/navigation';
 import { entryValues } from '@bookkeeping/core/books';
@@ -20,11 +21,9 @@ export function EditEntryScreen() {
   if (opened?.id !== id) return <MissingEntry isDeleted={current !== undefined} />;
 
   const notice = current && isLive(current) && current.rev !== opened.rev && (
-    <Notice
-      tone="caution"
+    <ChangedElsewhere
       title="This entry was just changed somewhere else"
-      message="If you save, both versions are kept for you to choose from."
-      action={{ label: 'Drop my edits and show it', onPress: () => setOpened(current) }}
+      onShow={() => setOpened(current)}
     />
   );
   return (

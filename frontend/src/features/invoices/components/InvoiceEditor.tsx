@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { DateField, FieldRow, TextField, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { Button, Card, Notice, Screen, useFeedback } from '@/components/ui';
@@ -21,7 +21,7 @@ import { LinesCard } from './LinesCard';
 import { RepeatFields } from './RepeatFields';
 
 /** A whole screen that makes an invoice, or changes the given one. */
-export function InvoiceEditor({ invoice }: { invoice?: Invoice }) {
+export function InvoiceEditor({ invoice, notice }: { invoice?: Invoice; notice?: ReactNode }) {
   const invoices = useRows('invoices');
   const today = useToday();
   const save = useSave();
@@ -72,6 +72,7 @@ export function InvoiceEditor({ invoice }: { invoice?: Invoice }) {
       back={opened ? address : '/invoices'}
       footer={<Button label="Save invoice" busy={formState.isSubmitting} onPress={submit} />}
     >
+      {notice}
       {opened?.status === 'sent' && (
         <Notice message="Your client already has this invoice. Send it again after you change it." />
       )}

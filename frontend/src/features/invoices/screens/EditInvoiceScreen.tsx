@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
+import { ChangedElsewhere } from '@/features/sync/components/ChangedElsewhere';
 import { isOpen } from '@bookkeeping/core/invoices';
 
 import { InvoiceEditor } from '../components/InvoiceEditor';
@@ -10,10 +11,17 @@ import { useRoutedInvoice } from '../hooks/use-routed-invoice';
 export function EditInvoiceScreen() {
   const current = useRoutedInvoice();
   // What another device does meanwhile must not close the editor.
-  const [first] = useState(current);
-  const invoice = first ?? current;
+  const [opened, setOpened] = useState(current);
+  if (!opened && current) setOpened(current);
 
-  if (!invoice) return <MissingInvoice />;
-  if (!isOpen(invoice)) return <Redirect href={`/invoices/${invoice.id}`} />;
-  return <InvoiceEditor invoice={invoice} />;
+  if (!opened) return <MissingInvoice />;
+  if (!isOpen(opened)) return <Redirect href={`/invoices/${opened.id}`} />;
+
+  const notice = current && current.rev !== opened.rev && (
+    <ChangedElsewhere
+      title={`This invoice was just ${current.status === 'paid' ? 'marked paid' : 'changed'} somewhere else`}
+      onShow={() => setOpened(current)}
+    />
+  );
+  return <InvoiceEditor key={opened.rev} invoice={opened} notice={notice} />;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -22,6 +22,7 @@ import {
   mapBuckets,
   splitIntoBuckets,
 } from '@bookkeeping/core/planning';
+import { NO_ROW_YET } from '@bookkeeping/core/sync';
 
 const SWATCHES: Record<Bucket, string> = {
   needs_pct: 'bg-series-1',
@@ -39,13 +40,19 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
   const boxRoom = useRoomForText(84);
   const { control, reset, formState } = useSchemaForm(bucketsForm, typedShares(saved));
   useEffect(() => reset(typedShares(saved), { keepDirtyValues: true }), [reset, saved]);
+  // The form follows other devices until it is typed in, and then saves against what it showed.
+  const [opened, setOpened] = useState(saved);
+  if (opened !== saved && !formState.isDirty) setOpened(saved);
 
   const { data: typed } = bucketsForm.safeParse(useWatch({ control }));
   const valid = typed && bucketTotal(typed) === 100 ? typed : undefined;
   const amounts = valid && splitIntoBuckets(incomeCents, valid);
 
   async function submit() {
-    if (valid && (await save({ bucket_plans: [{ ...saved, ...valid, id }] }, 'Buckets saved'))) {
+    if (
+      valid &&
+      (await save({ bucket_plans: [{ ...NO_ROW_YET, ...opened, ...valid, id }] }, 'Buckets saved'))
+    ) {
       reset(typedShares(valid));
     }
   }

@@ -1,9 +1,12 @@
 import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
+import type { Books } from '@bookkeeping/core/model';
 import { settingsChanges, type SettingsEdits } from '@bookkeeping/core/tax';
 
-export function useSaveSettings(year: number) {
+/** A form gives the rows that it `opened`, so that a change made meanwhile becomes a conflict. */
+export function useSaveSettings(year: number, opened?: Books<'profiles' | 'tax_years'>) {
   const books = useBooks('profiles', 'entries', 'tax_years');
   const save = useSave();
-  return (edits: SettingsEdits) => save(settingsChanges(books, year, edits), 'Estimate updated');
+  return (edits: SettingsEdits) =>
+    save(settingsChanges({ ...books, ...opened }, year, edits), 'Estimate updated');
 }

@@ -23,7 +23,9 @@ export function RefineScreen() {
   const [year] = useTaxesYear();
   const input = useEstimateInput();
   const saved = useWorksheet(year);
-  const saveSettings = useSaveSettings(year);
+  const { profiles, tax_years } = input.books;
+  const [openedRows] = useState({ profiles, tax_years });
+  const saveSettings = useSaveSettings(year, openedRows);
   const [opened] = useState(() => settingsFormValues(saved.settings));
   const [index, setIndex] = useState(0);
   const form = useSchemaForm(settingsFormSchema, opened, 'onTouched');
