@@ -95,11 +95,15 @@ export function byBrackets(facts: TaxYearFacts) {
     },
     annual,
     payable_cents: payable,
-    quarters: quarterLines(facts, payable, payments).map((line) => ({
-      ...line,
-      required_cents: installments[line.quarter],
-      required_remaining_cents: orZero(owedThrough(line.quarter) - paid),
-    })),
+    quarters: quarterLines(facts, payable, payments).map((line) => {
+      const shortfall = orZero(owedThrough(line.quarter) - paid);
+      return {
+        ...line,
+        status: line.status === 'late' && shortfall === 0 ? 'carried' : line.status,
+        required_cents: installments[line.quarter],
+        required_remaining_cents: shortfall,
+      };
+    }),
     required_annual_cents: requiredAnnual,
     penalty_cents: underpaymentPenalty({ year, on, owedThrough, payments }, facts.tables),
     /** Due with the return if, from now on, only the required installments are paid. */

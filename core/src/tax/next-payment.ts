@@ -9,7 +9,7 @@ export interface NextPayment {
   quarter: Quarter;
   due_date: Day;
   amount_cents: number;
-  /** The part of the amount whose own due date has passed. */
+  /** The part of the amount whose own due date has passed, if any quarter is late. */
   late_cents: number;
   /** With the brackets method: the least that meets the safe harbor. */
   least_cents: number | null;
@@ -21,17 +21,19 @@ export interface NextPayment {
 export function paymentDueIn(worksheet: Worksheet): NextPayment {
   const { year, on } = worksheet;
   const line = lineDueNext<QuarterLine>(worksheet.quarters, on);
+  const isBehind = worksheet.quarters.some(({ status }) => status === 'late');
+  const pastDue = on > line.due_date ? line.remaining_cents : line.carried_cents;
   return {
     year,
     quarter: line.quarter,
     due_date: line.due_date,
     amount_cents: line.remaining_cents,
-    late_cents: on > line.due_date ? line.remaining_cents : line.carried_cents,
+    late_cents: isBehind ? pastDue : 0,
     least_cents:
       worksheet.method === 'brackets'
         ? lineDueNext(worksheet.quarters, on).required_remaining_cents
         : null,
-    has_estimate: worksheet.payable_cents + worksheet.paid_cents > 0,
+    has_estimate: worksheet.annual.total_cents + worksheet.paid_cents > 0,
   };
 }
 

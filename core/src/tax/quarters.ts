@@ -12,7 +12,8 @@ import { dueDate, quarterDueNext } from './due-dates';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
 
-export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'due' | 'upcoming';
+/** A quarter is `carried` when its date has passed, but the safe harbor asked no more by then. */
+export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'carried' | 'due' | 'upcoming';
 
 export interface QuarterLine {
   quarter: Quarter;

@@ -28,6 +28,19 @@ test('what the safe harbor spares waits for the return only after the fourth pay
   expect(leewayOn('2027-01-06')).toMatch(/\$10,833\.48.* your tax return/);
 });
 
+test('income that began in October makes no earlier quarter late', () => {
+  const entries = [income('2026-10-01', 6_000_000)];
+  const worksheet = estimate({ on: '2027-01-06', entries, settings: { method: 'brackets' } });
+  expect(worksheet.quarters.map(({ status }) => status).join()).toBe('carried,carried,carried,due');
+  expect(answerFor(paymentDueIn(worksheet), worksheet.on).warning).toBeUndefined();
+});
+
+test('withholding that covers the tax is named as the reason to pay nothing', () => {
+  const settings = { method: 'brackets', withholding_cents: 3_000_000 };
+  const worksheet = estimate({ on: '2027-01-06', entries, settings });
+  expect(answerFor(paymentDueIn(worksheet), worksheet.on).detail).toMatch(/withheld covers/);
+});
+
 test('borrowed tables, a pending rate and an outdated guess are pointed out', () => {
   const trips = [{ date: '2029-01-02' }];
   expect(caveatsOf(estimate({ year: 2029, on: '2029-02-01', trips }))).toEqual([

@@ -31,6 +31,7 @@ export const STATUS_LABELS: Record<QuarterStatus, string> = {
   nothing_due: 'Nothing due',
   paid: 'Paid',
   late: 'Late',
+  carried: 'Carried on',
   due: 'Due next',
   upcoming: 'Upcoming',
 };
@@ -58,13 +59,19 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
       ? { headline: `Nothing to pay for ${year}`, detail: 'Your books show no tax for that year.' }
       : {
           headline: 'Nothing to pay yet',
-          detail: `Once your books show a profit, you will see here what to pay by ${date}.`,
+          detail: `Once your books show enough profit to be taxed, you will see here what to pay by ${date}.`,
         };
   }
   if (amount_cents === 0) {
     return isPast
-      ? { headline: `${year} is paid in full`, detail: 'Your payments cover the whole estimate.' }
-      : { headline: `Nothing to pay by ${date}`, detail: `You have covered the ${name}.` };
+      ? {
+          headline: `${year} is paid in full`,
+          detail: 'Your payments and any withholding cover the whole estimate.',
+        }
+      : {
+          headline: `Nothing to pay by ${date}`,
+          detail: `What you paid or had withheld covers the ${name}.`,
+        };
   }
   if (isPast) {
     const returnDate = returnDueDate(year);
@@ -76,14 +83,12 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
           : `Pay it as soon as you can, and with your tax return by ${formatMonthDay(returnDate)} at the latest.`,
     };
   }
-  const urge =
-    payment.least_cents === 0 ? '' : ' If not, sooner is better: the IRS may charge interest.';
   return {
     headline: `Pay ${amount} by ${date}`,
     detail: `The ${name}, due ${timeLeft(daysBetween(today, due_date))}.`,
     warning:
       late_cents > 0
-        ? `This includes ${formatMoney(late_cents)} that was due earlier. If you have paid that, record it.${urge}`
+        ? `This includes ${formatMoney(late_cents)} that was due earlier. If you have paid that, record it. If not, sooner is better: the IRS may charge interest.`
         : undefined,
   };
 }

@@ -41,7 +41,7 @@ export function ProfileScreen() {
     <Screen
       eyebrow="Settings"
       title="Profile"
-      subtitle="A new rate or status leaves earlier years’ estimates as they are."
+      subtitle="A new rate or status holds from the tax year below. The years before it keep theirs."
       back="/settings"
       narrow
     >

@@ -13,6 +13,7 @@ const STATUS_TONES: Record<QuarterStatus, Tone> = {
   nothing_due: 'neutral',
   paid: 'positive',
   late: 'negative',
+  carried: 'neutral',
   due: 'brand',
   upcoming: 'neutral',
 };
