@@ -88,6 +88,14 @@ test('a forgotten password is replaced through a code', async ({ page, backend, 
   await expect(await request.post('/auth/login', { data: { email, password } })).toBeOK();
 });
 
+async function correctEmail(page, owner, email) {
+  await button(page, 'Confirm').click();
+  await button(page, 'Wrong address? Correct it').click();
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(owner.password);
+  await button(page, 'Save email').click();
+}
+
 test('an email is corrected and confirmed, and the password changed', async ({
   page,
   backend,
@@ -96,11 +104,7 @@ test('an email is corrected and confirmed, and the password changed', async ({
 }) => {
   const owner = await openApp();
   const [email, password] = [newEmail(), 'a brand new one'];
-  await button(page, 'Confirm').click();
-  await button(page, 'Wrong address? Correct it').click();
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(owner.password);
-  await button(page, 'Save email').click();
+  await correctEmail(page, owner, email);
   await button(page, 'Send code').click();
   await enterMailedCode(page, backend, email);
   await button(page, 'Confirm email').click();
@@ -137,4 +141,27 @@ test('deleting the account wipes this device, and another at its next contact', 
   await expect(text(other, 'Your account was deleted')).toBeVisible();
   expect(await localCopies(other)).toEqual([]);
   await other.close();
+});
+
+test('a device that was signed out offers the corrected email, and is wiped once the account is deleted', async ({
+  page,
+  openApp,
+}) => {
+  const owner = await openApp();
+  const email = newEmail();
+  await correctEmail(page, owner, email);
+  await expect(button(page, 'Send code')).toBeVisible();
+
+  await owner.call('put', '/account/password', {
+    current_password: owner.password,
+    password: 'a brand new one',
+  });
+  await page.reload();
+  await expect(field(page, 'Email')).toHaveValue(email);
+  expect(await localCopies(page)).not.toEqual([]);
+
+  await owner.call('delete', '/account');
+  await page.reload();
+  await expect(text(page, 'Your account was deleted')).toBeVisible();
+  expect(await localCopies(page)).toEqual([]);
 });

@@ -6,6 +6,8 @@ const savedSession = z.object({
   email: z.string(),
   /** The user chose to sign out, and the wipe or the word to the server is still to be done. */
   isLeaving: z.boolean().optional(),
+  /** The server ended the session. The local copy waits, closed, for the same user. */
+  isExpired: z.boolean().optional(),
 });
 
 /** Who is signed in on this device. It is enough to open their books with no network. */

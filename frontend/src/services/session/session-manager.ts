@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/api-error';
 import { createAuthApi } from '@/api/auth-api';
 import type { Server } from '@/api/http';
 import { createSignedInHttp, type SessionEnd } from '@/api/signed-in-http';
@@ -88,15 +89,40 @@ export class SessionManager {
 
       const hasUnsentWork = session.unsentCount() > 0;
       await this.close();
-      // Another tab may have signed somebody else in meanwhile.
-      if ((await sessionStore.load())?.userId === saved.userId) await sessionStore.clear();
-      const interruption = { reason, email: saved.email, hasUnsentWork };
+      const stored = await this.amend(saved, { isExpired: true });
+      const interruption = { reason, email: stored.email, hasUnsentWork };
       this.publish({ status: 'signed-out', interruption });
     });
+
+  /** Keeps the address that the sign-in screen offers in step with the account's. */
+  noteEmail = (email: string) =>
+    this.step(async () => this.session && this.amend(this.session.saved, { email }));
+
+  private async amend(saved: SavedSession, change: Partial<SavedSession>) {
+    const stored = await sessionStore.load();
+    // Another tab may have signed somebody else in meanwhile.
+    if (stored?.userId !== saved.userId) return saved;
+    await sessionStore.save({ ...stored, ...change });
+    return stored;
+  }
+
+  /** Even a spent token is told that its account is gone. */
+  private async wipeIfDeleted(saved: SavedSession) {
+    const refusal = await refreshTokens(saved, this.authAt(saved), () => true).catch(
+      (error: unknown) => error,
+    );
+    if (!(refusal instanceof ApiError) || refusal.code !== 'account_deleted') return;
+    await this.leave(saved, { reason: 'deleted' });
+  }
 
   private async resume() {
     const saved = await sessionStore.load();
     if (saved?.isLeaving) return this.leave(saved);
+    if (saved?.isExpired) {
+      if (!this.isSignedOut) this.publish({ status: 'signed-out' });
+      await this.close();
+      return this.wipeIfDeleted(saved);
+    }
     if (saved ? saved.userId === this.session?.saved.userId : this.isSignedOut) return;
 
     if (this.session || !saved) this.publish({ status: 'signed-out' });
@@ -124,12 +150,18 @@ export class SessionManager {
     await this.close();
     await sessionStore.save({ ...saved, isLeaving: true });
     await eraseLocalCopy(saved);
-    const auth = createAuthApi({ ...this.server, url: saved.server }, sessionStore.authHeaders);
-    await auth.logOut((await sessionStore.loadTokens()).refresh_token).then(
-      () => sessionStore.clear(),
-      () => {},
-    );
+    const { refresh_token } = await sessionStore.loadTokens();
+    await this.authAt(saved)
+      .logOut(refresh_token)
+      .then(
+        () => sessionStore.clear(),
+        () => {},
+      );
     this.publish({ status: 'signed-out', interruption });
+  }
+
+  private authAt({ server }: SavedSession) {
+    return createAuthApi({ ...this.server, url: server }, sessionStore.authHeaders);
   }
 
   private get isSignedOut() {

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useApi } from '@/providers/use-session';
+import { useApi, useSession } from '@/providers/use-session';
 import type { Account } from '@bookkeeping/core/accounts';
 
 const ACCOUNT = ['account'];
@@ -16,11 +16,13 @@ export function useAccount() {
 /** For the calls that change the account and answer with it. */
 export function useAccountChange(method: 'post' | 'put', path: string, onDone: () => void) {
   const api = useApi();
+  const { manager } = useSession();
   const client = useQueryClient();
   return useMutation({
     mutationFn: async (body: object) => (await api[method]<Account>(`/account/${path}`, body)).data,
     onSuccess(account) {
       client.setQueryData(ACCOUNT, account);
+      void manager.noteEmail(account.email);
       onDone();
     },
   });

@@ -3,17 +3,26 @@ import type { ComponentProps } from 'react';
 
 import { Column, Columns, ListRow, RowGroup, Screen } from '@/components/ui';
 import { SignOutButton } from '@/features/account/components/SignOutButton';
+import { useAccount } from '@/features/account/hooks/use-account';
 import { useAccess } from '@/features/billing/hooks/use-access';
 import { planSummary } from '@/features/billing/plan-summary';
 import { useProfile } from '@/hooks/use-books';
+import { useOpenSession } from '@/providers/use-session';
 import { FILING_STATUS_LABELS } from '@bookkeeping/core/model';
 
 export function SettingsScreen() {
   const profile = useProfile();
+  const { saved } = useOpenSession();
+  const { email } = useAccount().data ?? saved;
   const taxChoices = `${FILING_STATUS_LABELS[profile.filing_status]} · ${profile.income_tax_rate}% · ${profile.tax_year}`;
 
   return (
-    <Screen eyebrow={profile.business_name} title="Settings" underMore>
+    <Screen
+      eyebrow={profile.business_name}
+      title="Settings"
+      subtitle={`Signed in as ${email}`}
+      underMore
+    >
       <Columns>
         <Column>
           <RowGroup label="Business">
