@@ -2,6 +2,7 @@
 // not tell: next to a statement's first or last day, a payout may be of sales that it does not list.
 import { isSale, isTransfer, listedCents, listedDay } from './movements';
 import { nearestFirst, pairUp } from './pairs';
+import { CATEGORY_IDS } from '../../books';
 import { addDays, groupBy, isWithin, sumOf, type DayRange, type Entry } from '../../model';
 
 /** How long after a processor's row its money can reach the bank. */
@@ -20,19 +21,37 @@ const asListed = (entry: Entry) => ({
   amount_cents: Math.abs(listedCents(entry)),
 });
 
-/** The payouts that the processor's statements list too, as money going out. */
+/** The payouts that the processor's statements list too. An instant one arrives less its fee. */
 function listedPayouts(payouts: readonly Entry[], rows: readonly Entry[]): Set<Entry> {
-  const withdrawals = rows.filter((row) => isTransfer(row) && listedCents(row) < 0);
-  const pairs = pairUp(payouts.map(asListed), withdrawals.map(asListed), nearestFirst(PAYOUT_DAYS));
+  const feesOn = groupBy(
+    rows.filter((row) => row.category_id === CATEGORY_IDS.fees),
+    listedDay,
+  );
+  const withdrawals = rows.filter((row) => isTransfer(row) && listedCents(row) < 0).map(asListed);
+  const lessFees = withdrawals.flatMap(
+    (one) =>
+      feesOn
+        .get(one.date)
+        ?.map((fee) => ({ ...one, amount_cents: one.amount_cents - fee.amount_cents })) ?? [],
+  );
+  const pairs = pairUp(
+    payouts.map(asListed),
+    [...withdrawals, ...lessFees],
+    nearestFirst(PAYOUT_DAYS),
+  );
   return new Set([...pairs.keys()].map(({ entry }) => entry));
 }
 
 /** A payout counts whole or not at all, so the larger part of it decides. */
 const isMostlyFrom = (available: number, cents: number) => available * 2 >= cents;
 
+/** A refund takes nothing from a payout that is already on its way. */
+const effectiveDay = (row: Entry) =>
+  row.refund && row.type === 'income' ? addDays(listedDay(row), PAYOUT_DAYS) : listedDay(row);
+
 export function coveredPayouts(payouts: readonly Entry[], { rows, periods }: ProcessorRows) {
   const listed = listedPayouts(payouts, rows);
-  const [rowsOn, payoutsOn] = [groupBy(rows, listedDay), groupBy(payouts, listedDay)];
+  const [rowsOn, payoutsOn] = [groupBy(rows, effectiveDay), groupBy(payouts, listedDay)];
   const covered: Entry[] = [];
   let unpaidSales = 0;
   let balance = 0;

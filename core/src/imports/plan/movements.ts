@@ -63,11 +63,13 @@ const meaning = (type: EntryType, refund = false, category_id = uncategorizedId(
 
 const feeOf = (cents: number) => meaning('expense', cents > 0, CATEGORY_IDS.fees);
 
+export const payoutFeeId = (payoutId: string) => derivedId('payout fee', payoutId);
+
 /** The fee that a payout's row does not show. */
 export const feeOn = (payout: Movement, cents: number): Movement => ({
   ...payout,
   ...feeOf(-cents),
-  id: derivedId('payout fee', payout.id),
+  id: payoutFeeId(payout.id),
   amount_cents: cents,
   isFee: true,
 });

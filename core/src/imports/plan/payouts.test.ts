@@ -98,6 +98,15 @@ describe('next to the days of a processor’s statement', () => {
     expect(totals()).toEqual([585_000, 3000]);
   });
 
+  test.each([
+    ['an instant payout, less its fee,', 'payout,-970.00,9.70,-979.70', '960.30', 100_000],
+    ['a payout that a refund came too late for', 'refund,-700.00,0.00,-700.00', '970.00', 30_000],
+  ])('%s counts once', async (_what, row, arrived, income) => {
+    await add('Stripe', `${STRIPE}\ntxn_00000000000000002,${row},2026-03-11 18:04,`);
+    await add('Bank', csv(`2026-03-13,STRIPE TRANSFER,${arrived}`));
+    expect(totals()[0]).toBe(income);
+  });
+
   test('a monthly payout of just what the processor held counts once', async () => {
     await add('Stripe', STRIPE);
     await add('Bank', csv('2026-04-01,STRIPE TRANSFER,970.00'));
@@ -117,8 +126,11 @@ describe('an invoice that is paid through a processor', () => {
 
     const stripe = await add('Stripe', STRIPE);
     expect(totals()).toEqual(FROM_THE_SALE);
+    expect(entries().filter(({ invoice_id }) => invoice_id)).toMatchObject([
+      { account: 'Stripe', category_id: CATEGORY_IDS.clientWork },
+    ]);
     await undo(stripe);
-    expect(totals()).toEqual(FROM_THE_SALE);
+    expect(totals()).toEqual(FROM_THE_PAYOUT);
     await undo(bank);
     expect(totals()).toEqual([100_000, 0]);
   });
@@ -131,6 +143,13 @@ describe('an invoice that is paid through a processor', () => {
     expect(totals()).toEqual(FROM_THE_SALE);
     await undo(stripe);
     expect(totals()).toEqual([100_000, 0]);
+  });
+
+  test('is not matched to a payout that the processor’s statement explains', async () => {
+    await add('Stripe', STRIPE);
+    await save(markPaid(books(), { ...invoice, total_cents: 99_000 }, '2026-03-12'));
+    await add('Bank', BANK);
+    expect(totals()).toEqual([199_000, 3000]);
   });
 
   test('is not offered the payout of a sale that counts already', async () => {

@@ -1,6 +1,7 @@
 import { sumOf, type Books, type Changes, type Entry, type Import } from '../../model';
 import { wasUndone } from '../../sync';
 import { mapInSteps, type Work } from '../work';
+import { separatePayout } from './invoice-payouts';
 import { findMatches, type Match } from './matches';
 import { signedCents, type Movement, type Reading } from './movements';
 import { findMoves, proposeMove } from './moves';
@@ -43,7 +44,7 @@ export function planImport(
   const repeats = findRepeats({ ...books, entries: unlisted }, unknown, reading, relisted);
   const repeated = [...repeats.values()];
   const fresh = keepsRepeats ? unknown : unknown.filter(({ id }) => !repeats.has(id));
-  const matches = findMatches(books.entries, fresh);
+  const matches = findMatches(books, fresh, reading);
   const matched = new Set(matches.map(({ movement }) => movement));
   const unmatched = fresh.filter((movement) => !matched.has(movement));
   return {
@@ -92,8 +93,9 @@ export function* importChanges(
   const otherSides = [...moves.values()]
     .map((entry) => proposeMove(entry, statement.id))
     .filter(({ origin }) => origin?.paired?.import_id === statement.id);
+  const payouts = matches.flatMap(({ entry }) => separatePayout(books, entry, draft.imported_at));
 
-  const changed = [...created, ...confirmed, ...otherSides];
+  const changed = [...created, ...confirmed, ...payouts, ...otherSides];
   const entries = withPayouts([...books.imports, statement], books.entries, changed);
   return { imports: [{ ...draft, also_lists }], entries };
 }

@@ -42,6 +42,12 @@ test('a row that the bank reworded on posting is not added by an overlapping fil
   expect(totals()).toEqual([90_000 + 480_000, 6210]);
 });
 
+test('a late charge that differs only in its reference is added', async () => {
+  await add('Bank', csv('2026-03-15,METRO FARE 111,-5.00', MARCH[2]));
+  await add('Bank', csv('2026-03-15,METRO FARE 222,-5.00', MARCH[2]));
+  expect(totals()).toEqual([0, 5210]);
+});
+
 test('a short file repeats another only if their words agree too', async () => {
   await add('Bank', csv('2026-03-02,Shell,-40.00'));
   await add('Bank', ofx('2026-03-02,SHELL OIL 57444,-40.00'));

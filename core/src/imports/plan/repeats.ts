@@ -110,19 +110,21 @@ function mayBeOneSource(one: string, other: string): boolean {
   return !isProcessor(one) || one === other || [one, other].includes(OTHER_PROCESSOR);
 }
 
-/** Between files that are read alike the ids have settled it, unless a bank reworded a shared row. */
-function mayRepeat(
-  earlier: Import,
-  { account, layout, mapping }: Reading,
-  sharesRows: boolean,
-): boolean {
-  const isReadAlike =
-    accountKey(earlier.account) === accountKey(account) &&
-    earlier.layout === layout &&
-    earlier.mapping.columns.date === mapping.columns.date &&
-    earlier.mapping.columns.description === mapping.columns.description;
-  return (!isReadAlike || sharesRows) && mayBeOneSource(earlier.mapping.source, mapping.source);
-}
+const isReadAlike = (earlier: Import, { account, layout, mapping }: Reading) =>
+  accountKey(earlier.account) === accountKey(account) &&
+  earlier.layout === layout &&
+  earlier.mapping.columns.date === mapping.columns.date &&
+  earlier.mapping.columns.description === mapping.columns.description;
+
+const wordingOf = (text: string) =>
+  foldText(text.replace(/\n.*/s, ''))
+    .split(/\s+/)
+    .filter((word) => !/\d/.test(word))
+    .join();
+
+/** The same words with another reference are another charge. */
+const isReworded = ([{ entry }, { text }]: [Listed, Listed]) =>
+  wordingOf(entry?.note ?? '') !== wordingOf(text);
 
 interface Repeat {
   statement: Import;
@@ -152,7 +154,9 @@ export function findRepeats(
   const sharing = new Set(known.map(readerOf));
   const repeats = new Map<string, Repeat>();
   const statements = books.imports
-    .filter((earlier) => mayRepeat(earlier, reading, sharing.has(earlier.id)))
+    .filter((earlier) => mayBeOneSource(earlier.mapping.source, reading.mapping.source))
+    // Between files that are read alike the ids have settled it, unless a shared row was reworded.
+    .filter((earlier) => !isReadAlike(earlier, reading) || sharing.has(earlier.id))
     .sort((a, b) => a.imported_at.localeCompare(b.imported_at));
   if (statements.length === 0) return repeats;
 
@@ -162,7 +166,8 @@ export function findRepeats(
     const entries = entriesOf.get(statement.id);
     if (!entries) continue;
     const unpaired = rows.filter(({ id }) => !repeats.has(id));
-    const pairs = commonRows(listedInBooks(entries), unpaired);
+    const common = commonRows(listedInBooks(entries), unpaired);
+    const pairs = isReadAlike(statement, reading) ? common.filter(isReworded) : common;
     if (!isTelling(pairs, statement, reading)) continue;
     for (const [{ entry }, { id }] of pairs) if (entry) repeats.set(id, { statement, entry });
   }

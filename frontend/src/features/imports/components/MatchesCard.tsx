@@ -21,11 +21,11 @@ export function MatchesCard({ matches, declined, onChange }: MatchesCardProps) {
         title={`${countOf(matches.length, 'match', 'matches')} in your books`}
         hint="Each counts once. Switch one off if it is different money."
       />
-      {shown.map(({ movement: { row }, entry }) => (
+      {shown.map(({ movement: { row, amount_cents }, entry, fee }) => (
         <Toggle
           key={entry.id}
-          label={`${formatMoney(entry.amount_cents)} · ${row.description}`}
-          hint={`${formatDay(row.date)}. Looks like ${entry.vendor ?? entry.note ?? 'your entry'} on ${formatDay(entry.date)}.`}
+          label={`${formatMoney(amount_cents)} · ${row.description}`}
+          hint={`${formatDay(row.date)}. Looks like ${entry.vendor ?? entry.note ?? 'your entry'} on ${formatDay(entry.date)}${fee ? `, less a ${formatMoney(fee.amount_cents)} fee` : ''}.`}
           value={!declined.includes(entry.id)}
           onChange={(isSame) =>
             onChange(isSame ? declined.filter((id) => id !== entry.id) : [...declined, entry.id])
