@@ -92,3 +92,19 @@ test('a payment that the books have is linked, not added again', () => {
   expect(entries).toMatchObject([{ id: deposit.id, invoice_id: invoices[0].id }]);
   expect(totalsOf({ ...books, entries }).income_cents).toBe(180_000);
 });
+
+test.each([
+  [{ vendor: 'Quillmere Studio' }, 1],
+  [{ vendor: 'Mobile Deposit' }, 1],
+  [{ vendor: 'Fern Studio' }, 0],
+  [{ category_id: CATEGORY_IDS.personalIncome }, 0],
+])('a deposit with %j is found as %i of Quillmere’s payments', (fields, count) => {
+  const [paid] = invoicesOf('xero');
+  const deposit = makeRow('entries', {
+    type: 'income',
+    amount_cents: paid.paid_cents,
+    date: dayPaid(paid),
+    ...fields,
+  });
+  expect(planInvoiceImport(makeBooks({ entries: [deposit] }), [paid]).deposits.size).toBe(count);
+});

@@ -1,4 +1,5 @@
 import { clientIdOf, clientsByName, nameKey } from '../books';
+import type { FileInvoice } from './read';
 import { INVOICE_DAYS, nearestFirst, pairUp } from '../imports/plan/pairs';
 import { couldBePaymentBy } from '../invoices/deposits';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../invoices/numbers';
@@ -12,7 +13,8 @@ import {
   type Draft,
   type Entry,
 } from '../model';
-import type { FileInvoice } from './read';
+import { wordsOf } from '../review/rules';
+import { vendorName } from '../review/vendor-name';
 
 export interface PlannedInvoice extends FileInvoice {
   id: string;
@@ -49,14 +51,27 @@ function withIds(invoices: readonly FileInvoice[]) {
 
 export const dayPaid = ({ paid_on, issue_date }: FileInvoice) => paid_on ?? issue_date;
 
+const NO_PAYER = /\b(deposit|check|credit)\b/i;
+
+/** Nobody confirms these matches one by one, so a deposit that names another payer is none. */
+function mayBeFrom(client: string, { client_id, vendor }: Entry): boolean {
+  if (client_id || !vendor || NO_PAYER.test(vendor)) return true;
+  const [one, other] = [wordsOf(client), wordsOf(vendor)];
+  return one.includes(other) || other.includes(wordsOf(vendorName(client)));
+}
+
 function findDeposits(entries: readonly Entry[], invoices: readonly PlannedInvoice[]) {
   const payments = invoices.map((invoice) => ({
     invoice,
     date: dayPaid(invoice),
     amount_cents: invoice.paid_cents,
   }));
-  const pairs = pairUp(payments, entries, nearestFirst(INVOICE_DAYS), ({ invoice }, entry) =>
-    couldBePaymentBy(invoice.client_id, entry),
+  const pairs = pairUp(
+    payments,
+    entries,
+    nearestFirst(INVOICE_DAYS),
+    ({ invoice }, entry) =>
+      couldBePaymentBy(invoice.client_id, entry) && mayBeFrom(invoice.client, entry),
   );
   return new Map([...pairs].map(([{ invoice }, entry]) => [invoice.id, entry]));
 }

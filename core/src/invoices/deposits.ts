@@ -7,13 +7,14 @@ import { balanceOf } from './status';
 // Clients sometimes pay before the invoice is written.
 const EARLY_PAYMENT_DAYS = 30;
 const MAX_DEPOSITS_OFFERED = 5;
+const NO_PAYMENTS = [CATEGORY_IDS.transferIn, CATEGORY_IDS.personalIncome];
 
 export const couldBePaymentBy = (clientId: string, entry: Entry) =>
   entry.type === 'income' &&
   isLive(entry) &&
   !entry.refund &&
   !entry.invoice_id &&
-  !(entry.reviewed && entry.category_id === CATEGORY_IDS.transferIn) &&
+  !(entry.reviewed && NO_PAYMENTS.includes(entry.category_id)) &&
   (entry.client_id ?? clientId) === clientId;
 
 /** Income in the books that could be this invoice's payment, the most recent first. */

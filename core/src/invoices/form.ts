@@ -130,9 +130,11 @@ export function plannedRun(
   if (opened?.next_run && opened.recurrence === recurrence && opened.issue_date === issue_date) {
     return { next_run: opened.next_run, repeats_from: opened.repeats_from };
   }
+  const earlier = !opened || opened.recurrence === 'none' ? recurrence : opened.recurrence;
+  const billedDays = Math.min(DAYS_IN_HALF_A_PERIOD[earlier], DAYS_IN_HALF_A_PERIOD[recurrence]);
   const unbilledFrom = invoices
     .filter((other) => other.parent_id === opened?.id && isLive(other) && other.status !== 'void')
-    .map((repeat) => addDays(repeat.issue_date, DAYS_IN_HALF_A_PERIOD[recurrence]));
+    .map((repeat) => addDays(repeat.issue_date, billedDays));
   const from = [today, addDays(issue_date, 1), ...unbilledFrom].reduce((a, b) => (a > b ? a : b));
   return { next_run: firstRunFrom(recurrence, issue_date, from), repeats_from: issue_date };
 }

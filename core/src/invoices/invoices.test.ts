@@ -7,7 +7,7 @@ import { makeBooks, makeRow } from '../testing';
 import { clientYears } from './clients';
 import { linkDeposit, matchingDeposits } from './deposits';
 import { invoicePage } from './document';
-import { invoiceDraft, invoiceFormSchema, newInvoiceText, typedTotals } from './form';
+import { invoiceDraft, invoiceFormSchema, newInvoiceText, plannedRun, typedTotals } from './form';
 import { nextInvoiceNumber } from './numbers';
 import { markPaid, markUnpaid, withPaidInvoices } from './payment';
 import { describeStanding, invoicesByTab } from './status';
@@ -191,6 +191,15 @@ describe('the form', () => {
     const draftOn = (today) => invoiceDraft(values, { id: text.client_id, invoices: [], today });
     expect(draftOn('2027-01-31')).toMatchObject({ total_cents: 1999, next_run: '2027-02-28' });
     expect(draftOn('2027-04-02')).toMatchObject({ next_run: '2027-04-30' });
+  });
+
+  test('going from monthly to quarterly skips no quarter', () => {
+    const opened = makeRow('invoices', { recurrence: 'monthly', issue_date: '2027-01-01' });
+    const invoices = [makeRow('invoices', { parent_id: opened.id, issue_date: '2027-03-01' })];
+    const edited = { ...opened, recurrence: 'quarterly' };
+    expect(plannedRun(edited, { opened, invoices, today: '2027-03-20' }).next_run).toBe(
+      '2027-04-01',
+    );
   });
 
   test('correcting the issue date does not bill a month again', () => {
