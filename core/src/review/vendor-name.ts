@@ -23,7 +23,7 @@ const LEAD = new RegExp(
     .join('|')})[\\s:-]*`,
   'i',
 );
-const BANK_WORDS = new RegExp(`^( (${KIND_WORD}|check|atm|remote|counter|teller|branch))+ $`, 'i');
+const BANK_WORDS = new RegExp(`^( (${KIND_WORD}))+ $`, 'i');
 
 /** Whether words, each between spaces, say only how money moved, and name nobody. */
 export const namesNobody = (words: string) => BANK_WORDS.test(words);
