@@ -38,6 +38,18 @@ test('takes 5,000 rows in a call and no more, and pages them all back', async ()
   expect((await pullEntries(httpTransport(user))).entries.size).toBe(5_010);
 });
 
+test('a row that is saved between two pages comes with that download', async () => {
+  const user = await server.signUp();
+  const push = (count) => user.post('/sync', { changes: { entries: scriptEntries(count) } });
+  await push(2_000);
+  await push(1);
+  const first = (await user.get('/sync')).body;
+  expect(first.has_more).toBe(true);
+
+  await push(1);
+  expect((await user.get(`/sync?since=${first.cursor}`)).body.changes.entries).toHaveLength(2);
+});
+
 test('a wait with no news ends empty', async () => {
   const transport = httpTransport(await server.signUp());
   const { cursor } = await transport.pull();

@@ -17,7 +17,8 @@ import {
 
 import { accountSizeStep } from './account-size';
 import type { News } from './news';
-import { pageUpTo, readPage, unpackPage } from './read-page';
+import { ReadAhead } from './read-ahead';
+import { pageUpTo, unpackPage } from './read-page';
 import type { Clock } from '../../clock';
 import { lockClock, readClock, setClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
@@ -43,8 +44,10 @@ type Work<T> = (ledger: OpenLedger, transaction: { db: Db; rowCount: number }) =
 export class BooksService {
   private readonly commitInGroup: Commit;
   private readonly commitAlone: Commit = (work) => this.parts.db.transaction().execute(work);
+  private readonly pages: ReadAhead;
 
   constructor(private readonly parts: Parts) {
+    this.pages = new ReadAhead(parts.db, parts.pageRows ?? PAGE_ROWS);
     this.commitInGroup = groupCommits(parts.db);
   }
 
@@ -64,7 +67,7 @@ export class BooksService {
     { since, packed }: PullQuery,
     until?: AbortSignal,
   ): Promise<PullResponse> {
-    const { db, news, pageRows = PAGE_ROWS } = this.parts;
+    const { db, news } = this.parts;
     const after = since ? Date.parse(since) : 0;
     let wake = () => {};
     const unsubscribe = news.subscribe(userId, () => wake());
@@ -75,7 +78,7 @@ export class BooksService {
         const woken = new Promise<void>((resolve) => (wake = resolve));
         const latest = await readClock(db, userId);
         if (latest.stamp > after) {
-          const page = await readPage(db, userId, after, pageRows);
+          const page = await this.pages.pageAfter(userId, after, latest);
           return { ...(packed ? page : unpackPage(page)), server_time: this.now() };
         }
         if (!until || until.aborted) return { ...pageUpTo(latest), server_time: this.now() };
