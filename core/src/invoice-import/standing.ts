@@ -26,7 +26,8 @@ function statedStatus(cell: string): Invoice['status'] | null {
 /** Whether an invoice is paid, from whichever of its status, payments and balance the file has. */
 export function standingOf(row: TableRow, total_cents: number, cells: Cells): Standing {
   // A sheet's "Paid" column can hold a date on some rows and "yes" on others.
-  const remark = /\d/.test(cells.text(row, 'paid_date')) ? '' : cells.text(row, 'paid_date');
+  const paidCell = cells.text(row, 'paid_date');
+  const remark = /\d/.test(paidCell) ? '' : paidCell;
   const stated = statedStatus(cells.text(row, 'status') || remark);
   if (stated === 'void' || stated === 'draft')
     return { status: stated, paid_cents: 0, paid_on: null };

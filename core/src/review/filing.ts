@@ -15,6 +15,7 @@ import {
 import { isTransfer, type Filing, type VendorGroup } from './groups';
 import { ruleFor, rulesOfKind, wordsOf } from './rules';
 import { isIrsEntry } from './tax-payments';
+import { bankTextIn } from './vendor-name';
 
 const { contains, category_id, business_pct } = ruleSchema.shape;
 
@@ -79,9 +80,9 @@ export function applyRule(
 
   const others = rulesOfKind(books, category.kind).filter(({ id }) => id !== rule.id);
   const candidates = live(books.entries).filter(({ type }) => type === category.kind);
-  // An imported entry's note starts with the bank's text, by which a later import would be filed.
+  // A later import would be filed by the bank's text, so an earlier one is too.
   const ruleOf = (rules: Rule[], { vendor, note, origin }: Entry) =>
-    ruleFor(rules, (origin && note?.split('\n', 1)[0]) ?? '', vendor ?? '');
+    ruleFor(rules, origin && note ? bankTextIn(note) : '', vendor ?? '');
   const isRuled = (entry: Entry) =>
     ruleOf([rule], entry) && ruleOf([rule, ...others], entry) === rule;
   const isFiledSo = (entry: Entry) =>

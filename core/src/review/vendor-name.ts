@@ -65,6 +65,9 @@ const JOINED_CODE = /(?<=[a-z]{3})(#|[-_/]?(?=\d{4}))/i;
 const CHECK = /^(?:check|chk)\W*(?:no\W*)?(\d+)/i;
 const KEPT_IN_CAPITALS = /^([^aeiouy]+|.{1,2}|irs|usps|ups|aws|atm|usa|at&t)$/i;
 
+/** An imported entry's note starts with the bank's text. */
+export const bankTextIn = (note: string) => note.replace(/\n.*/s, '');
+
 function withoutLead(text: string): string {
   const rest = text.replace(LEAD, '');
   return rest !== text && /[a-z]{2}/i.test(rest) && !REFERENCE.test(rest)

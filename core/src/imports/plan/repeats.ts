@@ -10,6 +10,7 @@ import {
   type Entry,
   type Import,
 } from '../../model';
+import { bankTextIn } from '../../review';
 import { isProcessor, OTHER_PROCESSOR } from '../statement';
 import { mostly } from '../table';
 import {
@@ -117,7 +118,7 @@ const isReadAlike = (earlier: Import, { account, layout, mapping }: Reading) =>
   earlier.mapping.columns.description === mapping.columns.description;
 
 const wordingOf = (text: string) =>
-  foldText(text.replace(/\n.*/s, ''))
+  foldText(bankTextIn(text))
     .split(/\s+/)
     .filter((word) => !/\d/.test(word))
     .join();

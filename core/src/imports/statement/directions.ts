@@ -1,14 +1,13 @@
 // Which way the money goes, in a file whose amounts have no sign.
 import { cellOf, mostly, sampleOf, wordsOf, type TableRow } from '../table';
 import { markOf } from './cells';
-import { MONEY_IN, MONEY_OUT } from './wording';
+import { MONEY_IN, MONEY_OUT, PAYMENT_TYPE } from './wording';
 
 /** 1 for money in, -1 for money out, and 0 if the row does not say. */
 type Direction = (row: TableRow) => number;
 
 const EXPLICIT_IN = /^(credit|cr|c|crdt|in|income|inflow|incoming|money in)$/;
 const EXPLICIT_OUT = /^(debit|dr|db|d|dbit|out|expense|outflow|outgoing|money out)$/;
-export const PAYMENT = /^payment\.?$/i;
 const KIND_IN =
   /^(\w+ )?(credit|deposit|dep|refund|return|dividend|receive|received|reward)( \w+)?$/;
 const KIND_OUT =
@@ -33,7 +32,7 @@ function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | n
     const explicit = cells.filter((cell) => directionOfWord(cell, true)).length;
     // A sheet of income can say "Sale" or "Design fee" on every row.
     const tellsApart =
-      explicit > 0 || known.includes(1) || cells.some((cell) => PAYMENT.test(cell));
+      explicit > 0 || known.includes(1) || cells.some((cell) => PAYMENT_TYPE.test(cell));
     return tellsApart && known.length * 2 > sample.length ? known.length + explicit : 0;
   });
   const column = scores.indexOf(Math.max(1, ...scores));
@@ -43,7 +42,7 @@ function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | n
   const onCard = !sample.some((row) => /deposit/i.test(cellOf(row, column)));
   return (row) => {
     const cell = cellOf(row, column);
-    if (PAYMENT.test(cell)) return onCard ? 1 : -1;
+    if (PAYMENT_TYPE.test(cell)) return onCard ? 1 : -1;
     if (/^interest\.?$/i.test(cell)) return onCard ? -1 : 1;
     return directionOfWord(cell, onlyExplicit);
   };

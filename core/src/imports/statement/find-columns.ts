@@ -14,7 +14,8 @@ import {
 } from '../table';
 import { centsOf, isBlank } from './cells';
 import { COLUMN_NAMES, type Role } from './column-names';
-import { directionOfWord, PAYMENT } from './directions';
+import { directionOfWord } from './directions';
+import { PAYMENT_TYPE } from './wording';
 
 interface Profile {
   column: number;
@@ -136,7 +137,7 @@ export function findColumns(table: Table, isProcessor: boolean): Columns<Role> {
       : best(worded, ({ values }) => sumOf(values, lettersOf));
   }
   if (!header) {
-    const isKind = (cell: string) => directionOfWord(cell) || PAYMENT.test(cell);
+    const isKind = (cell: string) => directionOfWord(cell) || PAYMENT_TYPE.test(cell);
     columns.type = free().find(({ values }) => mostly(values, isKind))?.column;
   }
   return Object.fromEntries(Object.entries(columns).filter(([, column]) => column !== undefined));

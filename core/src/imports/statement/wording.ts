@@ -132,13 +132,15 @@ function isBankTransfer({ description, type, label, amount_cents }: StatementRow
   );
 }
 
+export const PAYMENT_TYPE = /^payment\.?$/i;
+
 /** A reward, or a shop with the word in its name, as in "ATT*BILL PAYMENT". */
 const NO_CARD_PAYMENT = /\b(reward|cash ?back|mktplace)|\w ?\* ?[a-z]/i;
 
 function isPaymentToThisCard({ description, type, label, amount_cents }: StatementRow): boolean {
   if (amount_cents < 0 || REFUND.test(`${type} ${description}`)) return false;
   return (
-    /^payment\.?$/i.test(type) ||
+    PAYMENT_TYPE.test(type) ||
     CARD_PAYMENT_RECEIVED.test(description) ||
     (PAYMENT_WORD.test(description) && !NO_CARD_PAYMENT.test(description)) ||
     TRANSFER_LABEL.test(label) ||
