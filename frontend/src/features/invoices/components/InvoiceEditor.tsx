@@ -21,15 +21,14 @@ import { LinesCard } from './LinesCard';
 import { RepeatFields } from './RepeatFields';
 
 /** A whole screen that makes an invoice, or changes the given one. */
-export function InvoiceEditor({ invoice, notice }: { invoice?: Invoice; notice?: ReactNode }) {
+export function InvoiceEditor({ opened, notice }: { opened?: Invoice; notice?: ReactNode }) {
   const invoices = useRows('invoices');
   const today = useToday();
   const save = useSave();
   const { toastError } = useFeedback();
-  const [{ id, opened, text }] = useState(() => ({
-    id: invoice?.id ?? newId(),
-    opened: invoice,
-    text: invoice ? invoiceText(invoice) : newInvoiceText(invoices, today),
+  const [{ id, text }] = useState(() => ({
+    id: opened?.id ?? newId(),
+    text: opened ? invoiceText(opened) : newInvoiceText(invoices, today),
   }));
   const schema = useMemo(
     () => invoiceFormSchema(invoices.filter((other) => other.id !== id)),

@@ -23,5 +23,5 @@ export function EditInvoiceScreen() {
       onShow={() => setOpened(current)}
     />
   );
-  return <InvoiceEditor key={opened.rev} invoice={opened} notice={notice} />;
+  return <InvoiceEditor key={opened.rev} opened={opened} notice={notice} />;
 }
