@@ -166,7 +166,7 @@ test('an import asks about income, feeds the 1099 check, and adds nothing twice'
 }) => {
   async function pickFile() {
     await button(page, 'Import invoices').click();
-    await upload(page, 'Choose a CSV file', 'core/src/invoice-import/fixtures/xero.csv');
+    await upload(page, 'Choose a CSV file', 'core/src/files/invoices/fixtures/xero.csv');
   }
   await openApp({ path: '/invoices' });
   await pickFile();

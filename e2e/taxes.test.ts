@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { formatMoney } from '@bookkeeping/core/model';
-import { BUNDLED_TABLES, servedTables, withYears } from '@bookkeeping/core/tax-tables';
+import { BUNDLED_TABLES, servedTables, withYears } from '@bookkeeping/core/tax/tables';
 
 import {
   button,

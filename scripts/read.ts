@@ -1,7 +1,7 @@
 // Prints what the app's own readers make of files, one JSON line for each.
 import { readFile, stat } from 'node:fs/promises';
 
-import { checkFileSize } from '@bookkeeping/core/imports';
+import { checkFileSize } from '@bookkeeping/core/files/tables';
 
 /** What a module in `readers/` exports. `warn` tells of what was skipped or is in doubt. */
 export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unknown;

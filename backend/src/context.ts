@@ -1,6 +1,6 @@
 import type { DestinationStream } from 'pino';
 
-import { pushSteps } from '@bookkeeping/core/steps';
+import { pushSteps } from '@bookkeeping/core/sync/server/steps';
 
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@bookkeeping/core/accounts';
+import type { Tokens } from '@bookkeeping/core/auth';
 
 export const PASSWORD = 'correct horse battery';
 

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/accounts';
+import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/auth';
 
 import { DAY_MS, MINUTE_MS } from '../src/clock';
 import { newEmail, PASSWORD, signedInClient, startTestServer, type TestServer } from '../testing';

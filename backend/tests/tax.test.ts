@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { worksheetOf } from '@bookkeeping/core/tax';
-import { BUNDLED_TABLES } from '@bookkeeping/core/tax-tables';
+import { BUNDLED_TABLES } from '@bookkeeping/core/tax/tables';
 import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
 import { startTestServer } from '../testing';

@@ -5,7 +5,7 @@ import {
   missingFields,
   openInvoiceFile,
   readInvoices,
-} from '@bookkeeping/core/invoice-import';
+} from '@bookkeeping/core/files/invoices';
 import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
 
 import type { Reader } from '../read';

@@ -1,5 +1,6 @@
-import { FileError, finish, mappingProblem, openStatement } from '@bookkeeping/core/imports';
-import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
+import { mappingProblem, openStatement } from '@bookkeeping/core/files/statements';
+import { FileError } from '@bookkeeping/core/files/tables';
+import { DEFAULT_TIME_ZONE, finish } from '@bookkeeping/core/model';
 
 import type { Reader } from '../read';
 

@@ -3,7 +3,7 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { WEB_CLIENT_HEADERS, type Tokens } from '@bookkeeping/core/accounts';
+import { WEB_CLIENT_HEADERS, type Tokens } from '@bookkeeping/core/auth';
 
 import { SESSION_MS, type IssuedTokens } from '../services/accounts/sessions';
 

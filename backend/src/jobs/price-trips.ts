@@ -20,6 +20,6 @@ export async function priceTrips(context: Context): Promise<void> {
 
   const days = outdated.map(({ date }) => date);
   for (const { user_id } of await trips.select('user_id').where('date', 'in', days).execute()) {
-    await context.books.update(user_id, (ledger) => repriceTrips(ledger, tables));
+    await context.books.update(user_id, (serverBooks) => repriceTrips(serverBooks, tables));
   }
 }

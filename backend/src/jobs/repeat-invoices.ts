@@ -32,8 +32,8 @@ export async function repeatInvoices(context: Context) {
   const failures: unknown[] = [];
   for (const owner of await ownersWithWork(context)) {
     try {
-      await context.books.update(owner.id, (ledger) =>
-        makeRepeats(ledger, context.mailer.configured),
+      await context.books.update(owner.id, (serverBooks) =>
+        makeRepeats(serverBooks, context.mailer.configured),
       );
       await mailRepeats(context, owner);
     } catch (error) {

@@ -10,11 +10,11 @@ import type { Context } from '../context';
 import { ApiError } from '../errors';
 
 export const purchase = ({ books }: Context, userId: string, plan: BillingPlan) =>
-  books.update(userId, async (ledger): Promise<BillingStatus> => {
-    const profile = await ledger.find('profiles', userId);
+  books.update(userId, async (serverBooks): Promise<BillingStatus> => {
+    const profile = await serverBooks.find('profiles', userId);
     if (!profile) throw new ApiError(409, 'no_profile', 'Set up your business profile first.');
-    const status = statusAfterPurchase(plan, ledger.now);
-    await ledger.derive('profiles', {
+    const status = statusAfterPurchase(plan, serverBooks.now);
+    await serverBooks.derive('profiles', {
       ...profile,
       pro_active: status.proActive,
       pro_expires_at: status.expiresAt,

@@ -4,7 +4,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { MAX_STORED_MEGABYTES } from '@bookkeeping/core/receipts';
+import { MAX_STORED_MEGABYTES } from '@bookkeeping/core/files/receipts';
 
 import type { Context } from '../context';
 import { ApiError } from '../errors';

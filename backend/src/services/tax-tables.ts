@@ -8,7 +8,7 @@ import {
   yearTablesSchema,
   type TaxTables,
   type YearTables,
-} from '@bookkeeping/core/tax-tables';
+} from '@bookkeeping/core/tax/tables';
 
 import type { Context } from '../context';
 import { hasCode } from '../errors';

@@ -3,8 +3,8 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { CATEGORY_IDS, DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
 import { TABLE_NAMES } from '@bookkeeping/core/model';
-import { pushSteps } from '@bookkeeping/core/steps';
 import { StandInServer } from '@bookkeeping/core/sync';
+import { pushSteps } from '@bookkeeping/core/sync/server/steps';
 import { makeRow, ManualClock } from '@bookkeeping/core/testing';
 
 import { httpTransport, NOW, pullEntries, scriptEntry } from './support';

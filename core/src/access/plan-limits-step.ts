@@ -1,5 +1,5 @@
 import { live, type Invoice, type Profile, type Trip } from '../model';
-import type { Ledger, PushStep, Refusal } from '../sync';
+import type { ServerBooks, PushStep, Refusal } from '../sync';
 import { hasProFeatures } from './access';
 import { INVOICE_LIMIT_REASON, invoiceAllowance } from './invoice-allowance';
 
@@ -11,10 +11,10 @@ const IMPORT_REASON = 'Importing invoices needs Pro now that your trial has ende
  * offline on the last day of a trial still syncs.
  */
 export const planLimitsStep: PushStep = {
-  async refuse({ trips, invoices }, ledger) {
+  async refuse({ trips, invoices }, books) {
     if (trips.length + invoices.length === 0) return [];
-    const profile = await ledger.find('profiles', ledger.userId);
-    if (!profile || hasProFeatures(profile, ledger.now)) return [];
+    const profile = await books.find('profiles', books.userId);
+    if (!profile || hasProFeatures(profile, books.now)) return [];
 
     const needPro = (table: Refusal['table'], rows: readonly (Trip | Invoice)[], reason: string) =>
       live(rows)
@@ -25,7 +25,7 @@ export const planLimitsStep: PushStep = {
     return [
       ...needPro('trips', trips, TRIP_REASON),
       ...needPro('invoices', imported, IMPORT_REASON),
-      ...(await refusedInvoices(made, profile, ledger)),
+      ...(await refusedInvoices(made, profile, books)),
     ];
   },
 };
@@ -33,12 +33,12 @@ export const planLimitsStep: PushStep = {
 async function refusedInvoices(
   invoices: readonly Invoice[],
   profile: Profile,
-  ledger: Ledger,
+  books: ServerBooks,
 ): Promise<Refusal[]> {
-  const allowance = invoiceAllowance(profile, await ledger.all('invoices'));
+  const allowance = invoiceAllowance(profile, await books.all('invoices'));
   const refusals: Refusal[] = [];
   for (const { id, updated_at } of live(invoices)) {
-    const allowedAt = [updated_at, ledger.now].find((instant) => allowance.left(instant) > 0);
+    const allowedAt = [updated_at, books.now].find((instant) => allowance.left(instant) > 0);
     if (allowedAt) allowance.use(allowedAt);
     else refusals.push({ table: 'invoices', id, reason: INVOICE_LIMIT_REASON });
   }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { addDays, parseAmount, sumOf, yearToDate } from '../model';
 import { worksheetOf } from '../tax';
-import { BUNDLED_TABLES } from '../tax-tables';
+import { BUNDLED_TABLES } from '../tax/tables';
 import { makeBooks, makeRow } from '../testing';
 import { entriesTable } from './entries-table';
 import { listEntries, newestFirst } from './listing';

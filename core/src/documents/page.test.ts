@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { html, multiline } from './html';
 import { pdfPage, pdfTable } from './page';
-import { fitsPdfFont } from '../pdf/font';
+import { fitsPdfFont } from './pdf/font';
 
 test('text stays text, in an element and in an attribute', () => {
   const name = `<b>"Tom" & 'Jo'</b>`;

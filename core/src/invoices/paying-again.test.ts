@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { listTrash } from '../books';
-import { csv } from '../imports/testing/files';
-import { NOW, openImporter } from '../imports/testing/importer';
+import { NOW, openImporter } from '../books/imports/testing/importer';
+import { csv } from '../files/testing/files';
 import { makeRow } from '../testing';
 import { linkDeposit } from './deposits';
 import { markPaid, markUnpaid } from './payment';

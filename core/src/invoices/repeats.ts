@@ -10,7 +10,7 @@ import {
   type Day,
   type Invoice,
 } from '../model';
-import type { Ledger } from '../sync';
+import type { ServerBooks } from '../sync';
 import { NumberBook } from './numbers';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';
 
@@ -60,17 +60,17 @@ function repeatOf(source: Invoice, day: Day) {
  * Makes one invoice for every run up to the owner's today that has none yet, the oldest first, as
  * far as the plan allows. `canMail` tells whether the server can send mail.
  */
-export async function makeRepeats(ledger: Ledger, canMail: boolean): Promise<void> {
-  const { now } = ledger;
-  const profile = await ledger.find('profiles', ledger.userId);
-  const invoices = await ledger.all('invoices');
+export async function makeRepeats(books: ServerBooks, canMail: boolean): Promise<void> {
+  const { now } = books;
+  const profile = await books.find('profiles', books.userId);
+  const invoices = await books.all('invoices');
   const today = calendarOf(profile?.time_zone ?? DEFAULT_TIME_ZONE)(Date.parse(now));
   const allowed = profile ? invoiceAllowance(profile, invoices).left(now) : Infinity;
   const numbers = new NumberBook(invoices);
 
   for (const { source, day } of dueRuns(invoices, today, Math.min(allowed, MAX_REPEATS_PER_RUN))) {
-    const client = await ledger.find('clients', source.client_id);
-    await ledger.derive('invoices', {
+    const client = await books.find('clients', source.client_id);
+    await books.derive('invoices', {
       ...repeatOf(source, day),
       number: numbers.takeNextLike(source.number),
       ...(source.auto_send && {

@@ -1,6 +1,6 @@
 import { groupBy, isLive, isWithin, sumOf, type DayRange, type Trip } from '../model';
-import type { TaxTables } from '../tax-tables';
 import { mileageRates, priceAt } from './pricing';
+import type { TaxTables } from '../tax/tables';
 
 export type PricedTrip = Trip & { rate_pending: boolean };
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { yearRange } from '../model';
-import { BUNDLED_TABLES, tablesFor, withYears } from '../tax-tables';
+import { BUNDLED_TABLES, tablesFor, withYears } from '../tax/tables';
 import { makeRow } from '../testing';
 import { mileageLog } from './log';
 import { mileageRateOn, priceTrip } from './pricing';

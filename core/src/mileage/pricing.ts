@@ -1,5 +1,5 @@
 import { scaleCents, yearOf, type Day, type Trip } from '../model';
-import type { MileageRate, TaxTables } from '../tax-tables';
+import type { MileageRate, TaxTables } from '../tax/tables';
 
 const RATES_BEFORE_THE_TABLES: MileageRate[] = [
   { from: '2022-01-01', cents_per_mile: 58.5 },

@@ -20,3 +20,4 @@ export * from './rows/tax-year';
 export * from './rows/trip';
 export * from './tables';
 export * from './text';
+export * from './work';

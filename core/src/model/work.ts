@@ -1,5 +1,7 @@
 // A long file takes seconds. Its work comes in steps, so that a screen can draw between them.
-import type { Pace } from '../sync';
+
+/** Long work awaits this between its steps, with the share that is done, so that a screen can draw. */
+export type Pace = (share: number) => Promise<void>;
 
 /** Each step gives the share that is done, from 0 to 1. */
 export type Work<Result> = Generator<number, Result, void>;

@@ -1,7 +1,6 @@
 import { SCHEDULE_LINES, totalsBy } from '../books';
 import { byId, sumOf, yearToDate } from '../model';
 import { scheduleCOf, type EstimateInput } from '../tax';
-import { printedLine } from '../tax-tables';
 import {
   carNotes,
   categoryYears,
@@ -13,6 +12,7 @@ import {
   type Statement,
   type StatementRow,
 } from './statement';
+import { printedLine } from '../tax/tables';
 
 const LINES = { goodsSold: '4', otherIncome: '6', car: '9', otherExpenses: '27b' };
 const EXPENSE_LINES = SCHEDULE_LINES.filter(({ kind }) => kind === 'expense');

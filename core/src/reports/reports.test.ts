@@ -5,7 +5,7 @@ import { deductionsReport, mileageReport, profitAndLoss, reportCsv, reportPage }
 import { CATEGORY_IDS, DEFAULT_CATEGORIES } from '../books';
 import { sumOf } from '../model';
 import { worksheetOf } from '../tax';
-import { BUNDLED_TABLES } from '../tax-tables';
+import { BUNDLED_TABLES } from '../tax/tables';
 import { makeBooks, makeRow } from '../testing';
 
 const inputOf = (rows, year = 2026) => ({

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
-import { BUNDLED_TABLES, tablesFor } from '../tax-tables';
 import { requiredAnnualPayment } from './forms/form-2210';
 import { underpaymentPenalty } from './forms/penalty';
+import { BUNDLED_TABLES, tablesFor } from './tables';
 import { estimate, expense, income } from './testing/estimate';
 
 const brackets = (sample) =>

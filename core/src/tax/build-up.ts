@@ -17,14 +17,14 @@ const LAST_POINT = 13;
 
 /** Month by month up to today: the year's tax, spread as its profit came in, and what was paid. */
 export function buildUp(facts: TaxYearFacts, estimate: Estimate): MonthPoint[] {
-  const { year, on, ledger, settings, payments } = facts;
+  const { year, on, yearActivity, settings, payments } = facts;
   const count = Math.min(LAST_POINT, orZero((yearOf(on) - year) * 12 + monthOf(on)));
   const yearProfit = estimate.annual.net_cents;
 
   function builtUpThrough(months: number): number {
     if (yearProfit <= 0) return scaleCents(estimate.payable_cents, months, 12);
     const { net_cents } = scheduleC(
-      ledger.through(months),
+      yearActivity.through(months),
       estimate.to_date.car.method,
       settings.home_office_sqft,
       wholeMonths(months),

@@ -1,7 +1,7 @@
 import { scaleCents } from '../model';
-import type { YearTables } from '../tax-tables';
 import { orZero } from './forms/amounts';
 import { scheduleSE } from './forms/schedule-se';
+import type { YearTables } from './tables';
 
 export interface Tax {
   net_cents: number;

@@ -2,7 +2,7 @@ export type { MonthPoint } from './build-up';
 export * from './calendar';
 export { dueDate, returnDueDate } from './due-dates';
 export * from './earlier-years-step';
-export { TAX_BOOKS, type EstimateInput, type TaxBooks } from './ledger';
+export { TAX_BOOKS, type EstimateInput, type TaxBooks } from './year-activity';
 export * from './matching-rate';
 export { deductionsByCategory, scheduleCOf, type NetProfit } from './net-profit';
 export * from './next-payment';

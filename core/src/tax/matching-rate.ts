@@ -1,7 +1,7 @@
 import type { FilingStatus } from '../model';
-import { tablesFor, type TaxTables } from '../tax-tables';
 import { form1040ES } from './forms/form-1040-es';
 import { taxSettingsOf } from './settings';
+import { tablesFor, type TaxTables } from './tables';
 
 export interface ExpectedYear {
   year: number;

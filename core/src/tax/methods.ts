@@ -1,6 +1,5 @@
 // The two ways from a year's books to its tax and its four payments.
 import { monthRange, QUARTERS, sumOf, type Quarter, type TaxPayment } from '../model';
-import { tablesFor } from '../tax-tables';
 import { annualize, prorate, wholeMonths, yearElapsed } from './elapsed';
 import { flatRateTax } from './flat-rate';
 import { orZero } from './forms/amounts';
@@ -14,22 +13,23 @@ import {
 import { underpaymentPenalty } from './forms/penalty';
 import { scheduleC } from './forms/schedule-c';
 import { scheduleSE } from './forms/schedule-se';
-import type { EstimateInput, Ledger } from './ledger';
 import { netProfitToDate } from './net-profit';
 import { quarterLines, totalPaid } from './quarters';
 import type { TaxSettings } from './settings';
+import { tablesFor } from './tables';
+import type { EstimateInput, YearActivity } from './year-activity';
 
 export interface TaxYearFacts extends EstimateInput {
-  ledger: Ledger;
+  yearActivity: YearActivity;
   settings: TaxSettings;
   payments: TaxPayment[];
 }
 
 export function byFlatRate(facts: TaxYearFacts) {
-  const { ledger, year, on, payments } = facts;
+  const { yearActivity, year, on, payments } = facts;
   const settings = { ...facts.settings, method: 'rate' as const };
   const tables = tablesFor(facts.tables, year);
-  const soFar = netProfitToDate(facts, ledger, settings);
+  const soFar = netProfitToDate(facts, yearActivity, settings);
   const projected = annualize(soFar.net_cents, yearElapsed(year, on, 'rate'));
 
   const annual = flatRateTax({ profit: projected }, settings.income_tax_rate, tables);
@@ -48,11 +48,11 @@ export function byFlatRate(facts: TaxYearFacts) {
 }
 
 export function byBrackets(facts: TaxYearFacts) {
-  const { ledger, year, on, payments } = facts;
+  const { yearActivity, year, on, payments } = facts;
   const settings = { ...facts.settings, method: 'brackets' as const };
   const tables = tablesFor(facts.tables, year);
   const elapsed = yearElapsed(year, on, 'brackets');
-  const soFar = netProfitToDate(facts, ledger, settings);
+  const soFar = netProfitToDate(facts, yearActivity, settings);
   const projected = settings.expected_profit_cents ?? annualize(soFar.net_cents, elapsed);
 
   const annual = form1040ES({ profit: projected }, settings, tables);
@@ -67,7 +67,7 @@ export function byBrackets(facts: TaxYearFacts) {
     const months = MONTHS_IN_PERIOD[quarter];
     if (quarter === 4 || on < monthRange(year, months).to) return annual.total_cents;
     const period = wholeMonths(months);
-    const activity = ledger.through(months);
+    const activity = yearActivity.through(months);
     const profit = scheduleC(
       activity,
       soFar.car.method,

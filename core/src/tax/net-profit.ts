@@ -2,17 +2,22 @@ import { totalsByCategory } from '../books';
 import { yearToDate } from '../model';
 import { yearElapsed } from './elapsed';
 import { chooseCar, scheduleC, type CarChoice, type ScheduleC } from './forms/schedule-c';
-import { carCostCategoryIds, readLedger, type EstimateInput, type Ledger } from './ledger';
 import { taxSettingsOf, type TaxSettings } from './settings';
+import {
+  carCostCategoryIds,
+  yearActivityOf,
+  type EstimateInput,
+  type YearActivity,
+} from './year-activity';
 
 export type NetProfit = ScheduleC & { car: CarChoice };
 
 export function netProfitToDate(
   input: EstimateInput,
-  ledger: Ledger,
+  yearActivity: YearActivity,
   settings: TaxSettings,
 ): NetProfit {
-  const activity = ledger.through(12);
+  const activity = yearActivity.through(12);
   const car = chooseCar(activity, settings);
   const elapsed = yearElapsed(input.year, input.on, settings.method);
   return { ...scheduleC(activity, car.method, settings.home_office_sqft, elapsed), car };
@@ -20,7 +25,7 @@ export function netProfitToDate(
 
 /** The estimate's own lines from income to net profit, for reports that must agree with it. */
 export const scheduleCOf = (input: EstimateInput): NetProfit =>
-  netProfitToDate(input, readLedger(input), taxSettingsOf(input.books, input.year));
+  netProfitToDate(input, yearActivityOf(input), taxSettingsOf(input.books, input.year));
 
 /** What each category deducts. With trips and the home office, these are all the deductions. */
 export function deductionsByCategory(input: EstimateInput): Map<string, number> {

@@ -1,8 +1,8 @@
 import { yearOf, type Day, type Quarter } from '../model';
 import { dueDate, returnDueDate } from './due-dates';
-import type { EstimateInput } from './ledger';
 import { lineDueNext, type QuarterLine } from './quarters';
 import { worksheetOf, type Worksheet } from './worksheet';
+import type { EstimateInput } from './year-activity';
 
 export interface NextPayment {
   year: number;

@@ -2,10 +2,10 @@ import { describe, expect, test } from 'vitest';
 
 import { CATEGORY_IDS } from '../books';
 import { sumOf } from '../model';
-import { BUNDLED_TABLES } from '../tax-tables';
 import { matchingRate } from './matching-rate';
 import { deductionsByCategory, scheduleCOf } from './net-profit';
 import { nextPayments } from './next-payment';
+import { BUNDLED_TABLES } from './tables';
 import { estimate, expense, income, inputOf } from './testing/estimate';
 
 const MARCH = [income('2026-03-05', 1_000_000), expense('2026-03-06', 100_000)];

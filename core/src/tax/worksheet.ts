@@ -1,13 +1,13 @@
 import { percentOf, scaleCents } from '../model';
-import { centsOf, tablesFor } from '../tax-tables';
 import { buildUp } from './build-up';
 import { annualize, monthsIn, yearElapsed } from './elapsed';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
-import { readLedger, type EstimateInput } from './ledger';
 import { byBrackets, byFlatRate } from './methods';
 import { lineDueNext, paymentsOf, totalPaid, type QuarterLine } from './quarters';
 import { taxSettingsOf, type TaxMethod } from './settings';
+import { centsOf, tablesFor } from './tables';
+import { yearActivityOf, type EstimateInput } from './year-activity';
 
 export type Worksheet = ReturnType<typeof worksheetOf>;
 export type WorksheetBy<Method extends TaxMethod> = Extract<Worksheet, { method: Method }>;
@@ -16,8 +16,8 @@ export type WorksheetBy<Method extends TaxMethod> = Extract<Worksheet, { method:
 export function worksheetOf(input: EstimateInput) {
   const { books, year, on } = input;
   const settings = taxSettingsOf(books, year);
-  const ledger = readLedger(input);
-  const facts = { ...input, ledger, settings, payments: paymentsOf(books, year) };
+  const yearActivity = yearActivityOf(input);
+  const facts = { ...input, yearActivity, settings, payments: paymentsOf(books, year) };
 
   const [rate, brackets] = [byFlatRate(facts), byBrackets(facts)];
   const [estimate, other] = settings.method === 'rate' ? [rate, brackets] : [brackets, rate];
@@ -36,8 +36,8 @@ export function worksheetOf(input: EstimateInput) {
     tables_pending: tables.year !== year,
     tables_year: tables.year,
     wage_base_cents: centsOf(tables.social_security_wage_base),
-    mileage_rate_pending: ledger.ratePending,
-    has_entries: ledger.hasEntries,
+    mileage_rate_pending: yearActivity.ratePending,
+    has_entries: yearActivity.hasEntries,
     settings,
     ...estimate,
     paid_cents: paid,

@@ -1,7 +1,7 @@
 import { totalsBy, type Totals } from '../books';
 import { drivingDays } from '../mileage';
 import { groupBy, monthOf, sumOf, yearToDate, type Books, type Day } from '../model';
-import type { TaxTables } from '../tax-tables';
+import type { TaxTables } from './tables';
 
 export const TAX_BOOKS = [
   'profiles',
@@ -28,7 +28,7 @@ export interface Activity extends Totals {
 }
 
 /** A year's books up to a day, read once and summed by month. */
-export interface Ledger {
+export interface YearActivity {
   /** January 1 to the end of `month`. */
   through(month: number): Activity;
   hasEntries: boolean;
@@ -38,7 +38,7 @@ export interface Ledger {
 export const carCostCategoryIds = (books: Books<'categories'>) =>
   new Set(books.categories.filter((category) => category.car_cost).map(({ id }) => id));
 
-export function readLedger({ books, tables, year, on }: EstimateInput): Ledger {
+export function yearActivityOf({ books, tables, year, on }: EstimateInput): YearActivity {
   const range = yearToDate(year, on);
   const carCosts = carCostCategoryIds(books);
   const driven = drivingDays(books.trips, tables, range);

@@ -1,4 +1,4 @@
-import type { Tokens } from '@bookkeeping/core/accounts';
+import type { Tokens } from '@bookkeeping/core/auth';
 
 import { createHttp, type Server } from './http';
 

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { Pace } from '@bookkeeping/core/sync';
+import type { Pace } from '@bookkeeping/core/model';
 
 /** How long work may hold the thread before the screen gets its turn. */
 const TURN_MS = 100;

@@ -6,7 +6,7 @@ import {
   withYears,
   yearTablesSchema,
   type TaxTables,
-} from '@bookkeeping/core/tax-tables';
+} from '@bookkeeping/core/tax/tables';
 
 import { openFileStore } from './storage/file-store';
 import type { FileStore } from './storage/stores';

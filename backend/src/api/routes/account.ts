@@ -5,7 +5,7 @@ import {
   emailChangeSchema,
   emailConfirmSchema,
   passwordChangeSchema,
-} from '@bookkeeping/core/accounts';
+} from '@bookkeeping/core/auth';
 
 import {
   changePassword,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { mailStatusSchema } from '@bookkeeping/core/accounts';
+import { mailStatusSchema } from '@bookkeeping/core/auth';
 
 import { readEpoch } from '../../db/epoch';
 import { ApiError } from '../../errors';

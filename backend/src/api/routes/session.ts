@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { tokensSchema } from '@bookkeeping/core/accounts';
+import { tokensSchema } from '@bookkeeping/core/auth';
 
 import { endSession, refreshSession } from '../../services/accounts/sessions';
 import { limitRate } from '../rate-limit';

@@ -6,7 +6,7 @@ import {
   signInSchema,
   signUpSchema,
   tokensSchema,
-} from '@bookkeeping/core/accounts';
+} from '@bookkeeping/core/auth';
 
 import { sendCode } from '../../services/accounts/codes';
 import { signInWithCode, signInWithPassword, signUp } from '../../services/accounts/sign-in';

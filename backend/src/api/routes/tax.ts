@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { field } from '@bookkeeping/core/model';
-import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax-tables';
+import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax/tables';
 
 import { readEstimate } from '../../services/estimate';
 import { readTaxTables } from '../../services/tax-tables';

@@ -1,7 +1,7 @@
 // What a signed-in user can do to their own account.
 import type { Updateable } from 'kysely';
 
-import type { Account } from '@bookkeeping/core/accounts';
+import type { Account } from '@bookkeeping/core/auth';
 
 import { forgetAttempts } from './attempts';
 import { forgetCode, redeemCode } from './codes';

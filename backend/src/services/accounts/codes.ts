@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { CODE_LENGTH } from '@bookkeeping/core/accounts';
+import { CODE_LENGTH } from '@bookkeeping/core/auth';
 
 import { countAttempt, emailHash, forgetAttempts, refuseIfExhausted } from './attempts';
 import { instantIn, MINUTE_MS } from '../../clock';

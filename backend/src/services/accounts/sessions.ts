@@ -3,7 +3,7 @@ import { SignJWT } from 'jose/jwt/sign';
 import { jwtVerify } from 'jose/jwt/verify';
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@bookkeeping/core/accounts';
+import type { Tokens } from '@bookkeeping/core/auth';
 
 import { wasDeleted } from './deleted-accounts';
 import { sha256 } from './signing-key';

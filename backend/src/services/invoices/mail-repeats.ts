@@ -33,7 +33,7 @@ async function readLogo(context: Context, userId: string, key: string | null) {
 /** Gives null for a page with letters that the font lacks, since they would print as boxes. */
 async function pdfOf({ number }: Invoice, page: string) {
   const [{ drawPdf, fitsPdfFont }, { DOMParser }] = await Promise.all([
-    import('@bookkeeping/core/pdf'),
+    import('@bookkeeping/core/documents/pdf'),
     import('linkedom'),
   ]);
   if (!fitsPdfFont(page)) return null;
@@ -42,9 +42,9 @@ async function pdfOf({ number }: Invoice, page: string) {
 
 async function keepCopy(context: Context, userId: string, id: string, pdf: Buffer) {
   const pdf_key = await storeFile(context, userId, Readable.from([pdf]));
-  await context.books.update(userId, async (ledger) => {
-    const invoice = await ledger.find('invoices', id);
-    if (invoice && !invoice.pdf_key) await ledger.derive('invoices', { ...invoice, pdf_key });
+  await context.books.update(userId, async (serverBooks) => {
+    const invoice = await serverBooks.find('invoices', id);
+    if (invoice && !invoice.pdf_key) await serverBooks.derive('invoices', { ...invoice, pdf_key });
   });
 }
 
@@ -55,10 +55,10 @@ const moveStatus = (
   id: string,
   [from, to]: Invoice['email_status'][],
 ) =>
-  books.update(userId, async (ledger) => {
-    const invoice = await ledger.find('invoices', id);
+  books.update(userId, async (serverBooks) => {
+    const invoice = await serverBooks.find('invoices', id);
     if (!invoice || invoice.email_status !== from) return false;
-    await ledger.derive('invoices', { ...invoice, email_status: to });
+    await serverBooks.derive('invoices', { ...invoice, email_status: to });
     return true;
   });
 

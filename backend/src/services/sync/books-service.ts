@@ -5,9 +5,9 @@ import { yearRange, type Books, type TableName } from '@bookkeeping/core/model';
 import {
   applyPush,
   compileRowChecks,
-  OpenLedger,
+  OpenBooks,
   settle,
-  type Ledger,
+  type ServerBooks,
   type PullQuery,
   type PullResponse,
   type PushRequest,
@@ -38,7 +38,7 @@ interface Parts {
   pageRows?: number;
 }
 
-type Work<T> = (ledger: OpenLedger, transaction: { db: Db; rowCount: number }) => Promise<T>;
+type Work<T> = (serverBooks: OpenBooks, transaction: { db: Db; rowCount: number }) => Promise<T>;
 
 /** The one way in and out of users' books, for devices, routes and jobs alike. */
 export class BooksService {
@@ -52,11 +52,11 @@ export class BooksService {
   }
 
   push(userId: string, { changes, refill }: PushRequest): Promise<PushResponse> {
-    return this.transact(this.commitInGroup, userId, async (ledger, { db, rowCount }) => {
+    return this.transact(this.commitInGroup, userId, async (serverBooks, { db, rowCount }) => {
       // A refill escapes plan limits, so only a server that has been restored takes one.
       const request = { changes, refill: refill && (await wasEverRestored(db)) };
       const steps = [accountSizeStep(rowCount), ...this.parts.steps];
-      const results = await applyPush(ledger, request, steps);
+      const results = await applyPush(serverBooks, request, steps);
       return { results, server_time: this.now(), epoch: await readEpoch(db) };
     });
   }
@@ -111,19 +111,19 @@ export class BooksService {
   }
 
   /** A write by the server itself. The steps settle after it, and devices hear of it. */
-  update<T>(userId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
-    return this.transact(this.commitAlone, userId, async (ledger) => {
-      const result = await work(ledger);
-      await settle(ledger, this.parts.steps);
+  update<T>(userId: string, work: (serverBooks: ServerBooks) => Promise<T>): Promise<T> {
+    return this.transact(this.commitAlone, userId, async (serverBooks) => {
+      const result = await work(serverBooks);
+      await settle(serverBooks, this.parts.steps);
       return result;
     });
   }
 
   /** Starts a new user's books, inside the transaction that creates the user. */
   async open(db: Db, userId: string): Promise<void> {
-    await this.write(db, userId, async (ledger) => {
-      await ledger.all('categories');
-      for (const category of DEFAULT_CATEGORIES) await ledger.derive('categories', category);
+    await this.write(db, userId, async (serverBooks) => {
+      await serverBooks.all('categories');
+      for (const category of DEFAULT_CATEGORIES) await serverBooks.derive('categories', category);
     });
   }
 
@@ -136,15 +136,15 @@ export class BooksService {
   private async write<T>(db: Db, userId: string, work: Work<T>) {
     const clock = await lockClock(db, userId);
     const store = new RowStore(db, userId);
-    const ledger = new OpenLedger(store, userId, this.now());
-    const result = await work(ledger, { db, rowCount: clock.row_count });
+    const serverBooks = new OpenBooks(store, userId, this.now());
+    const result = await work(serverBooks, { db, rowCount: clock.row_count });
 
-    const changes = ledger.changes();
+    const changes = serverBooks.changes();
     if (changes.length === 0) return { result, isChanged: false };
     clock.stamp = Math.max(this.parts.clock().getTime(), clock.stamp + 1);
     for (const [table, rows] of changes) {
       await store.write(table, rows, clock.stamp);
-      clock.row_count += ledger.written(table).filter(({ before }) => !before).length;
+      clock.row_count += serverBooks.written(table).filter(({ before }) => !before).length;
     }
     await setClock(db, userId, clock);
     await this.parts.news.tellOthers(db, userId);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import pino from 'pino';
 
 import { byId, TABLE_NAMES } from '@bookkeeping/core/model';
-import { pushSteps } from '@bookkeeping/core/steps';
+import { pushSteps } from '@bookkeeping/core/sync/server/steps';
 import { makeRow, ManualClock } from '@bookkeeping/core/testing';
 
 import { expectFairMerge } from './push-rules';

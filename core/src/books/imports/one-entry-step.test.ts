@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { live } from '../model';
-import { StandInServer } from '../sync';
-import { makeRow } from '../testing';
 import { oneEntryPerRowStep } from './one-entry-step';
-import { csv } from './testing/files';
+import { csv } from '../../files/testing/files';
+import { live } from '../../model';
+import { StandInServer } from '../../sync';
+import { makeRow } from '../../testing';
 import { NOW, openImporter } from './testing/importer';
 
 async function entriesAfterImport(typed) {

@@ -1,6 +1,6 @@
 // Words that point to a category: well-known vendors, trades, and the names of banks' own
 // categories. They only ever suggest. The first match wins, so narrow words come before wide ones.
-import type { CATEGORY_IDS } from '../books';
+import type { CATEGORY_IDS } from '..';
 
 export type CategoryWords = [category: keyof typeof CATEGORY_IDS, words: RegExp][];
 

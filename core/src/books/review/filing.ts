@@ -1,6 +1,10 @@
 import * as z from 'zod';
 
-import { recategorize } from '../books';
+import { recategorize } from '..';
+import { isTransfer, type Filing, type VendorGroup } from './groups';
+import { ruleFor, rulesOfKind, wordsOf } from './rules';
+import { isIrsEntry } from './tax-payments';
+import { bankTextIn } from './vendor-name';
 import {
   live,
   numberInput,
@@ -11,11 +15,7 @@ import {
   type Draft,
   type Entry,
   type Rule,
-} from '../model';
-import { isTransfer, type Filing, type VendorGroup } from './groups';
-import { ruleFor, rulesOfKind, wordsOf } from './rules';
-import { isIrsEntry } from './tax-payments';
-import { bankTextIn } from './vendor-name';
+} from '../../model';
 
 const { contains, category_id, business_pct } = ruleSchema.shape;
 

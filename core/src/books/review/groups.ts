@@ -1,4 +1,7 @@
-import { CATEGORY_IDS, choosableCategories, isUncategorized } from '../books';
+import { CATEGORY_IDS, choosableCategories, isUncategorized } from '..';
+import { ruleFor, rulesOfKind, wordsOf } from './rules';
+import { categoryByWords } from './suggestions';
+import { isIrsEntry } from './tax-payments';
 import {
   byId,
   groupBy,
@@ -8,10 +11,7 @@ import {
   type Category,
   type Entry,
   type EntryType,
-} from '../model';
-import { ruleFor, rulesOfKind, wordsOf } from './rules';
-import { categoryByWords } from './suggestions';
-import { isIrsEntry } from './tax-payments';
+} from '../../model';
 
 export interface Filing {
   category: Category;

@@ -11,9 +11,9 @@ import {
   vendorName,
   vendorRule,
 } from '.';
-import { CATEGORY_IDS, totalsOf } from '../books';
-import { live } from '../model';
-import { makeBooks, makeRow } from '../testing';
+import { CATEGORY_IDS, totalsOf } from '..';
+import { live } from '../../model';
+import { makeBooks, makeRow } from '../../testing';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const { software, travel, meals, transferOut, uncategorizedExpense } = CATEGORY_IDS;

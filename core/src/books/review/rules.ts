@@ -1,5 +1,5 @@
-import { byId, foldText, live, type Books, type EntryType, type Rule } from '../model';
 import { namesNobody, vendorName } from './vendor-name';
+import { byId, foldText, live, type Books, type EntryType, type Rule } from '../../model';
 
 /** A text's words, each between spaces, so that "Shell" is not found in "Shelley". */
 export const wordsOf = (text: string): string =>

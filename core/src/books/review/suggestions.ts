@@ -1,6 +1,6 @@
-import { CATEGORY_IDS } from '../books';
-import type { EntryType } from '../model';
+import { CATEGORY_IDS } from '..';
 import { EXPENSE_WORDS, INCOME_WORDS } from './category-words';
+import type { EntryType } from '../../model';
 
 /** The id of the category that the first telling text points to, if any does. */
 export function categoryByWords(type: EntryType, ...texts: string[]): string | undefined {

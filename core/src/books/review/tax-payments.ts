@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '../books';
+import { CATEGORY_IDS } from '..';
 import {
   addDays,
   daysBetween,
@@ -11,8 +11,8 @@ import {
   type Day,
   type Entry,
   type TaxPayment,
-} from '../model';
-import { quarterDueNext } from '../tax/due-dates';
+} from '../../model';
+import { quarterDueNext } from '../../tax/due-dates';
 
 export type TaxPeriod = Pick<TaxPayment, 'tax_year' | 'quarter'>;
 

@@ -4,14 +4,7 @@ import pdfmake from 'pdfmake/build/pdfmake.js';
 import fonts from 'pdfmake/build/vfs_fonts.js';
 import type { Content } from 'pdfmake/interfaces';
 
-import {
-  BODY_STYLE,
-  CELL_PADDING,
-  CLASS_STYLES,
-  COLORS,
-  PAGE,
-  TAG_STYLES,
-} from '../documents/page-style';
+import { BODY_STYLE, CELL_PADDING, CLASS_STYLES, COLORS, PAGE, TAG_STYLES } from '../page-style';
 
 const tableLayout = (padding: number, ruleWidth: number) => ({
   hLineWidth: (index: number) => (index === 0 ? 0 : ruleWidth),

@@ -1,3 +1,4 @@
+import type { Day } from '../../model';
 import {
   cellOf,
   dayReader,
@@ -6,8 +7,7 @@ import {
   valuesOf,
   type DateOrder,
   type TableRow,
-} from '../imports/table';
-import type { Day } from '../model';
+} from '../tables';
 import { amountsIn, INVOICE_FIELD_LABELS, type InvoiceColumns, type InvoiceField } from './columns';
 
 export interface InvoiceTable {

@@ -1,8 +1,8 @@
-import { asPaymentOf } from '../invoices/deposits';
-import { usualDueDate } from '../invoices/form';
-import { paidFields, paymentEntry } from '../invoices/payment';
-import { derivedId, incomeEntryId, type Books, type Changes } from '../model';
 import { dayPaid, type InvoiceImportPlan, type PlannedInvoice } from './plan';
+import { asPaymentOf } from '../../invoices/deposits';
+import { usualDueDate } from '../../invoices/form';
+import { paidFields, paymentEntry } from '../../invoices/payment';
+import { derivedId, incomeEntryId, type Books, type Changes } from '../../model';
 
 function invoiceOf(planned: PlannedInvoice) {
   const { id, client_id, status, issue_date, lines, total_cents } = planned;

@@ -8,7 +8,7 @@ import {
   type ColumnNames,
   type Columns,
   type TableRow,
-} from '../imports/table';
+} from '../tables';
 
 export const INVOICE_FIELD_LABELS = {
   client: 'Client',

@@ -1,5 +1,4 @@
 // An invoice's lines, tax and total, from a row for the invoice or a row for each of its lines.
-import type { TableRow } from '../imports/table';
 import {
   field,
   formatMoney,
@@ -10,7 +9,8 @@ import {
   MAX_QUANTITY,
   sumOf,
   type InvoiceLine,
-} from '../model';
+} from '../../model';
+import type { TableRow } from '../tables';
 import { RowProblem, type Cells } from './cells';
 
 export type Rows = readonly [TableRow, ...TableRow[]];

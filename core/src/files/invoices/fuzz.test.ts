@@ -9,8 +9,8 @@ import {
   planInvoiceImport,
   readInvoices,
 } from '.';
-import { damaged, LONG_RUNS, quotedCell, unlessRefused } from '../imports/testing/damage';
-import { makeBooks, openDevice } from '../testing';
+import { makeBooks, openDevice } from '../../testing';
+import { damaged, LONG_RUNS, quotedCell, unlessRefused } from '../testing/damage';
 
 function read(bytes) {
   const table = openInvoiceFile(bytes);

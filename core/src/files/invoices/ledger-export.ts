@@ -1,5 +1,5 @@
-import { cellOf, matchColumns, readAmount, type TableRow } from '../imports/table';
-import { groupBy, plainAmount, sumOf } from '../model';
+import { groupBy, plainAmount, sumOf } from '../../model';
+import { cellOf, matchColumns, readAmount, type TableRow } from '../tables';
 
 const NAMES = {
   number: [/^invoice number$/],

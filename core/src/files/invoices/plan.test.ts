@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-import { CATEGORY_IDS, totalsOf } from '../books';
-import { markPaid } from '../invoices';
-import { addDays } from '../model';
-import { makeBooks, makeRow } from '../testing';
 import { invoiceImportChanges } from './changes';
 import { dayPaid, planInvoiceImport } from './plan';
 import { guessMapping, openInvoiceFile, readInvoices } from './read';
+import { CATEGORY_IDS, totalsOf } from '../../books';
+import { markPaid } from '../../invoices';
+import { addDays } from '../../model';
+import { makeBooks, makeRow } from '../../testing';
 
 function invoicesOf(tool) {
   const table = openInvoiceFile(readFileSync(new URL(`fixtures/${tool}.csv`, import.meta.url)));

@@ -1,8 +1,10 @@
-import { clientIdOf, clientsByName, nameKey } from '../books';
 import type { FileInvoice } from './read';
-import { INVOICE_DAYS, nearestFirst, pairUp } from '../imports/plan/pairs';
-import { couldBePaymentBy } from '../invoices/deposits';
-import { NumberBook, nextInvoiceNumber, numberKey } from '../invoices/numbers';
+import { clientIdOf, clientsByName, nameKey } from '../../books';
+import { INVOICE_DAYS, nearestFirst, pairUp } from '../../books/imports/plan/pairs';
+import { wordsOf } from '../../books/review/rules';
+import { vendorName } from '../../books/review/vendor-name';
+import { couldBePaymentBy } from '../../invoices/deposits';
+import { NumberBook, nextInvoiceNumber, numberKey } from '../../invoices/numbers';
 import {
   byId,
   derivedId,
@@ -12,9 +14,7 @@ import {
   type Day,
   type Draft,
   type Entry,
-} from '../model';
-import { wordsOf } from '../review/rules';
-import { vendorName } from '../review/vendor-name';
+} from '../../model';
 
 export interface PlannedInvoice extends FileInvoice {
   id: string;

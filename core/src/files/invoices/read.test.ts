@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
-import { invoiceTotals } from '../model';
 import { missingFields } from './columns';
 import { guessMapping, openInvoiceFile, readInvoices } from './read';
+import { invoiceTotals } from '../../model';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 

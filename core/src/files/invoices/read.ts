@@ -1,5 +1,6 @@
-import { nameKey } from '../books';
-import type { SkippedRow } from '../imports/statement';
+import { nameKey } from '../../books';
+import { field, type Day } from '../../model';
+import type { SkippedRow } from '../statements';
 import {
   FileError,
   findDateOrder,
@@ -7,8 +8,7 @@ import {
   readTable,
   textOfFile,
   type TableRow,
-} from '../imports/table';
-import { field, type Day } from '../model';
+} from '../tables';
 import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
 import { COLUMN_NAMES, datesIn, guessColumns, missingFields, type InvoiceColumns } from './columns';
 import { figuresOf, type Figures, type Rows } from './figures';

@@ -1,5 +1,5 @@
-import { wordsOf, type TableRow } from '../imports/table';
-import type { Day, Invoice } from '../model';
+import type { Day, Invoice } from '../../model';
+import { wordsOf, type TableRow } from '../tables';
 import type { Cells } from './cells';
 
 export interface Standing {

@@ -1,7 +1,7 @@
-import { MAX_CENTS, sumOf } from '../model';
 import { withRole, type Figure } from './figures';
 import { GUESS, type Reading } from './lines';
 import { squash } from './words';
+import { MAX_CENTS, sumOf } from '../../model';
 
 /** The largest amount labelled as a total, checked against the receipt's own arithmetic. */
 export function readAmount(all: readonly Figure[]): Reading<number> | null {

@@ -1,6 +1,6 @@
-import { addMonths, daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../model';
 import { GUESS, type Line, type Reading } from './lines';
 import { squash } from './words';
+import { addMonths, daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../../model';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => shortMonthName(index + 1).toLowerCase());
 const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\.?`;

@@ -1,6 +1,6 @@
-import { MAX_CENTS } from '../model';
 import type { Line } from './lines';
 import { repairWords, squash } from './words';
+import { MAX_CENTS } from '../../model';
 
 // The first pattern that fits a label decides what its amount is.
 const ROLES = [

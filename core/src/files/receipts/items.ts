@@ -1,7 +1,7 @@
-import { field } from '../model';
 import type { Figure } from './figures';
 import type { Line, Reading } from './lines';
 import { repairWords, squash } from './words';
+import { field } from '../../model';
 
 const UNIT_PRICE = /@|^(each|ea|lb|reg(ular)?price|price.*)$/i;
 const FUEL = /\b(unleaded|unld?|diesel|midgrade|(regular|plus|premium)(?= |$))/i;

@@ -1,4 +1,4 @@
-import { sumOf } from '../model';
+import { sumOf } from '../../model';
 
 /** A run of text as an engine found it: a label and its price usually arrive apart. */
 export interface TextFragment {

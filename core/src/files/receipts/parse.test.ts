@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { entrySchema, receiptSchema } from '../model';
-import { makeRow } from '../testing';
 import { doubtfulFields, parseReceipt } from './parse';
+import { entrySchema, receiptSchema } from '../../model';
+import { makeRow } from '../../testing';
 
 const TODAY = '2026-03-20';
 

@@ -1,4 +1,3 @@
-import { field, type Day, type PaymentMethod } from '../model';
 import { readAmount } from './amount';
 import { readDate } from './date';
 import { findFigures } from './figures';
@@ -6,6 +5,7 @@ import { readItems } from './items';
 import { joinLines, type TextFragment } from './lines';
 import { readPaymentMethod } from './payment';
 import { readVendor } from './vendor';
+import { field, type Day, type PaymentMethod } from '../../model';
 
 /** Named as on an entry. */
 export interface ReceiptFields {

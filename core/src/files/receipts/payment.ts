@@ -1,7 +1,7 @@
-import type { PaymentMethod } from '../model';
 import type { Figure } from './figures';
 import { GUESS, type Line, type Reading } from './lines';
 import { squash } from './words';
+import type { PaymentMethod } from '../../model';
 
 const KEYWORDS: [PaymentMethod, RegExp][] = [
   [

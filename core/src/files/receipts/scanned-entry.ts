@@ -1,6 +1,6 @@
-import { findPayee, knownPayees, type EntryFormValues } from '../books';
-import { plainAmount, type Books } from '../model';
 import { doubtfulFields, type ParsedReceipt } from './parse';
+import { findPayee, knownPayees, type EntryFormValues } from '../../books';
+import { plainAmount, type Books } from '../../model';
 
 /** What the entry form starts with after a scan, and which of its fields to highlight. */
 export function scannedEntry(

@@ -1,7 +1,7 @@
-import { field } from '../model';
 import { hasAmount } from './figures';
 import { GUESS, type Line, type Reading } from './lines';
 import { repairWords, squash } from './words';
+import { field } from '../../model';
 
 const HEADER_LINES = 10;
 const LEGIBLE = 0.75;

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 
-import { cellOf, readAmount, type DecimalMark, type TableRow } from '../table';
+import { cellOf, readAmount, type DecimalMark, type TableRow } from '../tables';
 
 const NOTHING = /^(-{1,3}|[–—*]|\$ ?-|n\/a|null|none|unknown|no description)?$/i;
 const MARKED = /^(.*\d\)?) ?(CR|DR|DB)\.?$/i;

@@ -1,6 +1,6 @@
 // What banks, cards and processors call their columns. A role's names are listed best first, and an
 // earlier role has the first pick.
-import type { ColumnNames } from '../table';
+import type { ColumnNames } from '../tables';
 
 /** Matches any of the names whole, with or without a unit or a time zone after it. */
 const named = (names: string) => new RegExp(`^(${names})( in)?( usd| us| utc| gmt| et| pt)?$`);

@@ -7,7 +7,7 @@ import {
   wordsOf,
   type Table,
   type TableRow,
-} from '../table';
+} from '../tables';
 import { isBlank, textOf } from './cells';
 import { moneyReader } from './money';
 import { leftOut, noMoney, quoted, unreadable, type ReadRow } from './outcome';

@@ -1,4 +1,4 @@
-import { derivedId, groupBy, sumOf } from '../../model';
+import { derivedId, finish, groupBy, sumOf } from '../../model';
 import {
   cellOf,
   columnSamples,
@@ -9,8 +9,7 @@ import {
   valuesOf,
   wordsOf,
   type Table,
-} from '../table';
-import { finish } from '../work';
+} from '../tables';
 import { COLUMN_NAMES } from './column-names';
 import { csvRowReader } from './csv-rows';
 import { findColumns } from './find-columns';

@@ -1,5 +1,5 @@
 // Which way the money goes, in a file whose amounts have no sign.
-import { cellOf, mostly, sampleOf, wordsOf, type TableRow } from '../table';
+import { cellOf, mostly, sampleOf, wordsOf, type TableRow } from '../tables';
 import { markOf } from './cells';
 import { MONEY_IN, MONEY_OUT, PAYMENT_TYPE } from './wording';
 

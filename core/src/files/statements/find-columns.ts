@@ -11,7 +11,7 @@ import {
   type Columns,
   type Table,
   type TableRow,
-} from '../table';
+} from '../tables';
 import { centsOf, isBlank } from './cells';
 import { COLUMN_NAMES, type Role } from './column-names';
 import { directionOfWord } from './directions';

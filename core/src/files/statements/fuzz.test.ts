@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { field, plainAmount } from '../../model';
-import expected from '../fixtures/expected.json';
-import { FileError, MAX_FILE_BYTES, MAX_ROWS } from '../table';
+import { FileError, MAX_FILE_BYTES, MAX_ROWS } from '../tables';
+import expected from './fixtures/expected.json';
+import { openImporter } from '../../books/imports/testing/importer';
 import { damaged, LONG_RUNS, quotedCell, unlessRefused } from '../testing/damage';
 import { csv, fixture, ofx, read } from '../testing/files';
-import { openImporter } from '../testing/importer';
 
 const isValid = ({ date, amount_cents }) =>
   field.day.safeParse(date).success && field.cents.safeParse(Math.abs(amount_cents)).success;

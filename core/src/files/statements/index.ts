@@ -1,4 +1,4 @@
-import { textOfFile } from '../table';
+import { textOfFile } from '../tables';
 import type { Role } from './column-names';
 import { openCsv } from './csv';
 import { isOfx, openOfx } from './ofx';

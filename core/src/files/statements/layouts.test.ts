@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import expected from '../fixtures/expected.json';
+import expected from './fixtures/expected.json';
 import { brief, fixture, read } from '../testing/files';
 
 test.each(Object.keys(expected))('reads %s', (name) => {

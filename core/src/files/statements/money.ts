@@ -1,5 +1,5 @@
 // How a table's rows give their amounts: signed, in two columns, or with a word for the direction.
-import { cellOf, findDecimalMark, mostly, sampleOf, valuesOf, type TableRow } from '../table';
+import { cellOf, findDecimalMark, mostly, sampleOf, valuesOf, type TableRow } from '../tables';
 import { centsOf, isBlank } from './cells';
 import { directionReader } from './directions';
 import { leftOut, unreadable } from './outcome';

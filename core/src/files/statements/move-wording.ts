@@ -10,7 +10,7 @@ import {
   REFUND,
   THIRD_PARTY,
 } from './wording';
-import { isExpenseWording, isIrsPayment, vendorName } from '../../review';
+import { isExpenseWording, isIrsPayment, vendorName } from '../../books/review';
 
 export interface MoveSide {
   text: string;

@@ -1,11 +1,11 @@
 // OFX and QFX, in both their spellings: SGML, whose value tags are never closed, and XML.
 import { decodeHTMLStrict } from 'entities';
 
-import { checkRowCount, dayReader, FileError, readAmount } from '../table';
+import { checkRowCount, dayReader, FileError, readAmount } from '../tables';
 import { statementOf, unreadable, type ReadRow } from './outcome';
 import type { Mapping, StatementFile } from './types';
 import { describedBy } from './wording';
-import { clipped, countLineEnds } from '../table/rows';
+import { clipped, countLineEnds } from '../tables/rows';
 
 type Fields = Partial<Record<string, string>>;
 

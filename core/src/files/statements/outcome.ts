@@ -1,8 +1,7 @@
 // Every row of a file ends as one of two things: money that moved, or a reason why not.
 import type { SkippedRow, Statement, StatementRow } from './types';
 import { isTransfer } from './wording';
-import { formatMoney, MAX_CENTS } from '../../model';
-import { mapInSteps, type Work } from '../work';
+import { formatMoney, mapInSteps, MAX_CENTS, type Work } from '../../model';
 
 export type ReadRow = StatementRow | SkippedRow;
 

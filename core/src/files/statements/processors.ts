@@ -1,4 +1,4 @@
-import { wordsOf, type Table } from '../table';
+import { wordsOf, type Table } from '../tables';
 
 interface Processor {
   name: string;

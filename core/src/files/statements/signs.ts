@@ -1,5 +1,5 @@
 // Banks write spending as negative, and many cards as positive. Only the rows can tell which.
-import { mostly } from '../table';
+import { mostly } from '../tables';
 import { directionOfWord } from './directions';
 import type { StatementRow } from './types';
 import { BANK_ONLY, CARD_PAYMENT_RECEIVED, FEE, isShop, MONEY_IN, MONEY_OUT } from './wording';

@@ -1,6 +1,5 @@
-import type { Day, Import } from '../../model';
-import type { Columns, ColumnSample } from '../table';
-import type { Work } from '../work';
+import type { Day, Import, Work } from '../../model';
+import type { Columns, ColumnSample } from '../tables';
 import type { Role } from './column-names';
 
 export interface Mapping extends Omit<Import['mapping'], 'columns'> {

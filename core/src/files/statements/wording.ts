@@ -1,7 +1,7 @@
 // What the words on a statement say about a row.
 import { isProcessor, processorMentionedIn } from './processors';
 import type { StatementRow } from './types';
-import { isExpenseWording } from '../../review';
+import { isExpenseWording } from '../../books/review';
 
 /** Matches any of the patterns, in any letter case. */
 const anyOf = (...patterns: RegExp[]) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { FileError } from '../table';
+import { FileError } from '../tables';
 
 const NOISE = fc.constantFrom(...Buffer.from(',;"\n\t<>/-.$09 \0\xff', 'latin1'));
 

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { openStatement } from '../statement';
-import { finish } from '../work';
+import { finish } from '../../model';
+import { openStatement } from '../statements';
 
 export const bytesOf = (text) => new TextEncoder().encode(text.replace(/^\n|^ +/gm, ''));
 
-export const fixture = (name) => readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
+export const fixture = (name) =>
+  readFileSync(new URL(`../statements/fixtures/${name}`, import.meta.url));
 
 /** Reads a file's text or bytes by the mapping that it suggests. */
 export function read(content, timeZone = 'America/New_York') {

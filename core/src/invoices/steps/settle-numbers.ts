@@ -1,5 +1,5 @@
 import { isLive, live, type Invoice } from '../../model';
-import type { Ledger } from '../../sync';
+import type { ServerBooks } from '../../sync';
 import { NumberBook, numberKey } from '../numbers';
 
 const isDraft = (invoice: Invoice) => invoice.status === 'draft';
@@ -8,8 +8,8 @@ const isDraft = (invoice: Invoice) => invoice.status === 'draft';
  * Keeps numbers unique. A draft yields to an invoice that was sent, and otherwise the later
  * arrival yields.
  */
-export async function settleNumbers(ledger: Ledger): Promise<void> {
-  const arrivals = ledger
+export async function settleNumbers(books: ServerBooks): Promise<void> {
+  const arrivals = books
     .written('invoices')
     .filter(
       ({ row, before }) =>
@@ -17,7 +17,7 @@ export async function settleNumbers(ledger: Ledger): Promise<void> {
     );
   if (arrivals.length === 0) return;
 
-  const all = live(await ledger.all('invoices'));
+  const all = live(await books.all('invoices'));
   const numbers = new NumberBook(all);
   const arriving = new Map(arrivals.map(({ row, before }) => [row.id, before]));
   const holders = new Map(
@@ -36,6 +36,6 @@ export async function settleNumbers(ledger: Ledger): Promise<void> {
     const number =
       earlier && !numbers.has(earlier) ? numbers.take(earlier) : numbers.takeNextLike(loser.number);
     const renumbered_from = isDraft(loser) ? null : loser.number;
-    await ledger.derive('invoices', { ...loser, number, renumbered_from });
+    await books.derive('invoices', { ...loser, number, renumbered_from });
   }
 }

@@ -2,9 +2,9 @@ import JSZip from 'jszip';
 import { expect, test } from 'vitest';
 
 import { exportAllData } from '.';
-import { TABLE_NAMES } from '../model';
-import { BUNDLED_TABLES as tables } from '../tax-tables';
-import { makeBooks, makeRow } from '../testing';
+import { TABLE_NAMES } from '../../model';
+import { BUNDLED_TABLES as tables } from '../../tax/tables';
+import { makeBooks, makeRow } from '../../testing';
 
 test('the ZIP has every table and image, and names the image that could not be had', async () => {
   const receipts = ['one', 'two', 'lost'].map((image_key) => makeRow('receipts', { image_key }));

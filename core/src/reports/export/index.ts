@@ -1,9 +1,9 @@
-import { toCsv } from '../documents';
-import { sumOf, type Books } from '../model';
-import type { TaxTables } from '../tax-tables';
 import { sheetsOf } from './sheets';
 import { storedFiles, type StoredFile } from './stored-files';
 import { writeZip, type ZipEntry } from './zip';
+import { toCsv } from '../../documents';
+import { sumOf, type Books } from '../../model';
+import type { TaxTables } from '../../tax/tables';
 
 export interface ExportProgress {
   stage: 'collecting' | 'packing';

@@ -1,4 +1,4 @@
-import type { CsvCell } from '../documents';
+import type { CsvCell } from '../../documents';
 import {
   lineCents,
   live,
@@ -7,8 +7,8 @@ import {
   TABLE_SCHEMAS,
   type Books,
   type TableName,
-} from '../model';
-import type { TaxTables } from '../tax-tables';
+} from '../../model';
+import type { TaxTables } from '../../tax/tables';
 
 type Values = Record<string, unknown>;
 

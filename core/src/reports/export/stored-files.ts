@@ -1,4 +1,4 @@
-import { foldText, formatDay, live, type Books } from '../model';
+import { foldText, formatDay, live, type Books } from '../../model';
 
 export interface StoredFile {
   key: string;

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-import { sumOf } from '../model';
+import { sumOf } from '../../model';
 
 export interface ZipEntry {
   path: string;

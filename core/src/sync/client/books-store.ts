@@ -1,7 +1,4 @@
-import type { Changes, Row, TableName } from '../model';
-
-/** Long work awaits this between its steps, with the share that is done, so that a screen can draw. */
-export type Pace = (share: number) => Promise<void>;
+import type { Changes, Pace, Row, TableName } from '../../model';
 
 /** The device's copy of the books, as screens see it. */
 export interface BooksStore {

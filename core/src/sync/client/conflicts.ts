@@ -1,9 +1,9 @@
 // What the conflict screen shows, and what its two buttons save.
-import { live, type Changes, type Conflict, type Row, type TableName } from '../model';
 import type { BooksStore } from './books-store';
-import { fieldLabel, isTableName } from './check-row';
-import { differingFields, sameContent } from './version';
-import type { SyncRow } from './wire';
+import { live, type Changes, type Conflict, type Row, type TableName } from '../../model';
+import { fieldLabel, isTableName } from '../check-row';
+import { differingFields, sameContent } from '../version';
+import type { SyncRow } from '../wire';
 
 export interface OpenConflict {
   conflict: Conflict;

@@ -2,9 +2,9 @@ import { dequal } from 'dequal/lite';
 
 import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalBooks } from './local-books';
-import { TransportError, type SyncLock } from './ports';
-import { serially } from './serially';
-import type { PullResponse } from './wire';
+import { TransportError, type SyncLock } from '../ports';
+import { serially } from '../serially';
+import type { PullResponse } from '../wire';
 
 // Under the 30 seconds after which many proxies cut a quiet request.
 export const LISTEN_SECONDS = 25;

@@ -9,8 +9,8 @@ import {
   toChanges,
   type Outgoing,
 } from './plan-exchange';
-import { TransportError, type SyncClock, type SyncTransport } from './ports';
-import type { PullResponse, PushRequest, PushResponse, PushResult, ServerAnswer } from './wire';
+import { TransportError, type SyncClock, type SyncTransport } from '../ports';
+import type { PullResponse, PushRequest, PushResponse, PushResult, ServerAnswer } from '../wire';
 
 const BATCH_ROWS = 2_500;
 const CLOCK_TOLERANCE_MS = 1_000;

@@ -1,8 +1,8 @@
-import type { Pace } from './books-store';
-import { chunksOf } from './chunks';
+import type { Pace } from '../../model';
+import { chunksOf } from '../chunks';
 import { LocalState, ROWS_PER_OPERATION, type Operation } from './local-state';
-import type { SyncClock, SyncStorage } from './ports';
-import { serially } from './serially';
+import type { SyncClock, SyncStorage } from '../ports';
+import { serially } from '../serially';
 
 const SPARE_ITEMS = 2_000;
 const QUIET_MS = 3_000;

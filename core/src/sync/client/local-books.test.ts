@@ -7,8 +7,8 @@ import {
   StandInServer,
   TransportError,
   undoCreation,
-} from '.';
-import { makeRow, ManualClock, MemoryStorage, openDevice } from '../testing';
+} from '..';
+import { makeRow, ManualClock, MemoryStorage, openDevice } from '../../testing';
 
 const NOW = '2026-03-02T12:00:00.000Z';
 

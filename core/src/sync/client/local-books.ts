@@ -1,9 +1,9 @@
-import type { Changes, Row, TableName } from '../model';
-import type { BooksStore, Pace } from './books-store';
+import type { BooksStore } from './books-store';
 import { Journal } from './journal';
 import type { Operation, OutboxItem, Pending } from './local-state';
 import { planSave } from './plan-save';
-import type { SyncClock, SyncStorage } from './ports';
+import type { Pace, Changes, Row, TableName } from '../../model';
+import type { SyncClock, SyncStorage } from '../ports';
 
 interface LocalBooksOptions {
   storage: SyncStorage;

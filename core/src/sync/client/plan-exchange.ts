@@ -1,5 +1,4 @@
 // How each answer from the server changes what a device holds.
-import { TABLE_NAMES } from '../model';
 import {
   confirming,
   type LocalState,
@@ -7,8 +6,9 @@ import {
   type OutboxItem,
   type Pending,
 } from './local-state';
-import { ORIGIN_REV, versionOf } from './version';
-import type { PullResponse, PushResult, RowsByTable, SyncRow } from './wire';
+import { TABLE_NAMES } from '../../model';
+import { ORIGIN_REV, versionOf } from '../version';
+import type { PullResponse, PushResult, RowsByTable, SyncRow } from '../wire';
 
 export interface Outgoing {
   table: string;

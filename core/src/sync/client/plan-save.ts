@@ -1,7 +1,13 @@
 // Turns drafts into pending versions, each of which names the version that it was made against.
-import { MAX_ANCESTORS, sumOf, TABLE_NAMES, type Changes, type TableName } from '../model';
-import type { Pace } from './books-store';
-import { checkRow } from './check-row';
+import {
+  MAX_ANCESTORS,
+  sumOf,
+  TABLE_NAMES,
+  type Changes,
+  type Pace,
+  type TableName,
+} from '../../model';
+import { checkRow } from '../check-row';
 import { PLANNING_SHARE, type Plan } from './journal';
 import type { Operation, Pending } from './local-state';
 import {
@@ -14,8 +20,8 @@ import {
   UNDO_SUFFIX,
   versionOf,
   wasUndone,
-} from './version';
-import type { SyncRow } from './wire';
+} from '../version';
+import type { SyncRow } from '../wire';
 
 /** The tab or app that is saving. */
 export interface Author {

@@ -1,10 +1,10 @@
 // The first half of a push: which of the rows are fit to be merged.
-import { field, TABLE_NAMES, type Books, type TableName } from '../model';
-import { checkRow, isTableName } from './check-row';
-import type { OpenLedger } from './open-ledger';
+import { field, TABLE_NAMES, type Books, type TableName } from '../../model';
+import { checkRow, isTableName } from '../check-row';
+import type { OpenBooks } from './open-books';
 import type { PushStep } from './push-step';
-import { ORIGIN_REV, stampOf, toInstant } from './version';
-import type { PushRequest, PushResult, SyncRow } from './wire';
+import { ORIGIN_REV, stampOf, toInstant } from '../version';
+import type { PushRequest, PushResult, SyncRow } from '../wire';
 
 export interface Arrival {
   table: TableName;
@@ -29,7 +29,7 @@ const rejection = (table: string, id: unknown, reason: string): PushResult => ({
   reason,
 });
 
-export async function admit(ledger: OpenLedger, request: PushRequest, steps: readonly PushStep[]) {
+export async function admit(books: OpenBooks, request: PushRequest, steps: readonly PushStep[]) {
   const arrivals: Arrival[] = [];
   const rejections: PushResult[] = [];
 
@@ -41,11 +41,11 @@ export async function admit(ledger: OpenLedger, request: PushRequest, steps: rea
       continue;
     }
     const ids = sentRows.filter(hasValidId).map(({ id }) => id);
-    await ledger.load(table, ids);
+    await books.load(table, ids);
     const earlier = new Map<unknown, SyncRow>();
     for (const sent of sentRows) {
-      const base = earlier.get(sent.id) ?? ledger.peek(table, sent.id as string);
-      const arrival = complete(ledger, table, sent, base, request.refill);
+      const base = earlier.get(sent.id) ?? books.peek(table, sent.id as string);
+      const arrival = complete(books, table, sent, base, request.refill);
       if (typeof arrival === 'string') {
         rejections.push(rejection(table, sent.id, arrival));
       } else {
@@ -55,7 +55,7 @@ export async function admit(ledger: OpenLedger, request: PushRequest, steps: rea
     }
   }
 
-  const refused = request.refill ? [] : await refusals(ledger, arrivals, steps);
+  const refused = request.refill ? [] : await refusals(books, arrivals, steps);
   const refusedKeys = new Map(refused.map((refusal) => [refusal.table + refusal.id, refusal]));
   for (const { table, id, reason } of refusedKeys.values()) {
     rejections.push(rejection(table, id, reason));
@@ -66,7 +66,7 @@ export async function admit(ledger: OpenLedger, request: PushRequest, steps: rea
 
 /** A field that is left out stays as it is in `base`, or takes its default. */
 function complete(
-  ledger: OpenLedger,
+  books: OpenBooks,
   table: TableName,
   sent: Record<string, unknown>,
   base: SyncRow | undefined,
@@ -75,12 +75,12 @@ function complete(
   const { updated_at, rev, revs } = sent;
   const checked = checkRow(table, base ? { ...base, ...sent, updated_at, rev, revs } : sent);
   if (typeof checked === 'string') return checked;
-  if (ONE_ROW_TABLES.includes(table) && checked.id !== ledger.userId) {
+  if (ONE_ROW_TABLES.includes(table) && checked.id !== books.userId) {
     return 'The id of this record must be the id of its user.';
   }
   if (table === 'conflicts' && !base && !refill) return 'Only the server makes conflicts.';
 
-  const row = base ? { ...base, ...checked } : Object.assign(checked, ledger.serverFields(table));
+  const row = base ? { ...base, ...checked } : Object.assign(checked, books.serverFields(table));
   if (!UTC_INSTANT.test(row.updated_at)) row.updated_at = toInstant(Math.max(0, stampOf(row)));
   const createOnly = sent.create_only === true;
   // A script that edits an untouched row and sends it back whole has made no rev of its own.
@@ -88,11 +88,11 @@ function complete(
   return { table, sent, row, createOnly };
 }
 
-async function refusals(ledger: OpenLedger, arrivals: Arrival[], steps: readonly PushStep[]) {
+async function refusals(books: OpenBooks, arrivals: Arrival[], steps: readonly PushStep[]) {
   const created = Object.fromEntries(TABLE_NAMES.map((table) => [table, [] as SyncRow[]]));
-  for (const { table, row } of arrivals) if (!ledger.peek(table, row.id)) created[table]?.push(row);
+  for (const { table, row } of arrivals) if (!books.peek(table, row.id)) created[table]?.push(row);
 
   const refused = [];
-  for (const step of steps) refused.push(await step.refuse?.(created as unknown as Books, ledger));
+  for (const step of steps) refused.push(await step.refuse?.(created as unknown as Books, books));
   return refused.flatMap((list) => list ?? []);
 }

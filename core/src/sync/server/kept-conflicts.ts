@@ -1,8 +1,8 @@
-import { derivedId, type TableName } from '../model';
 import type { Arrival } from './admit';
-import type { OpenLedger } from './open-ledger';
-import { ORIGIN_REV, stampOf, toInstant, versionOf } from './version';
-import type { SyncRow } from './wire';
+import type { OpenBooks } from './open-books';
+import { derivedId, type TableName } from '../../model';
+import { ORIGIN_REV, stampOf, toInstant, versionOf } from '../version';
+import type { SyncRow } from '../wire';
 
 const lostIn = (conflict: SyncRow) => conflict.lost as SyncRow;
 
@@ -14,12 +14,12 @@ const isWellFormed = (conflict: SyncRow) =>
 export class KeptConflicts {
   private readonly idsByRow = new Map<string, Set<string>>();
 
-  private constructor(private readonly ledger: OpenLedger) {}
+  private constructor(private readonly books: OpenBooks) {}
 
-  static async load(ledger: OpenLedger, arrivals: Arrival[]): Promise<KeptConflicts> {
-    const conflicts = new KeptConflicts(ledger);
-    const ids = arrivals.flatMap(({ table, row }) => (ledger.peek(table, row.id) ? row.id : []));
-    for (const conflict of await ledger.where('conflicts', 'row_id', ids)) {
+  static async load(books: OpenBooks, arrivals: Arrival[]): Promise<KeptConflicts> {
+    const conflicts = new KeptConflicts(books);
+    const ids = arrivals.flatMap(({ table, row }) => (books.peek(table, row.id) ? row.id : []));
+    for (const conflict of await books.where('conflicts', 'row_id', ids)) {
       conflicts.index(conflict as SyncRow);
     }
     return conflicts;
@@ -38,14 +38,14 @@ export class KeptConflicts {
     if (this.holding(table, lost)) return;
     this.add({
       id: derivedId('conflict', table, lost.id, versionOf(lost)),
-      updated_at: this.ledger.now,
+      updated_at: this.books.now,
       deleted_at: null,
       rev: ORIGIN_REV,
       revs: [],
       table,
       row_id: lost.id,
       lost,
-      ...this.ledger.serverFields('conflicts'),
+      ...this.books.serverFields('conflicts'),
     });
   }
 
@@ -54,13 +54,13 @@ export class KeptConflicts {
     for (const conflict of this.of(table, row.id)) {
       const name = versionOf(lostIn(conflict));
       if (conflict.deleted_at || name === row.rev || !row.revs.includes(name)) continue;
-      this.ledger.put('conflicts', { ...conflict, deleted_at: this.ledger.now });
+      this.books.put('conflicts', { ...conflict, deleted_at: this.books.now });
     }
   }
 
   /** A device may dismiss a conflict, or return one that a backup lacked, and nothing else. */
   receive(pushed: SyncRow): SyncRow | undefined {
-    const stored = this.ledger.peek('conflicts', pushed.id);
+    const stored = this.books.peek('conflicts', pushed.id);
     if (!stored) return this.add(pushed);
     if (stored.deleted_at || !pushed.deleted_at) {
       return versionOf(stored) === versionOf(pushed) ? stored : undefined;
@@ -71,7 +71,7 @@ export class KeptConflicts {
   }
 
   private add(conflict: SyncRow): SyncRow {
-    this.ledger.put('conflicts', conflict);
+    this.books.put('conflicts', conflict);
     this.index(conflict);
     return conflict;
   }
@@ -84,6 +84,6 @@ export class KeptConflicts {
 
   private of(table: TableName, rowId: string): SyncRow[] {
     const ids = this.idsByRow.get(`${table}/${rowId}`) ?? [];
-    return [...ids].flatMap((id) => this.ledger.peek('conflicts', id) ?? []);
+    return [...ids].flatMap((id) => this.books.peek('conflicts', id) ?? []);
   }
 }

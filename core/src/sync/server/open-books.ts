@@ -1,7 +1,7 @@
-import { TABLE_SCHEMAS, type Draft, type Row, type TableName } from '../model';
-import type { Ledger, Written } from './push-step';
-import { ORIGIN_REV } from './version';
-import type { SyncRow } from './wire';
+import type { ServerBooks, Written } from './push-step';
+import { TABLE_SCHEMAS, type Draft, type Row, type TableName } from '../../model';
+import { ORIGIN_REV } from '../version';
+import type { SyncRow } from '../wire';
 
 /** One user's stored rows. */
 export interface RowSource {
@@ -16,8 +16,8 @@ class TableView {
   complete = false;
 }
 
-/** A ledger that gathers its writes in memory, for its owner to store when the work is done. */
-export class OpenLedger implements Ledger {
+/** Books that gather their writes in memory, for their owner to store when the work is done. */
+export class OpenBooks implements ServerBooks {
   private readonly views = new Map<TableName, TableView>();
 
   constructor(

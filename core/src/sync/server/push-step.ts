@@ -1,4 +1,4 @@
-import type { Books, Draft, Row, TableName } from '../model';
+import type { Books, Draft, Row, TableName } from '../../model';
 
 export interface Written<T extends TableName> {
   row: Row<T>;
@@ -7,7 +7,7 @@ export interface Written<T extends TableName> {
 }
 
 /** One user's books on the server, in one transaction. Reads include deleted rows and its writes. */
-export interface Ledger {
+export interface ServerBooks {
   readonly userId: string;
   /** The server's time, as an instant. */
   readonly now: string;
@@ -40,7 +40,7 @@ export interface Refusal {
 /** A feature's own rule, which the server applies beside the merge. */
 export interface PushStep {
   /** Judges the pushed rows that the server does not have yet. A refill is not judged. */
-  refuse?(created: Books, ledger: Ledger): Promise<Refusal[]>;
+  refuse?(created: Books, books: ServerBooks): Promise<Refusal[]>;
   /** Puts the books right after a push or a job has written to them. */
-  settle?(ledger: Ledger): Promise<void>;
+  settle?(books: ServerBooks): Promise<void>;
 }

@@ -1,7 +1,7 @@
 // Form 1040-ES, the Estimated Tax Worksheet: a whole year's tax by the brackets.
 import { percentOf, scaleCents, sumOf } from '../../model';
-import { centsOf, type YearTables } from '../../tax-tables';
 import type { TaxSettings } from '../settings';
+import { centsOf, type YearTables } from '../tables';
 import { orZero } from './amounts';
 import { additionalMedicareTax } from './form-8959';
 import { qbiDeduction } from './form-8995';

@@ -1,7 +1,7 @@
 // Form 2210, Underpayment of Estimated Tax: the least that must be paid during the year.
 import { percentOf, QUARTERS, scaleCents, type Quarter } from '../../model';
-import { centsOf } from '../../tax-tables';
 import type { TaxSettings } from '../settings';
+import { centsOf } from '../tables';
 import { orZero } from './amounts';
 
 const LEAST_PENALIZED_TAX = centsOf(1_000);

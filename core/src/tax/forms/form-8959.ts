@@ -1,7 +1,7 @@
 // Form 8959, Additional Medicare Tax. Its thresholds are fixed in law, so they are in no table.
 import { orZero } from './amounts';
 import { percentOf, type FilingStatus } from '../../model';
-import { centsOf } from '../../tax-tables';
+import { centsOf } from '../tables';
 
 export const ADDITIONAL_MEDICARE_THRESHOLDS: Record<FilingStatus, number> = {
   single: centsOf(200_000),

@@ -1,7 +1,7 @@
 // Forms 8995 and 8995-A, Qualified Business Income Deduction, for a business with no payroll.
 import { percentOf, scaleCents } from '../../model';
-import { centsOf, type YearTables } from '../../tax-tables';
 import type { TaxSettings } from '../settings';
+import { centsOf, type YearTables } from '../tables';
 import { orZero } from './amounts';
 
 const DEDUCTION_PCT = 20;

@@ -14,8 +14,8 @@ import {
   type Quarter,
   type TaxPayment,
 } from '../../model';
-import type { TaxTables } from '../../tax-tables';
 import { dueDate, statutoryDate } from '../due-dates';
+import type { TaxTables } from '../tables';
 import { orZero } from './amounts';
 
 export interface Underpayment {

@@ -1,8 +1,8 @@
 // Schedule C, Profit or Loss From Business.
-import { centsOf } from '../../tax-tables';
 import { prorate, type YearShare } from '../elapsed';
-import type { Activity } from '../ledger';
 import type { CarMethod, TaxSettings } from '../settings';
+import { centsOf } from '../tables';
+import type { Activity } from '../year-activity';
 import { orZero } from './amounts';
 
 export const HOME_OFFICE = { dollarsPerSqft: 5, maxSqft: 300 };

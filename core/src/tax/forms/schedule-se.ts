@@ -1,6 +1,6 @@
 // Schedule SE, Self-Employment Tax.
 import { orZero, roundedCents } from './amounts';
-import { centsOf, type YearTables } from '../../tax-tables';
+import { centsOf, type YearTables } from '../tables';
 
 // Lines 4 to 11 are held in ten-thousandths of a cent, so that the tax is rounded only once.
 const SCALE = 10_000n;

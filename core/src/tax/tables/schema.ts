@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { field, filingStatus, yearOf } from '../model';
+import { field, filingStatus, yearOf } from '../../model';
 
 // Tables hold whole dollars, as the IRS prints them, so that they can be checked by eye.
 const dollars = z.int().positive().max(99_999_999);

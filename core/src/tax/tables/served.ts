@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { field } from '../model';
 import { tablesFor } from './lookup';
 import { yearTablesSchema, type TaxTables } from './schema';
+import { field } from '../../model';
 
 /** The answer of `GET /tables/:year`. While `tables_pending`, its `year` says whose figures they are. */
 export const servedTablesSchema = yearTablesSchema.safeExtend({

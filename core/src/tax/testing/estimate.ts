@@ -1,9 +1,9 @@
 import { CATEGORY_IDS } from '../../books';
 import type { Day, Entry, Quarter, TaxYear, Trip } from '../../model';
-import { BUNDLED_TABLES } from '../../tax-tables';
 import { makeBooks, makeRow } from '../../testing';
-import type { EstimateInput } from '../ledger';
+import { BUNDLED_TABLES } from '../tables';
 import { worksheetOf } from '../worksheet';
+import type { EstimateInput } from '../year-activity';
 
 export const income = (date: Day, amount_cents: number) =>
   makeRow('entries', { type: 'income', date, amount_cents, category_id: CATEGORY_IDS.clientWork });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { MIN_PASSWORD_LENGTH } from '@bookkeeping/core/accounts';
+import { MIN_PASSWORD_LENGTH } from '@bookkeeping/core/auth';
 
 import { IconButton, type TextBoxProps } from '../ui';
 import { TextField, type BoundField } from './fields';

@@ -1,7 +1,7 @@
 import type { ShownFile } from '@/providers/use-media';
 import { pickDocument, pickPhoto } from '@/services/files';
 import { scalePhoto } from '@/services/images';
-import { isPdf, MAX_STORED_MEGABYTES, PDF_TYPE } from '@bookkeeping/core/receipts';
+import { isPdf, MAX_STORED_MEGABYTES, PDF_TYPE } from '@bookkeeping/core/files/receipts';
 
 /** Gives null when the user cancels, and rejects with a message that is fit to show. */
 export type ReceiptSource = () => Promise<ShownFile | null>;

@@ -1,5 +1,5 @@
+import type { Filing, VendorGroup } from '@bookkeeping/core/books/review';
 import { countOf, formatDay, formatMovement, type EntryType } from '@bookkeeping/core/model';
-import type { Filing, VendorGroup } from '@bookkeeping/core/review';
 
 export const groupName = ({ vendor }: VendorGroup) => vendor || 'No name';
 

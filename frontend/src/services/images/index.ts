@@ -1,4 +1,4 @@
-import { keptSize } from '@bookkeeping/core/receipts';
+import { keptSize } from '@bookkeeping/core/files/receipts';
 
 import { redraw } from './redraw';
 import type { Size } from './types';

@@ -1,4 +1,4 @@
-import { drawPdf } from '@bookkeeping/core/pdf';
+import { drawPdf } from '@bookkeeping/core/documents/pdf';
 
 import { paintOtherScripts } from './paint-other-scripts';
 

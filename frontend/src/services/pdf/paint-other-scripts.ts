@@ -5,7 +5,7 @@ import {
   PAGE,
   TAG_STYLES,
 } from '@bookkeeping/core/documents';
-import { fitsPdfFont } from '@bookkeeping/core/pdf';
+import { fitsPdfFont } from '@bookkeeping/core/documents/pdf';
 
 const BLOCKS = 'h1, h2, h3, p, th, td';
 const PIXELS_PER_POINT = 4;

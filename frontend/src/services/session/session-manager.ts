@@ -2,7 +2,7 @@ import { ApiError } from '@/api/api-error';
 import { createAuthApi } from '@/api/auth-api';
 import type { Server } from '@/api/http';
 import { createSignedInHttp, type SessionEnd } from '@/api/signed-in-http';
-import type { Tokens } from '@bookkeeping/core/accounts';
+import type { Tokens } from '@bookkeeping/core/auth';
 import { serially } from '@bookkeeping/core/sync';
 
 import { Listeners } from '../listeners';

@@ -1,4 +1,4 @@
-import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/accounts';
+import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/auth';
 
 import { parseSavedSession, type SessionStore } from './saved-session';
 

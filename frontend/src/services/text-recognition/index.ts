@@ -1,7 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import type { RecognitionResult, TextElement, TextLine } from 'expo-mlkit-ocr';
 
-import type { TextFragment } from '@bookkeeping/core/receipts';
+import type { TextFragment } from '@bookkeeping/core/files/receipts';
 
 import { ENGINE_FAILED, type RecognizeText } from './types';
 

@@ -1,4 +1,4 @@
-import type { TextFragment } from '@bookkeeping/core/receipts';
+import type { TextFragment } from '@bookkeeping/core/files/receipts';
 
 import { NEEDS_CONNECTION, type RecognizeText, type WorkerMessage } from './types';
 

@@ -11,8 +11,8 @@ import {
   type RecognitionResult,
 } from 'paddleocr';
 
+import type { TextFragment } from '@bookkeeping/core/files/receipts';
 import { sumOf } from '@bookkeeping/core/model';
-import type { TextFragment } from '@bookkeeping/core/receipts';
 
 import { withSpaces } from './spaces';
 

@@ -1,4 +1,4 @@
-import type { TextFragment } from '@bookkeeping/core/receipts';
+import type { TextFragment } from '@bookkeeping/core/files/receipts';
 
 import type { Photo } from '../images/types';
 

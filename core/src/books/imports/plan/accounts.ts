@@ -1,14 +1,14 @@
 // What earlier imports tell about the next one.
-import { groupBy, live, type Books, type Import } from '../../model';
+import { accountKey, entriesByImport, type Movement } from './movements';
+import { sharedRows } from './repeats';
 import {
   isProcessor,
   mappingProblem,
   OTHER_PROCESSOR,
   type Mapping,
   type StatementFile,
-} from '../statement';
-import { accountKey, entriesByImport, type Movement } from './movements';
-import { sharedRows } from './repeats';
+} from '../../../files/statements';
+import { groupBy, live, type Books, type Import } from '../../../model';
 
 const latestFirst = (imports: readonly Import[]) =>
   live(imports).sort((a, b) => b.imported_at.localeCompare(a.imported_at));

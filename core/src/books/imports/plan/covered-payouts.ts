@@ -2,8 +2,8 @@
 // not tell: next to a statement's first or last day, a payout may be of sales that it does not list.
 import { isSale, isTransfer, listedCents, listedDay } from './movements';
 import { nearestFirst, pairUp } from './pairs';
-import { CATEGORY_IDS } from '../../books';
-import { addDays, groupBy, isWithin, sumOf, type DayRange, type Entry } from '../../model';
+import { CATEGORY_IDS } from '../..';
+import { addDays, groupBy, isWithin, sumOf, type DayRange, type Entry } from '../../../model';
 
 /** How long after a processor's row its money can reach the bank. */
 export const PAYOUT_DAYS = 10;

@@ -2,10 +2,10 @@
 // the processor's own statement tells, such a payout is matched by its amount and day.
 import { feeOn, isSale, isTransfer, listedCents, payoutFeeId, type Movement } from './movements';
 import { INVOICE_DAYS, POSTING_DAYS } from './pairs';
-import { uncategorizedId } from '../../books';
-import { daysBetween, isLive, live, percentOf, type Books, type Entry } from '../../model';
-import { undoCreation } from '../../sync';
-import { processorMentionedIn } from '../statement/processors';
+import { uncategorizedId } from '../..';
+import { processorMentionedIn } from '../../../files/statements/processors';
+import { daysBetween, isLive, live, percentOf, type Books, type Entry } from '../../../model';
+import { undoCreation } from '../../../sync';
 
 /** More than the common processors take from a payment, a card from abroad included. */
 const HIGHEST_FEE = { percent: 5, cents: 50 };

@@ -2,7 +2,7 @@ import { matchPayouts } from './invoice-payouts';
 import { isTransfer, signedCents, type Movement, type Reading } from './movements';
 import { INVOICE_DAYS, nearestFirst, pairUp, POSTING_DAYS } from './pairs';
 import { asFiled } from './payouts';
-import { isLive, type Books, type Entry } from '../../model';
+import { isLive, type Books, type Entry } from '../../../model';
 
 /** A statement's row that seems to be an entry which the user typed, or an invoice's payment. */
 export interface Match {

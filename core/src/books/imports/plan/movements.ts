@@ -1,18 +1,19 @@
 // What each row of a statement means for the books.
-import { CATEGORY_IDS, uncategorizedId } from '../../books';
+import { CATEGORY_IDS, uncategorizedId } from '../..';
+import { isProcessor, type StatementRow } from '../../../files/statements';
+import { FEE, isShopRefund, REFUND } from '../../../files/statements/wording';
 import {
   derivedId,
   foldText,
   groupBy,
+  mapInSteps,
   type Day,
   type Entry,
   type EntryType,
   type Import,
-} from '../../model';
+  type Work,
+} from '../../../model';
 import { isIrsPayment } from '../../review';
-import { isProcessor, type StatementRow } from '../statement';
-import { FEE, isShopRefund, REFUND } from '../statement/wording';
-import { mapInSteps, type Work } from '../work';
 
 interface Meaning {
   type: EntryType;

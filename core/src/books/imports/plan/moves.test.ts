@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { CATEGORY_IDS } from '../../books';
-import { csv } from '../testing/files';
+import { CATEGORY_IDS } from '../..';
+import { csv } from '../../../files/testing/files';
 import { openImporter } from '../testing/importer';
 
 let add, entries, save, totals, undo;

@@ -1,8 +1,6 @@
 // A move between two of the owner's accounts is on both statements: the same amount, a few days
 // apart. That finds the moves whose words alone leave a doubt.
-import { CATEGORY_IDS, uncategorizedId } from '../../books';
-import { isLive, live, type Books, type Entry, type Import } from '../../model';
-import { isProcessor } from '../statement';
+import { CATEGORY_IDS, uncategorizedId } from '../..';
 import {
   accountKey,
   isTransfer,
@@ -13,7 +11,9 @@ import {
   type Reading,
 } from './movements';
 import { nearestFirst, pairUp, POSTING_DAYS, type DatedAmount } from './pairs';
-import { mayBeOneMove, type MoveSide } from '../statement/move-wording';
+import { isProcessor } from '../../../files/statements';
+import { mayBeOneMove, type MoveSide } from '../../../files/statements/move-wording';
+import { isLive, live, type Books, type Entry, type Import } from '../../../model';
 
 interface Side extends DatedAmount, MoveSide {
   account: string;

@@ -1,9 +1,9 @@
 import type { Movement } from './movements';
-import { CATEGORY_IDS, uncategorizedId } from '../../books';
-import { field, type Books, type Entry, type Import, type Origin } from '../../model';
+import { CATEGORY_IDS, uncategorizedId } from '../..';
+import { isProcessor } from '../../../files/statements';
+import { processorMentionedIn } from '../../../files/statements/processors';
+import { field, type Books, type Entry, type Import, type Origin } from '../../../model';
 import { ruleFor, rulesOfKind, vendorName } from '../../review';
-import { isProcessor } from '../statement';
-import { processorMentionedIn } from '../statement/processors';
 
 const { TEXT_LIMITS } = field;
 

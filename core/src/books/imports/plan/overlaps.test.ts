@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { makeRow } from '../../testing';
-import { csv, ofx } from '../testing/files';
+import { csv, ofx } from '../../../files/testing/files';
+import { makeRow } from '../../../testing';
 import { NOW, openImporter } from '../testing/importer';
 
 let add, entries, save, totals, undo;

@@ -1,6 +1,6 @@
 // A row that several files list is one entry, which the first import holds. Each later import notes
 // that it lists the row too, in itself: a note on the entry would conflict with edits made elsewhere.
-import { live, SHORT_KEY_LENGTH, type Entry, type Import } from '../../model';
+import { live, SHORT_KEY_LENGTH, type Entry, type Import } from '../../../model';
 
 export const shortKey = ({ import_key }: Entry) => (import_key ?? '').slice(-SHORT_KEY_LENGTH);
 

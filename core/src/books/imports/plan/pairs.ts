@@ -1,4 +1,4 @@
-import { daysBetween, groupBy, type Day } from '../../model';
+import { daysBetween, groupBy, type Day } from '../../../model';
 
 /** How long a payment can take to show on a statement. */
 export const POSTING_DAYS = 5;

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { CATEGORY_IDS } from '../../books';
-import { linkDeposit, markPaid, matchingDeposits } from '../../invoices';
-import { makeRow } from '../../testing';
-import { csv, fixture } from '../testing/files';
+import { CATEGORY_IDS } from '../..';
+import { csv, fixture } from '../../../files/testing/files';
+import { linkDeposit, markPaid, matchingDeposits } from '../../../invoices';
+import { makeRow } from '../../../testing';
 import { openImporter } from '../testing/importer';
 
 let add, books, entries, save, totals, undo;

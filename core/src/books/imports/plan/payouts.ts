@@ -1,9 +1,6 @@
 // Money that passes through a processor is on two statements. The processor's counts it, and the
 // bank's or the card's row becomes a transfer for as long as that statement is in the books.
-import { partsOf, uncategorizedId } from '../../books';
-import { byId, foldText, groupBy, isLive, live, type Entry, type Import } from '../../model';
-import { wasUndone } from '../../sync';
-import { isProcessor, OTHER_PROCESSOR } from '../statement';
+import { partsOf, uncategorizedId } from '../..';
 import { coveredPayouts, PAYOUT_DAYS } from './covered-payouts';
 import {
   accountKey,
@@ -16,6 +13,9 @@ import {
 } from './movements';
 import { alsoListed } from './overlaps';
 import { nearestFirst, pairUp } from './pairs';
+import { isProcessor, OTHER_PROCESSOR } from '../../../files/statements';
+import { byId, foldText, groupBy, isLive, live, type Entry, type Import } from '../../../model';
+import { wasUndone } from '../../../sync';
 
 const processorOf = ({ account, mapping }: Import) =>
   mapping.source === OTHER_PROCESSOR ? accountKey(account) : mapping.source;

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { rememberedMapping, suggestedAccount } from '.';
-import { CATEGORY_IDS } from '../../books';
-import { markPaid } from '../../invoices';
-import { makeRow } from '../../testing';
-import { csv, fixture, read } from '../testing/files';
+import { CATEGORY_IDS } from '../..';
+import { csv, fixture, read } from '../../../files/testing/files';
+import { markPaid } from '../../../invoices';
+import { makeRow } from '../../../testing';
 import { NOW, openImporter } from '../testing/importer';
 
 let add, books, entries, save, totals, undo;

@@ -1,6 +1,3 @@
-import { sumOf, type Books, type Changes, type Entry, type Import } from '../../model';
-import { wasUndone } from '../../sync';
-import { mapInSteps, type Work } from '../work';
 import { separatePayout } from './invoice-payouts';
 import { findMatches, type Match } from './matches';
 import { signedCents, type Movement, type Reading } from './movements';
@@ -9,6 +6,16 @@ import { entryMaker, originOf } from './new-entry';
 import { shortKey } from './overlaps';
 import { withPayouts } from './payouts';
 import { findRepeats } from './repeats';
+import {
+  mapInSteps,
+  sumOf,
+  type Books,
+  type Changes,
+  type Entry,
+  type Import,
+  type Work,
+} from '../../../model';
+import { wasUndone } from '../../../sync';
 
 export interface ImportPlan {
   /** What the books do not have from this account yet, matches included. */

@@ -1,12 +1,11 @@
-import { sumOf } from '../../model';
+import { movementsOf, type Movement, type Reading } from './movements';
 import {
   mappingProblem,
   type SkippedRow,
   type StatementFile,
   type StatementRow,
-} from '../statement';
-import { partOf, type Work } from '../work';
-import { movementsOf, type Movement, type Reading } from './movements';
+} from '../../../files/statements';
+import { partOf, sumOf, type Work } from '../../../model';
 
 export interface FileMovements {
   reading: Reading;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 
-import { addDays, plainAmount } from '../../model';
-import { makeRow } from '../../testing';
-import { csv, ofx } from '../testing/files';
+import { csv, ofx } from '../../../files/testing/files';
+import { addDays, plainAmount } from '../../../model';
+import { makeRow } from '../../../testing';
 import { NOW, openImporter } from '../testing/importer';
 
 let add, entries, save, suggestedName, totals;

@@ -1,19 +1,6 @@
 // A row's id rests on its account's name and its text. The same account under another name, or in
 // a format with other words and days, shows itself by listing the same amounts over the same days.
 import {
-  addDays,
-  foldText,
-  groupBy,
-  isWithin,
-  live,
-  type Books,
-  type Entry,
-  type Import,
-} from '../../model';
-import { bankTextIn } from '../../review';
-import { isProcessor, OTHER_PROCESSOR } from '../statement';
-import { mostly } from '../table';
-import {
   accountKey,
   listedCents,
   listedDay,
@@ -22,6 +9,19 @@ import {
   type Reading,
 } from './movements';
 import { earliestFirst, pairUp, POSTING_DAYS, type DatedAmount } from './pairs';
+import { isProcessor, OTHER_PROCESSOR } from '../../../files/statements';
+import { mostly } from '../../../files/tables';
+import {
+  addDays,
+  foldText,
+  groupBy,
+  isWithin,
+  live,
+  type Books,
+  type Entry,
+  type Import,
+} from '../../../model';
+import { bankTextIn } from '../../review';
 
 /** Fewer equal amounts than this can be chance. */
 const TELLING_PAIRS = 3;

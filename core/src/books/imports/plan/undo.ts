@@ -1,10 +1,10 @@
-import { isLive, type Books, type Changes, type Entry, type Import } from '../../model';
-import { undoCreation } from '../../sync';
-import { isProcessor } from '../statement';
 import { isSale } from './movements';
 import { withdrawMoves } from './moves';
 import { handOver } from './overlaps';
 import { asFiled, withPayouts } from './payouts';
+import { isProcessor } from '../../../files/statements';
+import { isLive, type Books, type Changes, type Entry, type Import } from '../../../model';
+import { undoCreation } from '../../../sync';
 
 /**
  * Removes what an import added. An entry that it only matched stays, as does one that another import

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { totalsOf } from '../../books';
-import { live, TABLE_NAMES } from '../../model';
-import { makeBooks, openDevice } from '../../testing';
+import { totalsOf } from '../..';
+import { read } from '../../../files/testing/files';
+import { finish, live, TABLE_NAMES } from '../../../model';
+import { makeBooks, openDevice } from '../../../testing';
 import { importChanges, planImport, readMovements, suggestedAccount, undoImport } from '../plan';
-import { finish } from '../work';
-import { read } from './files';
 
 export const NOW = '2027-01-06T12:00:00.000Z';
 

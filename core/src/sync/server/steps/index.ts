@@ -1,10 +1,10 @@
-import { planLimitsStep } from '../access';
-import { oneEntryPerRowStep } from '../imports/one-entry-step';
-import { INVOICE_STEPS } from '../invoices/steps';
-import { tripPricingStep } from '../mileage';
-import type { PushStep } from '../sync';
-import { earlierYearsStep } from '../tax';
-import { BUNDLED_TABLES } from '../tax-tables';
+import type { PushStep } from '../..';
+import { planLimitsStep } from '../../../access';
+import { oneEntryPerRowStep } from '../../../books/imports/one-entry-step';
+import { INVOICE_STEPS } from '../../../invoices/steps';
+import { tripPricingStep } from '../../../mileage';
+import { earlierYearsStep } from '../../../tax';
+import { BUNDLED_TABLES } from '../../../tax/tables';
 
 /** Every feature's rule for the server, in the order in which they run. */
 export function pushSteps(readTables = async () => BUNDLED_TABLES): PushStep[] {

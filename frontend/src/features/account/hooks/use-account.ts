@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi, useSession } from '@/providers/use-session';
-import type { Account } from '@bookkeeping/core/accounts';
+import type { Account } from '@bookkeeping/core/auth';
 
 const ACCOUNT = ['account'];
 

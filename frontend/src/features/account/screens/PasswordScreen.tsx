@@ -1,7 +1,7 @@
 import { NewPasswordField, PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
 import { Card, Notice, Screen, Text, useFeedback } from '@/components/ui';
 import { goBack } from '@/services/navigation';
-import { passwordChangeSchema } from '@bookkeeping/core/accounts';
+import { passwordChangeSchema } from '@bookkeeping/core/auth';
 
 import { useAccount, useAccountChange } from '../hooks/use-account';
 

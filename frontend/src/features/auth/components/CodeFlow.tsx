@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { EmailField, SubmitCall, useSchemaForm } from '@/components/form';
 import { Button } from '@/components/ui';
-import { codeRequestSchema } from '@bookkeeping/core/accounts';
+import { codeRequestSchema } from '@bookkeeping/core/auth';
 
 import { useCodeRequest, type SentCode } from '../hooks/use-code-request';
 import type { WayProps } from '../ways';

@@ -4,7 +4,7 @@ import type { WithPassword } from '@/api/auth-api';
 import { EmailField, PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
 import { Button, Text } from '@/components/ui';
 import { TRIAL_DAYS } from '@bookkeeping/core/access';
-import { signInSchema, signUpSchema } from '@bookkeeping/core/accounts';
+import { signInSchema, signUpSchema } from '@bookkeeping/core/auth';
 
 import { useSignIn } from '../hooks/use-sign-in';
 import type { Way, WayProps } from '../ways';

@@ -1,6 +1,6 @@
 import type { WithCode, WithPassword } from '@/api/auth-api';
 import { CodeField, NewPasswordField, SubmitCall, useSchemaForm } from '@/components/form';
-import { codeSignInSchema, passwordResetSchema } from '@bookkeeping/core/accounts';
+import { codeSignInSchema, passwordResetSchema } from '@bookkeeping/core/auth';
 
 import { useSignIn } from '../hooks/use-sign-in';
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useSession } from '@/providers/use-session';
-import { CODE_LENGTH } from '@bookkeeping/core/accounts';
+import { CODE_LENGTH } from '@bookkeeping/core/auth';
 
 export interface SentCode {
   email: string;

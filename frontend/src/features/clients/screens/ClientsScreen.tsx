@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { clientYears, type ClientYear } from '@bookkeeping/core/invoices';
 import { formatMoney, isLive, type Client } from '@bookkeeping/core/model';
-import { form1099ThresholdCents } from '@bookkeeping/core/tax-tables';
+import { form1099ThresholdCents } from '@bookkeeping/core/tax/tables';
 
 import { ClientSheet } from '../components/ClientSheet';
 import { FormCheckCard } from '../components/FormCheckCard';

@@ -6,8 +6,8 @@ import { useToday } from '@/hooks/use-today';
 import { useMedia } from '@/providers/use-media';
 import { useOpenSession } from '@/providers/use-session';
 import { shareAsWritten } from '@/services/files';
-import type { ExportProgress } from '@bookkeeping/core/export';
 import { TABLE_NAMES, type Books } from '@bookkeeping/core/model';
+import type { ExportProgress } from '@bookkeeping/core/reports/export';
 
 const SYNCING = { stage: 'syncing', share: 0 } as const;
 
@@ -27,7 +27,7 @@ export function useExport() {
       const books = Object.fromEntries(
         TABLE_NAMES.map((name) => [name, store.rows(name)]),
       ) as Books;
-      const { exportAllData } = await import('@bookkeeping/core/export');
+      const { exportAllData } = await import('@bookkeeping/core/reports/export');
       const contents = await shareAsWritten(
         { name: `bookkeeping-${today}.zip`, type: 'application/zip' },
         (write) =>

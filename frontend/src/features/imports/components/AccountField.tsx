@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Field } from '@/components/form';
 import { Chip, TextBox } from '@/components/ui';
 import { useRows } from '@/hooks/use-books';
-import { accountNames, OTHER_PROCESSOR } from '@bookkeeping/core/imports';
+import { accountNames } from '@bookkeeping/core/books/imports';
+import { OTHER_PROCESSOR } from '@bookkeeping/core/files/statements';
 import { field } from '@bookkeeping/core/model';
 
 interface AccountFieldProps {

@@ -1,6 +1,6 @@
 import { Field } from '@/components/form';
 import { Card, Segmented, Text } from '@/components/ui';
-import type { StatementRow } from '@bookkeeping/core/imports';
+import type { StatementRow } from '@bookkeeping/core/files/statements';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 
 const DIRECTIONS = [

@@ -5,7 +5,7 @@ import { Fragment, type ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '@/components/ui';
 import { pickDocument, type PickedFile } from '@/services/files';
-import { checkFileSize } from '@bookkeeping/core/imports';
+import { checkFileSize } from '@bookkeeping/core/files/tables';
 
 interface Page {
   title: string;

@@ -10,7 +10,7 @@ import {
   type Doubts,
   type Mapping,
   type StatementFile,
-} from '@bookkeeping/core/imports';
+} from '@bookkeeping/core/files/statements';
 
 import { ColumnFields, DateOrderField } from './table-fields';
 

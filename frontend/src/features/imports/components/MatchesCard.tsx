@@ -1,6 +1,6 @@
 import { Card, CardHead, Toggle } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
-import type { Match } from '@bookkeeping/core/imports';
+import type { Match } from '@bookkeeping/core/books/imports';
 import { countOf, formatDay, formatMoney } from '@bookkeeping/core/model';
 
 interface MatchesCardProps {

@@ -4,7 +4,7 @@ import { Button, ListRow, RowGroup, useFeedback } from '@/components/ui';
 import { useBooks, useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { formatLocalDay, nowInstant } from '@/services/clock';
-import { pastImports, undoImport } from '@bookkeeping/core/imports';
+import { pastImports, undoImport } from '@bookkeeping/core/books/imports';
 import { countEntries, type Import } from '@bookkeeping/core/model';
 
 export function PastImports({ onUndone }: { onUndone: () => void }) {

@@ -1,6 +1,11 @@
 import { ListRow, MetricCard, MetricRow, Notice, RowGroup } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
-import { isTransfer, signedCents, type ImportPlan, type Movement } from '@bookkeeping/core/imports';
+import {
+  isTransfer,
+  signedCents,
+  type ImportPlan,
+  type Movement,
+} from '@bookkeeping/core/books/imports';
 import { countEntries, formatDay, formatMoney } from '@bookkeeping/core/model';
 
 const FIRST_ROWS = 8;

@@ -1,5 +1,5 @@
 import { Card, CardHead, Toggle } from '@/components/ui';
-import type { ImportPlan } from '@bookkeeping/core/imports';
+import type { ImportPlan } from '@bookkeeping/core/books/imports';
 import { countOf } from '@bookkeeping/core/model';
 
 type RepeatsCardProps = ImportPlan['repeated'] & {

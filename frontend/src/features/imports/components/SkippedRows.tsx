@@ -1,6 +1,6 @@
 import { Card, CardHead, Text } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
-import type { SkippedRow } from '@bookkeeping/core/imports';
+import type { SkippedRow } from '@bookkeeping/core/files/statements';
 import { countOf } from '@bookkeeping/core/model';
 
 const FIRST_ROWS = 8;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Card, Notice, WorkProgress } from '@/components/ui';
-import { withDirection, type StatementFile } from '@bookkeeping/core/imports';
+import { withDirection, type StatementFile } from '@bookkeeping/core/files/statements';
 import { countEntries } from '@bookkeeping/core/model';
 
 import { AccountField } from './AccountField';

@@ -1,6 +1,6 @@
 import { Field, FieldRow } from '@/components/form';
 import { optionsOf, Segmented, SelectBox, type Option } from '@/components/ui';
-import type { Columns, ColumnSample, DateOrder } from '@bookkeeping/core/imports';
+import type { Columns, ColumnSample, DateOrder } from '@bookkeeping/core/files/tables';
 
 const DATE_ORDERS = optionsOf({ month_first: 'Month first', day_first: 'Day first' });
 

@@ -3,16 +3,15 @@ import { useEffect, useMemo, useReducer, useState } from 'react';
 import { useBooks } from '@/hooks/use-books';
 import { useProgress } from '@/hooks/use-progress';
 import {
-  atPace,
   planImport,
   readMovements,
   rememberedMapping,
   suggestedAccount,
   type FileMovements,
-  type Mapping,
   type Reading,
-  type StatementFile,
-} from '@bookkeeping/core/imports';
+} from '@bookkeeping/core/books/imports';
+import { type Mapping, type StatementFile } from '@bookkeeping/core/files/statements';
+import { atPace } from '@bookkeeping/core/model';
 
 interface Reads {
   /** The account's name rests on this one, since a new name leads to a new reading. */

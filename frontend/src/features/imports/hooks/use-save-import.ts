@@ -5,7 +5,8 @@ import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { atPace, importChanges, type ImportPlan, type Reading } from '@bookkeeping/core/imports';
+import { importChanges, type ImportPlan, type Reading } from '@bookkeeping/core/books/imports';
+import { atPace } from '@bookkeeping/core/model';
 
 export function useSaveImport() {
   const books = useBooks('entries', 'imports', 'rules', 'categories');

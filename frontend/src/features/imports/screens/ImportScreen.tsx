@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button, EmptyState } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
-import { openStatement } from '@bookkeeping/core/imports';
+import { openStatement } from '@bookkeeping/core/files/statements';
 
 import { FileImport } from '../components/FileImport';
 import { PastImports } from '../components/PastImports';

@@ -2,14 +2,14 @@ import { useMemo, useState } from 'react';
 
 import { Button, Card, CardHead, optionsOf } from '@/components/ui';
 import { ColumnFields, DateOrderField } from '@/features/imports/components/table-fields';
-import { columnSamples } from '@bookkeeping/core/imports';
 import {
   dateOrderOf,
   INVOICE_FIELD_LABELS,
   type InvoiceField,
   type InvoiceMapping,
   type InvoiceTable,
-} from '@bookkeeping/core/invoice-import';
+} from '@bookkeeping/core/files/invoices';
+import { columnSamples } from '@bookkeeping/core/files/tables';
 
 const FIELDS = optionsOf(INVOICE_FIELD_LABELS);
 const MAIN_FIELDS = 4;

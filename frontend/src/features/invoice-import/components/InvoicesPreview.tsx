@@ -15,7 +15,7 @@ import {
   planInvoiceImport,
   readInvoices,
   type InvoiceTable,
-} from '@bookkeeping/core/invoice-import';
+} from '@bookkeeping/core/files/invoices';
 import { countOf, formatMoney, sumOf } from '@bookkeeping/core/model';
 
 import { ColumnsCard } from './ColumnsCard';

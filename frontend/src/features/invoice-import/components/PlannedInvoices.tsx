@@ -1,7 +1,7 @@
 import { Badge, ListRow, Notice, RowGroup } from '@/components/ui';
 import { STANDING_TONES } from '@/features/invoices/components/StandingBadge';
 import { usePaged } from '@/hooks/use-paged';
-import type { InvoiceImportPlan, PlannedInvoice } from '@bookkeeping/core/invoice-import';
+import type { InvoiceImportPlan, PlannedInvoice } from '@bookkeeping/core/files/invoices';
 import { STANDING_LABELS } from '@bookkeeping/core/invoices';
 import { countOf, formatDay, formatMoney, sumOf } from '@bookkeeping/core/model';
 

@@ -2,7 +2,7 @@ import { Button, EmptyState } from '@/components/ui';
 import { Paywall } from '@/features/billing/components/Paywall';
 import { useHasPro } from '@/features/billing/hooks/use-access';
 import { FileImport } from '@/features/imports/components/FileImport';
-import { openInvoiceFile } from '@bookkeeping/core/invoice-import';
+import { openInvoiceFile } from '@bookkeeping/core/files/invoices';
 
 import { InvoicesPreview } from '../components/InvoicesPreview';
 

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui';
 import { EntryEditor } from '@/features/entries/components/EntryEditor';
 import { useBooks } from '@/hooks/use-books';
 import { newId } from '@/services/ids';
-import { scannedEntry } from '@bookkeeping/core/receipts';
+import { scannedEntry } from '@bookkeeping/core/files/receipts';
 
 import type { Scanned } from '../hooks/use-scan';
 

@@ -6,7 +6,7 @@ import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { scalePhoto } from '@/services/images';
 import { recognizeText } from '@/services/text-recognition';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
-import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/receipts';
+import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/files/receipts';
 
 export interface Scanned {
   photo: NewPhoto;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, Card, ListRow } from '@/components/ui';
 import { useRows } from '@/hooks/use-books';
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
-import type { Filing, VendorGroup } from '@bookkeeping/core/review';
+import type { Filing, VendorGroup } from '@bookkeeping/core/books/review';
 
 import { amountProps, describeFiling, describeRows, groupName } from '../words';
 

@@ -5,8 +5,8 @@ import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
 import { useBooksStore } from '@/hooks/use-books';
 import { usePaged } from '@/hooks/use-paged';
+import { filingFormSchema, type VendorGroup } from '@bookkeeping/core/books/review';
 import { countOf, formatDay } from '@bookkeeping/core/model';
-import { filingFormSchema, type VendorGroup } from '@bookkeeping/core/review';
 
 import { useFileGroup } from '../hooks/use-file-group';
 import { amountProps, groupName } from '../words';

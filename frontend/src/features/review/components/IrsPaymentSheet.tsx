@@ -4,14 +4,14 @@ import { Field } from '@/components/form';
 import { Button, Notice, Segmented, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { nowInstant } from '@/services/clock';
-import { formatDay, formatMoney, QUARTERS, yearOf, type Entry } from '@bookkeeping/core/model';
 import {
   confirmTaxPayment,
   fileAsPersonal,
   likelyPeriod,
   recordedPayment,
   type TaxPeriod,
-} from '@bookkeeping/core/review';
+} from '@bookkeeping/core/books/review';
+import { formatDay, formatMoney, QUARTERS, yearOf, type Entry } from '@bookkeeping/core/model';
 
 import { useUndoableSave } from '../hooks/use-undoable-save';
 

@@ -13,8 +13,8 @@ import { useBooks, useRow } from '@/hooks/use-books';
 import { useDelete } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
+import { applyRule, ruleFormSchema } from '@bookkeeping/core/books/review';
 import { countEntries, type Rule } from '@bookkeeping/core/model';
-import { applyRule, ruleFormSchema } from '@bookkeeping/core/review';
 
 import { useUndoableSave } from '../hooks/use-undoable-save';
 

@@ -1,7 +1,12 @@
 import { useBooks } from '@/hooks/use-books';
 import { newId } from '@/services/ids';
+import {
+  fileEntries,
+  vendorRule,
+  type Filing,
+  type VendorGroup,
+} from '@bookkeeping/core/books/review';
 import { countOf } from '@bookkeeping/core/model';
-import { fileEntries, vendorRule, type Filing, type VendorGroup } from '@bookkeeping/core/review';
 
 import { describeFiling } from '../words';
 import { useUndoableSave } from './use-undoable-save';

@@ -6,8 +6,8 @@ import { CategoryPicker } from '@/features/categories/components/CategoryPicker'
 import { useBooks } from '@/hooks/use-books';
 import { usePaged } from '@/hooks/use-paged';
 import { openSection } from '@/services/navigation';
+import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/books/review';
 import { countOf, formatDay, type Entry } from '@bookkeeping/core/model';
-import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/review';
 
 import { GroupCard } from '../components/GroupCard';
 import { GroupSheet } from '../components/GroupSheet';

@@ -4,7 +4,7 @@ import { useToday } from '@/hooks/use-today';
 import { useOpenSession } from '@/providers/use-session';
 import { downloadTaxTables, readCachedTaxTables } from '@/services/tax-tables';
 import { yearOf } from '@bookkeeping/core/model';
-import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax-tables';
+import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax/tables';
 
 const HOUR_MS = 3_600_000;
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ListRow, Sheet, Text, Touchable, useFeedback } from '@/components/ui';
 import { useMediaFile, type ShownFile } from '@/providers/use-media';
 import { shareFile } from '@/services/files';
-import { PDF_TYPE } from '@bookkeeping/core/receipts';
+import { PDF_TYPE } from '@bookkeeping/core/files/receipts';
 
 export function SavedReceiptView({ fileKey }: { fileKey: string | undefined }) {
   const file = useMediaFile(fileKey);
