@@ -12,7 +12,8 @@ import { isBlank, textOf } from './cells';
 import { moneyReader } from './money';
 import { leftOut, noMoney, quoted, unreadable, type ReadRow } from './outcome';
 import { isProcessor } from './processors';
-import type { Mapping, SkippedRow } from './types';
+import type { SkippedRow } from './reading';
+import type { Mapping } from './types';
 import { CARD_PAYMENT_RECEIVED, describedBy } from './wording';
 
 const FAILED =

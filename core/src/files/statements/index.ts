@@ -6,6 +6,9 @@ import type { Mapping, StatementFile, StatementRow } from './types';
 
 export type { Role } from './column-names';
 export { isProcessor, OTHER_PROCESSOR, PROCESSOR_NAMES } from './processors';
+export * from './answers';
+export { openMoneyFile } from './open';
+export type * from './reading';
 export type * from './types';
 
 /** Opens a CSV, OFX or QFX statement, and works out how to read it. Throws a `FileError`. */

@@ -4,7 +4,8 @@ import { centsOf, isBlank } from './cells';
 import { directionReader } from './directions';
 import { leftOut, unreadable } from './outcome';
 import { isProcessor } from './processors';
-import type { Mapping, SkippedRow, StatementRow } from './types';
+import type { SkippedRow } from './reading';
+import type { Mapping, StatementRow } from './types';
 
 export type Money = Pick<StatementRow, 'amount_cents' | 'fee_cents' | 'refunded_cents'>;
 

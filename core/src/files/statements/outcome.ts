@@ -1,5 +1,6 @@
 // Every row of a file ends as one of two things: money that moved, or a reason why not.
-import type { SkippedRow, Statement, StatementRow } from './types';
+import type { SkippedRow } from './reading';
+import type { Statement, StatementRow } from './types';
 import { isTransfer } from './wording';
 import { formatMoney, mapInSteps, MAX_CENTS, type Work } from '../../model';
 

@@ -1,6 +1,7 @@
 import type { Day, Import, Work } from '../../model';
 import type { Columns, ColumnSample } from '../tables';
 import type { Role } from './column-names';
+import type { SkippedRow } from './reading';
 
 export interface Mapping extends Omit<Import['mapping'], 'columns'> {
   columns: Columns<Role>;
@@ -24,13 +25,6 @@ export interface StatementRow {
   on_card: boolean;
   /** A card payment, or a move between the owner's accounts. */
   transfer: boolean;
-}
-
-export interface SkippedRow {
-  line: number;
-  reason: string;
-  /** False if no money moved. True if some may have, and is now missing. */
-  unreadable: boolean;
 }
 
 export interface Statement {

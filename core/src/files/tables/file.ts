@@ -9,6 +9,20 @@ const SPLIT_IT = 'Download a shorter period, and import it in parts.';
 /** A file that cannot be read. The message names the cause and is fit to show. */
 export class FileError extends Error {}
 
+/** A file that another of the app's importers reads, and that a screen can offer to that one. */
+export class OtherImporterError extends FileError {
+  readonly importer: 'invoices' | 'trips';
+
+  constructor(importer: 'invoices' | 'trips') {
+    super(
+      importer === 'trips'
+        ? 'This is a mileage log, not a statement. Import it under Trips.'
+        : 'This is a list of invoices, not a statement. Import it under Invoices.',
+    );
+    this.importer = importer;
+  }
+}
+
 export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_BYTES) {
     throw new FileError(`This file is larger than ${MAX_MEGABYTES} MB. ${SPLIT_IT}`);

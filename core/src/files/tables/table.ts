@@ -1,5 +1,5 @@
 import { isWrittenDate } from './dates';
-import { checkRowCount } from './file';
+import { checkRowCount, textOfFile } from './file';
 import { MAX_TITLE_ROWS, readRows, type TableRow } from './rows';
 import { sampleOf } from './sampling';
 import { foldText } from '../../model';
@@ -66,6 +66,11 @@ export function readTable(text: string, names: ColumnNames<string>): Table {
   const rows = all.slice(at + 1);
   checkRowCount(rows.length);
   return { header: all[at]?.cells ?? null, above: all.slice(0, Math.max(at, 0)), rows };
+}
+
+/** The table in a file that a user picked. Throws a `FileError`. */
+export async function openTable(bytes: Uint8Array, names: ColumnNames<string>): Promise<Table> {
+  return readTable(await Promise.resolve(textOfFile(bytes)), names);
 }
 
 /** A row's text in a column: empty if the row is short, or the field has no column. */
