@@ -18,6 +18,7 @@ export * from './rows/rule';
 export * from './rows/tax-payment';
 export * from './rows/tax-year';
 export * from './rows/trip';
+export * from './states';
 export * from './tables';
 export * from './text';
 export * from './work';

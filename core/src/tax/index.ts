@@ -16,6 +16,7 @@ export {
   type SettingsEdits,
 } from './settings';
 export * from './settings-form';
+export * from './states/places';
 export * from './words/breakdown';
 export { STEP_SIGNS, type BreakdownLine, type BreakdownSection } from './words/lines';
 export * from './words/payment';

@@ -3,10 +3,12 @@ import type { Migration } from 'kysely';
 import * as accounts from './0001-accounts';
 import * as books from './0002-books';
 import * as importKeys from './0003-import-keys';
+import * as paymentAuthority from './0007-payment-authority';
 
 /** Run in the order of their names. One that has been released never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-books': books,
   '0003-import-keys': importKeys,
+  '0007-payment-authority': paymentAuthority,
 };
