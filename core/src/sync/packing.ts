@@ -27,6 +27,12 @@ export function pack(rows: readonly SyncRow[]): PackedRows {
   return { count: rows.length, columns: Object.fromEntries(columns) };
 }
 
+/** The values that a field takes, with undefined among them if any row lacks it. */
+export function valuesIn({ columns }: PackedRows, field: string): unknown[] {
+  const { values = [undefined], picks } = columns[field] ?? {};
+  return picks?.includes(ABSENT) ? [...values, undefined] : values;
+}
+
 export function unpack({ count, columns }: PackedRows): SyncRow[] {
   const fields = Object.entries(columns);
   // Copying a whole row and changing what differs is much faster than adding fields one by one.

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 
 import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '@bookkeeping/core/model';
-import { packColumn, type PackedRows, type SyncRow } from '@bookkeeping/core/sync';
+import { packColumn, upgradePacked, type PackedRows, type SyncRow } from '@bookkeeping/core/sync';
 
 type Kind = 'plain' | 'flag' | 'json';
 
@@ -12,7 +12,7 @@ const PLAN_FIELDS: Record<string, Kind> = {
   pro_active: 'flag',
   pro_expires_at: 'plain',
 };
-const JSON_TYPES = ['array', 'object', 'record', 'unknown'];
+const JSON_TYPES = ['array', 'object', 'record', 'tuple', 'unknown'];
 
 function kindOf(schema: z.core.$ZodType): Kind {
   const { def } = schema._zod;
@@ -22,7 +22,7 @@ function kindOf(schema: z.core.$ZodType): Kind {
 }
 
 const DECODERS: Partial<Record<Kind, (stored: unknown) => unknown>> = {
-  flag: (stored) => (stored === null ? null : stored === 1),
+  flag: (stored) => (typeof stored === 'number' ? stored === 1 : stored),
   json: (stored) => stored && JSON.parse(String(stored)),
 };
 
@@ -34,6 +34,10 @@ function describe(table: TableName) {
     ...(table === 'profiles' ? PLAN_FIELDS : {}),
   }).map(([name, kind]) => ({ name, kind }));
   const names = columns.map(({ name }) => name);
+  // Where the field takes no null, a null says that the row is older than the column.
+  const neverNull = new Set(
+    fields.filter(([, schema]) => !schema.safeParse(null).success).map(([name]) => name),
+  );
 
   return {
     names,
@@ -59,12 +63,13 @@ function describe(table: TableName) {
       const packed: PackedRows = { count: 0, columns: {} };
       for (const { name, kind } of columns) {
         const stored: unknown[] = JSON.parse(lists[name]!);
-        const column = packColumn(stored);
+        const hasGaps = neverNull.has(name) && stored.includes(null);
+        const column = packColumn(hasGaps ? stored.map((value) => value ?? undefined) : stored);
         const decoder = DECODERS[kind];
         packed.count = stored.length;
         packed.columns[name] = decoder ? { ...column, values: column.values.map(decoder) } : column;
       }
-      return packed;
+      return upgradePacked(table, packed);
     },
   };
 }

@@ -1,12 +1,18 @@
-import type { ColumnDataType, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 
-const TEXT = 'text';
-const JSON_TEXT = 'text';
-const FLAG = 'integer';
-const WHOLE = 'bigint';
-const DECIMAL = 'double precision';
+import {
+  addLookup,
+  createSyncedTable,
+  createUsersTable,
+  DECIMAL,
+  FLAG,
+  JSON_TEXT,
+  TEXT,
+  WHOLE,
+  type Columns,
+} from './synced-tables';
 
-const TABLES: Record<string, Record<string, ColumnDataType>> = {
+const TABLES: Record<string, Columns> = {
   profiles: {
     business_name: TEXT,
     filing_status: TEXT,
@@ -135,41 +141,11 @@ const LOOKUPS = [
   ['conflicts', 'row_id'],
 ] as const;
 
-export async function up({ schema }: Kysely<unknown>) {
-  const createUsersTable = (name: string) =>
-    schema
-      .createTable(name)
-      .addColumn('user_id', TEXT, (column) =>
-        column.notNull().references('users.id').onDelete('cascade'),
-      )
-      .addColumn('stamp', WHOLE, (column) => column.notNull());
-
-  await createUsersTable('sync_clocks')
+export async function up(db: Kysely<unknown>) {
+  await createUsersTable(db, 'sync_clocks')
     .addColumn('row_count', WHOLE, (column) => column.notNull())
     .addPrimaryKeyConstraint('sync_clocks_pkey', ['user_id'])
     .execute();
-
-  for (const [name, columns] of Object.entries(TABLES)) {
-    const table = createUsersTable(name)
-      .addColumn('id', TEXT, (column) => column.notNull())
-      .addColumn('created_at', TEXT, (column) => column.notNull())
-      .addColumn('updated_at', TEXT, (column) => column.notNull())
-      .addColumn('deleted_at', TEXT)
-      .addColumn('rev', TEXT)
-      .addColumn('revs', JSON_TEXT, (column) => column.notNull())
-      .addPrimaryKeyConstraint(`${name}_pkey`, ['user_id', 'id']);
-    await Object.entries(columns)
-      .reduce((built, [column, type]) => built.addColumn(column, type), table)
-      .execute();
-    await schema.createIndex(`${name}_by_stamp`).on(name).columns(['user_id', 'stamp']).execute();
-  }
-
-  for (const [name, column] of LOOKUPS) {
-    await schema
-      .createIndex(`${name}_by_${column}`)
-      .on(name)
-      .columns(['user_id', column])
-      .where(column, 'is not', null)
-      .execute();
-  }
+  for (const [name, columns] of Object.entries(TABLES)) await createSyncedTable(db, name, columns);
+  for (const [name, column] of LOOKUPS) await addLookup(db, name, column);
 }

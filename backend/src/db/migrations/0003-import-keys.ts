@@ -1,10 +1,5 @@
 import type { Kysely } from 'kysely';
 
-export async function up({ schema }: Kysely<unknown>) {
-  await schema
-    .createIndex('entries_by_import_key')
-    .on('entries')
-    .columns(['user_id', 'import_key'])
-    .where('import_key', 'is not', null)
-    .execute();
-}
+import { addLookup } from './synced-tables';
+
+export const up = (db: Kysely<unknown>) => addLookup(db, 'entries', 'import_key');

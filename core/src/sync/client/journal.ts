@@ -1,8 +1,15 @@
 import type { Pace } from '../../model';
 import { chunksOf } from '../chunks';
-import { LocalState, ROWS_PER_OPERATION, type Operation } from './local-state';
+import {
+  LocalState,
+  ROWS_PER_OPERATION,
+  type Operation,
+  type OutboxItem,
+  type Pending,
+} from './local-state';
 import type { SyncClock, SyncStorage } from '../ports';
 import { serially } from '../serially';
+import { upgradePacked, upgradeRow } from '../upgrade';
 
 const SPARE_ITEMS = 2_000;
 const QUIET_MS = 3_000;
@@ -90,9 +97,11 @@ export class Journal {
   }
 
   private advance(operations: Operation[], position: number): void {
-    for (const operation of operations) {
+    for (const stored of operations) {
+      const operation = upgraded(stored);
       if (operation.op === 'reset') this.storedItems = 0;
-      this.storedItems += sizeOf(operation);
+      // Old rows count as waste, so that many of them are rewritten and not upgraded at each start.
+      this.storedItems += sizeOf(operation) * (operation === stored ? 1 : 2);
       this.state.apply(operation);
     }
     this.position = position;
@@ -108,6 +117,23 @@ export class Journal {
       this.update((state) => (isWasteful() ? state.snapshot() : [])).catch(() => {});
     this.cancelCompaction = this.clock.setTimer(compact, QUIET_MS);
   }
+}
+
+function upgraded(operation: Operation): Operation {
+  if (operation.op === 'confirm') {
+    const rows = upgradePacked(operation.table, operation.rows);
+    return rows === operation.rows ? operation : { ...operation, rows };
+  }
+  if (operation.op !== 'queue') return operation;
+
+  const { table, items } = operation;
+  const isCurrent = ({ row }: Pending) => upgradeRow(table, row) === row;
+  if (items.every(([, versions]) => versions.every(isCurrent))) return operation;
+  const upgrade = (pending: Pending) => ({ ...pending, row: upgradeRow(table, pending.row) });
+  return {
+    ...operation,
+    items: items.map(([id, versions]): OutboxItem => [id, versions.map(upgrade)]),
+  };
 }
 
 function sizeOf(operation: Operation): number {

@@ -3,6 +3,7 @@ import { field, TABLE_NAMES, type Books, type TableName } from '../../model';
 import { checkRow, isTableName } from '../check-row';
 import type { OpenBooks } from './open-books';
 import type { PushStep } from './push-step';
+import { upgradeRow } from '../upgrade';
 import { ORIGIN_REV, stampOf, toInstant } from '../version';
 import type { PushRequest, PushResult, SyncRow } from '../wire';
 
@@ -73,7 +74,8 @@ function complete(
   refill = false,
 ): Arrival | string {
   const { updated_at, rev, revs } = sent;
-  const checked = checkRow(table, base ? { ...base, ...sent, updated_at, rev, revs } : sent);
+  const whole = base ? { ...base, ...sent, updated_at, rev, revs } : sent;
+  const checked = checkRow(table, upgradeRow(table, whole));
   if (typeof checked === 'string') return checked;
   if (ONE_ROW_TABLES.includes(table) && checked.id !== books.userId) {
     return 'The id of this record must be the id of its user.';
