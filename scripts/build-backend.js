@@ -8,8 +8,10 @@ import { fromRoot, ROOT } from './support/run.js';
 
 const OUT_DIR = fromRoot('backend/dist');
 
+const { dependencies, optionalDependencies } = JSON.parse(await readFile(fromRoot('package.json')));
+
 /** The root's dependencies are what cannot be bundled: native code, and files read at run time. */
-const UNBUNDLED = Object.keys(JSON.parse(await readFile(fromRoot('package.json'))).dependencies);
+const UNBUNDLED = Object.keys({ ...dependencies, ...optionalDependencies });
 
 // Bundled CommonJS libraries still call `require` for Node's own modules.
 const REQUIRE_SHIM = `import { createRequire as createNodeRequire } from 'node:module';

@@ -1,5 +1,5 @@
 // What each release stored, in fixtures/stored-data. Every later release must open it whole.
-import Sqlite from 'better-sqlite3';
+import Sqlite from '../src/db/sqlite-library.cjs';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';

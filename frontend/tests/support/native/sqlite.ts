@@ -1,5 +1,5 @@
 // expo-sqlite's native half on a real SQLite, so that its JavaScript half runs unchanged.
-import Database from 'better-sqlite3';
+import Database from '@bookkeeping/backend/sqlite';
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
