@@ -36,6 +36,7 @@ const project = (platform) => ({
     '^\\./ExpoSecureStore$': native('secure-store.ts'),
     '^expo-(document-picker|image-picker|print|sharing)$': native('system-sheets.ts'),
     '^@react-native-community/netinfo$': native('netinfo.ts'),
+    '^react-native-webview$': native('web-view.tsx'),
   },
 });
 

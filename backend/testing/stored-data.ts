@@ -1,11 +1,11 @@
 // What each release stored, in fixtures/stored-data. Every later release must open it whole.
-import Sqlite from '../src/db/sqlite-library.cjs';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { signIn } from './api-client';
 import { launchBackend, TESTING_DIR } from './launch-backend';
+import Sqlite from '../src/db/sqlite-library.cjs';
 
 const ROOT = join(TESTING_DIR, '../../fixtures/stored-data');
 

@@ -1,4 +1,3 @@
-import Sqlite from './sqlite-library.cjs';
 import {
   CompiledQuery,
   SqliteAdapter,
@@ -11,6 +10,7 @@ import {
 } from 'kysely';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import Sqlite from './sqlite-library.cjs';
 import { hasCode } from '../errors';
 
 const LOCK_WAIT_MS = 30_000;

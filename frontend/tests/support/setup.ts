@@ -43,7 +43,6 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // This library trusts the built-in decoder wherever it finds Node's Buffer, which a phone lacks.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {

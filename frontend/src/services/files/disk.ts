@@ -3,18 +3,32 @@ import './text-decoder';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { ShareAsWritten } from './types';
+import { newId } from '../ids';
+import type { FileContent, ShareAsWritten } from './types';
 
 const SHARED = 'Shared';
+const VIEWED = 'Viewed';
 // Where Expo's modules leave their copies of the user's photos and statements.
-const COPIES = [SHARED, 'Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const COPIES = [SHARED, VIEWED, 'Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 const SHEET_OPENING_MS = 1_000;
 
 export const readUri = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
 
-export const shareAsWritten: ShareAsWritten = async ({ name, type }, writeAll) => {
-  const file = new File(Paths.cache, SHARED, name.replace(/[^\w.-]+/g, '-'));
+function createFile(folder: string, name: string) {
+  const file = new File(Paths.cache, folder, name.replace(/[^\w.-]+/g, '-'));
   file.create({ overwrite: true, intermediates: true });
+  return file;
+}
+
+/** Puts a file where a native view can open it, under an address of its own. */
+export function placeForViewing({ name, bytes }: FileContent) {
+  const file = createFile(VIEWED, `${newId()}-${name}`);
+  file.write(bytes);
+  return { uri: file.uri, remove: () => void (file.exists && file.delete()) };
+}
+
+export const shareAsWritten: ShareAsWritten = async ({ name, type }, writeAll) => {
+  const file = createFile(SHARED, name);
   const handle = file.open();
   const result = await writeAll((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
 

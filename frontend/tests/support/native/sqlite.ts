@@ -1,7 +1,8 @@
 // expo-sqlite's native half on a real SQLite, so that its JavaScript half runs unchanged.
-import Database from '@bookkeeping/backend/sqlite';
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+
+import Database from '@bookkeeping/backend/sqlite';
 
 import { device } from '../device';
 

@@ -1,8 +1,9 @@
 import { openBrowserAsync } from 'expo-web-browser';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
-import { dataAddress } from '@/services/pdf/data-address';
+import { placeForViewing } from '@/services/files/disk';
 
 import type { InvoicePdf } from '../hooks/use-invoice-pdf';
 
@@ -10,10 +11,26 @@ const IS_LINK = /^https?:/i;
 
 /** Android's web view cannot show a PDF, so it shows the page that it has just printed as one. */
 export function PdfView({ pdf }: { pdf: InvoicePdf }) {
+  return Platform.OS === 'ios' ? <FileView {...pdf} /> : <Viewer source={{ html: pdf.page }} />;
+}
+
+/** iOS takes every address without a host for a file's, and crashes on a `data:` one. */
+function FileView({ file }: InvoicePdf) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    const placed = placeForViewing(file);
+    setUri(placed.uri);
+    return placed.remove;
+  }, [file]);
+
+  return uri ? <Viewer source={{ uri }} /> : null;
+}
+
+function Viewer({ source }: Pick<WebViewProps, 'source'>) {
   return (
     <WebView
       aria-label="Invoice PDF"
-      source={Platform.OS === 'ios' ? { uri: dataAddress(pdf.file) } : { html: pdf.page }}
+      source={source}
       originWhitelist={['*']}
       javaScriptEnabled={false}
       onShouldStartLoadWithRequest={({ url }) => {
