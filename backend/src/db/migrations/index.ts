@@ -4,6 +4,7 @@ import * as accounts from './0001-accounts';
 import * as books from './0002-books';
 import * as importKeys from './0003-import-keys';
 import * as paymentAuthority from './0007-payment-authority';
+import * as clientAliases from './0010-client-aliases';
 
 /** Run in the order of their names. One that has been released never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0002-books': books,
   '0003-import-keys': importKeys,
   '0007-payment-authority': paymentAuthority,
+  '0010-client-aliases': clientAliases,
 };

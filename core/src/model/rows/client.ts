@@ -3,8 +3,12 @@ import * as z from 'zod';
 import * as field from '../fields';
 import { rowSchema, type RowOf } from './row';
 
+export const MAX_SPELLINGS = 50;
+
 export const clientSchema = rowSchema({
   name: field.requiredText('name'),
+  /** Other names that their payments come under. */
+  aliases: field.optional(z.array(field.requiredText('name')).max(MAX_SPELLINGS)),
   email: field.optional(field.email),
   form_expected: z.boolean().default(true),
   paid_via: z.enum(['direct', 'card_platform']).default('direct'),

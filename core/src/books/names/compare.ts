@@ -1,0 +1,57 @@
+import type { Party } from './party';
+import { GENERIC_WORDS, wordSet } from './words';
+
+const SMALL_WORDS = wordSet('and co dr of the');
+/** Banks cut a name at 15 characters or more, of which some are spaces. */
+const CLIPPED_LENGTH = 12;
+
+type SameWord = (one: string, other: string) => boolean;
+
+/** Initials are left out, as in "IDA M VANTERPOOL". */
+const tellingWords = ({ words }: Party) =>
+  words.filter((word) => word.length > 1 && !SMALL_WORDS.has(word));
+
+const byLength = <T extends { length: number }>(one: T, other: T): [T, T] =>
+  one.length <= other.length ? [one, other] : [other, one];
+
+/** "air" is short for "airlines", and "mkt" for "market". */
+const isShortFor: SameWord = (one, other) => {
+  const [short, long] = byLength(one, other);
+  if (short.length < 3 || short[0] !== long[0]) return short === long;
+  if (long.startsWith(short)) return true;
+  let at = 0;
+  return (
+    !/.[aeiou]/.test(short) && [...short].every((letter) => (at = long.indexOf(letter, at) + 1))
+  );
+};
+
+/** Whether one name is within the other, in any order. A single word must open the longer name. */
+function oneHoldsOther(one: string[], other: string[], isSame: SameWord): boolean {
+  const [short, long] = byLength(one, other);
+  const within = short.length === 1 ? long.slice(0, 1) : long;
+  return short.length > 0 && short.every((word) => within.some((its) => isSame(word, its)));
+}
+
+/** Whether two names are one party's on their own evidence. */
+export function isSameName(one: Party, other: Party): boolean {
+  const [short, long] = byLength(one.key, other.key);
+  return (
+    (short.length >= CLIPPED_LENGTH && long.startsWith(short)) ||
+    oneHoldsOther(tellingWords(one), tellingWords(other), (a, b) => a === b)
+  );
+}
+
+/** For two rows that may be the same money, whose amounts lend weight to a loose likeness. */
+export function compareNames(one: Party, other: Party): 'same' | 'different' | 'unknown' {
+  if (!one.key || !other.key) return 'unknown';
+  if (one.key === other.key) return 'same';
+  if (one.kind === 'processor' || other.kind === 'processor') return 'unknown';
+
+  const [short, long] = byLength(one.key, other.key);
+  const distinctive = (party: Party) => tellingWords(party).filter((it) => !GENERIC_WORDS.has(it));
+  const isAlike =
+    isSameName(one, other) ||
+    (short.length >= CLIPPED_LENGTH / 2 && long.startsWith(short)) ||
+    oneHoldsOther(distinctive(one), distinctive(other), isShortFor);
+  return isAlike ? 'same' : 'different';
+}

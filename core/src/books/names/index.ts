@@ -1,0 +1,6 @@
+export { clientFinder, withSpelling } from './clients';
+export { compareNames } from './compare';
+export { partyOf, type Party } from './party';
+export { privateIncomeKind, type PrivateIncome } from './private-income';
+export { taxAgencyOf } from './tax-agency';
+export { wordSet, wordsIn } from './words';
