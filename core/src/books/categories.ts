@@ -1,5 +1,5 @@
 import { isLive, live, type Books, type Category, type EntryType } from '../model';
-import { CATEGORY_IDS } from './default-categories';
+import { CATEGORY_IDS, HOUSEHOLD_COSTS, type HouseholdCost } from './default-categories';
 import { partsOf } from './totals';
 
 export interface CategoryUse {
@@ -15,6 +15,7 @@ const FIXED_IDS = new Set([
   CATEGORY_IDS.personalExpense,
   CATEGORY_IDS.transferIn,
   CATEGORY_IDS.transferOut,
+  ...HOUSEHOLD_COSTS.keys(),
 ]);
 
 // Imports and paid invoices file entries here by themselves.
@@ -77,9 +78,16 @@ export const choosableCategories = (
     ),
   );
 
+const HOUSEHOLD_COST_WORDS: Record<HouseholdCost, string> = {
+  home: "Your home office's share is deducted",
+  health: 'Lowers income tax, not profit',
+};
+
 /** How a category counts, in a few words: "Line 24b · 50% deductible". */
 export function describeCategory(category: Category): string {
   const { id, kind, business, schedule_line, deductible_pct } = category;
+  const householdCost = HOUSEHOLD_COSTS.get(id);
+  if (householdCost) return HOUSEHOLD_COST_WORDS[householdCost];
   if (!business) return 'Left out of totals and taxes';
   if (isUncategorized(id))
     return kind === 'income' ? 'Counts as income' : 'Not deducted until filed';

@@ -65,6 +65,10 @@ const DEFINITIONS = {
   uncategorizedExpense: { name: 'Uncategorized', kind: 'expense', deductible_pct: 0 },
   personalExpense: outsideBusiness('Personal', 'expense'),
   transferOut: outsideBusiness('Transfer', 'expense'),
+  homeRent: outsideBusiness('Home: rent or mortgage interest', 'expense'),
+  homeUtilities: outsideBusiness('Home: utilities', 'expense'),
+  homeInsurance: outsideBusiness('Home: insurance and upkeep', 'expense'),
+  healthPremiums: outsideBusiness('Health insurance premiums', 'expense'),
 } satisfies Record<string, Definition>;
 
 type CategoryKey = keyof typeof DEFINITIONS;
@@ -82,3 +86,16 @@ export const DEFAULT_CATEGORIES: readonly Draft<'categories'>[] = KEYS.map((key)
 
 export const uncategorizedId = (type: EntryType) =>
   type === 'income' ? CATEGORY_IDS.uncategorizedIncome : CATEGORY_IDS.uncategorizedExpense;
+
+export type HouseholdCost = 'home' | 'health';
+
+/**
+ * Private spending that the tax still counts, on a line of its own and never in Expenses. Its whole
+ * amount counts, whatever an entry's business share says.
+ */
+export const HOUSEHOLD_COSTS: ReadonlyMap<string, HouseholdCost> = new Map([
+  [CATEGORY_IDS.homeRent, 'home'],
+  [CATEGORY_IDS.homeUtilities, 'home'],
+  [CATEGORY_IDS.homeInsurance, 'home'],
+  [CATEGORY_IDS.healthPremiums, 'health'],
+]);
