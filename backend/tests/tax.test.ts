@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
@@ -5,6 +6,7 @@ import { afterAll, expect, test } from 'vitest';
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { worksheetOf } from '@bookkeeping/core/tax';
 import { BUNDLED_TABLES } from '@bookkeeping/core/tax/tables';
+import { householdCases, missesOf, referenceCases } from '@bookkeeping/core/tax/testing';
 import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
 import { startTestServer } from '../testing';
@@ -48,6 +50,25 @@ test.each(['rate', 'brackets'])("by %s, the API's estimate is the device's", asy
   expect((await stranger.get('/estimate/2026')).body.annual.total_cents).toBe(0);
 });
 
+test("independent engines' returns and households come out of the API", async () => {
+  const owner = await ownerWith({});
+  // Each case overwrites the same two rows, so that the books stay small.
+  const ids = { entry: randomUUID(), year: randomUUID() };
+  const misses = [];
+  for (const [index, sample] of [...referenceCases(), ...householdCases()].entries()) {
+    const { year, on, entries, settings, expected } = sample;
+    const updated_at = new Date(Date.parse(NOW) + index).toISOString();
+    const [entry = { ...income(on, 1), deleted_at: NOW }] = entries;
+    await owner.push({
+      entries: [{ ...entry, id: ids.entry, updated_at }],
+      tax_years: [makeRow('tax_years', { ...settings, year, id: ids.year, updated_at })],
+    });
+    const { body } = await owner.get(`/estimate/${year}?on=${on}`);
+    misses.push(...missesOf(body.annual, expected, index));
+  }
+  expect(misses).toEqual([]);
+}, 120_000);
+
 test("today is the day in the user's time zone", async () => {
   const owner = await ownerWith({});
   expect((await owner.get('/estimate/2026')).body.on).toBe('2026-12-31');
@@ -86,7 +107,7 @@ test('a rate that the operator adds reprices trips, and is no edit of them', asy
   const trip = makeRow('trips', { date: '2027-01-01', miles: 10, rev: 'first' });
   const owner = await ownerWith({ trips: [trip] });
   const before = (await owner.get('/sync')).body;
-  expect(before.changes.trips).toMatchObject([{ rate_cents_used: 76, deduction_cents: 760 }]);
+  expect(before.changes.trips).toMatchObject([{ rate_cents_used: 76.5, deduction_cents: 765 }]);
 
   const mileage_rates = [{ from: '2027-01-01', cents_per_mile: 77.5 }];
   await writeTables(2027, `\uFEFF${JSON.stringify({ mileage_rates })}`);
@@ -110,7 +131,11 @@ test('a year is pending until a whole, sound file adds it', async () => {
 
   await writeTables(
     2028,
-    JSON.stringify({ ...BUNDLED_TABLES.at(-1), social_security_wage_base: 200_000 }),
+    JSON.stringify({
+      ...BUNDLED_TABLES.at(-1),
+      mileage_rates: [],
+      social_security_wage_base: 200_000,
+    }),
   );
   expect((await user.get('/estimate/2028')).body).toMatchObject({
     tables_pending: false,

@@ -7,7 +7,7 @@ import {
   withYears,
   yearTablesSchema,
   type TaxTables,
-  type YearTables,
+  type StatedTables,
 } from '@bookkeeping/core/tax/tables';
 
 import type { Context } from '../context';
@@ -17,7 +17,7 @@ import { dataPaths } from '../files';
 const YEAR_FILE = /^\d{4}\.json$/i;
 
 /** A file for a bundled year needs only the fields that it corrects. */
-async function readYear(folder: string, name: string): Promise<YearTables> {
+async function readYear(folder: string, name: string): Promise<StatedTables> {
   const year = Number.parseInt(name);
   const figures: object = JSON.parse(new TextDecoder().decode(await readFile(join(folder, name))));
   const unknown = Object.keys(figures).find((key) => !(key in yearTablesSchema.shape));
@@ -43,7 +43,7 @@ export async function readTaxTables({
     throw error;
   });
 
-  const years: YearTables[] = [];
+  const years: StatedTables[] = [];
   for (const name of names.filter((each) => YEAR_FILE.test(each))) {
     try {
       years.push(await readYear(folder, name));

@@ -7,11 +7,14 @@ import { mileageLog } from './log';
 import { mileageRateOn, priceTrip } from './pricing';
 
 test.each([
+  ['2011-07-01', 100, 55.5, 5550],
+  ['2021-05-01', 100, 56, 5600],
   ['2023-05-01', 100, 65.5, 6550],
   ['2025-03-01', 12.5, 70, 875],
   ['2026-06-30', 12.5, 72.5, 906],
   ['2026-06-30', 0.2, 72.5, 15],
   ['2026-07-01', 12.5, 76, 950],
+  ['2027-01-04', 10, 76.5, 765],
 ])('on %s, %d miles at %d cents deduct %d cents', (date, miles, rate, cents) => {
   expect(priceTrip({ date, miles }, BUNDLED_TABLES)).toEqual({
     rate_cents_used: rate,
@@ -21,14 +24,14 @@ test.each([
 });
 
 test('a year with no rate uses the latest, until its own arrives', () => {
-  const trips = [makeRow('trips', { date: '2027-01-04', miles: 10 })];
+  const trips = [makeRow('trips', { date: '2028-01-04', miles: 10 })];
   expect(mileageLog(trips, BUNDLED_TABLES, {})).toMatchObject({
-    deduction_cents: 760,
+    deduction_cents: 765,
     rate_pending: true,
   });
 
-  const mileage_rates = [{ from: '2027-01-01', cents_per_mile: 77.5 }];
-  const tables = withYears([{ ...tablesFor(BUNDLED_TABLES, 2027), mileage_rates }]);
+  const mileage_rates = [{ from: '2028-01-01', cents_per_mile: 77.5 }];
+  const tables = withYears([{ ...tablesFor(BUNDLED_TABLES, 2027), year: 2028, mileage_rates }]);
   expect(mileageLog(trips, tables, {})).toMatchObject({
     deduction_cents: 775,
     rate_pending: false,

@@ -1,11 +1,24 @@
 import { scaleCents, yearOf, type Day, type Trip } from '../model';
 import type { MileageRate, TaxTables } from '../tax/tables';
 
-const RATES_BEFORE_THE_TABLES: MileageRate[] = [
-  { from: '2022-01-01', cents_per_mile: 58.5 },
-  { from: '2022-07-01', cents_per_mile: 62.5 },
-  { from: '2023-01-01', cents_per_mile: 65.5 },
-];
+const RATES_BEFORE_THE_TABLES: MileageRate[] = Object.entries({
+  '2010-01-01': 50,
+  '2011-01-01': 51,
+  '2011-07-01': 55.5,
+  '2012-01-01': 55.5,
+  '2013-01-01': 56.5,
+  '2014-01-01': 56,
+  '2015-01-01': 57.5,
+  '2016-01-01': 54,
+  '2017-01-01': 53.5,
+  '2018-01-01': 54.5,
+  '2019-01-01': 58,
+  '2020-01-01': 57.5,
+  '2021-01-01': 56,
+  '2022-01-01': 58.5,
+  '2022-07-01': 62.5,
+  '2023-01-01': 65.5,
+}).map(([from, cents_per_mile]) => ({ from, cents_per_mile }));
 
 export interface RateInForce {
   cents_per_mile: number;

@@ -1,35 +1,24 @@
-import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
 import { requiredAnnualPayment } from './forms/form-2210';
 import { underpaymentPenalty } from './forms/penalty';
 import { BUNDLED_TABLES, tablesFor } from './tables';
-import { estimate, expense, income } from './testing/estimate';
+import { householdCases, missesOf, referenceCases } from './testing/cases';
+import { estimate, income } from './testing/estimate';
 
 const brackets = (sample) =>
   estimate({ on: '2026-12-31', ...sample, settings: { method: 'brackets', ...sample.settings } });
 const yearWith = (profit, settings = {}) =>
   brackets({ settings: { expected_profit_cents: profit, ...settings } });
+const lastYear = (tax, agi) => ({ prior_year_tax_cents: tax, prior_year_agi_cents: agi });
 
-test('400 cases from an independent engine match within 5 cents', () => {
-  const cases = readFileSync(new URL('fixtures/reference-cases.jsonl', import.meta.url), 'utf8')
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-
-  const misses = cases.flatMap(
-    ({ year, net_profit_cents, expect: expected, ...settings }, index) => {
-      const on = `${year}-12-31`;
-      const entry = net_profit_cents < 0 ? expense(on, 1) : income(on, 1);
-      const entries = [{ ...entry, amount_cents: Math.abs(net_profit_cents) }];
-      const { annual } = brackets({ year, on, entries, settings });
-      return Object.keys(expected)
-        .filter((key) => !(Math.abs(annual[key] - expected[key]) <= 5))
-        .map((key) => `case ${index + 1}: ${key} is ${annual[key]}, not ${expected[key]}`);
-    },
-  );
-  expect(cases).toHaveLength(400);
-  expect(misses).toEqual([]);
+test.each([
+  [400, 'returns', referenceCases],
+  [150, 'households', householdCases],
+])('%d %s from independent engines match within 5 cents', (count, _kind, read) => {
+  const cases = read();
+  expect(cases).toHaveLength(count);
+  expect(cases.flatMap((each, i) => missesOf(estimate(each).annual, each.expected, i))).toEqual([]);
 });
 
 describe('the whole year', () => {
@@ -84,7 +73,7 @@ describe('the whole year', () => {
 
   test('quarters divide the total less withholding, and the rest is due in April', () => {
     const entries = [income('2026-01-02', 6_000_000)];
-    const settings = { withholding_cents: 200_000, prior_year_tax_cents: 800_000 };
+    const settings = { withholding_cents: 200_000, ...lastYear(800_000, 5_000_000) };
     const worksheet = brackets({ entries, settings, payments: [[1, '2026-04-15', 100_000]] });
     expect(worksheet).toMatchObject({
       payable_cents: 1_003_720,
@@ -102,7 +91,6 @@ describe('the whole year', () => {
 
 describe('the safe harbor', () => {
   const required = (tax, settings) => requiredAnnualPayment(tax, yearWith(0, settings).settings);
-  const lastYear = (tax, agi) => ({ prior_year_tax_cents: tax, prior_year_agi_cents: agi });
 
   test("matches Publication 505's examples", () => {
     expect(required(7_125_300, lastYear(4_258_100, 18_000_000))).toBe(4_683_910);
@@ -113,6 +101,22 @@ describe('the safe harbor', () => {
   test('takes 110% from a lower income when filing separately', () => {
     const separate = { filing_status: 'married_separate', ...lastYear(1_000_000, 7_500_001) };
     expect(required(5_000_000, separate)).toBe(1_100_000);
+  });
+
+  test("takes 110% while last year's income is not known", () => {
+    expect(required(5_000_000, lastYear(1_000_000, null))).toBe(1_100_000);
+  });
+
+  test('takes expected profit that the books lack as earned evenly', () => {
+    const statuses = (sample) =>
+      brackets({ ...sample, settings: { expected_profit_cents: 7_740_000 } })
+        .quarters.map(({ status }) => status)
+        .join();
+    const entries = [income('2026-10-01', 10_000)];
+    expect(statuses({ on: '2026-10-05' })).toBe('late,late,late,due');
+    expect(statuses({ on: '2027-01-09', entries })).toBe('late,late,late,due');
+    // While the year runs, the rest may be still to come.
+    expect(statuses({ on: '2026-10-05', entries })).toBe('carried,carried,carried,due');
   });
 
   test('asks nothing under $1,000, or after a year with no tax', () => {
@@ -169,7 +173,7 @@ describe('the penalty', () => {
         on,
         entries: [income('2026-01-02', 10_000_000)],
         payments: payments.filter(([, date]) => date <= on),
-        settings: { withholding_cents: 4 * 39_600, prior_year_tax_cents: 4 * 160_500 },
+        settings: { withholding_cents: 4 * 39_600, ...lastYear(4 * 160_500, 5_000_000) },
       }).quarters[quarter - 1];
     // Payments go to the oldest shortfall, so a column is short by at most its own installment.
     const shortfalls = ['2026-04-15', '2026-06-15', '2026-09-15', '2027-01-15']

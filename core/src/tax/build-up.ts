@@ -1,8 +1,7 @@
 import { addMonths, makeDay, scaleCents, yearOf, monthOf, type Day } from '../model';
-import { wholeMonths } from './elapsed';
 import { orZero } from './forms/amounts';
-import { scheduleC } from './forms/schedule-c';
 import type { Estimate, TaxYearFacts } from './methods';
+import { netProfitThrough } from './net-profit';
 import { totalPaid } from './quarters';
 
 export interface MonthPoint {
@@ -17,19 +16,14 @@ const LAST_POINT = 13;
 
 /** Month by month up to today: the year's tax, spread as its profit came in, and what was paid. */
 export function buildUp(facts: TaxYearFacts, estimate: Estimate): MonthPoint[] {
-  const { year, on, yearActivity, settings, payments } = facts;
+  const { year, on, payments } = facts;
   const count = Math.min(LAST_POINT, orZero((yearOf(on) - year) * 12 + monthOf(on)));
   const yearProfit = estimate.annual.net_cents;
 
   function builtUpThrough(months: number): number {
     if (yearProfit <= 0) return scaleCents(estimate.payable_cents, months, 12);
-    const { net_cents } = scheduleC(
-      yearActivity.through(months),
-      estimate.to_date.car.method,
-      settings.home_office_sqft,
-      wholeMonths(months),
-    );
-    return scaleCents(estimate.payable_cents, Math.min(orZero(net_cents), yearProfit), yearProfit);
+    const profit = netProfitThrough(months, estimate.to_date, facts);
+    return scaleCents(estimate.payable_cents, Math.min(orZero(profit), yearProfit), yearProfit);
   }
 
   return Array.from({ length: count }, (_, index) => {

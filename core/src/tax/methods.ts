@@ -11,9 +11,9 @@ import {
   throughQuarter,
 } from './forms/form-2210';
 import { underpaymentPenalty } from './forms/penalty';
-import { scheduleC } from './forms/schedule-c';
 import { scheduleSE } from './forms/schedule-se';
-import { netProfitToDate } from './net-profit';
+import { netProfitThrough, netProfitToDate } from './net-profit';
+import { premiumsOf } from './premiums';
 import { quarterLines, totalPaid } from './quarters';
 import type { TaxSettings } from './settings';
 import { tablesFor } from './tables';
@@ -31,10 +31,15 @@ export function byFlatRate(facts: TaxYearFacts) {
   const tables = tablesFor(facts.tables, year);
   const soFar = netProfitToDate(facts, yearActivity, settings);
   const projected = annualize(soFar.net_cents, yearElapsed(year, on, 'rate'));
+  const premiums = premiumsOf(facts, settings);
 
-  const annual = flatRateTax({ profit: projected }, settings.income_tax_rate, tables);
+  const annual = flatRateTax(
+    { profit: projected, premiums: premiums.year },
+    settings.income_tax_rate,
+    tables,
+  );
   const toDate = flatRateTax(
-    { profit: soFar.net_cents, profitForFloor: projected },
+    { profit: soFar.net_cents, profitForFloor: projected, premiums: premiums.soFar },
     settings.income_tax_rate,
     tables,
   );
@@ -42,6 +47,7 @@ export function byFlatRate(facts: TaxYearFacts) {
     method: settings.method,
     to_date: { ...soFar, ...toDate },
     annual,
+    balance_cents: annual.total_cents,
     payable_cents: annual.total_cents,
     quarters: quarterLines(facts, annual.total_cents, payments),
   };
@@ -49,31 +55,31 @@ export function byFlatRate(facts: TaxYearFacts) {
 
 export function byBrackets(facts: TaxYearFacts) {
   const { yearActivity, year, on, payments } = facts;
-  const settings = { ...facts.settings, method: 'brackets' as const };
+  const answers = { ...facts.settings, method: 'brackets' as const };
+  const settings = { ...answers, health_insurance_cents: premiumsOf(facts, answers).year };
   const tables = tablesFor(facts.tables, year);
   const elapsed = yearElapsed(year, on, 'brackets');
   const soFar = netProfitToDate(facts, yearActivity, settings);
   const projected = settings.expected_profit_cents ?? annualize(soFar.net_cents, elapsed);
 
   const annual = form1040ES({ profit: projected }, settings, tables);
-  const payable = orZero(annual.total_cents - settings.withholding_cents);
+  const balance = annual.total_cents - settings.withholding_cents;
+  const payable = orZero(balance);
   const { se_tax_cents } = scheduleSE(
     { profit: soFar.net_cents, profitForFloor: projected, wages: settings.wages_cents },
     tables,
   );
+
+  // Expected profit that the books leave out, and that is not still to come, was earned evenly.
+  const areBooksBehind = soFar.income_cents === 0 || elapsed.part === elapsed.whole;
+  const unrecorded = areBooksBehind ? orZero(projected - annualize(soFar.net_cents, elapsed)) : 0;
 
   // A period that is still open, and the whole year, go by the projection.
   function annualizedTax(quarter: Quarter): number {
     const months = MONTHS_IN_PERIOD[quarter];
     if (quarter === 4 || on < monthRange(year, months).to) return annual.total_cents;
     const period = wholeMonths(months);
-    const activity = yearActivity.through(months);
-    const profit = scheduleC(
-      activity,
-      soFar.car.method,
-      settings.home_office_sqft,
-      period,
-    ).net_cents;
+    const profit = netProfitThrough(months, soFar, facts) + prorate(unrecorded, period);
     const annualized = { profit: annualize(profit, period), profitForFloor: profit };
     return form1040ES(annualized, settings, tables).total_cents;
   }
@@ -94,6 +100,8 @@ export function byBrackets(facts: TaxYearFacts) {
       income_tax_cents: prorate(annual.income_tax_cents, elapsed),
     },
     annual,
+    /** The year's tax less withholding, below zero when a refund is coming. */
+    balance_cents: balance,
     payable_cents: payable,
     quarters: quarterLines(facts, payable, payments).map((line) => {
       const shortfall = orZero(owedThrough(line.quarter) - paid);

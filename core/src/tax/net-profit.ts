@@ -1,7 +1,7 @@
 import { totalsByCategory } from '../books';
 import { yearToDate } from '../model';
-import { yearElapsed } from './elapsed';
-import { chooseCar, scheduleC, type CarChoice, type ScheduleC } from './forms/schedule-c';
+import { wholeMonths, yearElapsed } from './elapsed';
+import { scheduleC, type ScheduleC } from './forms/schedule-c';
 import { taxSettingsOf, type TaxSettings } from './settings';
 import {
   carCostCategoryIds,
@@ -10,17 +10,24 @@ import {
   type YearActivity,
 } from './year-activity';
 
-export type NetProfit = ScheduleC & { car: CarChoice };
+export type NetProfit = ScheduleC;
 
-export function netProfitToDate(
-  input: EstimateInput,
+export const netProfitToDate = (
+  { year, on }: EstimateInput,
   yearActivity: YearActivity,
   settings: TaxSettings,
-): NetProfit {
-  const activity = yearActivity.through(12);
-  const car = chooseCar(activity, settings);
-  const elapsed = yearElapsed(input.year, input.on, settings.method);
-  return { ...scheduleC(activity, car.method, settings.home_office_sqft, elapsed), car };
+): NetProfit =>
+  scheduleC(yearActivity.through(12), settings, yearElapsed(year, on, settings.method));
+
+/** January to the end of a month, with the car and the home office counted as they are `soFar`. */
+export function netProfitThrough(
+  month: number,
+  soFar: NetProfit,
+  { yearActivity, settings }: { yearActivity: YearActivity; settings: TaxSettings },
+): number {
+  const methods = { car_method: soFar.car.method, home_office_method: soFar.home_office.method };
+  const activity = yearActivity.through(month);
+  return scheduleC(activity, { ...settings, ...methods }, wholeMonths(month)).net_cents;
 }
 
 /** The estimate's own lines from income to net profit, for reports that must agree with it. */

@@ -9,8 +9,16 @@ import { breakdownOf } from './words/breakdown';
 
 const day = fc.integer({ min: -20, max: 500 }).map((days) => addDays('2026-01-01', days));
 const cents = fc.integer({ min: 1, max: 9_000_000 });
-const category = fc.constantFrom(CATEGORY_IDS.office, CATEGORY_IDS.meals, CATEGORY_IDS.car);
-const payment = fc.tuple(fc.constantFrom(...QUARTERS), day, fc.integer({ min: 1, max: 900_000 }));
+const smallCents = fc.integer({ min: 1, max: 900_000 });
+const signedCents = fc.integer({ min: -2_000_000, max: 9_000_000 });
+const category = fc.constantFrom(
+  CATEGORY_IDS.office,
+  CATEGORY_IDS.meals,
+  CATEGORY_IDS.car,
+  CATEGORY_IDS.homeRent,
+  CATEGORY_IDS.healthPremiums,
+);
+const payment = fc.tuple(fc.constantFrom(...QUARTERS), day, smallCents);
 
 const anyYear = fc.record({
   on: day,
@@ -27,6 +35,24 @@ const anyYear = fc.record({
       method: fc.constantFrom('rate', 'brackets'),
       filing_status: fc.constantFrom(...filingStatus.options),
       home_office_sqft: fc.nat(400),
+      home_sqft: fc.nat(2000),
+      home_carryover_cents: smallCents,
+      employer_plan_months: fc.array(fc.integer({ min: 1, max: 12 }), { maxLength: 12 }),
+      age: fc.nat(90),
+      spouse_age: fc.nat(90),
+      children: fc.nat(4),
+      other_dependents: fc.nat(2),
+      tips_cents: smallCents,
+      overtime_premium_cents: smallCents,
+      spouse_net_profit_cents: signedCents,
+      interest_cents: smallCents,
+      qualified_dividends_cents: smallCents,
+      long_term_gains_cents: signedCents,
+      hsa_cents: smallCents,
+      student_loan_interest_cents: smallCents,
+      state_local_tax_cents: cents,
+      charity_cents: smallCents,
+      medical_cents: smallCents,
       wages_cents: cents,
       withholding_cents: cents,
       health_insurance_cents: cents,
@@ -89,7 +115,7 @@ test("reports get the estimate's net profit", () => {
 });
 
 test('every result in the breakdown follows from the lines above it', () => {
-  const NEVER_NEGATIVE = ['Taxable income', 'Yours to pay', 'Left to pay'];
+  const NEVER_NEGATIVE = ['Taxable income', 'Left to pay'];
   forAnyYear((worksheet) => {
     let sums = [];
     for (const { step, label, cents: figures } of breakdownOf(worksheet).flatMap(

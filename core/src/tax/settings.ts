@@ -26,6 +26,7 @@ const ownSettingsSchema = taxYearSchema.omit(SYNC_FIELDS);
 export type TaxSettings = Omit<TaxYear, keyof typeof SYNC_FIELDS> & FilingChoices;
 export type TaxMethod = TaxSettings['method'];
 export type CarMethod = NonNullable<TaxSettings['car_method']>;
+export type HomeOfficeMethod = NonNullable<TaxSettings['home_office_method']>;
 
 type SettingsBooks = Books<'profiles' | 'tax_years'>;
 

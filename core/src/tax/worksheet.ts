@@ -38,11 +38,15 @@ export function worksheetOf(input: EstimateInput) {
     wage_base_cents: centsOf(tables.social_security_wage_base),
     mileage_rate_pending: yearActivity.ratePending,
     has_entries: yearActivity.hasEntries,
+    /** False while nothing says that the user worked for themselves in this year. */
+    in_use: yearActivity.hasEntries || facts.payments.length > 0 || estimate.annual.net_cents !== 0,
     settings,
     ...estimate,
     paid_cents: paid,
     remaining_cents: orZero(estimate.payable_cents - paid),
     overpaid_cents: orZero(paid - estimate.payable_cents),
+    /** What the return brings back, when credits and withholding come to more than the tax. */
+    refund_cents: estimate.balance_cents < 0 ? paid - estimate.balance_cents : 0,
     /** The quarters' estimates through the payment that is due next. */
     due_to_date_cents: throughQuarter(estimate.payable_cents, next.quarter),
     set_aside: {
@@ -55,11 +59,17 @@ export function worksheetOf(input: EstimateInput) {
     other_method: {
       method: other.method,
       total_cents: other.annual.total_cents,
+      balance_cents: other.balance_cents,
+      differs: estimate === rate && isFarFrom(brackets.balance_cents, rate.balance_cents),
       next_payment_cents: lineDueNext<QuarterLine>(other.quarters, on).remaining_cents,
     },
     months: buildUp(facts, estimate),
   };
 }
+
+/** Whether a flat figure misses the brackets' by over 10% and $500. */
+const isFarFrom = (byBrackets: number, flat: number) =>
+  Math.abs(flat - byBrackets) > Math.max(centsOf(500), percentOf(byBrackets, 10));
 
 const HUNDRED_DOLLARS = 10_000;
 

@@ -1,6 +1,16 @@
-import { totalsBy, type Totals } from '../books';
+import { HOUSEHOLD_COSTS, partsOf, totalsBy, type HouseholdCost, type Totals } from '../books';
 import { drivingDays } from '../mileage';
-import { groupBy, monthOf, sumOf, yearToDate, type Books, type Day } from '../model';
+import {
+  groupBy,
+  isLive,
+  isWithin,
+  monthOf,
+  sumOf,
+  yearToDate,
+  type Books,
+  type Day,
+  type DayRange,
+} from '../model';
 import type { TaxTables } from './tables';
 
 export const TAX_BOOKS = [
@@ -25,18 +35,43 @@ export interface Activity extends Totals {
   /** The part of the deductible expenses that the mileage rate would cover. */
   car_costs_cents: number;
   trips_cents: number;
+  /** What the whole home cost, of which an office deducts its share. */
+  home_costs_cents: number;
+}
+
+interface MonthAmount {
+  month: number;
+  cents: number;
 }
 
 /** A year's books up to a day, read once and summed by month. */
 export interface YearActivity {
   /** January 1 to the end of `month`. */
   through(month: number): Activity;
+  premiums: MonthAmount[];
   hasEntries: boolean;
   ratePending: boolean;
 }
 
 export const carCostCategoryIds = (books: Books<'categories'>) =>
   new Set(books.categories.filter((category) => category.car_cost).map(({ id }) => id));
+
+function householdCostsIn(books: Books<'entries'>, range: DayRange) {
+  const costs: Record<HouseholdCost, MonthAmount[]> = { home: [], health: [] };
+  for (const entry of books.entries) {
+    if (entry.type === 'income') continue;
+    for (const { category_id, amount_cents } of partsOf(entry)) {
+      const kind = HOUSEHOLD_COSTS.get(category_id);
+      if (!kind || !isLive(entry) || !isWithin(entry.date, range)) continue;
+      const cents = entry.refund ? -amount_cents : amount_cents;
+      costs[kind].push({ month: monthOf(entry.date), cents });
+    }
+  }
+  return costs;
+}
+
+const sumThrough = (amounts: MonthAmount[], last: number) =>
+  sumOf(amounts, ({ month, cents }) => (month <= last ? cents : 0));
 
 export function yearActivityOf({ books, tables, year, on }: EstimateInput): YearActivity {
   const range = yearToDate(year, on);
@@ -52,8 +87,10 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
       carCosts.has(categoryId) ? -monthOf(date) : monthOf(date),
     ),
   ].map(([key, totals]) => ({ month: Math.abs(key), isCarCost: key < 0, ...totals }));
+  const household = householdCostsIn(books, range);
 
   return {
+    premiums: household.health,
     hasEntries: groups.length > 0,
     ratePending: driven.some(({ rate }) => rate.pending),
     through(month) {
@@ -63,7 +100,8 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
         expense_cents: sumOf(counted, (group) => group.expense_cents),
         deductible_cents: sumOf(counted, (group) => group.deductible_cents),
         car_costs_cents: sumOf(counted, (group) => (group.isCarCost ? group.deductible_cents : 0)),
-        trips_cents: sumOf(drivenByMonth, (trips) => (trips.month <= month ? trips.cents : 0)),
+        trips_cents: sumThrough(drivenByMonth, month),
+        home_costs_cents: sumThrough(household.home, month),
       };
     },
   };

@@ -9,7 +9,7 @@ const LEAST_PENALIZED_TAX = centsOf(1_000);
 /** What falls due through a quarter when a yearly amount is paid in four equal parts. */
 export const throughQuarter = (yearly: number, quarter: number) => scaleCents(yearly, quarter, 4);
 
-/** Part I, the safe harbor. */
+/** Part I, the safe harbor. Both years' tax is after refundable credits. */
 export function requiredAnnualPayment(totalTax: number, settings: TaxSettings): number {
   const line5 = percentOf(totalTax, 90);
   const line7 = totalTax - settings.withholding_cents;
@@ -17,7 +17,8 @@ export function requiredAnnualPayment(totalTax: number, settings: TaxSettings): 
   if (settings.prior_year_tax_cents === null) return line5;
 
   const highIncome = centsOf(settings.filing_status === 'married_separate' ? 75_000 : 150_000);
-  const share = (settings.prior_year_agi_cents ?? 0) > highIncome ? 110 : 100;
+  // Without last year's income, only the larger share is sure to be enough.
+  const share = (settings.prior_year_agi_cents ?? Infinity) > highIncome ? 110 : 100;
   const line8 = percentOf(settings.prior_year_tax_cents, share);
   return Math.min(line5, line8);
 }

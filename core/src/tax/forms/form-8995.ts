@@ -6,9 +6,16 @@ import { orZero } from './amounts';
 
 const DEDUCTION_PCT = 20;
 
+export interface QualifiedIncome {
+  own: number;
+  spouse: number;
+  taxableIncomeBefore: number;
+  /** Qualified dividends and net long-term gains. */
+  netCapitalGain: number;
+}
+
 export function qbiDeduction(
-  businessIncome: number,
-  taxableIncomeBefore: number,
+  { own, spouse, taxableIncomeBefore, netCapitalGain }: QualifiedIncome,
   { filing_status, specified_service }: TaxSettings,
   tables: YearTables,
 ): number {
@@ -17,10 +24,10 @@ export function qbiDeduction(
   const afterPhaseIn = (cents: number) => scaleCents(cents, orZero(range - excess), range);
 
   // Schedule A: a specified service's income itself stops qualifying across the range.
-  const line2 = orZero(specified_service ? afterPhaseIn(businessIncome) : businessIncome);
+  const line2 = orZero((specified_service ? afterPhaseIn(own) : own) + spouse);
   const line3 = percentOf(line2, DEDUCTION_PCT);
   const line26 = afterPhaseIn(line3); // Part III: the wage limit, which is zero, phases in
-  const line36 = percentOf(taxableIncomeBefore, DEDUCTION_PCT); // Income limitation
+  const line36 = percentOf(orZero(taxableIncomeBefore - netCapitalGain), DEDUCTION_PCT);
   const line37 = Math.min(line26, line36);
 
   const minimum = tables.qbi_minimum;

@@ -1,11 +1,8 @@
 // Schedule C, Profit or Loss From Business.
-import { prorate, type YearShare } from '../elapsed';
+import type { YearShare } from '../elapsed';
 import type { CarMethod, TaxSettings } from '../settings';
-import { centsOf } from '../tables';
 import type { Activity } from '../year-activity';
-import { orZero } from './amounts';
-
-export const HOME_OFFICE = { dollarsPerSqft: 5, maxSqft: 300 };
+import { homeOffice, type HomeOffice } from './form-8829';
 
 export interface CarChoice {
   method: CarMethod;
@@ -16,7 +13,7 @@ export interface CarChoice {
 }
 
 /** The mileage rate covers what a car costs to run, so a year deducts one or the other. */
-export function chooseCar(activity: Activity, settings: TaxSettings): CarChoice {
+function chooseCar(activity: Activity, settings: TaxSettings): CarChoice {
   const { trips_cents, car_costs_cents } = activity;
   const larger = trips_cents > 0 && trips_cents >= car_costs_cents ? 'mileage' : 'actual';
   return {
@@ -38,23 +35,28 @@ export interface ScheduleC {
   /** Everything that the tax counts: expenses, trips and the home office. */
   deductible_cents: number;
   net_cents: number;
+  car: CarChoice;
+  home_office: HomeOffice;
 }
 
 export function scheduleC(
   activity: Activity,
-  car: CarMethod,
-  homeOfficeSqft: number,
+  settings: TaxSettings,
   elapsed: YearShare,
 ): ScheduleC {
-  const carCostsLeftOut = car === 'mileage' ? activity.car_costs_cents : 0;
-  const trips = car === 'mileage' ? activity.trips_cents : 0;
-  const sqft = Math.min(homeOfficeSqft, HOME_OFFICE.maxSqft);
-  const homeOffice = prorate(Math.round(sqft * centsOf(HOME_OFFICE.dollarsPerSqft)), elapsed);
+  const car = chooseCar(activity, settings);
+  const carCostsLeftOut = car.method === 'mileage' ? activity.car_costs_cents : 0;
+  const trips = car.method === 'mileage' ? activity.trips_cents : 0;
 
   const line7 = activity.income_cents; // Gross income
   const line28 = activity.deductible_cents - carCostsLeftOut + trips; // Total expenses
   const line29 = line7 - line28; // Tentative profit or loss
-  const line30 = Math.min(homeOffice, orZero(line29)); // Business use of home, simplified
+  const office = homeOffice(
+    { costs: activity.home_costs_cents, profit: line29 },
+    settings,
+    elapsed,
+  );
+  const line30 = office.deduction_cents; // Business use of home
   const line31 = line29 - line30; // Net profit or loss
 
   return {
@@ -66,5 +68,7 @@ export function scheduleC(
     home_office_cents: line30,
     deductible_cents: line28 + line30,
     net_cents: line31,
+    car,
+    home_office: office,
   };
 }

@@ -26,6 +26,12 @@ test('a year can be added or corrected', () => {
   expect(form1099ThresholdCents(tables, 2025)).toBe(60_000);
 });
 
+test('a year that states no household figures borrows them', () => {
+  const { child_credit, ...rest } = latest;
+  const stated = yearTablesSchema.parse({ ...rest, year: 2028, mileage_rates: [] });
+  expect(tablesFor(withYears([stated]), 2028)).toMatchObject({ year: 2028, child_credit });
+});
+
 test('lines 27a and 27b changed places in 2025', () => {
   const linesIn = (year) =>
     ['27a', '27b', '18'].map((line) => printedLine(BUNDLED_TABLES, year, line));

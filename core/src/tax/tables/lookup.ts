@@ -1,19 +1,25 @@
-import { yearTablesSchema, type TaxTables, type YearTables } from './schema';
+import { yearTablesSchema, type StatedTables, type TaxTables, type YearTables } from './schema';
 import tables2024 from './years/2024.json' with { type: 'json' };
 import tables2025 from './years/2025.json' with { type: 'json' };
 import tables2026 from './years/2026.json' with { type: 'json' };
 import tables2027 from './years/2027.json' with { type: 'json' };
 
+const wholeYear = (figures: unknown) => yearTablesSchema.required().parse(figures);
+
 /** What ships with the app, so that a first start needs no server. */
 export const BUNDLED_TABLES: TaxTables = [
-  yearTablesSchema.parse(tables2024),
-  yearTablesSchema.parse(tables2025),
-  yearTablesSchema.parse(tables2026),
-  yearTablesSchema.parse(tables2027),
+  wholeYear(tables2024),
+  wholeYear(tables2025),
+  wholeYear(tables2026),
+  wholeYear(tables2027),
 ];
 
-/** The bundled tables, with the given years added or replaced. */
-export function withYears(years: readonly YearTables[]): TaxTables {
+/** The bundled tables, with the given years laid over them. What one lacks, the nearest lends it. */
+export function withYears(stated: readonly StatedTables[]): TaxTables {
+  const years = stated.map((figures) => ({
+    ...tablesFor(BUNDLED_TABLES, figures.year),
+    ...figures,
+  }));
   const byYear = new Map([...BUNDLED_TABLES, ...years].map((tables) => [tables.year, tables]));
   const [first = BUNDLED_TABLES[0], ...rest] = [...byYear.values()].sort((a, b) => a.year - b.year);
   return [first, ...rest];

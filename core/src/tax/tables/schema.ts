@@ -21,6 +21,33 @@ const mileageRate = z.object({
 });
 export type MileageRate = z.output<typeof mileageRate>;
 
+const byMarriage = z.object({ unmarried: dollars, married: dollars });
+const earnedIncomeCredit = z.object({
+  maximum: dollars,
+  phase_out_over: dollars,
+  joint_phase_out_over: dollars,
+});
+
+const householdFigures = z.object({
+  /** What each filer aged 65 adds to the standard deduction. */
+  aged_deduction: byMarriage,
+  gains_15_pct_over: byStatus(dollars),
+  gains_20_pct_over: byStatus(dollars),
+  child_credit: z.object({ per_child: dollars, refundable: dollars }),
+  /** For no child, one, two, and three or more. */
+  earned_income_credit: z.array(earnedIncomeCredit).length(4),
+  earned_income_investment_limit: dollars,
+  student_loan_phase_out_over: byMarriage,
+  state_tax_deduction: z.object({ cap: dollars, phase_out_over: dollars.nullable() }),
+  retirement_limits: z.object({
+    deferrals: dollars,
+    catch_up: dollars,
+    catch_up_60_to_63: dollars,
+    total: dollars,
+  }),
+  hsa_limits: z.object({ self: dollars, family: dollars }),
+});
+
 /** The figures that the IRS sets anew for each year. */
 export const yearTablesSchema = z
   .object({
@@ -38,6 +65,7 @@ export const yearTablesSchema = z
     qbi_phase_in_range: byStatus(dollars),
     qbi_minimum: z.object({ deduction: dollars, least_qbi: dollars }).nullable(),
     brackets: byStatus(brackets),
+    ...householdFigures.partial().shape,
   })
   .refine(
     ({ year, mileage_rates }) => {
@@ -48,7 +76,9 @@ export const yearTablesSchema = z
     { path: ['mileage_rates'], error: "Rates start on the year's January 1 and follow in order" },
   );
 
-export type YearTables = z.output<typeof yearTablesSchema>;
+/** A year as a host's file, a server or a device's cache gives it: household figures may be missing. */
+export type StatedTables = z.output<typeof yearTablesSchema>;
+export type YearTables = StatedTables & z.output<typeof householdFigures>;
 
 /** Every year that is known, oldest first. */
 export type TaxTables = readonly [YearTables, ...YearTables[]];

@@ -53,6 +53,16 @@ export function breakdownOf(worksheet: Worksheet): BreakdownSection[] {
     : [profit, ...bracketSections(worksheet), payment, penaltySection(worksheet)];
 }
 
+function householdCaveats({ annual, settings }: WorksheetBy<'brackets'>) {
+  const overLimit = (name: string, entered: number, allowed: number) =>
+    entered > allowed &&
+    `Of the ${formatMoney(entered)} for your ${name}, only ${formatMoney(allowed)} counts: that is its limit. Putting in more can bring a penalty.`;
+  return [
+    overLimit('retirement plan', settings.retirement_cents, annual.retirement_cents),
+    overLimit('health savings account', settings.hsa_cents, annual.hsa_cents),
+  ];
+}
+
 /** What a reader should know before relying on the figures. */
 export function caveatsOf(worksheet: Worksheet): string[] {
   const { year, to_date, settings } = worksheet;
@@ -67,6 +77,9 @@ export function caveatsOf(worksheet: Worksheet): string[] {
       expected !== to_date.net_cents &&
       (worksheet.months_elapsed === 12 || to_date.net_cents > expected) &&
       `This uses the ${formatMoney(expected)} of profit that you expected, but your books show ${formatMoney(to_date.net_cents)}. Clear it under Refine my estimate to go by your books.`,
+    settings.marketplace_insurance &&
+      "The marketplace's premium tax credit is left out. If you earn more than you told the marketplace, you may have to pay some of it back with your return.",
+    ...(worksheet.method === 'brackets' && worksheet.in_use ? householdCaveats(worksheet) : []),
   ];
   return caveats.filter((caveat) => caveat !== false);
 }

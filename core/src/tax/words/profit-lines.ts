@@ -1,5 +1,6 @@
 import { formatMoney } from '../../model';
-import { HOME_OFFICE } from '../forms/schedule-c';
+import { SIMPLIFIED_OFFICE } from '../forms/form-8829';
+import type { HomeOfficeMethod } from '../settings';
 import type { Worksheet } from '../worksheet';
 import { line, section, unlessZero } from './lines';
 
@@ -11,10 +12,26 @@ export function projectionNote({ to_date, months_elapsed }: Worksheet): string {
   return `Your pace so far, carried over the year: ${formatMoney(to_date.net_cents)} × 12 ÷ ${elapsed}.`;
 }
 
+/** What each way of counting the home office rests on. */
+export function homeOfficeNotes({
+  to_date,
+  settings,
+}: Worksheet): Record<HomeOfficeMethod, string> {
+  const { home_office_sqft, home_sqft, home_carryover_cents } = settings;
+  const { dollarsPerSqft, maxSqft } = SIMPLIFIED_OFFICE;
+  const costs = formatMoney(to_date.home_office.home_costs_cents);
+  const carried =
+    home_carryover_cents > 0 ? `, and ${formatMoney(home_carryover_cents)} from earlier years` : '';
+  return {
+    simplified: `${Math.min(home_office_sqft, maxSqft)} square feet at $${dollarsPerSqft} a year`,
+    actual: `${home_office_sqft} of ${home_sqft} square feet, as a share of ${costs} of home costs${carried}`,
+  };
+}
+
 // prettier-ignore
 export function profitSection(worksheet: Worksheet) {
-  const { to_date: soFar, settings } = worksheet;
-  const sqft = Math.min(settings.home_office_sqft, HOME_OFFICE.maxSqft);
+  const soFar = worksheet.to_date;
+  const office = soFar.home_office;
   const adjustments = unlessZero(
     line('add', 'Not deductible', soFar.not_deductible_cents,
       'Spending that the tax does not count, such as half of meals and expenses with no category yet.'),
@@ -23,7 +40,7 @@ export function profitSection(worksheet: Worksheet) {
     line('subtract', 'Trips', soFar.trips_cents,
       "Your business miles, at the IRS rate for each trip's date."),
     line('subtract', 'Home office', soFar.home_office_cents,
-      `${sqft} square feet at $${HOME_OFFICE.dollarsPerSqft} a year, for the months so far and never more than your profit.`),
+      `${homeOfficeNotes(worksheet)[office.method]}, for the months so far and never more than your profit.`),
   );
   const profit = line('result', 'Profit', soFar.income_cents - soFar.expense_cents,
     'Income less expenses, as on Home.');
@@ -34,5 +51,7 @@ export function profitSection(worksheet: Worksheet) {
     ...(adjustments.length > 0 ? [profit, ...adjustments] : []),
     line('result', 'Net profit', soFar.net_cents,
       `Income less ${formatMoney(soFar.deductible_cents)} of deductions. Your tax is worked out from this.`),
+    ...(isWholeYear(worksheet) ? unlessZero(line('note', 'Home costs left for next year', office.carry_forward_cents,
+      'Real costs of your home office that this year could not deduct.')) : []),
   ]);
 }
