@@ -38,7 +38,7 @@ async function replaceOutput(files) {
 export async function buildBackend() {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
-    entryPoints: ['backend/src/cli.ts'],
+    entryPoints: { cli: 'backend/src/cli.ts', thread: 'backend/src/workers/worker-thread.ts' },
     outdir: OUT_DIR,
     write: false,
     bundle: true,

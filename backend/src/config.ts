@@ -57,6 +57,9 @@ const settings = z.object({
     .describe('Sign-in calls a minute for each address (30)'),
   API_RATE_LIMIT: wholeNumber(1).default(20_000).describe('Calls a minute for each user (20000)'),
   STORAGE_LIMIT_MB: wholeNumber(1).default(5000).describe('Stored files for each user (5000)'),
+  BOOKS_LIMIT_MB: wholeNumber(1)
+    .default(1000)
+    .describe('Stored records for each user, with their history (1000)'),
   TRUST_PROXY: trustedProxies
     .default(0)
     .describe('true behind one reverse proxy, or their number or addresses'),
@@ -93,6 +96,7 @@ export function readConfig(env: Variables, defaults: Variables = {}) {
     authRateLimit: data.AUTH_RATE_LIMIT,
     apiRateLimit: data.API_RATE_LIMIT,
     storageLimitMb: data.STORAGE_LIMIT_MB,
+    booksLimitMb: data.BOOKS_LIMIT_MB,
     trustedProxies: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     webDir: data.WEB_DIR && resolve(data.WEB_DIR),

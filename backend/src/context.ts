@@ -1,26 +1,20 @@
 import type { DestinationStream } from 'pino';
 
-import { pushSteps } from '@bookkeeping/core/sync/server/steps';
-
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
-import type { Db } from './db/schema';
 import { makePrivateFolder } from './files';
-import { createLog, type Log } from './log';
+import { MAIN_THREAD_LIMITS } from './limits';
+import { createLog } from './log';
 import { loadSigningKey, type SigningKey } from './services/accounts/signing-key';
 import { createMailer, type Mailer } from './services/mail';
-import { BooksService } from './services/sync/books-service';
 import { openNews } from './services/sync/news';
-import { readTaxTables } from './services/tax-tables';
+import { createTaskContext, type TaskContext } from './task-context';
+import { createWorkers, type Workers } from './workers';
 
 /** What services work with. Routes, jobs and commands pass it on. */
-export interface Context {
-  config: Config;
-  clock: Clock;
-  log: Log;
-  db: Db;
-  books: BooksService;
+export interface Context extends TaskContext {
+  workers: Workers;
   mailer: Mailer;
   signingKey: SigningKey;
   close(): Promise<void>;
@@ -42,12 +36,8 @@ export async function openContext(
   const db = await openDatabase(config, log);
   const mailer = createMailer(config, output);
   const news = await openNews(config, log);
-  const books = new BooksService({
-    db,
-    clock,
-    news,
-    steps: pushSteps(() => readTaxTables({ config, log })),
-  });
-  const close = () => news.close().then(() => db.destroy());
-  return { config, clock, log, db, books, mailer, signingKey, close };
+  const shared = createTaskContext({ config, clock, log, db, limits: MAIN_THREAD_LIMITS }, news);
+  const workers = createWorkers(shared, news);
+  const close = () => Promise.all([workers.close(), news.close()]).then(() => db.destroy());
+  return { ...shared, workers, mailer, signingKey, close };
 }

@@ -9,6 +9,12 @@ export class ApiError extends Error {
   }
 }
 
+export const invalidRequest = (field = '', fault = 'The request is not valid.') =>
+  new ApiError(400, 'invalid_request', field ? `${field.slice(0, 100)}: ${fault}` : fault);
+
+export const serverBusy = () =>
+  new ApiError(429, 'server_busy', 'The server is busy. Try again in a moment.');
+
 export const rateLimited = (waitMs: number) => {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';

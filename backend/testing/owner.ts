@@ -8,7 +8,7 @@ import { PASSWORD, signIn, signUp } from './api-client';
 /** The moment at which screen tests run, unless they choose another. */
 export const TEST_NOW = '2026-03-20T16:00:00.000Z';
 
-const ROWS_PER_PUSH = 5_000;
+const ROWS_PER_PUSH = 2_500;
 
 /**
  * An onboarded account, and what another device of its owner can do. `rows` is such as

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { scriptEntries } from './sync/support';
 import { buildBackend } from '../../scripts/build-backend.js';
 import { createTestStorage, signedInClient, signUp } from '../testing';
 
@@ -41,6 +42,8 @@ test('two servers start at once on new storage, share a sign-in, and stop cleanl
   const [first, second] = await Promise.all([serve(settings), serve(settings)]);
   const { tokens } = await signUp(first.url);
   const user = signedInClient(second.url, tokens);
+  const inWorkerThread = await user.post('/sync', { changes: { entries: scriptEntries(3_000) } });
+  expect(inWorkerThread.body.results).toEqual([]);
   const { epoch } = (await user.get('/sync')).body;
 
   const folder = join(settings.DATA_DIR, 'copy');

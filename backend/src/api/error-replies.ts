@@ -1,19 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError } from '../errors';
+import { ApiError, hasCode, invalidRequest, serverBusy } from '../errors';
 
 export const notFound = () => new ApiError(404, 'not_found', 'There is nothing at this address.');
-
-function describeInvalid({ validation: [issue] = [] }: FastifyError) {
-  const field = issue?.instancePath.slice(1, 100).replaceAll('/', '.');
-  const message = issue?.message ?? 'The request is not valid.';
-  return field ? `${field}: ${message}` : message;
-}
 
 /** What Fastify and its plugins refuse, in words that echo nothing of the request. */
 function asRefusal(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
-  if (error.validation) return new ApiError(400, 'invalid_request', describeInvalid(error));
+  if (hasCode(error, 'SQLITE_BUSY')) return serverBusy();
+  const [issue] = error.validation ?? [];
+  if (issue) return invalidRequest(issue.instancePath.slice(1).replaceAll('/', '.'), issue.message);
   const status = error.statusCode ?? 500;
   if (status >= 500) return undefined;
   if (status === 403 || status === 404) return notFound();

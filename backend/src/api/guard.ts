@@ -1,6 +1,7 @@
+import { limitOpenBytes } from './open-bytes';
 import { limitRate } from './rate-limit';
 import type { Routes } from './types';
-import { authenticate } from '../services/accounts/sessions';
+import { authenticate, requireSession } from '../services/accounts/sessions';
 
 declare module 'fastify' {
   /** Set on signed-in routes, from the access token alone. */
@@ -25,4 +26,9 @@ export const requireSignIn: Routes = (api, context) => {
     'onRequest',
     limitRate(api, context.config.apiRateLimit, (request) => request.userId),
   );
+  limitOpenBytes(api);
+  // The device may have been signed out while it was sending.
+  api.addHook('preHandler', async (request) => {
+    if (request.body) await requireSession(context, request);
+  });
 };

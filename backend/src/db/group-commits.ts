@@ -1,4 +1,7 @@
 import { SqliteAdapter } from 'kysely';
+import { setImmediate as othersArrive } from 'node:timers/promises';
+
+import { serially } from '@bookkeeping/core/sync';
 
 import type { Db } from './schema';
 
@@ -35,9 +38,10 @@ export function groupCommits(database: Db): Commit {
   }
 
   const waiting: Waiting[] = [];
+  const inTurn = serially();
   return (work) =>
     new Promise((resolve, reject) => {
       const isFirst = waiting.push({ work, resolve, reject }) === 1;
-      if (isFirst) setImmediate(() => void commitTogether(waiting.splice(0)));
+      if (isFirst) void inTurn(() => othersArrive().then(() => commitTogether(waiting.splice(0))));
     });
 }

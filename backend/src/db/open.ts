@@ -15,6 +15,10 @@ async function dialectFor({ dataDir, databaseUrl }: Location, log: Log) {
   return (await import('./sqlite')).sqliteDialect(dataPaths(dataDir).database);
 }
 
+/** For a database that is up to date. */
+export const connectDatabase = async (location: Location, log: Log): Promise<Db> =>
+  new Kysely<Schema>({ dialect: await dialectFor(location, log) });
+
 async function migrate(db: Db) {
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
@@ -31,7 +35,7 @@ function describeFailure(error: unknown): string {
 export async function openDatabase(location: Location, log: Log): Promise<Db> {
   let db: Db | undefined;
   try {
-    db = new Kysely<Schema>({ dialect: await dialectFor(location, log) });
+    db = await connectDatabase(location, log);
     await migrate(db);
     return db;
   } catch (cause) {

@@ -18,7 +18,7 @@ export interface Schema {
   refresh_tokens: { hash: string; user_id: string; session_id: string; generation: number };
   one_time_codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
   attempts: { email_hash: string; kind: string; count: number; expires_at: string };
-  sync_clocks: { user_id: string; stamp: number; row_count: number };
+  sync_clocks: { user_id: string; stamp: number; row_count: number; byte_count: number };
   media: {
     user_id: string;
     key: string;

@@ -14,15 +14,52 @@ import Sqlite from './sqlite-library.cjs';
 import { hasCode } from '../errors';
 
 const LOCK_WAIT_MS = 30_000;
+const LONGEST_PAUSE_MS = 100;
+const LOCKED = ['SQLITE_BUSY', 'SQLITE_BUSY_RECOVERY', 'SQLITE_BUSY_SNAPSHOT'];
 const KEPT_STATEMENTS = 200;
 const CHECKPOINT_PAGES = 8_000;
+
+/** Tries again while another thread or process has the lock. SQLite's own wait would block this one. */
+async function whenUnlocked<T>(
+  attempt: () => T | Promise<T>,
+  pause: (ms: number) => Promise<void> = delay,
+) {
+  const start = performance.now();
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      const waited = performance.now() - start;
+      if (!LOCKED.some((code) => hasCode(error, code)) || waited > LOCK_WAIT_MS) throw error;
+      await pause(Math.min(1 + waited / 10, LONGEST_PAUSE_MS));
+    }
+  }
+}
 
 class LockingDriver extends SqliteDriver {
   private lastInLine = Promise.resolve();
   private letNextIn = () => {};
 
-  /** Callers wait in line. Kysely alone wakes them all at each release, which swamps a busy server. */
-  override async acquireConnection() {
+  constructor(private readonly database: SqliteDatabase) {
+    super({ database });
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await this.waitInLine();
+    return {
+      executeQuery: <R>(query: CompiledQuery) =>
+        whenUnlocked(() => connection.executeQuery<R>(query), this.stepAside),
+      streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
+    };
+  }
+
+  override async releaseConnection() {
+    await super.releaseConnection();
+    this.letNextIn();
+  }
+
+  /** Kysely alone wakes all callers at each release, which swamps a busy server. */
+  private async waitInLine() {
     const ahead = this.lastInLine;
     let leave = () => {};
     this.lastInLine = new Promise((resolve) => (leave = resolve));
@@ -31,10 +68,13 @@ class LockingDriver extends SqliteDriver {
     return super.acquireConnection();
   }
 
-  override async releaseConnection() {
-    await super.releaseConnection();
-    this.letNextIn();
-  }
+  /** Reads need no lock, so they go ahead of a write that waits for it. */
+  private readonly stepAside = async (ms: number) => {
+    if (this.database.inTransaction) return delay(ms);
+    await this.releaseConnection();
+    await delay(ms);
+    await this.waitInLine();
+  };
 
   /** A plain `begin` that reads and then writes fails at once if another process wrote meanwhile. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
@@ -47,19 +87,6 @@ class LockingDriver extends SqliteDriver {
 class TransactionalDdlAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl() {
     return true;
-  }
-}
-
-/** SQLite's own wait for a lock does not cover two processes that switch a new file at once. */
-async function switchToWal(database: Sqlite.Database) {
-  const deadline = Date.now() + LOCK_WAIT_MS;
-  for (;;) {
-    try {
-      return database.pragma('journal_mode = WAL');
-    } catch (error) {
-      if (!hasCode(error, 'SQLITE_BUSY') || Date.now() > deadline) throw error;
-      await delay(20);
-    }
   }
 }
 
@@ -82,7 +109,8 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
 
 export async function sqliteDialect(file: string): Promise<Dialect> {
   const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
-  await switchToWal(database);
+  // SQLite's wait for a lock does not cover two processes that switch a new file at once.
+  await whenUnlocked(() => database.pragma('journal_mode = WAL'));
   // Under WAL the default skips fsync, so a power cut could lose acknowledged rows.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -91,10 +119,11 @@ export async function sqliteDialect(file: string): Promise<Dialect> {
   database.pragma('temp_store = MEMORY');
   // A large push touches pages all over an index. Copied out less often, each is written once.
   database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  database.pragma('busy_timeout = 0');
 
   const config = { database: keepingStatements(database) };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new LockingDriver(config),
+    createDriver: () => new LockingDriver(config.database),
     createAdapter: () => new TransactionalDdlAdapter(),
   });
 }

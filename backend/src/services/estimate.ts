@@ -1,12 +1,12 @@
 import { calendarOf, DEFAULT_TIME_ZONE, type Day } from '@bookkeeping/core/model';
 import { TAX_BOOKS, worksheetOf, type Worksheet } from '@bookkeeping/core/tax';
 
-import type { Context } from '../context';
 import { readTaxTables } from './tax-tables';
+import type { TaskContext } from '../task-context';
 
 /** With no day given, it is as of today where the user lives. */
 export async function readEstimate(
-  context: Context,
+  context: TaskContext,
   userId: string,
   year: number,
   day?: Day,

@@ -11,6 +11,7 @@ export * from './ports';
 export type * from './server/push-step';
 export * from './serially';
 export * from './server/stand-in-server';
+export * from './sizes';
 export { upgradePacked, upgradeRow } from './upgrade';
 export type { Conversion } from './upgrade/conversions';
 export { NO_ROW_YET, undoCreation, wasUndone } from './version';

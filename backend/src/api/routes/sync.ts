@@ -1,24 +1,22 @@
+import type { FastifySchema } from 'fastify';
 import * as z from 'zod';
 
 import { field } from '@bookkeeping/core/model';
-import { MAX_PUSH_ROWS, MAX_WAIT_SECONDS } from '@bookkeeping/core/sync';
+import { MAX_PUSH_BYTES, MAX_WAIT_SECONDS } from '@bookkeeping/core/sync';
 
-import { ApiError } from '../../errors';
 import { requireSession } from '../../services/accounts/sessions';
+import { pushBodySchema, rowsByTable } from '../../services/sync/receive-push';
 import type { Routes } from '../types';
 
-const BODY_LIMIT = 16 * 1024 * 1024;
-
 const tags = ['Sync'];
-const rowsByTable = z.record(z.string(), z.array(z.unknown()));
 const packedRows = z.object({ count: z.int(), columns: z.unknown() });
 const answer = { server_time: field.instant, epoch: z.string() };
 
-const pushSchema = {
+const pushSchema: FastifySchema = {
   tags,
   summary: 'Push rows',
   description: "Each table's fields are under Schemas.",
-  body: z.object({ changes: rowsByTable, refill: z.boolean().optional() }),
+  body: pushBodySchema,
   response: {
     200: z.object({
       results: z.array(
@@ -69,14 +67,19 @@ export const syncRoutes: Routes = (api, context) => {
     held.forEach((call) => call.abort());
   });
 
-  api.post('/sync', { bodyLimit: BODY_LIMIT, schema: pushSchema }, ({ userId, body }) => {
-    const rows = Object.values(body.changes).reduce((sum, { length }) => sum + length, 0);
-    if (rows > MAX_PUSH_ROWS) {
-      const limit = MAX_PUSH_ROWS.toLocaleString('en-US');
-      throw new ApiError(413, 'too_many_rows', `Send at most ${limit} rows in one call.`);
-    }
-    return books.push(userId, body);
-  });
+  // A large push is read and checked in a worker thread, so its body stays bytes here.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_, bytes, done) =>
+    done(null, bytes),
+  );
+  api.post<{ Body: Buffer | undefined }>(
+    '/sync',
+    { bodyLimit: MAX_PUSH_BYTES, schema: pushSchema, validatorCompiler: () => () => true },
+    async ({ userId, body = Buffer.alloc(0) }, reply) => {
+      reply.type('application/json');
+      return context.workers.runHereIfLight(userId, 'receivePush', body);
+    },
+  );
 
   api.get('/sync', { schema: pullSchema }, async ({ userId, sessionId, query }, reply) => {
     const { wait } = query;

@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { field } from '@bookkeeping/core/model';
 import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax/tables';
 
-import { readEstimate } from '../../services/estimate';
 import { readTaxTables } from '../../services/tax-tables';
 import type { Routes } from '../types';
 
@@ -22,6 +21,7 @@ export const taxRoutes: Routes = (api, context) => {
   api.get(
     '/estimate/:year',
     { schema: { tags, summary: "Work out a year's tax as of a day", params, querystring } },
-    (request) => readEstimate(context, request.userId, request.params.year, request.query.on),
+    ({ userId, params, query }) =>
+      context.workers.runHereIfLight(userId, 'readEstimate', params.year, query.on),
   );
 };

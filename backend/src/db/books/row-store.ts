@@ -2,6 +2,7 @@ import { CompiledQuery, SqliteAdapter } from 'kysely';
 
 import { TABLE_NAMES, type DayRange, type TableName } from '@bookkeeping/core/model';
 import {
+  batchesOf,
   chunksOf,
   unpack,
   type PackedRows,
@@ -11,6 +12,8 @@ import {
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
+import { ROW_SIZE, SHORT_FIELDS_BYTES } from './row-sizes';
+import type { ByteBudget } from '../../limits';
 
 // A longer statement takes more time to prepare than it saves.
 const ROWS_PER_WRITE = 100;
@@ -25,6 +28,12 @@ const marks = (count: number) => `(${Array(count).fill('?').join()})`;
 const everyTable = (select: (table: TableName) => string) =>
   TABLE_NAMES.map(select).join(' union all ');
 
+/** The size of the rows that have one stamp. */
+interface Weight {
+  stamp: number;
+  bytes: number;
+}
+
 /**
  * One user's rows. The SQL is written out because the query builder takes longer over thousands of
  * values than the database does. Names come from the schemas alone, and values are parameters.
@@ -33,38 +42,40 @@ export class RowStore implements RowSource {
   constructor(
     private readonly db: Db,
     private readonly userId: string,
+    private readonly reads: ByteBudget,
   ) {}
 
-  async all(table: TableName): Promise<SyncRow[]> {
-    return unpack(await this.select(table, '', []));
+  all(table: TableName): Promise<SyncRow[]> {
+    return this.read(table, '', []);
   }
 
-  async entriesWithin({ from, to }: Required<DayRange>): Promise<SyncRow[]> {
-    return unpack(await this.select('entries', 'and "date" between ? and ?', [from, to]));
+  entriesWithin({ from, to }: Required<DayRange>): Promise<SyncRow[]> {
+    return this.read('entries', 'and "date" between ? and ?', [from, to]);
   }
 
   async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {
     if (!COLUMNS[table].names.includes(field)) throw new Error(`${table} has no field ${field}`);
     const found = [];
     for (const chunk of chunksOf([...new Set(values)], VALUES_PER_LOOKUP)) {
-      found.push(await this.select(table, `and "${field}" in ${marks(chunk.length)}`, chunk));
+      found.push(await this.read(table, `and "${field}" in ${marks(chunk.length)}`, chunk));
     }
-    return found.flatMap(unpack);
+    return found.flat();
   }
 
   changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
     return this.select(table, BETWEEN_STAMPS, [after, through]);
   }
 
-  async tablesChangedBetween(after: number, through: number): Promise<TableName[]> {
-    const tables = await this.run<{ name: TableName }>(
-      everyTable(
-        (table) =>
-          `select '${table}' as name where exists (select 1 from ${table} where user_id = ? ${BETWEEN_STAMPS})`,
-      ),
+  weighChanges(after: number, through: number): Promise<(Weight & { name: TableName })[]> {
+    const weights = everyTable(
+      (table) =>
+        `select '${table}' as name, stamp, sum(${ROW_SIZE[table]}) as bytes from ${table}
+         where user_id = ? ${BETWEEN_STAMPS} group by stamp`,
+    );
+    return this.run(
+      weights,
       TABLE_NAMES.flatMap(() => [this.userId, after, through]),
     );
-    return tables.map(({ name }) => name);
   }
 
   /** The stamp of the nth change since a stamp, if there are that many. */
@@ -99,6 +110,26 @@ export class RowStore implements RowSource {
         parameters,
       );
     }
+  }
+
+  /** Weighs the rows before it reads them, and stops weighing where the budget must run out. */
+  private async read(table: TableName, condition: string, parameters: unknown[]) {
+    const weights = await this.run<Weight>(
+      `select stamp, sum(bytes) as bytes from (
+         select stamp, ${ROW_SIZE[table]} as bytes from ${table} where user_id = ? ${condition} limit ?
+       ) as weighed group by stamp order by stamp`,
+      [this.userId, ...parameters, Math.floor(this.reads.left() / SHORT_FIELDS_BYTES) + 1],
+    );
+    const batches = [...batchesOf(weights, ({ bytes }) => bytes)];
+    for (const { bytes } of batches) this.reads.spend(bytes);
+    if (batches.length === 1) return unpack(await this.select(table, condition, parameters));
+
+    const found = [];
+    for (const { items } of batches) {
+      const within = [...parameters, items[0]!.stamp - 1, items.at(-1)!.stamp];
+      found.push(unpack(await this.select(table, `${condition} ${BETWEEN_STAMPS}`, within)));
+    }
+    return found.flat();
   }
 
   private async select(table: TableName, condition: string, parameters: unknown[]) {

@@ -1,12 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
-import { yearRange, type Books, type TableName } from '@bookkeeping/core/model';
+import { groupBy, sumOf, yearRange, type Books, type TableName } from '@bookkeeping/core/model';
 import {
   applyPush,
+  batchesOf,
   compileRowChecks,
+  MB,
   OpenBooks,
   settle,
+  sizeOf,
   type ServerBooks,
   type PullQuery,
   type PullResponse,
@@ -15,18 +19,22 @@ import {
   type PushStep,
 } from '@bookkeeping/core/sync';
 
-import { accountSizeStep } from './account-size';
 import type { News } from './news';
+import { booksFullReason, chargeRepeats, rejectAll, rowCountStep } from './push-bounds';
 import { ReadAhead } from './read-ahead';
-import { pageUpTo, unpackPage } from './read-page';
+import { pageUpTo, readPage, unpackPage } from './read-page';
 import type { Clock } from '../../clock';
-import { lockClock, readClock, setClock } from '../../db/books/clocks';
+import { lockClock, readClock, setClock, type UserClock } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';
 import { readEpoch, wasEverRestored } from '../../db/epoch';
 import { groupCommits, type Commit } from '../../db/group-commits';
 import type { Db } from '../../db/schema';
+import { inSnapshot } from '../../db/snapshot';
+import { ApiError } from '../../errors';
+import { byteBudget, MAIN_THREAD_LIMITS, type ByteBudget, type WorkLimits } from '../../limits';
+import { Turns } from '../../workers/turns';
 
-const PAGE_ROWS = 2_000;
+const DEFAULT_PARTS = { limits: MAIN_THREAD_LIMITS, booksLimitMb: Infinity, pageRows: 2_000 };
 
 compileRowChecks(z.compile);
 
@@ -35,29 +43,45 @@ interface Parts {
   clock: Clock;
   news: News;
   steps: readonly PushStep[];
+  turns?: Turns;
+  limits?: WorkLimits;
+  booksLimitMb?: number;
   pageRows?: number;
 }
 
-type Work<T> = (serverBooks: OpenBooks, transaction: { db: Db; rowCount: number }) => Promise<T>;
+interface Transaction {
+  db: Db;
+  clock: UserClock;
+  reads: ByteBudget;
+}
+
+type Work<T> = (serverBooks: OpenBooks, transaction: Transaction) => Promise<T>;
+
+const countCreated = (books: OpenBooks) =>
+  sumOf(books.changes(), ([table]) => books.written(table).filter(({ before }) => !before).length);
 
 /** The one way in and out of users' books, for devices, routes and jobs alike. */
 export class BooksService {
+  private readonly parts: Required<Parts>;
   private readonly commitInGroup: Commit;
   private readonly commitAlone: Commit = (work) => this.parts.db.transaction().execute(work);
   private readonly pages: ReadAhead;
 
-  constructor(private readonly parts: Parts) {
-    this.pages = new ReadAhead(parts.db, parts.pageRows ?? PAGE_ROWS);
-    this.commitInGroup = groupCommits(parts.db);
+  constructor(parts: Parts) {
+    this.parts = { ...DEFAULT_PARTS, turns: new Turns(), ...parts };
+    const { db, turns, pageRows } = this.parts;
+    this.pages = new ReadAhead((userId, after) =>
+      turns.take(userId, () => readPage(db, userId, after, pageRows)),
+    );
+    this.commitInGroup = groupCommits(db);
   }
 
-  push(userId: string, { changes, refill }: PushRequest): Promise<PushResponse> {
-    return this.transact(this.commitInGroup, userId, async (serverBooks, { db, rowCount }) => {
-      // A refill escapes plan limits, so only a server that has been restored takes one.
-      const request = { changes, refill: refill && (await wasEverRestored(db)) };
-      const steps = [accountSizeStep(rowCount), ...this.parts.steps];
-      const results = await applyPush(serverBooks, request, steps);
-      return { results, server_time: this.now(), epoch: await readEpoch(db) };
+  push(userId: string, request: PushRequest): Promise<PushResponse> {
+    return this.transact(this.commitInGroup, userId, async (serverBooks, transaction) => {
+      const results = await this.takeIn(request, serverBooks, transaction);
+      const answer = byteBudget(this.parts.limits.writeBytes, 'answer with');
+      for (const result of results) answer.spend(sizeOf(result));
+      return { results, server_time: this.now(), epoch: await readEpoch(transaction.db) };
     });
   }
 
@@ -95,25 +119,24 @@ export class BooksService {
     tables: readonly T[],
     year?: number,
   ): Promise<Books<T>> {
-    return this.parts.db
-      .transaction()
-      .setAccessMode('read only')
-      .setIsolationLevel('repeatable read')
-      .execute(async (db) => {
-        const store = new RowStore(db, userId);
-        const books: Partial<Record<TableName, unknown>> = {};
-        for (const table of tables) {
-          const isByYear = table === 'entries' && year;
-          books[table] = await (isByYear ? store.entriesWithin(yearRange(year)) : store.all(table));
-        }
-        return books as Books<T>;
-      });
+    return inSnapshot(this.parts.db, async (db) => {
+      const store = new RowStore(db, userId, this.readBudget());
+      const books: Partial<Record<TableName, unknown>> = {};
+      for (const table of tables) {
+        const isByYear = table === 'entries' && year;
+        books[table] = await (isByYear ? store.entriesWithin(yearRange(year)) : store.all(table));
+      }
+      return books as Books<T>;
+    });
   }
 
   /** A write by the server itself. The steps settle after it, and devices hear of it. */
   update<T>(userId: string, work: (serverBooks: ServerBooks) => Promise<T>): Promise<T> {
-    return this.transact(this.commitAlone, userId, async (serverBooks) => {
+    return this.transact(this.commitAlone, userId, async (serverBooks, { clock }) => {
       const result = await work(serverBooks);
+      if (this.isFull(clock) && countCreated(serverBooks) > 0) {
+        throw new ApiError(413, 'books_full', booksFullReason(this.parts.booksLimitMb));
+      }
       await settle(serverBooks, this.parts.steps);
       return result;
     });
@@ -121,34 +144,82 @@ export class BooksService {
 
   /** Starts a new user's books, inside the transaction that creates the user. */
   async open(db: Db, userId: string): Promise<void> {
-    await this.write(db, userId, async (serverBooks) => {
+    const plan = await this.plan(db, userId, await lockClock(db, userId), async (serverBooks) => {
       await serverBooks.all('categories');
       for (const category of DEFAULT_CATEGORIES) await serverBooks.derive('categories', category);
     });
+    await plan.store(db);
+  }
+
+  private async takeIn(request: PushRequest, books: OpenBooks, { db, clock, reads }: Transaction) {
+    if (this.isFull(clock)) return rejectAll(request, booksFullReason(this.parts.booksLimitMb));
+    await chargeRepeats(books, request, reads);
+    // A refill escapes plan limits, so only a server that has been restored takes one.
+    const refill = request.refill && (await wasEverRestored(db));
+    const steps = [rowCountStep(clock.row_count), ...this.parts.steps];
+    return applyPush(books, { ...request, refill }, steps);
   }
 
   private async transact<T>(commit: Commit, userId: string, work: Work<T>): Promise<T> {
-    const { result, isChanged } = await commit((db) => this.write(db, userId, work));
+    const planAhead = async (db: Db) => {
+      const clock = await readClock(db, userId);
+      return { clock, plan: await this.plan(db, userId, clock, work) };
+    };
+    // SQLite has one writer at a time, so long work is done first, and only its result is locked in.
+    const ahead = this.parts.limits.isLongWork && (await inSnapshot(this.parts.db, planAhead));
+
+    const { result, isChanged } = await commit(async (db) => {
+      const clock = await lockClock(db, userId);
+      const stillHolds = ahead && isDeepStrictEqual(ahead.clock, await readClock(db, userId));
+      const plan = stillHolds ? ahead.plan : await this.plan(db, userId, clock, work);
+      return { result: plan.result, isChanged: await plan.store(db) };
+    });
     if (isChanged) this.parts.news.wake(userId);
     return result;
   }
 
-  private async write<T>(db: Db, userId: string, work: Work<T>) {
-    const clock = await lockClock(db, userId);
-    const store = new RowStore(db, userId);
-    const serverBooks = new OpenBooks(store, userId, this.now());
-    const result = await work(serverBooks, { db, rowCount: clock.row_count });
+  /** Does the work in memory. `store` writes what it changed, and tells whether that was anything. */
+  private async plan<T>(source: Db, userId: string, clock: UserClock, work: Work<T>) {
+    const reads = this.readBudget();
+    const serverBooks = new OpenBooks(new RowStore(source, userId, reads), userId, this.now());
+    const result = await work(serverBooks, { db: source, clock, reads });
 
-    const changes = serverBooks.changes();
-    if (changes.length === 0) return { result, isChanged: false };
-    clock.stamp = Math.max(this.parts.clock().getTime(), clock.stamp + 1);
-    for (const [table, rows] of changes) {
-      await store.write(table, rows, clock.stamp);
-      clock.row_count += serverBooks.written(table).filter(({ before }) => !before).length;
-    }
-    await setClock(db, userId, clock);
-    await this.parts.news.tellOthers(db, userId);
-    return { result, isChanged: true };
+    const writes = byteBudget(this.parts.limits.writeBytes, 'store');
+    const changed = serverBooks
+      .changes()
+      .flatMap(([table, rows]) => rows.map((row) => ({ table, row })));
+    const batches = [...batchesOf(changed, ({ row }) => writes.spend(sizeOf(row)))];
+
+    const store = async (db: Db) => {
+      if (batches.length === 0) return false;
+      const rowStore = new RowStore(db, userId, reads);
+      let { stamp, byte_count } = clock;
+      // A page ends only between stamps, so each batch gets its own.
+      for (const { items, bytes } of batches) {
+        stamp = Math.max(this.parts.clock().getTime(), stamp + 1);
+        byte_count += bytes;
+        for (const [table, ofTable] of groupBy(items, ({ table }) => table)) {
+          await rowStore.write(
+            table,
+            ofTable.map(({ row }) => row),
+            stamp,
+          );
+        }
+      }
+      const row_count = clock.row_count + countCreated(serverBooks);
+      await setClock(db, userId, { stamp, row_count, byte_count });
+      await this.parts.news.tellOthers(db, userId);
+      return true;
+    };
+    return { result, store };
+  }
+
+  private isFull({ byte_count }: UserClock): boolean {
+    return byte_count >= this.parts.booksLimitMb * MB;
+  }
+
+  private readBudget(): ByteBudget {
+    return byteBudget(this.parts.limits.readBytes, 'read');
   }
 
   private now(): string {

@@ -5,22 +5,16 @@ import { listenToOthers, notifyOthers } from '../../db/books/notifications';
 import type { Db } from '../../db/schema';
 import type { Log } from '../../log';
 
-export type News = Awaited<ReturnType<typeof openNews>>;
+export type News = ReturnType<typeof createNews>;
+
+type Location = Pick<Config, 'databaseUrl'>;
 
 /** Wakes the calls that wait for a user's books to change, in this process and in others. */
-export async function openNews({ databaseUrl }: Pick<Config, 'databaseUrl'>, log: Log) {
+export function createNews({ databaseUrl }: Location) {
   const processId = randomUUID();
   const waiting = new Map<string, Set<() => void>>();
 
   const wake = (userId: string) => waiting.get(userId)?.forEach((listener) => listener());
-  const wakeAll = () => [...waiting.keys()].forEach(wake);
-  function onMessage(message: string) {
-    const [sender, userId = ''] = message.split(' ');
-    if (sender !== processId) wake(userId);
-  }
-  const stop = databaseUrl
-    ? await listenToOthers(databaseUrl, { onMessage, onConnect: wakeAll }, log)
-    : undefined;
 
   return {
     /** Call inside the transaction that writes. */
@@ -36,6 +30,19 @@ export async function openNews({ databaseUrl }: Pick<Config, 'databaseUrl'>, log
         if (listeners.delete(listener) && listeners.size === 0) waiting.delete(userId);
       };
     },
-    close: async () => stop?.(),
+    fromOthers: {
+      onConnect: () => [...waiting.keys()].forEach(wake),
+      onMessage(message: string) {
+        const [sender, userId = ''] = message.split(' ');
+        if (sender !== processId) wake(userId);
+      },
+    },
   };
+}
+
+/** News that also hears from other processes. */
+export async function openNews({ databaseUrl }: Location, log: Log) {
+  const news = createNews({ databaseUrl });
+  const stop = databaseUrl ? await listenToOthers(databaseUrl, news.fromOthers, log) : undefined;
+  return { ...news, close: async () => stop?.() };
 }

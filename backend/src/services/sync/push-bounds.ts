@@ -1,0 +1,53 @@
+// What keeps a push from filling the server, or from costing far more than its size.
+import { field, formatCount, groupBy, TABLE_NAMES } from '@bookkeeping/core/model';
+import {
+  MB,
+  sizeOf,
+  type OpenBooks,
+  type PushRequest,
+  type PushResult,
+  type PushStep,
+} from '@bookkeeping/core/sync';
+
+import { inMegabytes, type ByteBudget } from '../../limits';
+
+const MAX_ROWS = 1_000_000;
+const TOO_MANY_ROWS = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;
+
+// Each further version of a row is also compared with all of the earlier ones.
+const LEAST_BYTES_PER_REPEAT = 25 * 1024;
+
+export const rowCountStep = (rowCount: number): PushStep => ({
+  async refuse(created) {
+    const adding = TABLE_NAMES.reduce((sum, table) => sum + created[table].length, 0);
+    if (rowCount + adding <= MAX_ROWS) return [];
+    return TABLE_NAMES.flatMap((table) =>
+      created[table].map(({ id }) => ({ table, id, reason: TOO_MANY_ROWS })),
+    );
+  },
+});
+
+export const booksFullReason = (limitMb: number) =>
+  `This account's ${inMegabytes(limitMb * MB)} for records is full.`;
+
+const idOf = (sent: unknown): string =>
+  typeof Object(sent).id === 'string' ? Object(sent).id : '';
+
+export const rejectAll = ({ changes }: PushRequest, reason: string): PushResult[] =>
+  Object.entries(changes).flatMap(([table, rows]) =>
+    rows.map((row) => ({ table, id: idOf(row), status: 'rejected', reason })),
+  );
+
+/** A few bytes can name a large row again, and each mention is as much work as reading it. */
+export async function chargeRepeats(books: OpenBooks, { changes }: PushRequest, reads: ByteBudget) {
+  for (const table of TABLE_NAMES) {
+    for (const [id, mentions] of groupBy(changes[table] ?? [], idOf)) {
+      if (mentions.length === 1 || !field.id.safeParse(id).success) continue;
+      let largest = Math.max(sizeOf({ ...(await books.find(table, id)) }), LEAST_BYTES_PER_REPEAT);
+      for (const mention of mentions.slice(0, -1)) {
+        largest = Math.max(largest, sizeOf([field.anyValue.safeParse(mention).data]));
+        reads.spend(largest);
+      }
+    }
+  }
+}

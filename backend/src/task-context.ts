@@ -1,0 +1,37 @@
+import { pushSteps } from '@bookkeeping/core/sync/server/steps';
+
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Db } from './db/schema';
+import type { WorkLimits } from './limits';
+import type { Log } from './log';
+import { BooksService } from './services/sync/books-service';
+import type { News } from './services/sync/news';
+import { readTaxTables } from './services/tax-tables';
+import { Turns } from './workers/turns';
+
+interface Footing {
+  config: Config;
+  clock: Clock;
+  log: Log;
+  db: Db;
+  limits: WorkLimits;
+}
+
+/** What services have in any thread. */
+export interface TaskContext extends Footing {
+  books: BooksService;
+  turns: Turns;
+}
+
+export function createTaskContext(footing: Footing, news: News): TaskContext {
+  const turns = new Turns();
+  const books = new BooksService({
+    ...footing,
+    news,
+    turns,
+    steps: pushSteps(() => readTaxTables(footing)),
+    booksLimitMb: footing.config.booksLimitMb,
+  });
+  return { ...footing, books, turns };
+}
