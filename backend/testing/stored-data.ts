@@ -3,6 +3,8 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { upgradeRow } from '@bookkeeping/core/sync';
+
 import { signIn } from './api-client';
 import { launchBackend, TESTING_DIR } from './launch-backend';
 import Sqlite from '../src/db/sqlite-library.cjs';
@@ -16,9 +18,18 @@ export const storedReleases = () => readdirSync(ROOT);
 /** The vendors of the two entries that each stored device holds and the server does not. */
 export const UNSENT = { pending: 'Saved offline', refused: 'Refused by the server' };
 
-/** The moment of writing, the owner's sign-in, and every row that the server gave then. */
+/** The moment of writing, the owner's sign-in, and the rows and each year's figures as of then. */
 export const contentsOf = (release: string) =>
   JSON.parse(readFileSync(join(folderOf(release), 'contents.json'), 'utf8'));
+
+/** Those rows in today's format. */
+export const upgradedBooksOf = (release: string) =>
+  Object.fromEntries(
+    Object.entries(contentsOf(release).books).map(([table, rows]) => [
+      table,
+      rows.map((row) => upgradeRow(table, row)),
+    ]),
+  );
 
 /** The same books in the same order, for comparing. */
 export const sortedById = (books) =>

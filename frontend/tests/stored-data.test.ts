@@ -2,11 +2,11 @@ import { waitFor } from '@testing-library/react-native';
 
 import { sessionStore } from '@/services/session/session-store';
 import {
-  contentsOf,
   launchStoredBackend,
   sortedById,
   storedReleases,
   UNSENT,
+  upgradedBooksOf,
 } from '@bookkeeping/backend/stored-data';
 import { openConflicts } from '@bookkeeping/core/sync';
 
@@ -57,7 +57,7 @@ describe.each(storedReleases())('what a phone with release %s stored', (release)
 
   test('opens whole offline, and its unsent work then goes up with no new sign-in', async () => {
     const { books, engine, media } = session;
-    const { books: stored } = contentsOf(release);
+    const stored = upgradedBooksOf(release);
     const synced = Object.keys(stored).map((table) => [
       table,
       books.rows(table).filter(({ id }) => !books.isPending(table, id)),

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { launchBackend } from '@bookkeeping/backend/launch';
 import { createOwner, TEST_NOW as now } from '@bookkeeping/backend/owner';
 import { folderOf, sortedById } from '@bookkeeping/backend/stored-data';
-import { TABLE_NAMES } from '@bookkeeping/core/model';
+import { TABLE_NAMES, yearOf } from '@bookkeeping/core/model';
 
 import { sampleBooks } from './sample-books';
 import { writeBrowser } from './write-browser';
@@ -28,7 +28,18 @@ const { key } = await owner.call('post', '/media', formWith(pngOf()));
 await owner.save(sampleBooks(owner.userId, key));
 const books = sortedById((await owner.call('get', '/sync')).changes);
 assert.deepEqual(Object.keys(books), TABLE_NAMES, 'Give every table a row in sample-books.ts.');
-const contents = { now, email: owner.email, password: owner.password, books };
+
+const years = {};
+for (const year of new Set(books.entries.map(({ date }) => yearOf(date)))) {
+  const { method, to_date, annual, paid_cents } = await owner.call('get', `/estimate/${year}`);
+  const { income_cents, deductible_cents, net_cents } = to_date;
+  const figures = {
+    to_date: { income_cents, deductible_cents, net_cents },
+    annual: { total_cents: annual.total_cents },
+  };
+  years[year] = { estimate: { method, ...figures, paid_cents } };
+}
+const contents = { now, email: owner.email, password: owner.password, years, books };
 writeFileSync(join(folder, 'contents.json'), `${JSON.stringify(contents, null, 2)}\n`);
 
 await writeBrowser(folder, { url, now, owner });
