@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { installedChromium } from './scripts/support/browser.js';
 
@@ -6,6 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
