@@ -10,8 +10,8 @@ import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
 
 import type { Reader } from '../read';
 
-export const read: Reader = (bytes, warn) => {
-  const table = openInvoiceFile(bytes);
+export const read: Reader = async (bytes, warn) => {
+  const table = await openInvoiceFile(bytes);
   const mapping = guessMapping(table);
   const missing = missingFields(mapping.columns).map((field) => INVOICE_FIELD_LABELS[field]);
   if (missing.length > 0) throw new Error(`No column was found for: ${missing.join(', ')}.`);

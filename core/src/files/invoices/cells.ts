@@ -69,7 +69,7 @@ export function cellsOf(
     const read = dayReader({ name: nameOf(field), values, order: dateOrder, timeZone });
     // A due date may be terms, such as "On receipt"; a date paid may be a remark.
     const isWords = (row: TableRow) =>
-      field !== 'issue_date' && !/^\d|\d{4}/.test(text(row, field));
+      field !== 'issue_date' && !/^\d(?!.*(net|days|%))|\d{4}/i.test(text(row, field));
     const readStrictly = strictly<Day>('a date', read);
     return (row: TableRow) => (isWords(row) ? read(text(row, field)) : readStrictly(row, field));
   }

@@ -16,6 +16,7 @@ export const INVOICE_FIELD_LABELS = {
   issue_date: 'Issue date',
   total: 'Total',
   due_date: 'Due date',
+  terms: 'Terms',
   status: 'Status',
   paid: 'Amount paid',
   balance: 'Balance still owed',
@@ -63,6 +64,7 @@ export const COLUMN_NAMES: ColumnNames<InvoiceField> = {
     '(?:invoice |payment )?due (?:date|on|at|by)|date due',
     'due|payment due|pay by|deadline',
   ),
+  terms: named('(?:payment )?terms?', 'due|payment due'),
   paid_date: named(
     '(?:date|when) (?:paid|received|of payment)|(?:fully )?paid (?:date|on|at)(?: date)?',
     '(?:last )?payment (?:received )?date|received (?:date|on)|closed date',

@@ -42,7 +42,8 @@ function readRow(row: TableRow, cells: Cells) {
     throw new RowProblem(row, `Quantity “${cells.text(row, 'quantity')}” is not a number.`);
   }
   const tax = (cells.cents(row, 'tax') ?? 0) + (cells.cents(row, 'second_tax') ?? 0);
-  return { description, qty, unit_cents, computed, amount, tax, total };
+  const payment = `${cells.text(row, 'paid')} ${cells.text(row, 'paid_date')}`;
+  return { description, qty, unit_cents, computed, amount, tax, total, payment };
 }
 type ReadRow = ReturnType<typeof readRow>;
 
@@ -57,8 +58,11 @@ function hasTotalsByRow(rows: readonly ReadRow[], columnName: string): boolean {
       ({ total, amount, tax }) => amount && [amount, amount + tax].includes(total ?? 0),
     );
   }
+  if (/invoice|grand/i.test(columnName)) return false;
+  // Rows that differ only in what was paid, and when, are one invoice's payments.
   return (
-    !/invoice|grand/i.test(columnName) && distinct(rows.map((row) => row.description)).length > 1
+    distinct(rows.map((row) => row.description)).length > 1 ||
+    distinct(rows.map((row) => row.payment)).length === 1
   );
 }
 

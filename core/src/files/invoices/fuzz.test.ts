@@ -2,18 +2,13 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-import {
-  guessMapping,
-  invoiceImportChanges,
-  openInvoiceFile,
-  planInvoiceImport,
-  readInvoices,
-} from '.';
+import { guessMapping, invoiceImportChanges, planInvoiceImport, readInvoices } from '.';
 import { makeBooks, openDevice } from '../../testing';
 import { damaged, LONG_RUNS, quotedCell, unlessRefused } from '../testing/damage';
+import { openInvoiceText } from '../testing/invoices';
 
 function read(bytes) {
-  const table = openInvoiceFile(bytes);
+  const table = openInvoiceText(bytes);
   return readInvoices(table, guessMapping(table), 'UTC').invoices;
 }
 

@@ -3,14 +3,15 @@ import { expect, test } from 'vitest';
 
 import { invoiceImportChanges } from './changes';
 import { dayPaid, planInvoiceImport } from './plan';
-import { guessMapping, openInvoiceFile, readInvoices } from './read';
+import { guessMapping, readInvoices } from './read';
 import { CATEGORY_IDS, totalsOf } from '../../books';
 import { markPaid } from '../../invoices';
 import { addDays } from '../../model';
 import { makeBooks, makeRow } from '../../testing';
+import { openInvoiceText } from '../testing/invoices';
 
 function invoicesOf(tool) {
-  const table = openInvoiceFile(readFileSync(new URL(`fixtures/${tool}.csv`, import.meta.url)));
+  const table = openInvoiceText(readFileSync(new URL(`fixtures/${tool}.csv`, import.meta.url)));
   return readInvoices(table, guessMapping(table), 'America/New_York').invoices;
 }
 

@@ -93,11 +93,11 @@ export function planInvoiceImport(
 
   const clientIds = new Map([...clientsByName(books.clients)].map(([key, { id }]) => [key, id]));
   const newClients: Draft<'clients'>[] = [];
-  function clientIdFor({ client: name, email }: FileInvoice): string {
+  function clientIdFor({ client: name, email, paid_via }: FileInvoice): string {
     const key = nameKey(name);
     const id = clientIds.get(key) ?? clientIdOf(name);
     if (!clientIds.has(key) && !storedClients.has(id)) {
-      newClients.push({ id, name, email, create_only: true });
+      newClients.push({ id, name, email, paid_via, create_only: true });
     }
     clientIds.set(key, id);
     return id;

@@ -2,13 +2,14 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
 import { missingFields } from './columns';
-import { guessMapping, openInvoiceFile, readInvoices } from './read';
+import { guessMapping, readInvoices } from './read';
 import { invoiceTotals } from '../../model';
+import { openInvoiceText } from '../testing/invoices';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
 function readBytes(bytes) {
-  const table = openInvoiceFile(bytes);
+  const table = openInvoiceText(bytes);
   return readInvoices(table, guessMapping(table), 'America/New_York');
 }
 const read = (...lines) => readBytes(Buffer.from(lines.join('\n')));
@@ -185,7 +186,7 @@ test('bad rows are listed by line, and take their whole invoice with them', () =
 });
 
 test('columns with unknown names are left for the user to choose', () => {
-  const table = openInvoiceFile(Buffer.from('Kunde,Tag,Betrag\nFern Co,2026-03-01,50'));
+  const table = openInvoiceText(Buffer.from('Kunde,Tag,Betrag\nFern Co,2026-03-01,50'));
   expect(missingFields(guessMapping(table).columns)).toEqual(['client', 'issue_date', 'total']);
 
   const mapping = { columns: { client: 0, issue_date: 1, total: 2 }, dateOrder: 'month_first' };
@@ -196,4 +197,50 @@ test('headings in capitals with no spaces, and decimal commas with four places',
   expect(
     summary('CONTACTNAME;INVOICENUMBER;INVOICEDATE;TOTAL', 'Fern Co;7;2026-03-01;1808,5000'),
   ).toEqual([['7', 'Fern Co', 180_850, 'sent', 0]]);
+});
+
+test('equal rows under one number are each a line', () => {
+  const row = '7,Fern Co,2026-03-01,Lesson,50';
+  expect(summary('Number,Client,Date,Item,Amount', row, row, row)).toEqual([
+    ['7', 'Fern Co', 15_000, 'sent', 0],
+  ]);
+  expect(summary('Number,Client,Date,Item,Invoice total', row, row)[0][2]).toBe(5000);
+});
+
+test.each([
+  ['50% paid', 'sent', 10_000],
+  ['Paid $75', 'sent', 7500],
+  ['100% paid', 'paid', 20_000],
+  ['Never paid', 'sent', 0],
+  ['Un-paid', 'sent', 0],
+  ['Hasn’t paid', 'sent', 0],
+  ['Not fully paid', 'sent', 0],
+  ['Paid in full', 'paid', 20_000],
+])('the status "%s"', (written, status, paid_cents) => {
+  const { invoices } = read(
+    'Number,Client,Date,Total,Status',
+    `7,Fern Co,2026-03-01,200,${written}`,
+  );
+  expect(invoices).toMatchObject([{ status, paid_cents, paid_on: null }]);
+});
+
+test.each([
+  ['Due', 'On receipt', '2026-03-01'],
+  ['Due date', 'Net 15', '2026-03-16'],
+  ['Due date', '2/10 net 30', '2026-03-31'],
+  ['Terms', '45 days', '2026-04-15'],
+  ['Terms', 'As agreed', null],
+])('terms give the due date: %s, %s', (column, terms, due_date) => {
+  const { invoices } = read(
+    `Number,Client,Date,Total,${column}`,
+    `7,Fern Co,2026-03-01,50,${terms}`,
+  );
+  expect(invoices).toMatchObject([{ due_date }]);
+});
+
+test('the clients of a processor’s invoices pay through it', () => {
+  const ways = ['stripe_invoices', 'xero'].map(
+    (tool) => readBytes(fixture(`${tool}.csv`)).invoices[0].paid_via,
+  );
+  expect(ways).toEqual(['card_platform', 'direct']);
 });

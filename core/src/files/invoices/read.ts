@@ -1,12 +1,14 @@
 import { nameKey } from '../../books';
-import { field, type Day } from '../../model';
+import { addDays, field, type Client, type Day } from '../../model';
 import type { SkippedRow } from '../statements';
 import {
   FileError,
   findDateOrder,
+  isForeign,
   MIN_COLUMNS,
-  readTable,
-  textOfFile,
+  openTable,
+  wordsOf,
+  type Table,
   type TableRow,
 } from '../tables';
 import { cellsOf, RowProblem, type Cells, type InvoiceMapping, type InvoiceTable } from './cells';
@@ -22,10 +24,11 @@ export interface FileInvoice extends Figures, Standing {
   email: string | null;
   issue_date: Day;
   due_date: Day | null;
+  /** A processor's invoices are paid through it, and it reports them in the client's place. */
+  paid_via: Client['paid_via'];
 }
 
-export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
-  const { header, rows } = readTable(textOfFile(bytes), COLUMN_NAMES);
+export function invoiceTableOf({ header, rows }: Table): InvoiceTable {
   if (rows.length === 0) throw new FileError('This file has no rows below its header.');
   if (header) return invoicesOfLedger(header, rows) ?? { header, rows };
 
@@ -36,6 +39,10 @@ export function openInvoiceFile(bytes: Uint8Array): InvoiceTable {
   return { header: cells.map(() => ''), rows };
 }
 
+/** Opens a CSV file or a workbook. Throws a `FileError`. */
+export const openInvoiceFile = async (bytes: Uint8Array) =>
+  invoiceTableOf(await openTable(bytes, COLUMN_NAMES));
+
 export const dateOrderOf = ({ rows }: InvoiceTable, columns: InvoiceColumns) =>
   findDateOrder(datesIn(rows, columns));
 
@@ -45,7 +52,8 @@ export function guessMapping(table: InvoiceTable): InvoiceMapping {
 }
 
 const SUM_ROW = /^(?:grand |sub ?)?totals?(?::| for .*)?$/i;
-const US_DOLLARS = /usd|^(?:us ?)?\$$|^(?:u\.?s\.? |united states )?dollars?$/i;
+// Columns that only Stripe's, Square's and PayPal's lists have.
+const OF_A_PROCESSOR = /^((finalized|paid) at utc|invoice token|pay ?pal invoice id)$/;
 const NOT_AN_INVOICE = /credit|estimate|quote|payment|refund|receipt|\bbill\b|accpay|expense/i;
 
 /** Gathers each invoice's rows. A row that leaves out the client and date continues the one above. */
@@ -72,15 +80,21 @@ function groupRows({ header, rows }: InvoiceTable, cells: Cells): Rows[] {
   return [...groups.values()];
 }
 
-function readInvoice(rows: Rows, cells: Cells): FileInvoice {
+/** "On receipt", "Net 15", "2/10 net 30" or "30 days". */
+function dueByTerms(terms: string, issued: Day): Day | null {
+  if (/receipt|immediate|^(due )?now$/i.test(terms)) return issued;
+  const [, net, days = net] = /\bnet ?-?(\d{1,3})$|^(?:\D+ )?(\d{1,3}) days$/i.exec(terms) ?? [];
+  return days ? addDays(issued, Number(days)) : null;
+}
+
+function readInvoice(rows: Rows, cells: Cells, paid_via: Client['paid_via']): FileInvoice {
   const [row] = rows;
   const problem = (reason: string) => new RowProblem(row, reason);
   const type = cells.text(row, 'type');
   const currency = cells.text(row, 'currency');
   if (NOT_AN_INVOICE.test(type) && !/invoice/i.test(type))
     throw problem(`“${type}” is not an invoice.`);
-  if (currency && !US_DOLLARS.test(currency.normalize('NFKC')))
-    throw problem(`It is in ${currency}, not US dollars.`);
+  if (isForeign(currency)) throw problem(`It is in ${currency}, not US dollars.`);
 
   const address = cells.text(row, 'email');
   const email = address && field.email.safeParse(address).success ? address : null;
@@ -101,7 +115,10 @@ function readInvoice(rows: Rows, cells: Cells): FileInvoice {
     client,
     email,
     issue_date,
-    due_date: cells.dueDate(row),
+    due_date:
+      cells.dueDate(row) ??
+      dueByTerms(cells.text(row, 'due_date') || cells.text(row, 'terms'), issue_date),
+    paid_via,
     ...figures,
     ...standingOf(row, figures.total_cents, cells),
   };
@@ -112,11 +129,12 @@ export function readInvoices(table: InvoiceTable, mapping: InvoiceMapping, timeZ
   const cells = cellsOf(table, mapping, timeZone);
   const invoices: FileInvoice[] = [];
   const skipped: SkippedRow[] = [];
+  const ofProcessor = table.header.some((name) => OF_A_PROCESSOR.test(wordsOf(name)));
   const isMapped = missingFields(mapping.columns).length === 0;
 
   for (const rows of isMapped ? groupRows(table, cells) : []) {
     try {
-      invoices.push(readInvoice(rows, cells));
+      invoices.push(readInvoice(rows, cells, ofProcessor ? 'card_platform' : 'direct'));
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
       skipped.push({ line: error.row.line, reason: error.message, unreadable: true });

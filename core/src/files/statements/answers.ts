@@ -11,6 +11,7 @@ export const withAnswer = (answers: Answers, answer: Answers): Answers => ({
 /** Why a reading has no line to import, if it has none and no question is open. Fit to show. */
 export function whyEmpty({ statements, skipped, questions }: FileReading): string | null {
   if (statements.length > 0 || questions.length > 0) return null;
+  if (skipped.length === 0) return 'This file has no rows of a bank, a card or a processor.';
   const cause = skipped.find((row) => row.unreadable)?.reason ?? 'None of them moves any money';
   return `No row of this file can be imported. ${cause}.`;
 }
@@ -21,9 +22,8 @@ export function whyEmpty({ statements, skipped, questions }: FileReading): strin
  */
 export function readUnattended(file: MoneyFile, hints: Answers): FileReading {
   let reading = finish(file.read(hints));
-  if (reading.questions.some(({ about }) => about === 'date_order')) {
-    reading = finish(file.read({ ...hints, date_order: 'month_first' }));
-  }
+  const presumed = reading.questions.find((question) => question.presumed)?.presumed;
+  if (presumed) reading = finish(file.read(withAnswer(hints, presumed)));
   const [question] = reading.questions;
   const problem = question ? `${question.text} ${question.example}` : whyEmpty(reading);
   if (problem) throw new FileError(problem);

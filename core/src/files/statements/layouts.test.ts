@@ -1,37 +1,41 @@
 import { expect, test } from 'vitest';
 
 import expected from './fixtures/expected.json';
-import { brief, fixture, read } from '../testing/files';
+import { brief, fixture } from '../testing/files';
+import { readFile, readText } from '../testing/statements';
 
-test.each(Object.keys(expected))('reads %s', (name) => {
-  const { rows, skipped } = read(fixture(name));
-  expect(rows.map(brief)).toEqual(expected[name].map(brief));
-  expect(skipped.filter((row) => row.unreadable)).toEqual([]);
+const sourceOf = ({ statements }) =>
+  statements.map(({ account }) => account.processor ?? account.kind).join(' and ');
+
+test.each(Object.keys(expected))('reads %s, with no question', async (name) => {
+  const { lines, skipped, questions } = await readFile(fixture(name));
+  expect(lines.map(brief)).toEqual(expected[name].map(brief));
+  expect(skipped.filter((row) => row.unreadable && !row.reason.includes('MXN'))).toEqual([]);
+  expect(questions).toEqual([]);
 });
 
-test('tells cards, banks and processors apart', () => {
-  const ofSource = (source) =>
-    Object.keys(expected)
-      .filter((name) => read(fixture(name)).mapping.source === source)
-      .join(' ');
-  expect(ofSource('card')).toBe(
-    'amex.csv amex_basic.csv capital_one_card.csv chase_card.csv citi.csv qfx_xml_card.qfx',
-  );
-  expect(['PayPal', 'Stripe', 'Venmo'].map(ofSource)).toEqual([
-    'paypal.csv',
-    'stripe_balance.csv',
-    'venmo.csv',
-  ]);
+test.each([
+  ['card', 'amex.csv amex_basic.csv capital_one_card.csv chase_card.csv citi.csv qfx_xml_card.qfx'],
+  ['bank', 'ally.csv bank_of_america.csv chase_checking.csv wells_fargo.csv qif_bank.qif'],
+  ['bank and card', 'quickbooks_self_employed.csv wave_accounting.csv'],
+  ['Stripe', 'stripe_balance.csv'],
+  ['Gumroad', 'gumroad_sales_refunded.csv'],
+  ['Venmo', 'venmo.csv'],
+])('knows the statements of: %s', (source, names) => {
+  for (const name of names.split(' '))
+    expect([name, sourceOf(readText(fixture(name)))]).toEqual([name, source]);
 });
 
-const layouts = String(fixture('layouts.txt'))
+const layouts = new TextDecoder()
+  .decode(fixture('layouts.txt'))
   .split('\n=== ')
   .slice(1)
   .map((text) => /^(.*): (.*)\n([^]*)\n---\n([^]*)/.exec(text).slice(1));
 
-test.each(layouts)('reads the layout of %s', (_name, source, text, rows) => {
-  const statement = read(text);
-  expect(statement.rows.map(brief)).toEqual(rows.trim().split('\n'));
-  expect(statement.mapping.source).toBe(source);
-  expect(statement.doubts.flip_signs).toBeUndefined();
+test.each(layouts)('reads the layout of %s', (_name, source, text, lines) => {
+  const reading = readText(text);
+  expect(reading.lines.map(brief)).toEqual(lines.trim().split('\n'));
+  expect(sourceOf(reading)).toBe(source);
+  expect(reading.asked).toEqual([]);
+  expect(reading.proof.off_cents ?? 0).toBe(0);
 });

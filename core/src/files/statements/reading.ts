@@ -1,7 +1,7 @@
 // What every reader of statements gives, whatever the file's format.
 import type { Day, Work } from '../../model';
 import type { Columns, ColumnSample, DateOrder } from '../tables';
-import type { Role } from './column-names';
+import type { Role } from './table/column-names';
 
 export type AccountKind = 'bank' | 'card' | 'processor' | 'cash';
 
@@ -29,6 +29,8 @@ export interface StatementLine {
   tax_cents: number;
   description: string;
   memo: string;
+  /** Who paid, where a processor names them apart from the description. */
+  customer: string;
   /** The bank's own word for this kind of line. */
   type: string;
   /** The bank's own category. */
@@ -87,6 +89,8 @@ export interface Answers {
   flip_signs?: boolean;
   /** Corrections to the columns that were found. Null leaves a role without one. */
   columns?: Partial<Record<Role, number | null>>;
+  /** Which part of a workbook is meant. */
+  sheet?: string;
   /** The user's word that a statement is to be imported although it does not add up. */
   accept_gap?: boolean;
 }
@@ -98,6 +102,8 @@ export interface FileQuestion {
   example: string;
   /** The first is how the file was read meanwhile. Pass the chosen one to `withAnswer`. */
   options: { label: string; answer: Answers }[];
+  /** What custom would answer, for a reading that nobody attends. */
+  presumed?: Answers;
 }
 
 export interface FileReading {

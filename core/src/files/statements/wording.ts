@@ -1,7 +1,9 @@
 // What the words on a statement say about a row.
-import { isProcessor, processorMentionedIn } from './processors';
-import type { StatementRow } from './types';
+import { processorMentionedIn } from './processors';
+import type { AccountKind, StatementLine } from './reading';
 import { isExpenseWording } from '../../books/review';
+
+type Worded = Pick<StatementLine, 'description' | 'type' | 'label' | 'amount_cents'>;
 
 /** Matches any of the patterns, in any letter case. */
 const anyOf = (...patterns: RegExp[]) =>
@@ -25,10 +27,13 @@ export const BANK_ONLY = anyOf(
   /^(check\W+\d|deposit\b)/,
 );
 
-export const MONEY_IN =
-  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle) from|invoice)\b/i;
-export const MONEY_OUT =
-  /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle) to)\b/i;
+const MONEY_IN =
+  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle) from|payment received|invoice)\b/i;
+const MONEY_OUT = /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle) to)\b/i;
+
+/** 1 if a text reads as money in, -1 if as money out, and 0 if it does not say. */
+export const directionOfText = (text: string) =>
+  Number(MONEY_IN.test(text)) - Number(MONEY_OUT.test(text));
 
 const SHOP = /\w ?\*|#\d| 0\d{3}\b|\.com\b| [A-Z]{3,} +[A-Z]{2}$/;
 
@@ -48,7 +53,7 @@ export const REFUND =
   /\b(refund(ed)?|return(ed)?|reversal|rfnd|chargeback|dispute|credit voucher)\b/i;
 
 /** Whether money into a bank account comes back from a shop. A client's note can say "return" too. */
-export const isShopRefund = ({ type, description, label }: StatementRow) =>
+export const isShopRefund = ({ type, description, label }: Worded) =>
   REFUND.test(`${type} ${description}`) &&
   !/\b(zelle|wire|invoice)\b/i.test(description) &&
   (BY_DEBIT_CARD.test(description) || isShop(description, label));
@@ -68,7 +73,7 @@ const CARD_ISSUER = anyOf(
 const CARD_PAYMENT_SENT = anyOf(
   /\b(crcardpmt|ccpymt|io autopay|barclaycard us)\b/,
   /^(best buy|home depot) +(des:)?(auto pymt|online pmt|payment)\b/,
-  /\b(payment|pmt|transfer) to .{0,30}\b(card|crd|visa|mastercard)\b/,
+  /\b(payment|pmt|transfer) to .{0,30}\b(card|crd|visa|mastercard|cred(it)?$)\b/,
   /(?<!(debit|check|recurring|gift) )(?<=\w )card (auto ?pay|payment|py?mt)\b(?! to)/,
 );
 
@@ -89,13 +94,14 @@ const MOVE_BETWEEN_ACCOUNTS = anyOf(
   /\b(transfer(red)?|xfer) (to|from) .{0,20}(\bacc(oun)?t\b|[x*.•]{2}\d{3}|\bvs \w+-)/,
   /^((online|internet|mobile|web|usaa) )(banking |funds )?(transfer|xfer)( (to|from|deposit|withdrawal|cr|db))?[^a-z]*$/,
   /^(internal|account) transfer\b|^transfer between\b|\bowner'?s? (draw|contribution)/,
+  /^(transfer funds (to|from) \w+ bank|(transferred|journal) (to|from) [\d.]{4}|transfer from loan)/,
   /^(save as you go|autosave|overdraft protection (xfer )?(from|to))\b/,
   // A bank sends these only between accounts that one owner has linked.
   /^(ally bank|goldman sachs ba|americanexpress|capital one|jpmorgan chase) +(des:)?(\$?transfer|ext trnsfr)\b/,
 );
 
 const TRANSFER_LABEL =
-  /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$|^\[.+\]$/i;
+  /^((acct|account|internal|spend|receive)[ _-])?(xfer|transfers?)\.?$|^credit card payments?$/i;
 
 export const BANKING =
   /\b(transfer|xfer|trnsfr|tfr|p2p|moneyline|bank|bk|credit union|fcu|checking|savings)\b/i;
@@ -105,18 +111,21 @@ export const THIRD_PARTY =
   /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll|(payment|received) from)\b/i;
 
 const PROCESSOR_TRANSFER = anyOf(
-  /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|conver(sion|ted))\b/,
-  /\b((standard|instant|bank) transfer|(bank|card) deposit|to (your )?bank|hold|reserve)\b/,
-  /^deposits?\.?$/,
+  /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|(financing|capital) \w+)\b/,
+  /\b((standard|instant|bank|internal) transfer|(bank|card) deposit|to (your )?bank|hold|reserved?)\b/,
+  /\b(payment release|payment funding|charge from \w+ card)\b|^(deposits?\.?|credit card payment)$/,
 );
 
-function isProcessorTransfer({ type, description }: StatementRow, source: string): boolean {
-  const kind = type || description;
-  if (['Stripe', 'Amazon'].includes(source) && /^transfer$/i.test(kind)) return true;
-  return PROCESSOR_TRANSFER.test(kind) && !FEE.test(kind);
+export const CONVERSION = /\bconver(sion|ted)\b/i;
+
+function isProcessorTransfer({ type, description, amount_cents }: Worded): boolean {
+  const kind = (/^(credit|debit)?$/i.test(type) ? description : type).replaceAll('_', ' ');
+  if (FEE.test(kind) || /\batm\b/i.test(kind)) return false;
+  // Foreign money is outside the books, so it first counts when it becomes dollars.
+  return CONVERSION.test(kind) ? amount_cents < 0 : PROCESSOR_TRANSFER.test(kind);
 }
 
-function isBankTransfer({ description, type, label, amount_cents }: StatementRow): boolean {
+function isBankTransfer({ description, type, label, amount_cents }: Worded): boolean {
   if (CARD_PAYMENT_RECEIVED.test(description) && amount_cents > 0) return true;
   if (FEE.test(description) || /\bzelle\b/i.test(description)) return false;
   // A client's wire names the account that it came from, too.
@@ -132,12 +141,15 @@ function isBankTransfer({ description, type, label, amount_cents }: StatementRow
   );
 }
 
+export const NAMELESS =
+  /^((ach|online|electronic|external) )?(deposit|withdrawal|credit|debit|transfer)[^a-z]*$/i;
+
 export const PAYMENT_TYPE = /^payment\.?$/i;
 
 /** A reward, or a shop with the word in its name, as in "ATT*BILL PAYMENT". */
 const NO_CARD_PAYMENT = /\b(reward|cash ?back|mktplace)|\w ?\* ?[a-z]/i;
 
-function isPaymentToThisCard({ description, type, label, amount_cents }: StatementRow): boolean {
+function isPaymentToThisCard({ description, type, label, amount_cents }: Worded): boolean {
   if (amount_cents < 0 || REFUND.test(`${type} ${description}`)) return false;
   return (
     PAYMENT_TYPE.test(type) ||
@@ -148,8 +160,19 @@ function isPaymentToThisCard({ description, type, label, amount_cents }: Stateme
   );
 }
 
-/** Whether a row only moves the owner's money from one of their accounts to another. */
-export function isTransfer(row: StatementRow, source: string): boolean {
-  if (isProcessor(source)) return isProcessorTransfer(row, source);
-  return row.on_card ? isPaymentToThisCard(row) : isBankTransfer(row);
+/** How budgeting apps write both sides of a move. */
+const NAMED_AS_MOVE = /^transfer : /i;
+
+/** Whether a line only moves the owner's money from one of their accounts to another. */
+export function isTransfer(line: Worded & { memo: string }, kind: AccountKind): boolean {
+  const { description, memo, label } = line;
+  if (kind === 'processor') return isProcessorTransfer(line);
+  if (NAMED_AS_MOVE.test(description) || /^\[.+\]$/.test(label)) return true;
+  if (kind === 'card') return isPaymentToThisCard(line);
+  const saysLittle =
+    memo && /^(\w+ )?(transfer|xfer|payment|withdrawal|deposit)$/i.test(description);
+  return saysLittle
+    ? isBankTransfer({ ...line, description: memo }) ||
+        isBankTransfer({ ...line, description: `${description} ${memo}` })
+    : isBankTransfer(line);
 }

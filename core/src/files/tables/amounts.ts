@@ -3,7 +3,7 @@ import { parseAmount } from '../../model';
 export type DecimalMark = '.' | ',';
 
 const PLAIN = /^-?\d{1,12}\.\d\d$/;
-const DOLLAR_WORDS = /\bUS(?:D|(?=\$))|USD$|^'/gi;
+const DOLLAR_WORDS = /\bUS(?:D|(?=\$))|USD$|^['=]/gi;
 const SPACED_THOUSANDS = /(\d)[ '’](?=\d{3}(?!\d))/g;
 const COMPUTED = /^[-+]?\d+(?:\.\d+)?e[-+]?\d{1,2}$|^-?\d+\.\d{9,}$/i;
 
@@ -42,4 +42,15 @@ export function readAmount(cell: string, mark: DecimalMark = '.'): number | null
     .trim();
   if (mark === ',') text = text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ','));
   return COMPUTED.test(text) ? centsOfComputed(text) : parseAmount(text);
+}
+
+/** As `readAmount`, but what a formula or a rate left with four or more decimals is rounded. */
+export function roundedAmount(cell: string, mark: DecimalMark = '.'): number | null {
+  const cents = readAmount(cell, mark);
+  if (cents !== null) return cents;
+  const [, sign, whole = '', next = ''] = /^([-+]?)(\d{1,15}[.,]\d\d)(\d)\d+$/.exec(cell) ?? [];
+  const magnitude = readAmount(whole, mark);
+  return magnitude === null
+    ? null
+    : (sign === '-' ? -1 : 1) * (magnitude + Number(next >= '5')) + 0;
 }

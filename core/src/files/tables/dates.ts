@@ -1,3 +1,4 @@
+import { remembering } from './sampling';
 import {
   addDays,
   calendarOf,
@@ -19,6 +20,9 @@ const NAME_FIRST = /^([a-z]{3,9})\.?[-/ ](\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d
 const NAME_SECOND = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*([a-z]{3,9})[-/., ]*(\d{4}|\d\d)(?!\d)/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/i;
 const TIME = /^(?:T|,? +(?:at |- )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?([ap]m\b)? ?(.*)$/i;
+// As OFX writes a moment. Banks pad a day with any time and zone, so only the day counts.
+const STAMP = /^((?:19|20)\d{6})\d{6}(?:\.\d+)?(?:\[.*\])?$/;
+const MONTH_ALONE = /^(?:(\d{4})-(\d\d)|([a-z]{3,9})[- ](\d{4}|\d\d))$/i;
 const UTC = /^(?:z|utc|gmt|(?:utc|gmt)? ?[-+]00:?(?:00)?)$/i;
 
 // Spreadsheets count days from here. Five digits reach from 1927 to 2173.
@@ -69,7 +73,7 @@ function readSerial(cell: string): Moment | null {
 }
 
 function readWritten(cell: string, order: DateOrder): Moment | null {
-  const text = cell.normalize('NFKC').replace(/^'/, '').replace(WEEKDAY, '');
+  const text = cell.normalize('NFKC').replace(/^'/, '').replace(WEEKDAY, '').replace(STAMP, '$1');
   const [day, spelling] = leadingDay(text, order);
   if (!day) return null;
   if (spelling === text) return { day, seconds: 0, zone: '' };
@@ -79,6 +83,13 @@ function readWritten(cell: string, order: DateOrder): Moment | null {
   if (!hours) return null;
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return { day, seconds: hour * 3600 + Number(minutes) * 60 + Number(seconds), zone };
+}
+
+/** A report with a row for each month is dated on the months' first days. */
+function readMonth(cell: string): Moment | null {
+  const [, year, month, name, shortYear] = MONTH_ALONE.exec(cell) ?? [];
+  const day = validDay(year ?? shortYear, name ? monthNamed(name) : Number(month), 1);
+  return day ? { day, seconds: 0, zone: '' } : null;
 }
 
 /** Whether a cell can be nothing but a date. A bare number could be anything. */
@@ -136,14 +147,16 @@ const QUARTER_HOUR_MS = 900_000;
  * any other date is the day that is written. So is UTC midnight where a column has no other time.
  */
 export function dayReader({ name, values, order, timeZone }: DateColumn) {
-  const read = (cell: string) => readSerial(cell) ?? readWritten(cell, order);
+  const byMonth = /^month\b/i.test(name);
+  const read = (cell: string) =>
+    readSerial(cell) ?? readWritten(cell, order) ?? (byMonth ? readMonth(cell) : null);
   const namedUtc = /(^|[^a-z])(utc|gmt)($|[^a-z])/i.test(name);
-  const localDayOf = calendarOf(timeZone);
+  let localDayOf: ((epochMs: number) => Day) | undefined;
   // Asking the calendar is slow, and every zone's midnight falls on a quarter of an hour.
   const localDays = new Map<number, Day>();
   let hasTimes: boolean | undefined;
 
-  return (cell: string): Day | null => {
+  return remembering((cell: string): Day | null => {
     const moment = read(cell);
     if (!moment) return null;
     const { day, seconds, zone } = moment;
@@ -153,8 +166,9 @@ export function dayReader({ name, values, order, timeZone }: DateColumn) {
 
     const instant = Date.UTC(yearOf(day), monthOf(day) - 1, dateOf(day), 0, 0, seconds);
     const quarter = Math.floor(instant / QUARTER_HOUR_MS);
+    localDayOf ??= calendarOf(timeZone);
     const localDay = localDays.get(quarter) ?? localDayOf(instant);
     localDays.set(quarter, localDay);
     return localDay;
-  };
+  });
 }

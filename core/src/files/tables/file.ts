@@ -4,7 +4,7 @@ const MAX_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
 export const MAX_ROWS = 200_000;
 
-const SPLIT_IT = 'Download a shorter period, and import it in parts.';
+export const SPLIT_IT = 'Download a shorter period, and import it in parts.';
 
 /** A file that cannot be read. The message names the cause and is fit to show. */
 export class FileError extends Error {}
@@ -37,16 +37,16 @@ export function checkRowCount(rows: number): void {
   }
 }
 
-const WORKBOOK = 'This is a workbook or an archive. Open it, and save its table as CSV.';
-
 const WRONG_FORMATS: [start: RegExp, message: string][] = [
   [/^\s*$/, 'This file is empty.'],
-  [/^%PDF/, 'This is a PDF. Download the same period as CSV instead.'],
-  [/^(PK\x03\x04|ÐÏ\x11à)/, WORKBOOK],
-  [/^!(Type|Account)\b/i, 'This is a QIF file. Download the same period as CSV instead.'],
+  [/^%PDF/, 'This is a PDF. Download the same period as CSV or XLSX instead.'],
+  [/^ÐÏ\x11à/, 'This workbook is locked or in an old format. Open it, and save it as XLSX or CSV.'],
   [/^\s*<(!doctype html|html)/i, 'This is a web page. Sign in, and download the file again.'],
   [/^[^\n]{0,20}[\0-\x08]/, 'This is not a text file. Download or save it as CSV.'],
 ];
+
+export const startsWith = (bytes: Uint8Array, start: string) =>
+  String.fromCharCode(...bytes.subarray(0, start.length)) === start;
 
 /** The text of a file that a user picked, with one kind of line end. */
 export function textOfFile(bytes: Uint8Array): string {
@@ -54,5 +54,5 @@ export function textOfFile(bytes: Uint8Array): string {
   const text = ensureString(bytes);
   const wrongFormat = WRONG_FORMATS.find(([start]) => start.test(text));
   if (wrongFormat) throw new FileError(wrongFormat[1]);
-  return text.replace(/\r+\n?/g, '\n');
+  return text.includes('\r') ? text.replace(/\r+\n?/g, '\n') : text;
 }

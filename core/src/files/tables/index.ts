@@ -1,6 +1,8 @@
 export * from './amounts';
 export * from './dates';
 export * from './file';
-export type { TableRow } from './rows';
+export * from './open';
+export { clipped, lineCounter, type TableRow } from './rows';
 export * from './sampling';
 export * from './table';
+export * from './currency';

@@ -13,7 +13,7 @@ export interface TableRow {
 export const MAX_TITLE_ROWS = 60;
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_CHARACTERS = 50_000;
+const SAMPLE_CHARACTERS = 20_000;
 const MAX_COLUMNS = 1000;
 const UNUSUAL = /[^ -~]|^="/;
 
@@ -43,7 +43,7 @@ function closeUpQuotes(text: string, separator: string): string {
 /** No more of a text could be stored, and a longer one would only slow the patterns that read it. */
 export const clipped = (text: string) => text.slice(0, field.TEXT_LIMITS.note);
 
-function cleanCell(written: string): string {
+export function cleanCell(written: string): string {
   const cell = clipped(written);
   if (!UNUSUAL.test(cell)) return cell.trim();
   return cell
@@ -53,12 +53,14 @@ function cleanCell(written: string): string {
     .trim();
 }
 
-export function countLineEnds(text: string, from: number, to: number): number {
-  let count = 0;
-  for (let at = text.indexOf('\n', from); at !== -1 && at < to; at = text.indexOf('\n', at + 1)) {
-    count++;
-  }
-  return count;
+/** Gives a function that tells the line of a place in a text. Places must be asked for in order. */
+export function lineCounter(text: string): (place: number) => number {
+  let line = 1;
+  let lineEnd = text.indexOf('\n');
+  return (place) => {
+    for (; lineEnd !== -1 && lineEnd < place; lineEnd = text.indexOf('\n', lineEnd + 1)) line++;
+    return line;
+  };
 }
 
 /** Every row that holds anything, with its cells trimmed. */
@@ -67,26 +69,25 @@ export function readRows(text: string): TableRow[] {
   const csv = closeUpQuotes(text, delimiter);
   const rows: TableRow[] = [];
   let line = 1;
-  let cursor = 0;
+  const lineAt = lineCounter(csv);
+  const clean = /[^ -~\n]|="/.test(csv) ? cleanCell : (cell: string) => clipped(cell).trim();
 
   Papa.parse<string[]>(csv, {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      const lineEnds = countLineEnds(csv, cursor, meta.cursor);
+      const nextLine = lineAt(meta.cursor);
       // A stray quote within one line is harmless. One that runs on swallows the rows below it.
-      if (errors.length > 0 && lineEnds > 1) {
+      if (errors.length > 0 && nextLine > line + 1) {
         throw new FileError(`Line ${line} has a quotation mark that is never closed.`);
       }
-      const cells = data.map(cleanCell);
-      if (cells.slice(MAX_COLUMNS).some(Boolean)) {
+      const cells = data.map(clean);
+      if (cells.length > MAX_COLUMNS && cells.splice(MAX_COLUMNS).some(Boolean)) {
         throw new FileError(`Line ${line} has more than ${countOf(MAX_COLUMNS, 'column')}.`);
       }
-      cells.splice(MAX_COLUMNS);
       if (cells.some(Boolean)) rows.push({ line, cells });
       checkRowCount(rows.length - MAX_TITLE_ROWS);
-      line += lineEnds;
-      cursor = meta.cursor;
+      line = nextLine;
     },
   });
   return rows;

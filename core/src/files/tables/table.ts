@@ -1,5 +1,5 @@
 import { isWrittenDate } from './dates';
-import { checkRowCount, textOfFile } from './file';
+import { checkRowCount } from './file';
 import { MAX_TITLE_ROWS, readRows, type TableRow } from './rows';
 import { sampleOf } from './sampling';
 import { foldText } from '../../model';
@@ -59,19 +59,16 @@ function findHeader(top: readonly TableRow[], names: ColumnNames<string>): numbe
   return top[first]?.cells.some((cell) => /\d/.test(cell)) ? -1 : first;
 }
 
-/** Reads delimited text, whose header may stand below titles. */
-export function readTable(text: string, names: ColumnNames<string>): Table {
-  const all = readRows(text);
+/** Finds the header among a sheet's rows. It may stand below titles. */
+export function tableOf(all: readonly TableRow[], names: ColumnNames<string>): Table {
   const at = findHeader(all.slice(0, MAX_TITLE_ROWS), names);
   const rows = all.slice(at + 1);
   checkRowCount(rows.length);
   return { header: all[at]?.cells ?? null, above: all.slice(0, Math.max(at, 0)), rows };
 }
 
-/** The table in a file that a user picked. Throws a `FileError`. */
-export async function openTable(bytes: Uint8Array, names: ColumnNames<string>): Promise<Table> {
-  return readTable(await Promise.resolve(textOfFile(bytes)), names);
-}
+export const readTable = (text: string, names: ColumnNames<string>) =>
+  tableOf(readRows(text), names);
 
 /** A row's text in a column: empty if the row is short, or the field has no column. */
 export const cellOf = (row: TableRow, column: number | undefined): string =>

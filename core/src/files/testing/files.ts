@@ -14,9 +14,25 @@ export function read(content, timeZone = 'America/New_York') {
   return { ...file, ...finish(file.read(file.mapping)) };
 }
 
-/** "2026-03-02 -1999 INKLOOM", with any fee and a mark for a transfer. */
-export const brief = ({ date, amount_cents, description, fee_cents, transfer }) =>
-  [date, amount_cents, description, fee_cents && `fee ${fee_cents}`, transfer && '(transfer)']
+/** "2026-03-02 -1999 INKLOOM", with any fee and sales tax, and marks for a transfer and a pending line. */
+export const brief = ({
+  date,
+  amount_cents,
+  description,
+  fee_cents,
+  tax_cents,
+  transfer,
+  pending,
+}) =>
+  [
+    date,
+    amount_cents,
+    description,
+    fee_cents && `fee ${fee_cents}`,
+    tax_cents && `tax ${tax_cents}`,
+    transfer && '(transfer)',
+    pending && '(pending)',
+  ]
     .filter(Boolean)
     .join(' ');
 

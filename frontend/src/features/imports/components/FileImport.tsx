@@ -22,7 +22,7 @@ export interface OpenedFile<Content> {
 
 interface FileImportProps<Content> extends Page {
   /** Throws an error that is fit to show. */
-  open: (bytes: Uint8Array) => Content;
+  open: (bytes: Uint8Array) => Content | Promise<Content>;
   preview: (file: OpenedFile<Content>) => ReactNode;
   /** What shows until a file is open. Its button takes `choose`. */
   children: (choose: { busy: boolean; onPress: () => void }) => ReactNode;
@@ -37,7 +37,7 @@ export function FileImport<Content>({
   const { data, error, isPending, submittedAt, mutate, reset } = useMutation({
     async mutationFn({ name, size, read }: PickedFile) {
       checkFileSize(size);
-      return { name, content: open(await read()) };
+      return { name, content: await open(await read()) };
     },
   });
 

@@ -1,38 +1,41 @@
-// Which way the money goes, in a file whose amounts have no sign.
-import { cellOf, mostly, sampleOf, wordsOf, type TableRow } from '../tables';
+// Which way the money goes, where a file says so apart from its amounts' signs.
+import {
+  cellOf,
+  mostly,
+  remembering,
+  sampleOf,
+  widthOf,
+  wordsOf,
+  type Table,
+  type TableRow,
+} from '../../tables';
+import { explicitDirection, usualDirection } from '../type-words';
+import { directionOfText, isShop, PAYMENT_TYPE } from '../wording';
 import { markOf } from './cells';
-import { MONEY_IN, MONEY_OUT, PAYMENT_TYPE } from './wording';
 
 /** 1 for money in, -1 for money out, and 0 if the row does not say. */
-type Direction = (row: TableRow) => number;
+export type Direction = (row: TableRow) => number;
 
-const EXPLICIT_IN = /^(credit|cr|c|crdt|in|income|inflow|incoming|money in)$/;
-const EXPLICIT_OUT = /^(debit|dr|db|d|dbit|out|expense|outflow|outgoing|money out)$/;
-const KIND_IN =
-  /^(\w+ )?(credit|deposit|dep|refund|return|dividend|receive|received|reward)( \w+)?$/;
-const KIND_OUT =
-  /^(\w+ ){0,2}(debit|withdrawal|purchase|sale|charge|fee|check|pos|atm|spend|sent|bill pay)( \w+)?$/;
-
-/** What a bank's word for a kind of row says about its direction. */
-export function directionOfWord(cell: string, onlyExplicit = false): number {
-  const word = wordsOf(cell);
-  if (EXPLICIT_IN.test(word)) return 1;
-  if (EXPLICIT_OUT.test(word)) return -1;
-  if (onlyExplicit) return 0;
-  return KIND_IN.test(word) ? 1 : KIND_OUT.test(word) ? -1 : 0;
-}
+/** In these columns "credit" and "debit" are kinds of card, and "C" is cleared. */
+const OF_SOMETHING_ELSE = /method|funding|\bcard\b|tender|paid|payment type|clear|status|account/;
 
 /** The column whose words give a direction for the most rows, if they do for most. */
-function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | null {
-  const sample = sampleOf(rows, 200);
-  const width = Math.max(0, ...sample.map(({ cells }) => cells.length));
-  const scores = Array.from({ length: width }, (_unused, column) => {
-    const cells = sample.map((row) => cellOf(row, column));
-    const known = cells.map((cell) => directionOfWord(cell, onlyExplicit)).filter(Boolean);
-    const explicit = cells.filter((cell) => directionOfWord(cell, true)).length;
+export function byWord(table: Table, onlyExplicit: boolean): Direction | null {
+  const sample = sampleOf(table.rows, 100);
+  const explicitly = remembering(explicitDirection);
+  const directionOf = onlyExplicit ? explicitly : remembering(usualDirection);
+  const scores = Array.from({ length: widthOf(table) }, (_unused, column) => {
+    if (OF_SOMETHING_ELSE.test(wordsOf(table.header?.[column] ?? ''))) return 0;
+    const cells = sample.map((row) => cellOf(row, column)).filter((cell) => cell.length < 30);
+    const known = cells.map(directionOf).filter(Boolean);
+    const explicit = cells.filter(explicitly).length;
     // A sheet of income can say "Sale" or "Design fee" on every row.
     const tellsApart =
-      explicit > 0 || known.includes(1) || cells.some((cell) => PAYMENT_TYPE.test(cell));
+      explicit > 0 ||
+      cells.some(
+        (cell) =>
+          PAYMENT_TYPE.test(cell) || (directionOf(cell) > 0 && !/refund|return/i.test(cell)),
+      );
     return tellsApart && known.length * 2 > sample.length ? known.length + explicit : 0;
   });
   const column = scores.indexOf(Math.max(1, ...scores));
@@ -42,9 +45,9 @@ function byWord(rows: readonly TableRow[], onlyExplicit: boolean): Direction | n
   const onCard = !sample.some((row) => /deposit/i.test(cellOf(row, column)));
   return (row) => {
     const cell = cellOf(row, column);
+    if (onlyExplicit || directionOf(cell)) return directionOf(cell);
     if (PAYMENT_TYPE.test(cell)) return onCard ? 1 : -1;
-    if (/^interest\.?$/i.test(cell)) return onCard ? -1 : 1;
-    return directionOfWord(cell, onlyExplicit);
+    return /^interest\.?$/i.test(cell) ? (onCard ? -1 : 1) : 0;
   };
 }
 
@@ -75,9 +78,11 @@ function byBalance(rows: readonly TableRow[], { amount, balance, cents }: Clues)
 
   const directions = new Map(rows.map((row, index) => [row, steps[index]]));
   // The oldest row has no balance before it.
-  const byText = (text: string) => Number(MONEY_IN.test(text)) - Number(MONEY_OUT.test(text));
+  const byText = (text: string) => directionOfText(text) || -Number(isShop(text));
   return (row) => directions.get(row) || byText(row.cells.join(' '));
 }
 
-export const directionReader = (rows: readonly TableRow[], clues: Clues): Direction | null =>
-  byMark(rows, clues.amount) ?? byWord(rows, clues.onlyExplicit) ?? byBalance(rows, clues);
+export const directionReader = (table: Table, clues: Clues): Direction | null =>
+  byMark(table.rows, clues.amount) ??
+  byWord(table, clues.onlyExplicit) ??
+  byBalance(table.rows, clues);

@@ -1,9 +1,10 @@
 // What banks, cards and processors call their columns. A role's names are listed best first, and an
 // earlier role has the first pick.
-import type { ColumnNames } from '../tables';
+import { FOREIGN_CODES, type ColumnNames } from '../../tables';
 
 /** Matches any of the names whole, with or without a unit or a time zone after it. */
-const named = (names: string) => new RegExp(`^(${names})( in)?( usd| us| utc| gmt| et| pt)?$`);
+export const named = (names: string) =>
+  new RegExp(`^(${names})( in)?( (usd|us|utc|gmt|et|pt|${FOREIGN_CODES}))?$`);
 
 export const COLUMN_NAMES = {
   date: [
@@ -16,13 +17,16 @@ export const COLUMN_NAMES = {
     /^(?!.*\b(due|available|statement|payout|deposit)\b).*\b(date|day|timestamp)\b/,
     /date|time|effective|completed|finished/,
   ],
+  refunded_on: [named('refunded (date|at|on)')],
   posted: [/\b(post|posted|posting|clearing|completed|finished)\b/],
   time: [named('time')],
   zone: [named('time ?zone')],
-  balance: [named('((running|current|cash|account|daily posted|ledger) )?bal(ance)?')],
+  balance: [
+    named('((running|current|cash|account|daily posted|ledger|ending|resulting) )?bal(ance)?'),
+  ],
   out: [
     named('(amount )?(debits?|withdrawals?|dr)( amount| amt)?|withdrawals? debits?'),
-    named('(money|paid|funds|cash) out|outflow|out|spent|charges?|expenses?|purchases'),
+    named('(money|paid|funds|cash) out|outflow|out|spent|given|charges?|expenses?|purchases'),
     /^(?!.*(credit|deposit|card|date))(.* )?(debits?|withdrawals?)\b/,
     named('payments?'),
   ],
@@ -32,19 +36,20 @@ export const COLUMN_NAMES = {
     /^(?!.*(debit|withdrawal|card|date|\bid\b))(.* )?(credits?|deposits?)\b/,
   ],
   net: [named('net( amount| total)?|amount net')],
-  refunded: [named('converted amount refunded'), named('amount refunded')],
+  refunded: [named('converted amount refunded'), named('amount refunded|refunded amount')],
   amount: [
     named('total collected|converted amount'),
     named('gross( transaction)?( amount| earnings)?|product sales|sale price'),
     named('((transaction|trans|txn) )?(amount|amt)( total)?'),
-    /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed)\b).*\bamount\b/,
+    /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed|discount|due)\b).*\bamount\b/,
     named('total|value|sum|cost|price|debit credit|credit debit'),
   ],
   fee: [
     named('((processing|transaction|service|source|stripe|pay ?pal) )?fees?( amount| taxes)?'),
     named('amount fee'),
   ],
-  currency: [named('converted currency'), named('(source )?currency( code)?')],
+  tax: [named('(total )?(sales )?tax(es)?( amount| collected)?|amount tax')],
+  currency: [named('converted currency'), named('((source|iso|account) )?(currency|ccy)( code)?')],
   status: [named('(transaction |payment )?status|state|pending')],
   balance_impact: [named('balance impact')],
   description: [
@@ -63,13 +68,17 @@ export const COLUMN_NAMES = {
     named('type'),
     named('description|transaction|details'),
   ],
-  memo: [
-    named(
-      'memo|notes?|action|(bank|extended) description|additional info|text|(customer|client)( name)?',
-    ),
-  ],
+  memo: [named('memo|notes?|action|(bank|extended) description|additional info|text|comments?')],
   label: [named('category( name)?'), /\bcategory$/],
-  account: [named('(source )?account( name| type| number)?')],
+  customer: [named('(customer|client|buyer) name'), named('customer description|client|card name')],
+  account: [named('(source )?account( name)?')],
+  account_type: [named('account type')],
+  account_number: [named('account (number|no|mask)')],
+  bank: [named('bank|institution( name)?')],
+  id: [named('(balance )?(transaction|txn) id|fitid'), named('id|reference (number|no)|ref id')],
+  check: [named('(check|cheque|chk) ?(or slip |serial )?(#|no|num|number)?')],
+  asset: [named('symbol|ticker|fund|asset( type)?')],
+  share: [],
 } satisfies ColumnNames<string>;
 
 export type Role = keyof typeof COLUMN_NAMES;

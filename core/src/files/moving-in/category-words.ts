@@ -1,0 +1,50 @@
+import type { CATEGORY_IDS } from '../../books';
+import type { EntryType } from '../../model';
+
+/** What other tools call our categories. The first match counts. */
+export const CATEGORY_WORDS: Record<EntryType, [RegExp, keyof typeof CATEGORY_IDS][]> = {
+  income: [
+    [/sales tax/, 'salesTax'],
+    [/\b(personal|owner|interest|dividends?|investments?|loans?)\b/, 'personalIncome'],
+    [/\b(products?|merchandise|goods)\b/, 'productSales'],
+    [/\b(other|gain)\b/, 'otherIncome'],
+    [/^/, 'clientWork'],
+  ],
+  expense: [
+    [/\b(estimated|income|federal|self employment|quarterly) tax/, 'personalExpense'],
+    [
+      /\b(personal|owner|drawings?|ira|401|hsa|health savings|charit\w+|donations?|entertainment|penalt\w+|fines)\b(?<!meals (and )?entertainment)/,
+      'personalExpense',
+    ],
+    [/\b(health|dental|medical) (insurance|premium)/, 'healthPremiums'],
+    [/\bhome\b.*\b(rent|mortgage)|\b(rent|mortgage)\b.*\bhome\b/, 'homeRent'],
+    [/\bhome\b.*\butilit|\butilit.*\bhome\b/, 'homeUtilities'],
+    [/\bhome ?(office|owner)/, 'homeInsurance'],
+    [/\b(parking|tolls?)\b/, 'parking'],
+    [/\b(car|truck|vehicles?|auto|automobile|fuel|gas)\b/, 'car'],
+    [/advertis|marketing|promotion/, 'advertising'],
+    [/\bbank\b/, 'bankFees'],
+    [/commission|\b(merchant|processing|transaction|listing|payment)\b.*fee/, 'fees'],
+    [/contract/, 'contractors'],
+    [/\b(legal|accounting|professional|bookkeeping)\b(?! development)/, 'professional'],
+    [/\b(apps?|software|hosting|web|subscriptions?)\b/, 'software'],
+    [/phone|internet|utilit|communication/, 'utilities'],
+    [/equipment (lease|rent)/, 'equipmentRental'],
+    [/repair|maintenance/, 'repairs'],
+    [/computer|equipment|furniture|machinery|\btools?\b|copiers/, 'equipment'],
+    [/insurance/, 'insurance'],
+    [/mortgage/, 'mortgage'],
+    [/interest/, 'interest'],
+    [/\b(rent|lease|coworking)\b/, 'rent'],
+    [/office|postage|shipping|printing|stationery/, 'office'],
+    [/cost of (goods|sales)|inventory|resale/, 'goodsSold'],
+    [/supplies|materials/, 'supplies'],
+    [/licen[sc]e|permit|\btax/, 'licenses'],
+    [/\bmeals?\b/, 'meals'],
+    [/travel|lodging|airfare|hotel/, 'travel'],
+    [/education|training|course|development|\bbooks\b/, 'education'],
+    [/benefits/, 'benefits'],
+    [/payroll|wages|salar/, 'wages'],
+    [/\b(other|misc\w*|dues|memberships?|uniforms?)\b/, 'otherExpenses'],
+  ],
+};

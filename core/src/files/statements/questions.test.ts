@@ -1,0 +1,166 @@
+import { describe, expect, test } from 'vitest';
+
+import { readUnattended, withAnswer } from '.';
+import { csv } from '../testing/files';
+import { openWritten, readText } from '../testing/statements';
+
+const fromOnePayee = (payee, amounts) =>
+  csv(...amounts.map((amount, at) => `2026-03-${10 + at},${payee},${amount}`));
+
+function answered(file, label) {
+  const { answer } = readText(file).questions[0].options.find((option) => option.label === label);
+  return readText(file, withAnswer({}, answer));
+}
+
+describe('signs', () => {
+  test.each([
+    ['FERN CO', [1200, 1450, -45.1]],
+    ['ACME SOFTWARE', [312.45, 88.1, 401.07, 97.66]],
+    ['LARKHOLLOW.COM', [250, 250, 250, 250, -250]],
+    ['', [296.4, 18, -903.18]],
+    ['Consulting fee', [2400, 1800, 2400]],
+  ])('deposits from "%s" stay money in, and the user is asked', (payee, amounts) => {
+    const { cents, asked } = readText(fromOnePayee(payee, amounts));
+    expect(cents.map((amount) => amount / 100)).toEqual(amounts);
+    expect(asked).toEqual(['flip_signs']);
+  });
+
+  test('clients who are named like shops stay money in', () => {
+    const clients = ['HILL DENTAL', 'FERN CAFE', 'ACE LAW', 'PELLAM FITNESS', 'QUARRY.COM'];
+    expect(
+      readText(csv(...clients.map((client) => `2026-03-10,${client},850.00`))).used.flip_signs,
+    ).toBe(false);
+  });
+
+  test('a driver’s pay is not taken for a card’s rides', () => {
+    const pay = ['KQX', 'MRB', 'TWD', 'ZLP', 'HNC'].map(
+      (id) => `2026-03-10,UBER *EATS ${id},212.37`,
+    );
+    const { cents, account } = readText(csv(...pay, '2026-03-11,SHELL OIL,-41.20'));
+    expect([cents[0], cents[5], account.kind]).toEqual([21_237, -4120, 'bank']);
+  });
+
+  test('a column of clients settles that the amounts are money in', () => {
+    expect(readText('Date,Client,Type,Amount\n2026-03-10,Fern Cafe,Sale,42.10')).toMatchObject({
+      cents: [4210],
+      asked: [],
+    });
+  });
+
+  test('a way to pay is no direction', () => {
+    const file =
+      'Date,Vendor,Amount,Payment method\n2026-03-10,Fern,42.10,Credit\n2026-03-11,Ace,9.00,Debit';
+    expect(answered(file, 'Money out')).toMatchObject({ cents: [-4210, -900], asked: [] });
+  });
+
+  test('a charge and its refund at one shop are read as a card’s', () => {
+    const file = fromOnePayee('PAPER SHOP', [204.18, -48.6]);
+    const asCard = { cents: [-20_418, 4860], account: { kind: 'card' } };
+    expect(readText(file)).toMatchObject({
+      ...asCard,
+      questions: [{ example: 'Mar 10, 2026 · PAPER SHOP · $204.18' }],
+    });
+    expect(readText(file, { kind: 'card' })).toMatchObject({ ...asCard, asked: [] });
+    expect(readText(file, { kind: 'bank' })).toMatchObject({ cents: [20_418, -4860], asked: [] });
+  });
+
+  test('charges at many shops need no question', () => {
+    const shops = ['STARBUCKS #12', 'SHELL OIL', 'SQ *FERN', 'ADOBE', 'UBER TRIP'];
+    expect(readText(csv(...shops.map((shop) => `2026-03-10,${shop},18.40`)))).toMatchObject({
+      used: { flip_signs: true },
+      asked: [],
+    });
+  });
+
+  test('a column of types proves the signs', () => {
+    const file =
+      'Details,Posting Date,Description,Amount\nCREDIT,2026-03-10,A,5.10\nCREDIT,2026-03-10,B,7.20\nDEBIT,2026-03-11,C,-1.30';
+    expect(readText(file)).toMatchObject({
+      cents: [510, 720, -130],
+      proof: { by: ['types'] },
+      asked: [],
+    });
+  });
+
+  test('debits that raise the balance are asked about', () => {
+    const file =
+      'Date,Name,Debit,Credit,Balance\n2026-03-10,A,900.00,,900.00\n2026-03-11,B,,75.00,825.00';
+    expect(readText(file)).toMatchObject({ cents: [90_000, -7500], asked: ['flip_signs'] });
+  });
+});
+
+test('the kind of account is asked where money in could be a card’s payment', () => {
+  const file = csv('2026-03-10,FERN,-12.00', '2026-03-11,ACE,-9.00', '2026-03-12,PAYMENT,300.00');
+  expect(answered(file, 'A credit card')).toMatchObject({
+    lines: [{}, {}, { transfer: true }],
+    asked: [],
+  });
+  expect(answered(file, 'A bank account')).toMatchObject({
+    lines: [{}, {}, { transfer: false }],
+    asked: [],
+  });
+});
+
+describe('the amount', () => {
+  test('is asked where several columns could be it', () => {
+    const file = 'Date,Customer,Coupon Amount,Takings\n2026-03-10,Ida,6.40,64.00';
+    expect(answered(file, 'Takings: 64.00')).toMatchObject({ cents: [6400], asked: [] });
+  });
+
+  test('is asked where nothing says that the one figure is money', () => {
+    expect(readText('Date,Client,Hours\n2026-03-10,Ida,7.50').asked).toEqual(['columns']);
+  });
+
+  test('is asked where it does not make the net', () => {
+    expect(readText('Date,Client,Amount,Fee,Net\n2026-03-10,Ida,3.00,2.00,95.00').asked).toEqual([
+      'columns',
+    ]);
+  });
+
+  test('is proved by a running balance, whatever its name', () => {
+    const file =
+      'Date,Memo,Points,Moved,Balance\n2026-03-10,A,1.5,-4.00,96.00\n2026-03-11,B,2.5,-6.00,90.00';
+    expect(readText(file, { kind: 'bank' })).toMatchObject({ cents: [-400, -600], asked: [] });
+  });
+});
+
+describe('the order of dates', () => {
+  const onDays = (...dates) => csv(...dates.map((date) => `${date},FERN,-5.00`));
+
+  test('is asked where either fits', () => {
+    const file = onDays('03/04/2026', '05/06/2026');
+    expect(answered(file, 'Apr 3, 2026')).toMatchObject({
+      lines: [{}, { date: '2026-06-05' }],
+      asked: [],
+    });
+    expect(readUnattended(openWritten(file), {}).statements[0].period.to).toBe('2026-05-06');
+  });
+
+  test('is the one that puts the rows in order', () => {
+    const file = onDays('03/01/2026', '11/01/2026', '02/02/2026', '09/02/2026', '01/03/2026');
+    expect(readText(file)).toMatchObject({ used: { date_order: 'day_first' }, asked: [] });
+  });
+
+  test('is not presumed where the file has both', () => {
+    expect(() => readUnattended(openWritten(onDays('03/14/2026', '15/03/2026')), {})).toThrow(
+      'two orders',
+    );
+  });
+});
+
+test('with nobody to ask, a question or an empty file is an error', () => {
+  expect(() => readUnattended(openWritten(csv('2026-03-10,FERN,5.00')), {})).toThrow(
+    'come in or go out',
+  );
+  expect(() => readUnattended(openWritten(csv('2062-03-10,FERN,5.00')), {})).toThrow(
+    'far in the future',
+  );
+});
+
+test.each([
+  ['trips', 'Date,From,To,Business purpose,Miles\n3/16/26,Studio,Depot,Paper,6.5'],
+  ['trips', 'Date,Type,Vehicle,Distance,Deduction\n07/15/2026,Business,Wagon,12.5,9.50'],
+  ['invoices', 'Date,Num,Customer,Due date,Amount\n01/20/2026,31,Fern,02/19/2026,5.00'],
+])('a file of %s is offered to its own importer', (importer, file) => {
+  expect(() => readText(file)).toThrow(expect.objectContaining({ importer }));
+});

@@ -1,0 +1,7 @@
+import { COLUMN_NAMES } from '../invoices/columns';
+import { invoiceTableOf } from '../invoices/read';
+import { readTable, textOfFile } from '../tables';
+
+/** Opens a text file of invoices, which needs no waiting. */
+export const openInvoiceText = (bytes) =>
+  invoiceTableOf(readTable(textOfFile(bytes), COLUMN_NAMES));
