@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 
-import { button, choose, expect, field, openSection, test, text } from './support';
+import { button, choose, expect, field, openSection, option, test, text } from './support';
 
 test('acceptance check 1: Empty start', async ({ page }) => {
   await page.goto('/');
@@ -11,6 +11,7 @@ test('acceptance check 1: Empty start', async ({ page }) => {
 
   await field(page, 'Business name').fill('Sample Studio');
   await choose(page, 'Filing status', 'Head of household');
+  await option(page, 'I know my rate').click();
   await field(page, 'Income tax rate').fill('22%');
   await field(page, 'Payment link').fill('http://pay.example');
   await button(page, 'Start my books').click();

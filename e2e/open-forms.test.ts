@@ -1,5 +1,6 @@
 // What another device saves while a form is open must not be overwritten unseen.
 import { bucketSharesOf, setGoal } from '@bookkeeping/core/planning';
+import { settingsChanges } from '@bookkeeping/core/tax';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { button, expect, field, test, text } from './support';
@@ -12,9 +13,9 @@ const editOf = (row, change) => ({
 });
 
 /** The business is renamed in the same push, which shows when the page has heard of it. */
-async function saveElsewhere(page, owner, rowsFor, profileChange = {}) {
+async function saveElsewhere(page, owner, rowsFor) {
   const [profile] = await owner.stored('profiles');
-  const profiles = [editOf(profile, { ...profileChange, business_name: 'Renamed' })];
+  const profiles = [editOf(profile, { business_name: 'Renamed' })];
   await owner.save({ ...rowsFor(profile), profiles });
   await expect(text(page, 'Renamed').first()).toBeVisible();
 }
@@ -22,12 +23,17 @@ async function saveElsewhere(page, owner, rowsFor, profileChange = {}) {
 const expectConflictIn = (owner, table) =>
   expect.poll(() => owner.stored('conflicts')).toMatchObject([{ table }]);
 
-test('two tax rates are both kept', async ({ page, openApp }) => {
+test('two tax rates are both kept', async ({ page, openApp, now }) => {
   const owner = await openApp({ path: '/taxes/refine' });
   await field(page, 'Income tax rate').fill('12');
-  await saveElsewhere(page, owner, () => ({}), { income_tax_rate: 32 });
+  await saveElsewhere(page, owner, (profile) => {
+    const { tax_years } = settingsChanges({ profiles: [profile], tax_years: [] }, 2026, {
+      income_tax_rate: 32,
+    });
+    return { tax_years: [{ ...tax_years[0], updated_at: now }] };
+  });
   await button(page, 'Save').click();
-  await expectConflictIn(owner, 'profiles');
+  await expectConflictIn(owner, 'tax_years');
 });
 
 test('two first bucket plans are both kept', async ({ page, openApp }) => {

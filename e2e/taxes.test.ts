@@ -47,12 +47,13 @@ test("the estimate moves as it is refined, and ends as the API's", async ({ page
   const owner = await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
   await openSection(page, 'Taxes');
   await button(page, 'Refine my estimate').click();
-  await option(page, 'IRS brackets').click();
+  await option(page, 'Work it out for me').click();
   await field(page, 'Expected profit for the year').fill('60,000');
   const estimate = page.getByRole('status', { name: 'Your estimate' });
   await expect(estimate).toContainText('$12,037.20');
 
-  await button(page, 'Next').click();
+  await option(page, 'Income').click();
+  await page.getByRole('switch', { name: /pay from a job/ }).click();
   await field(page, 'Your wages from a job').fill('20k');
   await button(page, 'Save').click();
   await expect(text(page, 'Enter an amount like 1,250.00')).toBeVisible();
@@ -69,6 +70,29 @@ test("the estimate moves as it is refined, and ends as the API's", async ({ page
   }
 });
 
+test('filed rent leads to a home office, and a SEP lowers what is left', async ({
+  page,
+  openApp,
+}) => {
+  const rent = { date: '2026-02-01', amount_cents: 600_000, category_id: CATEGORY_IDS.homeRent };
+  const owner = await openApp({ rows: { entries: [income('2026-02-01', 1_500_000), rent] } });
+  await openSection(page, 'Taxes');
+  await button(page, 'Give the sizes').click();
+  await field(page, 'Size of the office').fill('150');
+  await field(page, 'Size of the whole home').fill('750');
+  await button(page, 'Save').click();
+  await expect(group(page, 'Home office')).toContainText('$1,200.00');
+  await option(page, 'Simplified rate').click();
+  await expect(group(page, 'Home office')).toContainText('$187.50');
+
+  await button(page, /Lower your tax/).click();
+  await button(group(page, 'SEP IRA'), /I will put in/).click();
+  await expect(group(page, 'SEP IRA')).toContainText('In your estimate');
+  await expect
+    .poll(() => owner.stored('tax_years'))
+    .toMatchObject([{ method: 'brackets', retirement_plan: 'sep', home_sqft: 750 }]);
+});
+
 test("the browser's Back takes an open sheet away with its screen", async ({ page, openApp }) => {
   await openApp();
   await openSection(page, 'Taxes');
@@ -83,6 +107,7 @@ test('the worksheet and the due dates download', async ({ page, openApp }) => {
   await openApp({ rows: { entries: [income('2026-02-01', 1_500_000)] } });
   await openSection(page, 'Taxes');
   expect((await download(page, /Worksheet as a PDF/)).text).toMatch(/^%PDF/);
+  expect((await download(page, /Worksheet as a CSV/)).text).toContain('Net profit,15000.00');
   expect((await download(page, /Add due dates/)).text).toContain('DTSTART;VALUE=DATE:20270115');
 });
 
@@ -113,6 +138,27 @@ test.describe('on January 6', () => {
     await button(page, 'Delete payment').click();
     await confirm(page, 'Delete');
     await expect(group(page, 'What to pay')).toContainText('Pay $9,745.18 by January 15');
+  });
+
+  test("the new year starts from last year's household, and Profile moves neither", async ({
+    page,
+    openApp,
+  }) => {
+    const household = { method: 'brackets', filing_status: 'married_joint', children: 1 };
+    const owner = await openApp({
+      profile: { tax_year: 2026 },
+      rows: { tax_years: [{ year: 2026, ...household }] },
+    });
+    await expect.poll(() => owner.stored('tax_years')).toHaveLength(2);
+
+    await page.goto('/settings/profile');
+    await field(page, 'Tax year').fill('2072');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Use a year from 2017 to 2028')).toBeVisible();
+    await field(page, 'Tax year').fill('2027');
+    await button(page, 'Save').click();
+    await expect.poll(() => owner.stored('profiles')).toMatchObject([{ tax_year: 2027 }]);
+    expect(await owner.stored('tax_years')).toMatchObject([household, household]);
   });
 
   test("a rate from the server is picked up, and kept for when it can't be reached", async ({

@@ -83,24 +83,15 @@ test.each(['/estimate/next', '/estimate/20260', '/estimate/2026?on=2026-02-30', 
   async (path) => expect((await (await server.signUp()).get(path)).status).toBe(400),
 );
 
-test("a script's change to the profile leaves an earlier year's estimate alone", async () => {
-  const lastYear = makeRow('tax_years', { year: 2025 });
+test("a script's change to the profile moves no year in use but the profile's own", async () => {
   const owner = await ownerWith({
-    entries: ['2024-05-01', '2025-05-01', '2026-05-01'].map((date) => income(date, 5_000_000)),
-    tax_years: [lastYear],
+    entries: ['2024-05-01', '2026-05-01', '2027-01-01'].map((date) => income(date, 5_000_000)),
+    tax_years: [makeRow('tax_years', { year: 2025 })],
   });
-  const rates = () =>
-    Promise.all(
-      [2024, 2025, 2026].map(
-        async (year) => (await owner.get(`/estimate/${year}`)).body.settings.income_tax_rate,
-      ),
-    );
-
   await owner.push({ profiles: [{ ...owner.profile, updated_at: NOW, income_tax_rate: 10 }] });
-  expect(await rates()).toEqual([22, 22, 10]);
-
-  await owner.push({ tax_years: [{ ...lastYear, updated_at: NOW, state_rate_pct: 5 }] });
-  expect(await rates()).toEqual([22, 22, 10]);
+  const rateOf = async (year) =>
+    (await owner.get(`/estimate/${year}`)).body.settings.income_tax_rate;
+  expect(await Promise.all([2024, 2025, 2026, 2027].map(rateOf))).toEqual([22, 22, 10, 22]);
 });
 
 test('a rate that the operator adds reprices trips, and is no edit of them', async () => {

@@ -74,7 +74,12 @@ export const SIGNED_OUT_TOUR = {
   },
   onboarding: {
     onboarding: ['/', ...signUp],
-    'rate helper': ['/', ...open('Not sure?')],
+    'onboarding step': [
+      '/',
+      type('Business name', 'Studio'),
+      press('Continue'),
+      see('Where you live'),
+    ],
   },
 };
 
@@ -122,7 +127,8 @@ export const TOUR = {
   taxes: {
     taxes: ['/taxes'],
     'record payment': ['/taxes', ...open('Record payment')],
-    refine: ['/taxes/refine', pick('IRS brackets')],
+    'lower tax': ['/taxes/lower'],
+    refine: ['/taxes/refine?open=premiums', pick('Work it out for me'), pick('Deductions')],
     'refine step 2': ['/taxes/refine', pick('IRS brackets'), press('Next')],
   },
   trips: {

@@ -1,4 +1,4 @@
-import { expectStored, fill, launchApp, openApp, press, screen, see } from './support';
+import { expectStored, fill, launchApp, openApp, press, pressOption, screen, see } from './support';
 
 test('acceptance check 1: Empty start', async () => {
   await launchApp();
@@ -7,6 +7,7 @@ test('acceptance check 1: Empty start', async () => {
   await fill('Password', 'a long enough password');
   await press('Create account');
   await fill('Business name', 'Sample Studio');
+  await pressOption('I know my rate');
   await fill('Income tax rate', '22');
   await press('Start my books');
 

@@ -2,8 +2,7 @@ import { expect, test } from 'vitest';
 
 import { dueDatesCalendar } from './calendar';
 import { paymentDueIn } from './next-payment';
-import { worksheetPage } from './page';
-import { editsBetween, settingsFormSchema, settingsFormValues } from './settings-form';
+import { worksheetCsv, worksheetPage } from './page';
 import { estimate, income } from './testing/estimate';
 import { caveatsOf } from './words/breakdown';
 import { answerFor, leewayFor } from './words/payment';
@@ -59,6 +58,19 @@ test("the PDF holds the worksheet, and a business's name stays text", () => {
   expect(page).toContain('&#60;b&#62;Studio');
 });
 
+test('the PDF and the CSV have every line of a household', () => {
+  const settings = { method: 'brackets', children: 3, tips_cents: 100_000 };
+  const worksheet = estimate({ on: '2026-12-31', entries, settings });
+  const csv = worksheetCsv(worksheet, '=Studio', []);
+  expect(csv).toContain('Your taxable income,Tips deduction,-1000.00');
+  expect(csv).toContain("'=Studio");
+  for (const file of [csv, worksheetPage(worksheet, 'Studio', [])]) {
+    expect(file).toMatch(
+      /Child and dependent credits[^]*Refundable child credit[^]*Earned income credit/,
+    );
+  }
+});
+
 test('the calendar file has four all-day events with reminders, in lines that need no folding', () => {
   const lines = dueDatesCalendar(2027, '2027-01-06').split('\r\n');
   expect(lines.filter((line) => line.startsWith('DTSTART')).map((line) => line.slice(-8))).toEqual([
@@ -69,15 +81,4 @@ test('the calendar file has four all-day events with reminders, in lines that ne
   ]);
   expect(lines.filter((line) => line === 'BEGIN:VALARM')).toHaveLength(8);
   expect(lines.filter((line) => line.length > 75)).toEqual([]);
-});
-
-test('the settings form gives only the readable answers that changed', () => {
-  const opened = settingsFormValues(
-    estimate({ on: '2026-01-01', settings: { credits_cents: 5 } }).settings,
-  );
-  const typed = { ...opened, wages_cents: '$52,000', credits_cents: '', state_rate_pct: 'five' };
-  expect(editsBetween(opened, typed)).toEqual({ wages_cents: 5_200_000, credits_cents: 0 });
-  expect(
-    settingsFormSchema.safeParse({ ...opened, prior_year_tax_cents: '900' }).error.issues,
-  ).toMatchObject([{ path: ['prior_year_agi_cents'] }]);
 });

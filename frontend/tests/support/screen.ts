@@ -24,6 +24,9 @@ export const openSection = pressRole('tab');
 export const fill = (label: string | RegExp, text: string) =>
   send(() => screen.getByLabelText(label), 'changeText', text);
 
+export const turnOn = (label: string) =>
+  send(() => screen.getByLabelText(label), 'valueChange', true);
+
 /** Opens a select field and picks one of its options. */
 export async function choose(label: string, choice: string) {
   await press(new RegExp(`^${label}:`));

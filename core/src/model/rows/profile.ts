@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { yearOf, type Day } from '../day';
 import * as field from '../fields';
 import { rowSchema, type RowOf } from './row';
 
@@ -17,6 +18,13 @@ export const FILING_STATUS_LABELS: Record<FilingStatus, string> = {
 };
 
 export const incomeTaxRate = field.percent(50);
+
+/** A year that someone could be keeping books for today. */
+export function taxYearOn(today: Day) {
+  const [first, last] = [yearOf(today) - 10, yearOf(today) + 1];
+  const message = `Use a year from ${first} to ${last}`;
+  return z.int(message).min(first, message).max(last, message);
+}
 
 export const DEFAULT_TIME_ZONE = 'America/New_York';
 

@@ -11,7 +11,7 @@ export interface HomeOffice {
   method: HomeOfficeMethod;
   /** True when both ways give a deduction, and the user has not yet chosen. */
   undecided: boolean;
-  /** True when the books hold costs of the home, and the office's share of it is not known. */
+  /** True when the books hold costs of the home that could count, given the office's share. */
   needs_share: boolean;
   home_costs_cents: number;
   /** What each way gives before the profit limits it. */
@@ -47,7 +47,7 @@ export function homeOffice(
   return {
     method,
     undecided: settings.home_office_method === null && simplified > 0 && line26 > 0,
-    needs_share: costs > 0 && line1 === 0,
+    needs_share: costs > 0 && line1 === 0 && settings.home_office_method !== 'simplified',
     home_costs_cents: costs,
     simplified_cents: simplified,
     actual_cents: line26,

@@ -6,6 +6,8 @@ import { STEP_SIGNS, type BreakdownSection } from '../words/lines';
 import { answerFor, DISCLAIMER, LEFT_OUT, METHOD_LABELS, STATUS_LABELS } from '../words/payment';
 import type { Worksheet } from '../worksheet';
 
+export { worksheetCsv } from './csv';
+
 const figureColumn = (label?: string) => ({ label, width: 18, align: 'right' as const });
 
 function sectionTable({ title, columns, lines }: BreakdownSection) {

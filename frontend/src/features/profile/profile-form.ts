@@ -6,21 +6,19 @@ import {
   numberInput,
   optionalInput,
   profileSchema,
+  taxYearOn,
   textInput,
+  type Day,
 } from '@bookkeeping/core/model';
 
-const { business_name, filing_status, income_tax_rate, tax_year } = profileSchema.shape;
+export const paymentLinkInput = optionalInput(textInput(field.httpsLink));
 
-export const profileForm = z.object({
-  business_name: textInput(business_name),
-  filing_status,
-  income_tax_rate: numberInput(income_tax_rate),
-  tax_year: numberInput(tax_year),
-  payment_link: optionalInput(textInput(field.httpsLink)),
-});
+export const profileFormSchema = (today: Day) =>
+  z.object({
+    business_name: textInput(profileSchema.shape.business_name),
+    tax_year: numberInput(taxYearOn(today)),
+    payment_link: paymentLinkInput,
+  });
 
-export type ProfileForm = UseFormReturn<
-  z.input<typeof profileForm>,
-  unknown,
-  z.output<typeof profileForm>
->;
+type Schema = ReturnType<typeof profileFormSchema>;
+export type ProfileForm = UseFormReturn<z.input<Schema>, unknown, z.output<Schema>>;

@@ -3,7 +3,7 @@ import { planLimitsStep } from '../../../access';
 import { oneEntryPerRowStep } from '../../../books/imports/one-entry-step';
 import { INVOICE_STEPS } from '../../../invoices/steps';
 import { tripPricingStep } from '../../../mileage';
-import { earlierYearsStep } from '../../../tax';
+import { ownAnswersStep } from '../../../tax';
 import { BUNDLED_TABLES } from '../../../tax/tables';
 
 /** Every feature's rule for the server, in the order in which they run. */
@@ -13,6 +13,6 @@ export function pushSteps(readTables = async () => BUNDLED_TABLES): PushStep[] {
     oneEntryPerRowStep,
     ...INVOICE_STEPS,
     tripPricingStep(readTables),
-    earlierYearsStep,
+    ownAnswersStep,
   ];
 }

@@ -4,18 +4,17 @@ import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { isLive, yearOf } from '@bookkeeping/core/model';
-import { profileChanges } from '@bookkeeping/core/tax';
 
 /** Around New Year: offers the year that has begun, or the one that holds the entries. */
 export function YearNotice() {
   const profile = useProfile();
-  const books = useBooks('entries', 'tax_years');
+  const books = useBooks('entries');
   const thisYear = yearOf(useToday());
   const [year, setYear] = useViewedYear();
   const save = useSave();
 
   if (profile.tax_year < thisYear) {
-    const moveOn = () => save(profileChanges(books, profile, { ...profile, tax_year: thisYear }));
+    const moveOn = () => save({ profiles: [{ ...profile, tax_year: thisYear }] });
     return (
       <Notice
         icon="calendar-outline"

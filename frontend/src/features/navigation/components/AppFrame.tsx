@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
 
+import { NewYearStarter } from '@/features/taxes';
 import { ViewedYearProvider } from '@/hooks/use-viewed-year';
 import { useIsWide } from '@/theme/use-theme';
 
@@ -10,6 +11,7 @@ import { Sidebar } from './Sidebar';
 export function AppFrame() {
   return (
     <ViewedYearProvider>
+      <NewYearStarter />
       <View className="flex-1 flex-row">
         {useIsWide() && <Sidebar />}
         <View className="flex-1">

@@ -1,26 +1,25 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useLeaveGuard, useSchemaForm } from '@/components/form';
-import { Button, Card, Screen } from '@/components/ui';
-import { useBooks, useProfile } from '@/hooks/use-books';
+import { Button, Card, ListRow, Screen } from '@/components/ui';
+import { useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
 import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
 import { deviceTimeZone } from '@/services/clock';
-import { profileChanges } from '@bookkeeping/core/tax';
 
 import { LogoCard } from '../components/LogoCard';
-import { ProfileFields } from '../components/ProfileFields';
-import { profileForm } from '../profile-form';
+import { BusinessFields, PaymentLinkField } from '../components/ProfileFields';
+import { profileFormSchema } from '../profile-form';
 
 export function ProfileScreen() {
   const [opened] = useState(useProfile());
   const [logoKey, setLogoKey] = useState(opened.logo_key);
   const newLogo = useNewPhoto();
-  const books = useBooks('entries', 'tax_years');
   const save = useSave();
-  const form = useSchemaForm(profileForm, {
+  const form = useSchemaForm(profileFormSchema(useToday()), {
     ...opened,
-    income_tax_rate: String(opened.income_tax_rate),
     tax_year: String(opened.tax_year),
     payment_link: opened.payment_link ?? '',
   });
@@ -29,7 +28,7 @@ export function ProfileScreen() {
   const submit = form.handleSubmit(async (values) => {
     if (!(await newLogo.store())) return;
     const edited = { ...opened, ...values, logo_key: logoKey, time_zone: deviceTimeZone() };
-    if (await save(profileChanges(books, opened, edited), 'Profile saved')) leave('/settings');
+    if (await save({ profiles: [edited] }, 'Profile saved')) leave('/settings');
   });
 
   function changeLogo(logo?: NewPhoto) {
@@ -38,18 +37,24 @@ export function ProfileScreen() {
   }
 
   return (
-    <Screen
-      eyebrow="Settings"
-      title="Profile"
-      subtitle="A new rate or status holds from the tax year below. The years before it keep theirs."
-      back="/settings"
-      narrow
-    >
+    <Screen eyebrow="Settings" title="Profile" back="/settings" narrow>
       <Card form>
-        <ProfileFields form={form} onSubmit={submit} />
+        <BusinessFields
+          form={form}
+          yearHint="The year that your books open on."
+          onSubmit={submit}
+        />
+        <PaymentLinkField form={form} onSubmit={submit} />
       </Card>
       <LogoCard logoKey={logoKey} chosen={newLogo.photo} onChange={changeLogo} />
       <Button label="Save" busy={form.formState.isSubmitting} onPress={submit} />
+      <ListRow
+        card
+        icon="options-outline"
+        title="Filing status and tax rate"
+        subtitle="Each year has its own, with your household and state"
+        onPress={() => router.push('/taxes/refine')}
+      />
     </Screen>
   );
 }

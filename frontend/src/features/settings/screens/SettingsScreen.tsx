@@ -8,13 +8,11 @@ import { useAccess } from '@/features/billing/hooks/use-access';
 import { planSummary } from '@/features/billing/plan-summary';
 import { useProfile } from '@/hooks/use-books';
 import { useOpenSession } from '@/providers/use-session';
-import { FILING_STATUS_LABELS } from '@bookkeeping/core/model';
 
 export function SettingsScreen() {
   const profile = useProfile();
   const { saved } = useOpenSession();
   const { email } = useAccount().data ?? saved;
-  const taxChoices = `${FILING_STATUS_LABELS[profile.filing_status]} · ${profile.income_tax_rate}% · ${profile.tax_year}`;
 
   return (
     <Screen
@@ -30,7 +28,7 @@ export function SettingsScreen() {
               to="/settings/profile"
               icon="briefcase-outline"
               title="Profile"
-              subtitle={taxChoices}
+              subtitle={`${profile.business_name} · ${profile.tax_year}`}
             />
             <LinkRow
               to="/settings/profile"

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-
-import { Button, Card, CardHead, optionsOf, Text } from '@/components/ui';
+import { Card, CardHead, Text } from '@/components/ui';
 import { formatMoney } from '@bookkeeping/core/model';
 import type { CarMethod, Worksheet } from '@bookkeeping/core/tax';
 
+import { WayChoice } from './WayChoice';
 import { useSaveSettings } from '../hooks/use-save-settings';
 
 const CHOICES: Record<CarMethod, string> = { mileage: 'Deduct trips', actual: 'Deduct car costs' };
@@ -29,23 +28,12 @@ export function CarCard({ worksheet }: { worksheet: Worksheet }) {
         other. {undecided ? 'Until you choose, the larger counts:' : 'You are deducting'} {counted},
         which leaves out {leftOut}.
       </Text>
-      <View role="radiogroup" aria-label="What to deduct" className="flex-row flex-wrap gap-2">
-        {optionsOf(CHOICES).map(({ value, label }) => {
-          const chosen = !undecided && value === method;
-          return (
-            <Button
-              key={value}
-              small
-              role="radio"
-              aria-checked={chosen}
-              label={label}
-              icon={chosen ? 'checkmark' : undefined}
-              variant={chosen ? 'tinted' : 'secondary'}
-              onPress={() => saveSettings({ car_method: value })}
-            />
-          );
-        })}
-      </View>
+      <WayChoice
+        label="What to deduct"
+        ways={CHOICES}
+        chosen={undecided ? null : method}
+        onChoose={(car_method) => saveSettings({ car_method })}
+      />
     </Card>
   );
 }

@@ -2,36 +2,43 @@ import { router } from 'expo-router';
 
 import { Button, Card, CardHead, FigureLine, Text } from '@/components/ui';
 import { formatMoney } from '@bookkeeping/core/model';
-import { METHOD_LABELS, type Worksheet } from '@bookkeeping/core/tax';
+import { describeHousehold, METHOD_LABELS, type Worksheet } from '@bookkeeping/core/tax';
 
 import { useSaveSettings } from '../hooks/use-save-settings';
 
 /** The chosen method's figure beside the other's, one tap from switching. */
-export function MethodCard({ worksheet }: { worksheet: Worksheet }) {
-  const { year, method, annual, settings, other_method: other } = worksheet;
+function BothMethods({ worksheet }: { worksheet: Worksheet }) {
+  const { year, method, balance_cents, settings, other_method: other } = worksheet;
   const saveSettings = useSaveSettings(year);
   const names = { ...METHOD_LABELS, rate: `${METHOD_LABELS.rate} of ${settings.income_tax_rate}%` };
-
   return (
-    <Card role="group" aria-label="Method">
-      <CardHead icon="options-outline" title={`Tax for ${year}, two ways`} />
-      <FigureLine
-        total
-        label={names[method]}
-        hint="In use"
-        value={formatMoney(annual.total_cents)}
-      />
-      <FigureLine label={names[other.method]} value={formatMoney(other.total_cents)} />
-      <Text variant="hint">
-        A flat rate is a quick guess. The brackets follow the IRS worksheet, and come closer once
-        you add any job or other income.
-      </Text>
+    <>
+      <FigureLine total label={names[method]} hint="In use" value={formatMoney(balance_cents)} />
+      <FigureLine label={names[other.method]} value={formatMoney(other.balance_cents)} />
+      {method === 'rate' && (
+        <Text variant="hint">
+          The brackets count a job, a spouse and children only once you add them.
+        </Text>
+      )}
       <Button
         small
         variant="secondary"
         label={other.method === 'brackets' ? 'Use the IRS brackets' : 'Use the flat rate'}
         onPress={() => saveSettings({ method: other.method })}
       />
+    </>
+  );
+}
+
+/** What the estimate rests on, and the way to change that. */
+export function MethodCard({ worksheet }: { worksheet: Worksheet }) {
+  const { year, method, settings } = worksheet;
+  const hasRate = method === 'rate' || settings.income_tax_rate > 0;
+  return (
+    <Card role="group" aria-label="Method">
+      <CardHead icon="options-outline" title={`Your answers for ${year}`} />
+      <Text>{describeHousehold(settings)}</Text>
+      {hasRate && <BothMethods worksheet={worksheet} />}
       <Button
         small
         variant="tinted"

@@ -6,7 +6,7 @@ import type { Worksheet } from '@bookkeeping/core/tax';
 import { useTaxFiles } from '../hooks/use-tax-files';
 
 export function TaxFiles({ worksheet }: { worksheet: Worksheet }) {
-  const { pdf, calendar } = useTaxFiles(worksheet);
+  const { pdf, csv, calendar } = useTaxFiles(worksheet);
   return (
     <RowGroup label="Take it with you">
       <ListRow
@@ -16,6 +16,12 @@ export function TaxFiles({ worksheet }: { worksheet: Worksheet }) {
         disabled={pdf.isPending}
         trailing={pdf.isPending ? <ActivityIndicator aria-label="Making the PDF" /> : undefined}
         onPress={() => pdf.mutate()}
+      />
+      <ListRow
+        icon="grid-outline"
+        title="Worksheet as a CSV"
+        subtitle="The same lines, for a spreadsheet"
+        onPress={() => csv.mutate()}
       />
       <ListRow
         icon="calendar-outline"

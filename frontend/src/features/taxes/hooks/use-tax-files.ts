@@ -5,9 +5,9 @@ import { useBooks, useProfile } from '@/hooks/use-books';
 import { shareFile } from '@/services/files';
 import { renderPdf } from '@/services/pdf';
 import { dueDatesCalendar, paymentsOf, type Worksheet } from '@bookkeeping/core/tax';
-import { worksheetPage } from '@bookkeeping/core/tax/page';
+import { worksheetCsv, worksheetPage } from '@bookkeeping/core/tax/page';
 
-/** Sharing the worksheet as a PDF, and the due dates as a calendar file. */
+/** Sharing the worksheet as a PDF or a spreadsheet, and the due dates as a calendar file. */
 export function useTaxFiles(worksheet: Worksheet) {
   const { year, on } = worksheet;
   const { business_name } = useProfile();
@@ -23,6 +23,14 @@ export function useTaxFiles(worksheet: Worksheet) {
       await shareFile({ name: `estimated-tax-${year}.pdf`, type: 'application/pdf', bytes });
     },
   });
+  const csv = useMutation({
+    onError: toastError,
+    async mutationFn() {
+      const text = worksheetCsv(worksheet, business_name, paymentsOf(books, year));
+      const bytes = new TextEncoder().encode(text);
+      await shareFile({ name: `estimated-tax-${year}.csv`, type: 'text/csv', bytes });
+    },
+  });
   const calendar = useMutation({
     onError: toastError,
     async mutationFn() {
@@ -30,5 +38,5 @@ export function useTaxFiles(worksheet: Worksheet) {
       await shareFile({ name: `tax-due-dates-${year}.ics`, type: 'text/calendar', bytes });
     },
   });
-  return { pdf, calendar };
+  return { pdf, csv, calendar };
 }

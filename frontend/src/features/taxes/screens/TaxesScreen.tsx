@@ -14,6 +14,9 @@ import {
 import { Breakdown } from '../components/Breakdown';
 import { BuildUpChart } from '../components/BuildUpChart';
 import { CarCard } from '../components/CarCard';
+import { EstimateNotices } from '../components/EstimateNotices';
+import { HomeOfficeCard } from '../components/HomeOfficeCard';
+import { LowerTaxCard } from '../components/LowerTaxCard';
 import { MethodCard } from '../components/MethodCard';
 import { PayCard } from '../components/PayCard';
 import { PaymentList } from '../components/PaymentList';
@@ -56,6 +59,7 @@ export function TaxesScreen() {
           <SetAsideCard worksheet={worksheet} />
         </Column>
       </Columns>
+      <EstimateNotices worksheet={worksheet} />
       {caveatsOf(worksheet).map((caveat) => (
         <Notice key={caveat} message={caveat} />
       ))}
@@ -66,6 +70,8 @@ export function TaxesScreen() {
           <PaymentList year={year} onOpen={setEditing} />
           <BuildUpChart months={worksheet.months} />
           <MethodCard worksheet={worksheet} />
+          <LowerTaxCard worksheet={worksheet} />
+          <HomeOfficeCard worksheet={worksheet} />
           <TaxFiles worksheet={worksheet} />
         </Column>
         <Column main>

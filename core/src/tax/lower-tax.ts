@@ -1,0 +1,56 @@
+// What a retirement plan or a health savings account could still do for a year's tax.
+import type { Day } from '../model';
+import { hsaLimit, retirementLimit } from './contribution-limits';
+import { returnDueDate } from './due-dates';
+import { orZero } from './forms/amounts';
+import { dependentsOf, earnersOf, filesJointly } from './household';
+import { withSettings, type SettingsEdits } from './settings';
+import { tablesFor } from './tables';
+import { worksheetOf, type Worksheet } from './worksheet';
+import type { EstimateInput } from './year-activity';
+
+export interface WayToSave {
+  plan: 'sep' | 'solo_401k' | 'hsa';
+  most_cents: number;
+  /** How far the year's tax falls if the most goes in, in place of what is counted now. */
+  saving_cents: number;
+  deadline: Day;
+  /** The answers that put the most into the estimate. */
+  edits: SettingsEdits;
+  counted: boolean;
+}
+
+const wholeTax = (worksheet: Worksheet) => worksheet.annual.total_cents;
+
+/** A flat rate knows nothing of contributions, so these always go by the brackets. */
+export function waysToSave(input: EstimateInput): WayToSave[] {
+  const { year } = input;
+  const worksheetWith = (edits: SettingsEdits) =>
+    worksheetOf({
+      ...input,
+      books: withSettings(input.books, year, { ...edits, method: 'brackets' }),
+    });
+  const now = worksheetWith({});
+  const { settings } = now;
+  const tables = tablesFor(input.tables, year);
+  const [owner] = earnersOf({ profit: now.annual.net_cents }, settings, tables);
+
+  const way = (plan: WayToSave['plan'], most: number, edits: SettingsEdits): WayToSave => ({
+    plan,
+    most_cents: most,
+    saving_cents: orZero(wholeTax(now) - wholeTax(worksheetWith(edits))),
+    deadline: returnDueDate(year),
+    edits,
+    counted: most > 0 && most === (plan === 'hsa' ? settings.hsa_cents : settings.retirement_cents),
+  });
+
+  const plans = (['sep', 'solo_401k'] as const).map((retirement_plan) => {
+    const earnings = owner.net_cents - owner.half_se_cents;
+    const most = retirementLimit(earnings, { ...settings, retirement_plan }, tables);
+    return way(retirement_plan, most, { retirement_plan, retirement_cents: most });
+  });
+  const hasFamily = filesJointly(settings) || dependentsOf(settings) > 0;
+  const hsa_coverage = settings.hsa_coverage ?? (hasFamily ? 'family' : 'self');
+  const hsa_cents = hsaLimit({ ...settings, hsa_coverage }, tables);
+  return [...plans, way('hsa', hsa_cents, { hsa_coverage, hsa_cents })];
+}

@@ -1,0 +1,32 @@
+import { live, yearOf } from '../model';
+import type { PushStep } from '../sync';
+import { editedYear, taxSettingsOf, type FilingChoices } from './settings';
+
+const differ = (a: FilingChoices, b: FilingChoices) =>
+  a.filing_status !== b.filing_status || a.income_tax_rate !== b.income_tax_rate;
+
+/**
+ * The app never changes the profile's status or rate. When a script does, only the profile's own
+ * tax year may move: every other year in use gets the old ones as its own.
+ */
+export const ownAnswersStep: PushStep = {
+  async settle(serverBooks) {
+    const [{ before, row: profile } = {}] = serverBooks.written('profiles');
+    if (!before || !profile || !differ(before, profile)) return;
+
+    const tax_years = await serverBooks.all('tax_years');
+    const years = new Set([
+      ...live(await serverBooks.all('entries')).map(({ date }) => yearOf(date)),
+      ...live(tax_years).map(({ year }) => year),
+    ]);
+    years.delete(profile.tax_year);
+
+    const old = { profiles: [before], tax_years };
+    for (const year of years) {
+      const moved = taxSettingsOf({ profiles: [profile], tax_years }, year);
+      if (differ(moved, taxSettingsOf(old, year))) {
+        await serverBooks.derive('tax_years', editedYear(old, year, {}));
+      }
+    }
+  },
+};

@@ -1,0 +1,3 @@
+export * from './answers';
+export * from './onboarding';
+export type { Question, Step } from './question';

@@ -1,0 +1,1 @@
+export { LowerTaxScreen as default } from '@/features/taxes/screens/LowerTaxScreen';

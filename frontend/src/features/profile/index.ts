@@ -1,0 +1,2 @@
+export { BusinessFields, PaymentLinkField } from './components/ProfileFields';
+export { profileFormSchema } from './profile-form';

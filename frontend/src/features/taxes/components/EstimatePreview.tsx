@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { formatMoney } from '@bookkeeping/core/model';
+import type { Worksheet } from '@bookkeeping/core/tax';
+
+/** The year's figure with answers that are not saved yet, and how far they move it. */
+export function EstimatePreview({ saved, preview }: { saved: Worksheet; preview: Worksheet }) {
+  const balance = preview.balance_cents;
+  const change = balance - saved.balance_cents;
+  return (
+    <View role="status" aria-label="Your estimate" className="flex-1">
+      <Text variant="eyebrow">
+        {balance < 0 ? 'Refund' : 'To pay'} for {preview.year}
+      </Text>
+      <Text variant="metric">{formatMoney(Math.abs(balance))}</Text>
+      <Text variant="hint" color={change < 0 ? 'positive' : 'muted'}>
+        {change === 0
+          ? 'Moves as you answer'
+          : `${formatMoney(Math.abs(change))} ${change < 0 ? 'better' : 'worse'} than before`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { NewYearStarter } from './components/NewYearStarter';
+export { Questions } from './components/Questions';
+export { useAnswersForm } from './hooks/use-answers-form';

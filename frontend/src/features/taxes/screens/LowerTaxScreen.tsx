@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { Button, Notice, Screen } from '@/components/ui';
+import { formatDollars } from '@bookkeeping/core/model';
+import { DISCLAIMER, waysToSave } from '@bookkeeping/core/tax';
+
+import { WayToSaveCard } from '../components/WayToSaveCard';
+import { useSaveSettings } from '../hooks/use-save-settings';
+import { useTaxesYear } from '../hooks/use-taxes-year';
+import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
+
+export function LowerTaxScreen() {
+  const [year] = useTaxesYear();
+  const input = useEstimateInput();
+  const { method, annual, months_elapsed } = useWorksheet(year);
+  const ways = useMemo(() => waysToSave({ ...input, year }), [input, year]);
+  const saveSettings = useSaveSettings(year);
+
+  return (
+    <Screen
+      narrow
+      back="/taxes"
+      eyebrow={`Taxes · ${year}`}
+      title="Lower your tax"
+      subtitle={DISCLAIMER}
+    >
+      {months_elapsed < 12 && (
+        <Notice
+          message={`The limits rest on about ${formatDollars(annual.net_cents)} of profit for the year. Wait until it is over before you put in the most.`}
+        />
+      )}
+      {method === 'rate' && (
+        <Notice message="A flat rate cannot count these, so choosing one also switches your estimate to the IRS brackets." />
+      )}
+      {ways.map((way) => (
+        <WayToSaveCard
+          key={way.plan}
+          way={way}
+          onCount={() => saveSettings({ ...way.edits, method: 'brackets' })}
+        />
+      ))}
+      <Button
+        variant="secondary"
+        label="Enter another amount"
+        onPress={() => router.push('/taxes/refine?step=deductions&open=retirement')}
+      />
+    </Screen>
+  );
+}
