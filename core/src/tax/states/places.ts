@@ -25,7 +25,7 @@ const INDIANA = `Adams, Allen, Bartholomew, Benton, Blackford, Boone, Brown, Car
   Wabash, Warren, Warrick, Washington, Wayne, Wells, White,
   Whitley`;
 
-const MARYLAND = `Allegany, Anne_arundel, Baltimore, Calvert, Caroline, Carroll, Cecil, Charles, Dorchester,
+const MARYLAND = `Allegany, Anne Arundel, Baltimore, Calvert, Caroline, Carroll, Cecil, Charles, Dorchester,
   Frederick, Garrett, Harford, Howard, Kent, Montgomery, Prince George's, Queen Anne's,
   Somerset, St. Mary's, Talbot, Washington, Wicomico,
   Worcester`;
