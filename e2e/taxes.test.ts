@@ -63,9 +63,9 @@ test("the estimate moves as it is refined, and ends as the API's", async ({ page
 
   await expect.poll(() => owner.stored('tax_years')).toHaveLength(1);
   const { quarters } = await owner.call('get', '/estimate/2026');
-  for (const { quarter, remaining_cents } of quarters) {
+  for (const { quarter, estimate_cents } of quarters) {
     await expect(group(page, `Quarter ${quarter}`)).toContainText(
-      `Remaining${formatMoney(remaining_cents)}`,
+      `Remaining${formatMoney(estimate_cents)}`,
     );
   }
 });

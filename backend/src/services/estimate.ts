@@ -1,7 +1,7 @@
 import { calendarOf, DEFAULT_TIME_ZONE, type Day } from '@bookkeeping/core/model';
-import { TAX_BOOKS, worksheetOf, type Worksheet } from '@bookkeeping/core/tax';
+import { TAX_BOOKS, taxSettingsOf, worksheetOf, type Worksheet } from '@bookkeeping/core/tax';
 
-import { readTaxTables } from './tax-tables';
+import { readStateTables, readTaxTables } from './tax-tables';
 import type { TaskContext } from '../task-context';
 
 /** With no day given, it is as of today where the user lives. */
@@ -17,5 +17,7 @@ export async function readEstimate(
   ]);
   const timeZone = books.profiles[0]?.time_zone ?? DEFAULT_TIME_ZONE;
   const on = day ?? calendarOf(timeZone)(context.clock().getTime());
-  return worksheetOf({ books, tables, year, on });
+  const { state } = taxSettingsOf(books, year);
+  const states = state ? { [state]: await readStateTables(context, state) } : {};
+  return worksheetOf({ books, tables, states, year, on });
 }

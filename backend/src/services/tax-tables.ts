@@ -2,6 +2,12 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as z from 'zod';
 
+import type { StateCode } from '@bookkeeping/core/model';
+import {
+  BUNDLED_STATES,
+  stateTablesFrom,
+  type StateLayers,
+} from '@bookkeeping/core/tax/states/tables';
 import {
   BUNDLED_TABLES,
   withYears,
@@ -14,42 +20,58 @@ import type { Context } from '../context';
 import { hasCode } from '../errors';
 import { dataPaths } from '../files';
 
-const YEAR_FILE = /^\d{4}\.json$/i;
-
-/** A file for a bundled year needs only the fields that it corrects. */
-async function readYear(folder: string, name: string): Promise<StatedTables> {
-  const year = Number.parseInt(name);
-  const figures: object = JSON.parse(new TextDecoder().decode(await readFile(join(folder, name))));
-  const unknown = Object.keys(figures).find((key) => !(key in yearTablesSchema.shape));
-  if (unknown) throw new Error(`There is no field named ${unknown}`);
-
-  const bundled = BUNDLED_TABLES.find((tables) => tables.year === year);
-  const { data, error } = yearTablesSchema.safeParse({ ...bundled, ...figures, year });
-  if (error) throw new Error(z.prettifyError(error));
-  return data;
-}
+type Host = Pick<Context, 'config' | 'log'>;
 
 /**
- * The bundled tables, with the operator's files in `DATA_DIR/tax-tables` laid over them. They are
- * read on each use, so a new rate needs no restart. A faulty file is logged and left out whole.
+ * Hands `take` each of the operator's files in `DATA_DIR/tax-tables` that is named for a year and
+ * `suffix`, oldest first. They are read on each use, so a new rate needs no restart. A file that
+ * is faulty, or that `take` throws on, is logged and left out whole.
  */
-export async function readTaxTables({
-  config,
-  log,
-}: Pick<Context, 'config' | 'log'>): Promise<TaxTables> {
+async function forEachFile(
+  { config, log }: Host,
+  suffix: string,
+  take: (year: number, figures: object) => void,
+) {
   const folder = dataPaths(config.dataDir).taxTables;
   const names = await readdir(folder).catch((error: unknown) => {
     if (hasCode(error, 'ENOENT')) return [];
     throw error;
   });
 
-  const years: StatedTables[] = [];
-  for (const name of names.filter((each) => YEAR_FILE.test(each))) {
+  const wanted = new RegExp(`^\\d{4}${suffix}\\.json$`, 'i');
+  for (const name of names.filter((each) => wanted.test(each)).sort()) {
+    const file = join(folder, name);
     try {
-      years.push(await readYear(folder, name));
+      take(Number.parseInt(name), JSON.parse(new TextDecoder().decode(await readFile(file))));
     } catch (error) {
-      log.warn({ file: join(folder, name), fault: String(error) }, 'Tax tables left out');
+      const fault = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+      log.warn({ file, fault }, 'Tax tables left out');
     }
   }
+}
+
+/** The bundled tables, with files such as `2027.json` laid over them. */
+export async function readTaxTables(host: Host): Promise<TaxTables> {
+  const years: StatedTables[] = [];
+  await forEachFile(host, '', (year, figures) => {
+    const unknown = Object.keys(figures).find((key) => !(key in yearTablesSchema.shape));
+    if (unknown) throw new Error(`There is no field named ${unknown}`);
+    const bundled = BUNDLED_TABLES.find((tables) => tables.year === year);
+    years.push(yearTablesSchema.parse({ ...bundled, ...figures, year }));
+  });
   return withYears(years);
+}
+
+/** A state's bundled tables, with files such as `2027-CA.json` laid over them. */
+export async function readStateTables(host: Host, code: StateCode) {
+  const bundled = BUNDLED_STATES[code];
+  if (!bundled) return undefined;
+
+  const corrections: StateLayers = {};
+  let tables = stateTablesFrom(bundled);
+  await forEachFile(host, `-${code}`, (year, figures) => {
+    tables = stateTablesFrom(bundled, { ...corrections, [year]: figures });
+    corrections[year] = figures;
+  });
+  return tables;
 }

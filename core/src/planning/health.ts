@@ -2,19 +2,15 @@ import {
   daysBetween,
   percentOf,
   scaleCents,
+  sumOf,
   yearRange,
   yearToDate,
   type Books,
   type Day,
 } from '../model';
-import type { Worksheet } from '../tax';
+import { amountsDue, paymentDueIn, type Worksheet } from '../tax';
 import { bucketSharesOf } from './buckets';
 import { goalFor } from './goals';
-
-/** What the rings take from the tax worksheet. */
-type YearSoFar = Pick<Worksheet, 'year' | 'on' | 'paid_cents' | 'due_to_date_cents'> & {
-  to_date: { income_cents: number; net_cents: number };
-};
 
 interface Ring {
   part_cents: number;
@@ -35,23 +31,31 @@ function prorate(yearlyCents: number, year: number, today: Day): number {
   return scaleCents(yearlyCents, daysSoFar, daysBetween(from, to) + 1);
 }
 
-export function healthRings(books: Books<'goals' | 'bucket_plans'>, worksheet: YearSoFar) {
-  const { year, on, paid_cents, due_to_date_cents } = worksheet;
+/** Federal and state tax together. Payments come out of the taxes bucket, so it holds what is left. */
+function taxCover(books: Books<'bucket_plans'>, worksheet: Worksheet) {
+  const { state, state_pending, to_date } = worksheet;
+  const paid_cents = worksheet.paid_cents + (state?.paid_cents ?? 0);
+  const due = state_pending ? 0 : worksheet.due_to_date_cents + (state?.due_to_date_cents ?? 0);
+  const bucket = percentOf(to_date.income_cents, bucketSharesOf(books.bucket_plans).taxes_pct);
+  const planned_cents = Math.max(bucket - paid_cents, 0);
+  const late = sumOf(amountsDue(paymentDueIn(worksheet)), ({ late_cents }) => late_cents);
+  return {
+    ...ring(paid_cents + planned_cents, due),
+    paid_cents,
+    planned_cents,
+    paid_percent: ring(paid_cents, due).percent ?? 0,
+    late_cents: worksheet.in_use && !state_pending ? late : 0,
+  };
+}
+
+export function healthRings(books: Books<'goals' | 'bucket_plans'>, worksheet: Worksheet) {
+  const { year, on } = worksheet;
   const { income_cents, net_cents } = worksheet.to_date;
   const yearlyGoal = goalFor(books.goals, year)?.amount_cents ?? 0;
-  const planned_cents = percentOf(
-    Math.max(income_cents, 0),
-    bucketSharesOf(books.bucket_plans).taxes_pct,
-  );
   return {
     pace: ring(income_cents, prorate(yearlyGoal, year, on)),
     margin: ring(net_cents, income_cents),
-    taxCover: {
-      ...ring(paid_cents + planned_cents, due_to_date_cents),
-      paid_cents,
-      planned_cents,
-      paid_percent: ring(paid_cents, due_to_date_cents).percent ?? 0,
-    },
+    taxCover: taxCover(books, worksheet),
   };
 }
 

@@ -2,3 +2,4 @@ export * from './buckets';
 export * from './goals';
 export * from './health';
 export * from './forms';
+export * from './years';

@@ -2,10 +2,12 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { BUCKETS, sumOf } from '../model';
+import { estimate, expense, income } from '../tax/testing/estimate';
 import { makeBooks, makeRow } from '../testing';
 import { bucketSharesOf, mapBuckets, splitIntoBuckets } from './buckets';
 import { goalFor, setGoal } from './goals';
 import { healthRings } from './health';
+import { viewableYears } from './years';
 
 describe('buckets', () => {
   test('start at 50, 15, 10, 5 and 20', () => {
@@ -17,15 +19,15 @@ describe('buckets', () => {
   test('add up to the income, each within a cent of its share', () => {
     const cuts = fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 4, maxLength: 4 });
     fc.assert(
-      fc.property(fc.nat(), cuts, (income, inner) => {
+      fc.property(fc.nat(), cuts, (cents, inner) => {
         const edges = [0, ...inner.sort((a, b) => a - b), 100];
         const shares = mapBuckets(
           (bucket) => edges[BUCKETS.indexOf(bucket) + 1] - edges[BUCKETS.indexOf(bucket)],
         );
-        const amounts = splitIntoBuckets(income, shares);
-        expect(sumOf(BUCKETS, (bucket) => amounts[bucket])).toBe(income);
+        const amounts = splitIntoBuckets(cents, shares);
+        expect(sumOf(BUCKETS, (bucket) => amounts[bucket])).toBe(cents);
         for (const bucket of BUCKETS)
-          expect(Math.abs(amounts[bucket] - (income * shares[bucket]) / 100)).toBeLessThan(1);
+          expect(Math.abs(amounts[bucket] - (cents * shares[bucket]) / 100)).toBeLessThan(1);
       }),
     );
   });
@@ -52,32 +54,85 @@ describe('goals', () => {
 describe('health rings', () => {
   const goals = [makeRow('goals', { amount_cents: 3_650_000 })];
 
-  function percents(rows, { on = '2026-04-10', income = 0, net = 0, paid = 0, due = 0 }) {
-    const to_date = { income_cents: income, net_cents: net };
-    const rings = healthRings(makeBooks(rows), {
-      year: 2026,
-      on,
-      to_date,
-      paid_cents: paid,
-      due_to_date_cents: due,
-    });
-    return Object.values(rings).map((ring) => ring.percent);
-  }
+  const percents = (rows, sample) =>
+    Object.values(healthRings(makeBooks(rows), estimate(sample))).map((ring) => ring.percent);
 
   test('have no value without data', () => {
-    expect(percents({}, {})).toEqual([null, null, null]);
+    expect(percents({}, { on: '2026-04-10' })).toEqual([null, null, null]);
   });
 
   test('follow their formulas', () => {
-    // April 10 is day 100, so the goal so far is $10,000; the taxes bucket holds $1,600.
-    expect(
-      percents({ goals }, { income: 800_000, net: 600_000, paid: 40_000, due: 400_000 }),
-    ).toEqual([80, 75, 50]);
+    // April 10 is day 100, so the goal so far is $10,000. The bucket's $400 meets $1,555.89 of tax.
+    const entries = [income('2026-02-01', 800_000), expense('2026-02-01', 200_000)];
+    const bucket_plans = [
+      makeRow('bucket_plans', { ...bucketSharesOf([]), needs_pct: 65, taxes_pct: 5 }),
+    ];
+    expect(percents({ goals, bucket_plans }, { on: '2026-04-10', entries })).toEqual([80, 75, 25]);
   });
 
   test('stay between 0 and 100', () => {
-    expect(percents({ goals }, { on: '2027-01-06', income: 9_000_000, net: -1, due: 1 })).toEqual([
-      100, 0, 100,
-    ]);
+    const entries = [income('2026-02-01', 9_000_000), expense('2026-02-01', 9_000_001)];
+    expect(percents({ goals }, { on: '2027-01-06', entries })).toEqual([100, 0, null]);
+  });
+
+  const year = { on: '2027-01-06', entries: [income('2026-01-05', 7_740_000)] };
+  const coverOf = (sample) => healthRings(makeBooks({}), estimate({ ...year, ...sample })).taxCover;
+
+  test('payments come out of the taxes bucket, and late tax is named', () => {
+    expect(coverOf({ payments: [[1, '2026-04-15', 1_200_000]] })).toMatchObject({
+      percent: 57,
+      planned_cents: 348_000,
+      late_cents: 807_096,
+    });
+    expect(coverOf({ payments: [[1, '2026-04-15', 2_100_000]] })).toMatchObject({
+      planned_cents: 0,
+      late_cents: 0,
+    });
+  });
+
+  test("tax cover counts the state's tax and payments", () => {
+    // Pennsylvania asks 3.07% of the profit.
+    const cover = coverOf({
+      settings: { state: 'PA' },
+      payments: [[1, '2026-04-15', 50_000, 'PA']],
+    });
+    expect(cover).toMatchObject({
+      whole_cents: coverOf({}).whole_cents + 237_618,
+      paid_cents: 50_000,
+    });
+  });
+});
+
+describe('the year in view', () => {
+  const years = (today, dates, { tax_year = 2027, tax_years = [] } = {}) =>
+    viewableYears(
+      makeBooks({
+        profiles: [makeRow('profiles', { tax_year })],
+        entries: dates.map((date) => income(date, 100)),
+        tax_years,
+      }),
+      today,
+    );
+
+  test("starts on last year while this year's books are empty", () => {
+    expect(years('2027-02-01', []).start).toBe(2027);
+    expect(years('2027-02-01', ['2026-05-01']).start).toBe(2026);
+    expect(years('2027-02-01', ['2026-05-01', '2027-01-03']).start).toBe(2027);
+  });
+
+  test('answers alone hold it there only until the fourth payment is due', () => {
+    const tax_years = [makeRow('tax_years', { year: 2026 })];
+    expect(years('2027-01-15', [], { tax_years }).start).toBe(2026);
+    expect(years('2027-01-16', [], { tax_years }).start).toBe(2027);
+  });
+
+  test('stays between the oldest books and next year', () => {
+    expect(years('2027-02-01', [], { tax_year: 2072 })).toEqual({
+      first: 2024,
+      last: 2028,
+      start: 2028,
+    });
+    expect(years('2027-02-01', ['2019-05-01']).first).toBe(2019);
+    expect(years('2027-02-01', ['1970-01-01']).first).toBe(1971);
   });
 });

@@ -1,26 +1,62 @@
-import { addDays, QUARTERS, type Day, type Quarter } from '../model';
-import { dueDate } from './due-dates';
+import { addDays, type Day } from '../model';
+import { taxingState } from './next-payment';
 import { DIRECT_PAY_URL, ORDINALS } from './words/payment';
+import type { Worksheet } from './worksheet';
 
 // An all-day event starts at midnight, so these ring at 9 in the morning, a week and a day before.
 const REMINDERS = ['-P6DT15H', '-PT15H'];
 
 const compact = (day: Day) => day.replaceAll('-', '');
 
+interface DueDate {
+  /** The same on every export, so that importing twice makes no doubles. */
+  key: string;
+  day: Day;
+  summary: string;
+  url: string | null;
+}
+
+function dueDatesOf(worksheet: Worksheet): DueDate[] {
+  const { year } = worksheet;
+  const federal = worksheet.quarters.map(({ quarter, due_date }) => ({
+    key: `${year}-q${quarter}`,
+    day: due_date,
+    summary: `Estimated tax: ${ORDINALS[quarter]} payment for ${year}`,
+    url: DIRECT_PAY_URL,
+  }));
+  const state = taxingState(worksheet);
+  if (!state) return federal;
+
+  const { code, name, website: url } = state;
+  // Someone under the threshold today may pass it later in the year, so they get the dates too.
+  const installments = state.quarters
+    .filter(({ quarter }) => state.shares_pct[quarter - 1])
+    .map(({ quarter, due_date }) => ({
+      key: `${year}-${code}-q${quarter}`,
+      day: due_date,
+      summary: `${name} tax: ${ORDINALS[quarter]} payment for ${year}`,
+      url,
+    }));
+  const whole = {
+    key: `${year}-${code}`,
+    day: state.return_due_date,
+    summary: `${name} tax for ${year}`,
+    url,
+  };
+  return [...federal, ...(installments.length > 0 ? installments : [whole])];
+}
+
 /** Every line is short and plain enough to need no folding or escaping. */
-function eventLines(year: number, quarter: Quarter, today: Day): string[] {
-  const day = dueDate(year, quarter);
-  const summary = `Estimated tax: ${ORDINALS[quarter]} payment for ${year}`;
+function eventLines({ key, day, summary, url }: DueDate, today: Day): string[] {
   return [
     'BEGIN:VEVENT',
-    // The same on every export, so that importing twice makes no doubles.
-    `UID:estimated-tax-${year}-q${quarter}@self-employed-bookkeeping`,
+    `UID:estimated-tax-${key}@self-employed-bookkeeping`,
     `DTSTAMP:${compact(today)}T000000Z`,
     `DTSTART;VALUE=DATE:${compact(day)}`,
     `DTEND;VALUE=DATE:${compact(addDays(day, 1))}`,
     `SUMMARY:${summary}`,
     'DESCRIPTION:Open Taxes in Self Employed Bookkeeping to see what to pay.',
-    `URL:${DIRECT_PAY_URL}`,
+    ...(url ? [`URL:${url}`] : []),
     'TRANSP:TRANSPARENT',
     ...REMINDERS.flatMap((trigger) => [
       'BEGIN:VALARM',
@@ -33,13 +69,13 @@ function eventLines(year: number, quarter: Quarter, today: Day): string[] {
   ];
 }
 
-/** A year's four due dates as an iCalendar file. It holds no amounts, which would go stale. */
-export const dueDatesCalendar = (year: number, today: Day): string =>
+/** A year's federal and state due dates as an iCalendar file. It holds no amounts, which would go stale. */
+export const dueDatesCalendar = (worksheet: Worksheet): string =>
   [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//Self Employed Bookkeeping//Due dates//EN',
-    ...QUARTERS.flatMap((quarter) => eventLines(year, quarter, today)),
+    ...dueDatesOf(worksheet).flatMap((date) => eventLines(date, worksheet.on)),
     'END:VCALENDAR',
     '',
   ].join('\r\n');

@@ -5,6 +5,7 @@ import {
   monthOf,
   QUARTERS,
   weekdayOf,
+  yearOf,
   type Day,
   type Quarter,
 } from '../model';
@@ -34,6 +35,10 @@ export const statutoryDate = (year: number, quarter: Quarter) =>
 
 export const dueDate = (year: number, quarter: Quarter) =>
   onBusinessDay(statutoryDate(year, quarter));
+
+/** A state's date, from its month and day: "04-30". */
+export const stateDueDate = (year: number, quarter: Quarter, monthDay: string) =>
+  onBusinessDay(`${yearOf(statutoryDate(year, quarter))}-${monthDay}`);
 
 export const returnDueDate = (year: number) => dueDate(year + 1, 1);
 

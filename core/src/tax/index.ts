@@ -7,19 +7,26 @@ export { ALL_MONTHS, answersToBorrow, householdCopy, newYearChanges } from './ne
 export * from './own-answers-step';
 export { deductionsByCategory, scheduleCOf, type NetProfit } from './net-profit';
 export * from './next-payment';
+export * from './payment-dates-step';
 export * from './payment-form';
-export { paymentsOf, type QuarterLine, type QuarterStatus } from './quarters';
+export { ownPartOf, paymentsOf, type QuarterLine, type QuarterStatus } from './quarters';
 export {
   settingsChanges,
+  taxSettingsOf,
   withSettings,
   type CarMethod,
   type HomeOfficeMethod,
   type SettingsEdits,
 } from './settings';
 export * from './states/places';
+export type { KnownStates } from './states/tables/schema';
+export * from './words/answer';
 export * from './words/breakdown';
 export * from './words/household';
+export * from './words/left-out';
 export { STEP_SIGNS, type BreakdownLine, type BreakdownSection } from './words/lines';
 export * from './words/payment';
 export { homeOfficeNotes } from './words/profit-lines';
+export { stateTerms } from './words/state-lines';
+export * from './words/ways-to-pay';
 export * from './worksheet';

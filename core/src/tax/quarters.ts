@@ -6,11 +6,12 @@ import {
   type Books,
   type Day,
   type Quarter,
+  type TaxAuthority,
   type TaxPayment,
 } from '../model';
-import { dueDate, quarterDueNext } from './due-dates';
+import { dueDate, stateDueDate } from './due-dates';
 import { orZero } from './forms/amounts';
-import { throughQuarter } from './forms/form-2210';
+import { throughQuarter, type InstallmentTerms } from './forms/form-2210';
 
 /** A quarter is `carried` when its date has passed, but the safe harbor asked no more by then. */
 export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'carried' | 'due' | 'upcoming';
@@ -36,6 +37,12 @@ export const paymentsOf = (books: Books<'tax_payments'>, year: number): TaxPayme
     .filter((payment) => payment.tax_year === year)
     .sort((a, b) => daysBetween(b.date, a.date));
 
+/** The payments that count on a day. */
+export const paymentsMade = (
+  { books, year, on }: { books: Books<'tax_payments'>; year: number; on: Day },
+  authority: TaxAuthority,
+) => paymentsOf(books, year).filter((paid) => paid.authority === authority && paid.date <= on);
+
 export const totalPaid = (payments: readonly TaxPayment[]) =>
   sumOf(payments, (payment) => payment.amount_cents);
 
@@ -44,27 +51,32 @@ export function quarterLines(
   { year, on }: { year: number; on: Day },
   payable: number,
   payments: readonly TaxPayment[],
+  state?: InstallmentTerms & { due: readonly string[] },
 ): QuarterLine[] {
   const paid = totalPaid(payments);
+  const dueOn = (quarter: Quarter) => {
+    const monthDay = state?.due[quarter - 1];
+    return monthDay ? stateDueDate(year, quarter, monthDay) : dueDate(year, quarter);
+  };
+  const dueNext = QUARTERS.find((quarter) => on <= dueOn(quarter));
 
   return QUARTERS.map((quarter) => {
     const [before, through] = [
-      throughQuarter(payable, quarter - 1),
-      throughQuarter(payable, quarter),
+      throughQuarter(payable, quarter - 1, state),
+      throughQuarter(payable, quarter, state),
     ];
     const line = {
       quarter,
-      due_date: dueDate(year, quarter),
+      due_date: dueOn(quarter),
       estimate_cents: through - before,
       paid_cents: totalPaid(payments.filter((payment) => payment.quarter === quarter)),
       remaining_cents: orZero(through - paid),
       carried_cents: orZero(before - paid),
     };
-    const settled = line.estimate_cents - (line.remaining_cents - line.carried_cents);
     return {
       ...line,
-      covered_cents: orZero(settled - line.paid_cents),
-      status: statusOf(line, on, quarterDueNext(year, on)),
+      covered_cents: orZero(ownPartOf(line).settled - line.paid_cents),
+      status: statusOf(line, on, dueNext),
     };
   });
 }
@@ -72,13 +84,40 @@ export function quarterLines(
 function statusOf(
   line: Omit<QuarterLine, 'status' | 'covered_cents'>,
   on: Day,
-  dueNext: Quarter,
+  dueNext?: Quarter,
 ): QuarterStatus {
   if (line.remaining_cents === 0) {
     return line.estimate_cents + line.paid_cents > 0 ? 'paid' : 'nothing_due';
   }
   if (on > line.due_date) return 'late';
   return line.quarter === dueNext ? 'due' : 'upcoming';
+}
+
+/** Adds what the safe harbor asks of each quarter. Only a quarter that falls short of it is late. */
+export function withSafeHarbor(
+  lines: QuarterLine[],
+  installments: Record<Quarter, number>,
+  { withheld, paid, terms }: { withheld: number; paid: number; terms?: InstallmentTerms },
+) {
+  const owedThrough = (quarter: Quarter) =>
+    sumOf(QUARTERS.slice(0, quarter), (each) => installments[each]) -
+    throughQuarter(withheld, quarter, terms);
+  const quarters = lines.map((line) => {
+    const shortfall = orZero(owedThrough(line.quarter) - paid);
+    return {
+      ...line,
+      status: line.status === 'late' && shortfall === 0 ? 'carried' : line.status,
+      required_cents: installments[line.quarter],
+      required_remaining_cents: shortfall,
+    };
+  });
+  return { quarters, owedThrough };
+}
+
+/** A quarter by itself. Payments settle the oldest quarter first, whichever they name. */
+export function ownPartOf(line: Omit<QuarterLine, 'status' | 'covered_cents'>) {
+  const open = line.remaining_cents - line.carried_cents;
+  return { open, settled: line.estimate_cents - open };
 }
 
 /** The line of the payment that is due next, or the fourth once all due dates have passed. */

@@ -4,8 +4,8 @@ import { dueDatesCalendar } from './calendar';
 import { paymentDueIn } from './next-payment';
 import { worksheetCsv, worksheetPage } from './page';
 import { estimate, income } from './testing/estimate';
+import { answerFor, leewayFor } from './words/answer';
 import { caveatsOf } from './words/breakdown';
-import { answerFor, leewayFor } from './words/payment';
 
 const entries = [income('2026-01-05', 6_000_000)];
 
@@ -35,7 +35,7 @@ test('income that began in October makes no earlier quarter late', () => {
 });
 
 test('withholding that covers the tax is named as the reason to pay nothing', () => {
-  const settings = { method: 'brackets', withholding_cents: 3_000_000 };
+  const settings = { method: 'brackets', withholding_cents: 1_203_720 };
   const worksheet = estimate({ on: '2027-01-06', entries, settings });
   expect(answerFor(paymentDueIn(worksheet), worksheet.on).detail).toMatch(/withheld covers/);
 });
@@ -72,7 +72,7 @@ test('the PDF and the CSV have every line of a household', () => {
 });
 
 test('the calendar file has four all-day events with reminders, in lines that need no folding', () => {
-  const lines = dueDatesCalendar(2027, '2027-01-06').split('\r\n');
+  const lines = dueDatesCalendar(estimate({ year: 2027, on: '2027-01-06' })).split('\r\n');
   expect(lines.filter((line) => line.startsWith('DTSTART')).map((line) => line.slice(-8))).toEqual([
     '20270415',
     '20270615',

@@ -1,11 +1,13 @@
-import { percentOf, scaleCents } from '../model';
+import { percentOf } from '../model';
 import { buildUp } from './build-up';
-import { annualize, monthsIn, yearElapsed } from './elapsed';
+import { monthsIn, yearElapsed } from './elapsed';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
 import { byBrackets, byFlatRate } from './methods';
-import { lineDueNext, paymentsOf, totalPaid, type QuarterLine } from './quarters';
+import { lineDueNext, paymentsMade, totalPaid, type QuarterLine } from './quarters';
+import { setAsideOf } from './set-aside';
 import { taxSettingsOf, type TaxMethod } from './settings';
+import { stateEstimate } from './states/state-estimate';
 import { centsOf, tablesFor } from './tables';
 import { yearActivityOf, type EstimateInput } from './year-activity';
 
@@ -17,7 +19,7 @@ export function worksheetOf(input: EstimateInput) {
   const { books, year, on } = input;
   const settings = taxSettingsOf(books, year);
   const yearActivity = yearActivityOf(input);
-  const facts = { ...input, yearActivity, settings, payments: paymentsOf(books, year) };
+  const facts = { ...input, yearActivity, settings, payments: paymentsMade(input, 'federal') };
 
   const [rate, brackets] = [byFlatRate(facts), byBrackets(facts)];
   const [estimate, other] = settings.method === 'rate' ? [rate, brackets] : [brackets, rate];
@@ -25,9 +27,7 @@ export function worksheetOf(input: EstimateInput) {
   const tables = tablesFor(input.tables, year);
   const paid = totalPaid(facts.payments);
   const next = lineDueNext<QuarterLine>(estimate.quarters, on);
-  // An expected profit replaces the projection, so the income behind it is profit plus deductions.
-  const projectedIncome =
-    estimate.annual.net_cents + annualize(estimate.to_date.deductible_cents, elapsed);
+  const state = stateEstimate(facts, estimate);
 
   return {
     year,
@@ -49,13 +49,8 @@ export function worksheetOf(input: EstimateInput) {
     refund_cents: estimate.balance_cents < 0 ? paid - estimate.balance_cents : 0,
     /** The quarters' estimates through the payment that is due next. */
     due_to_date_cents: throughQuarter(estimate.payable_cents, next.quarter),
-    set_aside: {
-      quarter: next.quarter,
-      next_payment_cents: next.remaining_cents,
-      per_100_dollars_cents: perHundredDollars(estimate.payable_cents, projectedIncome),
-      state_to_date_cents: percentOf(orZero(estimate.to_date.net_cents), settings.state_rate_pct),
-      state_annual_cents: percentOf(orZero(estimate.annual.net_cents), settings.state_rate_pct),
-    },
+    ...state,
+    set_aside: setAsideOf(facts, estimate, state),
     other_method: {
       method: other.method,
       total_cents: other.annual.total_cents,
@@ -70,8 +65,3 @@ export function worksheetOf(input: EstimateInput) {
 /** Whether a flat figure misses the brackets' by over 10% and $500. */
 const isFarFrom = (byBrackets: number, flat: number) =>
   Math.abs(flat - byBrackets) > Math.max(centsOf(500), percentOf(byBrackets, 10));
-
-const HUNDRED_DOLLARS = 10_000;
-
-const perHundredDollars = (tax: number, income: number) =>
-  income > 0 ? Math.min(HUNDRED_DOLLARS, scaleCents(tax, HUNDRED_DOLLARS, income)) : null;

@@ -11,6 +11,7 @@ import {
   type Day,
   type DayRange,
 } from '../model';
+import type { KnownStates } from './states/tables/schema';
 import type { TaxTables } from './tables';
 
 export const TAX_BOOKS = [
@@ -27,6 +28,8 @@ export type TaxBooks = Books<(typeof TAX_BOOKS)[number]>;
 export interface EstimateInput {
   books: TaxBooks;
   tables: TaxTables;
+  /** The states whose tables have loaded. */
+  states?: KnownStates;
   year: number;
   on: Day;
 }

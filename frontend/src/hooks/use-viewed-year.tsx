@@ -1,31 +1,37 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
 
-import { useProfile } from './use-books';
-import { useProvided } from './use-provided';
+import { preferences } from '@/services/preferences';
+import { viewableYears, YEAR_BOOKS } from '@bookkeeping/core/planning';
 
-interface ViewedYear {
-  taxYear: number;
-  chosen?: number;
-  choose: (year: number) => void;
-}
+import { useBooks, useProfile } from './use-books';
+import { useProvided } from './use-provided';
+import { useToday } from './use-today';
+
+const PREFERENCE = 'viewed-year';
+
+type ViewedYear = [year: number, choose: (year: number) => void, { first: number; last: number }];
 
 const ViewedYearContext = createContext<ViewedYear | null>(null);
 
-/** Holds the year that the user has switched to, until the profile's tax year changes. */
+/** Holds the year that all sections share. A choice lasts until the year to start on changes. */
 export function ViewedYearProvider({ children }: { children: ReactNode }) {
-  const { tax_year: taxYear } = useProfile();
-  const [choice, setChoice] = useState<{ taxYear: number; year: number }>();
-  const chosen = choice?.taxYear === taxYear ? choice.year : undefined;
+  const books = useBooks(...YEAR_BOOKS);
+  const today = useToday();
+  const { first, last, start } = useMemo(() => viewableYears(books, today), [books, today]);
+  const occasion = `${useProfile().id} ${start}`;
+  const [kept, setKept] = useState(() => preferences.get(PREFERENCE));
 
-  const value = useMemo(
-    () => ({ taxYear, chosen, choose: (year: number) => setChoice({ taxYear, year }) }),
-    [taxYear, chosen],
-  );
+  const value = useMemo((): ViewedYear => {
+    const [keptFor, keptYear] = kept?.split('=') ?? [];
+    const year = keptFor === occasion ? Number(keptYear) : start;
+    function choose(chosen: number) {
+      const choice = `${occasion}=${chosen}`;
+      setKept(choice);
+      preferences.set(PREFERENCE, choice);
+    }
+    return [Math.min(Math.max(year, first), last), choose, { first, last }];
+  }, [kept, occasion, first, last, start]);
   return <ViewedYearContext value={value}>{children}</ViewedYearContext>;
 }
 
-/** Until the user chooses a year, it is `startAt`, or else the profile's tax year. */
-export function useViewedYear(startAt?: number) {
-  const { taxYear, chosen, choose } = useProvided(ViewedYearContext);
-  return [chosen ?? startAt ?? taxYear, choose] as const;
-}
+export const useViewedYear = () => useProvided(ViewedYearContext);

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { derivedId } from '@bookkeeping/core/model';
+import { derivedId, type StateCode } from '@bookkeeping/core/model';
 import {
   servedTablesSchema,
   withYears,
@@ -19,10 +19,21 @@ async function withCache<T>(action: (cache: FileStore) => Promise<T>): Promise<T
   return action(cache).finally(() => cache.close());
 }
 
-export async function readCachedTaxTables(server: string): Promise<TaxTables> {
-  const file = await withCache((cache) => cache.read(derivedId(server)));
-  return withYears(file ? yearsSchema.parse(JSON.parse(new TextDecoder().decode(file.bytes))) : []);
+async function readCached(key: string): Promise<unknown> {
+  const file = await withCache((cache) => cache.read(key));
+  return file && JSON.parse(new TextDecoder().decode(file.bytes));
 }
+
+async function keep(key: string, tables: object) {
+  const file = {
+    bytes: new TextEncoder().encode(JSON.stringify(tables)),
+    type: 'application/json',
+  };
+  await withCache((cache) => cache.write(key, file, { pending: false }));
+}
+
+export const readCachedTaxTables = async (server: string): Promise<TaxTables> =>
+  withYears(yearsSchema.parse((await readCached(derivedId(server))) ?? []));
 
 /** Fetches every year that the server knows, and caches them. */
 export async function downloadTaxTables(
@@ -36,7 +47,28 @@ export async function downloadTaxTables(
   const others = current.known_years.filter((year) => year !== current.year);
   const years = yearsSchema.parse([current, ...(await Promise.all(others.map(fetchYear)))]);
 
-  const file = { bytes: new TextEncoder().encode(JSON.stringify(years)), type: 'application/json' };
-  await withCache((cache) => cache.write(derivedId(server), file, { pending: false }));
+  await keep(derivedId(server), years);
   return withYears(years);
+}
+
+const loadStates = () => import('@bookkeeping/core/tax/states/tables');
+
+/** What the server last gave, or else what ships with the app. */
+export async function readLocalStateTables(server: string, code: StateCode) {
+  const [{ BUNDLED_STATES, stateTablesFrom, stateTablesSchema }, cached] = await Promise.all([
+    loadStates(),
+    readCached(derivedId(server, code)).catch(() => null),
+  ]);
+  const bundled = BUNDLED_STATES[code];
+  return stateTablesSchema.safeParse(cached).data ?? (bundled && stateTablesFrom(bundled));
+}
+
+export async function downloadStateTables(api: AxiosInstance, server: string, code: StateCode) {
+  const [{ stateTablesSchema }, { data }] = await Promise.all([
+    loadStates(),
+    api.get(`/tables/states/${code}`),
+  ]);
+  const tables = stateTablesSchema.parse(data);
+  await keep(derivedId(server, code), tables);
+  return tables;
 }

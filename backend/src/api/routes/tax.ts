@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { field } from '@bookkeeping/core/model';
+import { field, stateCode } from '@bookkeeping/core/model';
 import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax/tables';
 
-import { readTaxTables } from '../../services/tax-tables';
+import { readStateTables, readTaxTables } from '../../services/tax-tables';
 import type { Routes } from '../types';
 
 const tags = ['Tax'];
@@ -15,6 +15,18 @@ export const taxRoutes: Routes = (api, context) => {
     '/tables/:year',
     { schema: { tags, summary: "Read a year's rates and limits", params, response } },
     async (request) => servedTables(await readTaxTables(context), request.params.year),
+  );
+
+  api.get(
+    '/tables/states/:state',
+    {
+      schema: {
+        tags,
+        summary: "Read a state's tax tables, for every known year",
+        params: z.object({ state: stateCode }),
+      },
+    },
+    async (request) => (await readStateTables(context, request.params.state)) ?? [],
   );
 
   const querystring = z.object({ on: field.day.optional() });

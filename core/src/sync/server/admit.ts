@@ -91,10 +91,16 @@ function complete(
 }
 
 async function refusals(books: OpenBooks, arrivals: Arrival[], steps: readonly PushStep[]) {
-  const created = Object.fromEntries(TABLE_NAMES.map((table) => [table, [] as SyncRow[]]));
-  for (const { table, row } of arrivals) if (!books.peek(table, row.id)) created[table]?.push(row);
+  const rowsWhere = (isStored: boolean) => {
+    const rows = Object.fromEntries(TABLE_NAMES.map((table) => [table, [] as SyncRow[]]));
+    for (const { table, row } of arrivals) {
+      if (Boolean(books.peek(table, row.id)) === isStored) rows[table]?.push(row);
+    }
+    return rows as unknown as Books;
+  };
+  const [created, edited] = [rowsWhere(false), rowsWhere(true)];
 
   const refused = [];
-  for (const step of steps) refused.push(await step.refuse?.(created as unknown as Books, books));
+  for (const step of steps) refused.push(await step.refuse?.(created, books, edited));
   return refused.flatMap((list) => list ?? []);
 }

@@ -39,8 +39,8 @@ export interface Refusal {
 
 /** A feature's own rule, which the server applies beside the merge. */
 export interface PushStep {
-  /** Judges the pushed rows that the server does not have yet. A refill is not judged. */
-  refuse?(created: Books, books: ServerBooks): Promise<Refusal[]>;
+  /** Judges the pushed rows: those that are new, and edits of others. A refill is not judged. */
+  refuse?(created: Books, books: ServerBooks, edited: Books): Promise<Refusal[]>;
   /** Puts the books right after a push or a job has written to them. */
   settle?(books: ServerBooks): Promise<void>;
 }

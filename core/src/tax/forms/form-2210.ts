@@ -1,13 +1,26 @@
 // Form 2210, Underpayment of Estimated Tax: the least that must be paid during the year.
-import { percentOf, QUARTERS, scaleCents, type Quarter } from '../../model';
+import { percentOf, QUARTERS, scaleCents, sumOf, type Quarter } from '../../model';
 import type { TaxSettings } from '../settings';
 import { centsOf } from '../tables';
 import { orZero } from './amounts';
 
 const LEAST_PENALIZED_TAX = centsOf(1_000);
 
-/** What falls due through a quarter when a yearly amount is paid in four equal parts. */
-export const throughQuarter = (yearly: number, quarter: number) => scaleCents(yearly, quarter, 4);
+/** How a year's tax is spread, and how much of it avoids a penalty. A state may have its own. */
+export interface InstallmentTerms {
+  shares_pct: readonly number[];
+  this_year_pct: number;
+}
+
+const FEDERAL_TERMS: InstallmentTerms = { shares_pct: [25, 25, 25, 25], this_year_pct: 90 };
+
+/** The part of a yearly amount that falls due through a quarter. */
+export const throughQuarter = (yearly: number, quarter: number, terms = FEDERAL_TERMS) =>
+  scaleCents(
+    yearly,
+    sumOf(terms.shares_pct.slice(0, quarter), (share) => share),
+    100,
+  );
 
 /** Part I, the safe harbor. Both years' tax is after refundable credits. */
 export function requiredAnnualPayment(totalTax: number, settings: TaxSettings): number {
@@ -33,14 +46,16 @@ export const MONTHS_IN_PERIOD = { 1: 3, 2: 5, 3: 8, 4: 12 };
 export function requiredInstallments(
   requiredAnnual: number,
   annualizedTax: (quarter: Quarter) => number,
+  terms = FEDERAL_TERMS,
 ): Record<Quarter, number> {
   const installments = { 1: 0, 2: 0, 3: 0, 4: 0 };
   let line22 = 0; // The earlier columns' installments
 
   for (const quarter of QUARTERS) {
-    const line21 = percentOf(annualizedTax(quarter), 22.5 * quarter);
+    const line20 = throughQuarter(100 * terms.this_year_pct, quarter, terms) / 100; // 22.5% a quarter
+    const line21 = percentOf(annualizedTax(quarter), line20);
     const line23 = orZero(line21 - line22); // By annualized income
-    const line26 = throughQuarter(requiredAnnual, quarter) - line22; // By equal parts
+    const line26 = throughQuarter(requiredAnnual, quarter, terms) - line22; // By the usual shares
     installments[quarter] = Math.min(line23, line26);
     line22 += installments[quarter];
   }

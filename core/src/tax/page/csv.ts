@@ -44,6 +44,9 @@ export const worksheetCsv = (
     [],
     ['Tax', 'Quarter', 'Due', 'Estimate', 'Paid', 'Left to pay by then', 'Status'],
     ...quarterRows('federal', worksheet.quarters),
+    ...(worksheet.state?.installments_required
+      ? quarterRows(worksheet.state.code, worksheet.state.quarters)
+      : []),
     [],
     ['Tax', 'Quarter', 'Paid on', 'Amount'],
     ...payments.map(({ authority, quarter, date, amount_cents }) => [

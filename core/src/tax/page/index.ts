@@ -1,9 +1,12 @@
 import { html, keptTogether, pdfPage, pdfTable } from '../../documents';
 import { FILING_STATUS_LABELS, formatDay, formatMoney, type TaxPayment } from '../../model';
 import { paymentDueIn } from '../next-payment';
+import { ownPartOf, type QuarterLine } from '../quarters';
+import { answerFor } from '../words/answer';
 import { breakdownOf, caveatsOf } from '../words/breakdown';
+import { leftOutOf } from '../words/left-out';
 import { STEP_SIGNS, type BreakdownSection } from '../words/lines';
-import { answerFor, DISCLAIMER, LEFT_OUT, METHOD_LABELS, STATUS_LABELS } from '../words/payment';
+import { authorityName, DISCLAIMER, METHOD_LABELS, STATUS_LABELS } from '../words/payment';
 import type { Worksheet } from '../worksheet';
 
 export { worksheetCsv } from './csv';
@@ -30,7 +33,7 @@ function sectionTable({ title, columns, lines }: BreakdownSection) {
   return keptTogether([html`<h2>${title}</h2>`, table]);
 }
 
-const quartersTable = ({ quarters }: Worksheet) =>
+const quartersTable = (quarters: QuarterLine[]) =>
   pdfTable({
     columns: [
       { label: 'Quarter', width: 12 },
@@ -42,7 +45,7 @@ const quartersTable = ({ quarters }: Worksheet) =>
       `Q${line.quarter}`,
       formatDay(line.due_date),
       STATUS_LABELS[line.status],
-      ...[line.estimate_cents, line.paid_cents, line.remaining_cents].map(formatMoney),
+      ...[line.estimate_cents, ownPartOf(line).settled, ownPartOf(line).open].map(formatMoney),
     ]),
   });
 
@@ -50,11 +53,13 @@ const paymentsTable = (payments: readonly TaxPayment[]) =>
   pdfTable({
     columns: [
       { label: 'Date', width: 30 },
-      { label: 'Quarter', width: 52 },
+      { label: 'Paid to', width: 32 },
+      { label: 'Quarter', width: 20 },
       figureColumn('Amount'),
     ],
-    rows: payments.map(({ date, quarter, amount_cents }) => [
+    rows: payments.map(({ date, authority, quarter, amount_cents }) => [
       formatDay(date),
+      authorityName(authority),
       `Q${quarter}`,
       formatMoney(amount_cents),
     ]),
@@ -66,7 +71,7 @@ export function worksheetPage(
   businessName: string,
   payments: readonly TaxPayment[],
 ): string {
-  const { year, on, method, settings, set_aside } = worksheet;
+  const { year, on, method, settings, set_aside, state } = worksheet;
   const title = `Estimated tax worksheet ${year}`;
   const facts = [
     businessName,
@@ -77,9 +82,15 @@ export function worksheetPage(
 
   const body = html`<h1>${title}</h1>
     <p class="muted">${facts.join(' · ')}</p>
-    <p class="muted">${DISCLAIMER} ${LEFT_OUT[method]}</p>
+    <p class="muted">${DISCLAIMER} ${leftOutOf(worksheet)}</p>
     <h2>${answerFor(paymentDueIn(worksheet), on).headline}</h2>
-    ${caveatsOf(worksheet).map((caveat) => html`<p>${caveat}</p>`)} ${quartersTable(worksheet)}
+    ${caveatsOf(worksheet).map((caveat) => html`<p>${caveat}</p>`)}
+    ${quartersTable(worksheet.quarters)}
+    ${
+      state?.installments_required === true &&
+      html`<h2>Payments to ${state.name}</h2>
+        ${quartersTable(state.quarters)}`
+    }
     ${breakdownOf(worksheet).map(sectionTable)}
     ${
       payments.length > 0 &&
@@ -87,6 +98,7 @@ export function worksheetPage(
         ${paymentsTable(payments)}`
     }
     ${
+      !settings.state &&
       settings.state_rate_pct > 0 &&
       html`<p>
         State tax is not included. At ${settings.state_rate_pct}% of net profit, set aside

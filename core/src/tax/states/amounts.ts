@@ -1,7 +1,7 @@
 // Works out what a state's tables describe, in cents, for one household.
+import type { Household } from './household';
 import { percentOf, scaleCents, sumOf, type FilingStatus } from '../../model';
 import { orZero } from '../forms/amounts';
-import type { Household } from './household';
 import type {
   Amount,
   Bracket,

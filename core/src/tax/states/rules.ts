@@ -1,6 +1,4 @@
 // What a state does to the tax that its brackets give: credits, additions, caps and floors.
-import { percentOf, scaleCents, sumOf } from '../../model';
-import { orZero } from '../forms/amounts';
 import {
   amountOf,
   applies,
@@ -14,6 +12,8 @@ import {
   type StateLine,
 } from './amounts';
 import { withMeasures, type Household } from './household';
+import { percentOf, scaleCents, sumOf } from '../../model';
+import { orZero } from '../forms/amounts';
 import type { Bracket, Item, Rule, StateYear } from './tables/schema';
 
 type RuleOf<Kind> = Extract<Rule, { kind: Kind }>;

@@ -1,9 +1,9 @@
 // A full-year resident's return, for any state. What differs between states is in their tables.
-import { percentOf, scaleCents, sumOf } from '../../model';
-import { orZero } from '../forms/amounts';
 import { amountOf, applies, atRates, linesOf, moneyOf, totalOf } from './amounts';
 import { withMeasures, type Household } from './household';
 import { settle } from './rules';
+import { scaleCents, sumOf } from '../../model';
+import { orZero } from '../forms/amounts';
 import type { StateYear } from './tables/schema';
 
 function taxOn(taxable: number, tables: StateYear, whole: Household): number {
@@ -55,7 +55,11 @@ function stateTax(tables: StateYear, household: Household) {
 }
 
 function localTax(tables: StateYear, household: Household) {
-  const filing = { household, brackets: tables.brackets, incomes: [household.measures.state_taxable] };
+  const filing = {
+    household,
+    brackets: tables.brackets,
+    incomes: [household.measures.state_taxable],
+  };
   return settle(0, filing, tables.local_rules, tables.local_refundable_credits);
 }
 

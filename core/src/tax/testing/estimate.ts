@@ -1,6 +1,8 @@
 import { CATEGORY_IDS } from '../../books';
-import type { Day, Entry, Quarter, TaxYear, Trip } from '../../model';
+import type { Day, Entry, Quarter, StateCode, TaxAuthority, TaxYear, Trip } from '../../model';
 import { makeBooks, makeRow } from '../../testing';
+import { BUNDLED_STATES, stateTablesFrom } from '../states/tables';
+import type { KnownStates } from '../states/tables/schema';
 import { BUNDLED_TABLES } from '../tables';
 import { worksheetOf } from '../worksheet';
 import type { EstimateInput } from '../year-activity';
@@ -16,8 +18,16 @@ export interface SampleYear {
   on: Day;
   entries?: Entry[];
   trips?: Partial<Trip>[];
-  payments?: [Quarter, Day, number][];
+  payments?: [Quarter, Day, number, TaxAuthority?][];
   settings?: Partial<TaxYear>;
+}
+
+const states: KnownStates = {};
+
+function withState(code?: StateCode | null) {
+  const layers = code && BUNDLED_STATES[code];
+  if (code && layers) states[code] ??= stateTablesFrom(layers);
+  return states;
 }
 
 /** A single filer at 22%, in 2026 unless told otherwise. */
@@ -26,12 +36,12 @@ export function inputOf(sample: SampleYear): EstimateInput {
   const books = makeBooks({
     entries,
     trips: trips.map((trip) => makeRow('trips', trip)),
-    tax_payments: payments.map(([quarter, date, amount_cents]) =>
-      makeRow('tax_payments', { tax_year: year, quarter, date, amount_cents }),
+    tax_payments: payments.map(([quarter, date, amount_cents, authority]) =>
+      makeRow('tax_payments', { tax_year: year, quarter, date, amount_cents, authority }),
     ),
     tax_years: settings ? [makeRow('tax_years', { year, ...settings })] : [],
   });
-  return { books, tables: BUNDLED_TABLES, year, on };
+  return { books, tables: BUNDLED_TABLES, states: withState(settings?.state), year, on };
 }
 
 export const estimate = (sample: SampleYear) => worksheetOf(inputOf(sample));

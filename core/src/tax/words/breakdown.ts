@@ -5,6 +5,7 @@ import type { Worksheet, WorksheetBy } from '../worksheet';
 import { line, section, type BreakdownSection } from './lines';
 import { ORDINALS } from './payment';
 import { profitSection } from './profit-lines';
+import { stateCaveats, stateSections } from './state-lines';
 import { bracketSections, flatRateSections } from './tax-lines';
 
 const SHARES = { 1: 'A quarter', 2: 'Half', 3: 'Three quarters', 4: 'All' };
@@ -19,7 +20,7 @@ function paymentSection(worksheet: Worksheet) {
   return section(`Your ${ORDINALS[quarter]} payment`, [
     line('start', `Due by ${formatMonthDay(due_date)}`, worksheet.due_to_date_cents,
       `${SHARES[quarter]} of the ${formatMoney(worksheet.payable_cents)} to pay for the year.`),
-    line('subtract', 'Already paid', worksheet.paid_cents, `Every payment that you recorded for ${year}.`),
+    line('subtract', 'Already paid', worksheet.paid_cents, `Your payments to the IRS for ${year}.`),
     line('result', 'Left to pay', amount_cents, `What is due less what is paid, never below zero.${surplus}`),
   ]);
 }
@@ -48,9 +49,10 @@ function penaltySection(worksheet: WorksheetBy<'brackets'>) {
 /** The worksheet as lines that each carry a sentence and follow from those above. */
 export function breakdownOf(worksheet: Worksheet): BreakdownSection[] {
   const [profit, payment] = [profitSection(worksheet), paymentSection(worksheet)];
+  const state = stateSections(worksheet);
   return worksheet.method === 'rate'
-    ? [profit, ...flatRateSections(worksheet), payment]
-    : [profit, ...bracketSections(worksheet), payment, penaltySection(worksheet)];
+    ? [profit, ...flatRateSections(worksheet), payment, ...state]
+    : [profit, ...bracketSections(worksheet), payment, penaltySection(worksheet), ...state];
 }
 
 function householdCaveats({ annual, settings }: WorksheetBy<'brackets'>) {
@@ -80,6 +82,7 @@ export function caveatsOf(worksheet: Worksheet): string[] {
     settings.marketplace_insurance &&
       "The marketplace's premium tax credit is left out. If you earn more than you told the marketplace, you may have to pay some of it back with your return.",
     ...(worksheet.method === 'brackets' && worksheet.in_use ? householdCaveats(worksheet) : []),
+    ...stateCaveats(worksheet),
   ];
   return caveats.filter((caveat) => caveat !== false);
 }

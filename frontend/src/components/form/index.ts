@@ -2,5 +2,5 @@ export * from './credential-fields';
 export { Field, FieldRow } from './Field';
 export * from './fields';
 export { SubmitCall } from './SubmitCall';
-export { useCloseGuard, useLeaveGuard } from './use-leave-guard';
+export { useCloseGuard, useLeaveGuard, useUnsavedReminder } from './use-leave-guard';
 export { useSchemaForm } from './use-schema-form';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Href } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { goBack } from '@/services/navigation';
 import { useCloseWarning } from '@/services/window';
@@ -47,4 +47,15 @@ export function useCloseGuard(dirty: boolean, close: () => void) {
   return async () => {
     if (await mayDiscard()) close();
   };
+}
+
+/** For a form in a section, which keeps what was typed while another is shown: says so on leaving. */
+export function useUnsavedReminder(dirty: boolean, text: string) {
+  const navigation = useNavigation();
+  const { toast } = useFeedback();
+  useCloseWarning(dirty);
+  useEffect(
+    () => (dirty ? navigation.addListener('blur', () => toast({ text, failed: true })) : undefined),
+    [dirty, navigation, text, toast],
+  );
 }

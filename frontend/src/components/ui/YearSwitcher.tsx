@@ -6,15 +6,25 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 
 /** Moves the year that Home, Taxes, Reports and the other yearly screens share. */
-export function YearSwitcher({ startAt }: { startAt?: number }) {
-  const [year, setYear] = useViewedYear(startAt);
+export function YearSwitcher() {
+  const [year, setYear, { first, last }] = useViewedYear();
   return (
     <View className="flex-row items-center rounded-field border border-line bg-card">
-      <IconButton label="Previous year" icon="chevron-back" onPress={() => setYear(year - 1)} />
+      <IconButton
+        label="Previous year"
+        icon="chevron-back"
+        disabled={year <= first}
+        onPress={() => setYear(year - 1)}
+      />
       <Text variant="amount" aria-live="polite">
         {year}
       </Text>
-      <IconButton label="Next year" icon="chevron-forward" onPress={() => setYear(year + 1)} />
+      <IconButton
+        label="Next year"
+        icon="chevron-forward"
+        disabled={year >= last}
+        onPress={() => setYear(year + 1)}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 
+import { formatDollars } from '@bookkeeping/core/model';
 import type { HealthRings } from '@bookkeeping/core/planning';
 
 export interface RingDetails {
@@ -7,6 +8,8 @@ export interface RingDetails {
   percent: number | null;
   donePercent?: number;
   meaning: string;
+  /** Stands beside the ring. */
+  warning?: string;
   /** Why the ring has no value. */
   whenEmpty: string;
   lines: [label: string, cents: number][];
@@ -41,11 +44,12 @@ export const ringDetails = ({ pace, margin, taxCover }: HealthRings): RingDetail
     percent: taxCover.percent,
     donePercent: taxCover.paid_percent,
     meaning:
-      'How much of the estimated tax you have paid (dark) or planned to set aside (pale). Planned money has not reached the IRS.',
+      'How much of the estimated tax you have paid (dark) or should still have in your taxes bucket (pale). That money is not paid yet.',
+    warning: taxCover.late_cents > 0 ? `${formatDollars(taxCover.late_cents)} is late` : undefined,
     whenEmpty: 'No tax is estimated yet.',
     lines: [
-      ['Paid to the IRS', taxCover.paid_cents],
-      ['Planned in your taxes bucket', taxCover.planned_cents],
+      ['Paid', taxCover.paid_cents],
+      ['Your taxes bucket, less payments', taxCover.planned_cents],
       ['Estimate through the next payment', taxCover.whole_cents],
     ],
     link: { label: 'Open Taxes', href: '/taxes' },

@@ -3,13 +3,14 @@ import { planLimitsStep } from '../../../access';
 import { oneEntryPerRowStep } from '../../../books/imports/one-entry-step';
 import { INVOICE_STEPS } from '../../../invoices/steps';
 import { tripPricingStep } from '../../../mileage';
-import { ownAnswersStep } from '../../../tax';
+import { ownAnswersStep, paymentDatesStep } from '../../../tax';
 import { BUNDLED_TABLES } from '../../../tax/tables';
 
 /** Every feature's rule for the server, in the order in which they run. */
 export function pushSteps(readTables = async () => BUNDLED_TABLES): PushStep[] {
   return [
     planLimitsStep,
+    paymentDatesStep,
     oneEntryPerRowStep,
     ...INVOICE_STEPS,
     tripPricingStep(readTables),

@@ -1,4 +1,3 @@
-import type { StateCode } from '../../../model';
 import AL from './data/AL.json' with { type: 'json' };
 import AR from './data/AR.json' with { type: 'json' };
 import AZ from './data/AZ.json' with { type: 'json' };
@@ -42,6 +41,7 @@ import VT from './data/VT.json' with { type: 'json' };
 import WI from './data/WI.json' with { type: 'json' };
 import WV from './data/WV.json' with { type: 'json' };
 import type { StateLayers } from './layers';
+import type { StateCode } from '../../../model';
 
 /** Every state that has an income tax. */
 // prettier-ignore

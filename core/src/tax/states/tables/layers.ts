@@ -8,7 +8,9 @@ export function stateTablesFrom(bundled: StateLayers, corrections: StateLayers =
   const years: StateTables = [];
   for (const year of Object.keys({ ...bundled, ...corrections }).map(Number)) {
     const standing = { ...years.at(-1), basis: undefined, unverified: undefined };
-    years.push(stateYearSchema.parse({ ...standing, ...bundled[year], ...corrections[year], year }));
+    years.push(
+      stateYearSchema.parse({ ...standing, ...bundled[year], ...corrections[year], year }),
+    );
   }
   return years;
 }

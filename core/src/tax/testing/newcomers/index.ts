@@ -4,6 +4,7 @@ export const NEWCOMERS_NOW = '2027-01-09T17:00:00.000Z';
 
 export const NEWCOMERS = {
   // $77,400 less a fifth of $24,000 of rent: $10,258.05 of self-employment tax, $4,683.61 of income tax.
+  // California asks $2,220.80 on $61,570.97, less a credit of $158.
   'a single renter in California': {
     status: 'Single',
     steps: {
@@ -23,7 +24,7 @@ export const NEWCOMERS = {
       ['income', '77,400', 'Client work'],
       ['expense', '24,000', 'Home: rent or mortgage interest'],
     ],
-    sees: [/Pay \$11,941\.66 .*by January 15/],
+    sees: [/Pay \$14,004\.46 by January 15/],
   },
   // $3,687.39 of self-employment tax, less $3,263.00 of child credit and $7,239.49 of earned income credit.
   'a head of household with two children': {
@@ -33,9 +34,10 @@ export const NEWCOMERS = {
       'Your household': (app) => app.fill('Children under 17', '2'),
     },
     entries: [['income', '26,097', 'Client work']],
-    sees: [/\$6,815\.10/],
+    sees: [/Expect a refund of about \$6,815/],
   },
   // $8,477.73 of self-employment tax and $11,953.96 of income tax, less $8,000 withheld.
+  // The state asks $6,925.34 on $129,711.13 and the city $4,394.48, less $6,500 withheld.
   'a married resident of New York City with wages': {
     status: 'Married, filing jointly',
     steps: {
@@ -51,7 +53,7 @@ export const NEWCOMERS = {
       },
     },
     entries: [['income', '60,000', 'Client work']],
-    sees: [/Pay \$12,431\.69 .*by January 15/],
+    sees: [/Pay \$17,251\.51 by January 15/],
   },
 };
 

@@ -22,7 +22,7 @@ export function HealthCard({ year }: { year: number }) {
         {ringDetails(rings).map((ring) => (
           <Touchable
             key={ring.title}
-            aria-label={`${ring.title}: ${formatPercent(ring.percent)}`}
+            aria-label={`${ring.title}: ${formatPercent(ring.percent)}${ring.warning ? `, ${ring.warning}` : ''}`}
             onPress={() => setExplained(ring)}
             className="shrink items-center gap-2 rounded-field p-1"
           >
@@ -30,6 +30,11 @@ export function HealthCard({ year }: { year: number }) {
             <Text variant="label" className="text-center">
               {ring.title}
             </Text>
+            {ring.warning ? (
+              <Text variant="hint" color="negative" className="-mt-1.5 text-center">
+                {ring.warning}
+              </Text>
+            ) : null}
           </Touchable>
         ))}
       </View>

@@ -40,7 +40,8 @@ export function HomeScreen() {
       <ReviewNotice />
       <Columns>
         <Column main>
-          {hasEntries ? <NextPaymentCard /> : <FirstEntryPrompt />}
+          <NextPaymentCard hasEntries={hasEntries} />
+          {!hasEntries && <FirstEntryPrompt />}
           {!hasColumns && <QuickAdd />}
           <ConfirmEmailNotice />
           <YearTotals year={year} />

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useSchemaForm } from '@/components/form';
-import { Button, Card, CardHead, Divider, Notice, Text, TextBox } from '@/components/ui';
+import { useSchemaForm, useUnsavedReminder } from '@/components/form';
+import { Badge, Button, Card, CardHead, Divider, Notice, Text, TextBox } from '@/components/ui';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useRoomForText } from '@/theme/use-theme';
@@ -43,6 +43,7 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
   // The form follows other devices until it is typed in, and then saves against what it showed.
   const [opened, setOpened] = useState(saved);
   if (opened !== saved && !formState.isDirty) setOpened(saved);
+  useUnsavedReminder(formState.isDirty, 'Your buckets in Planner are not saved yet');
 
   const { data: typed } = bucketsForm.safeParse(useWatch({ control }));
   const valid = typed && bucketTotal(typed) === 100 ? typed : undefined;
@@ -62,6 +63,7 @@ export function BucketsCard({ month, incomeCents }: { month: number; incomeCents
       <CardHead
         icon="pie-chart-outline"
         title="Buckets"
+        trailing={formState.isDirty && <Badge label="Not saved" tone="caution" />}
         hint={`How to split the ${formatMoney(incomeCents)} earned in ${monthName(month)}`}
       />
       <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full" aria-hidden>

@@ -1,21 +1,25 @@
 import { useMemo } from 'react';
 
-import { Column, Columns, Screen } from '@/components/ui';
+import { Column, Columns, Screen, YearSwitcher } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import { totalsOf } from '@bookkeeping/core/books';
-import { monthName, monthOf, monthRange, yearOf, yearToDate } from '@bookkeeping/core/model';
+import { makeDay, monthName, monthOf, yearOf, yearToDate } from '@bookkeeping/core/model';
 
 import { BucketsCard } from '../components/BucketsCard';
 import { GoalsCard } from '../components/GoalsCard';
 
 export function PlannerScreen() {
   const today = useToday();
-  const [year, month] = [yearOf(today), monthOf(today)];
+  const [year] = useViewedYear();
+  // Another year shows its month that is nearest to today.
+  const month = year === yearOf(today) ? monthOf(today) : year < yearOf(today) ? 12 : 1;
   const books = useBooks('entries', 'categories');
   const income = useMemo(
     () => ({
-      month: totalsOf(books, { ...monthRange(year, month), to: today }).income_cents,
+      month: totalsOf(books, { ...yearToDate(year, today), from: makeDay(year, month, 1) })
+        .income_cents,
       year: totalsOf(books, yearToDate(year, today)).income_cents,
     }),
     [books, year, month, today],
@@ -26,6 +30,7 @@ export function PlannerScreen() {
       eyebrow={`${monthName(month)} ${year}`}
       title="Planner"
       subtitle="What you aim to earn, and where it goes."
+      actions={<YearSwitcher />}
       underMore
     >
       <Columns>

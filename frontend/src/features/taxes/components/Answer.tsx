@@ -1,13 +1,26 @@
 import { View } from 'react-native';
 
-import { Badge, CardHead, Notice, Text } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
-import { answerFor, type NextPayment } from '@bookkeeping/core/tax';
+import { Badge, CardHead, FigureLine, Notice, Text } from '@/components/ui';
+import {
+  amountsOwed,
+  answerFor,
+  paymentDueIn,
+  sharesOf,
+  type Worksheet,
+} from '@bookkeeping/core/tax';
+
+import { MethodWarning } from './MethodWarning';
 
 /** What to pay and by when, for the top of a card. */
-export function Answer({ payment }: { payment: NextPayment }) {
-  const { headline, detail, warning } = answerFor(payment, useToday());
-  const isSettled = payment.has_estimate && payment.amount_cents === 0;
+export function Answer({ worksheet }: { worksheet: Worksheet }) {
+  const payment = paymentDueIn(worksheet);
+  const { headline, detail, warning } = answerFor(payment, worksheet.on);
+  const shares = sharesOf(payment);
+  const isSettled =
+    payment.has_estimate &&
+    !payment.missing_state &&
+    payment.refund_cents === 0 &&
+    amountsOwed(payment).length === 0;
   return (
     <>
       <CardHead
@@ -26,7 +39,15 @@ export function Answer({ payment }: { payment: NextPayment }) {
         </Text>
         <Text color="muted">{detail}</Text>
       </View>
+      {shares.length > 0 && (
+        <View className="gap-2.5 rounded-row bg-sunken px-4 py-3">
+          {shares.map((share) => (
+            <FigureLine key={share.label} total {...share} />
+          ))}
+        </View>
+      )}
       {warning ? <Notice tone="caution" icon="time-outline" message={warning} /> : null}
+      <MethodWarning worksheet={worksheet} />
     </>
   );
 }

@@ -32,9 +32,11 @@ function Line({ line, columns }: { line: BreakdownLine; columns: string[] }) {
           </Text>
         ))}
       </View>
-      <Text variant="hint" className="max-w-[400px]">
-        {line.explanation}
-      </Text>
+      {line.explanation ? (
+        <Text variant="hint" className="max-w-[400px]">
+          {line.explanation}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -52,8 +54,8 @@ export function Breakdown({ worksheet }: { worksheet: Worksheet }) {
           </Text>
         ))}
       </View>
-      {lines.map((line) => (
-        <Line key={line.label} line={line} columns={columns} />
+      {lines.map((line, index) => (
+        <Line key={index} line={line} columns={columns} />
       ))}
     </Card>
   ));

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { openSection } from '@/services/navigation';
-import { DISCLAIMER } from '@bookkeeping/core/tax';
+import { amountsOwed, DISCLAIMER } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
 import { CardFooter } from './CardFooter';
@@ -9,8 +9,8 @@ import { UnpaidNotice } from './UnpaidNotice';
 import { useNextPayments } from '../hooks/use-worksheet';
 
 /** Home's tax card. It follows the calendar, whichever year is on view. */
-export function NextPaymentCard() {
-  const { next, unpaid } = useNextPayments();
+export function NextPaymentCard({ hasEntries }: { hasEntries: boolean }) {
+  const { next, unpaid, worksheet } = useNextPayments();
   const [, setYear] = useViewedYear();
 
   function openTaxes(year: number) {
@@ -18,13 +18,14 @@ export function NextPaymentCard() {
     openSection('/taxes');
   }
 
+  if (!hasEntries && !worksheet.in_use && !unpaid) return null;
   return (
     <Card role="group" aria-label="Next tax payment">
-      <Answer payment={next} />
+      <Answer worksheet={worksheet} />
       {unpaid && <UnpaidNotice payment={unpaid} onOpen={() => openTaxes(unpaid.year)} />}
       <CardFooter
         note={DISCLAIMER}
-        label={next.amount_cents > 0 ? 'See how to pay' : 'See the estimate'}
+        label={amountsOwed(next).length > 0 ? 'See how to pay' : 'See the estimate'}
         onPress={() => openTaxes(next.year)}
       />
     </Card>

@@ -2,53 +2,42 @@ import { openURL } from 'expo-linking';
 import { View } from 'react-native';
 
 import { Button, Card, Text, useFeedback } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
-import { useViewedYear } from '@/hooks/use-viewed-year';
-import { DIRECT_PAY_URL, leewayFor, type NextPayment } from '@bookkeeping/core/tax';
+import { leewayFor, paymentDueIn, waysToPay, type Worksheet } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
-import { CardFooter } from './CardFooter';
 
-interface PayCardProps {
-  payment: NextPayment;
-  viewedYear: number;
-  onRecord: () => void;
-}
-
-export function PayCard({ payment, viewedYear, onRecord }: PayCardProps) {
-  const { year, amount_cents, due_date } = payment;
-  const [, setYear] = useViewedYear();
+export function PayCard({ worksheet, onRecord }: { worksheet: Worksheet; onRecord: () => void }) {
   const { toastError } = useFeedback();
-  const isOpen = useToday() <= due_date && amount_cents > 0;
+  const payment = paymentDueIn(worksheet);
+  const ways = waysToPay(worksheet);
+  const isOpen = worksheet.on <= payment.due_date && ways.length > 0;
   const leeway = leewayFor(payment);
 
   return (
     <Card role="group" aria-label="What to pay" className="grow justify-between">
-      <Answer payment={payment} />
+      <Answer worksheet={worksheet} />
       {isOpen && leeway !== null && <Text>{leeway}</Text>}
-      <View className="gap-2 md:flex-row">
-        {amount_cents > 0 && (
+      <View className="gap-2 md:flex-row md:flex-wrap">
+        {ways.map(({ label, url }, index) => (
           <Button
+            key={url}
             role="link"
-            label="Pay at IRS Direct Pay"
+            label={label}
             icon="open-outline"
-            className="md:flex-1"
-            onPress={() => openURL(DIRECT_PAY_URL).catch(toastError)}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            className="md:grow md:basis-[45%]"
+            onPress={() => openURL(url).catch(toastError)}
           />
-        )}
-        <Button label="Record payment" variant="tinted" className="md:flex-1" onPress={onRecord} />
+        ))}
+        <Button
+          label="Record payment"
+          variant="tinted"
+          className="md:grow md:basis-[45%]"
+          onPress={onRecord}
+        />
       </View>
       {isOpen && (
-        <Text variant="hint">
-          On the IRS site, choose Estimated Tax and the year {year}. Then record the payment here.
-        </Text>
-      )}
-      {year !== viewedYear && (
-        <CardFooter
-          note={`The rest of this page is about ${viewedYear}.`}
-          label={`See ${year}`}
-          onPress={() => setYear(year)}
-        />
+        <Text variant="hint">{ways.map(({ hint }) => hint).join(' ')} Then record it here.</Text>
       )}
     </Card>
   );

@@ -1,7 +1,8 @@
 import { ListRow, RowGroup } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
+import { useToday } from '@/hooks/use-today';
 import { formatDay, formatMoney, type TaxPayment } from '@bookkeeping/core/model';
-import { paymentsOf } from '@bookkeeping/core/tax';
+import { authorityName, paymentsOf } from '@bookkeeping/core/tax';
 
 interface PaymentListProps {
   year: number;
@@ -10,21 +11,22 @@ interface PaymentListProps {
 
 export function PaymentList({ year, onOpen }: PaymentListProps) {
   const payments = paymentsOf(useBooks('tax_payments'), year);
+  const today = useToday();
   return (
     <RowGroup label="Payments recorded">
       {payments.length === 0 && (
         <ListRow
           title={`None for ${year}`}
-          subtitle="Already paid the IRS something? Record it, and what you owe goes down."
+          subtitle="Already paid some of this year's tax? Record it, and what you owe goes down."
         />
       )}
       {payments.map((payment) => (
         <ListRow
           key={payment.id}
-          icon="checkmark"
-          tone="positive"
+          icon={payment.date > today ? 'time-outline' : 'checkmark'}
+          tone={payment.date > today ? 'caution' : 'positive'}
           title={formatDay(payment.date)}
-          subtitle={`For quarter ${payment.quarter}`}
+          subtitle={`${authorityName(payment.authority)}, quarter ${payment.quarter}${payment.date > today ? '. It counts from its day.' : ''}`}
           amount={formatMoney(payment.amount_cents)}
           onPress={() => onOpen(payment)}
         />

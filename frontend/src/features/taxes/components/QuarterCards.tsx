@@ -1,25 +1,21 @@
 import { View } from 'react-native';
 
-import { Badge, Card, Divider, FigureLine, SectionLabel, Text, type Tone } from '@/components/ui';
+import { Card, Divider, FigureLine, SectionLabel, Text } from '@/components/ui';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 import {
-  STATUS_LABELS,
+  ownPartOf,
+  quarterNote,
+  taxingState,
   type QuarterLine,
-  type QuarterStatus,
   type Worksheet,
 } from '@bookkeeping/core/tax';
 
-const STATUS_TONES: Record<QuarterStatus, Tone> = {
-  nothing_due: 'neutral',
-  paid: 'positive',
-  late: 'negative',
-  carried: 'neutral',
-  due: 'brand',
-  upcoming: 'neutral',
-};
+import { StatusBadge } from './StatusBadge';
 
 function QuarterCard({ line }: { line: QuarterLine }) {
   const name = `Quarter ${line.quarter}`;
+  const { settled, open } = ownPartOf(line);
+  const note = quarterNote(line);
   return (
     <Card
       role="group"
@@ -33,28 +29,19 @@ function QuarterCard({ line }: { line: QuarterLine }) {
           </Text>
           <Text variant="hint">Due {formatDay(line.due_date)}</Text>
         </View>
-        <Badge label={STATUS_LABELS[line.status]} tone={STATUS_TONES[line.status]} />
+        <StatusBadge status={line.status} />
       </View>
       <Divider />
       <View className="gap-1">
         <FigureLine label="Estimate" value={formatMoney(line.estimate_cents)} />
-        <FigureLine label="Paid" value={formatMoney(line.paid_cents)} />
+        <FigureLine label="Paid" value={formatMoney(settled)} />
         <FigureLine
           total
           label="Remaining"
-          value={formatMoney(line.remaining_cents)}
+          value={formatMoney(open)}
           color={line.status === 'late' ? 'negative' : 'ink'}
         />
-        {line.carried_cents > 0 && (
-          <Text variant="hint">
-            Includes {formatMoney(line.carried_cents)} from earlier quarters
-          </Text>
-        )}
-        {line.covered_cents > 0 && (
-          <Text variant="hint">
-            {formatMoney(line.covered_cents)} is covered by your other payments
-          </Text>
-        )}
+        {note ? <Text variant="hint">{note}</Text> : null}
       </View>
     </Card>
   );
@@ -63,7 +50,7 @@ function QuarterCard({ line }: { line: QuarterLine }) {
 export function QuarterCards({ worksheet }: { worksheet: Worksheet }) {
   return (
     <View className="gap-2">
-      <SectionLabel>{`Four payments for ${worksheet.year}`}</SectionLabel>
+      <SectionLabel>{`Four ${taxingState(worksheet) ? 'federal ' : ''}payments for ${worksheet.year}`}</SectionLabel>
       <View className="flex-row flex-wrap gap-3">
         {worksheet.quarters.map((line) => (
           <QuarterCard key={line.quarter} line={line} />

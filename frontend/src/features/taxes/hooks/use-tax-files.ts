@@ -9,7 +9,7 @@ import { worksheetCsv, worksheetPage } from '@bookkeeping/core/tax/page';
 
 /** Sharing the worksheet as a PDF or a spreadsheet, and the due dates as a calendar file. */
 export function useTaxFiles(worksheet: Worksheet) {
-  const { year, on } = worksheet;
+  const { year } = worksheet;
   const { business_name } = useProfile();
   const books = useBooks('tax_payments');
   const { toastError } = useFeedback();
@@ -34,7 +34,7 @@ export function useTaxFiles(worksheet: Worksheet) {
   const calendar = useMutation({
     onError: toastError,
     async mutationFn() {
-      const bytes = new TextEncoder().encode(dueDatesCalendar(year, on));
+      const bytes = new TextEncoder().encode(dueDatesCalendar(worksheet));
       await shareFile({ name: `tax-due-dates-${year}.ics`, type: 'text/calendar', bytes });
     },
   });

@@ -7,6 +7,7 @@ import { yearOf } from '@bookkeeping/core/model';
 import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax/tables';
 
 const HOUR_MS = 3_600_000;
+export const EVERY_HOUR = { staleTime: HOUR_MS, refetchInterval: HOUR_MS };
 
 /** The server's tables; offline, those that it last gave; on a first start, the bundled ones. */
 export function useTaxTables(): TaxTables {
@@ -21,8 +22,7 @@ export function useTaxTables(): TaxTables {
   const served = useQuery({
     queryKey: ['tax-tables', 'served'],
     queryFn: () => downloadTaxTables(api, saved.server, year),
-    staleTime: HOUR_MS,
-    refetchInterval: HOUR_MS,
+    ...EVERY_HOUR,
   });
   return served.data ?? cached.data ?? BUNDLED_TABLES;
 }

@@ -2,16 +2,19 @@ import { useMemo } from 'react';
 
 import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
+import type { StateCode } from '@bookkeeping/core/model';
 import { nextPayments, TAX_BOOKS, worksheetOf } from '@bookkeeping/core/tax';
 
+import { useStateTables } from './use-state-tables';
 import { useTaxTables } from './use-tax-tables';
 
 /** All that today's estimates depend on. It stays the same object until one of them changes. */
-export function useEstimateInput() {
+export function useEstimateInput(unsavedState?: StateCode | null) {
   const books = useBooks(...TAX_BOOKS);
   const tables = useTaxTables();
+  const states = useStateTables(unsavedState);
   const on = useToday();
-  return useMemo(() => ({ books, tables, on }), [books, tables, on]);
+  return useMemo(() => ({ books, tables, states, on }), [books, tables, states, on]);
 }
 
 export function useWorksheet(year: number) {

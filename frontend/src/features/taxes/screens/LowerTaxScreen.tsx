@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { Button, Notice, Screen } from '@/components/ui';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import { formatDollars } from '@bookkeeping/core/model';
 import { DISCLAIMER, waysToSave } from '@bookkeeping/core/tax';
 
 import { WayToSaveCard } from '../components/WayToSaveCard';
 import { useSaveSettings } from '../hooks/use-save-settings';
-import { useTaxesYear } from '../hooks/use-taxes-year';
 import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
 
 export function LowerTaxScreen() {
-  const [year] = useTaxesYear();
+  const [year] = useViewedYear();
   const input = useEstimateInput();
   const { method, annual, months_elapsed } = useWorksheet(year);
   const ways = useMemo(() => waysToSave({ ...input, year }), [input, year]);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useLeaveGuard } from '@/components/form';
 import { Button, Card, Chip, Screen, Text } from '@/components/ui';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import { DISCLAIMER, withSettings, worksheetOf } from '@bookkeeping/core/tax';
 import { answersOf, editsFrom, stepsFor } from '@bookkeeping/core/tax/questions';
 
@@ -11,13 +12,12 @@ import { EstimatePreview } from '../components/EstimatePreview';
 import { Questions } from '../components/Questions';
 import { useAnswersForm } from '../hooks/use-answers-form';
 import { useSaveSettings } from '../hooks/use-save-settings';
-import { useTaxesYear } from '../hooks/use-taxes-year';
 import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
 
 /** A link may name the `step` to start on, and a topic of it to `open`. */
 export function RefineScreen() {
   const link = useLocalSearchParams<{ step?: string; open?: string }>();
-  const [year] = useTaxesYear();
+  const [year] = useViewedYear();
   const input = useEstimateInput();
   const saved = useWorksheet(year);
   const { profiles, tax_years } = input.books;

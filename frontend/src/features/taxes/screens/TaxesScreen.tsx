@@ -3,11 +3,15 @@ import { View } from 'react-native';
 
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import {
+  amountsOwed,
   caveatsOf,
   DISCLAIMER,
-  LEFT_OUT,
+  leftOutOf,
   paymentDueIn,
+  suggestedPayment,
+  taxingState,
   type PaymentFields,
 } from '@bookkeeping/core/tax';
 
@@ -23,37 +27,39 @@ import { PaymentList } from '../components/PaymentList';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { QuarterCards } from '../components/QuarterCards';
 import { SetAsideCard } from '../components/SetAsideCard';
+import { StatePayments } from '../components/StatePayments';
 import { TaxFiles } from '../components/TaxFiles';
 import { UnpaidNotice } from '../components/UnpaidNotice';
-import { useTaxesYear } from '../hooks/use-taxes-year';
 import { useNextPayments, useWorksheet } from '../hooks/use-worksheet';
 
 export function TaxesScreen() {
-  const [year, setYear] = useTaxesYear();
+  const [year, setYear] = useViewedYear();
   const worksheet = useWorksheet(year);
   const { next, unpaid } = useNextPayments();
   const [editing, setEditing] = useState<PaymentFields>();
 
-  // A closed year answers for itself. Otherwise the calendar decides, also across New Year.
-  const payment = year < next.year ? paymentDueIn(worksheet) : next;
-  const { quarter, amount_cents } = payment;
-  const record = () =>
-    setEditing({ tax_year: payment.year, quarter, amount_cents, date: worksheet.on });
+  const lastYear = unpaid ?? (next.year < year && amountsOwed(next).length > 0 ? next : null);
+
+  function record() {
+    const payment = paymentDueIn(worksheet);
+    const { authority, quarter } = amountsOwed(payment)[0] ?? payment;
+    setEditing(suggestedPayment(worksheet, authority, quarter));
+  }
 
   return (
     <Screen
-      eyebrow="Federal"
+      eyebrow={taxingState(worksheet) ? 'Federal and state' : 'Federal'}
       title="Taxes"
       subtitle={DISCLAIMER}
-      actions={<YearSwitcher startAt={year} />}
+      actions={<YearSwitcher />}
     >
-      {unpaid && unpaid.year !== year && (
-        <UnpaidNotice payment={unpaid} onOpen={() => setYear(unpaid.year)} />
+      {lastYear && lastYear.year !== year && (
+        <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />
       )}
       <ReviewNotice />
       <Columns>
         <Column main>
-          <PayCard payment={payment} viewedYear={year} onRecord={record} />
+          <PayCard worksheet={worksheet} onRecord={record} />
         </Column>
         <Column>
           <SetAsideCard worksheet={worksheet} />
@@ -64,6 +70,7 @@ export function TaxesScreen() {
         <Notice key={caveat} message={caveat} />
       ))}
       <QuarterCards worksheet={worksheet} />
+      <StatePayments worksheet={worksheet} />
       <CarCard worksheet={worksheet} />
       <View className="gap-3 lg:flex-row-reverse">
         <Column>
@@ -80,7 +87,7 @@ export function TaxesScreen() {
           </View>
           <Breakdown worksheet={worksheet} />
           <Text variant="hint" className="px-1">
-            {LEFT_OUT[worksheet.method]}
+            {leftOutOf(worksheet)}
           </Text>
         </Column>
       </View>

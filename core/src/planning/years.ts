@@ -1,0 +1,31 @@
+import { isLive, live, yearOf, type Books, type Day } from '../model';
+import { dueDate } from '../tax';
+
+export const YEAR_BOOKS = ['profiles', 'entries', 'trips', 'tax_years'] as const;
+
+/** A return can be amended for three years. */
+const YEARS_BACK = 3;
+/** Screens also read the year before, and no row may be dated before 1970. */
+const EARLIEST_YEAR = 1971;
+
+/**
+ * The years that make sense to view, and the one to start on: the profile's, or the year before
+ * while this one's books are empty and that one has books or a payment still to come.
+ */
+export function viewableYears(books: Books<(typeof YEAR_BOOKS)[number]>, today: Day) {
+  const thisYear = yearOf(today);
+  const inUse = new Set<number>();
+  for (const rows of [books.entries, books.trips]) {
+    for (const row of rows) if (isLive(row)) inUse.add(yearOf(row.date));
+  }
+  const first = Math.max(EARLIEST_YEAR, Math.min(thisYear - YEARS_BACK, ...inUse));
+  const last = thisYear + 1;
+
+  const lastYear = thisYear - 1;
+  const isStillOpen =
+    today <= dueDate(lastYear, 4) && live(books.tax_years).some(({ year }) => year === lastYear);
+  const own = Math.min(Math.max(books.profiles[0]?.tax_year ?? thisYear, first), last);
+  const looksBack =
+    own === thisYear && !inUse.has(thisYear) && (inUse.has(lastYear) || isStillOpen);
+  return { first, last, start: looksBack ? lastYear : own };
+}
