@@ -3,4 +3,4 @@ export { compareNames } from './compare';
 export { partyOf, type Party } from './party';
 export { privateIncomeKind, type PrivateIncome } from './private-income';
 export { taxAgencyOf } from './tax-agency';
-export { wordSet, wordsIn } from './words';
+export { BANK_WORDS, GENERIC_WORDS, wordSet, wordsIn } from './words';
