@@ -1,7 +1,7 @@
 // Writes core's list of US brands from the npm package name-suggestion-index.
 // The package is 90 MB, so it is fetched for this run and is no dependency.
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -13,10 +13,13 @@ const TAGS = {
   generalShop: 'department_store variety_store wholesale',
   groceries: 'alcohol beverages butcher dairy frozen_food greengrocer supermarket',
   fuel: 'charging_station convenience fuel',
-  meals: 'bakery bar cafe chocolate coffee confectionery deli fast_food ice_cream pastry pub restaurant tea',
-  family: 'chemist childcare cinema clinic dentist doctors hearing_aids hospital kindergarten laboratory optician pharmacy physiotherapist prep_school theme_park toys veterinary',
+  meals:
+    'bakery bar cafe chocolate coffee confectionery deli fast_food ice_cream pastry pub restaurant tea',
+  family:
+    'chemist childcare cinema clinic dentist doctors hearing_aids hospital kindergarten laboratory optician pharmacy physiotherapist prep_school theme_park toys veterinary',
   phone: 'mobile_phone telecommunication',
-  materials: 'country_store craft doityourself electrical flooring hairdresser_supply hardware paint tiles trade',
+  materials:
+    'country_store craft doityourself electrical flooring hairdresser_supply hardware paint tiles trade',
   office: 'copyshop post_office stationery',
   equipment: 'camera computer electronics musical_instrument',
   equipmentRental: 'plant_hire',

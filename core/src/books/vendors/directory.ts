@@ -58,7 +58,13 @@ function tradeIn(words: readonly string[]): VendorKind | undefined {
 /** These categories hold too many trades to tell one. */
 const VAGUE_LABEL = /bills|internet purchase|^internet$|travel\W+entertainment|^home$/i;
 /** What a shop's sign says of it outweighs a known name at its start: "Kroger Fuel", "Zoom Cafe". */
-const SIGNS: readonly (VendorKind | undefined)[] = ['meals', 'fuel', 'leisure', 'family', 'parking'];
+const SIGNS: readonly (VendorKind | undefined)[] = [
+  'meals',
+  'fuel',
+  'leisure',
+  'family',
+  'parking',
+];
 const INSURERS: readonly VendorKind[] = ['healthInsurance', 'businessInsurance'];
 
 /** What is known of a party: from its name, else the bank's category, else the rest of its text. */
@@ -70,7 +76,8 @@ export function identify(party: Party, text = '', label = ''): Vendor | undefine
 
   if (named) {
     const { kind, name, rest, isSure } = named;
-    const sign = tradeIn(rest) ?? (byLabel === 'meals' && kind !== 'groceries' ? byLabel : undefined);
+    const sign =
+      tradeIn(rest) ?? (byLabel === 'meals' && kind !== 'groceries' ? byLabel : undefined);
     if (sign && sign !== kind && SIGNS.includes(sign) && !INSURERS.includes(kind)) {
       return { kind: sign };
     }

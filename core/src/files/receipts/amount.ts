@@ -4,16 +4,27 @@ import { squash } from './words';
 import { MAX_CENTS, sumOf } from '../../model';
 
 /** The largest amount labelled as a total, checked against the receipt's own arithmetic. */
-export function readAmount(all: readonly Figure[]): Reading<number> | null {
+export function readAmount(all: readonly Figure[], isRefund: boolean): Reading<number> | null {
   const figures = all.filter(({ role, cents }) => cents > 0 && role !== 'suggestion');
-  const sums = expectedTotals(figures);
-  const printedSum = largest(figures.filter(({ cents }) => sums.includes(cents)));
+  const sums = withRole(figures, 'subtotal')
+    .reverse()
+    .flatMap((subtotal) => expectedTotals(subtotal, figures));
+  const subtotalAt = withRole(figures, 'subtotal')[0]?.lineIndex ?? 0;
+  const printedSum = largest(
+    figures.filter(
+      ({ cents, role, lineIndex }) =>
+        role !== 'subtotal' && (role !== 'item' || lineIndex > subtotalAt) && sums.includes(cents),
+    ),
+  );
   const total = largest(withRole(figures, 'total').filter((one) => !wasTendered(one, figures)));
 
   if (!total)
     return guess(printedSum?.cents ?? amountPaid(figures) ?? sums[0] ?? anyPrice(figures));
   if (sums.length === 0 || sums.includes(total.cents)) {
-    return { value: total.cents, confidence: total.negative ? GUESS : total.confidence };
+    return {
+      value: total.cents,
+      confidence: total.negative && !isRefund ? GUESS : total.confidence,
+    };
   }
   // A tip can raise a total, but none lowers or doubles it: that takes a misread digit or line.
   const misread =
@@ -30,10 +41,7 @@ const largest = (figures: Figure[]): Figure | undefined =>
 const added = (figures: Figure[]) => sumOf(figures, (figure) => figure.cents);
 
 /** Subtotal plus tax, with and without the tips, fees and discounts printed below it. */
-function expectedTotals(figures: readonly Figure[]): number[] {
-  const [subtotal] = withRole(figures, 'subtotal');
-  if (!subtotal) return [];
-
+function expectedTotals(subtotal: Figure, figures: readonly Figure[]): number[] {
   const below = figures.filter(({ lineIndex }) => lineIndex >= subtotal.lineIndex);
   const taxes = withRole(below, 'tax');
   const taxTotal = taxes.filter(({ label }) => squash(label).includes('total')).slice(-1);

@@ -1,6 +1,6 @@
 import { GUESS, type Line, type Reading } from './lines';
 import { squash } from './words';
-import { addMonths, daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../../model';
+import { daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../../model';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => shortMonthName(index + 1).toLowerCase());
 const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\.?`;
@@ -27,23 +27,42 @@ const SPELLINGS = (
   ] as const
 ).map(([source, order]) => ({ pattern: new RegExp(source, 'gi'), order }));
 
-const DEADLINE = /expir|^exp|valid|until|returnby|returnsby|goodthr|since|ends|duedate/;
+const DEADLINE =
+  /expir|^exp|valid|until|returnby|returnsby|goodthr|since|ends|duedate|datedue|dueon|dueby|renew|nextbill|period/;
+/** An invoice has several dates, and the books go by the day on which it was paid. */
+const LABELS = [
+  /datepaid|^paid|paid(on|date)|paymentdate/,
+  /(invoice|order|receipt|issue)date|dateofissue|orderplaced/,
+];
 const ZERO_READ_AS_O = /(?<=[\d/])[Oo](?=[\d/])|\b[Oo](?=\d[/-])/g;
 
-/** The first date that is not a deadline. It is doubtful if it is unlikely, or not the only one. */
+/** Engines mix up O and 0, l and 1, and a till's narrow M with H or N. */
+const repairDates = (text: string) =>
+  text
+    .replace(ZERO_READ_AS_O, '0')
+    .replace(/0ct/gi, 'Oct')
+    .replace(/N0v/gi, 'Nov')
+    .replace(/Ju[1I]/gi, 'Jul')
+    .replace(/(?<![a-z])[HN](?=a[ry] ?\d)/gi, 'M');
+
+/** The date so labelled, or the first that is no deadline. One of several, or one to come, is doubtful. */
 export function readDate(lines: readonly Line[], today: Day): Reading<Day> | null {
   const found = lines
+    .map((line) => ({ ...line, text: line.text.replace(/(?<=\d) due date.*/i, '') }))
     .filter(({ text }) => !DEADLINE.test(squash(text)))
     .flatMap(({ text, confidence }) =>
-      daysIn(text.replace(ZERO_READ_AS_O, '0')).map((value) => ({ value, confidence })),
+      daysIn(repairDates(text)).map((value) => ({ value, confidence, label: squash(text) })),
     )
     .filter(({ value }) => yearOf(value) <= yearOf(today) + 1);
-  const [first] = found;
-  if (!first) return null;
+  const [labelled] = LABELS.flatMap((words) => found.filter(({ label }) => words.test(label)));
+  const date = labelled ?? found[0];
+  if (!date) return null;
 
-  const isLikely = first.value <= today && first.value > addMonths(today, -12);
-  const isAlone = found.every(({ value }) => value === first.value);
-  return isLikely && isAlone ? first : { ...first, confidence: GUESS };
+  const isPlain = labelled || found.every(({ value }) => value === date.value);
+  return {
+    value: date.value,
+    confidence: isPlain && date.value <= today ? date.confidence : GUESS,
+  };
 }
 
 function daysIn(text: string): Day[] {

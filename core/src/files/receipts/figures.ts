@@ -11,7 +11,7 @@ const ROLES = [
   ['change', /(?<!oil|ex)change|cashback|^(cg|chg|chng)$/],
   [
     'subtotal',
-    /s[uo]b.?t(ot|t|l$)|ubtot|^(net(total|sales?|amount)|(items?|merchandise)total)$|beforetax|pretax/,
+    /s[uo]b.?t(ot|t|l$)|ubtot|^(net(total|sales?|amount)|(items?|merchandise)total)$|(before|pre|excl(uding)?)tax/,
   ],
   ['total', /(tot|amount|due).*(incl|with|after|plus)/],
   ['discount', /discount|coupon|promo|^disc$/],
@@ -23,7 +23,7 @@ const ROLES = [
   ['tender', /tend(ered|er)?$|received/],
   [
     'total',
-    /t[oae]ta[li]|[ot]otl|^otal|^(tot|tl)$|ttl$|(amount|amt|bal|payment)due|^(balance|due)|topay$|^(fuel)?sale$/,
+    /t[oae]ta[li]|[ot]otl|^otal|^(tot|tl)$|ttl$|(amount|amt|bal|payment)due|^(balance|due)|topay$|^amount(paid|charged)$|^(fuel)?sale$|^(amount)?refund(ed|due|amount)?$/,
   ],
   [
     'tender',
@@ -46,7 +46,7 @@ export interface Figure {
 
 // Exactly two decimals, so never gallons, a price per gallon, a rate or a date.
 const AMOUNT =
-  /(-\s?)?(?:\$\s?|(?<![\d.,]))(\d{1,3}(?:,\d{3})+|\d{1,6}|(?<![a-z]))(?: ?\. ?|,)(\d\d)(?!\d|\s?%|[./]\d)(-(?!\d))?/gi;
+  /(-\s?|\((?=[$\d,]+\.\d\d\)))?(?:\$\s?|(?<![\d.,]))(\d{1,3}(?:,\d{3})+|\d{1,6}|(?<![a-z]))(?: ?\. ?|,)(\d\d)(?!\d|\s?%|[./]\d)(-(?!\d))?/gi;
 const TIP_GUIDE =
   /sugges|tip(guide|calc|table)|gratuity(guide|calc)|convenience$|quickguide|addatip|^tiptotal$/;
 const TIP_GUIDE_LINES = 8;

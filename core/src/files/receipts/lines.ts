@@ -18,6 +18,10 @@ export interface Line {
   confidence: number;
   left: number;
   right: number;
+  /** The size of its type, in pixels. */
+  height: number;
+  /** Its parts, where wide gaps divide it into columns. */
+  cells: { text: string; left: number }[];
 }
 
 /** What the parser made of one field. */
@@ -32,6 +36,8 @@ export const GUESS = 0.5;
 
 // Fragments share a line when their centres are within this many heights of the same level.
 const SAME_LINE = 0.6;
+// And they are in different columns when this many heights lie between them.
+const COLUMN_GAP = 3;
 
 // Far beyond any receipt. They bound the work on a photo of something else, such as a newspaper.
 const MAX_FRAGMENTS = 1_000;
@@ -98,17 +104,36 @@ function stacked({ box: a }: TextFragment, { box: b }: TextFragment): boolean {
   return overlap > Math.min(a.width, b.width) / 2;
 }
 
+const textOf = (fragments: readonly TextFragment[]) =>
+  fragments
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/[\s\0]+/g, ' ')
+    .trim()
+    .slice(0, MAX_LINE_LENGTH);
+
+function cellsOf(ordered: readonly TextFragment[]): Line['cells'] {
+  const starts = ordered.flatMap(({ box }, at) => {
+    const before = ordered[at - 1]?.box;
+    const isApart = !before || box.x - before.x - before.width > box.height * COLUMN_GAP;
+    return isApart ? [{ at, left: box.x }] : [];
+  });
+  return starts.map(({ at, left }, cell) => ({
+    text: textOf(ordered.slice(at, starts[cell + 1]?.at)),
+    left,
+  }));
+}
+
 function toLine(fragments: TextFragment[]): Line {
   const ordered = [...fragments].sort((a, b) => centreX(a) - centreX(b));
   return {
-    text: ordered
-      .map(({ text }) => text)
-      .join(' ')
-      .replace(/[\s\0]+/g, ' ')
-      .trim()
-      .slice(0, MAX_LINE_LENGTH),
+    text: textOf(ordered),
+    cells: cellsOf(ordered),
     confidence: Math.min(...fragments.map(({ confidence = 1 }) => confidence)),
     left: Math.min(...fragments.map(({ box }) => box.x)),
     right: Math.max(...fragments.map(({ box }) => box.x + box.width)),
+    height:
+      sumOf(fragments, ({ box }) => box.height * (box.width + 1)) /
+      sumOf(fragments, ({ box }) => box.width + 1),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { doubtfulFields, parseReceipt } from './parse';
+import { loadVendors } from '../../books/vendors';
 import { entrySchema, receiptSchema } from '../../model';
 import { makeRow } from '../../testing';
 
@@ -36,7 +37,10 @@ test.each([
   ],
 ])('a %s receipt is read, level or tilted', (_kind, text, expected) => {
   for (const slope of [0, 0.12, -0.12]) {
-    expect(Object.values(parseReceipt(printed(text, slope), TODAY).fields)).toEqual(expected);
+    expect(Object.values(parseReceipt(printed(text, slope), TODAY).fields)).toEqual([
+      ...expected,
+      false,
+    ]);
   }
 });
 
@@ -83,6 +87,74 @@ test('a total that is not subtotal plus tax is doubtful, and so is faint print',
   expect(doubtfulFields(parseReceipt([{ ...name, confidence: 0.8 }, ...rest], TODAY))).toEqual([
     'vendor',
   ]);
+});
+
+test.each([
+  ['Total  50.00|Tip  10.00', 6000, true],
+  ['Total  50.00|Tip  10.00|Visa  60.00', 6000, false],
+  ['Amount  50.00|Tip  10.00|Total  60.00', 6000, false],
+  ['Total  60.00|Visa  50.00|Tip  10.00', 6000, false],
+  ['Subtotal  50.00|Tip  10.00|Total  60.00', 6000, false],
+  ['Total  50.00|Tip ______|Total ______', 5000, true],
+  ['Total  50.00|20% Tip  10.00', 5000, false],
+  ['Bar Subtotal  14.00|Food Subtotal  37.90|State  4.48|Total  56.38', 5638, true],
+])('"%s" comes to %i cents, and needs a look: %s', (text, cents, isDoubtful) => {
+  const receipt = parse(text);
+  expect(receipt.fields.amount_cents).toBe(cents);
+  expect(doubtfulFields(receipt).includes('amount_cents')).toBe(isDoubtful);
+});
+
+test.each([
+  ['Toner  -45.00|Subtotal  -45.00|Tax  -3.60|Total  -$48.60', true],
+  ['*** RETURN ***|Toner  45.00|Total  48.60', true],
+  ['Toner  (45.00)|Total  ($48.60)', true],
+  ['Toner  45.00|Refund due  48.60', true],
+  ['Toner  45.00|Total  48.60|Return policy|No refunds after 30 days', false],
+  ['Toner  45.00|Total -48.60', false],
+  ['RETURN|Ink  -10.00|Toner  55.00|Total  48.60', false],
+])('"%s" is a refund: %s', (text, refund) => {
+  expect(parse(text).fields).toMatchObject({ amount_cents: 4860, refund });
+});
+
+test('an old date is read with confidence, and one still to come is not', () => {
+  expect(doubtfulFields(parse('3/5/19'))).not.toContain('date');
+  expect(doubtfulFields(parse('4/5/26'))).toContain('date');
+});
+
+test.each([
+  ['Eat well, be happy!|Fern & Ladle|12 Main St', 'Fern & Ladle'],
+  ['12 Main St|Pellam, OR|Guests: 2|Tova', null],
+  ['12 Main St|Soup  4.00|Thank you for dining at Fern & Ladle!', 'Fern & Ladle'],
+  ['How doers get more done|12 Main St|Saw  4.00|www.homedepot.com', 'The Home Depot'],
+  ['Sutway #4496|12 Main St', 'Subway'],
+  ['Spring Sale Days|BRINDLEW1CK OFFICE|12 Main St', 'Brindlewick Office'],
+  ['Marlow Burgers|& Shakes #19|12 Main St', 'Marlow Burgers & Shakes'],
+  ['Marlow Seaf ood Kitchen (030)|12 Main St', 'Marlow Seafood Kitchen'],
+])('the vendor of "%s" is %s', async (text, vendor) => {
+  const fragments = printed(`${text}|Total  4.00`).map((one) => ({ ...one, confidence: 0.95 }));
+  const known = { vendors: await loadVendors(), own: ['Brindlewick Office'] };
+  expect(parseReceipt(fragments, TODAY, known).fields.vendor).toBe(vendor);
+});
+
+test('large type marks the vendor', () => {
+  const [small, large, ...rest] = printed('Old Town|Thistledown|Total  4.00');
+  const logo = { ...large, box: { ...large.box, y: 24, height: 44 } };
+  expect(parseReceipt([small, logo, ...rest], TODAY).fields.vendor).toBe('Thistledown');
+});
+
+test.each([
+  'Receipt|Invoice number  A1B2-0004|Date of issue  March 1, 2026|Date paid  March 3, 2026|Inkloom, Inc.  Bill to|548 Market St  Sampleton Design LLC|$21.60 paid on March 3, 2026|Pro plan Mar 1 - Apr 1, 2026  $20.00|Subtotal  $20.00|Total excluding tax  $20.00|Tax  $1.60|Total  $21.60|Amount paid  $21.60',
+  'INVOICE|Bill to|Sampleton Design LLC|Invoice date 03/03/2026  Due date 04/02/2026|Hosting  21.60|Total  21.60|Payments  -21.60|Balance due  0.00|Inkloom, Inc.',
+  '3/19/26, 9:14 AM  Mail|Your receipt from Inkloom, Inc. #2041-7|To: orla@example.com|Paid March 3, 2026|Pro plan  $21.60|Amount paid  $21.60|Renews on April 3, 2026',
+])('the invoice or email "%s" gives its seller, and when and what was paid', (text) => {
+  const receipt = parse(text);
+  expect(receipt.fields).toMatchObject({
+    vendor: 'Inkloom, Inc.',
+    date: '2026-03-03',
+    amount_cents: 2160,
+    refund: false,
+  });
+  expect(doubtfulFields(receipt)).not.toContain('amount_cents');
 });
 
 test('a photo with neither an amount nor a date is unreadable', () => {

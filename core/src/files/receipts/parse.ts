@@ -2,8 +2,11 @@ import { readAmount } from './amount';
 import { readDate } from './date';
 import { findFigures } from './figures';
 import { readItems } from './items';
+import type { KnownVendors } from './known-vendors';
 import { joinLines, type TextFragment } from './lines';
 import { readPaymentMethod } from './payment';
+import { isRefund } from './refund';
+import { withTip } from './tip';
 import { readVendor } from './vendor';
 import { field, type Day, type PaymentMethod } from '../../model';
 
@@ -14,9 +17,10 @@ export interface ReceiptFields {
   vendor: string | null;
   items: string | null;
   payment_method: PaymentMethod;
+  refund: boolean;
 }
 
-export type ReceiptField = keyof ReceiptFields;
+export type ReceiptField = Exclude<keyof ReceiptFields, 'refund'>;
 
 export interface ParsedReceipt {
   text: string;
@@ -28,12 +32,18 @@ export interface ParsedReceipt {
 
 const TRUSTED = 0.85;
 
-export function parseReceipt(fragments: readonly TextFragment[], today: Day): ParsedReceipt {
+export function parseReceipt(
+  fragments: readonly TextFragment[],
+  today: Day,
+  known: KnownVendors = {},
+): ParsedReceipt {
   const lines = joinLines(fragments);
   const figures = findFigures(lines);
   const date = readDate(lines, today);
-  const amount = readAmount(figures);
-  const vendor = readVendor(lines);
+  const refund = isRefund(lines, figures);
+  const total = readAmount(figures, refund);
+  const amount = total && withTip(total, lines, figures);
+  const vendor = readVendor(lines, known);
   const items = readItems(lines, figures);
   const method = readPaymentMethod(lines, figures);
 
@@ -43,6 +53,7 @@ export function parseReceipt(fragments: readonly TextFragment[], today: Day): Pa
     vendor: vendor?.value ?? null,
     items: items?.value ?? null,
     payment_method: method.value,
+    refund,
   };
   return {
     text: lines

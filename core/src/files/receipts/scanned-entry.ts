@@ -12,12 +12,13 @@ export function scannedEntry(
   const new_receipt = { ...image, ocr_text: text, parsed_json: fields, confidence };
   if (!fields) return { values: { new_receipt }, doubtful: [] };
 
-  const { date, amount_cents, vendor, items, payment_method } = fields;
+  const { date, amount_cents, vendor, items, payment_method, refund } = fields;
   const last = findPayee(knownPayees(books, 'expense'), vendor ?? '')?.last;
   return {
     values: {
       new_receipt,
       payment_method,
+      refund,
       amount: amount_cents ? plainAmount(amount_cents) : '',
       vendor: vendor ?? '',
       items: items ?? '',

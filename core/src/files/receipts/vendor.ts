@@ -1,77 +1,102 @@
 import { hasAmount } from './figures';
+import { recognizerOf, type KnownVendors, type Recognize } from './known-vendors';
 import { GUESS, type Line, type Reading } from './lines';
+import { addressIndex, candidatesIn, LEGIBLE } from './vendor-candidates';
+import { COMPANY, introduces, isAddress, isProse, TRADE } from './vendor-lines';
 import { repairWords, squash } from './words';
-import { field } from '../../model';
+import { field, sumOf } from '../../model';
 
-const HEADER_LINES = 10;
-const LEGIBLE = 0.75;
+const CLEAR = 0.98;
+const SITE = /([a-z\d][a-z\d-]{3,})\.(com|net)\b/i;
+/** Receipts mention these, whoever printed them. */
+const OTHERS =
+  /facebook|instagram|yelp|google|mail|yahoo|doordash|grubhub|uber ?eats|intuit|shopify|clover|square|toast|stripe|paypal|survey|feedback/i;
+const PLACE = /\b(airport|mall|plaza|terminal|shopping center)$/i;
 
-const GREETING =
-  /^(welcome\s*(to)?|thanks?\s*(you)?\s*for\s*(shopping|dining|choosing|visiting|staying|eating)\s*(at|with)?)\s*/i;
-const STORE_NUMBER = /\s*((store|restaurant|unit)?\s*(#|no\.)\s*\d[\d-]*|\s\d{4,})$/i;
-const TRADE =
-  /\b(restaurant|caf[eé]|coffee|grill|bar|bakery|deli|diner|kitchen|pizz(a|eria)|(ham)?burgers|food|market|wholesale|hardware|pharmacy|supply|hotel|inn|suites)$/i;
-const PHONE = /\s*\b(phone|tel|ph)\b[.: ]*\(?\d{3}.*/i;
-const STREET =
-  /^\d+[ a-z.].*(st|street|ave|avenue|blvd|boulevard|rd|road|dr|drive|hwy|highway|way|lane|ln|pkwy|plaza)\b|^\d{3,} ?[a-z]/i;
-const CONTACT = /\d{3}\W{0,2}\d{3}\W\d{4}|[A-Z]{2}\W{0,2}\d{5}|www\.|https?:|@|\d[:/]\d\d/;
-const BOILERPLATE =
-  /^((sales?|your|guest|customer|merchant|store|duplicate|tax)?(receipt|copy|check|invoice|folio)|reprint|duplicate|us|dinein|togo|takeout|carryout|drivethru|paid|here|thankyou)$|^(order|table|server|cashier|guests?$|date|ticket)|survey|feedback|chancetowin|yourorder|receipt/;
+/** How much each sign speaks for a text's being the vendor's name, or against it. */
+const WEIGHTS = {
+  own: 3,
+  known: 2,
+  introduced: 2,
+  /** In the web address, or in the thanks. */
+  repeated: 1.5,
+  /** For each time that its type is as large again as the usual. */
+  large: 1.2,
+  company: 1.5,
+  trade: 0.6,
+  overAddress: 1,
+  underAddress: -2.2,
+  prose: -2,
+  /** A few letters out of a logo, a trade alone, or a place. */
+  scrap: -1.8,
+  /** For print that is barely legible. */
+  faint: -1.5,
+  /** For each possible name above it, up to five. */
+  lower: -0.7,
+};
+/** Under the first score a name is doubtful, and under the second it is none. */
+const [DOUBTFUL, NO_NAME] = [-0.7, -2];
 
-/** The top line that can be a name: not a greeting, an address or the small print above a logo. */
-export function readVendor(lines: readonly Line[]): Reading<string> | null {
-  const header = lines.slice(0, HEADER_LINES);
-  const address = header.find(({ text }) => STREET.test(text));
-  const names = header.flatMap((line, index) => {
-    // Print that lies off to the side belongs to something else in the photo.
-    const isAside = address && (line.right < address.left || line.left > address.right);
-    const value = !isAside && nameIn(line);
-    return value ? [{ value, confidence: line.confidence, index }] : [];
+type Signs = Partial<Record<keyof typeof WEIGHTS, number | boolean>>;
+type Scored = Reading<string> & { score: number };
+
+const scoreOf = (signs: Signs) =>
+  sumOf(
+    Object.entries(signs),
+    ([sign, degree]) => WEIGHTS[sign as keyof Signs] * Number(degree ?? 0),
+  );
+
+function scoredNames(lines: readonly Line[], recognize: Recognize): Scored[] {
+  const addressAt = addressIndex(lines);
+  const echoes = lines.map(({ text }) => (SITE.test(text) || introduces(text) ? squash(text) : ''));
+
+  return candidatesIn(lines).map(({ name, confidence, index, size }, rank) => {
+    const vendor = recognize(name, confidence >= CLEAR);
+    const [letters, text] = [squash(name), lines[index]?.text ?? ''];
+    const isIntroduced = introduces(text) || squash(lines[index - 1]?.text ?? '') === 'welcometo';
+    const score = scoreOf({
+      own: vendor?.isOwn,
+      known: !!vendor && letters.length > 2,
+      introduced: isIntroduced,
+      repeated:
+        letters.length > 3 &&
+        echoes.some((echo, at) => at !== index && echo.includes(letters.slice(0, 6))),
+      large: Math.min(2, size - 1),
+      company: COMPANY.test(name),
+      trade: TRADE.test(name),
+      overAddress: index < addressAt && index >= addressAt - 3,
+      underAddress: index > addressAt && lines.slice(0, index).some((line) => isAddress(line.text)),
+      prose: !vendor && isProse(isIntroduced ? name : text),
+      scrap: !vendor && (letters.length <= 4 || name.search(TRADE) === 0 || PLACE.test(name)),
+      faint: (1 - confidence) / (1 - LEGIBLE),
+      lower: Math.min(rank, 5),
+    });
+    return { value: vendor?.name ?? name, confidence: vendor ? 1 : confidence, score };
   });
-  const [top, ...below] = names;
-  if (!top) return null;
-
-  const repeated = below.slice(0, 2).find(({ value }) => spellsOut(value, top.value));
-  const rest = below.find(({ index }) => index === top.index + 1);
-  const { value, confidence } =
-    repeated ??
-    (rest && continues(rest.value, top.value)
-      ? { ...top, value: `${top.value} ${rest.value}` }
-      : top);
-  const belowAddress = lines.slice(0, top.index).some(({ text }) => isAddress(text));
-  return { value, confidence: belowAddress ? GUESS : confidence };
 }
 
-const isAddress = (text: string) => STREET.test(repairWords(text)) || CONTACT.test(text);
-
-/** A logo is read badly, and the name often follows it in plain type. */
-function spellsOut(name: string, logo: string): boolean {
-  const letters = squash(logo);
-  const pairs = [...letters.slice(1)].map((_, index) => letters.slice(index, index + 2));
-  const shared = pairs.filter((pair) => squash(name).includes(pair));
-  const extra = squash(name).length - letters.length;
-  return shared.length > pairs.length / 2 && extra >= -1 && extra <= 15;
+/** Where the logo is a picture, a web address or the small print may be all that names the vendor. */
+function mentions(lines: readonly Line[], recognize: Recognize): Scored[] {
+  return lines.flatMap(({ text }) => {
+    if (OTHERS.test(text) || hasAmount(text)) return [];
+    const site = SITE.exec(repairWords(text))?.[1];
+    const vendor = recognize(site ?? text, true);
+    if (site && vendor) return { value: vendor.name, confidence: 1, score: WEIGHTS.known };
+    if (vendor && vendor.name.length > 8)
+      return { value: vendor.name, confidence: GUESS, score: 0 };
+    return site ? { value: site, confidence: GUESS, score: NO_NAME } : [];
+  });
 }
 
-/** A short name in large type often runs on to a second line that names the trade. */
-const continues = (rest: string, start: string) =>
-  TRADE.test(rest) &&
-  [start, rest].every((part) => part.split(' ').length <= 2) &&
-  !TRADE.test(start);
-
-function nameIn({ text, confidence }: Line): string | null {
-  const name = repairWords(text)
-    .replace(/^[^\wÀ-ÿ]+|[^\wÀ-ÿ.')]+$/g, '')
-    .replace(/' s\b/i, (possessive) => possessive.replace(' ', ''))
-    .replace(GREETING, '')
-    .replace(PHONE, '')
-    .replace(STORE_NUMBER, '');
-  const letters = squash(name);
-  const isName =
-    confidence >= LEGIBLE &&
-    letters.length >= (/^[A-Z&]+$/.test(name) ? 2 : 3) &&
-    !BOILERPLATE.test(letters) &&
-    !isAddress(name) &&
-    !hasAmount(name);
-  return isName ? name.slice(0, field.TEXT_LIMITS.name) : null;
+/** The text that is most like a name: by its place, its size, and the vendors that are known. */
+export function readVendor(lines: readonly Line[], known: KnownVendors): Reading<string> | null {
+  const recognize = recognizerOf(known);
+  const [best] = [...scoredNames(lines, recognize), ...mentions(lines, recognize)].sort(
+    (a, b) => b.score - a.score,
+  );
+  if (!best || best.score < NO_NAME) return null;
+  return {
+    value: best.value.slice(0, field.TEXT_LIMITS.name),
+    confidence: best.score < DOUBTFUL ? GUESS : best.confidence,
+  };
 }

@@ -6,12 +6,14 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     Air Canada, Airbnb, Alaska Air, Allegiant, American Airlines, Amtrak, Booking.com, British Airways
     Delta Air Lines, Expedia, FlixBus, Frontier Airlines, Greyhound, Hawaiian Air, Hotels.com, JetBlue
     Lufthansa, Priceline, Southwest Airlines, Spirit Airlines, Turo, United, Vrbo`,
-  rides: 'BART, Citi Bike, Clipper, Lime, Lyft, MBTA, Metro Tap, MTA, NJ Transit, OMNY, SEPTA, Uber, Ventra, Waymo, WMATA',
+  rides:
+    'BART, Citi Bike, Clipper, Lime, Lyft, MBTA, Metro Tap, MTA, NJ Transit, OMNY, SEPTA, Uber, Ventra, Waymo, WMATA',
   meals: 'Caviar, DoorDash, Grubhub, Postmates, Seamless, Starbucks, Uber Eats',
   generalShop: `
     AliExpress, Amazon, Apple, BJ's, Costco, eBay, Etsy, Google, Sam's Club, Target, Temu, TikTok Shop
     Walmart, Wayfair`,
-  groceries: 'Amazon Fresh, Blue Apron, FreshDirect, Gopuff, H-E-B, HelloFresh, Instacart, Shipt, Thrive Market, Whole Foods',
+  groceries:
+    'Amazon Fresh, Blue Apron, FreshDirect, Gopuff, H-E-B, HelloFresh, Instacart, Shipt, Thrive Market, Whole Foods',
   leisure: `
     AMC, AXS, Chewy, ClassPass, Depop, Everlane, Fandango, Mercari, Patreon, Poshmark, REI, SeatGeek
     Shein, Stitch Fix, StubHub, ThredUp, Ticketmaster, Zappos`,
@@ -31,7 +33,8 @@ export const HOUSEHOLD_VENDORS: VendorList = {
   rent: `
     AppFolio, Apartments.com, Avail, AvalonBay, Bilt, Buildium, ClickPay, Entrata, Equity Residential
     Greystar, Invitation Homes, PayLease, RealPage, RentCafe, TurboTenant, Yardi, Zego`,
-  mortgage: 'Freedom Mtg, Lakeview Loan, loanDepot, Mr. Cooper, Nationstar, NewRez, NSM DBAMR, PennyMac, Shellpoint',
+  mortgage:
+    'Freedom Mtg, Lakeview Loan, loanDepot, Mr. Cooper, Nationstar, NewRez, NSM DBAMR, PennyMac, Shellpoint',
   utilities: `
     AEP, Alliant Energy, Ameren, APS, Atmos, Avista, BGE, CenterPoint, Cleco, ComEd, Con Ed, Con Edison
     Consumers Energy, Dominion, DTE, Duke Energy, EBMUD, Entergy, Evergy, Eversource, FirstEnergy, FPL
@@ -40,14 +43,16 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     Puget Sound Energy, Recology, Reliant, Republic Services, SDG&E, SMUD, So Cal Edison, SoCalGas
     Southwest Gas, Spire, SRP, TECO, TXU, Washington Gas, Waste Management, We Energies, Xcel
     Columbia Gas, Texas Gas Service`,
-  homeInsurance: 'ADT, American Home Shield, Assurant, Hippo Insurance, Homesite, Lemonade Insurance, SimpliSafe',
+  homeInsurance:
+    'ADT, American Home Shield, Assurant, Hippo Insurance, Homesite, Lemonade Insurance, SimpliSafe',
   healthInsurance: `
     Aetna, Ambetter, Anthem, BCBS, Blue Cross, Blue Shield, CareFirst, CareSource, Cigna, CMS Medicare
     Covered California, Delta Dental, EmblemHealth, Fidelis Care, Florida Blue, Harvard Pilgrim, HCSC
     Health Net, Healthfirst, Highmark, Horizon Blue, Humana, Independence Blue, Kaiser, Medica, Moda Health
     Molina, Oscar Health, Oscar Insurance, Premera, Priority Health, Regence, SelectHealth, Tufts Health
     UHC, United Healthcare, VSP, Wellmark`,
-  insurance: 'Allstate, Amica, Farmers Ins, Hartford, Liberty Mutual, Nationwide, Safeco, State Farm, Travelers, USAA P&C',
+  insurance:
+    'Allstate, Amica, Farmers Ins, Hartford, Liberty Mutual, Nationwide, Safeco, State Farm, Travelers, USAA P&C',
   phone: `
     Astound, AT&T, Breezeline, Charter Comm, Comcast, Consumer Cellular, Cox, Cricket, Frontier Comm
     Frontier Communications, Google Fi, Google Fiber, Mediacom, MetroPCS, Mint Mobile, RCN, Sonic.net

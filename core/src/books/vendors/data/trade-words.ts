@@ -4,20 +4,25 @@ import type { VendorList } from '../kinds';
 export const TRADE_WORDS: VendorList = {
   software: 'annual plan, cloud, domain, hosting, monthly plan, pro plan, saas, software',
   advertising: 'ads, advertising, marketing, promo, signs',
-  workspace: 'booth rent, chair rent, cowork, coworking, executive suites, office rent, office suites, rehearsal, salon suites, studio rent, suite rent',
+  workspace:
+    'booth rent, chair rent, cowork, coworking, executive suites, office rent, office suites, rehearsal, salon suites, studio rent, suite rent',
   businessInsurance: 'liability, malpractice',
   dues: 'assn, association, chamber, guild, mls, realtors',
   freelancers: 'contract labor, contractor',
-  licenses: 'business license, corporations div, license, licensing, permit, sales tax, sec of, secretary of',
+  licenses:
+    'business license, corporations div, license, licensing, permit, sales tax, sec of, secretary of',
   materials: `
     art supply, beauty supply, ceramic, clay, fabric, flooring, hardware, hdwe, home improvement, landfill
     lumber, materials, packaging, paint, supplies, supply, tile, tool, wholesale`,
-  office: 'mailing, office, office supplies, postage, postal, print, printing, shipping, stationery',
+  office:
+    'mailing, office, office supplies, postage, postal, print, printing, shipping, stationery',
   equipment: 'audio, camera, computer, electronics, photo',
   equipmentRental: 'equipment rental, tool rental',
   storage: 'storage',
-  travel: 'air, airfare, airline, airway, car rental, hostel, hotel, inn, lodging, motel, rent a, resort, travel',
-  courses: 'certification, conference, course, education, institute, seminar, summit, training, workshop',
+  travel:
+    'air, airfare, airline, airway, car rental, hostel, hotel, inn, lodging, motel, rent a, resort, travel',
+  courses:
+    'certification, conference, course, education, institute, seminar, summit, training, workshop',
   advisers: 'accounting, attorney, bookkeeping, cpa, law, legal, notary, tax prep, tax service',
   bankFees: `
     annual fee, atm fee, bank fee, foreign exch, foreign transaction, late fee, maintenance fee
@@ -32,7 +37,8 @@ export const TRADE_WORDS: VendorList = {
     tavern, tea, thai, trattoria, vending, wings`,
   rides: 'cab, rideshare, taxi, transit',
   generalShop: 'department store, warehouse club, wholesale club, wholesale store',
-  groceries: 'beer, butcher, convenience, foods, groceries, grocer, grocery, liquor, market, mart, mkt, produce, spirits, supermarket, wine, winery',
+  groceries:
+    'beer, butcher, convenience, foods, groceries, grocer, grocery, liquor, market, mart, mkt, produce, spirits, supermarket, wine, winery',
   leisure: `
     animal, apparel, barber, barbershop, beauty, books, bookstore, bouldering, boutique, bowl, bowling
     cinema, climbing, clothing, crossfit, entertainment, fitness, florist, furniture, games, golf, gym
@@ -43,7 +49,8 @@ export const TRADE_WORDS: VendorList = {
     dermatology, dispensary, donation, health care, healthcare, hosp, hospital, medical, montessori
     optometry, orthodontics, pediatric, pharmacy, preschool, smoke shop, urgent care, vape, vet
     veterinary`,
-  finance: 'auto finance, auto loan, brokerage, contrib, credit union, investment, ira, life ins, life insurance, loan, roth, student ln, student loan, 529',
+  finance:
+    'auto finance, auto loan, brokerage, contrib, credit union, investment, ira, life ins, life insurance, loan, roth, student ln, student loan, 529',
   rent: 'apartment, apts, landlord, leasing, properties, property management, property mgmt, rent',
   mortgage: 'hoa, home loan, mortgage, mtg, property tax',
   utilities: `
