@@ -1,3 +1,6 @@
+import type { Pace } from '../../model';
+import { openPdf } from '../pdf/open';
+import { isPdf } from '../pdf/text';
 import { isArchive, openSheets, sheetOfText, textOfFile } from '../tables';
 import { openOfx } from './ofx';
 import type { Calendar } from './outcome';
@@ -13,7 +16,12 @@ export function openText(text: string, calendar: Calendar): MoneyFile {
 }
 
 /** Tells a file's format by what it holds, since its name can say anything. */
-export async function openByFormat(bytes: Uint8Array, calendar: Calendar): Promise<MoneyFile> {
+export async function openByFormat(
+  bytes: Uint8Array,
+  calendar: Calendar,
+  pace?: Pace,
+): Promise<MoneyFile> {
   if (isArchive(bytes)) return openSheetsOfMoney(await openSheets(bytes), calendar);
+  if (isPdf(bytes)) return openPdf(bytes, calendar, pace);
   return openText(textOfFile(bytes), calendar);
 }

@@ -1,5 +1,5 @@
 import type { MoneyFile } from './reading';
-import { addMonths, type Day } from '../../model';
+import { addMonths, type Day, type Pace } from '../../model';
 import { checkFileSize } from '../tables/file';
 
 /** Opens a file of statements, in any format. Throws a `FileError`. */
@@ -7,8 +7,9 @@ export async function openMoneyFile(
   bytes: Uint8Array,
   timeZone: string,
   today: Day,
+  pace?: Pace,
 ): Promise<MoneyFile> {
   checkFileSize(bytes.length);
   const { openByFormat } = await import('./formats');
-  return openByFormat(bytes, { timeZone, lastDay: addMonths(today, 12) });
+  return openByFormat(bytes, { timeZone, lastDay: addMonths(today, 12) }, pace);
 }

@@ -1,3 +1,4 @@
+import './structured-clone';
 import './text-decoder';
 
 import { Directory, File, Paths } from 'expo-file-system';

@@ -1,0 +1,1 @@
+export { isPdf, readPdfText, type TextPiece } from './text';
