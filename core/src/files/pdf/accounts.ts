@@ -22,9 +22,10 @@ function within({ sections, balances, labels }: Contents, from: number, to: numb
 
 function accountOf(part: Contents, isFileOfCard: boolean): Account {
   const likeness = cardLikeness(part.labels);
-  const onCard = Math.abs(likeness) > 1 ? likeness > 0 : isFileOfCard;
+  const isKindClear = Math.abs(likeness) > 1;
+  const onCard = isKindClear ? likeness > 0 : isFileOfCard;
   const likely = settle(part, onCard);
-  const other = isProved(likely) ? likely : settle(part, !onCard);
+  const other = isKindClear || isProved(likely) ? likely : settle(part, !onCard);
   return { ...part, ...(other.byTotals ? other : likely) };
 }
 

@@ -13,7 +13,7 @@ import {
   type Movement,
   type Rule,
 } from './signs';
-import { DAILY_BALANCES, NOT_POSTED } from './wording';
+import { NOT_POSTED } from './wording';
 import { groupBy, sumOf } from '../../model';
 
 export interface Settled {
@@ -49,9 +49,7 @@ function repeatFinder(groups: readonly Section[]) {
 function plainReadings(groups: readonly Section[]): Rule[][] {
   const isRepeat = repeatFinder(groups);
   const plain = groups.map((group) =>
-    DAILY_BALANCES.test(group.heading) || NOT_POSTED.test(group.heading) || isRepeat(group)
-      ? leftAside
-      : asHeaded,
+    NOT_POSTED.test(group.heading) || isRepeat(group) ? leftAside : asHeaded,
   );
   const dated = groups.map((group, at) => (isDated(group) && plain[at]) || leftAside);
   return dated.some((rule, at) => rule !== plain[at]) ? [plain, dated] : [plain];

@@ -153,7 +153,7 @@ export function contentsOf(lines: readonly Line[], usesHeaders: boolean): Conten
   return {
     sections: walk.sections
       .map(({ heading, rows }) => ({ heading, rows: rows.filter(hasMoney) }))
-      .filter(({ rows }) => rows.length > 0),
+      .filter(({ heading, rows }) => rows.length > 0 && !DAILY_BALANCES.test(heading)),
     balances: withCarriedOver(walk.balances),
     labels: labels.sort((a, b) => a.number - b.number),
   };
