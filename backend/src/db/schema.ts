@@ -19,6 +19,15 @@ export interface Schema {
   one_time_codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
   attempts: { email_hash: string; kind: string; count: number; expires_at: string };
   sync_clocks: { user_id: string; stamp: number; row_count: number; byte_count: number };
+  row_versions: {
+    user_id: string;
+    table: string;
+    row_id: string;
+    rev: string;
+    /** When the version was replaced. */
+    stamp: number;
+    version: string;
+  };
   media: {
     user_id: string;
     key: string;

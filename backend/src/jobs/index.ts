@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { eraseDeletedAccounts } from './erase-deleted-accounts';
 import { priceTrips } from './price-trips';
 import { removeExpiredSecrets } from './remove-expired-secrets';
+import { removeOldVersions } from './remove-old-versions';
 import { removeStaleDrafts } from './remove-stale-drafts';
 import { repeatInvoices } from './repeat-invoices';
 
@@ -18,6 +19,7 @@ const JOBS: Record<string, Job> = {
   priceTrips,
   eraseDeletedAccounts,
   removeExpiredSecrets,
+  removeOldVersions,
   removeStaleDrafts,
 };
 

@@ -1,3 +1,5 @@
+import type { TableName } from '@bookkeeping/core/model';
+
 import { readEstimate } from '../services/estimate';
 import { receivePush } from '../services/sync/receive-push';
 import type { TaskContext } from '../task-context';
@@ -8,6 +10,8 @@ import type { TaskContext } from '../task-context';
  */
 const TASKS = {
   readEstimate,
+  readHistory: ({ books }: TaskContext, userId: string, table: TableName, id: string) =>
+    books.history(userId, table, id),
   receivePush,
 };
 

@@ -138,6 +138,26 @@ describe.each(Object.keys(SERVERS))('the %s', (name) => {
     expect(await stored('conflicts')).toMatchObject([{ deleted_at: NOW, lost: loser }]);
   });
 
+  test('edits of different fields both stand, in a version that descends from both', async () => {
+    const base = scriptEntry({ rev: 'a' });
+    const noted = { ...base, rev: 'b', revs: ['a'], updated_at: at(12), note: 'Toner' };
+    const named = { ...base, rev: 'c', revs: ['a'], updated_at: at(11), vendor: 'Ink Shop' };
+    await push({ entries: [base, noted] });
+    const [{ status, row }] = await pushEntry(named);
+    expect(status).toBe('adjusted');
+    expect(row).toMatchObject({ note: 'Toner', vendor: 'Ink Shop', revs: ['c', 'b', 'a'] });
+
+    for (const retry of [base, noted, named]) await pushEntry(retry);
+    expect([await stored('entries'), await stored('conflicts')]).toEqual([[row], []]);
+  });
+
+  test('a rival whose ancestor is unknown is a conflict of the whole row', async () => {
+    const entry = scriptEntry();
+    await pushEntry({ ...entry, rev: 'a', note: 'Toner' });
+    await pushEntry({ ...entry, rev: 'c', revs: ['b'], updated_at: at(11), note: null });
+    expect(await stored('conflicts')).toMatchObject([{ lost: { note: 'Toner' }, fields: null }]);
+  });
+
   test('equal stamps go to the greater rev', async () => {
     const entry = scriptEntry();
     for (const rev of ['b', 'c', 'a']) await pushEntry({ ...entry, rev, note: rev });

@@ -1,4 +1,4 @@
-import { byId, incomeEntryIds, isLive, type Books, type Changes, type Entry } from '../model';
+import { incomeEntryIds, isLive, isUndone, type Books, type Entry } from '../model';
 import { descending, newestFirst } from './listing';
 import { wasUndone } from '../sync/version';
 
@@ -12,18 +12,7 @@ export function listTrash(books: Books<'entries' | 'invoices'>): Entry[] {
   const wasUnpaid = ({ id, invoice_id, import_key }: Entry) =>
     !invoice_id && !import_key && markedPaid.has(id);
   const restorable = books.entries.filter(
-    (entry) => !isLive(entry) && !wasUndone(entry) && !wasUnpaid(entry),
+    (entry) => !isLive(entry) && !isUndone(entry) && !wasUndone(entry) && !wasUnpaid(entry),
   );
   return newestFirst(restorable).sort((a, b) => descending(a.deleted_at ?? '', b.deleted_at ?? ''));
-}
-
-/** Undoes a change: puts entries back as they were `before`, on top of their current versions. */
-export function revertEntries(before: readonly Entry[], { entries }: Books<'entries'>): Changes {
-  const current = byId(entries);
-  return {
-    entries: before.map((entry) => {
-      const { rev, revs } = current.get(entry.id) ?? entry;
-      return { ...entry, rev, revs };
-    }),
-  };
 }

@@ -3,6 +3,16 @@
 export const MAX_PUSH_ROWS = 5_000;
 export const MAX_WAIT_SECONDS = 60;
 
+/** The server keeps this many earlier versions of a row, each for this long after it was replaced. */
+export const KEPT_VERSIONS = 50;
+export const KEPT_VERSION_DAYS = 365;
+
+/** The tables whose history a user can see. Their rows say in `device` where they were saved. */
+export const HISTORY_TABLES = ['entries', 'invoices', 'tax_payments'] as const;
+export type HistoryTable = (typeof HISTORY_TABLES)[number];
+
+export const showsHistory = (table: string) => HISTORY_TABLES.includes(table as HistoryTable);
+
 /** A row of any table, with fields that this release may not know. */
 export interface SyncRow {
   id: string;
@@ -20,6 +30,10 @@ export interface PushRequest {
   changes: RowsByTable<unknown>;
   /** Marks rows that the server had confirmed before it was restored from a backup. */
   refill?: boolean;
+  /** The sender's format. A script may leave it out. */
+  format?: number;
+  /** What history calls the sender, such as "iPhone". */
+  device?: string;
 }
 
 /** A row that was not stored as sent. */
@@ -37,6 +51,8 @@ export interface ServerAnswer {
   server_time: string;
   /** Changes when the server is restored from a backup. */
   epoch: string;
+  /** The server's format. The first release left it out. */
+  format?: number;
 }
 
 export interface PushResponse extends ServerAnswer {
@@ -72,4 +88,9 @@ export interface PullResponse extends ServerAnswer {
   has_more: boolean;
   /** How many rows the account holds, deleted ones included. */
   row_count: number;
+}
+
+export interface HistoryResponse {
+  /** The version that stands, then the earlier ones, the last replaced first. */
+  versions: SyncRow[];
 }

@@ -1,37 +1,27 @@
 import type { FastifySchema } from 'fastify';
 import * as z from 'zod';
 
-import { field } from '@bookkeeping/core/model';
-import { MAX_PUSH_BYTES, MAX_WAIT_SECONDS } from '@bookkeeping/core/sync';
+import { field, TABLE_NAMES } from '@bookkeeping/core/model';
+import {
+  historyAnswerSchema,
+  MAX_PUSH_BYTES,
+  MAX_WAIT_SECONDS,
+  pullAnswerSchema,
+  pushAnswerSchema,
+} from '@bookkeeping/core/sync';
 
 import { requireSession } from '../../services/accounts/sessions';
-import { pushBodySchema, rowsByTable } from '../../services/sync/receive-push';
+import { pushBodySchema } from '../../services/sync/receive-push';
 import type { Routes } from '../types';
 
 const tags = ['Sync'];
-const packedRows = z.object({ count: z.int(), columns: z.unknown() });
-const answer = { server_time: field.instant, epoch: z.string() };
 
 const pushSchema: FastifySchema = {
   tags,
   summary: 'Push rows',
   description: "Each table's fields are under Schemas.",
   body: pushBodySchema,
-  response: {
-    200: z.object({
-      results: z.array(
-        z.object({
-          table: z.string(),
-          id: z.string(),
-          status: z.enum(['superseded', 'adjusted', 'rejected']),
-          reason: z.string().optional(),
-          row: z.unknown().optional(),
-          conflict: z.unknown().optional(),
-        }),
-      ),
-      ...answer,
-    }),
-  },
+  response: { 200: pushAnswerSchema },
 };
 
 const pullSchema = {
@@ -46,16 +36,14 @@ const pullSchema = {
       .default(0)
       .describe(`Seconds to wait for news, up to ${MAX_WAIT_SECONDS}`),
   }),
-  response: {
-    200: z.object({
-      changes: rowsByTable,
-      packed: z.record(z.string(), packedRows).optional(),
-      cursor: field.instant,
-      has_more: z.boolean(),
-      row_count: z.int(),
-      ...answer,
-    }),
-  },
+  response: { 200: pullAnswerSchema },
+};
+
+const historySchema = {
+  tags,
+  summary: 'Read a row and its earlier versions',
+  params: z.object({ table: z.enum(TABLE_NAMES), id: field.id }),
+  response: { 200: historyAnswerSchema },
 };
 
 export const syncRoutes: Routes = (api, context) => {
@@ -79,6 +67,10 @@ export const syncRoutes: Routes = (api, context) => {
       reply.type('application/json');
       return context.workers.runHereIfLight(userId, 'receivePush', body);
     },
+  );
+
+  api.get('/sync/history/:table/:id', { schema: historySchema }, ({ userId, params }) =>
+    context.workers.runHereIfLight(userId, 'readHistory', params.table, params.id),
   );
 
   api.get('/sync', { schema: pullSchema }, async ({ userId, sessionId, query }, reply) => {

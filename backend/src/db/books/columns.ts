@@ -2,11 +2,18 @@
 import * as z from 'zod';
 
 import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '@bookkeeping/core/model';
-import { packColumn, upgradePacked, type PackedRows, type SyncRow } from '@bookkeeping/core/sync';
+import {
+  packColumn,
+  showsHistory,
+  upgradePacked,
+  type PackedRows,
+  type SyncRow,
+} from '@bookkeeping/core/sync';
 
 type Kind = 'plain' | 'flag' | 'json';
 
 const SERVER_FIELDS: Record<string, Kind> = { user_id: 'plain', created_at: 'plain' };
+const DEVICE_FIELD: Record<string, Kind> = { device: 'plain' };
 const PLAN_FIELDS: Record<string, Kind> = {
   trial_started_at: 'plain',
   pro_active: 'flag',
@@ -31,6 +38,7 @@ function describe(table: TableName) {
   const columns = Object.entries({
     ...Object.fromEntries(fields.map(([name, schema]) => [name, kindOf(schema)])),
     ...SERVER_FIELDS,
+    ...(showsHistory(table) ? DEVICE_FIELD : {}),
     ...(table === 'profiles' ? PLAN_FIELDS : {}),
   }).map(([name, kind]) => ({ name, kind }));
   const names = columns.map(({ name }) => name);

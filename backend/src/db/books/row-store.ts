@@ -1,5 +1,3 @@
-import { CompiledQuery, SqliteAdapter } from 'kysely';
-
 import { TABLE_NAMES, type DayRange, type TableName } from '@bookkeeping/core/model';
 import {
   batchesOf,
@@ -12,6 +10,8 @@ import {
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
+import { dialectOf, marks, runSql } from './plain-sql';
+import { RowHistory } from './row-history';
 import { ROW_SIZE, SHORT_FIELDS_BYTES } from './row-sizes';
 import type { ByteBudget } from '../../limits';
 
@@ -23,7 +23,6 @@ const VALUES_PER_LOOKUP = 5_000;
 const BETWEEN_STAMPS = 'and stamp > ? and stamp <= ?';
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
-const marks = (count: number) => `(${Array(count).fill('?').join()})`;
 
 const everyTable = (select: (table: TableName) => string) =>
   TABLE_NAMES.map(select).join(' union all ');
@@ -62,6 +61,10 @@ export class RowStore implements RowSource {
     return found.flat();
   }
 
+  earlierVersions(table: TableName, id: string): Promise<SyncRow[]> {
+    return new RowHistory(this.db, this.userId, table).read(id, this.reads);
+  }
+
   changedBetween(table: TableName, after: number, through: number): Promise<PackedRows> {
     return this.select(table, BETWEEN_STAMPS, [after, through]);
   }
@@ -72,7 +75,8 @@ export class RowStore implements RowSource {
         `select '${table}' as name, stamp, sum(${ROW_SIZE[table]}) as bytes from ${table}
          where user_id = ? ${BETWEEN_STAMPS} group by stamp`,
     );
-    return this.run(
+    return runSql(
+      this.db,
       weights,
       TABLE_NAMES.flatMap(() => [this.userId, after, through]),
     );
@@ -83,10 +87,11 @@ export class RowStore implements RowSource {
     const stamps = everyTable(
       (table) => `select stamp from ${table} where user_id = ? and stamp > ?`,
     );
-    const [found] = await this.run<{ stamp: number }>(`${stamps} order by stamp limit 1 offset ?`, [
-      ...TABLE_NAMES.flatMap(() => [this.userId, after]),
-      nth - 1,
-    ]);
+    const [found] = await runSql<{ stamp: number }>(
+      this.db,
+      `${stamps} order by stamp limit 1 offset ?`,
+      [...TABLE_NAMES.flatMap(() => [this.userId, after]), nth - 1],
+    );
     return found?.stamp;
   }
 
@@ -104,7 +109,8 @@ export class RowStore implements RowSource {
         parameters.push(stamp);
       }
       const values = Array(chunk.length).fill(marks(columns.length)).join();
-      await this.run(
+      await runSql(
+        this.db,
         `insert into ${table} (${quoted(columns)}) values ${values}
          on conflict (user_id, id) do update set ${updates.join()}`,
         parameters,
@@ -114,7 +120,8 @@ export class RowStore implements RowSource {
 
   /** Weighs the rows before it reads them, and stops weighing where the budget must run out. */
   private async read(table: TableName, condition: string, parameters: unknown[]) {
-    const weights = await this.run<Weight>(
+    const weights = await runSql<Weight>(
+      this.db,
       `select stamp, sum(bytes) as bytes from (
          select stamp, ${ROW_SIZE[table]} as bytes from ${table} where user_id = ? ${condition} limit ?
        ) as weighed group by stamp order by stamp`,
@@ -134,21 +141,11 @@ export class RowStore implements RowSource {
 
   private async select(table: TableName, condition: string, parameters: unknown[]) {
     const { asLists, decode } = COLUMNS[table];
-    const [lists] = await this.run<Record<string, string>>(
-      `select ${asLists[this.dialect]} from ${table} where user_id = ? ${condition}`,
+    const [lists] = await runSql<Record<string, string>>(
+      this.db,
+      `select ${asLists[dialectOf(this.db)]} from ${table} where user_id = ? ${condition}`,
       [this.userId, ...parameters],
     );
     return decode(lists!);
-  }
-
-  private get dialect() {
-    return this.db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
-  }
-
-  private async run<R>(statement: string, parameters: unknown[]): Promise<R[]> {
-    let position = 0;
-    const text =
-      this.dialect === 'sqlite' ? statement : statement.replaceAll('?', () => `$${++position}`);
-    return (await this.db.executeQuery<R>(CompiledQuery.raw(text, parameters))).rows;
   }
 }

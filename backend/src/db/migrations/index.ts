@@ -3,6 +3,7 @@ import type { Migration } from 'kysely';
 import * as accounts from './0001-accounts';
 import * as books from './0002-books';
 import * as importKeys from './0003-import-keys';
+import * as history from './0004-history';
 import * as bounds from './0005-bounds';
 import * as household from './0006-household';
 import * as paymentAuthority from './0007-payment-authority';
@@ -13,6 +14,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-books': books,
   '0003-import-keys': importKeys,
+  '0004-history': history,
   '0005-bounds': bounds,
   '0006-household': household,
   '0007-payment-authority': paymentAuthority,

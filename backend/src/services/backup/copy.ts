@@ -10,7 +10,7 @@ import { dataPaths, flush, placeDurably, withDraft } from '../../files';
 import { mediaPath } from '../media';
 
 export const SESSION_TABLES = ['sessions', 'refresh_tokens'];
-export const BOOK_TABLES = ['sync_clocks', ...TABLE_NAMES];
+export const BOOK_TABLES = ['sync_clocks', 'row_versions', ...TABLE_NAMES];
 
 // Keeps the widest table under SQLite's limit on parameters.
 const ROWS_PER_INSERT = 500;

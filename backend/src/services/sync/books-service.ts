@@ -7,10 +7,12 @@ import {
   applyPush,
   batchesOf,
   compileRowChecks,
+  FORMAT,
   MB,
   OpenBooks,
   settle,
   sizeOf,
+  type HistoryResponse,
   type ServerBooks,
   type PullQuery,
   type PullResponse,
@@ -25,6 +27,7 @@ import { ReadAhead } from './read-ahead';
 import { pageUpTo, readPage, unpackPage } from './read-page';
 import type { Clock } from '../../clock';
 import { lockClock, readClock, setClock, type UserClock } from '../../db/books/clocks';
+import { packVersion, RowHistory } from '../../db/books/row-history';
 import { RowStore } from '../../db/books/row-store';
 import { readEpoch, wasEverRestored } from '../../db/epoch';
 import { groupCommits, type Commit } from '../../db/group-commits';
@@ -81,7 +84,7 @@ export class BooksService {
       const results = await this.takeIn(request, serverBooks, transaction);
       const answer = byteBudget(this.parts.limits.writeBytes, 'answer with');
       for (const result of results) answer.spend(sizeOf(result));
-      return { results, server_time: this.now(), epoch: await readEpoch(transaction.db) };
+      return { results, ...this.heading(), epoch: await readEpoch(transaction.db) };
     });
   }
 
@@ -103,9 +106,9 @@ export class BooksService {
         const latest = await readClock(db, userId);
         if (latest.stamp > after) {
           const page = await this.pages.pageAfter(userId, after, latest);
-          return { ...(packed ? page : unpackPage(page)), server_time: this.now() };
+          return { ...(packed ? page : unpackPage(page)), ...this.heading() };
         }
-        if (!until || until.aborted) return { ...pageUpTo(latest), server_time: this.now() };
+        if (!until || until.aborted) return { ...pageUpTo(latest), ...this.heading() };
         await woken;
       }
     } finally {
@@ -127,6 +130,13 @@ export class BooksService {
         books[table] = await (isByYear ? store.entriesWithin(yearRange(year)) : store.all(table));
       }
       return books as Books<T>;
+    });
+  }
+
+  history(userId: string, table: TableName, id: string): Promise<HistoryResponse> {
+    return inSnapshot(this.parts.db, (db) => {
+      const store = new RowStore(db, userId, this.readBudget());
+      return new OpenBooks(store, userId, this.now()).history(table, id);
     });
   }
 
@@ -189,6 +199,9 @@ export class BooksService {
       .changes()
       .flatMap(([table, rows]) => rows.map((row) => ({ table, row })));
     const batches = [...batchesOf(changed, ({ row }) => writes.spend(sizeOf(row)))];
+    const retired = serverBooks
+      .retirements()
+      .map(([table, versions]) => ({ table, versions: versions.map(packVersion) }));
 
     const store = async (db: Db) => {
       if (batches.length === 0) return false;
@@ -206,6 +219,9 @@ export class BooksService {
           );
         }
       }
+      for (const { table, versions } of retired) {
+        await new RowHistory(db, userId, table).add(versions, stamp);
+      }
       const row_count = clock.row_count + countCreated(serverBooks);
       await setClock(db, userId, { stamp, row_count, byte_count });
       await this.parts.news.tellOthers(db, userId);
@@ -220,6 +236,10 @@ export class BooksService {
 
   private readBudget(): ByteBudget {
     return byteBudget(this.parts.limits.readBytes, 'read');
+  }
+
+  private heading() {
+    return { server_time: this.now(), format: FORMAT };
   }
 
   private now(): string {

@@ -2,15 +2,23 @@ import { safeParse } from 'secure-json-parse';
 import * as z from 'zod';
 
 import { formatCount, sumOf } from '@bookkeeping/core/model';
-import { MAX_PUSH_ROWS } from '@bookkeeping/core/sync';
+import { deviceName, FORMAT, MAX_PUSH_ROWS, UPDATE_NEEDED } from '@bookkeeping/core/sync';
 
 import { ApiError, invalidRequest } from '../../errors';
 import { TooHeavy } from '../../limits';
 import type { TaskContext } from '../../task-context';
 
-export const rowsByTable = z.record(z.string().max(64), z.array(z.unknown()));
+const rowsByTable = z.record(z.string().max(64), z.array(z.unknown()));
 
-export const pushBodySchema = z.object({ changes: rowsByTable, refill: z.boolean().optional() });
+export const pushBodySchema = z.object({
+  changes: rowsByTable,
+  refill: z.boolean().optional(),
+  format: z
+    .int()
+    .optional()
+    .describe('The format of the rows. A newer one than the server’s is refused'),
+  device: deviceName.optional().describe('What history calls the sender'),
+});
 
 const [COMMA, BRACKET, BRACE] = Buffer.from(',[{');
 
@@ -35,6 +43,8 @@ export async function receivePush(
   if (body.length > limits.pushBytes || countValues(body) > limits.pushValues) throw sendLess();
   const { data: push, error } = pushBodySchema.safeParse(safeParse(new TextDecoder().decode(body)));
   if (error) throw invalidRequest(error.issues[0]?.path.join('.'), error.issues[0]?.message);
+  // This server would drop the fields that it does not know.
+  if ((push.format ?? 0) > FORMAT) throw new ApiError(409, 'server_too_old', UPDATE_NEEDED.server);
 
   const rows = sumOf(Object.values(push.changes), ({ length }) => length);
   if (rows > MAX_PUSH_ROWS) {

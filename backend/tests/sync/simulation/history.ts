@@ -3,20 +3,21 @@ import { expect } from 'vitest';
 
 import { markPaid, markUnpaid, nextInvoiceNumber } from '@bookkeeping/core/invoices';
 import { byId, derivedId, live, TABLE_NAMES } from '@bookkeeping/core/model';
-import { keepCurrent, keepLost, openConflicts } from '@bookkeeping/core/sync';
+import { keepVersion, NO_ROW_YET, openConflicts } from '@bookkeeping/core/sync';
 import { makeRow, MemoryStorage, seededRandom } from '@bookkeeping/core/testing';
 
 import { SimulatedDevice } from './device';
 import { Network } from './network';
+import { NEWER_FIELD, olderApp } from './older-app';
 import { simulatedServer } from './server';
-import { Witness } from './witness';
+import { VALUE, WATCHED, Witness } from './witness';
 
 const STEPS = 220;
 const DAY_MS = 86_400_000;
 const NOW = '2026-03-02T12:00:00.000Z';
 const LINES = [{ description: 'Design', qty: 1, unit_cents: 50_000 }];
 
-/** One seeded run of three devices, one of them with two tabs and no lock between them. */
+/** One seeded run of a phone, one with an older app, and two browser tabs with no lock between them. */
 export async function runHistory(db, seed: number) {
   const random = seededRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
@@ -24,9 +25,10 @@ export async function runHistory(db, seed: number) {
   const network = new Network(server);
   const witness = new Witness();
   const browser = new MemoryStorage();
-  const devices = [new MemoryStorage(), new MemoryStorage(), browser, browser].map(
-    (disk) => new SimulatedDevice(disk, network.transport(), random),
-  );
+  const deviceOn = (disk, transport = network.transport()) =>
+    new SimulatedDevice(disk, transport, random);
+  const older = deviceOn(new MemoryStorage(), olderApp(network.transport()));
+  const devices = [deviceOn(new MemoryStorage()), older, deviceOn(browser), deviceOn(browser)];
   for (const device of devices) await device.restart();
 
   let backup = await server.backUp();
@@ -35,27 +37,48 @@ export async function runHistory(db, seed: number) {
     books.rows('entries').filter(({ type }) => type === 'expense');
 
   /** A save counts from the moment it is on the disk, even if the device dies before saying so. */
-  async function saveEntry(device, draft, replaced = [], more = {}) {
-    const row = { ...draft, note: `version ${++serial}.` };
+  async function saveEntry(
+    device,
+    draft,
+    { opened = draft, fields = someFields(device), more } = {},
+  ) {
+    const row = { ...draft };
+    for (const field of fields) row[field] = `value ${++serial}.`;
     if (device.opened?.id === row.id) device.opened = undefined;
     void device.books.save({ ...more, entries: [row] });
     await everythingSettles();
-    const isStored = device.disk.records.some(({ text }) => text.includes(row.note));
-    if (isStored) witness.saved(row, ...replaced);
+    const isStored = device.disk.records.some(({ text }) => text.includes(row[fields[0]]));
+    if (isStored)
+      witness.saved(row, opened, fields, opened.rev !== null && !server.hasSeen(opened));
+  }
+
+  function someFields(device) {
+    const known = WATCHED.filter((field) => device !== older || field !== NEWER_FIELD);
+    return [...new Set([pick(known), ...(random() < 0.3 ? [pick(known)] : [])])];
   }
 
   function edit(device, row) {
-    const deleted_at = random() < 0.2 ? NOW : null;
-    return row && saveEntry(device, { ...row, deleted_at }, [row]);
+    // Without deletes, no conflict of a whole row can be excused.
+    const deleted_at = seed % 2 === 1 && random() < 0.2 ? NOW : null;
+    return row && saveEntry(device, { ...row, deleted_at });
+  }
+
+  /** Several devices may each make the first version of one row. */
+  function create(device) {
+    const id = derivedId('entry', pick(['shared', serial]));
+    const { rev, revs, updated_at, ...row } = makeRow('entries', { id });
+    return device.books.find('entries', id) ?? saveEntry(device, { ...row, ...NO_ROW_YET });
   }
 
   async function resolveConflict(device) {
     const open = pick(openConflicts(device.books).filter(({ lost }) => lost.type === 'expense'));
     if (!open) return;
-    witness.givenUp(open.lost.note);
-    if (random() < 0.5) return void device.books.save(keepCurrent(open.conflict, NOW));
-    const { entries, conflicts } = keepLost(open.conflict, open.current, NOW);
-    await saveEntry(device, entries[0], [open.current], { conflicts });
+    const fields = WATCHED.filter((field) => open.contested.includes(field));
+    const side = fields.length > 0 && device !== older ? pick(['current', 'lost']) : 'current';
+    const { entries, conflicts } = keepVersion(device.books, open, side, NOW);
+    witness.givenUp(open.lost, open.conflict.fields ?? WATCHED);
+    if (side === 'current') void device.books.save({ conflicts });
+    else await saveEntry(device, entries[0], { opened: open.current, fields, more: { conflicts } });
   }
 
   function workOnInvoice({ books }) {
@@ -109,7 +132,7 @@ export async function runHistory(db, seed: number) {
       await (device.isDead ? device.restart() : device.books.journal.catchUp());
       holdings.push(device.books.journal.state.snapshot());
     }
-    witness.restored(new Set(JSON.stringify(holdings).match(/version \d+\./g)));
+    witness.restored(new Set(JSON.stringify(holdings).match(VALUE)));
   }
 
   const withMessage = (act) => () => network.messages.length > 0 && act(pick(network.messages));
@@ -118,7 +141,7 @@ export async function runHistory(db, seed: number) {
     [6, withMessage((message) => network.drop(message))],
     [3, withMessage((message) => network.duplicate(message))],
     [2, () => network.drain()],
-    [2, (device) => saveEntry(device, makeRow('entries', { id: derivedId('entry', serial) }))],
+    [3, create],
     [12, (device) => edit(device, pick(plainEntries(device)))],
     [4, (device) => (device.opened = pick(plainEntries(device)))],
     [6, (device) => edit(device, device.opened)],
@@ -156,7 +179,7 @@ export async function runHistory(db, seed: number) {
   expectAgreement(books, devices);
   expectSoundInvoices(books);
   witness.check(books);
-  return { saves: serial, conflicts: books.conflicts.length };
+  return { saves: serial, conflicts: books.conflicts.length, merges: server.merges() };
 }
 
 function expectAgreement(books, devices) {

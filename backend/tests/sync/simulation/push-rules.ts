@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { contentOf } from './witness';
+
 // A minute, and the milliseconds by which a run of edits may step past it.
 const MOST_AHEAD_MS = 61_000;
 
@@ -9,11 +11,14 @@ const stampOf = (row) => Date.parse(row.updated_at);
 export function expectFairMerge({ sent, before, after, isRetry, hasLost, nowMs }) {
   expect(stampOf(after), 'a stamp from the future').toBeLessThan(nowMs + MOST_AHEAD_MS);
   if (isRetry) {
-    expect(after.note, 'a retry that changed the row').toBe(before.note);
-  } else if (hasLost) {
+    expect(contentOf(after), 'a retry that changed the row').toBe(contentOf(before));
+    return;
+  }
+  if (hasLost) {
     const savedAt = Math.min(stampOf(sent), nowMs);
     expect(savedAt, 'a later write that lost').toBeLessThanOrEqual(stampOf(before));
-  } else if (before && after.note !== before.note) {
+  }
+  if (before && contentOf(after) !== contentOf(before)) {
     expect(stampOf(after), 'a stamp that did not rise').toBeGreaterThan(stampOf(before));
   }
 }

@@ -7,13 +7,14 @@ import { pushSteps } from '@bookkeeping/core/sync/server/steps';
 import { makeRow, ManualClock } from '@bookkeeping/core/testing';
 
 import { expectFairMerge } from './push-rules';
+import { contentOf, WATCHED } from './witness';
 import { startNewEpoch } from '../../../src/db/epoch';
 import { MIGRATIONS } from '../../../src/db/migrations';
 import { sqliteDialect } from '../../../src/db/sqlite';
 import { BooksService } from '../../../src/services/sync/books-service';
 import { openNews } from '../../../src/services/sync/news';
 
-const TABLES = [...TABLE_NAMES, 'sync_clocks'];
+const TABLES = [...TABLE_NAMES, 'sync_clocks', 'row_versions'];
 const overWire = (value) => JSON.parse(JSON.stringify(value));
 
 export async function openMemoryDatabase() {
@@ -37,8 +38,10 @@ export async function simulatedServer(db) {
   await db.insertInto('users').values({ id: userId, created_at: '' }).execute();
   await service.push(userId, { changes: { profiles: [makeRow('profiles', { id: userId })] } });
 
-  const entries = db.selectFrom('entries').select(['id', 'note', 'updated_at']);
+  const entries = db.selectFrom('entries').select(['id', 'updated_at', ...WATCHED]);
   const received = new Set<string>();
+  const contents = new Set<string>();
+  let merges = 0;
 
   async function push(request) {
     const before = byId(await entries.execute());
@@ -52,18 +55,26 @@ export async function simulatedServer(db) {
         before: before.get(sent.id),
         after: after.get(sent.id),
         isRetry:
-          received.has(sent.id + sent.note) || (before.has(sent.id) && losers.includes(sent.note)),
-        hasLost: answer.results.some(({ id, conflict }) => id === sent.id && conflict),
+          received.has(sent.id + sent.rev) || (before.has(sent.id) && losers.includes(sent.rev)),
+        hasLost: answer.results.some(
+          ({ id, conflict }) => id === sent.id && conflict?.lost.rev === sent.rev,
+        ),
         nowMs: clock.now(),
       });
-      received.add(sent.id + sent.note);
+      contents.add(contentOf(sent)).add(contentOf(after.get(sent.id)));
+      received.add(sent.id + sent.rev);
     }
+    merges += answer.results.filter(
+      ({ status, row }) => status === 'adjusted' && row.rev.startsWith('merge'),
+    ).length;
     return answer;
   }
 
   return {
     clock,
     push,
+    hasSeen: (row) => contents.has(contentOf(row)),
+    merges: () => merges,
     pull: async (query) => overWire(await service.pull(userId, query)),
     books: () => service.read(userId, TABLE_NAMES),
     async backUp() {

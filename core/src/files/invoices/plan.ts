@@ -8,6 +8,7 @@ import { NumberBook, nextInvoiceNumber, numberKey } from '../../invoices/numbers
 import {
   byId,
   derivedId,
+  isUndone,
   live,
   yearOf,
   type Books,
@@ -80,8 +81,8 @@ export function planInvoiceImport(
   books: Books<'invoices' | 'clients' | 'entries'>,
   fileInvoices: readonly FileInvoice[],
 ): InvoiceImportPlan {
-  const stored = byId(books.invoices);
-  const storedClients = byId(books.clients);
+  const stored = byId(books.invoices.filter((invoice) => !isUndone(invoice)));
+  const storedClients = byId(books.clients.filter((client) => !isUndone(client)));
   const known = new Set(
     live(books.invoices).map(({ number, client_id, issue_date }) =>
       identityOf(number, storedClients.get(client_id)?.name ?? '', issue_date),
@@ -91,7 +92,9 @@ export function planInvoiceImport(
     ({ id, identity }) => !stored.has(id) && !(identity && known.has(identity)),
   );
 
-  const clientIds = new Map([...clientsByName(books.clients)].map(([key, { id }]) => [key, id]));
+  const clientIds = new Map(
+    [...clientsByName([...storedClients.values()])].map(([key, { id }]) => [key, id]),
+  );
   const newClients: Draft<'clients'>[] = [];
   function clientIdFor({ client: name, email, paid_via }: FileInvoice): string {
     const key = nameKey(name);

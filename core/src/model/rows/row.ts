@@ -4,6 +4,11 @@ import * as field from '../fields';
 
 export const MAX_ANCESTORS = 20;
 
+/** The `deleted_at` of a row whose creation was undone. It counts as if it had never been made. */
+export const UNDONE_AT = '1970-01-01T00:00:00.000Z';
+
+export const isUndone = (row: { deleted_at?: string | null }) => row.deleted_at === UNDONE_AT;
+
 const rev = field.requiredText('name').max(64);
 
 /** What every row carries for sync. */

@@ -1,55 +1,60 @@
 // What the conflict screen shows, and what its two buttons save.
 import type { BooksStore } from './books-store';
-import { live, type Changes, type Conflict, type Row, type TableName } from '../../model';
-import { fieldLabel, isTableName } from '../check-row';
-import { differingFields, sameContent } from '../version';
+import { takeFields } from './take-fields';
+import {
+  combineChanges,
+  isLive,
+  live,
+  type Changes,
+  type Conflict,
+  type TableName,
+} from '../../model';
+import { isTableName } from '../check-row';
+import { differingGroups, editedFields, overlap } from '../field-groups';
+import { sameContent, stampOf } from '../version';
 import type { SyncRow } from '../wire';
+
+type Store = Pick<BooksStore, 'rows' | 'find'>;
 
 export interface OpenConflict {
   conflict: Conflict;
   table: TableName;
-  current: Row;
-  lost: Row;
+  current: SyncRow;
+  lost: SyncRow;
+  /** The fields that the choice decides. */
+  contested: string[];
 }
 
-export interface Difference {
-  field: string;
-  label: string;
-  current: unknown;
-  lost: unknown;
+/** The conflict, if it leaves something to decide. */
+export function openConflict(store: Store, conflict: Conflict): OpenConflict | undefined {
+  const { table, row_id, fields } = conflict;
+  if (!isTableName(table)) return undefined;
+  const current = store.find(table, row_id) as SyncRow | undefined;
+  const lost = conflict.lost as SyncRow;
+  if (!current || (fields ? !isLive(current) : sameContent(current, lost))) return undefined;
+
+  const disputed = editedFields(table, current, lost).filter(
+    (field) => fields?.includes(field) ?? true,
+  );
+  if (disputed.length === 0) return undefined;
+  const contested = differingGroups(table, current, lost)
+    .filter((group) => !fields || overlap(group, disputed))
+    .flat();
+  return { conflict, table, current, lost, contested };
 }
 
-/** The conflicts that leave something to decide, newest first. */
-export function openConflicts(store: Pick<BooksStore, 'rows' | 'find'>): OpenConflict[] {
-  return live(store.rows('conflicts'))
-    .flatMap((conflict) => {
-      const { table, row_id } = conflict;
-      if (!isTableName(table)) return [];
-      const current = store.find(table, row_id);
-      const lost = conflict.lost as SyncRow;
-      if (!current || sameContent(current as SyncRow, lost)) return [];
-      return { conflict, table, current, lost: lost as Row };
-    })
-    .sort((a, b) => Date.parse(b.conflict.updated_at) - Date.parse(a.conflict.updated_at));
-}
+/** Newest first. */
+export const openConflicts = (store: Store): OpenConflict[] =>
+  live(store.rows('conflicts'))
+    .flatMap((conflict) => openConflict(store, conflict) ?? [])
+    .sort((a, b) => stampOf(b.conflict) - stampOf(a.conflict));
 
-export const differences = (current: object, lost: object): Difference[] =>
-  differingFields(current, lost).map((field) => ({
-    field,
-    label: field === 'deleted_at' ? 'Deleted' : fieldLabel(field),
-    current: Reflect.get(current, field),
-    lost: Reflect.get(lost, field),
-  }));
+export type Side = 'current' | 'lost';
 
-export const keepCurrent = (conflict: Conflict, now: string): Changes => ({
-  conflicts: [{ ...conflict, deleted_at: now }],
-});
-
-/** Saves the lost content as an edit of the version that was shown beside it. */
-export function keepLost(conflict: Conflict, current: Row, now: string): Changes {
-  const { updated_at, rev, revs } = current;
-  return {
-    [conflict.table]: [{ ...current, ...conflict.lost, updated_at, rev, revs }],
-    ...keepCurrent(conflict, now),
-  };
+/** Only the contested fields change, so what either side changed besides still stands. */
+export function keepVersion(store: Store, open: OpenConflict, side: Side, now: string): Changes {
+  const { conflict, table, current, lost, contested } = open;
+  return combineChanges(takeFields(store, table, current, side === 'lost' ? contested : [], lost), {
+    conflicts: [{ ...conflict, deleted_at: now }],
+  });
 }

@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { Exchange, type ExchangeOptions } from './exchange';
 import type { LocalBooks } from './local-books';
+import { UpdateNeeded } from '../format';
 import { TransportError, type SyncLock } from '../ports';
 import { serially } from '../serially';
 import type { PullResponse } from '../wire';
@@ -23,7 +24,7 @@ interface EngineOptions extends ExchangeOptions {
 }
 
 export interface SyncStatus {
-  state: 'synced' | 'syncing' | 'offline' | 'failing';
+  state: 'synced' | 'syncing' | 'offline' | 'failing' | 'old-app' | 'old-server';
   /** Why the last attempt failed. */
   error: string | null;
   /** Saved versions that are on their way. */
@@ -200,6 +201,7 @@ export class SyncEngine {
   private state(pending: number): SyncStatus['state'] {
     const { failure } = this;
     if (!failure) return this.rounds > 0 || pending > 0 || !this.isInTouch ? 'syncing' : 'synced';
+    if (failure instanceof UpdateNeeded) return `old-${failure.side}`;
     return failure instanceof TransportError && !failure.status ? 'offline' : 'failing';
   }
 

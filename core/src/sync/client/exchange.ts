@@ -9,6 +9,7 @@ import {
   toChanges,
   type Outgoing,
 } from './plan-exchange';
+import { FORMAT, requireOwnFormat } from '../format';
 import { TransportError, type SyncClock, type SyncTransport } from '../ports';
 import type { PullResponse, PushRequest, PushResponse, PushResult, ServerAnswer } from '../wire';
 
@@ -150,7 +151,7 @@ export class Exchange {
   /** Batches shrink after a failure, so that a slow link or a strict proxy cannot stop sync. */
   private async send(request: PushRequest, rows: number): Promise<Timed<PushResponse>> {
     try {
-      const answer = this.timed(await this.options.transport.push(request));
+      const answer = this.timed(await this.options.transport.push({ ...request, format: FORMAT }));
       this.batchRows = Math.min(BATCH_ROWS, Math.ceil(this.batchRows * 1.25));
       return answer;
     } catch (error) {
@@ -165,9 +166,8 @@ export class Exchange {
   }
 
   private timed<Answer extends ServerAnswer>(answer: Answer): Timed<Answer> {
+    requireOwnFormat(answer.format);
     const clockOffsetMs = Date.parse(answer.server_time) - this.options.clock.now();
-    // A Wi-Fi sign-in page answers 200 too.
-    if (Number.isNaN(clockOffsetMs)) throw new TransportError('The server could not be reached.');
     return { ...answer, clockOffsetMs };
   }
 

@@ -39,8 +39,12 @@ export type Operation =
   | { op: 'forget'; table: string; items: string[] }
   | { op: 'queue'; table: string; items: OutboxItem[] };
 
-export const confirming = (table: string, rows: readonly SyncRow[]): Operation[] =>
-  chunksOf(rows, ROWS_PER_OPERATION).map((chunk) => ({ op: 'confirm', table, rows: pack(chunk) }));
+export const confirming = (table: string, rows: readonly SyncRow[]) =>
+  chunksOf(rows, ROWS_PER_OPERATION).map((chunk) => ({
+    op: 'confirm' as const,
+    table,
+    rows: pack(chunk),
+  }));
 
 const START: Progress = {
   epoch: null,

@@ -7,6 +7,7 @@ import {
   type Pending,
 } from './local-state';
 import { TABLE_NAMES } from '../../model';
+import { requireKnownChoices } from '../format';
 import { ORIGIN_REV, versionOf } from '../version';
 import type { PullResponse, PushResult, RowsByTable, SyncRow } from '../wire';
 
@@ -100,7 +101,11 @@ export function planRefusedRefill(state: LocalState, results: readonly PushResul
   });
 }
 
-export const planPage = ({ changes, packed = {} }: PullResponse): Operation[] => [
-  ...Object.entries(changes).flatMap(([table, rows]) => confirming(table, rows)),
-  ...Object.entries(packed).map(([table, rows]): Operation => ({ op: 'confirm', table, rows })),
-];
+export function planPage({ changes, packed = {} }: PullResponse): Operation[] {
+  const operations = [
+    ...Object.entries(changes).flatMap(([table, rows]) => confirming(table, rows)),
+    ...Object.entries(packed).map(([table, rows]) => ({ op: 'confirm' as const, table, rows })),
+  ];
+  for (const { table, rows } of operations) requireKnownChoices(table, rows);
+  return operations;
+}

@@ -1,8 +1,10 @@
 // Turns drafts into pending versions, each of which names the version that it was made against.
 import {
+  isUndone,
   MAX_ANCESTORS,
   sumOf,
   TABLE_NAMES,
+  TABLE_SCHEMAS,
   type Changes,
   type Pace,
   type TableName,
@@ -10,9 +12,11 @@ import {
 import { checkRow } from '../check-row';
 import { PLANNING_SHARE, type Plan } from './journal';
 import type { Operation, Pending } from './local-state';
+import { withUnknownKeys } from './unknown-keys';
 import {
   ancestorList,
   lineageOf,
+  NO_ROW_REV,
   NO_ROW_YET,
   ORIGIN_REV,
   stampOf,
@@ -52,7 +56,7 @@ export const planSave =
         const last = versions.at(-1);
         const onServer = confirmed.get(draft.id);
         const current = last?.row ?? onServer;
-        if (draft.create_only && current && !wasUndone(current)) continue;
+        if (draft.create_only && current && !isUndone(current) && !wasUndone(current)) continue;
 
         const parent = current && parentOf(draft, current, author);
         const replacesLast = last !== undefined && parent === last.row;
@@ -61,7 +65,9 @@ export const planSave =
           updated_at:
             parent && stampOf(parent) >= author.nowMs ? toInstant(stampOf(parent) + 1) : now,
           rev: revFor(draft, current, author),
-          revs: parent ? ancestors(neverSent ? parent.revs : lineageOf(parent), onServer) : [],
+          revs: parent
+            ? ancestors(neverSent ? parent.revs : rootedLineage(parent, onServer), onServer)
+            : [],
         });
         const others = replacesLast ? versions.slice(0, -1) : versions;
         queued.set(draft.id, [...others, { row, savedAt: position + 1 }]);
@@ -98,6 +104,12 @@ function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): 
   return draft.undoes_creation ? author.newRev() + UNDO_SUFFIX : author.newRev();
 }
 
+/** The server may never get a first version, and must still learn that nothing came before it. */
+const rootedLineage = (parent: SyncRow, onServer: SyncRow | undefined) =>
+  parent.revs.length === 0 && parent.rev !== onServer?.rev
+    ? [versionOf(parent), NO_ROW_REV]
+    : lineageOf(parent);
+
 /** However many edits fail to go up, the list still names the version that the server has. */
 function ancestors(lineage: string[], onServer: SyncRow | undefined): string[] {
   const revs = ancestorList(lineage);
@@ -113,17 +125,9 @@ function contentOf(
   current: SyncRow | undefined,
   version: Pick<SyncRow, 'updated_at' | 'rev' | 'revs'>,
 ): SyncRow {
-  const base = current?.deleted_at && !draft.updated_at ? undefined : current;
+  const startsAfresh = current?.deleted_at && (!draft.updated_at || isUndone(current));
+  const base = startsAfresh ? undefined : current;
   const checked = checkRow(table, { ...base, ...draft, ...version });
   if (typeof checked === 'string') throw new Error(checked);
-  if (!base) return checked;
-
-  const row = { ...base, ...checked };
-  // Checking drops what a newer release has added inside a list, so an untouched one is kept as is.
-  for (const [name, value] of Object.entries(base)) {
-    if (Array.isArray(value) && name !== 'revs' && (draft[name] ?? value) === value) {
-      if (row[name] !== null) row[name] = value;
-    }
-  }
-  return row;
+  return withUnknownKeys(TABLE_SCHEMAS[table], base, checked) as SyncRow;
 }

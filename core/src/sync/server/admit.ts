@@ -5,7 +5,7 @@ import type { OpenBooks } from './open-books';
 import type { PushStep } from './push-step';
 import { upgradeRow } from '../upgrade';
 import { ORIGIN_REV, stampOf, toInstant } from '../version';
-import type { PushRequest, PushResult, SyncRow } from '../wire';
+import { showsHistory, type PushRequest, type PushResult, type SyncRow } from '../wire';
 
 export interface Arrival {
   table: TableName;
@@ -18,6 +18,8 @@ export interface Arrival {
 
 const ONE_ROW_TABLES: readonly TableName[] = ['profiles', 'bucket_plans'];
 const UTC_INSTANT = /^.{19}(\.\d{1,6})?Z$/;
+
+export const deviceName = field.text('name');
 
 const asObject = (value: unknown) => Object(value) as Record<string, unknown>;
 const hasValidId = (sent: Record<string, unknown>): sent is { id: string } =>
@@ -46,7 +48,7 @@ export async function admit(books: OpenBooks, request: PushRequest, steps: reado
     const earlier = new Map<unknown, SyncRow>();
     for (const sent of sentRows) {
       const base = earlier.get(sent.id) ?? books.peek(table, sent.id as string);
-      const arrival = complete(books, table, sent, base, request.refill);
+      const arrival = complete(books, table, sent, base, request);
       if (typeof arrival === 'string') {
         rejections.push(rejection(table, sent.id, arrival));
       } else {
@@ -71,7 +73,7 @@ function complete(
   table: TableName,
   sent: Record<string, unknown>,
   base: SyncRow | undefined,
-  refill = false,
+  { refill, device }: PushRequest,
 ): Arrival | string {
   const { updated_at, rev, revs } = sent;
   const whole = base ? { ...base, ...sent, updated_at, rev, revs } : sent;
@@ -84,6 +86,9 @@ function complete(
 
   const row = base ? { ...base, ...checked } : Object.assign(checked, books.serverFields(table));
   if (!UTC_INSTANT.test(row.updated_at)) row.updated_at = toInstant(Math.max(0, stampOf(row)));
+  if (showsHistory(table)) {
+    row.device = (refill ? deviceName.safeParse(sent.device).data : device) ?? null;
+  }
   const createOnly = sent.create_only === true;
   // A script that edits an untouched row and sends it back whole has made no rev of its own.
   if (row.rev === ORIGIN_REV && !createOnly) row.rev = null;

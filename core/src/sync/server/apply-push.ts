@@ -21,24 +21,44 @@ export async function applyPush(
 ): Promise<PushResult[]> {
   const { arrivals, rejections } = await admit(books, request, steps);
   const conflicts = await KeptConflicts.load(books, arrivals);
-  const nowMs = Date.parse(books.now);
-
-  const outcomes = arrivals.map((arrival): Outcome => {
-    const { table, row: pushed, createOnly } = arrival;
-    if (table === 'conflicts') return { arrival, accepted: conflicts.receive(pushed) };
-
-    const stored = books.peek(table, pushed.id);
-    const losers = stored ? conflicts.losersOf(table, pushed.id) : [];
-    const { row, accepted, lost } = merge({ stored, pushed, createOnly, losers, nowMs });
-    if (row !== stored) books.put(table, row);
-    if (lost) conflicts.keep(table, lost);
-    if (losers.length > 0) conflicts.dismissAncestorsOf(table, pushed);
-    const conflict = accepted ? undefined : conflicts.holding(table, pushed);
-    return { arrival, accepted: accepted ? row : undefined, conflict };
-  });
+  const outcomes: Outcome[] = [];
+  for (const arrival of arrivals) outcomes.push(await takeIn(books, conflicts, arrival));
 
   await settle(books, steps);
   return [...rejections, ...outcomes.flatMap((outcome) => resultOf(books, outcome) ?? [])];
+}
+
+async function takeIn(
+  books: OpenBooks,
+  conflicts: KeptConflicts,
+  arrival: Arrival,
+): Promise<Outcome> {
+  const { table, row: pushed, sent, createOnly } = arrival;
+  if (table === 'conflicts') return { arrival, accepted: conflicts.receive(pushed) };
+
+  const stored = books.peek(table, pushed.id);
+  const { row, accepted, base, rival, loss } = await merge({
+    table,
+    stored,
+    pushed,
+    sent,
+    createOnly,
+    losers: stored ? conflicts.losersOf(table, pushed.id) : [],
+    history: () => books.earlierVersions(table, pushed.id),
+    nowMs: books.nowMs,
+  });
+  if (row !== stored) books.put(table, row);
+  if (!stored) return { arrival, accepted: row };
+
+  if (row !== stored) {
+    for (const version of rival ? [stored, rival] : [stored]) {
+      if (versionOf(version) !== versionOf(row)) books.retire(table, version);
+    }
+    conflicts.settleBy(table, pushed, base);
+  }
+  if (loss) conflicts.keep(table, loss.lost, loss.fields);
+  const conflict = conflicts.holding(table, loss?.lost ?? pushed);
+  return { arrival, accepted: accepted ? row : undefined, conflict };
 }
 
 export async function settle(books: ServerBooks, steps: readonly PushStep[]): Promise<void> {

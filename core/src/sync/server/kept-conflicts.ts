@@ -1,6 +1,7 @@
 import type { Arrival } from './admit';
 import type { OpenBooks } from './open-books';
-import { derivedId, type TableName } from '../../model';
+import { derivedId, isLive, live, type TableName } from '../../model';
+import { differIn, differingGroups } from '../field-groups';
 import { ORIGIN_REV, stampOf, toInstant, versionOf } from '../version';
 import type { SyncRow } from '../wire';
 
@@ -34,7 +35,7 @@ export class KeptConflicts {
     return this.of(table, version.id).find((conflict) => versionOf(lostIn(conflict)) === name);
   }
 
-  keep(table: TableName, lost: SyncRow): void {
+  keep(table: TableName, lost: SyncRow, fields: string[] | null): void {
     if (this.holding(table, lost)) return;
     this.add({
       id: derivedId('conflict', table, lost.id, versionOf(lost)),
@@ -45,24 +46,33 @@ export class KeptConflicts {
       table,
       row_id: lost.id,
       lost,
+      fields,
       ...this.books.serverFields('conflicts'),
     });
   }
 
-  /** A loser that its own author has since edited leaves nothing to decide. */
-  dismissAncestorsOf(table: TableName, row: SyncRow): void {
-    for (const conflict of this.of(table, row.id)) {
-      const name = versionOf(lostIn(conflict));
-      if (conflict.deleted_at || name === row.rev || !row.revs.includes(name)) continue;
-      this.books.put('conflicts', { ...conflict, deleted_at: this.books.now });
+  /** What lost leaves nothing to decide once somebody who saw it has edited it. */
+  settleBy(table: TableName, edit: SyncRow, base: SyncRow | undefined): void {
+    for (const conflict of live(this.of(table, edit.id))) {
+      const [lost, fields] = [lostIn(conflict), conflict.fields as string[] | null];
+      const replaced = base
+        ? differingGroups(table, base, edit).filter((group) => !differIn(group, base, lost))
+        : [];
+      const left = fields?.filter((field) => !replaced.flat().includes(field));
+      if (left ? left.length === 0 : edit.revs.includes(versionOf(lost))) {
+        this.books.put('conflicts', { ...conflict, deleted_at: this.books.now });
+      } else if (left?.length !== fields?.length) {
+        this.books.put('conflicts', { ...conflict, fields: left });
+      }
     }
   }
 
-  /** A device may dismiss a conflict, or return one that a backup lacked, and nothing else. */
+  /** A device may dismiss a conflict, undo that, or return one that a backup lacked. */
   receive(pushed: SyncRow): SyncRow | undefined {
     const stored = this.books.peek('conflicts', pushed.id);
     if (!stored) return this.add(pushed);
-    if (stored.deleted_at || !pushed.deleted_at) {
+    const dismisses = isLive(stored) && !isLive(pushed) && !stored.revs.includes(versionOf(pushed));
+    if (!dismisses && !pushed.revs.includes(versionOf(stored))) {
       return versionOf(stored) === versionOf(pushed) ? stored : undefined;
     }
     const { deleted_at, rev, revs } = pushed;

@@ -1,30 +1,40 @@
 import type { ServerBooks, Written } from './push-step';
 import { TABLE_SCHEMAS, type Draft, type Row, type TableName } from '../../model';
 import { ORIGIN_REV } from '../version';
-import type { SyncRow } from '../wire';
+import { KEPT_VERSIONS, showsHistory, type HistoryResponse, type SyncRow } from '../wire';
 
 /** One user's stored rows. */
 export interface RowSource {
   all(table: TableName): Promise<SyncRow[]>;
   where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]>;
+  /** A row's earlier versions, the last replaced first. */
+  earlierVersions(table: TableName, id: string): Promise<SyncRow[]>;
 }
+
+// A statement's lines are many and never edited, and a conflict is an earlier version itself.
+const WITHOUT_HISTORY: readonly TableName[] = ['imports', 'conflicts'];
 
 class TableView {
   /** What the source holds, as far as it was asked; undefined records that a row is absent. */
   readonly stored = new Map<string, SyncRow | undefined>();
   readonly writes = new Map<string, SyncRow>();
+  /** For each row, the versions that join its history, the latest first. */
+  readonly retired = new Map<string, SyncRow[]>();
   complete = false;
 }
 
 /** Books that gather their writes in memory, for their owner to store when the work is done. */
 export class OpenBooks implements ServerBooks {
+  readonly nowMs: number;
   private readonly views = new Map<TableName, TableView>();
 
   constructor(
     private readonly source: RowSource,
     readonly userId: string,
     readonly now: string,
-  ) {}
+  ) {
+    this.nowMs = Date.parse(now);
+  }
 
   /** Fetches rows in one go, so that `peek` can answer for them. */
   async load(table: TableName, ids: readonly string[]): Promise<void> {
@@ -45,9 +55,35 @@ export class OpenBooks implements ServerBooks {
     this.view(table).writes.set(row.id, row);
   }
 
+  /** Keeps a version that no longer stands, or never did, in its row's history. */
+  retire(table: TableName, version: SyncRow): void {
+    if (WITHOUT_HISTORY.includes(table)) return;
+    const { retired } = this.view(table);
+    retired.set(version.id, [version, ...(retired.get(version.id) ?? [])].slice(0, KEPT_VERSIONS));
+  }
+
+  async earlierVersions(table: TableName, id: string): Promise<SyncRow[]> {
+    const stored = await this.source.earlierVersions(table, id);
+    return [...(this.view(table).retired.get(id) ?? []), ...stored].slice(0, KEPT_VERSIONS);
+  }
+
+  /** The versions to add to the history, for each table that has any. */
+  retirements(): [TableName, SyncRow[]][] {
+    return [...this.views]
+      .filter(([, { retired }]) => retired.size > 0)
+      .map(([table, { retired }]) => [table, [...retired.values()].flat()]);
+  }
+
+  /** The version that stands and the earlier ones, or none if there is no such row. */
+  async history(table: TableName, id: string): Promise<HistoryResponse> {
+    const current = (await this.find(table, id)) as SyncRow | undefined;
+    return { versions: current ? [current, ...(await this.earlierVersions(table, id))] : [] };
+  }
+
   /** What the server alone sets on a new row. */
   serverFields(table: TableName) {
     const fields = { user_id: this.userId, created_at: this.now };
+    if (showsHistory(table)) return { ...fields, device: null };
     if (table !== 'profiles') return fields;
     return { ...fields, trial_started_at: this.now, pro_active: false, pro_expires_at: null };
   }

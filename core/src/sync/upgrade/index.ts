@@ -21,6 +21,8 @@ function upgradeOf(table: string): Upgrade | undefined {
   return upgrades.get(table);
 }
 
+export const defaultsOf = (table: TableName) => fillFields(upgradeOf(table)?.fills ?? [], {});
+
 /**
  * Gives the row itself if it is current, or if its table is of a newer release. Its `rev` and
  * `updated_at` stay, since nobody has edited it.
