@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { createOwner } from '@bookkeeping/backend/owner';
+import { makeRow } from '@bookkeeping/core/testing';
 
 import {
   addExpense,
@@ -17,8 +20,10 @@ import {
   syncStatus,
   test,
   text,
+  upload,
   vendorsOf,
 } from './support';
+import { formWith } from '../backend/testing/uploads';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -85,31 +90,66 @@ test('two tabs stay in step offline, send each row once, and sign out together',
   await expect(text(second, 'Welcome back')).toBeVisible();
 });
 
-test('a conflict shows both versions, and the one that lost can be kept', async ({
+test('edits on two devices merge, a clash is chosen, and history restores a version', async ({
   page,
   context,
   openApp,
 }) => {
   const owner = await openApp({ rows: { entries: [{ vendor: 'Paper Depot', rev: 'first' }] } });
   const [entry] = await owner.stored('entries');
+  const expectStored = (fields) =>
+    expect.poll(() => owner.stored('entries')).toMatchObject([fields]);
   await goOffline(page);
   await page.goto(`/entries/${entry.id}`);
   await field(page, 'Amount').fill('50');
+  await field(page, 'Vendor').fill('Ink Shop');
+  await upload(page, 'Attach a file', 'e2e/fixtures/receipt.png');
+  await expect(button(page, 'View receipt')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(syncStatus(page, 'Offline · 1 pending')).toBeVisible();
-  await owner.save({ entries: [{ ...entry, amount_cents: 6000, rev: 'other', revs: ['first'] }] });
+  await expect(syncStatus(page, 'Offline · 3 pending')).toBeVisible();
+
+  const { key } = await owner.call(
+    'post',
+    '/media',
+    formWith(readFileSync('frontend/assets/icon.png')),
+  );
+  const receipt = makeRow('receipts', { image_key: key });
+  const elsewhere = { amount_cents: 6000, note: 'Toner', receipt_id: receipt.id };
+  await owner.save({
+    receipts: [receipt],
+    entries: [{ ...entry, ...elsewhere, rev: 'other', revs: ['first'] }],
+  });
+  await context.setOffline(false);
+  await expect(text(page, 'Two versions')).toBeVisible();
+  await context.setOffline(true);
+  await syncStatus(page, 'Needs attention')
+    .or(syncStatus(page, 'Offline · Needs attention'))
+    .click();
+  await button(page, 'Sync now').click();
+  await expect(syncStatus(page, 'Offline · Needs attention')).toBeVisible();
 
   await context.setOffline(false);
-  await syncStatus(page, 'Needs attention').click();
-  await button(page, /Compare the two versions/).click();
-  await expect(text(page, 'Differs')).toHaveCount(1);
+  await page.goto(`/entries/${entry.id}`);
+  await button(page, 'Compare').click();
+  await expect(text(page, 'Differs')).toHaveCount(2);
   await expect(text(page, '$50.00')).toBeVisible();
   await expect(text(page, '$60.00')).toBeVisible();
-
+  await expect(button(page, 'View receipt')).toHaveCount(2);
   await button(page, 'Keep other').click();
-  await expect(syncStatus(page, 'Synced')).toBeVisible();
-  expect(await owner.stored('entries')).toMatchObject([{ amount_cents: 6000 }]);
+  await expectStored({ ...elsewhere, vendor: 'Ink Shop' });
   expect(await owner.stored('conflicts')).toEqual([]);
+
+  await page.goto(`/entries/${entry.id}`);
+  await button(page, 'History').click();
+  await expect(text(page, 'Was: Paper Depot')).toBeVisible();
+  await expect(text(page, /· Chrome/).first()).toBeVisible();
+  await button(page, /^Restore the version/)
+    .last()
+    .click();
+  await confirm(page, 'Restore');
+  await expectStored({ vendor: 'Paper Depot', amount_cents: 100, note: null });
+  await button(page, 'Undo').click();
+  await expectStored({ ...elsewhere, vendor: 'Ink Shop' });
 });
 
 test('unsent rows and files outlive a forced sign-out, unseen by another user', async ({
@@ -128,6 +168,7 @@ test('unsent rows and files outlive a forced sign-out, unseen by another user', 
   await owner.call('put', '/account/password', { current_password: password, password });
   await context.setOffline(false);
   await expect(text(page, /unsent changes are safe/)).toBeVisible();
+  expect(await button(page, 'Undo').count()).toBe(0);
 
   const stranger = await createOwner(backend.url);
   await signIn(page, stranger);
@@ -141,6 +182,29 @@ test('unsent rows and files outlive a forced sign-out, unseen by another user', 
   await expect(syncStatus(page, 'Synced')).toBeVisible();
   expect(await vendorsOf(owner)).toEqual(['Paper Depot']);
   expect(await logoOf(owner)).toContain('PNG');
+});
+
+test('a deleted account’s books leave a browser that somebody else now uses', async ({
+  page,
+  openApp,
+  backend,
+}) => {
+  const copies = () =>
+    page.evaluate(async () =>
+      (await indexedDB.databases()).filter(({ name }) => /^books/.test(name)),
+    );
+  const owner = await openApp();
+  const { password } = owner;
+  await owner.call('put', '/account/password', { current_password: password, password });
+  await page.reload();
+  await signIn(page, await createOwner(backend.url));
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await copies()).toHaveLength(2);
+
+  await owner.call('delete', '/account');
+  await page.reload();
+  await expect.poll(copies).toHaveLength(1);
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
 });
 
 test('when storage is full, Save says so and keeps the form', async ({
@@ -167,7 +231,10 @@ test('when storage is full, Save says so and keeps the form', async ({
   await expect.poll(() => vendorsOf(owner)).toEqual(['Paper Depot']);
 });
 
-test('a refused row waits with its reason, to be fixed or discarded', async ({ page, openApp }) => {
+test('a refused row or file waits with its reason, to be fixed or discarded', async ({
+  page,
+  openApp,
+}) => {
   const owner = await openApp();
   await spoilAmounts(page);
   await addExpense(page, 'Paper Depot');
@@ -184,6 +251,14 @@ test('a refused row waits with its reason, to be fixed or discarded', async ({ p
   expect(await owner.stored('entries')).toMatchObject([
     { vendor: 'Paper Depot', amount_cents: 4500 },
   ]);
+
+  await page.context().route(/\/media\?/, (route) => route.fulfill({ status: 413 }));
+  await addLogo(page);
+  await syncStatus(page, 'Needs attention').click();
+  await button(page, 'Discard Your logo').click();
+  await confirm(page, 'Discard');
+  await expect(syncStatus(page, 'Synced')).toBeVisible();
+  expect(await owner.stored('profiles')).toMatchObject([{ logo_key: null }]);
 });
 
 test('a first download shows its progress, and goes on after a failure', async ({

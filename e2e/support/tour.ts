@@ -99,6 +99,7 @@ export const TOUR = {
   'entry form': {
     'new entry': ['/entries/new', press('Split into parts')],
     'category picker': ['/entries/new', ...open(/^Category:/)],
+    history: [`/entries/${expense.id}`, press('History'), see('Created')],
     'delete entry': [`/entries/${expense.id}`, ...open('Delete entry')],
   },
   importing: {

@@ -1,8 +1,11 @@
 // The app's own clients, against the real backend and against the stand-in.
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { createAuthApi } from '@/api/auth-api';
+import { NO_CONTENT } from '@/api/http';
 import { createMediaApi } from '@/api/media-api';
 import { createSignedInHttp } from '@/api/signed-in-http';
 import { createSyncTransport } from '@/api/sync-transport';
@@ -11,6 +14,8 @@ import { MediaLibrary } from '@/services/media-library';
 import { createStandIn } from '@/services/stand-in';
 import { TEST_USER } from '@/services/stand-in/account-routes';
 import { openFileStore } from '@/services/storage/file-store';
+import { accountSchema } from '@bookkeeping/core/auth';
+import { historyAnswerSchema } from '@bookkeeping/core/sync';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { device, setOnline, waitFor } from './support';
@@ -40,6 +45,8 @@ const real = () =>
   connect({ url: device.server }, { ...TEST_USER, email: `${newId()}@example.com` });
 const standIn = async () => connect({ url: '', adapter: await createStandIn() }, TEST_USER);
 
+const readAccount = (api) => api.call(accountSchema, { url: '/account' });
+
 const openLibrary = async (name, api) =>
   MediaLibrary.open(await openFileStore(name), createMediaApi(api), (work) => work());
 
@@ -59,7 +66,11 @@ describe.each([
     const { auth, api, email } = await start();
     const password = 'a better password';
     const change = (current_password) =>
-      api.put('/account/password', { current_password, password });
+      api.call(accountSchema, {
+        method: 'put',
+        url: '/account/password',
+        data: { current_password, password },
+      });
     await expect(change('a guess')).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
     await change(TEST_USER.password);
     await expect(auth.signIn({ ...TEST_USER, email })).rejects.toMatchObject({ status: 401 });
@@ -68,8 +79,8 @@ describe.each([
 
   test('answers calls made with an expired token after one shared refresh', async () => {
     const { api, calls, email } = await start();
-    const answers = await Promise.all([api.get('/account'), api.get('/account')]);
-    expect(answers.map(({ data }) => data.email)).toEqual([email, email]);
+    const answers = await Promise.all([readAccount(api), readAccount(api)]);
+    expect(answers.map((account) => account.email)).toEqual([email, email]);
     expect(calls).toEqual({ refreshes: 1, endings: [] });
   });
 
@@ -78,6 +89,16 @@ describe.each([
     const waiting = sync.pull({ since: (await sync.pull({})).cursor, wait: 20 });
     await sync.push({ changes: { entries: [makeRow('entries', { vendor: 'Paper Depot' })] } });
     expect((await waiting).changes.entries).toMatchObject([{ vendor: 'Paper Depot' }]);
+  });
+
+  test('tells a row’s history, and signs out', async () => {
+    const { api, auth, tokens } = await start();
+    const entry = makeRow('entries');
+    await createSyncTransport(api, 'iPhone app').push({ changes: { entries: [entry] } });
+    const url = `/sync/history/entries/${entry.id}`;
+    const { versions } = await api.call(historyAnswerSchema, { url });
+    expect(versions).toMatchObject([{ id: entry.id, device: 'iPhone app' }]);
+    await expect(auth.logOut(tokens.refresh_token)).resolves.toBeUndefined();
   });
 
   test('gives a file back as it was sent, however often', async () => {
@@ -94,12 +115,12 @@ test('only a refused refresh ends the session, never an unreachable server', asy
   const { auth, api, calls, tokens } = await real();
   await auth.logOut(tokens.refresh_token);
   setOnline(false);
-  await expect(api.get('/account')).rejects.toMatchObject({ status: null });
+  await expect(readAccount(api)).rejects.toMatchObject({ status: null });
   expect(calls.endings).toEqual([]);
 
   setOnline(true);
   // The first call may still pick a connection that was dropped.
-  await waitFor(() => expect(api.get('/account')).rejects.toMatchObject({ status: 401 }));
+  await waitFor(() => expect(readAccount(api)).rejects.toMatchObject({ status: 401 }));
   expect(calls.endings).toEqual(['expired']);
 });
 
@@ -126,4 +147,47 @@ test('queued files outlive a restart, and a refused one holds up no other', asyn
   await tablet.requeueAll();
   expect(tablet.queued()).toEqual([{ key }]);
   await tablet.close();
+});
+
+test.each([200, 401, 403, 511])(
+  'a Wi-Fi sign-in page’s %i is no answer to any call',
+  async (status) => {
+    const portal = createServer((request, response) => {
+      response.writeHead(status, { 'content-type': 'text/html', connection: 'close' });
+      request.resume().on('end', () => response.end('<h1>Sign in to our Wi-Fi</h1>'));
+    });
+    await once(portal.listen(0, '127.0.0.1').unref(), 'listening');
+    const server = { url: `http://127.0.0.1:${portal.address().port}` };
+    const [auth, onEnd] = [createAuthApi(server, {}), jest.fn()];
+    const api = createSignedInHttp(server, { accessToken: 'token', refresh: auth.refresh, onEnd });
+    const library = await openLibrary('phone', api);
+
+    const calls = [
+      () => auth.refresh('token'),
+      () => readAccount(api),
+      () => api.call(NO_CONTENT, { method: 'delete', url: '/account' }),
+      () => createMediaApi(api).upload(newId(), PHOTO),
+      () => library.uriOf('receipt'),
+    ];
+    for (const call of calls) {
+      await expect(call()).rejects.toMatchObject({ code: 'intercepted', isRefusal: false });
+    }
+    await expect(createSyncTransport(api).pull({})).rejects.toMatchObject({ status: undefined });
+    expect(onEnd).not.toHaveBeenCalled();
+    await library.close();
+    portal.close();
+  },
+);
+
+test('a sign-in page that was once kept in a file’s place gives way to the file', async () => {
+  const { api } = await real();
+  const key = newId();
+  await createMediaApi(api).upload(key, PHOTO);
+  const files = await openFileStore('phone');
+  await files.write(key, { bytes: new Uint8Array([60]), type: 'text/html' }, { pending: false });
+  await files.close();
+
+  const library = await openLibrary('phone', api);
+  expect(await library.read(key)).toEqual(PHOTO);
+  await library.close();
 });

@@ -3,7 +3,12 @@ import * as z from 'zod';
 
 const UNREACHABLE = 'Couldn’t reach the server. Check your connection and try again.';
 const TOO_SLOW = 'The server is taking too long to answer. Try again.';
+const INTERCEPTED =
+  'Something other than your server answered. If this network has a sign-in page, open it first.';
 const UNEXPLAINED = 'The server had a problem. Try again in a moment.';
+const TOO_LARGE = 'That is too large for the server.';
+
+const NETWORK_SIGN_IN = 511;
 
 const errorBody = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
@@ -25,6 +30,9 @@ export class ApiError extends Error {
   }
 }
 
+/** The server was not reached, whatever the status said. */
+export const strangeAnswer = () => new ApiError(null, 'intercepted', INTERCEPTED);
+
 /** A call that asked for a file gets its error as bytes too. */
 function bodyOf(data: unknown): unknown {
   if (!(data instanceof ArrayBuffer || ArrayBuffer.isView(data))) return data;
@@ -42,6 +50,11 @@ export function toApiError(error: unknown): unknown {
       ? new ApiError(null, 'timeout', TOO_SLOW)
       : new ApiError(null, 'unreachable', UNREACHABLE);
   }
-  const body = errorBody.safeParse(bodyOf(error.response.data)).data?.error;
-  return new ApiError(error.response.status, body?.code ?? 'unknown', body?.message ?? UNEXPLAINED);
+  const { status, data } = error.response;
+  const body = errorBody.safeParse(bodyOf(data)).data?.error;
+  if (body) return new ApiError(status, body.code, body.message);
+  // The server's own proxy may say that a call is too large, or that the server is down.
+  if (status === 413) return new ApiError(status, 'too_large', TOO_LARGE);
+  const isDown = status >= 500 && status !== NETWORK_SIGN_IN;
+  return isDown ? new ApiError(status, 'unknown', UNEXPLAINED) : strangeAnswer();
 }

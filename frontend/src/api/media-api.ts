@@ -1,30 +1,37 @@
-import type { AxiosInstance } from 'axios';
+import * as z from 'zod';
 
 import type { FileContent } from '@/services/files';
 
-import { TRANSFER_TIMEOUT_MS } from './http';
+import { TRANSFER_TIMEOUT_MS, type Api } from './http';
 import { formWithFile } from './multipart';
 
 export type MediaFile = Pick<FileContent, 'bytes' | 'type'>;
 
-export const createMediaApi = (api: AxiosInstance) => ({
+/** The server keeps images and PDFs, and nothing else. */
+export const mediaFileSchema = z.object({
+  bytes: z.instanceof(Uint8Array).refine(({ length }) => length > 0),
+  type: z.string().regex(/^(image\/|application\/pdf)/),
+});
+
+export const createMediaApi = (api: Api) => ({
   /** Sending the same key again stores nothing more. */
-  async upload(key: string, file: MediaFile) {
-    // The key is random and newer than the file, so it is a safe boundary.
-    await api.post('/media', formWithFile(file, key), {
+  upload: (key: string, file: MediaFile) =>
+    api.call(z.object({ key: z.literal(key) }), {
+      method: 'post',
+      url: '/media',
       params: { key },
+      // The key is random and newer than the file, so it is a safe boundary.
+      data: formWithFile(file, key),
       headers: { 'Content-Type': `multipart/form-data; boundary=${key}` },
       timeout: TRANSFER_TIMEOUT_MS,
-    });
-  },
+    }),
 
-  async download(key: string): Promise<MediaFile> {
-    const { data, headers } = await api.get<ArrayBuffer>(`/media/${encodeURIComponent(key)}`, {
+  download: (key: string): Promise<MediaFile> =>
+    api.call(mediaFileSchema, {
+      url: `/media/${encodeURIComponent(key)}`,
       responseType: 'arraybuffer',
       timeout: TRANSFER_TIMEOUT_MS,
-    });
-    return { bytes: new Uint8Array(data), type: String(headers['content-type']) };
-  },
+    }),
 });
 
 export type MediaApi = ReturnType<typeof createMediaApi>;

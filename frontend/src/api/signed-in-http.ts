@@ -1,7 +1,7 @@
-import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 
 import { ApiError, toApiError } from './api-error';
-import { createHttp, type Server } from './http';
+import { createHttp, type Api, type Server } from './http';
 
 export type SessionEnd = 'expired' | 'deleted';
 
@@ -20,7 +20,7 @@ const isUnauthorized = (error: unknown): error is ApiError =>
  * refresh, which all waiting calls share. Only the server's own word ends the session: a refresh
  * that gets no answer, or any answer but 401, just fails the call.
  */
-export function createSignedInHttp(server: Server, source: TokenSource): AxiosInstance {
+export function createSignedInHttp(server: Server, source: TokenSource): Api {
   let accessToken = source.accessToken;
   let refreshing: Promise<string> | null = null;
 

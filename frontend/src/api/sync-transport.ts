@@ -1,37 +1,35 @@
-import type { AxiosInstance, AxiosResponse } from 'axios';
-
-import { TransportError, type SyncTransport } from '@bookkeeping/core/sync';
+import {
+  pullAnswerSchema,
+  pushAnswerSchema,
+  TransportError,
+  type SyncTransport,
+} from '@bookkeeping/core/sync';
 
 import { ApiError } from './api-error';
-import { TRANSFER_TIMEOUT_MS } from './http';
+import { TRANSFER_TIMEOUT_MS, type Api } from './http';
 
 // A held call that is this far overdue has lost its connection.
 const WAIT_GRACE_MS = 30_000;
 
-async function answerOf<T>(call: Promise<AxiosResponse<T>>): Promise<T> {
-  try {
-    return (await call).data;
-  } catch (error) {
-    if (error instanceof ApiError)
-      throw new TransportError(error.message, error.status ?? undefined);
-    throw error;
-  }
+function fail(error: unknown): never {
+  if (!(error instanceof ApiError)) throw error;
+  throw new TransportError(error.message, error.status ?? undefined);
 }
 
-export function createSyncTransport(api: AxiosInstance): SyncTransport {
+/** `device` is what history calls this device. */
+export function createSyncTransport(api: Api, device?: string): SyncTransport {
+  const sync = { url: '/sync', timeout: TRANSFER_TIMEOUT_MS };
   let waiting = new AbortController();
+  const heldFor = (seconds = 0) =>
+    seconds > 0 && { signal: waiting.signal, timeout: seconds * 1000 + WAIT_GRACE_MS };
 
   return {
-    push: (request) => answerOf(api.post('/sync', request, { timeout: TRANSFER_TIMEOUT_MS })),
+    push: (request) =>
+      api
+        .call(pushAnswerSchema, { ...sync, method: 'post', data: { ...request, device } })
+        .catch(fail),
     pull: (params) =>
-      answerOf(
-        api.get('/sync', {
-          params,
-          ...(params.wait
-            ? { signal: waiting.signal, timeout: params.wait * 1000 + WAIT_GRACE_MS }
-            : { timeout: TRANSFER_TIMEOUT_MS }),
-        }),
-      ),
+      api.call(pullAnswerSchema, { ...sync, params, ...heldFor(params.wait) }).catch(fail),
     stopWaiting() {
       waiting.abort();
       waiting = new AbortController();

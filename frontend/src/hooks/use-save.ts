@@ -2,30 +2,44 @@ import { useFeedback } from '@/components/ui';
 import { nowInstant } from '@/services/clock';
 import { feelDelete, feelSave } from '@/services/haptics';
 import type { Changes, Row, TableName } from '@bookkeeping/core/model';
+import { saveWithUndo, type Undoing } from '@bookkeeping/core/sync';
 
 import { useBooksStore } from './use-books';
 
-/** Gives a function that saves and says so, or shows why it could not. It tells which happened. */
+/**
+ * Gives a function that saves, or shows why it could not, and tells which happened. With a
+ * confirmation, it says that and offers Undo.
+ */
 export function useSave() {
   const store = useBooksStore();
   const { toast, toastError, track } = useFeedback();
 
-  return async (changes: Changes, confirmation?: string): Promise<boolean> => {
-    try {
-      await track('Saving', (pace) => store.save(changes, pace));
-    } catch (error) {
-      toastError(error);
-      return false;
-    }
+  async function save(changes: Changes, confirmation?: string): Promise<boolean> {
+    const planUndo = await track('Saving', (pace) => saveWithUndo(store, changes, pace)).catch(
+      toastError,
+    );
+    if (!planUndo) return false;
     feelSave();
-    if (confirmation) toast({ text: confirmation });
+    if (confirmation) {
+      toast({ text: confirmation, action: { label: 'Undo', onPress: () => undo(planUndo()) } });
+    }
     return true;
-  };
+  }
+
+  async function undo({ changes, isWhole }: Undoing) {
+    if (!isWhole && Object.keys(changes).length === 0) {
+      toastError('Not undone, because it has been changed again since.');
+    } else if (await save(changes)) {
+      toast({ text: isWhole ? 'Undone' : 'Undone, except what has been changed again since' });
+    }
+  }
+
+  return save;
 }
 
 /**
- * Gives a function that asks, deletes, and offers Undo. `noun` is such as "trip" or "3 entries".
- * `changesFor` is for rows whose deletion and return change others too.
+ * Gives a function that asks, and then deletes. `noun` is such as "trip" or "3 entries".
+ * `changesFor` is for rows whose deletion changes others too.
  */
 export function useDelete<T extends TableName>(
   table: T,
@@ -33,10 +47,7 @@ export function useDelete<T extends TableName>(
 ) {
   const store = useBooksStore();
   const save = useSave();
-  const { toast, confirm } = useFeedback();
-
-  const mark = (rows: readonly Row<T>[], deleted_at: string | null) =>
-    changesFor(rows.map((row) => ({ ...(store.find(table, row.id) ?? row), deleted_at })));
+  const { confirm } = useFeedback();
 
   return async (
     rows: readonly Row<T>[],
@@ -45,13 +56,11 @@ export function useDelete<T extends TableName>(
   ): Promise<boolean> => {
     const title = rows.length === 1 ? `Delete this ${noun}?` : `Delete ${noun}?`;
     if (!(await confirm({ title, message: consequence, confirmLabel: 'Delete' }))) return false;
-    if (!(await save(mark(rows, nowInstant())))) return false;
 
+    const deleted_at = nowInstant();
+    const deleted = rows.map((row) => ({ ...(store.find(table, row.id) ?? row), deleted_at }));
+    if (!(await save(changesFor(deleted), `Deleted ${noun}`))) return false;
     feelDelete();
-    toast({
-      text: `Deleted ${noun}`,
-      action: { label: 'Undo', onPress: () => save(mark(rows, null), 'Restored') },
-    });
     return true;
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 
+import { useFeedback } from '@/components/ui';
 import { BooksContext } from '@/hooks/use-books';
 import { SessionManager } from '@/services/session/session-manager';
 
@@ -16,6 +17,10 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const state = useSyncExternalStore(manager.subscribe, manager.getState);
   const value = useMemo(() => ({ ...state, manager }), [state, manager]);
   const session = state.status === 'signed-in' ? state.session : null;
+
+  // What was said or offered to one user is not for the next.
+  const { dismiss } = useFeedback();
+  useEffect(() => (session ? dismiss : undefined), [session, dismiss]);
 
   return (
     <SessionContext value={value}>

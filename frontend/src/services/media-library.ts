@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/api-error';
-import type { MediaApi, MediaFile } from '@/api/media-api';
+import { mediaFileSchema, type MediaApi, type MediaFile } from '@/api/media-api';
 import { retryDelayMs, serially, type SyncLock } from '@bookkeeping/core/sync';
 
 import { newId } from './ids';
@@ -50,7 +50,8 @@ export class MediaLibrary {
 
   read = async (key: string): Promise<MediaFile> => {
     const stored = await this.files.read(key);
-    if (stored) return stored;
+    // Release 1.0.0 could keep a Wi-Fi sign-in page in a file's place.
+    if (stored && mediaFileSchema.safeParse(stored).success) return stored;
     const file = await this.api.download(key);
     // A full device only costs the offline copy.
     await this.files.write(key, file, { pending: false }).catch(() => {});
@@ -58,8 +59,6 @@ export class MediaLibrary {
   };
 
   async uriOf(key: string): Promise<string | null> {
-    const uri = await this.files.uriOf(key);
-    if (uri) return uri;
     await this.read(key);
     return this.files.uriOf(key);
   }

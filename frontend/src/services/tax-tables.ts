@@ -1,5 +1,4 @@
-import type { AxiosInstance } from 'axios';
-
+import type { Api } from '@/api/http';
 import { derivedId, type StateCode } from '@bookkeeping/core/model';
 import {
   servedTablesSchema,
@@ -37,12 +36,11 @@ export const readCachedTaxTables = async (server: string): Promise<TaxTables> =>
 
 /** Fetches every year that the server knows, and caches them. */
 export async function downloadTaxTables(
-  api: AxiosInstance,
+  api: Api,
   server: string,
   thisYear: number,
 ): Promise<TaxTables> {
-  const fetchYear = async (year: number) =>
-    servedTablesSchema.parse((await api.get(`/tables/${year}`)).data);
+  const fetchYear = (year: number) => api.call(servedTablesSchema, { url: `/tables/${year}` });
   const current = await fetchYear(thisYear);
   const others = current.known_years.filter((year) => year !== current.year);
   const years = yearsSchema.parse([current, ...(await Promise.all(others.map(fetchYear)))]);
@@ -63,12 +61,9 @@ export async function readLocalStateTables(server: string, code: StateCode) {
   return stateTablesSchema.safeParse(cached).data ?? (bundled && stateTablesFrom(bundled));
 }
 
-export async function downloadStateTables(api: AxiosInstance, server: string, code: StateCode) {
-  const [{ stateTablesSchema }, { data }] = await Promise.all([
-    loadStates(),
-    api.get(`/tables/states/${code}`),
-  ]);
-  const tables = stateTablesSchema.parse(data);
+export async function downloadStateTables(api: Api, server: string, code: StateCode) {
+  const { stateTablesSchema } = await loadStates();
+  const tables = await api.call(stateTablesSchema, { url: `/tables/states/${code}` });
   await keep(derivedId(server, code), tables);
   return tables;
 }

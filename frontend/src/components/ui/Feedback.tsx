@@ -22,6 +22,8 @@ interface Feedback {
   confirm: (question: Question) => Promise<boolean>;
   /** Runs a task, and covers the screen with its progress if it is long. */
   track: Track;
+  /** Takes away what is showing. A question is answered with no. */
+  dismiss: () => void;
 }
 
 interface Outlets {
@@ -51,6 +53,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           setAsking(undefined),
         ),
       track,
+      dismiss() {
+        setMessage(undefined);
+        setAsking((question) => void question?.onAnswer(false));
+      },
     }),
     [track],
   );
@@ -63,7 +69,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const content = (
     <>
       {progress && <WorkCover {...progress} />}
-      {message && <Toast message={message} onDone={hideMessage} />}
+      {message && <Toast message={message} overSheet={outlets.length > 0} onDone={hideMessage} />}
       {asking && <ConfirmDialog {...asking} />}
     </>
   );

@@ -1,6 +1,6 @@
-import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
 
+import type { Api } from '@/api/http';
 import { createMediaApi } from '@/api/media-api';
 import { createSyncTransport } from '@/api/sync-transport';
 import { derivedId } from '@bookkeeping/core/model';
@@ -14,12 +14,13 @@ import { eraseFileStore, openFileStore } from '../storage/file-store';
 import { eraseJournal, openJournal } from '../storage/journal';
 import { requestPersistence } from '../storage/persistence';
 import { tabLock } from '../tab-lock';
-import type { SavedSession } from './saved-session';
+import { deviceName } from './device-name';
+import type { CopyOwner, SavedSession } from './saved-session';
 
 /** One user's books and files on this device, kept in step with the server until closed. */
 export interface OpenSession {
   saved: SavedSession;
-  api: AxiosInstance;
+  api: Api;
   books: LocalBooks;
   engine: SyncEngine;
   media: MediaLibrary;
@@ -29,7 +30,7 @@ export interface OpenSession {
 }
 
 /** A local copy belongs to one user on one server, so nobody else is ever shown or sent it. */
-const copyName = ({ server, userId }: SavedSession) => derivedId('local copy', server, userId);
+const copyName = ({ server, userId }: CopyOwner) => derivedId('local copy', server, userId);
 
 /** Syncs at launch, on reconnect and on return to the foreground. Returns the way to stop. */
 function keepInStep(server: string, engine: SyncEngine, media: MediaLibrary) {
@@ -56,7 +57,7 @@ function keepInStep(server: string, engine: SyncEngine, media: MediaLibrary) {
   };
 }
 
-export async function openSession(saved: SavedSession, api: AxiosInstance): Promise<OpenSession> {
+export async function openSession(saved: SavedSession, api: Api): Promise<OpenSession> {
   const name = copyName(saved);
   const random = Math.random;
   const closing = new AbortController();
@@ -68,7 +69,7 @@ export async function openSession(saved: SavedSession, api: AxiosInstance): Prom
   ]);
   const engine = new SyncEngine({
     books,
-    transport: createSyncTransport(api),
+    transport: createSyncTransport(api, deviceName()),
     clock,
     random,
     lock: tabLock(`sync-${name}`),
@@ -89,7 +90,7 @@ export async function openSession(saved: SavedSession, api: AxiosInstance): Prom
   return { saved, api, books, engine, media, unsentCount, close };
 }
 
-export async function eraseLocalCopy(saved: SavedSession) {
+export async function eraseLocalCopy(saved: CopyOwner) {
   await eraseJournal(copyName(saved));
   await eraseFileStore(copyName(saved));
   eraseTemporaryFiles();

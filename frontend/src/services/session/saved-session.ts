@@ -1,8 +1,20 @@
 import * as z from 'zod';
 
-const savedSession = z.object({
-  server: z.string(),
-  userId: z.string(),
+const copyOwner = z.object({ server: z.string(), userId: z.string() });
+
+/** Whom a local copy belongs to. */
+export type CopyOwner = z.output<typeof copyOwner>;
+
+export const isSameOwner = (one: CopyOwner, other: CopyOwner) =>
+  one.server === other.server && one.userId === other.userId;
+
+export const parseOwners = (json: string | null): CopyOwner[] =>
+  copyOwner
+    .array()
+    .catch([])
+    .parse(JSON.parse(json ?? '[]'));
+
+const savedSession = copyOwner.extend({
   email: z.string(),
   /** The user chose to sign out, and the wipe or the word to the server is still to be done. */
   isLeaving: z.boolean().optional(),
@@ -29,6 +41,9 @@ export interface SessionStore {
   loadTokens(): Promise<SavedTokens>;
   saveTokens(tokens: SavedTokens): Promise<void>;
   clear(): Promise<void>;
+  /** Those whose copies wait here since somebody else signed in. `clear` leaves them. */
+  loadAbsent(): Promise<CopyOwner[]>;
+  saveAbsent(owners: CopyOwner[]): Promise<void>;
   /** Calls back when another tab signs in or out. Returns the way to stop. */
   onChangeElsewhere(listener: () => void): () => void;
 }

@@ -6,6 +6,7 @@ import type { Tokens } from '@bookkeeping/core/auth';
 import { serially } from '@bookkeeping/core/sync';
 
 import { Listeners } from '../listeners';
+import { eraseCopiesOfDeletedOwners, noteAbsentOwner } from './absent-owners';
 import { connect } from './connect';
 import { eraseLocalCopy, openSession, type OpenSession } from './open-session';
 import { refreshTokens } from './refresh-tokens';
@@ -51,6 +52,7 @@ export class SessionManager {
       );
     void this.step(async () => (this.server = await connect(await loadServer())));
     void resume();
+    this.eraseDeletedCopies();
     const stopFollowing = sessionStore.onChangeElsewhere(resume);
     return () => {
       stopFollowing();
@@ -69,9 +71,11 @@ export class SessionManager {
     this.step(async () => {
       const saved = { server: this.server.url, userId: tokens.user_id, email };
       await this.close();
+      await noteAbsentOwner(saved);
       await sessionStore.saveTokens(tokens);
       await sessionStore.save(saved);
       await this.open(saved, tokens.access_token);
+      this.eraseDeletedCopies();
     });
 
   /** Wipes the local copy, unsent work included. */
@@ -104,6 +108,11 @@ export class SessionManager {
     if (stored?.userId !== saved.userId) return saved;
     await sessionStore.save({ ...stored, ...change });
     return stored;
+  }
+
+  /** Nothing waits for this, and the next launch tries again. */
+  private eraseDeletedCopies() {
+    eraseCopiesOfDeletedOwners().catch(() => {});
   }
 
   /** Even a spent token is told that its account is gone. */

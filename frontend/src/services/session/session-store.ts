@@ -1,8 +1,9 @@
 import * as SecureStore from 'expo-secure-store';
 
-import { parseSavedSession, type SessionStore } from './saved-session';
+import { parseOwners, parseSavedSession, type SessionStore } from './saved-session';
 
 const SESSION = 'session';
+const ABSENT = 'absent';
 const TOKENS = 'tokens';
 
 // A sync that ends after the phone has locked must still be able to store its new tokens.
@@ -21,5 +22,7 @@ export const sessionStore: SessionStore = {
     await SecureStore.deleteItemAsync(SESSION);
     await SecureStore.deleteItemAsync(TOKENS);
   },
+  loadAbsent: async () => parseOwners(await SecureStore.getItemAsync(ABSENT)),
+  saveAbsent: (owners) => write(ABSENT, owners),
   onChangeElsewhere: () => () => {},
 };

@@ -1,8 +1,9 @@
 import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/auth';
 
-import { parseSavedSession, type SessionStore } from './saved-session';
+import { parseOwners, parseSavedSession, type SessionStore } from './saved-session';
 
 const SESSION = 'session';
+const ABSENT = 'absent';
 
 /** Stores no token: the refresh token is an HttpOnly cookie, and the access token stays in memory. */
 export const sessionStore: SessionStore = {
@@ -12,6 +13,8 @@ export const sessionStore: SessionStore = {
   loadTokens: async () => ({}),
   saveTokens: async () => {},
   clear: async () => localStorage.removeItem(SESSION),
+  loadAbsent: async () => parseOwners(localStorage.getItem(ABSENT)),
+  saveAbsent: async (owners) => localStorage.setItem(ABSENT, JSON.stringify(owners)),
   onChangeElsewhere(listener) {
     const onStorage = ({ key }: StorageEvent) => {
       if (key === SESSION || key === null) listener();

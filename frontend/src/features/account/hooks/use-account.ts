@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi, useSession } from '@/providers/use-session';
-import type { Account } from '@bookkeeping/core/auth';
+import { accountSchema } from '@bookkeeping/core/auth';
 
 const ACCOUNT = ['account'];
 
@@ -9,7 +9,7 @@ export function useAccount() {
   const api = useApi();
   return useQuery({
     queryKey: ACCOUNT,
-    queryFn: async () => (await api.get<Account>('/account')).data,
+    queryFn: () => api.call(accountSchema, { url: '/account' }),
   });
 }
 
@@ -19,7 +19,8 @@ export function useAccountChange(method: 'post' | 'put', path: string, onDone: (
   const { manager } = useSession();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: async (body: object) => (await api[method]<Account>(`/account/${path}`, body)).data,
+    mutationFn: (data: object) =>
+      api.call(accountSchema, { method, url: `/account/${path}`, data }),
     onSuccess(account) {
       client.setQueryData(ACCOUNT, account);
       void manager.noteEmail(account.email);

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { NO_CONTENT } from '@/api/http';
 import { Field, SubmitCall } from '@/components/form';
 import { Card, CardHead, Notice, Screen, Text, TextBox } from '@/components/ui';
 import { useApi, useSession } from '@/providers/use-session';
@@ -15,7 +16,7 @@ export function DeleteAccountScreen() {
   const [typed, setTyped] = useState('');
   const deletion = useMutation({
     async mutationFn() {
-      await api.delete('/account');
+      await api.call(NO_CONTENT, { method: 'delete', url: '/account' });
       await manager.end('deleted');
     },
   });

@@ -3,6 +3,7 @@ import { FormStateSubscribe } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, Screen } from '@/components/ui';
+import { ConflictNotice } from '@/features/sync';
 import { useToday } from '@/hooks/use-today';
 import type { NewPhoto } from '@/providers/use-new-photo';
 import { blankEntryValues, type EntryFormValues } from '@bookkeeping/core/books';
@@ -87,6 +88,7 @@ export function EntryEditor({
         control={form.control}
         render={(state) => !state.isSubmitting && !state.isSubmitSuccessful && notice}
       />
+      {opened && <ConflictNotice table="entries" id={opened.id} />}
       <Columns>
         <Column main>
           <EntryFields form={form} opened={opened} doubtful={doubtful} onSubmit={saveAndClose} />
@@ -94,7 +96,7 @@ export function EntryEditor({
         <Column>
           <HowItCounts form={form} />
           <ReceiptCard form={form} {...newPhoto} />
-          {opened && <EntryActions entry={opened} onDeleted={close} />}
+          {opened && <EntryActions entry={opened} onDone={close} />}
         </Column>
       </Columns>
     </Screen>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { ChangedElsewhere } from '@/features/sync/components/ChangedElsewhere';
+import { ChangedElsewhere } from '@/features/sync';
 import { useBooks, useRow } from '@/hooks/use-books';
 import { openSection } from '@/services/navigation';
 import { entryValues } from '@bookkeeping/core/books';

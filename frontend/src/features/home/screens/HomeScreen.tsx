@@ -6,7 +6,7 @@ import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNo
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
-import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { SyncStatus } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes/components/NextPaymentCard';
 import { useFromBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';

@@ -41,8 +41,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   }
 
   async function makeVoid() {
-    const message =
-      'It keeps its number, but is no longer owed and does not repeat. This cannot be undone.';
+    const message = 'It keeps its number, but is no longer owed and does not repeat.';
     if (await confirm({ title: 'Void this invoice?', message, confirmLabel: 'Void' })) {
       await save(voidInvoice(invoice), 'Invoice voided');
     }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Badge, ListRow } from '@/components/ui';
-import { PendingMark } from '@/features/sync/components/PendingMark';
+import { PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import { RECURRENCE_LABELS, standingOf } from '@bookkeeping/core/invoices';
 import { formatDay, formatMoney, type Day, type Invoice } from '@bookkeeping/core/model';

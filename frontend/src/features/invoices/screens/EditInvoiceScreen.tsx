@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
-import { ChangedElsewhere } from '@/features/sync/components/ChangedElsewhere';
+import { ChangedElsewhere } from '@/features/sync';
 import { isOpen } from '@bookkeeping/core/invoices';
 
 import { InvoiceEditor } from '../components/InvoiceEditor';

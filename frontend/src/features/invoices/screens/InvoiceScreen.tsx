@@ -13,7 +13,7 @@ import {
   Screen,
   Text,
 } from '@/components/ui';
-import { PendingMark } from '@/features/sync/components/PendingMark';
+import { ConflictNotice, HistoryButton, PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import { isOpen } from '@bookkeeping/core/invoices';
@@ -49,6 +49,7 @@ export function InvoiceScreen() {
         )
       }
     >
+      <ConflictNotice table="invoices" id={invoice.id} />
       <InvoiceNotices invoice={invoice} />
       <Columns>
         <Column>
@@ -58,6 +59,7 @@ export function InvoiceScreen() {
         <Column main>
           <ChargesCard invoice={invoice} />
           <InvoiceActions invoice={invoice} />
+          <HistoryButton table="invoices" id={invoice.id} readOnly={!isOpen(invoice)} />
         </Column>
       </Columns>
     </Screen>

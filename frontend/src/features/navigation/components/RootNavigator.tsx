@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { FirstDownload } from '@/features/sync/components/FirstDownload';
+import { FirstDownload } from '@/features/sync';
 import { useHasDownloaded, useHasProfile, useSession } from '@/providers/use-session';
 
 /** Lets a user reach only the screens of their stage: signed out, onboarding, or keeping books. */

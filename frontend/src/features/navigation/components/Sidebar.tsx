@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo, Text } from '@/components/ui';
-import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { SyncStatus } from '@/features/sync';
 import { useProfile } from '@/hooks/use-books';
 
 import { MAIN_SECTIONS, MORE_SECTIONS, useOpenSection } from '../sections';

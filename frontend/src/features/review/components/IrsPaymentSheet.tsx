@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Field } from '@/components/form';
 import { Button, Notice, Segmented, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import {
   confirmTaxPayment,
@@ -13,12 +14,10 @@ import {
 } from '@bookkeeping/core/books/review';
 import { formatDay, formatMoney, QUARTERS, yearOf, type Entry } from '@bookkeeping/core/model';
 
-import { useUndoableSave } from '../hooks/use-undoable-save';
-
 /** Asks what a payment to the IRS was for. */
 export function IrsPaymentSheet({ entry, onClose }: { entry: Entry; onClose: () => void }) {
   const books = useBooks('entries', 'tax_payments');
-  const save = useUndoableSave();
+  const save = useSave();
   const [period, setPeriod] = useState<TaxPeriod>(
     () => recordedPayment(books, entry) ?? likelyPeriod(entry.date),
   );

@@ -10,17 +10,15 @@ import {
 import { Button, Sheet } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
 import { useBooks, useRow } from '@/hooks/use-books';
-import { useDelete } from '@/hooks/use-save';
+import { useSave, useDelete } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { applyRule, ruleFormSchema } from '@bookkeeping/core/books/review';
 import { countEntries, type Rule } from '@bookkeeping/core/model';
 
-import { useUndoableSave } from '../hooks/use-undoable-save';
-
 export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void }) {
   const books = useBooks('entries', 'categories', 'rules');
-  const save = useUndoableSave();
+  const save = useSave();
   const remove = useDelete('rules');
   const { control, handleSubmit, formState } = useSchemaForm(ruleFormSchema, {
     contains: rule?.contains ?? '',

@@ -1,4 +1,5 @@
 import { useBooks } from '@/hooks/use-books';
+import { useSave } from '@/hooks/use-save';
 import { newId } from '@/services/ids';
 import {
   fileEntries,
@@ -9,12 +10,11 @@ import {
 import { countOf } from '@bookkeeping/core/model';
 
 import { describeFiling } from '../words';
-import { useUndoableSave } from './use-undoable-save';
 
 /** Gives a function that files a vendor's rows and, with `always`, those of later imports. */
 export function useFileGroup() {
   const books = useBooks('rules', 'categories');
-  const save = useUndoableSave();
+  const save = useSave();
 
   return ({ entries, vendor }: VendorGroup, filing: Filing, always = false) =>
     save(

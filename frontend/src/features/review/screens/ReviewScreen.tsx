@@ -5,6 +5,7 @@ import { Button, EmptyState, ListRow, RowGroup, Screen, SectionLabel } from '@/c
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
 import { useBooks } from '@/hooks/use-books';
 import { usePaged } from '@/hooks/use-paged';
+import { useSave } from '@/hooks/use-save';
 import { openSection } from '@/services/navigation';
 import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/books/review';
 import { countOf, formatDay, type Entry } from '@bookkeeping/core/model';
@@ -13,7 +14,6 @@ import { GroupCard } from '../components/GroupCard';
 import { GroupSheet } from '../components/GroupSheet';
 import { IrsPaymentSheet } from '../components/IrsPaymentSheet';
 import { useFileGroup } from '../hooks/use-file-group';
-import { useUndoableSave } from '../hooks/use-undoable-save';
 import { amountProps, groupName } from '../words';
 
 const GROUPS_AT_A_TIME = 60;
@@ -21,7 +21,7 @@ const GROUPS_AT_A_TIME = 60;
 export function ReviewScreen() {
   const books = useBooks('entries', 'categories', 'rules');
   const { groups, irsPayments, waiting } = useMemo(() => reviewList(books), [books]);
-  const save = useUndoableSave();
+  const save = useSave();
   const file = useFileGroup();
   const [shown, more] = usePaged(groups, 'vendors', GROUPS_AT_A_TIME);
   const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>(

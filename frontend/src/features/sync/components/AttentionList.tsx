@@ -3,17 +3,27 @@ import { View } from 'react-native';
 
 import { Button, ListRow, RowGroup, Text, useFeedback } from '@/components/ui';
 import { useOpenSession } from '@/providers/use-session';
+import { nowInstant } from '@/services/clock';
+import type { Row } from '@bookkeeping/core/model';
+import { withoutFile, type BooksStore, type OpenConflict } from '@bookkeeping/core/sync';
 
-import { shownDifferences } from '../compare-versions';
+import { fieldsToChoose } from '../compare-versions';
 import { describeRow } from '../describe-row';
+import { labelOf } from '../field-words';
 import { useOpenConflicts, useQueuedFiles, useRejectedRows } from '../hooks/use-sync-status';
 
 const MOST_SHOWN = 50;
 
-const differingLabels = (current: object, lost: object) =>
-  shownDifferences(current, lost)
-    .map(({ label }) => label.toLowerCase())
-    .join(', ');
+const differingLabels = (open: OpenConflict) =>
+  fieldsToChoose(open).map(labelOf).join(', ').toLowerCase();
+
+function describeFile(store: BooksStore, key: string) {
+  const { entries, invoices, profiles } = withoutFile(store, key, nowInstant());
+  const [[entry], [invoice]] = [entries, invoices];
+  if (entry) return `The receipt of ${describeRow('entries', entry).title}`;
+  if (invoice) return `The PDF of invoice ${invoice.number}`;
+  return profiles.length > 0 ? 'Your logo' : 'An attached file';
+}
 
 interface RefusedItem {
   key: string;
@@ -72,9 +82,13 @@ function useRefusedItems(): RefusedItem[] {
     reason,
     discard: () => books.discard(table, row.id),
   }));
+  async function discardFile(key: string) {
+    await books.save(withoutFile(books, key, nowInstant()));
+    await media.dequeue(key);
+  }
   const files = useQueuedFiles().flatMap(({ key, refusal }) =>
     refusal
-      ? { key, title: 'An attached file', reason: refusal, discard: () => media.dequeue(key) }
+      ? { key, title: describeFile(books, key), reason: refusal, discard: () => discardFile(key) }
       : [],
   );
   return [...files, ...rows];
@@ -90,14 +104,14 @@ export function AttentionList() {
     <View className="gap-3">
       {conflicts.length > 0 && (
         <RowGroup label="Changed in two places">
-          {conflicts.slice(0, MOST_SHOWN).map(({ conflict, table, current, lost }) => (
+          {conflicts.slice(0, MOST_SHOWN).map((open) => (
             <ListRow
-              key={conflict.id}
+              key={open.conflict.id}
               icon="git-compare-outline"
               tone="caution"
-              title={describeRow(table, current).title}
-              subtitle={`Compare the two versions: ${differingLabels(current, lost)}`}
-              onPress={() => router.push(`/settings/conflicts/${conflict.id}`)}
+              title={describeRow(open.table, open.current as Row).title}
+              subtitle={`Compare the two versions: ${differingLabels(open)}`}
+              onPress={() => router.push(`/settings/conflicts/${open.conflict.id}`)}
             />
           ))}
         </RowGroup>

@@ -6,7 +6,7 @@ export function ChangedElsewhere({ title, onShow }: { title: string; onShow: () 
     <Notice
       tone="caution"
       title={title}
-      message="If you save, both versions are kept for you to choose from."
+      message="If you save, both changes are kept. Where they clash, you choose."
       action={{ label: 'Drop my edits and show it', onPress: onShow }}
     />
   );

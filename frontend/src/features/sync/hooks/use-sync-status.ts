@@ -1,9 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useBooks, useBooksStore } from '@/hooks/use-books';
+import { useBooks, useBooksStore, useFromBooks } from '@/hooks/use-books';
 import { useOpenSession } from '@/providers/use-session';
-import { TABLE_NAMES } from '@bookkeeping/core/model';
-import { openConflicts } from '@bookkeeping/core/sync';
+import { isLive, TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
+import { openConflict, openConflicts } from '@bookkeeping/core/sync';
 
 export function useEngineStatus() {
   const { engine } = useOpenSession();
@@ -26,3 +26,13 @@ export function useOpenConflicts() {
   const books = useBooks(...TABLE_NAMES);
   return useMemo(() => (books.conflicts.length > 0 ? openConflicts(store) : []), [store, books]);
 }
+
+/** A conflict over the row that waits for the user's choice. */
+export const useConflictId = (table: TableName, id: string) =>
+  useFromBooks(
+    (store) =>
+      store
+        .rows('conflicts')
+        .filter((one) => one.row_id === id && one.table === table && isLive(one))
+        .find((conflict) => openConflict(store, conflict))?.id,
+  );

@@ -1,5 +1,6 @@
 import type { IconName, Tone } from '@/components/ui';
 import { countOf, formatCount } from '@bookkeeping/core/model';
+import type { SyncStatus } from '@bookkeeping/core/sync';
 
 import { useEngineStatus, useOpenConflicts, useQueuedFiles } from './use-sync-status';
 
@@ -10,19 +11,31 @@ interface SyncSummary {
   tone: Tone;
 }
 
-/** The state of sync in a few words, the most pressing first. */
+/** The state of sync in a few words. What waits for the user never hides that sync has stopped. */
 export function useSyncSummary(): SyncSummary {
-  const { state, error, pending: pendingRows, rejected } = useEngineStatus();
+  const status = useEngineStatus();
   const files = useQueuedFiles();
   const refusedFiles = files.filter((file) => file.refusal).length;
-  const toDecide = useOpenConflicts().length + rejected + refusedFiles;
-  const pending = pendingRows + files.length - refusedFiles;
+  const toDecide = useOpenConflicts().length + status.rejected + refusedFiles;
+  const flow = describeFlow({ ...status, pending: status.pending + files.length - refusedFiles });
+  if (toDecide === 0) return flow;
+
+  const label = 'Needs attention';
+  const detail = `${countOf(toDecide, 'change')} could not sync without you. Nothing is lost.`;
+  const look = { icon: 'warning', tone: 'caution' } as const;
+  if (!status.error) return { label, detail, ...look };
+  const stopped = describeFlow({ ...status, pending: 0 });
+  return { label: `${stopped.label} · ${label}`, detail: `${stopped.detail} ${detail}`, ...look };
+}
+
+function describeFlow({ state, error, pending }: SyncStatus): SyncSummary {
   const withPending = (label: string) =>
     pending > 0 ? `${label} · ${formatCount(pending)} pending` : label;
 
-  if (toDecide > 0) {
-    const detail = `${countOf(toDecide, 'change')} could not sync without you. Nothing is lost.`;
-    return { label: 'Needs attention', detail, icon: 'warning', tone: 'caution' };
+  if (state === 'old-app' || state === 'old-server') {
+    const label = withPending(state === 'old-app' ? 'Update the app' : 'Update the server');
+    const detail = `${error} Keep working: what you save waits on this device.`;
+    return { label, detail, icon: 'alert-circle', tone: 'caution' };
   }
   if (state === 'offline') {
     const detail =

@@ -5,33 +5,28 @@ import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { goBack } from '@/services/navigation';
-import { keepCurrent, keepLost, type OpenConflict } from '@bookkeeping/core/sync';
+import type { Row } from '@bookkeeping/core/model';
+import { keepVersion, type OpenConflict, type Side } from '@bookkeeping/core/sync';
 
-import { compareVersions } from '../compare-versions';
-import { VersionTable, type Side } from '../components/VersionTable';
+import { VersionTable } from '../components/VersionTable';
 import { describeRow } from '../describe-row';
 import { useOpenConflicts } from '../hooks/use-sync-status';
 
 const SYNC = '/settings/sync';
 
-function Choice({ conflict, table, current, lost }: OpenConflict) {
+function Choice(open: OpenConflict) {
   const store = useBooksStore();
   const save = useSave();
 
   async function keep(side: Side) {
-    const now = nowInstant();
-    const changes = side === 'lost' ? keepLost(conflict, current, now) : keepCurrent(conflict, now);
+    const changes = keepVersion(store, open, side, nowInstant());
     if (await save(changes, 'Version kept')) goBack(SYNC);
   }
 
   return (
     <>
-      <Text variant="strong">{describeRow(table, current).title}</Text>
-      <VersionTable
-        fields={compareVersions(current, lost, store)}
-        savedAt={{ current: current.updated_at, lost: lost.updated_at }}
-        onKeep={keep}
-      />
+      <Text variant="strong">{describeRow(open.table, open.current as Row).title}</Text>
+      <VersionTable open={open} onKeep={keep} />
     </>
   );
 }
@@ -46,7 +41,7 @@ export function ConflictScreen() {
       back={SYNC}
       eyebrow="Sync"
       title="Choose a version"
-      subtitle="This was changed in two places. Until you choose, your books use the current version."
+      subtitle="This was changed in two places. Until you choose, your books use the current version. Your choice changes only what differs below."
     >
       {open ? (
         <Choice {...open} />

@@ -9,6 +9,7 @@ import {
   useSchemaForm,
 } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
+import { HistoryButton } from '@/features/sync';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
@@ -95,6 +96,7 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps) {
       />
       <SegmentedField control={control} name="quarter" label="Quarter" options={QUARTER_OPTIONS} />
       <Button label="Save payment" busy={formState.isSubmitting} onPress={submit} />
+      {recorded && <HistoryButton table="tax_payments" id={recorded.id} onRestored={onClose} />}
       {recorded && (
         <Button
           label="Delete payment"

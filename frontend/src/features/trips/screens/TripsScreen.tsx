@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { Paywall } from '@/features/billing/components/Paywall';
 import { useHasPro } from '@/features/billing/hooks/use-access';
-import { PendingMark } from '@/features/sync/components/PendingMark';
+import { PendingMark } from '@/features/sync';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { mileageLog, type PricedTrip } from '@bookkeeping/core/mileage';

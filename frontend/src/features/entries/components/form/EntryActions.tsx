@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, ListRow, RowGroup } from '@/components/ui';
+import { HistoryButton } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import type { Entry } from '@bookkeeping/core/model';
 
 import { useDeleteEntries } from '../../hooks/use-delete-entries';
 
 /** Where a saved entry came from, and what else can be done with it. */
-export function EntryActions({ entry, onDeleted }: { entry: Entry; onDeleted: () => void }) {
+export function EntryActions({ entry, onDone }: { entry: Entry; onDone: () => void }) {
   const invoice = useRow('invoices', entry.invoice_id);
   const deleteEntries = useDeleteEntries();
 
@@ -36,13 +37,14 @@ export function EntryActions({ entry, onDeleted }: { entry: Entry; onDeleted: ()
           className="flex-auto"
           onPress={() => router.replace({ pathname: '/entries/new', params: { copy: entry.id } })}
         />
+        <HistoryButton table="entries" id={entry.id} className="flex-auto" onRestored={onDone} />
         <Button
           label="Delete"
           aria-label="Delete entry"
           icon="trash-outline"
           variant="destructive"
           className="flex-auto"
-          onPress={async () => (await deleteEntries([entry])) && onDeleted()}
+          onPress={async () => (await deleteEntries([entry])) && onDone()}
         />
       </View>
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ReceiptView, SavedReceiptView } from '@/components/ReceiptView';
 import { Badge, Button, Card, CardHead, Text, useFeedback } from '@/components/ui';
 import { useRow } from '@/hooks/use-books';
 import { useMediaPending } from '@/providers/use-media';
@@ -9,7 +10,6 @@ import { withKey, type NewPhotoState } from '@/providers/use-new-photo';
 import { newId } from '@/services/ids';
 
 import { CameraSheet } from './CameraSheet';
-import { ReceiptView, SavedReceiptView } from './ReceiptView';
 import type { EntryForm } from '../../hooks/use-entry-form';
 import { fromCamera, fromFiles, fromLibrary, type ReceiptSource } from '../../receipt-sources';
 

@@ -1,5 +1,5 @@
 import { Badge, Icon } from '@/components/ui';
-import { PendingMark } from '@/features/sync/components/PendingMark';
+import { PendingMark } from '@/features/sync';
 import type { Entry } from '@bookkeeping/core/model';
 
 import type { EntryLook } from '../../entry-look';

@@ -1,8 +1,7 @@
-import { useFeedback } from '@/components/ui';
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { movingParts, recategorize, revertEntries } from '@bookkeeping/core/books';
+import { movingParts, recategorize } from '@bookkeeping/core/books';
 import { countEntries, type Category, type Entry } from '@bookkeeping/core/model';
 
 interface RecategorizePickerProps {
@@ -16,22 +15,14 @@ interface RecategorizePickerProps {
 export function RecategorizePicker({ entries, from, onMoved, onClose }: RecategorizePickerProps) {
   const store = useBooksStore();
   const save = useSave();
-  const { toast } = useFeedback();
   const kinds = [...new Set(entries.map((entry) => entry.type))];
 
   const move = async (category: Category) => {
     const before = entries.filter((entry) => entry.type === category.kind);
     const parts = movingParts({ categories: store.rows('categories') }, from);
-    if (!(await save({ entries: recategorize(before, category, parts) }))) return;
-
     const left = entries.length - before.length;
-    const undo = () =>
-      save(revertEntries(before, { entries: store.rows('entries') }), 'Moved back');
-    toast({
-      text: `Moved ${countEntries(before.length)} to ${category.name}${left ? `; ${left} of the other type stayed` : ''}`,
-      action: { label: 'Undo', onPress: undo },
-    });
-    onMoved();
+    const moved = `Moved ${countEntries(before.length)} to ${category.name}${left ? `; ${left} of the other type stayed` : ''}`;
+    if (await save({ entries: recategorize(before, category, parts) }, moved)) onMoved();
   };
 
   return (
