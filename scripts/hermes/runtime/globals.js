@@ -20,6 +20,8 @@ import { v4 } from 'uuid';
 const randomBytes = () => Uint8Array.from({ length: 16 }, () => Math.random() * 256);
 
 Object.assign(globalThis, {
+  // The workbook reader asks whether its input is one.
+  Blob: class {},
   self: globalThis,
   window: globalThis,
   console: { log: print, warn: print, error: print },

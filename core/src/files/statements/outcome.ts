@@ -1,5 +1,5 @@
 // Every row of a file ends as one of two things: money that moved, or a reason why not.
-import type { AccountStatement, Proof, SkippedRow, StatementLine } from './reading';
+import type { AccountKind, AccountStatement, Proof, SkippedRow, StatementLine } from './reading';
 import { isTransfer } from './wording';
 import { formatDay, formatMoney, MAX_CENTS, sumOf, type Day, type DayRange } from '../../model';
 
@@ -77,6 +77,19 @@ export function checked(row: ReadRow, { lastDay }: Calendar): ReadRow {
   return date > lastDay ? leftOut(line, `The date, ${formatDay(date)}, is far in the future`) : row;
 }
 
+function markTransfers(lines: readonly StatementLine[], kind: AccountKind): void {
+  // A platform that lists nothing but its payouts lists what it paid the owner.
+  if (kind === 'processor' && lines.every((line) => line.amount_cents > 0 && /payout/i.test(line.type))) return;
+  const verdicts = new Map<string, boolean>();
+  for (const line of lines) {
+    if (line.transfer || line.filing?.business_pct) continue;
+    // Many lines differ only in their references' digits, on which no verdict rests.
+    const key = `${line.amount_cents > 0}|${line.type}|${line.label}|${line.description}|${line.memo}`.replace(/\d{4,}/g, '0000');
+    line.transfer = verdicts.get(key) ?? isTransfer(line, kind);
+    verdicts.set(key, line.transfer);
+  }
+}
+
 export interface StatementParts extends Pick<AccountStatement, 'account' | 'lines'> {
   period?: DayRange;
   opening_cents?: number | null;
@@ -94,10 +107,10 @@ export function statementOf(parts: StatementParts): AccountStatement {
     closing_cents = null,
     by = [],
   } = parts;
+  markTransfers(lines, account.kind);
   let first = lines[0]?.date ?? '';
   let last = first;
   for (const line of lines) {
-    if (!line.filing?.business_pct) line.transfer ||= isTransfer(line, account.kind);
     if (line.date < first) first = line.date;
     if (line.date > last) last = line.date;
   }

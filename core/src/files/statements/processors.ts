@@ -10,6 +10,7 @@ const MENTIONS = {
   Wise: /\b(transferwise|wise (us )?(inc|ltd))\b|^wise$/i,
   eBay: /\bebay\b/i,
   Shopify: /\bshopify\b/i,
+  Squarespace: /\bsquarespace pay/i,
   'Amazon orders': /\b(amzn|amazon) mkt|\bamazon\.com ?\*/i,
   Amazon: /\b(amazon|amzn)/i,
   Gumroad: /\bgumroad\b/i,

@@ -103,6 +103,7 @@ function findSigns(lines: StatementLine[], clues: SignClues, { kind }: Answers):
   const pro = sumOf(votes, (vote) => Math.max(vote, 0));
   const con = sumOf(votes, (vote) => Math.max(-vote, 0));
   const leaning = sumOf(lines, (line) => Math.sign(line.amount_cents));
+  const hasCardPayments = cardPaymentsIn(lines).length > 0;
   const isSaid = kind !== undefined && kind !== 'card';
 
   const stated = clues.types || clues.layout;
@@ -110,11 +111,13 @@ function findSigns(lines: StatementLine[], clues: SignClues, { kind }: Answers):
     const flip = stated < 0;
     // To a bookkeeper a debit is money in, and then the balance runs against the columns' names.
     const runsBack = clues.balance === -1 && !clues.onCard && kind !== 'card' && con >= pro;
-    const isGainsaid = flip ? outweighs(pro, con) : runsBack || (outweighs(con, pro) && !isSaid);
+    const [forIt, against] = flip ? [con, pro] : [pro, con];
+    const isAllRefunds = !clues.types && clues.onCard && leaning * stated > 0 && forIt === 0;
+    if (outweighs(against, forIt) && hasCardPayments) return { flip: !flip, by: ['wording'] };
+    const isGainsaid = isAllRefunds || (!flip && runsBack) || (outweighs(against, forIt) && (flip || !isSaid));
     return isGainsaid ? { flip: !flip } : { flip, by: [clues.types ? 'types' : 'layout'] };
   }
-  if (cardPaymentsIn(lines).length > 0 && outweighs(con, pro))
-    return { flip: true, by: ['wording'] };
+  if (hasCardPayments && outweighs(con, pro)) return { flip: true, by: ['wording'] };
   if (clues.balance && !clues.onCard && kind !== 'card') {
     // A card's balance runs the other way, and only the words can show that this is none.
     if (clues.balance > 0 ? con <= pro : con > pro || isSaid) {
@@ -122,7 +125,7 @@ function findSigns(lines: StatementLine[], clues: SignClues, { kind }: Answers):
     }
   }
   if (isSaid) return { flip: false, by: [] };
-  if (clues.onCard || kind === 'card') {
+  if (kind === 'card' || (clues.onCard && !mostly(lines, isLikeAnInvoice))) {
     const verdict = pro - con - 2 * Math.sign(leaning);
     return { flip: verdict < 0, by: Math.abs(verdict) >= 2 ? ['wording'] : undefined };
   }

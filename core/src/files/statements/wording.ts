@@ -28,8 +28,8 @@ export const BANK_ONLY = anyOf(
 );
 
 const MONEY_IN =
-  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle) from|payment received|invoice)\b/i;
-const MONEY_OUT = /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle) to)\b/i;
+  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle|transfer) from|payment received|invoice)\b/i;
+const MONEY_OUT = /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle|transfer) to)\b/i;
 
 /** 1 if a text reads as money in, -1 if as money out, and 0 if it does not say. */
 export const directionOfText = (text: string) =>
@@ -111,18 +111,24 @@ export const THIRD_PARTY =
   /\b(zelle|wire|llc|inc|corp|ltd|invoice|payroll|(payment|received) from)\b/i;
 
 const PROCESSOR_TRANSFER = anyOf(
-  /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|(financing|capital) \w+)\b/,
+  /\b(payout|withdraw(al)?|cash ?(out|in)|add (cash|funds|money)|top(ped)?.?up|financing)\b/,
   /\b((standard|instant|bank|internal) transfer|(bank|card) deposit|to (your )?bank|hold|reserved?)\b/,
-  /\b(payment release|payment funding|charge from \w+ card)\b|^(deposits?\.?|credit card payment)$/,
+  /\b(payment release|payment funding|charge from \w+ card)\b|^credit card payment$/,
 );
 
 export const CONVERSION = /\bconver(sion|ted)\b/i;
 
+const TOP_UP = /^(top(ped)?.?up|add(ed)? (cash|funds|money))\b/i;
+
 function isProcessorTransfer({ type, description, amount_cents }: Worded): boolean {
-  const kind = (/^(credit|debit)?$/i.test(type) ? description : type).replaceAll('_', ' ');
+  const isTyped = !/^(credit|debit)?$/i.test(type);
+  // A sale's own description can say "deposit" or "reserve".
+  if (!isTyped && amount_cents > 0) return TOP_UP.test(description);
+  const kind = (isTyped ? type : description).replaceAll('_', ' ');
   if (FEE.test(kind) || /\batm\b/i.test(kind)) return false;
   // Foreign money is outside the books, so it first counts when it becomes dollars.
-  return CONVERSION.test(kind) ? amount_cents < 0 : PROCESSOR_TRANSFER.test(kind);
+  const isOnlyOut = CONVERSION.test(kind) || /^deposits?\.?$/i.test(kind);
+  return isOnlyOut ? amount_cents < 0 : PROCESSOR_TRANSFER.test(kind);
 }
 
 function isBankTransfer({ description, type, label, amount_cents }: Worded): boolean {

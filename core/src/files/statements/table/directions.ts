@@ -47,7 +47,7 @@ export function byWord(table: Table, onlyExplicit: boolean): Direction | null {
     const cell = cellOf(row, column);
     if (onlyExplicit || directionOf(cell)) return directionOf(cell);
     if (PAYMENT_TYPE.test(cell)) return onCard ? 1 : -1;
-    return /^interest\.?$/i.test(cell) ? (onCard ? -1 : 1) : 0;
+    return /^interest\.?$/i.test(cell) ? (onCard ? -1 : 1) : directionOfText(row.cells.join(' '));
   };
 }
 

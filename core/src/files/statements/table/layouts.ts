@@ -45,6 +45,15 @@ const amazonOrders = (has: string[], amount: string, text: string): Layout => ({
   out: { 'order id': ANY },
 });
 
+const shopOrders = (processor: ProcessorName, order: string): Layout => ({
+  has: [order, 'financial status', 'total'],
+  processor,
+  columns: { date: ['paid at', 'created at'], posted: ['created at'], amount: ['total'], status: [] },
+  text: ['billing name', order],
+  // An order's further items have rows of their own, without a status.
+  skip: { 'financial status': /^(pending|authorized|unpaid|voided|expired|)$/i },
+});
+
 const LAYOUTS: Layout[] = [
   {
     has: ['vendor', 'schedule c line', 'business amount'],
@@ -94,14 +103,8 @@ const LAYOUTS: Layout[] = [
     text: ['buyer name', 'item name'],
     skip: { 'fully refunded': YES },
   },
-  {
-    has: ['financial status', 'subtotal', 'total'],
-    processor: 'Shopify',
-    columns: { date: ['paid at'], posted: ['created at'], amount: ['total'], status: [] },
-    text: ['billing name', 'name'],
-    // An order's further items have rows of their own, without a status.
-    skip: { 'financial status': /^(pending|authorized|unpaid|voided|expired|)$/i },
-  },
+  shopOrders('Shopify', 'name'),
+  shopOrders('Squarespace', 'order id'),
   {
     has: ['payout date', 'charges', 'refunds', 'fees'],
     processor: 'Shopify',
@@ -173,7 +176,7 @@ const LAYOUTS: Layout[] = [
   {
     has: ['name of sender receiver'],
     processor: 'Cash App',
-    transfer: { 'transaction type': /stock|bitcoin|investing/i },
+    transfer: { 'transaction type': /stock|bitcoin|investing|^deposits?$/i },
   },
   {
     has: ['freelancer|amount in local currency', 'ref id'],
