@@ -4,7 +4,7 @@ import { dayReader, findDateOrder, sampleOf, type DateOrder } from '../tables';
 import type { Answers, FileQuestion } from './reading';
 
 const US_BANKING =
-  /\b(zelle|venmo|ppd|ccd|ach|checkcard|authorized on|usataxpymt|mobile deposit|checking|check\W+\d+)\b/i;
+  /\b(zelle|venmo|ppd|ccd|ach|checkcard|authorized on|usataxpymt|mobile deposit|dir(ect)? dep|checking|check\W+\d+)\b/i;
 const ENOUGH_DAYS = 5;
 
 interface DateClues {
@@ -36,7 +36,7 @@ function fits(order: DateOrder, { dates, texts, usual }: DateClues): boolean {
   const isCustom = order === (usual ?? (isUs ? 'month_first' : undefined));
   if (own.isSorted !== other.isSorted)
     return own.isSorted && (isCustom || own.count >= ENOUGH_DAYS);
-  if (isCustom) return own.count < 3 || own.span <= other.span;
+  if (isCustom) return (usual !== undefined && own.count < 3) || own.span <= other.span;
   return order === 'month_first' && own.count >= ENOUGH_DAYS && own.span < 31;
 }
 

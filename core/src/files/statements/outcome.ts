@@ -79,12 +79,20 @@ export function checked(row: ReadRow, { lastDay }: Calendar): ReadRow {
 
 function markTransfers(lines: readonly StatementLine[], kind: AccountKind): void {
   // A platform that lists nothing but its payouts lists what it paid the owner.
-  if (kind === 'processor' && lines.every((line) => line.amount_cents > 0 && /payout/i.test(line.type))) return;
+  if (
+    kind === 'processor' &&
+    lines.every((line) => line.amount_cents > 0 && /payout/i.test(line.type))
+  )
+    return;
   const verdicts = new Map<string, boolean>();
   for (const line of lines) {
     if (line.transfer || line.filing?.business_pct) continue;
     // Many lines differ only in their references' digits, on which no verdict rests.
-    const key = `${line.amount_cents > 0}|${line.type}|${line.label}|${line.description}|${line.memo}`.replace(/\d{4,}/g, '0000');
+    const key =
+      `${line.amount_cents > 0}|${line.type}|${line.label}|${line.description}|${line.memo}`.replace(
+        /\d{4,}/g,
+        '0000',
+      );
     line.transfer = verdicts.get(key) ?? isTransfer(line, kind);
     verdicts.set(key, line.transfer);
   }

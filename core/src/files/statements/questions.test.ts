@@ -164,3 +164,9 @@ test.each([
 ])('a file of %s is offered to its own importer', (importer, file) => {
   expect(() => readText(file)).toThrow(expect.objectContaining({ importer }));
 });
+
+test('a foreign bank’s file that names no currency is asked about', () => {
+  const file = 'Date,Sort Code,Description,Amount\n2026-03-10,00-00-00,FERN,-5.00';
+  expect(answered(file, 'US dollars')).toMatchObject({ cents: [-500], asked: [] });
+  expect(answered(file, 'Another currency')).toMatchObject({ cents: [], asked: [] });
+});

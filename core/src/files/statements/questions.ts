@@ -26,3 +26,13 @@ export const kindQuestion = (line: StatementLine): FileQuestion => ({
     { label: 'A credit card', answer: { kind: 'card' } },
   ],
 });
+
+export const currencyQuestion = (line: StatementLine): FileQuestion => ({
+  about: 'in_dollars',
+  text: 'This looks like a foreign bank’s file. Is this amount in US dollars?',
+  example: exampleOf(line),
+  options: [
+    { label: 'US dollars', answer: { in_dollars: true } },
+    { label: 'Another currency', answer: { in_dollars: false } },
+  ],
+});

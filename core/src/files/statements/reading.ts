@@ -89,6 +89,8 @@ export interface Answers {
   flip_signs?: boolean;
   /** Corrections to the columns that were found. Null leaves a role without one. */
   columns?: Partial<Record<Role, number | null>>;
+  /** Whether a foreign bank's file that names no currency is in US dollars. */
+  in_dollars?: boolean;
   /** Which part of a workbook is meant. */
   sheet?: string;
   /** The user's word that a statement is to be imported although it does not add up. */

@@ -114,7 +114,8 @@ function findSigns(lines: StatementLine[], clues: SignClues, { kind }: Answers):
     const [forIt, against] = flip ? [con, pro] : [pro, con];
     const isAllRefunds = !clues.types && clues.onCard && leaning * stated > 0 && forIt === 0;
     if (outweighs(against, forIt) && hasCardPayments) return { flip: !flip, by: ['wording'] };
-    const isGainsaid = isAllRefunds || (!flip && runsBack) || (outweighs(against, forIt) && (flip || !isSaid));
+    const isGainsaid =
+      isAllRefunds || (!flip && runsBack) || (outweighs(against, forIt) && (flip || !isSaid));
     return isGainsaid ? { flip: !flip } : { flip, by: [clues.types ? 'types' : 'layout'] };
   }
   if (hasCardPayments && outweighs(con, pro)) return { flip: true, by: ['wording'] };

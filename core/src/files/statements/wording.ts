@@ -28,8 +28,9 @@ export const BANK_ONLY = anyOf(
 );
 
 const MONEY_IN =
-  /\b(deposit|direct dep|refund|interest (paid|earned)|(payment|zelle|transfer) from|payment received|invoice)\b/i;
-const MONEY_OUT = /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle|transfer) to)\b/i;
+  /\b(deposit|dir(ect)? dep|refund|interest (paid|earned)|(payment|zelle|transfer) from|payment received|invoice)\b/i;
+const MONEY_OUT =
+  /\b(purchase(?! return)|withdrawal|fee|interest charged?|(payment|zelle|transfer) to)\b/i;
 
 /** 1 if a text reads as money in, -1 if as money out, and 0 if it does not say. */
 export const directionOfText = (text: string) =>
@@ -95,7 +96,7 @@ const MOVE_BETWEEN_ACCOUNTS = anyOf(
   /^((online|internet|mobile|web|usaa) )(banking |funds )?(transfer|xfer)( (to|from|deposit|withdrawal|cr|db))?[^a-z]*$/,
   /^(internal|account) transfer\b|^transfer between\b|\bowner'?s? (draw|contribution)/,
   /^(transfer funds (to|from) \w+ bank|(transferred|journal) (to|from) [\d.]{4}|transfer from loan)/,
-  /^(save as you go|autosave|overdraft protection (xfer )?(from|to))\b/,
+  /^(top-?up by|save as you go|autosave|overdraft protection (xfer )?(from|to))\b/,
   // A bank sends these only between accounts that one owner has linked.
   /^(ally bank|goldman sachs ba|americanexpress|capital one|jpmorgan chase) +(des:)?(\$?transfer|ext trnsfr)\b/,
 );

@@ -48,7 +48,8 @@ export function readAmount(cell: string, mark: DecimalMark = '.'): number | null
 export function roundedAmount(cell: string, mark: DecimalMark = '.'): number | null {
   const cents = readAmount(cell, mark);
   if (cents !== null) return cents;
-  const [, head = '', next = '', tail = ''] = /^(\D{0,3}\d{1,15}[.,]\d\d)(\d)\d+(\D?)$/.exec(cell) ?? [];
+  const [, head = '', next = '', tail = ''] =
+    /^(\D{0,3}\d{1,15}[.,]\d\d)(\d)\d+(\D?)$/.exec(cell) ?? [];
   const cut = readAmount(head + tail, mark);
   return cut === null ? null : cut + Math.sign(cut) * Number(next >= '5');
 }

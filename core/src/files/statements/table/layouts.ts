@@ -48,7 +48,12 @@ const amazonOrders = (has: string[], amount: string, text: string): Layout => ({
 const shopOrders = (processor: ProcessorName, order: string): Layout => ({
   has: [order, 'financial status', 'total'],
   processor,
-  columns: { date: ['paid at', 'created at'], posted: ['created at'], amount: ['total'], status: [] },
+  columns: {
+    date: ['paid at', 'created at'],
+    posted: ['created at'],
+    amount: ['total'],
+    status: [],
+  },
   text: ['billing name', order],
   // An order's further items have rows of their own, without a status.
   skip: { 'financial status': /^(pending|authorized|unpaid|voided|expired|)$/i },
@@ -237,6 +242,7 @@ const LAYOUTS: Layout[] = [
   },
   { has: ['additional description', 'store name'], processor: 'Payoneer' },
 
+  // Banks and cards: Chase, Bank of America, Capital One, Discover, American Express, Apple, Citi.
   { has: ['details', 'posting date', 'check or slip #'], kind: 'bank', signs: 1 },
   { has: ['date', 'description', 'running bal'], kind: 'bank', signs: 1 },
   {
@@ -257,6 +263,9 @@ const LAYOUTS: Layout[] = [
     has: ['original (description|statement)|bank description|bank rtn|credit debit indicator'],
     signs: 1,
   },
+  // Citi's and U.S. Bank's columns serve their cards and their bank accounts alike.
+  { has: ['status', 'date', 'description', 'debit', 'credit'], signs: 1 },
+  { has: ['date', 'transaction', 'name', 'memo', 'amount'], signs: 1 },
   // Copilot, Rocket Money and Plaid write money out as positive, whatever the account.
   { has: ['account mask|ignored from|payment channel', 'amount'], signs: -1, text: ['name'] },
 ];

@@ -33,10 +33,15 @@ function centsReader(rows: readonly TableRow[], columns: (number | undefined)[])
 }
 
 /** The sign that most of a column's amounts have. One with the other sign reverses a row. */
-function usualSign(rows: readonly TableRow[], centsIn: (row: TableRow) => number) {
+function usualSign(
+  rows: readonly TableRow[],
+  date: number | undefined,
+  centsIn: (row: TableRow) => number,
+) {
   const amounts: number[] = [];
   for (const row of rows) {
-    const amount = centsIn(row);
+    // A row of totals has no date, and may have other signs.
+    const amount = /\d/.test(cellOf(row, date)) ? centsIn(row) : 0;
     if (amount !== 0 && amounts.push(amount) === 200) break;
   }
   return mostly(amounts, (amount) => amount < 0) ? -1 : 1;
@@ -75,8 +80,8 @@ export function moneyReader({ table, layout, columns, isProcessor }: Plan): Mone
   }
 
   function pairReader() {
-    const outSign = usualSign(rows, (row) => of(row, out));
-    const inSign = usualSign(rows, (row) => of(row, credit));
+    const outSign = usualSign(rows, columns.date, (row) => of(row, out));
+    const inSign = usualSign(rows, columns.date, (row) => of(row, credit));
     return (row: TableRow) => inSign * of(row, credit) - outSign * of(row, out);
   }
 
@@ -87,7 +92,7 @@ export function moneyReader({ table, layout, columns, isProcessor }: Plan): Mone
       : (row: TableRow) => of(row, amount);
   const feeOf = layout.fee ? sumReader(layout.fee) : (row: TableRow) => of(row, fee);
   const hasFees = (layout.fee ?? fee) !== undefined;
-  const feeSign = hasFees ? -usualSign(rows, feeOf) : 0;
+  const feeSign = hasFees ? -usualSign(rows, columns.date, feeOf) : 0;
   const reversals = marksReader(table, layout.out);
 
   const isKnown = (layout.processor ?? layout.tool) !== undefined;

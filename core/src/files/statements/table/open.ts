@@ -3,13 +3,15 @@ import {
   cellOf,
   columnSamples,
   FileError,
+  sampleOf,
   valuesOf,
   wordsOf,
   type Columns,
   type Table,
 } from '../../tables';
 import { settleDateOrder } from '../date-order';
-import type { Calendar } from '../outcome';
+import { leftOut, type Calendar } from '../outcome';
+import { currencyQuestion } from '../questions';
 import type { Answers, FileQuestion, FileReading, MoneyFile } from '../reading';
 import { anyCents } from './cells';
 import type { Role } from './column-names';
@@ -22,6 +24,8 @@ import { statementsOf } from './statements';
 import { paymentsOfWave } from './wave';
 
 const MAX_OPTIONS = 12;
+const BANKING_ABROAD =
+  /\b(sort code|iban|bsb|ifsc|narration|sepa|eftpos|interac|bgc|upi|neft|bbps|chequing)\b/i;
 
 /** Some banks give a net amount too, which only repeats the amount. */
 function takesFees({ rows }: Table, { amount, fee, net }: Columns<Role>): boolean {
@@ -96,11 +100,12 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
       ...('fee' in chosen && { fee: undefined }),
       ...('description' in chosen && { text: undefined }),
     };
+    const texts = sampleOf(table.rows, 300).map(({ cells }) => cells.join(' '));
     const dates = settleDateOrder(
       {
         dates: valuesOf(table.rows, columns.date),
         others: valuesOf(table.rows, columns.posted),
-        texts: valuesOf(table.rows, columns.description),
+        texts,
         usual: known && (known.dates ?? 'month_first'),
       },
       answers,
@@ -116,19 +121,36 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
     const isProved = isAmountChosen || balancesRun || rows.netAgreement > 0;
     const rivals =
       found.rivals ?? (isGainsaid ? [amount, net].filter((at) => at !== undefined) : null);
-    return {
+    const used = { columns, date_order: dates.order, flip_signs };
+    const reading = {
       statements,
       skipped: rows.skipped,
-      questions:
-        statements.length === 0
-          ? []
-          : [
-              ...(rivals && !isProved ? [amountQuestion(table, columns, rivals)] : []),
-              ...dates.questions,
-              ...questions,
-            ],
+      questions: [],
       tool: layout.tool ?? null,
-      used: { columns, date_order: dates.order, flip_signs },
+      used,
+    };
+    const [example] = rows.lines;
+    if (!example) return reading;
+    if (answers.in_dollars === false) {
+      const skipped = table.rows.map(({ line }) =>
+        leftOut(line, 'The amount is not in US dollars'),
+      );
+      return { ...reading, statements: [], skipped };
+    }
+
+    const mayBeForeign =
+      !answers.in_dollars &&
+      !known &&
+      columns.currency === undefined &&
+      BANKING_ABROAD.test([table.header, texts].join());
+    return {
+      ...reading,
+      questions: [
+        ...(mayBeForeign ? [currencyQuestion(example)] : []),
+        ...(rivals && !isProved ? [amountQuestion(table, columns, rivals)] : []),
+        ...dates.questions,
+        ...questions,
+      ],
     };
   }
 
