@@ -3,7 +3,13 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { loadVendors } from '@bookkeeping/core/books/vendors';
-import { doubtfulFields, keptSize, parseReceipt } from '@bookkeeping/core/files/receipts';
+import {
+  doubtfulFields,
+  fragmentsOfPdf,
+  isPdf,
+  keptSize,
+  parseReceipt,
+} from '@bookkeeping/core/files/receipts';
 
 import { localDayOf } from '../../frontend/src/services/clock';
 import { loadPaddle } from '../../frontend/src/services/text-recognition/paddle';
@@ -26,11 +32,16 @@ async function decode(bytes: Uint8Array) {
   return { width: info.width, height: info.height, data };
 }
 
-export const read: Reader = async (bytes) => {
+async function textIn(bytes: Uint8Array) {
+  if (isPdf(bytes)) return fragmentsOfPdf(bytes);
   const pixels = await decode(bytes).catch(() => {
-    throw new Error('This is not a photo that can be opened. Use a JPEG, PNG or WebP file.');
+    throw new Error('This is not a receipt that can be opened. Use a JPEG, PNG, WebP or PDF file.');
   });
-  const receipt = parseReceipt(await recognize(pixels), localDayOf(new Date()), {
+  return recognize(pixels);
+}
+
+export const read: Reader = async (bytes) => {
+  const receipt = parseReceipt(await textIn(bytes), localDayOf(new Date()), {
     vendors: await loadVendors(),
   });
   if (!receipt.fields) throw new Error("Couldn't read this receipt");

@@ -26,7 +26,7 @@ const PURPOSES = wordSet(`
   ach achpayment annual ap autopay bill billing billpay cashout ccd dep deposit dir direct directpay
   ebill edi eft epay epayment invoice monthly online pay payables payment payments payout payouts
   payroll pmt pmts ppd prem pymnt pymnts pymt receivable recurring refund renewal return subscr
-  subscription transfer vendor web xfer
+  sigonfile subscription transfer vendor web xfer
 `);
 const LEGAL_FORMS = wordSet('corp corporation gmbh inc incorporated llc llp ltd pbc pllc');
 const JOINERS = wordSet('& - and at by for in of on the to');

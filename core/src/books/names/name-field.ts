@@ -18,18 +18,22 @@ const ENDS_A_PHRASE = wordSet(`
   single to transaction transfer visa webrecur
 `);
 
+/** A day, a time, an amount or a code; or else a word. "BP#9512" and "1800FLOWERS" are no codes. */
 const LEADING_WORD =
-  /(?:(\d\d[/-]\d\d(?:[/-]\d+)?|[a-z]{0,3}[x*#]*\d{4,}|\$ ?[\d.]+)|([a-z]+))(?:[\s:,/-]+|$)/iy;
+  /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?[a-z]{0,3}(?=\w{5})(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
 const CARD_LEAD = /^(?:purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?) /i;
 
 const REFERENCES =
-  /\s(?:\s(?!\s*(?:\*|eats\b))|[-(]|#|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|on \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;
+  /\s(?:\s(?!\s*(?:\*|eats\b))|[-(#:]|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|on \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;
 const ACH_ENTRY = /\b(?:ppd|ccd|web|tel|arc) id:/i;
 const ACH_NAME_WIDTH = 16;
+/** One card issuer prints the name and the town in 20 characters each, with nothing between. */
+const FIXED_WIDTH = /^(.{20})\S.{17} {2}[A-Z]{2}$/;
 const NAMED_FIELD = /^orig co name: ?|\b(?:b\/o|orig|org|bnf|from)[:=] ?(?:1\/)?/i;
 
 const ZELLE =
-  /^(?:(?:\w+ ){0,2}zelle|zel)\b(?:.*?\b(?:from|to|zelle)\b| (?:cr|db|credit|debit|payment|transfer)\b)?[\s:*-]*/i;
+  /^(?:(?:\w+ ){0,2}zelle|zel)\b(?:.*?(?:\b(?:from|to|zelle|name)\b|;)| (?:cr|db|credit|debit|payment|transfer)\b)?[\s:*-]*/i;
+const ZELLE_LAST = /^(.{1,60}?) payment id \w+ zelle/i;
 /** Zelle's confirmation code, which need not hold a digit. */
 const ZELLE_CODE = /\s(?:\S*\d|(?:BAC|WFCT|COF|USB|PNCAA|CTI|CTZ|TDP)\w{8,}).*/;
 
@@ -77,7 +81,7 @@ const achName = (text: string) =>
     : text;
 
 function unlabelled(text: string): NameField {
-  const rest = afterBankWords(text.replace(CARD_LEAD, ''));
+  const rest = afterBankWords(text.replace(CARD_LEAD, '').replace(FIXED_WIDTH, '$1'));
   if (rest.includes(':') && ACH_ENTRY.test(rest)) {
     return { text: beforeReferences(achName(rest)), layout: 'ach' };
   }
@@ -97,9 +101,13 @@ export function nameFieldOf(text: string): NameField {
   if (check) return { text: `Check ${check[1]}`, layout: 'nameless' };
   if (AT_THE_BANK.test(text)) return atTheBank(text);
 
+  const payer = text.includes(' ID ') && ZELLE_LAST.exec(text)?.[1];
+  if (payer) return { text: payer, layout: 'person' };
   const zelle = ZELLE.exec(text);
   if (zelle) {
-    const name = beforeReferences(` ${after(text, zelle)}`).replace(ZELLE_CODE, '');
+    const name = beforeReferences(` ${after(text, zelle)}`)
+      .replace(ZELLE_CODE, '')
+      .trim();
     return { text: name || 'Zelle', layout: name ? 'person' : 'nameless' };
   }
 

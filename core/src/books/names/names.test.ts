@@ -51,6 +51,9 @@ describe('the party of a text', () => {
     ['LINKEDIN-1706734917', 'Linkedin'],
     ['MICROSOFT#G048213377', 'Microsoft'],
     ['GOOGLE *ADS4412345678', 'Google Ads'],
+    ['THISTLEDOWN CERAMICSMARROW BAY          OR', 'Thistledown Ceramics'],
+    ['POS PURCHASE POS001 1234567 GIANT EAGLE #0 PITTSBURGH PA', 'Giant Eagle'],
+    ['Debit Card Purchase 03/04 09:12a #1234 BP#9512345 PELLAM OR', 'BP'],
     ['CREDIT KARMA', 'Credit Karma'],
     ['UBER   *EATS', 'Uber Eats'],
     ['Amazon web services aws.amazon.co WA', 'Amazon Web Services'],
@@ -66,6 +69,8 @@ describe('the party of a text', () => {
     ['ZELLE FROM VANTERPOOL IDA ON 12/31 REF # PP0A0A0A03 RENT', 'Vanterpool Ida'],
     ['Zelle money received from IDA VANTERPOOL', 'Ida Vanterpool'],
     ['TD ZELLE RECEIVED 612300A0BCDE Zelle IDA VANTERPOOL', 'Ida Vanterpool'],
+    ['IDA VANTERPOOL PAYMENT ID BBT123456789 ZELLE PAYMENT FROM', 'Ida Vanterpool'],
+    ['Zelle Credit PAY ID:JPM99abc ORG ID:JPM NAME:IDA VANTERPOOL', 'Ida Vanterpool'],
     ['CASH APP*IDA VANTERPOOL Oakland CA', 'Ida Vanterpool'],
   ])('"%s" is the person %s', (text, name) => {
     expect(partyOf(text)).toMatchObject({ name, kind: 'person' });
@@ -77,6 +82,8 @@ describe('the party of a text', () => {
     ['PAYPAL           TRANSFER                   PPD ID: 0000000003', 'PayPal'],
     ['Square Inc DES:SQ260304 ID:T3A INDN:ORLA SAMPLETON', 'Square'],
     ['BILL.COM         RECEIVABLE 016KQ CCD ID: 0000000001', 'Bill.com'],
+    ['CASH APP*CASH OUT San Francisco CA', 'Cash App'],
+    ['CORPORATE ACH ST-A1B2C3D4E5F6 STRIPE TRANSFER', 'Stripe'],
     ['AMZN Mktp US*GNNBYKFXX', 'Amazon'],
   ])('"%s" names only the processor %s', (text, name) => {
     expect(partyOf(text)).toMatchObject({ name, kind: 'processor', via: name });
@@ -171,6 +178,8 @@ test.each([
   ['Zelle payment from BO LEE for "tax return"', undefined],
   ['DOORDASH, INC. DIRECT DEP', undefined],
   ['DIRECT DEPOSIT STRIPE TRANSFER', undefined],
+  ['DIRECT DEPOSIT QUILLMERE STUDIO', undefined],
+  ['SSI MARKETING PAYMENTS', undefined],
   ['GSA TREAS 310 MISC PAY', undefined],
 ])('money in that says "%s" is private: %s', (text, kind) => {
   expect(privateIncomeKind(text)).toBe(kind);

@@ -54,7 +54,8 @@ function seller(text: string): { text: string; via?: string } {
   const [first, rest] = [text.slice(0, star), text.slice(star + 1)];
   const code = wordsIn(first).join('');
   const via = GO_BETWEENS.get(code);
-  if (!/[a-z]{2}/i.test(rest)) return { text: via ?? first };
+  if (!/[a-z]{2}/i.test(rest) || /^ ?(cash ?out|add cash|transfer)\b/i.test(rest))
+    return { text: via ?? first };
   if (via || (code.length <= 3 && !SHORT_NAMES.has(code))) return { text: rest, via };
   const sellsManyThings = /^(google|intuit|microsoft|uber)$/.test(code);
   return { text: sellsManyThings ? text : first };
@@ -70,7 +71,7 @@ function partyIn(field: NameField): Party {
   }
 
   const { text, via } = seller(OWN_ACCOUNTS.get(field.text) ?? field.text.replace(WALLET_MARK, ''));
-  const known = field.layout !== 'person' && knownSpelling(wordsIn(text.replace(/^www\./i, '')));
+  const known = field.layout !== 'person' && knownSpelling(wordsIn(text.replace(/^www\W/i, '')));
   if (known) {
     const { name, isProcessor } = known;
     return isProcessor ? named(name, 'processor', via ?? name) : named(name, 'business', via);

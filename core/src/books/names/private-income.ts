@@ -6,12 +6,16 @@ import { BANK_WORDS, wordSet } from './words';
 export type PrivateIncome = 'pay' | 'benefit' | 'interest' | 'refund' | 'other';
 
 const WORDING: [PrivateIncome, RegExp][] = [
-  ['other', /tax ?(ref(und)?|rfd)\b|\birs +treas\b|\b(franchise tax|dept\.? of rev)/i],
+  ['other', /tax ?(ref(unds?)?|rfd)\b|\birs +treas\b|\b(franchise tax|dept\.? of rev)/i],
   [
     'benefit',
-    /\b(unemploy|unemp\b|ui ?(ben|dd|pay|dep)|child ?sup|soc sec|xxsoc|social security|ssa\b|ssi\b|va ?benef|xxva|vacp|pension (pay|pmt|ben)|annuity|alimony|paid (family )?leave|edd\b)/i,
+    /\b(unemploy|unemp\b|ui ?(ben|dd|pay|dep)|child ?sup|soc sec|xxsoc|social security|ss[ai] +treas|va ?benef|xxva|vacp|pension (pay|pmt|ben)|alimony|paid (family )?leave|edd +(ui|di|pfl)|employment dev)/i,
   ],
-  ['pay', /\b(payroll|payrll|paycheck|salary|fed sal|dfas|net pay|dir(ect)? ?dep(osit)?)\b/i],
+  // Some banks open every electronic credit with "Direct Deposit", a client's too.
+  [
+    'pay',
+    /\b(payro?ll?|paycheck|salary|wages|fed sal|dfas|net pay|(?!^direct deposit)dir(ect)? ?dep(osit)?)\b/i,
+  ],
   ['interest', /\b(interest|dividends?)( (paid|payment|earned|credit|deposit)\b|[^a-z]*$)/i],
   [
     'other',

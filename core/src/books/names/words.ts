@@ -10,12 +10,12 @@ export const wordSet = (list: string): ReadonlySet<string> => new Set(list.trim(
 
 /** Words that say only how money moved. A text of nothing else names nobody. */
 export const BANK_WORDS = wordSet(`
-  a account ach ap at authorized auto automatic autopay bank banking bill billpay branch business by
+  a account ach ap at aut authorized auto automatic autopay bank banking bill billpay branch business by
   card cash cashout ccd charge check checkcard checking chk chkcard corporate counter cr crd credit
   customer db dbt dda debit dep deposit deposited digital dir direct domestic edeposit eft
   electronic external for from funds general id image in incoming instant international internet
   intl inv invoice item made merchant mobile money no nsf number of on online order outgoing paid
-  payment payments payout pin pmnt pmt point pos ppd preauthorized pur purch purchase pymt received
+  payment payments payout pin pmnt pmt point pos ppd preauthorized pur purch purchase pymt rcvd received
   recur recurring ref refund remote return returned sale sent single standard store subscription
   teller to transaction transfer update visa web webrecur wire with withdrawal xfer
 `);
@@ -23,7 +23,7 @@ export const BANK_WORDS = wordSet(`
 /** Words that many businesses add to their name, and that people leave out or mix up. */
 export const GENERIC_WORDS = wordSet(`
   agency associates company consulting creative design enterprises global group holdings industries
-  labs partners services solutions studio studios systems technologies usa ventures
+  labs partners services solutions studio studios systems technologies usa ventures worldwide
 `);
 
 /** Words that are part of a business's name, and so of no person's and no town's. */

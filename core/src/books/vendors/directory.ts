@@ -28,10 +28,11 @@ function indexOf(...lists: VendorList[]): Map<string, Required<Vendor>> {
   return index;
 }
 
-const NAMES = indexOf(brands.names, HOUSEHOLD_VENDORS, BUSINESS_VENDORS);
+const CHAINS = indexOf(brands.names);
+const NAMES = indexOf(HOUSEHOLD_VENDORS, BUSINESS_VENDORS);
 const WORDS = indexOf(TRADE_WORDS);
 
-export const allNames = () => [...NAMES.values()].map(({ name }) => name);
+export const allNames = () => [...CHAINS.values(), ...NAMES.values()].map(({ name }) => name);
 
 const lookUp = (index: typeof NAMES, key: string) =>
   index.get(key.slice(0, KEY_LENGTH)) ??
@@ -41,9 +42,14 @@ const lookUp = (index: typeof NAMES, key: string) =>
 export function vendorNamed(words: readonly string[]) {
   for (let count = Math.min(words.length, MAX_NAME_WORDS); count > 0; count--) {
     const key = words.slice(0, count).join('');
-    const vendor = lookUp(NAMES, key);
-    const isSure = count === words.length || key.length >= DISTINCT_LENGTH;
-    if (vendor) return { ...vendor, rest: words.slice(count), isSure };
+    const listed = lookUp(NAMES, key);
+    const vendor = listed ?? lookUp(CHAINS, key);
+    if (!vendor) continue;
+
+    // Many chains bear a surname or a place's name, with which other businesses begin too.
+    const isDistinct = key.length >= DISTINCT_LENGTH && (count > 1 || !!listed);
+    const rest = words.slice(count).filter((word) => !GENERIC_WORDS.has(word));
+    return { ...vendor, rest, isChain: !listed, isSure: isDistinct || rest.length === 0 };
   }
   return undefined;
 }
@@ -56,7 +62,8 @@ function tradeIn(words: readonly string[]): VendorKind | undefined {
 }
 
 /** These categories hold too many trades to tell one. */
-const VAGUE_LABEL = /bills|internet purchase|^internet$|travel\W+entertainment|^home$/i;
+const VAGUE_LABEL =
+  /^bills.*|merchandise & supplies|internet (purchase|services)|^internet$|travel\W+entertainment/gi;
 /** What a shop's sign says of it outweighs a known name at its start: "Kroger Fuel", "Zoom Cafe". */
 const SIGNS: readonly (VendorKind | undefined)[] = [
   'meals',
@@ -69,10 +76,15 @@ const INSURERS: readonly VendorKind[] = ['healthInsurance', 'businessInsurance']
 
 /** What is known of a party: from its name, else the bank's category, else the rest of its text. */
 export function identify(party: Party, text = '', label = ''): Vendor | undefined {
-  const words = party.kind === 'person' ? [] : party.words;
+  const { words } = party;
+  const byNote = () =>
+    tradeIn(wordsIn(text).filter((word) => !words.includes(word) && !BANK_WORDS.has(word)));
+  // A note to a person is about that one payment, unless it is the rent.
+  if (party.kind === 'person') return byNote() === 'rent' ? { kind: 'rent' } : undefined;
+
   const named = vendorNamed(words);
   const byReader = party.via === 'Toast' ? 'meals' : undefined;
-  const byLabel = byReader ?? (VAGUE_LABEL.test(label) ? undefined : tradeIn(wordsIn(label)));
+  const byLabel = byReader ?? tradeIn(wordsIn(label.replace(VAGUE_LABEL, '')));
 
   if (named) {
     const { kind, name, rest, isSure } = named;
@@ -81,9 +93,9 @@ export function identify(party: Party, text = '', label = ''): Vendor | undefine
     if (sign && sign !== kind && SIGNS.includes(sign) && !INSURERS.includes(kind)) {
       return { kind: sign };
     }
-    if (isSure || rest.every((word) => GENERIC_WORDS.has(word))) return { kind, name };
+    if (isSure) return { kind, name };
   }
-  const note = wordsIn(text).filter((word) => !party.words.includes(word) && !BANK_WORDS.has(word));
-  const kind = byReader ?? tradeIn(words) ?? named?.kind ?? byLabel ?? tradeIn(note);
+  const likely = named?.isChain ? (byLabel ?? named.kind) : (named?.kind ?? byLabel);
+  const kind = byReader ?? tradeIn(words) ?? likely ?? byNote();
   return kind && { kind };
 }

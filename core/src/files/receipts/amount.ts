@@ -19,7 +19,9 @@ export function readAmount(all: readonly Figure[], isRefund: boolean): Reading<n
   const total = largest(withRole(figures, 'total').filter((one) => !wasTendered(one, figures)));
 
   if (!total)
-    return guess(printedSum?.cents ?? amountPaid(figures) ?? sums[0] ?? anyPrice(figures));
+    return guess(
+      printedSum?.cents ?? (Math.max(amountPaid(figures), sums[0] ?? 0) || anyPrice(figures)),
+    );
   if (sums.length === 0 || sums.includes(total.cents)) {
     return {
       value: total.cents,
@@ -61,9 +63,7 @@ function wasTendered(candidate: Figure, figures: readonly Figure[]): boolean {
   return owed !== candidate.cents && withRole(figures, 'total').some(({ cents }) => cents === owed);
 }
 
-function amountPaid(figures: readonly Figure[]): number | undefined {
-  const paid = (largest(withRole(figures, 'tender'))?.cents ?? 0) - changeGiven(figures);
-  return paid > 0 ? paid : undefined;
-}
+const amountPaid = (figures: readonly Figure[]) =>
+  (largest(withRole(figures, 'tender'))?.cents ?? 0) - changeGiven(figures);
 
 const anyPrice = (figures: readonly Figure[]) => largest(withRole(figures, 'item'))?.cents;

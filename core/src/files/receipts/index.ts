@@ -1,5 +1,8 @@
+export { isPdf } from '../pdf';
+export type { KnownVendors } from './known-vendors';
 export type { TextFragment } from './lines';
 export * from './parse';
+export { fragmentsOfPdf } from './pdf';
 export { keptSize } from './photo-size';
 export * from './scanned-entry';
 export * from './stored-file';

@@ -7,12 +7,12 @@ const INTRODUCTION =
 const STORE_NUMBER = /\s*((store|restaurant|unit)?\s*(#|no\.)\s*\d[\d-]*|\s\d{4,}|\(\d+\))$/i;
 const PHONE = /\s*(\b(phone|tel|ph)\b[.: ]*\(?\d{3}|\(?\d{3}\W{1,2}\d{3}-\d{4}).*/i;
 const STREET =
-  /^\d+[ a-z.-].*(st|street|ave|avenue|blvd|boulevard|rd|road|dr|drive|hwy|highway|way|lane|ln|pkwy|plaza)\b|^\d{3,} ?[a-z]|\s(ave|blvd|rd|hwy|pkwy)\.?$|^(suite|ste|p\.? ?o\.? box)\W*\d/i;
+  /^\d+[ a-z.-].*(st|street|ave|avenue|blvd|boulevard|rd|road|dr|drive|hwy|highway|way|lane|ln|pkwy|plaza)\b|^\d{3,}(-\d+)? ?[a-z]|\s(ave|blvd|rd|hwy|pkwy)\.?$|^(suite|ste|p\.? ?o\.? box)\W*\d/i;
 const TOWN =
   /[,.] ?(A[KLRZ]|C[AT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])\.?$|[a-z]{2}\W{0,2}\d{5}(-\d{4})?$/i;
 const CONTACT = /\d{3}\W{0,2}\d{3}\W\d{4}|[A-Z]{2}\W{0,2}\d{5}|www\.|https?:|\w@|\d[:/]\d\d/;
 const BOILERPLATE =
-  /^((sales?|your|guest|customer|merchant|store|duplicate|tax|payment|return|refund)?(receipt|copy|check|invoice|folio)|reprint|duplicate|us|dinein|eatin|togo|takeout|carryout|drivethru|paid|here|welcome|return|refund|sale|purchase|from|unitedstates)$|^(thank|order|table|tbl|server|cashier|(guests?|gst|chk|covers?|seat|party|station)$|guestcount|date|ticket|invoicen|page(of)?$|description|finaldetails)|survey|feedback|chancetowin|yourorder|receipt|dining(r(oo)?m)?$|chk.*gst/;
+  /^((sales?|your|guest|customer|merchant|store|duplicate|tax|payment|return|refund)?(receipt|copy|check|invoice|folio)|reprint|duplicate|us|dinein|eatin|walkin|pickup|togo|takeout|carryout|drivethru|paid|here|welcome|return|refund|sale|purchase|from|unitedstates)$|^(thank|order|table|tbl|server|cashier|(guests?|gst|chk|covers?|seat|party|station)$|guestcount|date|ticket|invoicen|page(of)?$|description|finaldetails)|survey|feedback|chancetowin|yourorder|receipt|dining(r(oo)?m)?$|chk.*gst/;
 /** "Guests: 2" */
 const LABELLED = /[a-z#] ?: ?\w/i;
 
@@ -28,7 +28,7 @@ export const isAddress = (text: string) => isStreet(text) || CONTACT.test(text) 
 export const introduces = (text: string) => INTRODUCTION.test(repairWords(text));
 
 const PROMISE =
-  /!|^["“]|\b(you|your|our|we|us|please|follow|since|est|home of|best in|open|hours|save|free|served|every|daily|authentic|finest)\b/i;
+  /!|^["“]|\b(you|your|our|we|us|please|follow|since|est|home of|best in|open|hours|save|free|served|every|daily|authentic|finest|discover|visa|mastercard|american express)\b/i;
 
 /** A slogan, or a sentence from a menu. */
 export const isProse = (text: string) =>

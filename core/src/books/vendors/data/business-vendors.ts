@@ -16,11 +16,12 @@ export const BUSINESS_VENDORS: VendorList = {
     RingCentral, Riverside.fm, Semrush, Sentry, ShipStation, ShootProof, Shopify, Showit
     SimplePractice, SketchUp, Slack, SmugMug, StyleSeat, Supabase, Supra RE, Tailscale, Teachable
     TherapyNotes, Toggl, Trados, Trainerize, Trello, TrueCoach, Twilio, Typeform, Vercel, Vimeo, Vultr
-    Webflow, Westlaw, WeTransfer, WordPress, WP Engine, Xero, Zapier, Zenfolio, Zoho, Zoom, 17hats`,
+    Webflow, Westlaw, WeTransfer, WordPress, WP Engine, Xero, Zapier, Zenfolio, Zoho, Zoom, 17hats
+    Zoom Video`,
   advertising: `
     ActiveCampaign, Amazon Ads, Angi, Bark.com, Beehiiv, Behance, Buffer, Constant Contact, ConvertKit
     Dribbble, Facebook, FastSigns, Flodesk, Google Ads, GotPrint, HomeAdvisor, Hootsuite, Houzz Pro
-    Intuit Mailchimp, Klaviyo, LinkedIn, Linktree, Mailchimp, MailerLite, Microsoft Ads, MOO
+    Intuit Mailchimp, Klaviyo, LinkedIn, Linktree, Mailchimp, MailerLite, Microsoft Ads, MOO, MOO Print
     Nextdoor Ads, Pinterest Ads, Psychology Today, Reddit Ads, Squarespace, Sticker Mule, The Knot
     Thumbtack, TikTok Ads, UPrinting, Vistaprint, WeddingPro, WeddingWire, Weebly, Wix, Yelp
     Zillow Premier, 4imprint`,

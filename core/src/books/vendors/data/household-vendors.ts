@@ -42,7 +42,7 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     Peoples Gas, Pepco, PG&E, PGandE, Piedmont Natural Gas, PNM, Portland General, PPL, PSE&G
     Puget Sound Energy, Recology, Reliant, Republic Services, SDG&E, SMUD, So Cal Edison, SoCalGas
     Southwest Gas, Spire, SRP, TECO, TXU, Washington Gas, Waste Management, We Energies, Xcel
-    Columbia Gas, Texas Gas Service`,
+    Columbia Gas, Con Ed of NY, Texas Gas Service`,
   homeInsurance:
     'ADT, American Home Shield, Assurant, Hippo Insurance, Homesite, Lemonade Insurance, SimpliSafe',
   healthInsurance: `

@@ -34,7 +34,8 @@ export const TRADE_WORDS: VendorList = {
     eatery, eats, espresso, fast food, food drink, gelato, grill, grille, ice cream, juice, kitchen
     lounge, mexican, noodle, pancake, pho, pizza, pizzeria, poke, pub, ramen, restaurant, ristorante
     roasters, saloon, sandwich, seafood, smoothie, steakhouse, subs, sushi, taco, taproom, taqueria
-    tavern, tea, thai, trattoria, vending, wings`,
+    tavern, tea, thai, trattoria, vending, wings
+    breakfast, chinese, hibachi, japanese, restau, restaur, restaura, restauran`,
   rides: 'cab, rideshare, taxi, transit',
   generalShop: 'department store, warehouse club, wholesale club, wholesale store',
   groceries:
@@ -42,7 +43,7 @@ export const TRADE_WORDS: VendorList = {
   leisure: `
     animal, apparel, barber, barbershop, beauty, books, bookstore, bouldering, boutique, bowl, bowling
     cinema, climbing, clothing, crossfit, entertainment, fitness, florist, furniture, games, golf, gym
-    hair, jewelers, laundry, massage, museum, nails, personal, pet, pilates, recreation, salon, shoes
+    hair, health club, jewelers, laundry, massage, museum, nails, personal, pet, pilates, recreation, salon, shoes
     ski, spa, sporting, tattoo, theater, theatre, thrift, tickets, toys, wellness, yoga, zoo`,
   family: `
     child care, child support, childcare, chiropractic, church, clinic, daycare, dental, dentist
@@ -51,8 +52,8 @@ export const TRADE_WORDS: VendorList = {
     veterinary`,
   finance:
     'auto finance, auto loan, brokerage, contrib, credit union, investment, ira, life ins, life insurance, loan, roth, student ln, student loan, 529',
-  rent: 'apartment, apts, landlord, leasing, properties, property management, property mgmt, rent',
-  mortgage: 'hoa, home loan, mortgage, mtg, property tax',
+  rent: 'apartment, apts, landlord, leasing, properties, property management, property mgmt, realty, rent',
+  mortgage: 'hoa, home loan, mortgage, mortgage loan, mtg, property tax',
   utilities: `
     edison, elec, electric co, electric coop, energy, gas co, gas company, gas electric, natural gas, power
     pwr, sanitation, sewer, util, utilities, utility, water`,
@@ -62,5 +63,5 @@ export const TRADE_WORDS: VendorList = {
   phone: 'broadband, cable, cellular, fiber, internet, phone, telecom, wireless',
   fuel: 'fuel, gas, gasoline, oil, petro, petroleum, travel center, truck stop',
   car: 'auto, auto insurance, automotive, car wash, carwash, collision, dmv, lube, motors, oil change, smog, tire, towing',
-  parking: 'garage, parking, toll, tollway, turnpike',
+  parking: 'garage, parking, prkg, toll, tollway, turnpike',
 };
