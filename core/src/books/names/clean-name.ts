@@ -32,7 +32,7 @@ const LEGAL_FORMS = wordSet('corp corporation gmbh inc incorporated llc llp ltd 
 const JOINERS = wordSet('& - and at by for in of on the to');
 
 const DOMAIN = /\b(?:www|help)\.|\.(?:com|net|org|io|co|us|ai|so|app|gov|edu)\b\S*/gi;
-const JOINED_CODE = /(?<=[a-z]{3})(?:#|[-_/]?\d{4}).*/i;
+const JOINED_CODE = /(?:(?<=[a-z]{2})#|(?<=[a-z]{3})[-_/]?\d{4}).*/i;
 const ORDER_CODE = /^(?=.*\d)(?=.*[a-z]).{5}/i;
 const INITIALS = /^(?:[^aeiouy]+|.{1,2}|irs|usps|ups|aws|atm|usa|at&t|rei|amc)$/i;
 

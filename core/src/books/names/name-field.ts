@@ -20,7 +20,7 @@ const ENDS_A_PHRASE = wordSet(`
 
 /** A day, a time, an amount or a code; or else a word. "BP#9512" and "1800FLOWERS" are no codes. */
 const LEADING_WORD =
-  /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?[a-z]{0,3}(?=\w{5})(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
+  /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?(?=\w{5})[a-z]{0,3}(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
 const CARD_LEAD = /^(?:purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?) /i;
 
 const REFERENCES =
