@@ -82,7 +82,10 @@ test('Wave’s invoices count when they are paid, with their sales tax apart', (
     4,2026-01-07,Checking,Groceries,-30,,30,,Asset,Cash and Bank
     4,2026-01-07,Drawings,Groceries,-30,30,,,Equity,Equity
     5,2026-01-08,Meals,Lunch,20,20,,,Expense,Operating Expense
-    5,2026-01-08,Drawings,Lunch,20,,20,,Equity,Equity`);
+    5,2026-01-08,Drawings,Lunch,20,,20,,Equity,Equity
+    6,2026-01-09,Accounts Receivable,Ace,70,70,,8,Asset,Receivable
+    6,2026-01-09,Sales,Ace,70,,70,8,Income,Income`);
+  expect(reading.skipped).toMatchObject([{ line: 13, unreadable: false }]);
   expect(filed(reading)).toEqual([
     '2026-01-05 50000 Sales 100%',
     '2026-01-05 5000 Sales tax collected 0%',

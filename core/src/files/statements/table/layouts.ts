@@ -83,6 +83,7 @@ const LAYOUTS: Layout[] = [
   {
     has: ['amount one column', 'account group'],
     tool: 'Wave',
+    skip: { type: /^unpaid/i },
     columns: { share: ['business'], customer: ['client'] },
   },
   {

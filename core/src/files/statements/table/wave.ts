@@ -108,9 +108,17 @@ export function paymentsOfWave({ header, rows }: Table): Table {
     ],
   });
 
+  const paid = new Set(
+    transactions
+      .filter((postings) => postings.some(isMoney))
+      .flat()
+      .filter(isOwed)
+      .map(paperOf),
+  );
   const payments = transactions.flatMap((postings) => {
     const [account, ...others] = postings.filter(isMoney);
-    if (!account && postings.some(isOwed)) return [];
+    const owed = account ? undefined : postings.find(isOwed);
+    if (owed) return paid.has(paperOf(owed)) ? [] : [rowOf(owed, account, 0, ['Unpaid', '', ''])];
     const moves = others.flatMap((other) => [
       rowOf(other, account, creditOf(other), ['', 'Transfer', '0']),
       rowOf(other, other, -creditOf(other), ['', 'Transfer', '0']),
