@@ -83,13 +83,18 @@ test('acceptance check 10: Buckets', async ({ page, openApp }) => {
   await expect(button(page, 'Save')).toBeDisabled();
 
   await field(page, 'Wants').fill('20');
+  await openSection(page, 'Home');
+  await expect(text(page, 'Your buckets in Planner are not saved yet')).toBeVisible();
+  await openSection(page, 'Planner');
   await button(page, 'Save').click();
   await expect
     .poll(() => owner.stored('bucket_plans'))
     .toMatchObject([{ needs_pct: 45, wants_pct: 20 }]);
 
+  await button(page, 'Previous year').click();
   await button(page, 'Set goals').click();
   await field(page, 'Yearly goal').fill('60,000');
   await button(page, 'Save goals').click();
   await expect(text(page, '$60,000.00 to go')).toBeVisible();
+  await expect.poll(() => owner.stored('goals')).toMatchObject([{ year: 2025 }]);
 });

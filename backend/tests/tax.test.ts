@@ -6,7 +6,13 @@ import { afterAll, expect, test } from 'vitest';
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { worksheetOf } from '@bookkeeping/core/tax';
 import { BUNDLED_TABLES } from '@bookkeeping/core/tax/tables';
-import { householdCases, missesOf, referenceCases } from '@bookkeeping/core/tax/testing';
+import {
+  householdCases,
+  missesOf,
+  referenceCases,
+  stateCases,
+  stateMissesOf,
+} from '@bookkeeping/core/tax/testing';
 import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
 import { startTestServer } from '../testing';
@@ -50,24 +56,31 @@ test.each(['rate', 'brackets'])("by %s, the API's estimate is the device's", asy
   expect((await stranger.get('/estimate/2026')).body.annual.total_cents).toBe(0);
 });
 
-test("independent engines' returns and households come out of the API", async () => {
-  const owner = await ownerWith({});
-  // Each case overwrites the same two rows, so that the books stay small.
-  const ids = { entry: randomUUID(), year: randomUUID() };
-  const misses = [];
-  for (const [index, sample] of [...referenceCases(), ...householdCases()].entries()) {
-    const { year, on, entries, settings, expected } = sample;
-    const updated_at = new Date(Date.parse(NOW) + index).toISOString();
-    const [entry = { ...income(on, 1), deleted_at: NOW }] = entries;
-    await owner.push({
-      entries: [{ ...entry, id: ids.entry, updated_at }],
-      tax_years: [makeRow('tax_years', { ...settings, year, id: ids.year, updated_at })],
-    });
-    const { body } = await owner.get(`/estimate/${year}?on=${on}`);
-    misses.push(...missesOf(body.annual, expected, index));
-  }
-  expect(misses).toEqual([]);
-}, 120_000);
+test.each([
+  ['annual', [...referenceCases(), ...householdCases()], missesOf],
+  ['state', stateCases(), stateMissesOf],
+])(
+  "independent engines' %s lines come out of the API",
+  async (part, cases, compare) => {
+    const owner = await ownerWith({});
+    // Each case overwrites the same two rows, so that the books stay small.
+    const ids = { entry: randomUUID(), year: randomUUID() };
+    const misses = [];
+    for (const [index, sample] of cases.entries()) {
+      const { year, on, entries, settings, expected } = sample;
+      const updated_at = new Date(Date.parse(NOW) + index).toISOString();
+      const [entry = { ...income(on, 1), deleted_at: NOW }] = entries;
+      await owner.push({
+        entries: [{ ...entry, id: ids.entry, updated_at }],
+        tax_years: [makeRow('tax_years', { ...settings, year, id: ids.year, updated_at })],
+      });
+      const { body } = await owner.get(`/estimate/${year}?on=${on}`);
+      misses.push(...compare(body[part], expected, index));
+    }
+    expect(misses).toEqual([]);
+  },
+  120_000,
+);
 
 test("today is the day in the user's time zone", async () => {
   const owner = await ownerWith({});
@@ -78,9 +91,14 @@ test("today is the day in the user's time zone", async () => {
   expect((await owner.get('/estimate/2026')).body.on).toBe('2027-01-01');
 });
 
-test.each(['/estimate/next', '/estimate/20260', '/estimate/2026?on=2026-02-30', '/tables/2026.5'])(
-  '%s is refused',
-  async (path) => expect((await (await server.signUp()).get(path)).status).toBe(400),
+test.each([
+  '/estimate/next',
+  '/estimate/20260',
+  '/estimate/2026?on=2026-02-30',
+  '/tables/2026.5',
+  '/tables/states/XX',
+])('%s is refused', async (path) =>
+  expect((await (await server.signUp()).get(path)).status).toBe(400),
 );
 
 test("a script's change to the profile moves no year in use but the profile's own", async () => {
@@ -132,4 +150,45 @@ test('a year is pending until a whole, sound file adds it', async () => {
     tables_pending: false,
     wage_base_cents: 20_000_000,
   });
+});
+
+test("the operator's correction of a state reaches the estimate, and a faulty one is left out", async () => {
+  const owner = await ownerWith({
+    entries: [income('2026-03-05', 5_000_000)],
+    tax_years: [makeRow('tax_years', { state: 'PA' })],
+  });
+  const stateTax = async () => (await owner.get('/estimate/2026')).body.state.total_cents;
+  await writeTables('2026-PA', '{ "brackets": [{ "over": 0, "rate_pct": 400 }] }');
+  expect(await stateTax()).toBe(153_500);
+  expect(server.logLines.join('')).toMatch(/2026-PA\.json.*brackets/);
+
+  const brackets = [{ over: 0, rate_pct: 4 }];
+  await writeTables('2026-PA', JSON.stringify({ brackets }));
+  expect(await stateTax()).toBe(200_000);
+  expect((await owner.get('/tables/states/PA')).body[1]).toMatchObject({ year: 2026, brackets });
+});
+
+test('a payment cannot be dated ahead, but one that is already may be edited', async () => {
+  const owner = await ownerWith({});
+  const send = async (payment, more) =>
+    (await owner.post('/sync', { changes: { tax_payments: [payment] }, ...more })).body.results[0];
+  const refused = { status: 'rejected', reason: expect.stringContaining('still to come') };
+  const [made, ahead] = ['2026-12-31', '2027-09-15'].map((date) =>
+    makeRow('tax_payments', { date }),
+  );
+
+  expect(await send(ahead)).toMatchObject(refused);
+  await send(made);
+  expect(await send({ ...made, date: '2027-01-02', updated_at: NOW })).toMatchObject(refused);
+
+  // A clock that is set back leaves a stored payment ahead of it.
+  server.setNow('2027-09-16T00:00:00Z');
+  await (
+    await server.signIn(owner.email, owner.password)
+  ).post('/sync', { changes: { tax_payments: [ahead] } });
+  server.setNow(NOW);
+  await send({ ...ahead, amount_cents: 5, updated_at: NOW });
+  const { tax_payments } = (await owner.get('/sync')).body.changes;
+  expect(tax_payments).toMatchObject([{ date: made.date }, { amount_cents: 5 }]);
+  expect((await owner.get('/estimate/2026')).body.paid_cents).toBe(made.amount_cents);
 });

@@ -26,6 +26,7 @@ export const TOUR_ROWS = {
   invoices: [invoice],
   rules: [{}],
   tax_payments: [{ date: '2026-03-10' }],
+  tax_years: [{ state: 'CA' }],
   entries: [
     expense,
     { type: 'income', amount_cents: 900_000, category_id: CATEGORY_IDS.clientWork },

@@ -63,3 +63,15 @@ test('offline, the user chooses the car method, records a payment and shares the
     expect((await owner.call('get', '/estimate/2026')).quarters[0].remaining_cents).toBe(11_178);
   });
 });
+
+test("a state's tax is part of the answer, and a payment to it is recorded offline", async () => {
+  const rows = { entries: [income('2026-02-01', 900_000)], tax_years: [{ state: 'PA' }] };
+  await openApp({ rows, path: '/taxes' });
+  setOnline(false);
+  // Pennsylvania asks 3.07% of $36,000, over four.
+  await see('Pay $3,388.08 by April 15');
+  await press('Record payment');
+  await pressOption('Pennsylvania');
+  await press('Save payment');
+  await see('Pay $3,111.78 by April 15');
+});

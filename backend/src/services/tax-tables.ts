@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import * as z from 'zod';
 
 import type { StateCode } from '@bookkeeping/core/model';
+import type { KnownStates } from '@bookkeeping/core/tax';
 import {
   BUNDLED_STATES,
   stateTablesFrom,
@@ -62,13 +63,15 @@ export async function readTaxTables(host: Host): Promise<TaxTables> {
   return withYears(years);
 }
 
+const uncorrected: KnownStates = {};
+
 /** A state's bundled tables, with files such as `2027-CA.json` laid over them. */
 export async function readStateTables(host: Host, code: StateCode) {
   const bundled = BUNDLED_STATES[code];
   if (!bundled) return undefined;
 
   const corrections: StateLayers = {};
-  let tables = stateTablesFrom(bundled);
+  let tables = (uncorrected[code] ??= stateTablesFrom(bundled));
   await forEachFile(host, `-${code}`, (year, figures) => {
     tables = stateTablesFrom(bundled, { ...corrections, [year]: figures });
     corrections[year] = figures;

@@ -27,6 +27,6 @@ export * from './words/left-out';
 export { STEP_SIGNS, type BreakdownLine, type BreakdownSection } from './words/lines';
 export * from './words/payment';
 export { homeOfficeNotes } from './words/profit-lines';
-export { stateTerms } from './words/state-lines';
+export { stateCaveats, stateTerms } from './words/state-lines';
 export * from './words/ways-to-pay';
 export * from './worksheet';

@@ -6,7 +6,7 @@ import { requiredInstallments, throughQuarter } from '../forms/form-2210';
 import { returnsByPeriod, type Estimate, type TaxYearFacts } from '../methods';
 import { lineDueNext, paymentsMade, quarterLines, totalPaid, withSafeHarbor } from '../quarters';
 import type { TaxSettings } from '../settings';
-import { moneyOf } from './amounts';
+import { applies, moneyOf } from './amounts';
 import { householdOf, localityOf, type Household } from './household';
 import { hasIncomeTax } from './places';
 import { stateReturn } from './state-return';
@@ -96,7 +96,9 @@ function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, f
     tables_year: tables.year,
     basis: tables.basis,
     unverified: tables.unverified ?? [],
-    left_out: tables.left_out ?? [],
+    left_out: (tables.left_out ?? [])
+      .filter((tax) => applies(tax, household))
+      .map(({ name }) => name),
     website: tables.website ?? null,
     form: tables.form ?? null,
     ...annual,

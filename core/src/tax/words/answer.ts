@@ -118,7 +118,7 @@ function shareOf(due: AmountDue) {
   const value = formatMoney(amount_cents);
   if (amount_cents === 0) return { hint: 'Nothing to pay now', value };
   if (due.with_return) return { hint: `With your return, by ${formatDay(due_date)}`, value };
-  const late = late_cents > 0 ? `, ${formatDollars(late_cents)} of it late` : '';
+  const late = late_cents > 0 && late_cents < amount_cents ? ', partly late' : '';
   return { hint: `Due ${formatMonthDay(due_date)}${late}`, value };
 }
 

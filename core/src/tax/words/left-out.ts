@@ -20,7 +20,7 @@ function stateNotes({ state, settings }: Worksheet) {
   if (!state?.has_income_tax) return [BUSINESS_TAXES[settings.state]];
   const { name, unverified, basis, tables_year } = state;
   return [
-    `${name}'s tax is that of a full-year resident, with any children taken to be 6 to 11. It leaves out the state's penalty, and credits for rent, property tax and child care.`,
+    `${name}'s tax is that of a full-year resident, with any children taken to be 6 to 11. It leaves out the state's penalty, local business taxes, and credits for rent, property tax and child care.`,
     basis === 'projected' && `Some of its figures for ${tables_year} are forecasts.`,
     unverified.length > 0 && `Not checked against the state's own forms: ${unverified.join(', ')}.`,
   ];

@@ -1,6 +1,13 @@
-import { formatMoney, STATE_NAMES, type Quarter, type TaxAuthority } from '../../model';
+import {
+  formatMoney,
+  STATE_NAMES,
+  type Quarter,
+  type TaxAuthority,
+  type TaxPayment,
+} from '../../model';
 import { ownPartOf, type QuarterLine, type QuarterStatus } from '../quarters';
 import type { TaxMethod } from '../settings';
+import type { Worksheet } from '../worksheet';
 
 export const DIRECT_PAY_URL = 'https://www.irs.gov/payments/direct-pay';
 
@@ -34,7 +41,13 @@ export const authorityName = (authority: TaxAuthority) =>
 export function quarterNote(line: QuarterLine): string | undefined {
   const moved = line.paid_cents - ownPartOf(line).settled;
   if (line.status === 'carried') return 'No more was required by then, so the rest is due later';
-  if (moved > 0)
-    return `${formatMoney(moved)} recorded here went to other quarters, or is left over`;
+  if (moved > 0) return `${formatMoney(moved)} of what you paid counts for the rest of the year`;
   return moved < 0 ? `${formatMoney(-moved)} of this came from your other payments` : undefined;
+}
+
+export function whyUncounted({ date, authority }: TaxPayment, { year, on, settings }: Worksheet) {
+  if (authority !== 'federal' && authority !== settings.state) {
+    return `Not counted, since that is not your state for ${year}.`;
+  }
+  return date > on ? 'It counts from its day.' : null;
 }

@@ -58,7 +58,7 @@ export function stateSections(worksheet: Worksheet) {
 }
 
 /** What could move the state's figure by a lot. */
-export function stateCaveats(worksheet: Worksheet) {
+export function stateCaveats(worksheet: Worksheet): string[] {
   const state = taxingState(worksheet);
   if (!state) return [];
   const { name, tables_year, left_out } = state;
@@ -71,5 +71,5 @@ export function stateCaveats(worksheet: Worksheet) {
     state.locality_assumed &&
       `County tax is counted at the rate of ${localityName(state)}. Choose your own county under Refine my estimate.`,
     left_out.length > 0 && `Not counted for ${name}: ${left_out.join(', and ')}.`,
-  ];
+  ].filter((caveat) => caveat !== false);
 }

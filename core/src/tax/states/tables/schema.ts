@@ -193,14 +193,14 @@ export type Installments = z.output<typeof installments>;
 
 const items = z.array(item).optional();
 const rules = z.array(rule).optional();
-const phrases = z.array(field.requiredText('line')).optional();
 
 /** One state's law for one year, in dollars. */
 export const stateYearSchema = z.strictObject({
   year: field.year,
   basis: z.enum(['published', 'projected', 'partly_borrowed']).default('published'),
-  unverified: phrases,
-  left_out: phrases,
+  unverified: z.array(field.requiredText('name')).optional(),
+  /** Taxes that the estimate does not count, named to those whom they may reach. */
+  left_out: items,
   website: field.httpsLink.optional(),
   form: field.requiredText('name').optional(),
   /** Null where the year's tax is paid with the return. */

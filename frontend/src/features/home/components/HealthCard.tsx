@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, CardHead, FigureLine, Sheet, Text, Touchable } from '@/components/ui';
-import { useWorksheet } from '@/features/taxes/hooks/use-worksheet';
+import { useWorksheet } from '@/features/taxes';
 import { useBooks } from '@/hooks/use-books';
 import { openSection } from '@/services/navigation';
 import { formatMoney } from '@bookkeeping/core/model';

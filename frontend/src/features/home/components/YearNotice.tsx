@@ -14,7 +14,10 @@ export function YearNotice() {
   const save = useSave();
 
   if (profile.tax_year < thisYear) {
-    const moveOn = () => save({ profiles: [{ ...profile, tax_year: thisYear }] });
+    const moveOn = () => {
+      setYear(thisYear);
+      return save({ profiles: [{ ...profile, tax_year: thisYear }] });
+    };
     return (
       <Notice
         icon="calendar-outline"

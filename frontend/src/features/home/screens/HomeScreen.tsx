@@ -7,7 +7,7 @@ import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { SyncStatus } from '@/features/sync';
-import { NextPaymentCard } from '@/features/taxes/components/NextPaymentCard';
+import { NextPaymentCard } from '@/features/taxes';
 import { useFromBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { useHasColumns, useIsWide } from '@/theme/use-theme';

@@ -44,7 +44,7 @@ export function BuildUpChart({ months }: { months: MonthPoint[] }) {
   return (
     <Card>
       <CardHead
-        title="Tax built up and paid"
+        title="Federal tax built up and paid"
         hint="Tax builds up as you earn. The gap is still to pay."
       />
       <View

@@ -1,10 +1,11 @@
 import { Card } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { openSection } from '@/services/navigation';
-import { amountsOwed, DISCLAIMER } from '@bookkeeping/core/tax';
+import { amountsOwed, DISCLAIMER, stateCaveats } from '@bookkeeping/core/tax';
 
 import { Answer } from './Answer';
 import { CardFooter } from './CardFooter';
+import { EstimateNotices } from './EstimateNotices';
 import { UnpaidNotice } from './UnpaidNotice';
 import { useNextPayments } from '../hooks/use-worksheet';
 
@@ -20,14 +21,17 @@ export function NextPaymentCard({ hasEntries }: { hasEntries: boolean }) {
 
   if (!hasEntries && !worksheet.in_use && !unpaid) return null;
   return (
-    <Card role="group" aria-label="Next tax payment">
-      <Answer worksheet={worksheet} />
-      {unpaid && <UnpaidNotice payment={unpaid} onOpen={() => openTaxes(unpaid.year)} />}
-      <CardFooter
-        note={DISCLAIMER}
-        label={amountsOwed(next).length > 0 ? 'See how to pay' : 'See the estimate'}
-        onPress={() => openTaxes(next.year)}
-      />
-    </Card>
+    <>
+      <Card role="group" aria-label="Next tax payment">
+        <Answer worksheet={worksheet} />
+        {unpaid && <UnpaidNotice payment={unpaid} onOpen={() => openTaxes(unpaid.year)} />}
+        <CardFooter
+          note={[...stateCaveats(worksheet), DISCLAIMER].join(' ')}
+          label={amountsOwed(next).length > 0 ? 'See how to pay' : 'See the estimate'}
+          onPress={() => openTaxes(next.year)}
+        />
+      </Card>
+      <EstimateNotices worksheet={worksheet} />
+    </>
   );
 }

@@ -1,36 +1,38 @@
 import { ListRow, RowGroup } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
-import { useToday } from '@/hooks/use-today';
 import { formatDay, formatMoney, type TaxPayment } from '@bookkeeping/core/model';
-import { authorityName, paymentsOf } from '@bookkeeping/core/tax';
+import { authorityName, paymentsOf, whyUncounted, type Worksheet } from '@bookkeeping/core/tax';
 
 interface PaymentListProps {
-  year: number;
+  worksheet: Worksheet;
   onOpen: (payment: TaxPayment) => void;
 }
 
-export function PaymentList({ year, onOpen }: PaymentListProps) {
-  const payments = paymentsOf(useBooks('tax_payments'), year);
-  const today = useToday();
+export function PaymentList({ worksheet, onOpen }: PaymentListProps) {
+  const payments = paymentsOf(useBooks('tax_payments'), worksheet.year);
   return (
     <RowGroup label="Payments recorded">
       {payments.length === 0 && (
         <ListRow
-          title={`None for ${year}`}
-          subtitle="Already paid some of this year's tax? Record it, and what you owe goes down."
+          title={`None for ${worksheet.year}`}
+          subtitle="Already paid some of the year's tax? Record it, and what you owe goes down."
         />
       )}
-      {payments.map((payment) => (
-        <ListRow
-          key={payment.id}
-          icon={payment.date > today ? 'time-outline' : 'checkmark'}
-          tone={payment.date > today ? 'caution' : 'positive'}
-          title={formatDay(payment.date)}
-          subtitle={`${authorityName(payment.authority)}, quarter ${payment.quarter}${payment.date > today ? '. It counts from its day.' : ''}`}
-          amount={formatMoney(payment.amount_cents)}
-          onPress={() => onOpen(payment)}
-        />
-      ))}
+      {payments.map((payment) => {
+        const purpose = `${authorityName(payment.authority)}, quarter ${payment.quarter}`;
+        const uncounted = whyUncounted(payment, worksheet);
+        return (
+          <ListRow
+            key={payment.id}
+            icon={uncounted ? 'time-outline' : 'checkmark'}
+            tone={uncounted ? 'caution' : 'positive'}
+            title={formatDay(payment.date)}
+            subtitle={uncounted ? `${purpose}. ${uncounted}` : purpose}
+            amount={formatMoney(payment.amount_cents)}
+            onPress={() => onOpen(payment)}
+          />
+        );
+      })}
     </RowGroup>
   );
 }

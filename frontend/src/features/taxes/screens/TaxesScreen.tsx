@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useHasColumns } from '@/theme/use-theme';
 import {
   amountsOwed,
   caveatsOf,
@@ -36,6 +37,7 @@ export function TaxesScreen() {
   const [year, setYear] = useViewedYear();
   const worksheet = useWorksheet(year);
   const { next, unpaid } = useNextPayments();
+  const hasColumns = useHasColumns();
   const [editing, setEditing] = useState<PaymentFields>();
 
   const lastYear = unpaid ?? (next.year < year && amountsOwed(next).length > 0 ? next : null);
@@ -63,6 +65,7 @@ export function TaxesScreen() {
         </Column>
         <Column>
           <SetAsideCard worksheet={worksheet} />
+          {hasColumns && <StatePayments worksheet={worksheet} />}
         </Column>
       </Columns>
       <EstimateNotices worksheet={worksheet} />
@@ -70,11 +73,11 @@ export function TaxesScreen() {
         <Notice key={caveat} message={caveat} />
       ))}
       <QuarterCards worksheet={worksheet} />
-      <StatePayments worksheet={worksheet} />
+      {!hasColumns && <StatePayments worksheet={worksheet} />}
       <CarCard worksheet={worksheet} />
       <View className="gap-3 lg:flex-row-reverse">
         <Column>
-          <PaymentList year={year} onOpen={setEditing} />
+          <PaymentList worksheet={worksheet} onOpen={setEditing} />
           <BuildUpChart months={worksheet.months} />
           <MethodCard worksheet={worksheet} />
           <LowerTaxCard worksheet={worksheet} />
