@@ -63,15 +63,29 @@ test('a wrong password and a lost server each say so, and signing out wipes the 
   expect(await page.context().cookies()).toEqual([]);
 });
 
-test('a one-time code signs in', async ({ page, backend }) => {
-  const { email } = await createOwner(backend.url);
+test('a one-time code signs in, outlasts a failed new one, and leaves the password', async ({
+  page,
+  backend,
+  request,
+}) => {
+  const { email, password } = await createOwner(backend.url);
   await page.goto('/');
   await field(page, 'Email').fill(email);
   await button(page, 'Use a one-time code').click();
   await button(page, 'Send code').click();
   await enterMailedCode(page, backend, email);
+  await page.route('**/auth/code/request', (route) => route.abort());
+  await button(page, 'Send a new code').click();
+  await expect(text(page, /Couldn’t reach the server/)).toBeVisible();
   await button(page, 'Sign in').click();
+
+  await button(page, 'Choose a new password').click();
+  await expect(text(page, /your other devices are signed out/)).toBeVisible();
+  await button(page, 'Keep my password').click();
+  await field(page, 'Password').fill(password);
+  await button(page, 'Keep it and sign in').click();
   await expect(home(page)).toBeVisible();
+  await expect(await request.post('/auth/login', { data: { email, password } })).toBeOK();
 });
 
 test('a forgotten password is replaced through a code', async ({ page, backend, request }) => {
@@ -79,11 +93,17 @@ test('a forgotten password is replaced through a code', async ({ page, backend, 
   const password = 'a brand new one';
   await page.goto('/');
   await button(page, 'Forgot password?').click();
-  await field(page, 'Email').fill(email);
-  await button(page, 'Send code').click();
-  await enterMailedCode(page, backend, email);
-  await field(page, 'New password').fill(password);
-  await button(page, 'Set password and sign in').click();
+  async function reset(address) {
+    await field(page, 'Email').fill(address);
+    await button(page, 'Send code').click();
+    await enterMailedCode(page, backend, address);
+    await field(page, 'New password').fill(password);
+    await button(page, 'Set password and sign in').click();
+  }
+  await reset(newEmail());
+  await expect(text(page, /That email has no account here/)).toBeVisible();
+  await button(page, 'Use another email').click();
+  await reset(email);
   await expect(home(page)).toBeVisible();
   await expect(await request.post('/auth/login', { data: { email, password } })).toBeOK();
 });

@@ -47,11 +47,16 @@ const settings = z.object({
     .describe('A PostgreSQL database (none: SQLite, in DATA_DIR)'),
   SMTP_URL: urlWith(/^smtps?:$/, 'smtps://user:password@host')
     .optional()
-    .describe('The mail server for codes (none: they go to this console)'),
+    .describe('The mail server (none: codes go to this console)'),
   MAIL_FROM: z
     .email('must be an email address')
     .default('bookkeeping@localhost')
     .describe('The address that mail is sent from'),
+  DAILY_MAIL_LIMIT: wholeNumber(1).default(50).describe('Invoices mailed a day for each user (50)'),
+  ALLOW_SIGN_UPS: z
+    .stringbool('must be true or false')
+    .default(true)
+    .describe('false lets no new account be made (true)'),
   AUTH_RATE_LIMIT: wholeNumber(1)
     .default(30)
     .describe('Sign-in calls a minute for each address (30)'),
@@ -93,6 +98,8 @@ export function readConfig(env: Variables, defaults: Variables = {}) {
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    dailyMailLimit: data.DAILY_MAIL_LIMIT,
+    allowsSignUps: data.ALLOW_SIGN_UPS,
     authRateLimit: data.AUTH_RATE_LIMIT,
     apiRateLimit: data.API_RATE_LIMIT,
     storageLimitMb: data.STORAGE_LIMIT_MB,

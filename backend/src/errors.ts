@@ -15,10 +15,10 @@ export const invalidRequest = (field = '', fault = 'The request is not valid.') 
 export const serverBusy = () =>
   new ApiError(429, 'server_busy', 'The server is busy. Try again in a moment.');
 
-export const rateLimited = (waitMs: number) => {
+export const rateLimited = (waitMs: number, advice = 'then try again') => {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
-  return new ApiError(429, 'rate_limited', `Too many tries. Wait ${wait}, then try again.`);
+  return new ApiError(429, 'rate_limited', `Too many tries. Wait ${wait}, ${advice}.`);
 };
 
 /** Something that the server's operator must put right. The message says what, in one line. */

@@ -9,8 +9,8 @@ const GRACE_MS = 3_000;
 interface Server {
   url: string;
   context: Context;
-  /** Finishes the calls in progress, then closes the database. */
-  stop(): Promise<void>;
+  /** Gives the calls in progress and any other work a moment to end, then closes the database. */
+  stop(otherWork?: Promise<unknown>): Promise<void>;
 }
 
 function explainListenError(error: unknown, { host, port }: Config) {
@@ -29,12 +29,17 @@ function explainListenError(error: unknown, { host, port }: Config) {
 export async function startServer(config: Config, surroundings?: Surroundings): Promise<Server> {
   const context = await openContext(config, surroundings);
   const app = await buildApp(context);
-  const stop = async () => {
+  const stop = async (otherWork?: Promise<unknown>) => {
     // A connection that goes idle only after closing began would hold the server for over a minute.
     const sweeping = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
-    // A stalled upload never goes idle, nor does a connection that a browser opened in advance.
-    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-    await app.close().finally(() => clearInterval(sweeping));
+    const cutOff = setTimeout(() => {
+      // A stalled upload never goes idle, nor does a connection that a browser opened in advance.
+      app.server.closeAllConnections();
+      void context.interrupt();
+    }, GRACE_MS);
+    await Promise.allSettled([app.close(), otherWork]);
+    clearInterval(sweeping);
+    clearTimeout(cutOff);
     await context.close();
   };
   try {

@@ -22,7 +22,16 @@ export async function startTestServer({ now, webDir, mail, settings }: TestServe
   const inbox: ReceivedMail[] = [];
   const logLines: string[] = [];
   const storage = await createTestStorage();
-  const smtp = mail ? await startSmtpServer((received) => inbox.push(received)) : undefined;
+  /** A test may replace the first two: with a status for an address, and with what precedes the answer. */
+  const mailServer = { refusalOf: (_to) => 0, onTaken: () => {}, hangUp: () => smtp.hangUp() };
+  const smtp = !mail
+    ? undefined
+    : await startSmtpServer((received) => (inbox.push(received), mailServer.onTaken()), {
+        onRcptTo({ address }, _session, done) {
+          const responseCode = mailServer.refusalOf(address);
+          done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null);
+        },
+      });
 
   let offset = 0;
   const setNow = (instant: string | Date) => void (offset = +new Date(instant) - Date.now());
@@ -45,6 +54,12 @@ export async function startTestServer({ now, webDir, mail, settings }: TestServe
   const clock = () => new Date(Date.now() + offset);
   const { url, context, stop } = await startServer(config, { clock, output: { write } });
 
+  /** Asks for a one-time code, and reads it from the mail. */
+  async function mailedCode(email: string) {
+    await apiClient(url).post('/auth/code/request', { email });
+    return inbox.findLast(({ to }) => to === email).code;
+  }
+
   return {
     ...apiClient(url),
     url,
@@ -53,11 +68,10 @@ export async function startTestServer({ now, webDir, mail, settings }: TestServe
     setNow,
     advanceClock: (ms: number) => void (offset += ms),
     inbox: () => inbox,
-    /** Asks for a one-time code, and reads it from the mail. */
-    async mailedCode(email: string) {
-      await apiClient(url).post('/auth/code/request', { email });
-      return inbox.findLast(({ to }) => to === email).code;
-    },
+    mailedCode,
+    confirmEmail: async (user) =>
+      user.post('/account/email/confirm', { code: await mailedCode(user.email) }),
+    mailServer,
     signUp: (email?: string, password?: string) => signUp(url, email, password),
     signIn: (email: string, password?: string) => signIn(url, email, password),
     async runDailyJobs() {

@@ -1,13 +1,15 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cpSync, readdirSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { makeRow } from '@bookkeeping/core/testing';
 
+import { connectDatabase } from '../src/db/open';
 import { createBackup } from '../src/services/backup/backup';
 import { restoreBackup } from '../src/services/backup/restore';
-import { PASSWORD, sampleAccount, startTestServer, type TestServer } from '../testing';
+import { ON_POSTGRES, PASSWORD, sampleAccount, startTestServer, type TestServer } from '../testing';
 
 let server: TestServer;
 let folder: string;
@@ -91,6 +93,46 @@ test('a restore does not bring back a deleted account', async () => {
   expect((await user.get('/sync')).body.error.code).toBe('account_deleted');
   await expect(server.signIn(user.email)).rejects.toThrow('401');
 });
+
+test('what a killed backup leaves is refused, under its own name or another', async () => {
+  await sampleAccount(server);
+  const [backup, renamed] = ['backup', 'renamed'].map((name) => join(folder, name));
+  // Only a backup that has copied its rows asks for this setting a second time.
+  let reads = 0;
+  const config = {
+    get dataDir() {
+      if (++reads === 2) cpSync(join(folder, readdirSync(folder)[0]), renamed, { recursive: true });
+      return server.context.config.dataDir;
+    },
+  };
+  await createBackup({ ...server.context, config }, backup);
+  expect(readdirSync(renamed)).not.toEqual([]);
+  await expect(restoreBackup(server.context, renamed)).rejects.toThrow('not a folder that the');
+
+  await cp(backup, `${backup}.partial-a1B2c3`, { recursive: true });
+  await expect(restoreBackup(server.context, `${backup}.partial-a1B2c3`)).rejects.toThrow(
+    'never finished',
+  );
+});
+
+test.skipIf(ON_POSTGRES)(
+  'while a restore has the lock, reads are answered and saves wait',
+  async () => {
+    const user = await sampleAccount(server);
+    const restoring = await connectDatabase(server.context.config, server.context.log);
+    onTestFinished(() => restoring.destroy());
+    const locked = await restoring.startTransaction().execute();
+
+    const push = vi.spyOn(server.context.books, 'push');
+    const saving = user.push({ entries: [makeRow('entries')] });
+    await expect.poll(() => push.mock.calls, { timeout: 20_000 }).toHaveLength(1);
+    expect((await server.get('/health')).status).toBe(200);
+    expect((await user.get('/account')).status).toBe(200);
+
+    await locked.commit().execute();
+    expect((await saving).body.results).toEqual([]);
+  },
+);
 
 test('a restore that cannot finish changes nothing', async () => {
   const [first, second] = [await sampleAccount(server), await sampleAccount(server)];

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { MINUTE_MS } from '../src/clock';
 import { newEmail, PASSWORD, signedInClient, startTestServer, type TestServer } from '../testing';
@@ -6,11 +6,18 @@ import { newEmail, PASSWORD, signedInClient, startTestServer, type TestServer } 
 const WRONG = { error: { code: 'wrong_credentials', message: 'Wrong email or code' } };
 
 let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ mail: true })));
+beforeAll(
+  async () =>
+    void (server = await startTestServer({ mail: true, settings: { TRUST_PROXY: 'true' } })),
+);
 afterAll(() => server.stop());
 
 const logIn = (email, password = PASSWORD) => server.post('/auth/login', { email, password });
-const verify = (email, code) => server.post('/auth/code/verify', { email, code });
+const logInFrom = (address, email, password) =>
+  server.post('/auth/login', { email, password }, { 'x-forwarded-for': address });
+const verify = (email, code, more = {}) =>
+  server.post('/auth/code/verify', { email, code, ...more });
+const refusal = ({ status, body }) => `${status} ${body.error?.code}`;
 const other = (code) => (code === '000000' ? '000001' : '000000');
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 const statuses = (answers) => answers.map(({ status }) => status).sort();
@@ -66,6 +73,19 @@ describe('with a password', () => {
     expect((await logIn(email)).status).toBe(200);
   });
 
+  test('one stranger’s guesses do not pause the owner, and many strangers’ are limited together', async () => {
+    const user = await server.signUp();
+    const guessFrom = (host) =>
+      times(10, () => logInFrom(`192.0.2.${host}`, user.email, 'a guess'));
+    await guessFrom(1);
+    expect((await logIn(user.email)).status).toBe(200);
+
+    for (const host of [2, 3, 4, 5]) await guessFrom(host);
+    expect((await logInFrom('192.0.2.6', user.email, PASSWORD)).status).toBe(429);
+    const change = { current_password: PASSWORD, password: 'a new password' };
+    expect((await user.put('/account/password', change)).status).toBe(200);
+  });
+
   test('passwords, codes and refresh tokens are stored only as hashes', async () => {
     const user = await server.signUp();
     const code = await server.mailedCode(user.email);
@@ -113,19 +133,71 @@ describe('with a code', () => {
     expect((await verify(email, code)).status).toBe(status);
   });
 
-  test('asking for new codes does not give endless guesses', async () => {
+  test('guesses at short codes run out, and the owner then gets in by a long one', async () => {
     const email = newEmail();
-    for (let round = 0; round < 5; round++) {
-      const code = await server.mailedCode(email);
-      await times(5, () => verify(email, other(code)));
+    let short;
+    for (const tries of [5, 5, 5, 5, 4, 1]) {
+      short = await server.mailedCode(email);
+      await times(tries, () => verify(email, other(short)));
     }
-    expect((await verify(email, await server.mailedCode(email))).status).toBe(429);
+    expect((await verify(email, short)).status).toBe(429);
+
+    const long = await server.mailedCode(email);
+    expect(long).toHaveLength(16);
+    await times(30, () => verify(email, '0'.repeat(16)));
+    await server.mailedCode(email);
+    expect((await verify(email, long)).status).toBe(200);
   });
 
-  test('one address is sent ten codes an hour at most', async () => {
+  test('one address is sent ten codes an hour at most, and the last works all that hour', async () => {
     const email = newEmail();
-    const answers = await times(11, () => server.post('/auth/code/request', { email }));
-    expect(statuses(answers)).toEqual([...Array(10).fill(202), 429]);
+    const request = () => server.post('/auth/code/request', { email });
+    expect(statuses(await times(9, request))).toEqual(Array(9).fill(202));
+    const last = await server.mailedCode(email);
+    await times(10, () => verify(email, '000000'));
+
+    server.advanceClock(58 * MINUTE_MS);
+    expect(refusal(await request())).toBe('429 too_many_codes');
+    expect((await verify(email, last)).status).toBe(200);
+  });
+
+  test.each([
+    ['is sent replaces', 0, 202, 401],
+    ['cannot be sent leaves', 451, 424, 200],
+  ])('a new code that %s the one before it', async (_case, smtpStatus, requested, verified) => {
+    const email = newEmail();
+    const code = await server.mailedCode(email);
+    server.mailServer.refusalOf = (to) => (to === email ? smtpStatus : 0);
+
+    expect((await server.post('/auth/code/request', { email })).status).toBe(requested);
+    expect((await verify(email, code)).status).toBe(verified);
+  });
+
+  test('whoever knows an unconfirmed account’s password keeps it, and their devices', async () => {
+    const user = await server.signUp();
+    const code = await server.mailedCode(user.email);
+    const withPassword = (password) =>
+      verify(user.email, code, { ask_for_password: true, password });
+
+    expect(refusal(await withPassword(undefined))).toBe('409 password_needed');
+    for (let typo = 0; typo < 6; typo++) {
+      expect(refusal(await withPassword('not the password'))).toBe('403 wrong_password');
+    }
+    expect((await withPassword(PASSWORD)).body.user_id).toBe(user.userId);
+    expect((await user.get('/account')).body.email_confirmed).toBe(true);
+    expect((await logIn(user.email)).status).toBe(200);
+    expect((await withPassword(PASSWORD)).body).toEqual(WRONG);
+  });
+
+  test('a reset makes no account, and says so only to someone with the code', async () => {
+    const email = newEmail();
+    const code = await server.mailedCode(email);
+    const reset = (given) =>
+      server.post('/auth/password/reset', { email, code: given, password: PASSWORD });
+
+    expect((await reset(other(code))).body).toEqual(WRONG);
+    expect(refusal(await reset(code))).toBe('404 no_account');
+    expect((await logIn(email)).status).toBe(401);
   });
 
   test("signing up with someone else's email gives no lasting access", async () => {
@@ -163,4 +235,25 @@ describe('with a code', () => {
     expect((await logIn(email)).status).toBe(401);
     expect((await logIn(email, 'a new password')).status).toBe(200);
   });
+});
+
+test('with sign-ups closed, no way makes an account, and every way into one stays open', async () => {
+  const closed = await startTestServer({
+    settings: {
+      ALLOW_SIGN_UPS: 'false',
+      DATA_DIR: server.context.config.dataDir,
+      DATABASE_URL: server.context.config.databaseUrl,
+    },
+  });
+  onTestFinished(closed.stop);
+  const byCode = async (email) =>
+    closed.post('/auth/code/verify', { email, code: await closed.mailedCode(email) });
+  const signUp = await closed.post('/auth/signup', { email: newEmail(), password: PASSWORD });
+  expect([signUp, await byCode(newEmail())].map(refusal)).toEqual(
+    Array(2).fill('403 sign_ups_closed'),
+  );
+
+  const { email, userId } = await server.signUp();
+  expect((await closed.signIn(email)).userId).toBe(userId);
+  expect((await byCode(email)).body.user_id).toBe(userId);
 });

@@ -22,6 +22,5 @@ export async function serve(config: Config) {
   if (!config.smtpUrl) console.log('SMTP_URL is not set, so one-time codes will be written here.');
 
   await stopping;
-  await jobs.stop();
-  await server.stop();
+  await server.stop(jobs.stop());
 }

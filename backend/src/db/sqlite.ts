@@ -9,6 +9,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { setTimeout as delay } from 'node:timers/promises';
+import { isMainThread } from 'node:worker_threads';
 
 import Sqlite from './sqlite-library.cjs';
 import { hasCode } from '../errors';
@@ -17,7 +18,8 @@ const LOCK_WAIT_MS = 30_000;
 const LONGEST_PAUSE_MS = 100;
 const LOCKED = ['SQLITE_BUSY', 'SQLITE_BUSY_RECOVERY', 'SQLITE_BUSY_SNAPSHOT'];
 const KEPT_STATEMENTS = 200;
-const CHECKPOINT_PAGES = 8_000;
+// A worker thread copies its own large writes out of the log, before the main thread would have to.
+const CHECKPOINT_PAGES = isMainThread ? 8_000 : 2_000;
 
 /** Tries again while another thread or process has the lock. SQLite's own wait would block this one. */
 async function whenUnlocked<T>(

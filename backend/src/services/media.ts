@@ -5,12 +5,14 @@ import { rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MAX_STORED_MEGABYTES } from '@bookkeeping/core/files/receipts';
+import { formatCount } from '@bookkeeping/core/model';
+import { MB } from '@bookkeeping/core/sync';
 
 import type { Context } from '../context';
 import { ApiError } from '../errors';
 import { dataPaths, placeDurably, withDraft } from '../files';
 
-const MB = 1024 * 1024;
+const MAX_FILES = 100_000;
 export const MAX_FILE_BYTES = MAX_STORED_MEGABYTES * MB;
 
 export const fileTooLarge = () =>
@@ -34,16 +36,23 @@ async function inspect(path: string) {
 }
 
 async function requireRoom({ db, config }: Context, userId: string, size: number) {
-  const { used } = await db
+  const { used, count } = await db
     .selectFrom('media')
-    .select(({ fn }) => fn.sum<number | null>('size').as('used'))
+    .select(({ fn }) => [
+      fn.sum<number | null>('size').as('used'),
+      fn.countAll<number>().as('count'),
+    ])
     .where('user_id', '=', userId)
     .executeTakeFirstOrThrow();
+  const full = (message: string) => new ApiError(413, 'storage_full', message);
   if ((used ?? 0) + size > config.storageLimitMb * MB) {
-    const limit = config.storageLimitMb.toLocaleString('en-US');
-    throw new ApiError(413, 'storage_full', `This account's ${limit} MB for files is full.`);
+    throw full(`This account's ${formatCount(config.storageLimitMb)} MB for files is full.`);
   }
+  if (count >= MAX_FILES)
+    throw full(`An account can hold at most ${formatCount(MAX_FILES)} files.`);
 }
+
+const keyTaken = () => new ApiError(409, 'key_taken', 'That key already names a different file.');
 
 const findFile = ({ db }: Context, userId: string, key: string) =>
   db
@@ -60,23 +69,27 @@ export function storeFile(
   content: AsyncIterable<Buffer>,
   chosenKey?: string,
 ) {
-  const { config, db, clock } = context;
+  const { config, db, clock, turns } = context;
   return withDraft(config.dataDir, content, async (draft) => {
     const file = { user_id: userId, ...(await inspect(draft)) };
     const key = chosenKey ?? file.sha256;
-    if (!(await findFile(context, userId, key))) await requireRoom(context, userId, file.size);
+    await turns.take(userId, async () => {
+      const known = await findFile(context, userId, key);
+      if (!known) await requireRoom(context, userId, file.size);
+      else if (known.sha256 !== file.sha256) throw keyTaken();
 
-    // The row decides between two files sent under one key, before either takes up room.
-    await db
-      .insertInto('media')
-      .values({ ...file, key, created_at: clock().toISOString() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    if ((await findFile(context, userId, key))?.sha256 !== file.sha256) {
-      throw new ApiError(409, 'key_taken', 'That key already names a different file.');
-    }
-    const path = mediaPath(config.dataDir, file);
-    await placeDurably(path, () => rename(draft, path));
+      // The file comes first: a kill in between leaves no row without one, and a job clears it away.
+      const path = mediaPath(config.dataDir, file);
+      await placeDurably(path, () => rename(draft, path));
+      const stored = await db
+        .insertInto('media')
+        .values({ ...file, key, created_at: clock().toISOString() })
+        .onConflict((same) => same.columns(['user_id', 'key']).doUpdateSet({ unused_since: null }))
+        .returning('sha256')
+        .executeTakeFirstOrThrow();
+      // Another backend may have taken the key meanwhile.
+      if (stored.sha256 !== file.sha256) throw keyTaken();
+    });
     return key;
   });
 }
@@ -85,5 +98,5 @@ export async function openFile(context: Context, userId: string, key: string) {
   const file = await findFile(context, userId, key);
   const path = file && mediaPath(context.config.dataDir, file);
   if (!path || !existsSync(path)) return undefined;
-  return { type: file.content_type, size: file.size, content: createReadStream(path) };
+  return { type: file.content_type, size: file.size, read: () => createReadStream(path) };
 }

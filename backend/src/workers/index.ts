@@ -1,9 +1,13 @@
 import { runTask, type ArgumentsOf, type ResultOf, type TaskCall, type TaskName } from './tasks';
 import { ThreadPool } from './thread-pool';
+import { MINUTE_MS } from '../clock';
 import { ApiError } from '../errors';
 import { TooHeavy } from '../limits';
 import type { News } from '../services/sync/news';
 import type { TaskContext } from '../task-context';
+
+const SLOW_MS = 300;
+const KEPT_AWAY_MS = 10 * MINUTE_MS;
 
 type Run = <Name extends TaskName>(
   userId: string,
@@ -32,11 +36,26 @@ export function createWorkers(context: TaskContext, news: News): Workers {
     return outcome.result as ResultOf<Name>;
   }
 
-  const hereIfLight = <Name extends TaskName>(call: TaskCall<Name>) =>
-    runTask(context, call).catch((error: unknown) => {
-      if (error instanceof TooHeavy) return inThread(call);
-      throw error;
-    });
+  // A few rows can still be slow to work with, and then that account's task stays away for a while.
+  const provedSlow = new Set<string>();
+
+  async function hereIfLight<Name extends TaskName>(call: TaskCall<Name>): Promise<ResultOf<Name>> {
+    const key = `${call.name} ${call.userId}`;
+    if (provedSlow.has(key)) return inThread(call);
+    const start = process.cpuUsage();
+    try {
+      return await runTask(context, call);
+    } catch (error) {
+      if (!(error instanceof TooHeavy)) throw error;
+    } finally {
+      // A push shares its commit, so its time is not its own.
+      if (call.name !== 'receivePush' && process.cpuUsage(start).user > SLOW_MS * 1000) {
+        provedSlow.add(key);
+        setTimeout(() => provedSlow.delete(key), KEPT_AWAY_MS).unref();
+      }
+    }
+    return inThread(call);
+  }
 
   return {
     run: (userId, name, ...args) => turns.take(userId, () => inThread({ userId, name, args })),

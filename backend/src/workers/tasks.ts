@@ -1,7 +1,17 @@
 import type { TableName } from '@bookkeeping/core/model';
 
 import { readEstimate } from '../services/estimate';
+import { drawPage } from '../services/invoices/draw-page';
+import {
+  makeDueRepeats,
+  noteMail,
+  readWaitingRepeat,
+  reviewWaitingMail,
+} from '../services/invoices/repeats';
 import { receivePush } from '../services/sync/receive-push';
+import { weighBooks } from '../services/sync/weigh-books';
+import { priceStoredTrips } from '../services/trip-prices';
+import { freeUnusedFiles } from '../services/unused-files';
 import type { TaskContext } from '../task-context';
 
 /**
@@ -9,10 +19,18 @@ import type { TaskContext } from '../task-context';
  * that can be cloned. It may be stopped at any moment and run again, so it stores in one update.
  */
 const TASKS = {
+  drawPage,
+  freeUnusedFiles,
+  makeDueRepeats,
+  noteMail,
+  priceStoredTrips,
   readEstimate,
   readHistory: ({ books }: TaskContext, userId: string, table: TableName, id: string) =>
-    books.history(userId, table, id),
+    books.look(userId, (stored) => stored.history(table, id)),
+  readWaitingRepeat,
   receivePush,
+  reviewWaitingMail,
+  weighBooks,
 };
 
 type Tasks = typeof TASKS;

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
-import { TransportError } from '@bookkeeping/core/sync';
+import { BATCH_BYTES, sizeOf, TransportError } from '@bookkeeping/core/sync';
 import { makeRow, ManualClock, MemoryStorage, openDevice } from '@bookkeeping/core/testing';
 
 import { httpTransport, NOW, pullEntries, scriptEntries } from './support';
@@ -73,6 +73,22 @@ test('a download that is cut short resumes, and harms nothing', async () => {
   expect(books.rows('entries')).toHaveLength(3_001);
   expect(await onServer()).toHaveLength(3_001);
   expect(engine.status()).toMatchObject({ downloaded: true, download: null });
+});
+
+test('large rows go up, and up again after a restore, in pushes of a bounded size', async () => {
+  const push = vi.fn(transport.push);
+  const { books, engine } = await openDevice({ ...transport, push });
+  const ocr_text = 'x'.repeat(50_000);
+  await books.save({
+    receipts: Array.from({ length: 100 }, () => makeRow('receipts', { ocr_text })),
+  });
+  await engine.sync();
+  await startNewEpoch(server.context.db);
+  await engine.sync();
+
+  expect(engine.status()).toMatchObject({ state: 'synced', rejected: 0 });
+  expect(push).toHaveBeenCalledTimes(6);
+  for (const [request] of push.mock.calls) expect(sizeOf(request)).toBeLessThan(1.01 * BATCH_BYTES);
 });
 
 test('after a restore a device refills rows and files, whatever the plan now allows', async () => {

@@ -6,6 +6,8 @@ import { field } from '../model';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 export const CODE_LENGTH = 6;
+/** For an address whose short codes someone has been guessing at. */
+export const LONG_CODE_LENGTH = 16;
 
 const email = z.string('Enter your email address').trim().toLowerCase().pipe(field.email);
 
@@ -19,17 +21,24 @@ const newPassword = password.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
 
-const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code`;
+const CODE_MESSAGE = 'Enter the code';
 const code = z
   .string(CODE_MESSAGE)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .min(1, CODE_MESSAGE)
-  .max(CODE_LENGTH * 4, CODE_MESSAGE);
+  .max(LONG_CODE_LENGTH * 2, CODE_MESSAGE);
 
 export const signUpSchema = z.object({ email, password: newPassword });
 export const signInSchema = z.object({ email, password: currentPassword });
 export const codeRequestSchema = z.object({ email });
-export const codeSignInSchema = z.object({ email, code });
+export const codeSignInSchema = z.object({
+  email,
+  code,
+  password: password.optional().describe('Keeps the password of an unconfirmed account'),
+  ask_for_password: z.boolean().optional().describe('Answer 409 rather than end that password'),
+});
+export type CodeSignIn = z.output<typeof codeSignInSchema>;
+
 export const passwordResetSchema = z.object({ email, code, password: newPassword });
 export const emailConfirmSchema = z.object({ code });
 export const emailChangeSchema = z.object({ email, password: currentPassword });

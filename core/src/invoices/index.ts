@@ -5,6 +5,7 @@ export * from './document';
 export * from './form';
 export * from './numbers';
 export * from './payment';
+export * from './repeat-mail';
 export * from './repeats';
 export { RECURRENCE_LABELS, type Recurrence } from './schedule';
 export * from './status';

@@ -41,6 +41,7 @@ const RULES: { [T in TableName]?: FieldRules<keyof Row<T> & string> } = {
       'sent_at',
       'pdf_key',
       'email_status',
+      'email_problem',
     ],
     notRestored: ['status', 'recurrence', 'auto_send'],
   },

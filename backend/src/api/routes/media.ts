@@ -35,7 +35,7 @@ export const mediaRoutes: Routes = async (api, context) => {
     async ({ userId, params: { key } }, reply) => {
       const file = KEY.test(key) && (await openFile(context, userId, key));
       if (!file) throw new ApiError(404, 'not_found', 'There is no such file.');
-      return reply.type(file.type).header('content-length', file.size).send(file.content);
+      return reply.type(file.type).header('content-length', file.size).send(file.read());
     },
   );
 };

@@ -1,3 +1,5 @@
+import { normalizeIP } from '@fastify/rate-limit';
+
 import {
   codeRequestSchema,
   codeSignInSchema,
@@ -9,7 +11,12 @@ import {
 } from '@bookkeeping/core/auth';
 
 import { sendCode } from '../../services/accounts/codes';
-import { signInWithCode, signInWithPassword, signUp } from '../../services/accounts/sign-in';
+import {
+  resetPassword,
+  signInWithCode,
+  signInWithPassword,
+  signUp,
+} from '../../services/accounts/sign-in';
 import { limitRate } from '../rate-limit';
 import { handOver } from '../refresh-cookie';
 import type { Routes } from '../types';
@@ -29,8 +36,8 @@ export const signInRoutes: Routes = (api, context) => {
   api.post(
     '/auth/login',
     { schema: { tags, summary: 'Sign in with a password', body: signInSchema, response } },
-    async ({ body }, reply) =>
-      handOver(reply, await signInWithPassword(context, body.email, body.password)),
+    async ({ body, ip }, reply) =>
+      handOver(reply, await signInWithPassword(context, body, normalizeIP(ip))),
   );
 
   api.post(
@@ -52,8 +59,7 @@ export const signInRoutes: Routes = (api, context) => {
   api.post(
     '/auth/code/verify',
     { schema: { tags, summary: 'Sign in or up with a code', body: codeSignInSchema, response } },
-    async ({ body }, reply) =>
-      handOver(reply, await signInWithCode(context, body.email, body.code)),
+    async ({ body }, reply) => handOver(reply, await signInWithCode(context, body)),
   );
 
   api.post(
@@ -62,6 +68,6 @@ export const signInRoutes: Routes = (api, context) => {
       schema: { tags, summary: 'Set a password with a code', body: passwordResetSchema, response },
     },
     async ({ body }, reply) =>
-      handOver(reply, await signInWithCode(context, body.email, body.code, body.password)),
+      handOver(reply, await resetPassword(context, body.email, body.code, body.password)),
   );
 };

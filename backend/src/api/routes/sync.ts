@@ -78,7 +78,7 @@ export const syncRoutes: Routes = (api, context) => {
     if (wait === 0 || isClosing) return books.pull(userId, query);
     const call = new AbortController();
     const timer = setTimeout(() => call.abort(), Math.min(wait, MAX_WAIT_SECONDS) * 1000);
-    reply.raw.once('close', () => call.abort());
+    reply.raw.once('close', () => held.has(call) && call.abort());
     held.add(call);
     try {
       const page = await books.pull(userId, query, call.signal);

@@ -28,3 +28,6 @@ const longColumnsOf = (table: TableName) =>
 export const ROW_SIZE = Object.fromEntries(
   TABLE_NAMES.map((table) => [table, sizeWith(longColumnsOf(table))]),
 ) as Record<TableName, string>;
+
+/** The same for every table that counts toward an account's limit. */
+export const STORED_SIZES = { ...ROW_SIZE, row_versions: 'octet_length(version)' };

@@ -20,6 +20,9 @@ const ROWS_PER_WRITE = 100;
 // SQLite takes at most 32,766 parameters.
 const VALUES_PER_LOOKUP = 5_000;
 
+// Asking takes as long as reading this much, even if nothing is found.
+const BYTES_PER_QUERY = 4_000;
+
 const BETWEEN_STAMPS = 'and stamp > ? and stamp <= ?';
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
@@ -62,6 +65,7 @@ export class RowStore implements RowSource {
   }
 
   earlierVersions(table: TableName, id: string): Promise<SyncRow[]> {
+    this.reads.spend(2 * BYTES_PER_QUERY);
     return new RowHistory(this.db, this.userId, table).read(id, this.reads);
   }
 
@@ -120,6 +124,7 @@ export class RowStore implements RowSource {
 
   /** Weighs the rows before it reads them, and stops weighing where the budget must run out. */
   private async read(table: TableName, condition: string, parameters: unknown[]) {
+    this.reads.spend(BYTES_PER_QUERY);
     const weights = await runSql<Weight>(
       this.db,
       `select stamp, sum(bytes) as bytes from (

@@ -3,11 +3,11 @@ import type { Updateable } from 'kysely';
 
 import type { Account } from '@bookkeeping/core/auth';
 
-import { forgetAttempts } from './attempts';
-import { forgetCode, redeemCode } from './codes';
+import type { Session } from './access-tokens';
+import { forgetEmail, isRightCode, useCode } from './codes';
 import { markDeleted } from './deleted-accounts';
-import { hashPassword, isRightPassword } from './passwords';
-import { endUserSessions, sessionRefusal, type Session } from './sessions';
+import { hashPassword, requirePassword } from './passwords';
+import { endUserSessions, sessionRefusal } from './sessions';
 import { emailTaken } from './sign-in';
 import type { Context } from '../../context';
 import type { Db, UserRecord } from '../../db/schema';
@@ -40,12 +40,6 @@ const updateUser = (db: Db, user: User, changes: Updateable<UserRecord>) =>
       () => new ApiError(409, 'account_changed', 'The account has just changed. Try again.'),
     );
 
-async function requirePassword(context: Context, user: User, password = '') {
-  if (!(await isRightPassword(context, user.email, password, user.password_hash))) {
-    throw new ApiError(403, 'wrong_password', 'That is not your current password.');
-  }
-}
-
 export async function readAccount(context: Context, session: Session): Promise<Account> {
   const user = await readUser(context, session);
   return {
@@ -59,7 +53,10 @@ export async function readAccount(context: Context, session: Session): Promise<A
 
 export async function confirmEmail(context: Context, session: Session, code: string) {
   const user = await readUser(context, session);
-  if (!(await redeemCode(context, user.email, code))) {
+  if (
+    !(await isRightCode(context, user.email, code)) ||
+    !(await useCode(context, user.email, code))
+  ) {
     throw new ApiError(400, 'wrong_code', 'That code is wrong or has expired.');
   }
   await updateUser(context.db, user, { email_confirmed_at: context.clock().toISOString() });
@@ -75,7 +72,7 @@ export async function correctEmail(
   if (user.email_confirmed_at) {
     throw new ApiError(409, 'email_confirmed', 'A confirmed email cannot be changed.');
   }
-  await requirePassword(context, user, password);
+  await requirePassword(context, user, password, session.sessionId);
   await updateUser(context.db, user, { email, email_confirmed_at: null }).catch((error) => {
     throw UNIQUE_VIOLATIONS.some((code) => hasCode(error, code)) ? emailTaken() : error;
   });
@@ -89,7 +86,8 @@ export async function changePassword(
   newPassword: string,
 ) {
   const user = await readUser(context, session);
-  if (user.password_hash) await requirePassword(context, user, currentPassword);
+  if (user.password_hash)
+    await requirePassword(context, user, currentPassword ?? '', session.sessionId);
   const password_hash = await hashPassword(newPassword);
   await context.db.transaction().execute(async (db) => {
     await updateUser(db, user, { password_hash });
@@ -106,6 +104,5 @@ export async function deleteAccount(context: Context, session: Session) {
     await db.updateTable('users').set(closed).where('id', '=', user.id).execute();
     await endUserSessions(db, user.id);
   });
-  await forgetCode(context, user.email);
-  await forgetAttempts(context, user.email);
+  await forgetEmail(context, user.email);
 }

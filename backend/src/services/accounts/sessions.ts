@@ -1,27 +1,21 @@
-import { JWTExpired } from 'jose/errors';
-import { SignJWT } from 'jose/jwt/sign';
-import { jwtVerify } from 'jose/jwt/verify';
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@bookkeeping/core/auth';
 
+import type { Session } from './access-tokens';
 import { wasDeleted } from './deleted-accounts';
 import { sha256 } from './signing-key';
 import { DAY_MS, instantIn, MINUTE_MS } from '../../clock';
 import type { Context } from '../../context';
+import { runSql } from '../../db/books/plain-sql';
 import type { Db } from '../../db/schema';
 import { ApiError } from '../../errors';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+const MAX_SUCCESSORS = 100;
 
 /** Counted from the last refresh. Some users open the app only when a payment is due. */
 export const SESSION_MS = 365 * DAY_MS;
-
-/** One signed-in device. */
-export interface Session {
-  userId: string;
-  sessionId: string;
-}
 
 export type IssuedTokens = Required<Tokens>;
 
@@ -32,7 +26,7 @@ export function sessionRefusal({ config }: Context, userId?: string) {
 }
 
 async function issueTokens(
-  { clock, signingKey }: Context,
+  { clock, accessTokens }: Context,
   db: Db,
   { userId, sessionId }: Session,
   generation: number,
@@ -43,10 +37,8 @@ async function issueTokens(
     .insertInto('refresh_tokens')
     .values({ hash: sha256(refreshToken), user_id: userId, session_id: sessionId, generation })
     .execute();
-  const accessToken = await new SignJWT({ userId, sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(new Date(instantIn(clock, ACCESS_TOKEN_MS)))
-    .sign(signingKey.forTokens);
+  const expiry = new Date(instantIn(clock, ACCESS_TOKEN_MS));
+  const accessToken = await accessTokens.sign({ userId, sessionId }, expiry);
   return { access_token: accessToken, refresh_token: refreshToken, user_id: userId };
 }
 
@@ -57,6 +49,17 @@ export async function startSession(context: Context, db: Db, userId: string) {
     .values({ id: sessionId, user_id: userId, expires_at: instantIn(context.clock, SESSION_MS) })
     .execute();
   return issueTokens(context, db, { userId, sessionId }, 0);
+}
+
+/** Each lost reply leaves an unused successor. A caller that never uses one must not fill the table. */
+async function dropSpareSuccessors(db: Db, { sessionId }: Session, generation: number) {
+  const successors = db
+    .selectFrom('refresh_tokens')
+    .select('hash')
+    .where('session_id', '=', sessionId)
+    .where('generation', '=', generation);
+  if ((await successors.execute()).length < MAX_SUCCESSORS) return;
+  await db.deleteFrom('refresh_tokens').where('hash', 'in', successors).execute();
 }
 
 /** A refresh token works until one of its successors is used, so a lost reply costs nothing. */
@@ -82,38 +85,26 @@ export function refreshSession(context: Context, refreshToken: string) {
       .where('generation', '<=', token.generation)
       .where('hash', '!=', hash)
       .execute();
+    await dropSpareSuccessors(db, session, token.generation + 1);
     return issueTokens(context, db, session, token.generation + 1);
   });
 }
 
-async function readAccessToken(context: Context, accessToken: string) {
-  try {
-    const { payload } = await jwtVerify<Session>(accessToken, context.signingKey.forTokens, {
-      algorithms: ['HS256'],
-      currentDate: context.clock(),
-    });
-    return { userId: payload.userId, sessionId: payload.sessionId, expired: false };
-  } catch (error) {
-    if (!(error instanceof JWTExpired)) throw sessionRefusal(context);
-    const { userId, sessionId } = error.payload;
-    return { userId: String(userId), sessionId: String(sessionId), expired: true };
-  }
-}
-
 /** The session is looked up on every call, so a sign-out or a deletion takes effect at once. */
 export async function requireSession(context: Context, { userId, sessionId }: Session) {
-  const session = await context.db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
+  const [session] = await runSql(context.db, 'select id from sessions where id = ?', [sessionId]);
   if (!session) throw sessionRefusal(context, userId);
 }
 
 export async function authenticate(context: Context, accessToken: string): Promise<Session> {
-  const { expired, ...session } = await readAccessToken(context, accessToken);
+  const claims = await context.accessTokens.read(accessToken);
+  if (!claims) throw sessionRefusal(context);
+  const { userId, sessionId, exp } = claims;
+  const session = { userId, sessionId };
   await requireSession(context, session);
-  if (expired) throw new ApiError(401, 'token_expired', 'The access token has expired.');
+  if (exp * 1000 <= context.clock().getTime()) {
+    throw new ApiError(401, 'token_expired', 'The access token has expired.');
+  }
   return session;
 }
 

@@ -1,38 +1,47 @@
 // Both databases hold the same columns, so rows move between them as they are.
-import type { Kysely } from 'kysely';
 import { existsSync } from 'node:fs';
 import { copyFile, cp, rename } from 'node:fs/promises';
 
 import { TABLE_NAMES } from '@bookkeeping/core/model';
+import { BATCH_BYTES } from '@bookkeeping/core/sync';
 
+import { marks, runSql } from '../../db/books/plain-sql';
 import type { Db } from '../../db/schema';
+import { streamRows, type StoredRow } from '../../db/stream-rows';
 import { dataPaths, flush, placeDurably, withDraft } from '../../files';
 import { mediaPath } from '../media';
 
 export const SESSION_TABLES = ['sessions', 'refresh_tokens'];
 export const BOOK_TABLES = ['sync_clocks', 'row_versions', ...TABLE_NAMES];
 
-// Keeps the widest table under SQLite's limit on parameters.
-const ROWS_PER_INSERT = 500;
+/** A restore adds to these, and takes nothing from them. */
+export const LASTING_TABLES = ['media', 'mail_records'];
 
-export const anyTable = (db: Db) =>
-  db as unknown as Kysely<Record<string, Record<string, unknown>>>;
+const ROWS_AT_ONCE = 100;
+
+async function insertRows(db: Db, table: string, rows: StoredRow[]) {
+  if (!rows[0]) return;
+  const names = Object.keys(rows[0]);
+  const values = Array(rows.length).fill(marks(names.length)).join();
+  await runSql(
+    db,
+    `insert into ${table} ("${names.join('","')}") values ${values} on conflict do nothing`,
+    ([] as unknown[]).concat(...rows.map(Object.values)),
+  );
+}
 
 /** Copies one user's rows. A row that is already there stays as it is. */
 export async function copyRows(from: Db, to: Db, userId: string, tables: string[]) {
   for (const table of tables) {
-    const rows = await anyTable(from)
-      .selectFrom(table)
-      .selectAll()
-      .where('user_id', '=', userId)
-      .execute();
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      await anyTable(to)
-        .insertInto(table)
-        .values(rows.slice(start, start + ROWS_PER_INSERT))
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+    const rows: StoredRow[] = [];
+    let bytes = 0;
+    for await (const row of streamRows(from, table, userId)) {
+      for (const value of Object.values(row)) if (typeof value === 'string') bytes += value.length;
+      if (rows.push(row) < ROWS_AT_ONCE && bytes < BATCH_BYTES) continue;
+      await insertRows(to, table, rows.splice(0));
+      bytes = 0;
     }
+    await insertRows(to, table, rows);
   }
 }
 

@@ -1,117 +1,98 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { isDeepStrictEqual } from 'node:util';
 
-import {
-  invoiceFileName,
-  invoiceMail,
-  invoicePage,
-  isMailed,
-  LOGO_TYPES,
-  type InvoiceDocument,
-} from '@bookkeeping/core/invoices';
-import { byId, live, type Invoice } from '@bookkeeping/core/model';
+import { invoiceMail, notMailed, type MailProblem } from '@bookkeeping/core/invoices';
 
+import { attachmentOf } from './attachment';
+import { mailRecords } from './mail-records';
+import { readOwner } from './repeats';
+import { MINUTE_MS } from '../../clock';
 import type { Context } from '../../context';
-import { openFile, storeFile } from '../media';
+import type { Delivery } from '../mail';
+import { storeFile } from '../media';
 
-/** For one owner in one run. The rest wait for the next. */
-const MAX_MAILS = 100;
-const MAX_FAILURES = 3;
+/** After this long, one owner's run starts no more mail. The rest waits for the next run. */
+const RUN_MS = MINUTE_MS;
 
-const isWaiting = (invoice: Invoice) =>
-  invoice.email_status === 'waiting' && invoice.status === 'sent' && !!invoice.parent_id;
+/** A mail server may check a message for a while before it says that it took it. */
+const ANSWER_WAIT_MS = 2 * MINUTE_MS;
 
-async function readLogo(context: Context, userId: string, key: string | null) {
-  const file = key ? await openFile(context, userId, key) : undefined;
-  if (!file) return undefined;
-  const bytes = await buffer(file.content);
-  return LOGO_TYPES.includes(file.type)
-    ? `data:${file.type};base64,${bytes.toString('base64')}`
-    : undefined;
-}
+const MAILED = { email_status: 'sent', email_problem: null } as const;
 
-/** Gives null for a page with letters that the font lacks, since they would print as boxes. */
-async function pdfOf({ number }: Invoice, page: string) {
-  const [{ drawPdf, fitsPdfFont }, { DOMParser }] = await Promise.all([
-    import('@bookkeeping/core/documents/pdf'),
-    import('linkedom'),
-  ]);
-  if (!fitsPdfFont(page)) return null;
-  return Buffer.from(await drawPdf(`Invoice ${number}`, page, { DOMParser }));
-}
-
-async function keepCopy(context: Context, userId: string, id: string, pdf: Buffer) {
-  const pdf_key = await storeFile(context, userId, Readable.from([pdf]));
-  await context.books.update(userId, async (serverBooks) => {
-    const invoice = await serverBooks.find('invoices', id);
-    if (invoice && !invoice.pdf_key) await serverBooks.derive('invoices', { ...invoice, pdf_key });
+const keepCopy = (context: Context, userId: string, pdf: Buffer) =>
+  storeFile(context, userId, Readable.from([pdf])).catch((err: unknown) => {
+    context.log.warn({ err }, 'A mailed invoice’s PDF could not be kept');
+    return null;
   });
+
+/** Records the mail before sending it, and takes that back only if it certainly did not leave. */
+async function mailOnce(
+  context: Context,
+  { id: userId, email: replyTo }: { id: string; email: string },
+  invoiceId: string,
+): Promise<Delivery | undefined> {
+  const { workers, mailer } = context;
+  const records = mailRecords(context, userId);
+  const read = () => workers.runHereIfLight(userId, 'readWaitingRepeat', invoiceId);
+  const document = await read();
+  if (!document?.client?.email) return undefined;
+
+  const { isPdf, ...attachment } = await attachmentOf(context, userId, document);
+  // While it was drawn, the user may have changed it or sent it by hand.
+  if (!isDeepStrictEqual(await read(), document)) return undefined;
+  if (!(await records.begin(document.invoice))) return undefined;
+
+  const mail = {
+    ...invoiceMail(document),
+    to: document.client.email,
+    senderName: document.profile.business_name,
+    replyTo,
+    attachments: [attachment],
+  };
+  const delivery = await mailer.send(mail, ANSWER_WAIT_MS);
+  if (delivery === 'deferred' || delivery === 'unreachable') {
+    await records.forget(invoiceId);
+    return delivery;
+  }
+
+  const isKept = delivery === 'sent' && isPdf;
+  const record = {
+    ...(delivery === 'sent' ? MAILED : notMailed(delivery)),
+    number: document.invoice.number,
+    pdf_key: isKept ? await keepCopy(context, userId, attachment.content) : null,
+  };
+  await records.end(invoiceId, record);
+  await workers.runHereIfLight(userId, 'noteMail', invoiceId, record);
+  return delivery;
 }
 
-/** Tells whether this call made the change, which only one of several at once can. */
-const moveStatus = (
-  { books }: Context,
+/** Gives the reason why the rest wait, if there is one. */
+async function mailAll(
+  context: Context,
   userId: string,
-  id: string,
-  [from, to]: Invoice['email_status'][],
-) =>
-  books.update(userId, async (serverBooks) => {
-    const invoice = await serverBooks.find('invoices', id);
-    if (!invoice || invoice.email_status !== from) return false;
-    await serverBooks.derive('invoices', { ...invoice, email_status: to });
-    return true;
-  });
+  invoiceIds: string[],
+  stopping: AbortSignal,
+): Promise<MailProblem | null> {
+  const { email, email_confirmed_at } = await readOwner(context, userId);
+  if (!email || !email_confirmed_at) return 'unconfirmed';
 
-/** Marks the mail as sent first, so that no client gets a bill twice, and takes that back on failure. */
-async function mailOnce(context: Context, owner: Owner, document: InvoiceDocument) {
-  const { invoice, client, profile } = document;
-  if (!client?.email || !isMailed(client, context.mailer.configured)) {
-    await moveStatus(context, owner.id, invoice.id, ['waiting', null]);
-    return;
-  }
+  const deadline = performance.now() + RUN_MS;
+  let reason: MailProblem | null = null;
+  for (const invoiceId of invoiceIds) {
+    if (stopping.aborted || performance.now() > deadline) break;
+    const tried = await mailRecords(context, userId).triedInLastDay();
+    if (tried >= context.config.dailyMailLimit) return 'daily_limit';
 
-  const page = invoicePage(document);
-  const pdf = await pdfOf(invoice, page);
-  const filename = invoiceFileName(invoice, pdf ? 'pdf' : 'html');
-  if (!(await moveStatus(context, owner.id, invoice.id, ['waiting', 'sent']))) return;
-  try {
-    await context.mailer.send({
-      ...invoiceMail(document),
-      to: client.email,
-      senderName: profile.business_name,
-      replyTo: owner.email,
-      attachments: [{ filename, content: pdf ?? Buffer.from(page) }],
-    });
-  } catch (error) {
-    await moveStatus(context, owner.id, invoice.id, ['sent', 'waiting']);
-    throw error;
+    const delivery = await mailOnce(context, { id: userId, email }, invoiceId);
+    if (delivery === 'unreachable') return 'mail_server';
+    if (delivery === 'deferred') reason = 'mail_server';
   }
-  if (!pdf) return;
-  await keepCopy(context, owner.id, invoice.id, pdf).catch((err: unknown) =>
-    context.log.warn({ err, invoiceId: invoice.id }, 'A mailed invoice’s PDF could not be kept'),
-  );
+  return reason;
 }
 
-export interface Owner {
-  id: string;
-  email: string;
-}
-
-export async function mailRepeats(context: Context, owner: Owner): Promise<void> {
-  const books = await context.books.read(owner.id, ['profiles', 'clients', 'invoices']);
-  const [profile] = books.profiles;
-  const waiting = live(books.invoices).filter(isWaiting).slice(0, MAX_MAILS);
-  if (!profile || waiting.length === 0) return;
-
-  const clients = byId(books.clients);
-  const logo = await readLogo(context, owner.id, profile.logo_key);
-  let failures = 0;
-  for (const invoice of waiting) {
-    const client = clients.get(invoice.client_id);
-    await mailOnce(context, owner, { invoice, client, profile, logo }).catch((err: unknown) => {
-      context.log.warn({ err, invoiceId: invoice.id }, 'An invoice could not be mailed');
-      failures++;
-    });
-    if (failures >= MAX_FAILURES) return;
-  }
+export async function mailRepeats(context: Context, userId: string, stopping: AbortSignal) {
+  const waiting = await context.workers.runHereIfLight(userId, 'reviewWaitingMail');
+  if (waiting.length === 0) return;
+  const reason = await mailAll(context, userId, waiting, stopping);
+  await context.workers.runHereIfLight(userId, 'reviewWaitingMail', reason);
 }

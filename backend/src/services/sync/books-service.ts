@@ -12,7 +12,6 @@ import {
   OpenBooks,
   settle,
   sizeOf,
-  type HistoryResponse,
   type ServerBooks,
   type PullQuery,
   type PullResponse,
@@ -133,11 +132,14 @@ export class BooksService {
     });
   }
 
-  history(userId: string, table: TableName, id: string): Promise<HistoryResponse> {
-    return inSnapshot(this.parts.db, (db) => {
-      const store = new RowStore(db, userId, this.readBudget());
-      return new OpenBooks(store, userId, this.now()).history(table, id);
-    });
+  /** Single rows as of one moment. */
+  look<T>(
+    userId: string,
+    read: (books: Pick<OpenBooks, 'find' | 'history'>) => Promise<T>,
+  ): Promise<T> {
+    return inSnapshot(this.parts.db, (db) =>
+      read(new OpenBooks(new RowStore(db, userId, this.readBudget()), userId, this.now())),
+    );
   }
 
   /** A write by the server itself. The steps settle after it, and devices hear of it. */

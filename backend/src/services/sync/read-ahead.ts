@@ -5,7 +5,10 @@ import type { ClockReading } from '../../db/books/clocks';
 
 const KEPT_MS = 5_000;
 
-/** Reads a long download's next page while the device is still taking in the last one. */
+/**
+ * Keeps one page for each user, for the next call that wants it: a long download's next page, read
+ * while the device takes in the last one, or the news that woke two devices at once.
+ */
 export class ReadAhead {
   private readonly byUser = new Map<string, { key: string; page: Promise<Page | undefined> }>();
 
@@ -14,19 +17,26 @@ export class ReadAhead {
   async pageAfter(userId: string, after: number, { stamp, epoch }: ClockReading): Promise<Page> {
     // With the clock in its key, a page is never served after the books have changed.
     const keyOf = (cursor: number) => [cursor, stamp, epoch].join();
-    const page = (await this.take(userId, keyOf(after))) ?? (await this.read(userId, after));
+    const page =
+      (await this.take(userId, keyOf(after))) ??
+      (await this.keep(userId, keyOf(after), this.read(userId, after)));
+    void this.take(userId, keyOf(after));
+    if (!page.has_more) return page;
+
     const next = Date.parse(page.cursor);
-    if (page.has_more) this.prepare(userId, next, keyOf(next));
+    void this.keep(
+      userId,
+      keyOf(next),
+      afterTheAnswer().then(() => this.read(userId, next)),
+    );
     return page;
   }
 
-  private prepare(userId: string, after: number, key: string) {
+  private keep(userId: string, key: string, reading: Promise<Page>) {
     // If this fails, the call that wants the page reads it again.
-    const page = afterTheAnswer()
-      .then(() => this.read(userId, after))
-      .catch(() => undefined);
-    this.byUser.set(userId, { key, page });
+    this.byUser.set(userId, { key, page: reading.catch(() => undefined) });
     setTimeout(() => this.take(userId, key), KEPT_MS).unref();
+    return reading;
   }
 
   private take(userId: string, key: string) {

@@ -1,6 +1,10 @@
-import { invoiceTotals } from '../../model';
+import { dequal } from 'dequal/lite';
+
+import { invoiceTotals, type Invoice } from '../../model';
 import type { ServerBooks } from '../../sync';
-import { scheduleOf } from '../schedule';
+import { ORIGIN_REV } from '../../sync/version';
+import { needsNoMail, notMailed, type MailState } from '../repeat-mail';
+import { repeatId, scheduleOf } from '../schedule';
 
 /** The total follows from the lines, whatever was sent. A row with no lines keeps its own. */
 export async function settleTotals(books: ServerBooks): Promise<void> {
@@ -37,14 +41,28 @@ export async function settleSchedules(books: ServerBooks): Promise<void> {
   }
 }
 
+/** A device can tell a restored server that a repeat was mailed, but can never ask for a mail. */
+function mailStateOf(pushed: Invoice, before: Invoice | undefined): MailState {
+  const { id, parent_id, issue_date, email_status } = pushed;
+  if (parent_id && email_status === 'sent') return pushed;
+  if (before) {
+    return before.email_status !== 'sent' && needsNoMail(pushed) ? notMailed(null) : before;
+  }
+  if (!parent_id || id !== repeatId(parent_id, issue_date)) return notMailed(null);
+  return email_status === 'waiting' ? notMailed('restored') : pushed;
+}
+
 /** An edit made while a repeat was being mailed must not have it mailed again, or lose its PDF. */
 export async function keepWhatWasMailed(books: ServerBooks): Promise<void> {
   for (const { row, before } of books.written('invoices')) {
-    if (!before || before.updated_at === row.updated_at) continue;
-    const { email_status } = before;
-    const pdf_key = row.pdf_key ?? (email_status === 'sent' ? before.pdf_key : null);
-    if (row.email_status !== email_status || row.pdf_key !== pdf_key) {
-      await books.derive('invoices', { ...row, email_status, pdf_key });
-    }
+    const isByServer = before
+      ? before.updated_at === row.updated_at && before.rev === row.rev
+      : row.rev === ORIGIN_REV && row.updated_at === books.now;
+    if (isByServer) continue;
+
+    const { email_status, email_problem } = mailStateOf(row, before);
+    const pdf_key = row.pdf_key ?? (before?.email_status === 'sent' ? before.pdf_key : null);
+    const kept = { ...row, email_status, email_problem, pdf_key };
+    if (!dequal(kept, row)) await books.derive('invoices', kept);
   }
 }

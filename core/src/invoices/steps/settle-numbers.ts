@@ -1,13 +1,22 @@
 import { isLive, live, type Invoice } from '../../model';
 import type { ServerBooks } from '../../sync';
 import { NumberBook, numberKey } from '../numbers';
+import { needsNoMail } from '../repeat-mail';
 
-const isDraft = (invoice: Invoice) => invoice.status === 'draft';
+const DRAFT = 0;
+const FILED_AS_SENT = 1;
+const WITH_THE_CLIENT = 2;
 
-/**
- * Keeps numbers unique. A draft yields to an invoice that was sent, and otherwise the later
- * arrival yields.
- */
+/** How far an invoice's number has got. Auto-send files a repeat as Sent before anyone has it. */
+function reachOf(invoice: Invoice) {
+  if (invoice.status === 'draft') return DRAFT;
+  const mayBeMailed = invoice.email_status === 'sent' || invoice.email_problem === 'unclear';
+  return invoice.parent_id && !mayBeMailed && !needsNoMail(invoice)
+    ? FILED_AS_SENT
+    : WITH_THE_CLIENT;
+}
+
+/** Keeps numbers unique. The invoice that has got less far yields, and otherwise the later arrival. */
 export async function settleNumbers(books: ServerBooks): Promise<void> {
   const arrivals = books
     .written('invoices')
@@ -27,7 +36,7 @@ export async function settleNumbers(books: ServerBooks): Promise<void> {
   for (const { row } of arrivals) {
     const holder = holders.get(numberKey(row.number));
     const [keeper, loser] =
-      !holder || (isDraft(holder) && !isDraft(row)) ? [row, holder] : [holder, row];
+      !holder || reachOf(holder) < reachOf(row) ? [row, holder] : [holder, row];
     holders.set(numberKey(row.number), keeper);
     if (!loser) continue;
 
@@ -35,7 +44,7 @@ export async function settleNumbers(books: ServerBooks): Promise<void> {
     const earlier = arriving.get(loser.id)?.number;
     const number =
       earlier && !numbers.has(earlier) ? numbers.take(earlier) : numbers.takeNextLike(loser.number);
-    const renumbered_from = isDraft(loser) ? null : loser.number;
+    const renumbered_from = reachOf(loser) === WITH_THE_CLIENT ? loser.number : null;
     await books.derive('invoices', { ...loser, number, renumbered_from });
   }
 }

@@ -37,6 +37,16 @@ export const INVOICE_TOO_LARGE = `An invoice can total at most ${formatMoney(MAX
 
 const centsOrZero = z.literal(0).or(field.cents).default(0);
 
+const REASONS_TO_WAIT = ['unconfirmed', 'daily_limit', 'mail_server'] as const;
+const REASONS_NOT_TO_MAIL = [
+  'no_mail_server',
+  'no_address',
+  'refused',
+  'too_old',
+  'unclear',
+  'restored',
+] as const;
+
 export const invoiceSchema = rowSchema({
   client_id: field.id,
   number: field.requiredText('name'),
@@ -69,6 +79,8 @@ export const invoiceSchema = rowSchema({
   parent_id: field.optional(field.id),
   /** How far the server got with mailing a repeat. It alone sets this. */
   email_status: field.optional(z.enum(['waiting', 'sent'])),
+  /** Why a repeat waits to be mailed, or will not be. The server alone sets this too. */
+  email_problem: field.optional(z.enum([...REASONS_TO_WAIT, ...REASONS_NOT_TO_MAIL])),
 
   imported: z.boolean().default(false),
   /** Sales tax as another tool stated it, which need not be one rate on every line. */

@@ -3,6 +3,7 @@ import type { Operation, Progress } from './local-state';
 import {
   confirmedRows,
   nextBatch,
+  onePushOf,
   planPage,
   planRefusedRefill,
   planResults,
@@ -55,7 +56,7 @@ export class Exchange {
   async pushBatch(): Promise<boolean> {
     let batch: Outgoing[] = [];
     await this.journal.update((state, position) => {
-      const next = nextBatch(state, this.batchRows);
+      const next = onePushOf(nextBatch(state, this.batchRows));
       batch = next;
       const isMarked = next.every(({ savedAt }) => savedAt <= state.progress.sentThrough);
       return isMarked ? [] : [{ op: 'progress', set: { sentThrough: position } }];
@@ -128,7 +129,7 @@ export class Exchange {
     const rows = confirmedRows(this.journal.state);
     const rejected: PushResult[] = [];
     while (rows.length > 0) {
-      const batch = rows.slice(0, this.batchRows);
+      const batch = onePushOf(rows.slice(0, this.batchRows));
       try {
         const answer = await this.send({ changes: toChanges(batch), refill: true }, batch.length);
         if (answer.epoch !== epoch) return;

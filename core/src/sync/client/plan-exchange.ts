@@ -8,6 +8,7 @@ import {
 } from './local-state';
 import { TABLE_NAMES } from '../../model';
 import { requireKnownChoices } from '../format';
+import { batchesOf, sizeOf } from '../sizes';
 import { ORIGIN_REV, versionOf } from '../version';
 import type { PullResponse, PushResult, RowsByTable, SyncRow } from '../wire';
 
@@ -29,6 +30,12 @@ export function nextBatch(state: LocalState, limit: number): (Outgoing & Pending
     }
   }
   return batch;
+}
+
+/** As many of the first rows as one push should carry in bytes. */
+export function onePushOf<Item extends Outgoing>(rows: Item[]): Item[] {
+  const [first] = batchesOf(rows, ({ row }) => sizeOf(row));
+  return first?.items ?? [];
 }
 
 export const confirmedRows = (state: LocalState): Outgoing[] =>

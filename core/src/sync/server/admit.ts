@@ -3,6 +3,7 @@ import { field, TABLE_NAMES, type Books, type TableName } from '../../model';
 import { checkRow, isTableName } from '../check-row';
 import type { OpenBooks } from './open-books';
 import type { PushStep } from './push-step';
+import { MAX_ROW_BYTES, MB, sizeOf } from '../sizes';
 import { upgradeRow } from '../upgrade';
 import { ORIGIN_REV, stampOf, toInstant } from '../version';
 import { showsHistory, type PushRequest, type PushResult, type SyncRow } from '../wire';
@@ -14,16 +15,22 @@ export interface Arrival {
   /** Checked and complete. */
   row: SyncRow;
   createOnly: boolean;
+  /** The server made this row, lost it in a restore, and has made it again. The first one stands. */
+  wasRemade: boolean;
 }
 
 const ONE_ROW_TABLES: readonly TableName[] = ['profiles', 'bucket_plans'];
 const UTC_INSTANT = /^.{19}(\.\d{1,6})?Z$/;
+const ROW_TOO_LARGE = `A record can be at most ${MAX_ROW_BYTES / MB} MB. Shorten its text.`;
 
 export const deviceName = field.text('name');
 
 const asObject = (value: unknown) => Object(value) as Record<string, unknown>;
 const hasValidId = (sent: Record<string, unknown>): sent is { id: string } =>
   field.id.safeParse(sent.id).success;
+
+const isAsTheServerMadeIt = (row: Record<string, unknown> | undefined) =>
+  row?.rev === ORIGIN_REV && row.updated_at === row.created_at;
 
 const rejection = (table: string, id: unknown, reason: string): PushResult => ({
   table,
@@ -79,6 +86,7 @@ function complete(
   const whole = base ? { ...base, ...sent, updated_at, rev, revs } : sent;
   const checked = checkRow(table, upgradeRow(table, whole));
   if (typeof checked === 'string') return checked;
+  if (sizeOf(checked) > MAX_ROW_BYTES) return ROW_TOO_LARGE;
   if (ONE_ROW_TABLES.includes(table) && checked.id !== books.userId) {
     return 'The id of this record must be the id of its user.';
   }
@@ -92,7 +100,9 @@ function complete(
   const createOnly = sent.create_only === true;
   // A script that edits an untouched row and sends it back whole has made no rev of its own.
   if (row.rev === ORIGIN_REV && !createOnly) row.rev = null;
-  return { table, sent, row, createOnly };
+  const wasRemade =
+    Boolean(refill) && [sent, base].every(isAsTheServerMadeIt) && stampOf(row) < stampOf(base!);
+  return { table, sent, row, createOnly, wasRemade };
 }
 
 async function refusals(books: OpenBooks, arrivals: Arrival[], steps: readonly PushStep[]) {

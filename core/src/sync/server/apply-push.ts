@@ -25,7 +25,10 @@ export async function applyPush(
   for (const arrival of arrivals) outcomes.push(await takeIn(books, conflicts, arrival));
 
   await settle(books, steps);
-  return [...rejections, ...outcomes.flatMap((outcome) => resultOf(books, outcome) ?? [])];
+  // A row that was named several times is answered once.
+  const results = outcomes.flatMap((outcome) => resultOf(books, outcome) ?? []);
+  const byRow = new Map(results.map((result) => [result.table + result.id, result]));
+  return [...rejections, ...byRow.values()];
 }
 
 async function takeIn(
@@ -36,7 +39,7 @@ async function takeIn(
   const { table, row: pushed, sent, createOnly } = arrival;
   if (table === 'conflicts') return { arrival, accepted: conflicts.receive(pushed) };
 
-  const stored = books.peek(table, pushed.id);
+  const stored = arrival.wasRemade ? undefined : books.peek(table, pushed.id);
   const { row, accepted, base, rival, loss } = await merge({
     table,
     stored,

@@ -30,7 +30,7 @@ function Confirmation({ email }: { email: string }) {
   return (
     <>
       <Text>{sent?.directions ?? `We’ll send a one-time code to ${email}.`}</Text>
-      {sent && <CodeForm key={request.submittedAt} />}
+      {sent && <CodeForm key={sent.sentAt} />}
       <SubmitCall
         call={request}
         variant={sent ? 'secondary' : 'primary'}

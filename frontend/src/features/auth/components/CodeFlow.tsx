@@ -8,6 +8,7 @@ import { useCodeRequest, type SentCode } from '../hooks/use-code-request';
 import type { WayProps } from '../ways';
 import { AuthStep } from './AuthStep';
 import { CodeSignInForm, PasswordResetForm } from './code-forms';
+import { PasswordChoice } from './PasswordChoice';
 
 const FLOWS = {
   code: {
@@ -27,14 +28,33 @@ export function CodeFlow({ way, email, onSwitch }: WayProps<keyof typeof FLOWS>)
   const { title, subtitle, Form } = FLOWS[way];
   const { control, handleSubmit, getValues } = useSchemaForm(codeRequestSchema, { email });
   const [sent, setSent] = useState<SentCode>();
+  const [rightCode, setRightCode] = useState<string>();
   const request = useCodeRequest();
   const send = handleSubmit((body) => request.mutate(body.email, { onSuccess: setSent }));
+
+  const back = (
+    <Button
+      small
+      variant="plain"
+      label="Back to sign in"
+      onPress={() => onSwitch('signIn', getValues('email'))}
+    />
+  );
+
+  if (sent && rightCode) {
+    return (
+      <>
+        <PasswordChoice email={sent.email} code={rightCode} />
+        {back}
+      </>
+    );
+  }
 
   if (sent) {
     return (
       <>
         <AuthStep title="Enter your code" subtitle={sent.directions}>
-          <Form key={request.submittedAt} email={sent.email} />
+          <Form key={sent.sentAt} email={sent.email} onPasswordNeeded={setRightCode} />
           <SubmitCall call={request} variant="secondary" label="Send a new code" onPress={send} />
         </AuthStep>
         <Button
@@ -59,12 +79,7 @@ export function CodeFlow({ way, email, onSwitch }: WayProps<keyof typeof FLOWS>)
         />
         <SubmitCall call={request} label="Send code" onPress={send} />
       </AuthStep>
-      <Button
-        small
-        variant="plain"
-        label="Back to sign in"
-        onPress={() => onSwitch('signIn', getValues('email'))}
-      />
+      {back}
     </>
   );
 }

@@ -1,13 +1,30 @@
+import { ApiError } from '@/api/api-error';
 import type { WithCode, WithPassword } from '@/api/auth-api';
 import { CodeField, NewPasswordField, SubmitCall, useSchemaForm } from '@/components/form';
-import { codeSignInSchema, passwordResetSchema } from '@bookkeeping/core/auth';
+import { codeSignInSchema, passwordResetSchema, type CodeSignIn } from '@bookkeeping/core/auth';
 
 import { useSignIn } from '../hooks/use-sign-in';
 
-export function CodeSignInForm({ email }: { email: string }) {
+interface CodeFormProps {
+  email: string;
+  /** The code is right, and using it alone would end the account's password. */
+  onPasswordNeeded: (code: string) => void;
+}
+
+export function CodeSignInForm({ email, onPasswordNeeded }: CodeFormProps) {
   const { control, handleSubmit } = useSchemaForm(codeSignInSchema, { email, code: '' });
-  const signIn = useSignIn<WithCode>((auth, body) => auth.verifyCode(body));
-  const submit = handleSubmit((body) => signIn.mutate(body));
+  const signIn = useSignIn<CodeSignIn>((auth, body) => auth.verifyCode(body));
+  const submit = handleSubmit((body) =>
+    signIn.mutate(
+      { ...body, ask_for_password: true },
+      {
+        onError(error) {
+          if (error instanceof ApiError && error.code === 'password_needed')
+            onPasswordNeeded(body.code);
+        },
+      },
+    ),
+  );
 
   return (
     <>
@@ -17,7 +34,7 @@ export function CodeSignInForm({ email }: { email: string }) {
   );
 }
 
-export function PasswordResetForm({ email }: { email: string }) {
+export function PasswordResetForm({ email }: CodeFormProps) {
   const { control, handleSubmit } = useSchemaForm(passwordResetSchema, {
     email,
     code: '',

@@ -6,7 +6,7 @@ import { useBooks, useRow } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { INVOICE_LIMIT_REASON } from '@bookkeeping/core/access';
-import { restoreEntry } from '@bookkeeping/core/invoices';
+import { mailNoticeOf, restoreEntry } from '@bookkeeping/core/invoices';
 import { formatDay, isLive, type Invoice } from '@bookkeeping/core/model';
 
 export function RenumberedNotice({ invoice, linked }: { invoice: Invoice; linked?: boolean }) {
@@ -44,6 +44,7 @@ function DeletedIncomeNotice({ invoice }: { invoice: Invoice }) {
 export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
   const today = useToday();
   const isOverLimit = useInvoicesLeft() === 0;
+  const mailNotice = mailNoticeOf(invoice);
   return (
     <>
       {invoice.renumbered_from && <RenumberedNotice invoice={invoice} />}
@@ -56,13 +57,7 @@ export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
           action={{ label: 'Get Pro', onPress: () => router.push('/upgrade') }}
         />
       )}
-      {invoice.email_status === 'waiting' && invoice.status === 'sent' && (
-        <Notice
-          tone="caution"
-          title="Not emailed yet"
-          message="The server could not mail it, and tries again every hour."
-        />
-      )}
+      {mailNotice && <Notice tone="caution" {...mailNotice} />}
     </>
   );
 }
