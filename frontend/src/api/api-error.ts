@@ -33,11 +33,12 @@ export class ApiError extends Error {
 /** The server was not reached, whatever the status said. */
 export const strangeAnswer = () => new ApiError(null, 'intercepted', INTERCEPTED);
 
-/** A call that asked for a file gets its error as bytes too. */
+/** An error comes as bytes to a call that asked for a file, and as text inside an adapter. */
 function bodyOf(data: unknown): unknown {
-  if (!(data instanceof ArrayBuffer || ArrayBuffer.isView(data))) return data;
+  const isBytes = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
+  const body = isBytes ? new TextDecoder().decode(data) : data;
   try {
-    return JSON.parse(new TextDecoder().decode(data));
+    return typeof body === 'string' ? JSON.parse(body) : body;
   } catch {
     return null;
   }
