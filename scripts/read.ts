@@ -10,6 +10,7 @@ const READERS: Record<string, () => Promise<{ read: Reader }>> = {
   invoices: () => import('./readers/invoices'),
   receipt: () => import('./readers/receipt'),
   statement: () => import('./readers/statement'),
+  trips: () => import('./readers/trips'),
 };
 
 const [kind = '', ...files] = process.argv.slice(2);

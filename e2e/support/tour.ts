@@ -136,6 +136,9 @@ export const TOUR = {
   trips: {
     trips: ['/trips'],
     trip: [`/trips/${trip.id}`],
+    'start a shift': ['/trips', ...open('Start a shift')],
+    vehicle: ['/trips', ...open(/Your vehicle/)],
+    'import trips': ['/trips/import'],
   },
   reports: {
     planner: ['/planner'],

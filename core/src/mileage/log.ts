@@ -1,4 +1,5 @@
 import { groupBy, isLive, isWithin, sumOf, type DayRange, type Trip } from '../model';
+import { milesOf } from './miles';
 import { mileageRates, priceAt } from './pricing';
 import type { TaxTables } from '../tax/tables';
 
@@ -32,7 +33,7 @@ export function mileageLog(all: readonly Trip[], tables: TaxTables, range: DayRa
 
   return {
     trips,
-    miles: sumOf(trips, (trip) => Math.round(trip.miles * 10)) / 10,
+    miles: milesOf(trips),
     deduction_cents: sumOf(trips, (trip) => trip.deduction_cents),
     rate_pending: trips.some((trip) => trip.rate_pending),
   };

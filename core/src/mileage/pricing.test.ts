@@ -4,7 +4,7 @@ import { yearRange } from '../model';
 import { BUNDLED_TABLES, tablesFor, withYears } from '../tax/tables';
 import { makeRow } from '../testing';
 import { mileageLog } from './log';
-import { mileageRateOn, priceTrip } from './pricing';
+import { FIRST_RATED_DAY, mileageRateOn, priceTrip } from './pricing';
 
 test.each([
   ['2011-07-01', 100, 55.5, 5550],
@@ -35,6 +35,17 @@ test('a year with no rate uses the latest, until its own arrives', () => {
   expect(mileageLog(trips, tables, {})).toMatchObject({
     deduction_cents: 775,
     rate_pending: false,
+  });
+});
+
+test('a year before the first rate is priced at none, and waits for none', () => {
+  expect(mileageRateOn('2009-12-31', BUNDLED_TABLES)).toEqual({
+    cents_per_mile: 0,
+    pending: false,
+  });
+  expect(mileageRateOn(FIRST_RATED_DAY, BUNDLED_TABLES)).toEqual({
+    cents_per_mile: 50,
+    pending: false,
   });
 });
 

@@ -20,19 +20,22 @@ const RATES_BEFORE_THE_TABLES: MileageRate[] = Object.entries({
   '2023-01-01': 65.5,
 }).map(([from, cents_per_mile]) => ({ from, cents_per_mile }));
 
+export const FIRST_RATED_DAY = '2010-01-01';
+export const NO_RATE_THEN = `The app has no mileage rate from before ${yearOf(FIRST_RATED_DAY)}`;
+
 export interface RateInForce {
   cents_per_mile: number;
-  /** True when the day's year has no rate yet, and the latest one stands in. */
+  /** True when the day's year has no rate yet, and the last one before it stands in. */
   pending: boolean;
 }
 
-/** Gives a function that finds the rate in force on a day. */
+/** Gives a function that finds the rate in force on a day. Before the first rate it is 0. */
 export function mileageRates(tables: TaxTables): (day: Day) => RateInForce {
   const rates = RATES_BEFORE_THE_TABLES.concat(...tables.map((year) => year.mileage_rates));
-  const latest = rates.reduce((found, next) => (next.from < found.from ? found : next));
+  rates.sort((a, b) => (a.from < b.from ? 1 : -1));
   return (day) => {
-    const own = rates.filter(({ from }) => from <= day && yearOf(from) === yearOf(day)).pop();
-    return { cents_per_mile: (own ?? latest).cents_per_mile, pending: !own };
+    const { from = day, cents_per_mile = 0 } = rates.find((rate) => rate.from <= day) ?? {};
+    return { cents_per_mile, pending: yearOf(from) < yearOf(day) };
   };
 }
 

@@ -12,9 +12,11 @@ import { profileSchema, type Profile } from './rows/profile';
 import { receiptSchema } from './rows/receipt';
 import type { RowOf } from './rows/row';
 import { ruleSchema } from './rows/rule';
+import { shiftSchema } from './rows/shift';
 import { taxPaymentSchema } from './rows/tax-payment';
 import { taxYearSchema } from './rows/tax-year';
 import { tripSchema } from './rows/trip';
+import { vehicleYearSchema } from './rows/vehicle-year';
 
 /** Every table that syncs. A table comes after those that its rows point to. */
 export const TABLE_SCHEMAS = {
@@ -26,6 +28,8 @@ export const TABLE_SCHEMAS = {
   imports: importSchema,
   entries: entrySchema,
   trips: tripSchema,
+  shifts: shiftSchema,
+  vehicle_years: vehicleYearSchema,
   tax_payments: taxPaymentSchema,
   tax_years: taxYearSchema,
   goals: goalSchema,

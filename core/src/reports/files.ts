@@ -1,7 +1,8 @@
 // A report as a spreadsheet and as a page.
 import { html, keptTogether, pdfPage, pdfTable, toCsv, type CsvCell } from '../documents';
 import { formatDay, formatMoney, plainAmount } from '../model';
-import { routeOf, type MileageReport } from './mileage';
+import type { MileageReport } from './mileage';
+import { routeOf } from '../mileage';
 import { describeParts, type Statement } from './statement';
 
 export type Report = Statement | MileageReport;

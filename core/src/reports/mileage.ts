@@ -1,5 +1,5 @@
 import { mileageLog, type MileageLog } from '../mileage';
-import { yearToDate, type Trip } from '../model';
+import { yearToDate } from '../model';
 import { scheduleCOf, type EstimateInput } from '../tax';
 import { carNotes, reportHead, type ReportHead } from './statement';
 
@@ -13,6 +13,3 @@ export function mileageReport(input: EstimateInput): MileageReport {
   const notes = [...(log.rate_pending ? [RATE_PENDING] : []), ...carNotes(scheduleCOf(input))];
   return { ...reportHead('Mileage log', input, notes), ...log };
 }
-
-export const routeOf = ({ from_label, to_label }: Trip) =>
-  [from_label, to_label].filter(Boolean).join(' to ');

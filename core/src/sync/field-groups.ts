@@ -46,7 +46,10 @@ const RULES: { [T in TableName]?: FieldRules<keyof Row<T> & string> } = {
     notRestored: ['status', 'recurrence', 'auto_send'],
   },
   imports: { followers: ['imported_at', 'file_name'] },
-  trips: { followers: ['rate_cents_used', 'deduction_cents'] },
+  trips: {
+    ties: [{ fields: ['miles', 'round_trip'] }],
+    followers: ['rate_cents_used', 'deduction_cents'],
+  },
   tax_payments: { ties: [{ fields: ['tax_year', 'quarter'], when: 'tax_year' }] },
   tax_years: { ties: [{ fields: ['state', 'locality'] }] },
   goals: { ties: [{ fields: ['period', 'year', 'month'] }] },

@@ -14,6 +14,8 @@ export const tripSchema = rowSchema({
     .positive('Must be more than 0')
     .max(MAX_MILES, `Must be at most ${MAX_MILES.toLocaleString('en-US')}`)
     .multipleOf(0.1, 'Use at most one decimal'),
+  /** Its miles are those of both ways. */
+  round_trip: z.boolean().default(false),
   purpose: field.text('line').default(''),
   vehicle: field.text('name').default(''),
   // Both follow from the date, the miles and the rate table.

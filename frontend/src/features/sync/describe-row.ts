@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 
+import { vehicleName } from '@bookkeeping/core/mileage';
 import { formatDay, formatMoney, type Row, type TableName } from '@bookkeeping/core/model';
 
 interface RowDescription {
@@ -23,6 +24,8 @@ const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
     title: `${miles}-mile trip on ${formatDay(date)}`,
     href: `/trips/${id}`,
   }),
+  shifts: ({ date }) => ({ title: `Shift on ${formatDay(date)}`, href: '/trips' }),
+  vehicle_years: (row) => ({ title: `${vehicleName(row)} in ${row.year}`, href: '/trips' }),
   tax_payments: ({ amount_cents, date }) => ({
     title: `Tax payment, ${formatMoney(amount_cents)} on ${formatDay(date)}`,
     href: '/taxes',

@@ -6,10 +6,9 @@ import { FREE_INVOICES_A_MONTH } from '@bookkeeping/core/access';
 import { Purchase } from './Purchase';
 
 const REASONS = {
-  trips:
-    'Your trial has ended, and logging trips is part of Pro. The trips that you have logged still count.',
+  trips: 'Logging trips is part of Pro. The trips that you have logged still count.',
   invoices: `The free plan allows ${FREE_INVOICES_A_MONTH} invoices a month, and you have made this month’s.`,
-  import: 'Your trial has ended, and importing invoices is part of Pro.',
+  import: 'Importing invoices is part of Pro.',
   general: 'Your books, taxes, reports and exports stay free on every plan.',
 };
 

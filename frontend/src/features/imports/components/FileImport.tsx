@@ -1,11 +1,13 @@
-// What importing statements and importing invoices share: choosing a file, and the preview's frame.
+// What every importer shares: choosing a file, and the preview's frame.
 import { useMutation } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '@/components/ui';
 import { pickDocument, type PickedFile } from '@/services/files';
-import { checkFileSize } from '@bookkeeping/core/files/tables';
+import { checkFileSize, OtherImporterError } from '@bookkeeping/core/files/tables';
+
+import { handOver, takeHandedFile } from '../hand-over';
 
 interface Page {
   title: string;
@@ -24,6 +26,8 @@ interface FileImportProps<Content> extends Page {
   /** Throws an error that is fit to show. */
   open: (bytes: Uint8Array) => Content | Promise<Content>;
   preview: (file: OpenedFile<Content>) => ReactNode;
+  /** Shows in place of everything else, while the plan does not allow this import. */
+  paywall?: ReactNode;
   /** What shows until a file is open. Its button takes `choose`. */
   children: (choose: { busy: boolean; onPress: () => void }) => ReactNode;
 }
@@ -31,10 +35,11 @@ interface FileImportProps<Content> extends Page {
 export function FileImport<Content>({
   open,
   preview,
+  paywall,
   children,
   ...page
 }: FileImportProps<Content>) {
-  const { data, error, isPending, submittedAt, mutate, reset } = useMutation({
+  const { data, error, isPending, submittedAt, variables, mutate, reset } = useMutation({
     async mutationFn({ name, size, read }: PickedFile) {
       checkFileSize(size);
       return { name, content: await open(await read()) };
@@ -46,13 +51,30 @@ export function FileImport<Content>({
     if (picked) mutate(picked);
   }
 
+  useEffect(() => {
+    const handed = takeHandedFile();
+    if (handed) mutate(handed);
+  }, [mutate]);
+
+  if (paywall)
+    return (
+      <Screen narrow {...page}>
+        {paywall}
+      </Screen>
+    );
   if (data) {
     const file = { ...data, page, chooseAnother: choose, close: reset };
     return <Fragment key={submittedAt}>{preview(file)}</Fragment>;
   }
+  const action =
+    error instanceof OtherImporterError && variables
+      ? { label: `Import ${error.importer}`, onPress: () => handOver(variables, error) }
+      : undefined;
   return (
     <Screen narrow {...page}>
-      {error && <Notice tone="negative" message={error.message} />}
+      {error && (
+        <Notice tone={action ? 'brand' : 'negative'} message={error.message} action={action} />
+      )}
       {children({ busy: isPending, onPress: choose })}
     </Screen>
   );

@@ -10,26 +10,21 @@ export function ImportInvoicesScreen() {
   const hasPro = useHasPro();
   return (
     <FileImport
-      // A plan that ends closes the file that is open.
-      key={String(hasPro)}
+      paywall={hasPro ? undefined : <Paywall reason="import" />}
       title="Import invoices"
       back="/invoices"
       open={openInvoiceFile}
       preview={(file) => <InvoicesPreview file={file} />}
     >
-      {(choose) =>
-        hasPro ? (
-          <EmptyState
-            icon="download-outline"
-            title="Bring your invoices with you"
-            message="Export them as CSV from QuickBooks, FreshBooks, Wave, Xero, Stripe or any spreadsheet. You see what was read before anything is added."
-          >
-            <Button label="Choose a CSV file" {...choose} />
-          </EmptyState>
-        ) : (
-          <Paywall reason="import" />
-        )
-      }
+      {(choose) => (
+        <EmptyState
+          icon="download-outline"
+          title="Bring your invoices with you"
+          message="Export them as CSV from QuickBooks, FreshBooks, Wave, Xero, Stripe or any spreadsheet. You see what was read before anything is added."
+        >
+          <Button label="Choose a CSV file" {...choose} />
+        </EmptyState>
+      )}
     </FileImport>
   );
 }

@@ -1,7 +1,8 @@
 import { Badge, EmptyState, ListRow, RowGroup, Text } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
+import { routeOf } from '@bookkeeping/core/mileage';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
-import { routeOf, type MileageReport } from '@bookkeeping/core/reports';
+import type { MileageReport } from '@bookkeeping/core/reports';
 
 export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
   const [shown, more] = usePaged(trips, 'trips');

@@ -1,34 +1,40 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import {
   DateField,
   FieldRow,
   NumberField,
   TextField,
+  ToggleField,
   useLeaveGuard,
   useSchemaForm,
 } from '@/components/form';
-import { Button, Card } from '@/components/ui';
-import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
+import { Button, Card, Notice, Screen } from '@/components/ui';
+import { useHasPro } from '@/features/billing';
+import { useTaxTables } from '@/features/taxes';
 import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { newId } from '@/services/ids';
-import { priceTrip } from '@bookkeeping/core/mileage';
-import { yearOf, type Trip } from '@bookkeeping/core/model';
+import { TRIP_REWRITE_REASON } from '@bookkeeping/core/access';
+import { blankTrip, priceTrip, tripDistance, tripForm, typedTrip } from '@bookkeeping/core/mileage';
+import { formatDay, yearOf, type Trip } from '@bookkeeping/core/model';
 
-import { blankTrip, tripForm, typedTrip } from '../trip-form';
 import { DeductionPreview } from './DeductionPreview';
+import { RepeatButton } from './RepeatButton';
 
+/** A whole screen, so that Save stays in view beneath the form. */
 export function TripEditor({ trip }: { trip?: Trip }) {
+  const today = useToday();
+  const trips = useRows('trips');
   const [opened] = useState(trip ?? { id: newId() });
-  const blank = blankTrip(useToday(), useRows('trips').at(-1));
-  const { control, handleSubmit, formState } = useSchemaForm(
-    tripForm,
-    trip ? typedTrip(trip) : blank,
-  );
+  const [start] = useState(() => (trip ? typedTrip(trip) : blankTrip(today, trips)));
+  const { control, handleSubmit, formState, reset } = useSchemaForm(tripForm, start);
+  const [date, miles, round_trip] = useWatch({ control, name: ['date', 'miles', 'round_trip'] });
   const leave = useLeaveGuard(formState.isDirty);
+  const hasPro = useHasPro();
   const tables = useTaxTables();
   const save = useSave();
   const [year, setYear] = useViewedYear();
@@ -40,53 +46,56 @@ export function TripEditor({ trip }: { trip?: Trip }) {
     if (yearOf(edited.date) !== year) setYear(yearOf(edited.date));
     leave('/trips');
   });
+  const repeat = (earlier: Trip) =>
+    reset({ ...typedTrip(earlier), date }, { keepDefaultValues: true });
+  const typed = { control, enterKeyHint: 'next', onSubmitEditing: submit } as const;
+  const distance = tripDistance.safeParse({ miles, round_trip }).data;
 
   return (
-    <>
+    <Screen
+      eyebrow="Mileage"
+      title={trip ? 'Edit trip' : 'New trip'}
+      back="/trips"
+      narrow
+      actions={!trip && <RepeatButton onChoose={repeat} />}
+      footer={<Button label="Save" busy={formState.isSubmitting} onPress={submit} />}
+    >
       <Card form>
-        <NumberField
-          control={control}
-          name="miles"
-          label="Miles"
-          enterKeyHint="next"
-          unit="mi"
-          placeholder="0.0"
-          large
-          autoFocus={!trip}
-          onSubmitEditing={submit}
-        />
-        <DeductionPreview control={control} />
-        <DateField control={control} name="date" label="Date" />
+        {hasPro ? (
+          <>
+            <NumberField
+              {...typed}
+              name="miles"
+              label={round_trip ? 'Miles each way' : 'Miles'}
+              unit="mi"
+              placeholder="0.0"
+              large
+              autoFocus={!trip}
+            />
+            <ToggleField control={control} name="round_trip" label="Round trip" />
+          </>
+        ) : (
+          <Notice
+            icon="lock-closed-outline"
+            title={formatDay(date)}
+            message={TRIP_REWRITE_REASON}
+          />
+        )}
+        <DeductionPreview date={date || today} miles={distance?.miles ?? 0} />
+        {hasPro && <DateField control={control} name="date" label="Date" />}
         <TextField
-          control={control}
+          {...typed}
           name="purpose"
           label="Purpose"
-          enterKeyHint="next"
           placeholder="Client meeting"
           hint="Driving to your regular workplace does not count."
-          onSubmitEditing={submit}
         />
         <FieldRow>
-          <TextField
-            control={control}
-            name="from_label"
-            label="From"
-            enterKeyHint="next"
-            inRow
-            onSubmitEditing={submit}
-          />
-          <TextField
-            control={control}
-            name="to_label"
-            label="To"
-            enterKeyHint="next"
-            inRow
-            onSubmitEditing={submit}
-          />
+          <TextField {...typed} name="from_label" label="From" inRow />
+          <TextField {...typed} name="to_label" label="To" inRow />
         </FieldRow>
         <TextField control={control} name="vehicle" label="Vehicle" onSubmitEditing={submit} />
       </Card>
-      <Button label="Save" busy={formState.isSubmitting} onPress={submit} />
       {trip && (
         <Button
           label="Delete"
@@ -94,6 +103,6 @@ export function TripEditor({ trip }: { trip?: Trip }) {
           onPress={async () => (await deleteTrips([trip], 'trip')) && leave('/trips')}
         />
       )}
-    </>
+    </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Screen } from '@/components/ui';
 import { NotFoundScreen } from '@/features/navigation/screens/NotFoundScreen';
 import { useRow } from '@/hooks/use-books';
 import { isLive } from '@bookkeeping/core/model';
@@ -14,9 +13,5 @@ export function EditTripScreen() {
   const [wasLive] = useState(trip && isLive(trip));
   if (!trip || !(wasLive || isLive(trip))) return <NotFoundScreen />;
 
-  return (
-    <Screen eyebrow="Mileage" title="Edit trip" back="/trips" narrow>
-      <TripEditor trip={trip} />
-    </Screen>
-  );
+  return <TripEditor trip={trip} />;
 }

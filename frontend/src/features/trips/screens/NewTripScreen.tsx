@@ -1,13 +1,13 @@
 import { Screen } from '@/components/ui';
-import { Paywall } from '@/features/billing/components/Paywall';
-import { useHasPro } from '@/features/billing/hooks/use-access';
+import { Paywall, useHasPro } from '@/features/billing';
 
 import { TripEditor } from '../components/TripEditor';
 
 export function NewTripScreen() {
+  if (useHasPro()) return <TripEditor />;
   return (
     <Screen eyebrow="Mileage" title="New trip" back="/trips" narrow>
-      {useHasPro() ? <TripEditor /> : <Paywall reason="trips" />}
+      <Paywall reason="trips" />
     </Screen>
   );
 }

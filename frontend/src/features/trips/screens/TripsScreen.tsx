@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import {
   Badge,
-  Button,
   EmptyState,
   ListRow,
   MetricCard,
@@ -16,21 +15,24 @@ import {
   Text,
   YearSwitcher,
 } from '@/components/ui';
-import { Paywall } from '@/features/billing/components/Paywall';
-import { useHasPro } from '@/features/billing/hooks/use-access';
+import { Paywall, useHasPro } from '@/features/billing';
 import { PendingMark } from '@/features/sync';
-import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
+import { useEstimateInput } from '@/features/taxes';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { mileageLog, type PricedTrip } from '@bookkeeping/core/mileage';
+import { mileageLog, routeOf, type PricedTrip } from '@bookkeeping/core/mileage';
 import {
   countOf,
   formatCount,
   formatDay,
   formatMoney,
+  isLive,
   yearRange,
   yearToDate,
 } from '@bookkeeping/core/model';
 import { scheduleCOf } from '@bookkeeping/core/tax';
+
+import { TripActions } from '../components/TripActions';
+import { Vehicles } from '../components/Vehicles';
 
 export function TripsScreen() {
   const [year] = useViewedYear();
@@ -47,24 +49,27 @@ export function TripsScreen() {
     [trips, tables, year, today],
   );
   const { car } = useMemo(() => scheduleCOf({ ...input, year }), [input, year]);
-  const addButton = hasPro && (
-    <Button
-      small={listed.length > 0}
-      label="Log a trip"
-      icon="add"
-      onPress={() => router.push('/trips/new')}
-    />
-  );
+  const isWalled = !hasPro && !trips.some(isLive);
 
   return (
     <Screen eyebrow="Mileage" title="Trips" actions={<YearSwitcher />} underMore fixed>
       <FlashList
         data={listed}
+        // Its head holds sheets, whose buttons must answer while the keyboard is up.
+        keyboardShouldPersistTaps="handled"
         keyExtractor={(trip) => trip.id}
         renderItem={({ item }) => <TripRow trip={item} />}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            {!hasPro && <Paywall reason="trips" />}
+            {isWalled && <Paywall reason="trips" />}
+            {!hasPro && !isWalled && (
+              <Notice
+                icon="sparkles"
+                title="Upgrade to Pro"
+                message="New trips need Pro. These still count."
+                action={{ label: 'See Pro', onPress: () => router.push('/upgrade') }}
+              />
+            )}
             <MetricRow>
               <MetricCard
                 label="Miles"
@@ -84,11 +89,10 @@ export function TripsScreen() {
                 message={`${year} deducts your car costs instead of these trips. You can change that under Taxes.`}
               />
             )}
+            {hasPro && <TripActions />}
+            <Vehicles year={year} />
             {listed.length > 0 && (
-              <View className="-mb-1 flex-row flex-wrap items-center justify-between">
-                <SectionLabel>{`${countOf(listed.length, 'trip')} in ${year}`}</SectionLabel>
-                {addButton}
-              </View>
+              <SectionLabel>{`${countOf(listed.length, 'trip')} in ${year}`}</SectionLabel>
             )}
           </View>
         }
@@ -98,9 +102,7 @@ export function TripsScreen() {
               icon="car-outline"
               title={`No trips in ${year}`}
               message="Log the miles that you drive for work, and each one lowers your tax estimate."
-            >
-              {addButton}
-            </EmptyState>
+            />
           ) : null
         }
       />
@@ -115,7 +117,7 @@ function TripRow({ trip }: { trip: PricedTrip }) {
       className="mb-2"
       icon="car-outline"
       title={trip.purpose || 'Trip'}
-      subtitle={[trip.from_label, trip.to_label].filter(Boolean).join(' to ')}
+      subtitle={routeOf(trip)}
       amount={formatMoney(trip.deduction_cents)}
       onPress={() => router.push(`/trips/${trip.id}`)}
       footer={

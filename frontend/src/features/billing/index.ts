@@ -1,0 +1,2 @@
+export { Paywall } from './components/Paywall';
+export { useHasPro } from './hooks/use-access';

@@ -1,0 +1,2 @@
+export { FileImport, PreviewScreen, type OpenedFile } from './components/FileImport';
+export { SkippedRows } from './components/SkippedRows';
