@@ -15,6 +15,11 @@ test.each(['rate', 'brackets'])('by %s, each plan has its most, saving and deadl
   ]);
 });
 
+test("the saving includes the state's", () => {
+  const [sep] = waysWith({ state: 'IL' });
+  expect(sep.saving_cents).toBe(117_768 + 60_724); // 4.95% of $12,267.45
+});
+
 test('what is counted already saves no more', () => {
   const [sep] = waysWith({});
   expect(waysWith(sep.edits)).toMatchObject([

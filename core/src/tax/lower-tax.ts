@@ -6,21 +6,19 @@ import { orZero } from './forms/amounts';
 import { dependentsOf, earnersOf, filesJointly } from './household';
 import { withSettings, type SettingsEdits } from './settings';
 import { tablesFor } from './tables';
-import { worksheetOf, type Worksheet } from './worksheet';
+import { balanceWithState, worksheetOf } from './worksheet';
 import type { EstimateInput } from './year-activity';
 
 export interface WayToSave {
   plan: 'sep' | 'solo_401k' | 'hsa';
   most_cents: number;
-  /** How far the year's tax falls if the most goes in, in place of what is counted now. */
+  /** How far federal and state tax fall if the most goes in, in place of what is counted now. */
   saving_cents: number;
   deadline: Day;
   /** The answers that put the most into the estimate. */
   edits: SettingsEdits;
   counted: boolean;
 }
-
-const wholeTax = (worksheet: Worksheet) => worksheet.annual.total_cents;
 
 /** A flat rate knows nothing of contributions, so these always go by the brackets. */
 export function waysToSave(input: EstimateInput): WayToSave[] {
@@ -38,7 +36,7 @@ export function waysToSave(input: EstimateInput): WayToSave[] {
   const way = (plan: WayToSave['plan'], most: number, edits: SettingsEdits): WayToSave => ({
     plan,
     most_cents: most,
-    saving_cents: orZero(wholeTax(now) - wholeTax(worksheetWith(edits))),
+    saving_cents: orZero(balanceWithState(now) - balanceWithState(worksheetWith(edits))),
     deadline: returnDueDate(year),
     edits,
     counted: most > 0 && most === (plan === 'hsa' ? settings.hsa_cents : settings.retirement_cents),

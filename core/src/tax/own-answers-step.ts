@@ -23,9 +23,10 @@ export const ownAnswersStep: PushStep = {
 
     const old = { profiles: [before], tax_years };
     for (const year of years) {
-      const moved = taxSettingsOf({ profiles: [profile], tax_years }, year);
-      if (differ(moved, taxSettingsOf(old, year))) {
-        await serverBooks.derive('tax_years', editedYear(old, year, {}));
+      const { filing_status, income_tax_rate } = taxSettingsOf(old, year);
+      const kept = { filing_status, income_tax_rate };
+      if (differ(kept, taxSettingsOf({ profiles: [profile], tax_years }, year))) {
+        await serverBooks.derive('tax_years', editedYear(old, year, kept));
       }
     }
   },

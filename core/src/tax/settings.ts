@@ -51,15 +51,14 @@ export function taxSettingsOf(books: SettingsBooks, year: number): TaxSettings {
   };
 }
 
-/** A year's row after some edits. It takes its status and rate as its own. */
+/** Only the edits are written, so that another device's answers merge with them. */
 export function editedYear(
   books: SettingsBooks,
   year: number,
   edits: SettingsEdits,
 ): Draft<'tax_years'> {
-  const { filing_status, income_tax_rate } = taxSettingsOf(books, year);
   const row = rowsOfYear(books, year)[0] ?? { ...NO_ROW_YET, id: idOfYear(year), year };
-  return { ...row, filing_status, income_tax_rate, ...edits };
+  return { ...row, ...edits };
 }
 
 export const settingsChanges = (

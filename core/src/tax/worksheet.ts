@@ -62,6 +62,10 @@ export function worksheetOf(input: EstimateInput) {
   };
 }
 
+/** The year's federal and state tax, less withholding. Below zero, it is a refund. */
+export const balanceWithState = ({ balance_cents, state }: Worksheet) =>
+  balance_cents + (state ? state.total_cents - state.withholding_cents : 0);
+
 /** Whether a flat figure misses the brackets' by over 10% and $500. */
 const isFarFrom = (byBrackets: number, flat: number) =>
   Math.abs(flat - byBrackets) > Math.max(centsOf(500), percentOf(byBrackets, 10));

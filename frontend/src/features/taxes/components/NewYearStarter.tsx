@@ -17,7 +17,7 @@ export function NewYearStarter() {
     if (year === lastSeen.current) return;
     lastSeen.current = year;
     const changes = newYearChanges(input);
-    if (changes) void save(changes, `${year} starts from your last tax answers`);
+    if (changes) void save(changes);
   }, [input, save]);
   return null;
 }

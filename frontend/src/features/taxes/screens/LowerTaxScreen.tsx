@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { formatDollars } from '@bookkeeping/core/model';
-import { DISCLAIMER, waysToSave } from '@bookkeeping/core/tax';
+import { DISCLAIMER, taxingState, waysToSave } from '@bookkeeping/core/tax';
 
 import { WayToSaveCard } from '../components/WayToSaveCard';
 import { useSaveSettings } from '../hooks/use-save-settings';
@@ -13,7 +13,9 @@ import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
 export function LowerTaxScreen() {
   const [year] = useViewedYear();
   const input = useEstimateInput();
-  const { method, annual, months_elapsed } = useWorksheet(year);
+  const worksheet = useWorksheet(year);
+  const { method, annual, months_elapsed, state_pending } = worksheet;
+  const state = taxingState(worksheet);
   const ways = useMemo(() => waysToSave({ ...input, year }), [input, year]);
   const saveSettings = useSaveSettings(year);
 
@@ -23,7 +25,7 @@ export function LowerTaxScreen() {
       back="/taxes"
       eyebrow={`Taxes · ${year}`}
       title="Lower your tax"
-      subtitle={DISCLAIMER}
+      subtitle={state ? `Savings are on federal and ${state.name} tax. ${DISCLAIMER}` : DISCLAIMER}
     >
       {months_elapsed < 12 && (
         <Notice
@@ -33,7 +35,7 @@ export function LowerTaxScreen() {
       {method === 'rate' && (
         <Notice message="A flat rate cannot count these, so choosing one also switches your estimate to the IRS brackets." />
       )}
-      {ways.map((way) => (
+      {!state_pending && ways.map((way) => (
         <WayToSaveCard
           key={way.plan}
           way={way}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useLeaveGuard } from '@/components/form';
 import { Button, Card, Chip, Screen, Text } from '@/components/ui';
+import { useBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { DISCLAIMER, withSettings, worksheetOf } from '@bookkeeping/core/tax';
 import { answersOf, editsFrom, stepsFor } from '@bookkeeping/core/tax/questions';
@@ -17,11 +18,10 @@ import { useEstimateInput, useWorksheet } from '../hooks/use-worksheet';
 /** A link may name the `step` to start on, and a topic of it to `open`. */
 export function RefineScreen() {
   const link = useLocalSearchParams<{ step?: string; open?: string }>();
-  const [year] = useViewedYear();
-  const input = useEstimateInput();
+  // The form stays with its year, even if a sync moves the one in view.
+  const [year] = useState(useViewedYear()[0]);
   const saved = useWorksheet(year);
-  const { profiles, tax_years } = input.books;
-  const [openedRows] = useState({ profiles, tax_years });
+  const [openedRows] = useState(useBooks('profiles', 'tax_years'));
   const [opened] = useState(saved.settings);
   const saveSettings = useSaveSettings(year, openedRows);
   const { form, answers, steps, isAnswered } = useAnswersForm((typed) => stepsFor(opened, typed), {
@@ -32,6 +32,7 @@ export function RefineScreen() {
   const [stepKey, setStepKey] = useState(link.step);
 
   const edits = editsFrom(opened, answers);
+  const input = useEstimateInput(edits.state);
   const preview = worksheetOf({ ...input, year, books: withSettings(input.books, year, edits) });
   const step = steps.find(({ key }) => key === stepKey) ?? steps[0]!;
   const following = steps[steps.indexOf(step) + 1];
