@@ -7,7 +7,7 @@ import { dependentsOf, earnersOf, filesJointly } from './household';
 import { withSettings, type SettingsEdits } from './settings';
 import { tablesFor } from './tables';
 import { balanceWithState, worksheetOf } from './worksheet';
-import type { EstimateInput } from './year-activity';
+import { yearActivityOf, type EstimateInput } from './year-activity';
 
 export interface WayToSave {
   plan: 'sep' | 'solo_401k' | 'hsa';
@@ -23,11 +23,11 @@ export interface WayToSave {
 /** A flat rate knows nothing of contributions, so these always go by the brackets. */
 export function waysToSave(input: EstimateInput): WayToSave[] {
   const { year } = input;
-  const worksheetWith = (edits: SettingsEdits) =>
-    worksheetOf({
-      ...input,
-      books: withSettings(input.books, year, { ...edits, method: 'brackets' }),
-    });
+  const activity = yearActivityOf(input);
+  function worksheetWith(edits: SettingsEdits) {
+    const books = withSettings(input.books, year, { ...edits, method: 'brackets' });
+    return worksheetOf({ ...input, books }, activity);
+  }
   const now = worksheetWith({});
   const { settings } = now;
   const tables = tablesFor(input.tables, year);

@@ -15,10 +15,9 @@ export type Worksheet = ReturnType<typeof worksheetOf>;
 export type WorksheetBy<Method extends TaxMethod> = Extract<Worksheet, { method: Method }>;
 
 /** A year's estimate as of a day. Every screen, report and API answer shows this one result. */
-export function worksheetOf(input: EstimateInput) {
+export function worksheetOf(input: EstimateInput, yearActivity = yearActivityOf(input)) {
   const { books, year, on } = input;
   const settings = taxSettingsOf(books, year);
-  const yearActivity = yearActivityOf(input);
   const facts = { ...input, yearActivity, settings, payments: paymentsMade(input, 'federal') };
 
   const [rate, brackets] = [byFlatRate(facts), byBrackets(facts)];

@@ -158,6 +158,7 @@ const lastReturn: StepFor = (settings) => {
   };
 };
 
-/** Also those that these settings give no reason to ask. */
-export const allSteps = (settings: TaxSettings) =>
-  [basics, home, household, income, deductions, lastReturn].map((stepFor) => stepFor(settings));
+export const STEPS = [basics, home, household, income, deductions, lastReturn];
+
+/** With the questions that these settings give no reason to ask. */
+export const allSteps = (settings: TaxSettings) => STEPS.map((stepFor) => stepFor(settings));
