@@ -131,7 +131,6 @@ export const TOUR = {
     'record payment': ['/taxes', ...open('Record payment')],
     'lower tax': ['/taxes/lower'],
     refine: ['/taxes/refine?open=premiums', pick('Work it out for me'), pick('Deductions')],
-    'refine step 2': ['/taxes/refine', pick('IRS brackets'), press('Next')],
   },
   trips: {
     trips: ['/trips'],

@@ -30,7 +30,8 @@ export const makeDay = (year: number, month: number, date: number): Day =>
   `${pad(year, 4)}-${pad(month, 2)}-${pad(date, 2)}`;
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
-export const monthOf = (day: Day) => Number(day.slice(5, 7));
+// By digit, which makes no new string: monthly totals call this for every entry.
+export const monthOf = (day: Day) => 10 * Number(day[5]) + Number(day[6]);
 export const dateOf = (day: Day) => Number(day.slice(8, 10));
 
 // UTC serves only as a calendar without daylight saving; no instant is meant.

@@ -73,6 +73,12 @@ function householdCostsIn(books: Books<'entries'>, range: DayRange) {
   return costs;
 }
 
+const byMonth = (amounts: MonthAmount[]): MonthAmount[] =>
+  [...groupBy(amounts, ({ month }) => month)].map(([month, group]) => ({
+    month,
+    cents: sumOf(group, ({ cents }) => cents),
+  }));
+
 const sumThrough = (amounts: MonthAmount[], last: number) =>
   sumOf(amounts, ({ month, cents }) => (month <= last ? cents : 0));
 
@@ -80,10 +86,7 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
   const range = yearToDate(year, on);
   const carCosts = carCostCategoryIds(books);
   const driven = drivingDays(books.trips, tables, range);
-  const drivenByMonth = [...groupBy(driven, ({ day }) => monthOf(day))].map(([month, days]) => ({
-    month,
-    cents: sumOf(days, ({ cents }) => cents),
-  }));
+  const drivenByMonth = byMonth(driven.map(({ day, cents }) => ({ month: monthOf(day), cents })));
   // Car costs go under the month's negative, which keeps the keys cheap on large books.
   const groups = [
     ...totalsBy(books, range, ({ date }, categoryId) =>
@@ -91,9 +94,10 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
     ),
   ].map(([key, totals]) => ({ month: Math.abs(key), isCarCost: key < 0, ...totals }));
   const household = householdCostsIn(books, range);
+  const homeCosts = byMonth(household.home);
 
   return {
-    premiums: household.health,
+    premiums: byMonth(household.health),
     hasEntries: groups.length > 0,
     ratePending: driven.some(({ rate }) => rate.pending),
     through(month) {
@@ -104,7 +108,7 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
         deductible_cents: sumOf(counted, (group) => group.deductible_cents),
         car_costs_cents: sumOf(counted, (group) => (group.isCarCost ? group.deductible_cents : 0)),
         trips_cents: sumThrough(drivenByMonth, month),
-        home_costs_cents: sumThrough(household.home, month),
+        home_costs_cents: sumThrough(homeCosts, month),
       };
     },
   };
