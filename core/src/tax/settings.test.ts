@@ -77,9 +77,7 @@ test('no action on one year, or on the profile, moves another year', () => {
 
 test("a year's answers are saved in its own row, and never in the profile", () => {
   expect(settingsChanges(start.books, 2026, { filing_status: 'married_joint' })).toEqual({
-    tax_years: [
-      expect.objectContaining({ year: 2026, filing_status: 'married_joint' }),
-    ],
+    tax_years: [expect.objectContaining({ year: 2026, filing_status: 'married_joint' })],
   });
 });
 

@@ -49,13 +49,15 @@ function read(question: SettingQuestion, answer: unknown): { data?: unknown; err
 export function settingsFrom(opened: TaxSettings, answers: Answers): TaxSettings {
   const settings = { ...opened };
   // What a question offers, and whether it applies, follows from the answers before it.
-  for (const stepFor of STEPS) { for (const index of stepFor(opened).questions.keys()) {
-    const question = stepFor(settings).questions[index]!;
-    const { name, topic, applies = true } = question;
-    const isOpen = applies && (!topic || answers[topic.name]);
-    const { data, error } = isOpen ? read(question, answers[name]) : { data: defaultOf(name) };
-    if (!error) Object.assign(settings, { [name]: data });
-  }}
+  for (const stepFor of STEPS) {
+    for (const index of stepFor(opened).questions.keys()) {
+      const question = stepFor(settings).questions[index]!;
+      const { name, topic, applies = true } = question;
+      const isOpen = applies && (!topic || answers[topic.name]);
+      const { data, error } = isOpen ? read(question, answers[name]) : { data: defaultOf(name) };
+      if (!error) Object.assign(settings, { [name]: data });
+    }
+  }
   // A way that was chosen while there was no office says nothing of a new one.
   if (opened.home_office_sqft === 0 && settings.home_office_sqft > 0)
     settings.home_office_method = null;

@@ -35,13 +35,14 @@ export function LowerTaxScreen() {
       {method === 'rate' && (
         <Notice message="A flat rate cannot count these, so choosing one also switches your estimate to the IRS brackets." />
       )}
-      {!state_pending && ways.map((way) => (
-        <WayToSaveCard
-          key={way.plan}
-          way={way}
-          onCount={() => saveSettings({ ...way.edits, method: 'brackets' })}
-        />
-      ))}
+      {!state_pending &&
+        ways.map((way) => (
+          <WayToSaveCard
+            key={way.plan}
+            way={way}
+            onCount={() => saveSettings({ ...way.edits, method: 'brackets' })}
+          />
+        ))}
       <Button
         variant="secondary"
         label="Enter another amount"
