@@ -170,8 +170,8 @@ test("the operator's correction of a state reaches the estimate, and a faulty on
 
 test('a payment cannot be dated ahead, but one that is already may be edited', async () => {
   const owner = await ownerWith({});
-  const send = async (payment, more) =>
-    (await owner.post('/sync', { changes: { tax_payments: [payment] }, ...more })).body.results[0];
+  const send = async (payment) =>
+    (await owner.post('/sync', { changes: { tax_payments: [payment] } })).body.results[0];
   const refused = { status: 'rejected', reason: expect.stringContaining('still to come') };
   const [made, ahead] = ['2026-12-31', '2027-09-15'].map((date) =>
     makeRow('tax_payments', { date }),
