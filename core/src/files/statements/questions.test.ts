@@ -47,6 +47,18 @@ describe('signs', () => {
     });
   });
 
+  test('deposits among payers’ names are no column of types', () => {
+    const file = csv(
+      '2026-03-02,FERN CO,10.00',
+      '2026-04-15,DEPOSIT,20.00',
+      '2026-05-15,DEPOSIT,15.00',
+    );
+    expect(readText(file, { kind: 'bank' })).toMatchObject({
+      cents: [1000, 2000, 1500],
+      asked: [],
+    });
+  });
+
   test('a way to pay is no direction', () => {
     const file =
       'Date,Vendor,Amount,Payment method\n2026-03-10,Fern,42.10,Credit\n2026-03-11,Ace,9.00,Debit';

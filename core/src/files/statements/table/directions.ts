@@ -36,7 +36,11 @@ export function byWord(table: Table, onlyExplicit: boolean): Direction | null {
         (cell) =>
           PAYMENT_TYPE.test(cell) || (directionOf(cell) > 0 && !/refund|return/i.test(cell)),
       );
-    return tellsApart && known.length * 2 > sample.length ? known.length + explicit : 0;
+    // Payers' names with "Deposit" among them tell nothing of the rows that they leave out.
+    const covers = known.includes(-1)
+      ? known.length * 2 > sample.length
+      : known.length === sample.length;
+    return tellsApart && covers ? known.length + explicit : 0;
   });
   const column = scores.indexOf(Math.max(1, ...scores));
   if (column === -1) return null;
