@@ -33,7 +33,7 @@ const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   trips: { date: '2026-03-01', miles: 10 },
   shifts: { date: '2026-03-01', start_odometer: 41_200 },
   vehicle_years: { year: 2026 },
-  tax_payments: { tax_year: 2026, quarter: 1, date: '2026-03-10', amount_cents: 100 },
+  tax_payments: { tax_year: 2026, quarter: 1, date: '2026-01-01', amount_cents: 100 },
   tax_years: { year: 2026 },
   goals: { period: 'year', year: 2026, amount_cents: 100 },
   rules: { contains: 'sample', category_id: CATEGORY_IDS.office },
