@@ -28,7 +28,11 @@ function asksInstallments(
   settings: TaxSettings,
   household: Household,
 ) {
-  const { threshold, only_if_gross_income_over = 0, only_if_last_year_tax_at_least = 0 } = terms;
+  const {
+    threshold,
+    only_if_gross_income_over = -Infinity,
+    only_if_last_year_tax_at_least = 0,
+  } = terms;
   const lastYear = settings.prior_year_state_tax_cents ?? Infinity;
   return (
     payable >= moneyOf(threshold, household) &&

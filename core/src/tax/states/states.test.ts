@@ -176,6 +176,11 @@ describe("a state's payments", () => {
     expect(sharesOf(paymentDueIn(sheet))[1].hint).toBe('With your return, by Apr 15, 2027');
   });
 
+  test('Pennsylvania asks for its tax on wages also in a year of overall loss', () => {
+    const settings = { wages_cents: 6_000_000, expected_profit_cents: -7_000_000 };
+    expect(column(stateOf('PA', 1, settings), 'estimate_cents')).toEqual(Array(4).fill(46_050));
+  });
+
   test("the safe harbor is the state's own", () => {
     const least = (code, dollars, prior_year_agi_cents) =>
       stateOf(code, dollars, { prior_year_state_tax_cents: 100_000, prior_year_agi_cents })
