@@ -34,7 +34,7 @@ export const isMerge = (row: SyncRow) => versionOf(row).startsWith(MERGE_PREFIX)
 export const lineageOf = (row: SyncRow) => [versionOf(row), ...row.revs];
 
 export const ancestorList = (...lists: string[][]) =>
-  [...new Set(lists.flat())].slice(0, MAX_ANCESTORS);
+  [...new Set(Array<string>().concat(...lists))].slice(0, MAX_ANCESTORS);
 
 // A script may write an empty text or list where a form writes null.
 const orNull = (value: unknown) =>

@@ -204,3 +204,19 @@ test('a long save tells its progress, and shows none of its rows until it has st
   expect(seen).toEqual(seen.map(() => [true, []]));
   expect(books.rows('entries')).toHaveLength(1200);
 });
+
+test('a form that showed another tab’s version does not overwrite this tab’s earlier save', async () => {
+  const [storage, clock] = [new MemoryStorage(), new ManualClock()];
+  const { books, engine } = await deviceWithEntry({ storage, clock });
+  const otherTab = await openDevice(transport, { storage, clock });
+  const first = only(books);
+  await books.save({ entries: [{ ...first, note: 'Both', vendor: 'This tab' }] });
+  await otherTab.books.save({ entries: [{ ...first, note: 'Both' }] });
+  await books.journal.catchUp();
+  const opened = only(books);
+  await engine.sync();
+
+  await books.save({ entries: [{ ...opened, amount_cents: 7 }] });
+  await engine.sync();
+  expect(only(books)).toMatchObject({ note: 'Both', vendor: 'This tab', amount_cents: 7 });
+});

@@ -31,6 +31,7 @@ export class LocalBooks implements BooksStore {
   private readonly saveListeners = new Set<() => void>();
   /** Starts each rev made here, which tells this tab's own saves from those it has not seen. */
   private readonly signature: string;
+  private readonly builtOn = new Map<string, string>();
   private summary: OutboxSummary | undefined;
 
   private constructor(private readonly options: LocalBooksOptions) {
@@ -66,6 +67,7 @@ export class LocalBooks implements BooksStore {
       nowMs: this.now(),
       newRev: () => this.signature + this.randomText(7),
       made: (rev: string) => rev.startsWith(this.signature),
+      builtOn: this.builtOn,
     };
     await this.journal.update(planSave(changes, author, pace), pace);
     for (const listener of this.saveListeners) listener();

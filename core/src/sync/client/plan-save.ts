@@ -32,6 +32,8 @@ export interface Author {
   nowMs: number;
   newRev(): string;
   made(rev: string): boolean;
+  /** For each edit made here, the rev that it was made from. */
+  builtOn: Map<string, string>;
 }
 
 type AnyDraft = Partial<SyncRow> & { id: string };
@@ -69,6 +71,7 @@ export const planSave =
             ? ancestors(neverSent ? parent.revs : rootedLineage(parent, onServer), onServer)
             : [],
         });
+        if (parent) author.builtOn.set(versionOf(row), versionOf(parent));
         const others = replacesLast ? versions.slice(0, -1) : versions;
         queued.set(draft.id, [...others, { row, savedAt: position + 1 }]);
       }
@@ -84,19 +87,10 @@ function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
   if (opened.updated_at === NO_ROW_YET.updated_at) {
     return current.deleted_at || author.made(versionOf(current)) ? current : opened;
   }
-  const openedRev = versionOf(opened);
-  if (openedRev === versionOf(current)) return current;
-
-  // What this tab has itself saved since, as before an Undo, was not unseen.
-  const [seen, lineage] = [lineageOf(opened), lineageOf(current)];
-  // A version that was replaced before it was sent leaves only its parent in the lineage.
-  const [openedParent] = opened.revs;
-  const wasReplacedUnsent =
-    author.made(openedRev) && (openedParent === undefined || lineage.includes(openedParent));
-  const leadsToCurrent =
-    lineage.includes(openedRev) || wasReplacedUnsent || openedRev === ORIGIN_REV;
-  const isAllSeen = lineage.every((rev) => seen.includes(rev) || author.made(rev));
-  return leadsToCurrent && isAllSeen ? current : opened;
+  // A form may save twice, and what this tab has itself built on the opened version was not unseen.
+  let rev: string | undefined = versionOf(current);
+  while (rev !== undefined && rev !== versionOf(opened)) rev = author.builtOn.get(rev);
+  return rev === undefined ? opened : current;
 }
 
 function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): string {
@@ -129,5 +123,5 @@ function contentOf(
   const base = startsAfresh ? undefined : current;
   const checked = checkRow(table, { ...base, ...draft, ...version });
   if (typeof checked === 'string') throw new Error(checked);
-  return withUnknownKeys(TABLE_SCHEMAS[table], base, checked) as SyncRow;
+  return base ? withUnknownKeys(TABLE_SCHEMAS[table].shape, base, checked) : checked;
 }
