@@ -3,7 +3,7 @@ import { holdsMoney } from './header';
 import type { Contents } from './sections';
 
 const FOREIGN = new RegExp(
-  `[£€₹¥]|\\b(?:S|HK|NZ|AU?|CA?)\\$|\\b(?:${FOREIGN_CODES.toUpperCase()}|MYR)\\b|(?<=\\()RM(?=\\))`,
+  `[£€₹¥]|\\b(?:S|HK|NZ|AU?|CA?)\\$|\\b(?:${FOREIGN_CODES.toUpperCase()}|MYR|Rs)\\b|(?<=\\()RM(?=\\))`,
 );
 const STATED = /\b(?:Currency:|CURRENCY:|[Aa]mounts (?:are )?in) (?!USD)([A-Z]{3})\b/;
 const FOREIGN_BANK = /\b(sort code|IFSC|BSB|chequing)\b/i;
@@ -21,7 +21,8 @@ export function checkCurrency({ sections, balances, labels }: Contents): void {
   ].join('\n');
   const all = `${figures}\n${labels.map(({ text }) => text).join('\n')}`;
   const currency = STATED.exec(all)?.[1] ?? FOREIGN.exec(DOLLARS.test(all) ? figures : all)?.[0];
-  if (currency || (FOREIGN_BANK.test(all) && !/\bUSD\b|\bU\.?S\.? dollar|\bFDIC\b/i.test(all))) {
+  const isAbroad = FOREIGN_BANK.test(all) || (/\bcheques?\b/i.test(all) && !DOLLARS.test(all));
+  if (currency || (isAbroad && !/\bUSD\b|\bU\.?S\.? dollar|\bFDIC\b/i.test(all))) {
     const what = currency ? `is in ${currency}` : 'is from a bank outside the US';
     throw new FileError(`This statement ${what}. The books are kept in US dollars.`);
   }

@@ -1,6 +1,15 @@
 // The line that names a table's columns.
 import { overlap, type Span } from './lines';
-import { cellsOf, distance, isPlain, spanOf, textOf, type Line, type Token } from './tokens';
+import {
+  cellsOf,
+  distance,
+  isAmount,
+  isPlain,
+  spanOf,
+  textOf,
+  type Line,
+  type Token,
+} from './tokens';
 
 /** The first that fits a column's name is its role. */
 const ROLES = {
@@ -87,7 +96,9 @@ function stack(columns: Column[], line: Line, other: Line | undefined): void {
     if (part.role === 'panel' || part.name.split(' ').length > 2) continue;
     const column = columns.find((each) => overlap(each, part) > 0);
     if (!column) {
-      if (part.role) columns.push(part);
+      const isInTable =
+        Math.abs(distance(line, other)) < 1 || part.left < spanOf(line.tokens).right;
+      if (part.role && isInTable) columns.push(part);
     } else if (!['date', 'description', 'panel'].includes(column.role ?? '')) {
       const names = other.number < line.number ? [part, column] : [column, part];
       rename(column, names.map(({ name }) => name).join(' '), part);
@@ -116,9 +127,12 @@ const OTHER_TABLE =
 export function headerAt(lines: readonly Line[], line: Line): Header | null {
   if (!/\b(date|description|amount)\b/i.test(line.text)) return null;
   // A panel to the right of the table may share the line, with a label and its figure.
-  const end = line.tokens.findIndex((token) => !isPlain(token));
+  const amountAt = line.tokens.findIndex(({ text }) => /^amount$/i.test(text));
+  const end = line.tokens.findIndex(
+    (token, at) => !isPlain(token) || (amountAt >= 0 && at > amountAt && /\d/.test(token.text)),
+  );
   const cells = end === -1 ? cellsOf(line.tokens) : cellsOf(line.tokens.slice(0, end));
-  const panel = end === -1 ? undefined : cells.pop();
+  const panel = end === -1 || end === amountAt + 1 ? undefined : cells.pop();
   const columns = cells.flatMap(columnsOf).concat(panel ? panelOf(panel) : []);
   const isName = ({ name, role }: Column) => role && name && name.split(' ').length <= 6;
   const isProse = cellsOf(line.tokens).length === 1 && line.tokens.length > columns.length * 2;
@@ -140,6 +154,20 @@ export function headerAt(lines: readonly Line[], line: Line): Header | null {
   const isOther = (column: Column) =>
     (column.role === 'date' || !has('description')) && OTHER_TABLE.test(column.name);
   return columns.some(isOther) ? [] : panesOf(columns);
+}
+
+/** A line without what stands in a panel to the right of its table, such as a card's rewards. */
+export function withoutPanel(line: Line, header: Header): Line {
+  const columns = header.at(-1) ?? [];
+  const last = columns.filter(({ role }) => role && role !== 'panel' && role !== 'other').pop();
+  if (!last || !columns.some(({ role }) => role === 'description')) return line;
+  const panel = columns.find(({ role, left }) => role === 'panel' && left > last.left);
+  const edge = holdsMoney(last) ? last.right : (panel?.left ?? Infinity) - 1;
+  const end = line.tokens.findIndex(
+    (token) => token.startsCell && token.left > edge + (isAmount(token) ? line.size * 6 : 0),
+  );
+  const tokens = line.tokens.slice(0, end);
+  return end === -1 ? line : { ...line, tokens, text: textOf(tokens) };
 }
 
 /** The column that a span stands in: the one that it is most under, or else the one to its left. */

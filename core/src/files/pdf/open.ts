@@ -54,7 +54,7 @@ function readingOf(contents: Contents) {
 function bestReadingOf(lines: readonly Line[]) {
   const byHeaders = readingOf(contentsOf(lines, true));
   const byPlaces = byHeaders.addsUp ? byHeaders : readingOf(contentsOf(lines, false));
-  return byPlaces.addsUp ? byPlaces : byHeaders;
+  return byPlaces.addsUp || byHeaders.found.length === 0 ? byPlaces : byHeaders;
 }
 
 export function openPages(pages: readonly (readonly TextPiece[])[], calendar: Calendar): MoneyFile {

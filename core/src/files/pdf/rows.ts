@@ -47,7 +47,7 @@ function datesOf(tokens: readonly Token[], columns: readonly Column[]): DateToke
     if (dateColumns.length > 0)
       return index === 0 && (columnAt(columns, token)?.role ?? 'date') === 'date';
     const isAfterNumber = index < 4 && !/[a-z]{2}/i.test(textOf(tokens.slice(0, index)));
-    return token.startsCell && (isAfterNumber || (token.endsCell && isAmount(tokens[index + 1])));
+    return isAfterNumber || (standsAlone(token) && isAmount(tokens[index + 1]));
   });
   const [first, second] = [tokens[at], tokens[at + 1]];
   if (!isDate(first)) return [];
@@ -117,17 +117,16 @@ const FIELDS: Partial<Record<Role, RegExp>> = {
 type Figures = Omit<PrintedRow, 'words' | 'fields'>;
 
 /** Where a row's words may stand. Whatever is further out belongs to a panel beside the table. */
-export function reachOf({ line, columns, dates, money }: Figures): Span {
+function reachOf({ line, columns, dates, money }: Figures): Span {
   const figure = money?.balance ?? money?.amount ?? columns.filter(holdsMoney).pop();
   const start =
     columnsFor(columns, 'description')[0] ??
     line.tokens.find((token) => isPlain(token) && /[a-z]/i.test(token.text));
-  const panel = columnsFor(columns, 'panel').find(({ left }) => left > (figure?.right ?? 0));
   const isAmountLast = figure && start && start.left < figure.left;
   const isDateFirst = columns.find(({ role }) => role !== 'panel')?.role === 'date';
   return {
     left: isDateFirst ? (dates[0]?.left ?? 0) : -Infinity,
-    right: isAmountLast ? figure.left : (panel?.left ?? Infinity) - 1,
+    right: isAmountLast ? figure.left : Infinity,
   };
 }
 

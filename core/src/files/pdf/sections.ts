@@ -1,8 +1,8 @@
 // Walks down a statement, and gathers its rows by section, its balances and its other lines.
 import { balancesAt, withCarriedOver, type Balance } from './balances';
-import { headerAt, type Header } from './header';
-import { reachOf, rowsAt, type Money, type PrintedRow } from './rows';
-import { cellsOf, distance, isAmount, type Line } from './tokens';
+import { headerAt, withoutPanel, type Header } from './header';
+import { rowsAt, type Money, type PrintedRow } from './rows';
+import { cellsOf, distance, type Line } from './tokens';
 import { CONTINUED, DAILY_BALANCES, headingOf, isTotal } from './wording';
 import { extraWords, isNote, isUndatedRow, leadsRow } from './wrapping';
 
@@ -51,35 +51,30 @@ class Walk {
     private readonly usesHeaders: boolean,
   ) {}
 
-  take(line: Line): void {
+  take(printed: Line): void {
+    const line = withoutPanel(printed, this.header);
     const found = rowsAt(line, this.header);
     const dated = found.filter(({ dates }) => dates.length > 0);
     const [row] = dated;
-    const balances = balancesAt(this.lines, line, !row).filter(
+    const balances = balancesAt(this.lines, printed, !row).filter(
       (each) => !row || isBalanceOf(row, each),
     );
-    const header = row ? null : headerAt(this.lines, line);
+    const header = row ? null : headerAt(this.lines, printed);
     this.balances.push(...balances);
 
-    if (header || balances.some((each) => !this.isBeside(each.label)))
-      return this.takeLabel(line, header);
-    if (row && !(this.growing && isNote(row, this.growing.row))) return this.takeRows(dated);
-    if (this.isBeside(line.tokens)) return void this.labels.push(line);
-    if (isTotal(line)) return this.takeLabel(line, null);
-    if (found.length === 0 && leadsRow(this.lines, line, this.header))
-      return void this.leading.push(line);
-    if (this.goesOn(line, found[0])) return;
-    const { rows, heading } = this.section;
-    if (row || (found[0] && isUndatedRow(found[0], rows.at(-1), heading)))
-      return this.takeRows(found);
-    this.takeLabel(line, null);
-  }
-
-  /** Whether words stand in a panel to the right of the rows. */
-  private isBeside([first]: Line['tokens']): boolean {
-    return (
-      !!first && !!this.growing && first.left > reachOf(this.growing.row).right && !isAmount(first)
-    );
+    if (header) this.takeLabel(printed, printed, header);
+    else if (line.tokens.length === 0) this.labels.push(printed);
+    else if (balances.some(({ amount }) => line.tokens.includes(amount)))
+      this.takeLabel(line, printed);
+    else if (row && !(this.growing && isNote(row, this.growing.row))) this.takeRows(dated);
+    else if (isTotal(line)) this.takeLabel(line, printed);
+    else if (found.length === 0 && leadsRow(this.lines, line, this.header)) this.leading.push(line);
+    else if (!this.goesOn(line, found[0])) {
+      const { rows, heading } = this.section;
+      const isRow = row ?? (found[0] && isUndatedRow(found[0], rows.at(-1), heading));
+      if (isRow) this.takeRows(found);
+      else this.takeLabel(line, printed);
+    }
   }
 
   private open(heading: string): Section<PrintedRow> {
@@ -109,8 +104,8 @@ class Walk {
     return true;
   }
 
-  private takeLabel(line: Line, header: Header | null): void {
-    this.labels.push(line);
+  private takeLabel(line: Line, printed: Line, header: Header | null = null): void {
+    this.labels.push(printed);
     this.growing = undefined;
     const { section } = this;
     const lastPage = section.rows.at(-1)?.line.page;

@@ -63,7 +63,9 @@ function piecesOf(items: readonly Item[], page: Page): TextPiece[] {
 export async function readPdfText(bytes: Uint8Array, pace?: Pace): Promise<TextPiece[][]> {
   checkFileSize(bytes.length);
   checkUnpackedSize(bytes);
-  const { getDocumentProxy } = await import('unpdf');
+  const { getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
+  // Loaded first, so that a failure to load it is not blamed on the file.
+  await getResolvedPDFJS();
   const spend = readingAllowance();
 
   let document;

@@ -134,12 +134,11 @@ function amountAt(words: readonly Word[]): Found | null {
   return [length, amount];
 }
 
-/** "12/04/26-01/03/27" is three words. */
+const RANGE = /^(\d\d?\/\d\d?(?:\/\d{2,4})?|20\d\d)(-|through)(\d\d?\/\d.*|[A-Z][a-z]{2,8}|)$/;
+
+/** "12/04/26-01/03/27" and "2026throughJanuary" are three words each. */
 function withRangeParted(word: Word): Word[] {
-  const parts =
-    /^(\d\d?\/\d\d?(?:\/\d{2,4})?|\d{4}(?=-[a-z]{3}))(-)(\d\d?\/\d.*|[a-z]{3,9}|)$/i.exec(
-      word.text,
-    );
+  const parts = RANGE.exec(word.text);
   if (!parts) return [word];
   return parts
     .slice(1)

@@ -19,7 +19,7 @@ const BOTH_WAYS =
 
 // These sections have dates and amounts, but no movements of this statement.
 export const DAILY_BALANCES =
-  /\b(daily (\w+ )?balances?|^ending balances?$|balances? (summary|detail|activity|by date|information))\b/i;
+  /\b((?<!(average|minimum|lowest) )daily (\w+ )?balances?|^ending balances?$|balances? (summary|detail|activity|by date|information))\b/i;
 export const NOT_POSTED = /\b(pending|scheduled|upcoming|images?)\b/i;
 
 export const CONTINUED = /\bcont(inued|'d|\.)/i;

@@ -65,7 +65,7 @@ export const TOTAL =
 export const YES = /^(y|yes|true|x|1|✓|round ?trip|rt)$/i;
 export const NO = /^(n|no|false|0|one.?way)$/i;
 
-const isFigure = (cell: string) => /^[\d\s.,'’]*\d\s*([a-z]{2,10}\.?)?$|^=/i.test(cell);
+const isFigure = (cell: string) => /^[\d\s.,'’]*\d(e[-+]?\d+|\s*[a-z]{2,10}\.?)?$|^=/i.test(cell);
 const isYesOrNo = (cell: string) => YES.test(cell) || NO.test(cell);
 const isPlace = (cell: string) => !isDate(cell) && !/^[\d:.,]+ ?([ap]m)?$/i.test(cell);
 const all = (isRight: (cell: string) => unknown) => (cells: string[]) => mostly(cells, isRight);

@@ -7,7 +7,8 @@ const UNSORTED =
 export type Kind = 'business' | 'personal' | 'unsorted';
 
 /** What a word says that a drive was for. "Personal training" says nothing. */
-export function kindNamed(cell: string): Kind | undefined {
+export function kindNamed(written: string): Kind | undefined {
+  const cell = written.normalize('NFKC');
   if (PERSONAL.test(cell)) return 'personal';
   if (UNSORTED.test(cell)) return 'unsorted';
   return BUSINESS.test(cell) ? 'business' : undefined;

@@ -176,6 +176,7 @@ function readLog(file: LogTable, answers: LogAnswers, timeZone: string, today: D
 /** Opens a mileage log, as CSV or a workbook. Throws a `FileError`. */
 export async function openLog(bytes: Uint8Array): Promise<LogFile> {
   const table = await openTable(bytes, COLUMN_NAMES);
+  if (table.rows.length === 0) throw new FileError('This file lists no trips.');
   const columns = columnsOf(table);
   const hasOdometer = columns.start_odometer !== undefined && columns.end_odometer !== undefined;
   if ((columns.distance ?? columns.business_miles) === undefined && !hasOdometer) {
