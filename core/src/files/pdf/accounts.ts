@@ -3,7 +3,7 @@ import { mainBalances, pairsOf, type Balance } from './balances';
 import { checkStatementCount } from './limits';
 import { isProved, settle, type Settled } from './proof';
 import type { Contents } from './sections';
-import { cellsOf, textOf, type Line } from './tokens';
+import { cellsOf, isPlain, textOf, type Line } from './tokens';
 import { cardLikeness } from './wording';
 import { sumOf } from '../../model';
 
@@ -38,9 +38,8 @@ function byOpeningBalances(contents: Contents): Contents[] {
   let end: Line | undefined;
   let isClosed = false;
 
-  for (const item of [...rows, ...contents.balances].sort(
-    (a, b) => a.line.number - b.line.number,
-  )) {
+  const inOrder = [...rows, ...contents.balances].sort((a, b) => a.line.number - b.line.number);
+  for (const item of inOrder) {
     if (!('kind' in item)) [end, isClosed] = [opened && item.line, false];
     else if (item.kind === 'opening') {
       // A table may start with the balance that the summary opened with.
@@ -139,6 +138,6 @@ export function titleOf({ labels, balances, onCard }: Account) {
   const product = onCard ? 'Card' : (find(PRODUCT, titlesOf) ?? 'Account');
   return {
     product: product.charAt(0) + product.slice(1).toLowerCase(),
-    last_digits: find(NUMBER, ({ text }) => [text])?.slice(-4) ?? null,
+    last_digits: find(NUMBER, ({ tokens }) => [textOf(tokens.filter(isPlain))])?.slice(-4) ?? null,
   };
 }

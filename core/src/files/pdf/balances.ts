@@ -27,7 +27,7 @@ export interface Balance {
 }
 
 const BALANCE = '(statement |account |ledger |period |monthly |total )?balance';
-const FILLER = '( (on|as|of|at|for|total|this|period|statement|usd))*';
+const FILLER = '( (on|as|of|at|for|total|this|period|statement|usd|\\d{1,3}))*';
 
 const LABELS = Object.entries({
   opening: `balance (as of |from |on )?(your )?(last|previous|prior) (statement|month)|(beginning|opening|previous|starting|start|prior|last)( month s)? ${BALANCE}|balance at (the )?(start|beginning)`,
@@ -93,16 +93,16 @@ export function balancesAt(lines: readonly Line[], line: Line, mayLookUp: boolea
   });
 }
 
+const SUMMARY_LINES = 10;
+
 /** A balance that is brought forward opens an account, unless it only goes on from the page before. */
 export function withCarriedOver(balances: readonly Balance[]): Balance[] {
   const kept: Balance[] = [];
   for (const balance of balances) {
-    const last = kept.at(-1);
-    const isOpen =
-      last?.kind === 'opening' ||
-      (last &&
-        last.line.number - (kept.at(-2)?.line.number ?? -Infinity) < MAX_LINES_UP &&
-        last.line.page < balance.line.page);
+    const [last, before] = [kept.at(-1), kept.at(-2)];
+    // A summary on an earlier page has the closing balance, but closes nothing yet.
+    const isSummary = last && before && last.line.number - before.line.number < SUMMARY_LINES;
+    const isOpen = last?.kind === 'opening' || (isSummary && last.line.page < balance.line.page);
     if (balance.kind !== 'carried') kept.push(balance);
     else if (!isOpen) kept.push({ ...balance, kind: 'opening' });
   }

@@ -134,7 +134,7 @@ function amountAt(words: readonly Word[]): Found | null {
   return [length, amount];
 }
 
-const RANGE = /^(\d\d?\/\d\d?(?:\/\d{2,4})?|20\d\d)(-|through)(\d\d?\/\d.*|[A-Z][a-z]{2,8}|)$/;
+const RANGE = /^(\d\d?\/\d\d?(?:\/\d{2,4})?|20\d\d)(-|through)(\d\d?\/\d.*|[a-z]{3,9}|)$/i;
 
 /** "12/04/26-01/03/27" and "2026throughJanuary" are three words each. */
 function withRangeParted(word: Word): Word[] {
