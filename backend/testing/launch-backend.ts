@@ -40,6 +40,11 @@ export async function launchBackend(options: TestServerOptions = {}) {
     setNow: (instant: string | Date): Promise<void> => ask('setNow', instant),
     runDailyJobs: (): Promise<void> => ask('runDailyJobs'),
     inbox: (): Promise<ReceivedMail[]> => ask('inbox'),
+    /** Lets this process exit while the backend runs. The backend then stops by itself. */
+    stopAtExit() {
+      child.unref();
+      child.channel.unref();
+    },
     async stop() {
       if (child.connected) child.disconnect();
       await exited;

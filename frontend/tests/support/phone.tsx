@@ -5,7 +5,6 @@ import { requireContext } from 'expo-router/internal/testing';
 import { resolve } from 'node:path';
 import { Dimensions } from 'react-native';
 
-import { launchBackend } from '@bookkeeping/backend/launch';
 import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
 
 import { device, eraseDevice } from './device';
@@ -16,9 +15,7 @@ import { stopTimers } from './timers';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
-// Loading the app here counts against no test's time limit.
 export const routes = requireContext(resolve('app'));
-routes.keys().forEach((route) => routes(route));
 
 const REAL_TIMERS = [
   'hrtime',
@@ -44,7 +41,7 @@ beforeAll(async () => {
   // Real storage and a real server answer when they will, outside any `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  backend = await launchBackend({ mail: true, webDir: 'dist' });
+  backend = await globalThis.workersBackend;
   radio = await startRadio(backend.url);
   device.server = radio.url;
 });
@@ -56,10 +53,9 @@ afterEach(async () => {
   eraseDevice();
 });
 
-afterAll(async () => {
+afterAll(() => {
   jest.useRealTimers();
   radio.stop();
-  await backend.stop();
   stopTimers();
 });
 

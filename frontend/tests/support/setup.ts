@@ -1,7 +1,14 @@
 import { configure } from '@testing-library/react-native';
 
+import { takeStyleFaults } from './styles';
+
 // A step ends as soon as it can, so only a failing test ever waits this long.
 configure({ asyncUtilTimeout: 60_000 });
+
+// React takes a stack trace for each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
+afterEach(() => expect(takeStyleFaults()).toEqual([]));
 
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),

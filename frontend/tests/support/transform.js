@@ -26,6 +26,7 @@ exports.createTransformer = ({ platform }) => {
       sourcemap: !file.includes('node_modules'),
       loader: /tsx?$/.exec(file)?.[0] ?? 'jsx',
       jsx: 'automatic',
+      jsxImportSource: file.includes('node_modules') ? 'react' : 'nativewind',
       format: 'cjs',
       supported: { 'dynamic-import': false },
       define: { 'process.env.EXPO_OS': `"${platform}"` },
