@@ -24,8 +24,10 @@ const project = (platform, testMatch) => ({
   testMatch,
   testEnvironment: '<rootDir>/tests/support/environment.ts',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-  transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/transform.js', { platform }],
- '\\.css$': ['<rootDir>/tests/support/transform-styles.js', { platform }] },
+  transform: {
+    '\\.[jt]sx?$': ['<rootDir>/tests/support/transform.js', { platform }],
+    '\\.css$': ['<rootDir>/tests/support/transform-styles.js', { platform }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -44,7 +46,10 @@ module.exports = {
   projects: [
     project('ios', ['<rootDir>/{src,tests}/**/*.test.{ts,tsx}']),
     // The other tests run the same code on both.
-    project('android', ['<rootDir>/tests/screens.test.tsx', '<rootDir>/tests/platforms/*.test.tsx']),
+    project('android', [
+      '<rootDir>/tests/screens.test.tsx',
+      '<rootDir>/tests/platforms/*.test.tsx',
+    ]),
   ],
   testTimeout: 300_000,
   // With a cold cache, each worker compiles the whole app for itself.

@@ -50,6 +50,9 @@ export async function chooseDay(label: string, day: string) {
 }
 
 export const confirm = (name: string) =>
-  send(async () => within(await screen.findByTestId('confirm-dialog')).findByRole('button', { name }), 'press');
+  send(
+    async () => within(await screen.findByTestId('confirm-dialog')).findByRole('button', { name }),
+    'press',
+  );
 
 export const see = (content: string | RegExp) => screen.findAllByText(content);

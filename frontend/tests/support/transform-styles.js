@@ -37,7 +37,10 @@ const asSource = (data) =>
 exports.createTransformer = ({ platform }) => ({
   getCacheKey: () =>
     [__filename, 'tailwind.config.js', '../package-lock.json', ...sources()]
-      .reduce((hash, file) => hash.update(readFileSync(path.resolve(APP, file))), createHash('sha1'))
+      .reduce(
+        (hash, file) => hash.update(readFileSync(path.resolve(APP, file))),
+        createHash('sha1'),
+      )
       .digest('hex'),
   process: (_source, file) => ({
     // Under Jest, NativeWind leaves React Native's components alone until they are asked for.

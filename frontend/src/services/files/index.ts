@@ -2,7 +2,7 @@ import { shareAsWritten } from './disk';
 import type { FileContent } from './types';
 
 export { eraseTemporaryFiles, readUri, shareAsWritten } from './disk';
-export { pickDocument, pickPhoto } from './pick';
+export { pickDocument, pickDocuments, pickPhoto, pickPhotos } from './pick';
 export type { FileContent, PickedFile } from './types';
 
 /** Hands a file to the user: the share sheet on a phone, a download on the web. */

@@ -7,36 +7,52 @@ import {
 import { readUri } from './disk';
 import type { PickedFile } from './types';
 
-const pickedFile = (file: Omit<PickedFile, 'read'>): PickedFile => ({
+export const pickedFile = (file: Omit<PickedFile, 'read'>): PickedFile => ({
   ...file,
   read: () => readUri(file.uri),
 });
 
-/** Gives null when the user cancels. */
-export async function pickDocument(types: string[] = ['*/*']): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync({ type: types, base64: false })).assets?.[0];
-  if (!asset) return null;
-  return pickedFile({
-    uri: asset.uri,
-    name: asset.name,
-    type: asset.mimeType ?? '',
-    size: asset.size ?? 0,
-  });
+/** A second tap, before the picker has covered the button, is refused by both phones. */
+function ignoreSecondTap(error: { code?: string }) {
+  if (error.code !== 'ERR_PICKING_IN_PROGRESS') throw error;
+  return { assets: null };
 }
 
-/** From the photo library, which needs no permission. Gives null when the user cancels. */
-export async function pickPhoto(): Promise<PickedFile | null> {
+// Phones know no media type for QIF, OFX or QBO, so any list of types would grey such files out.
+async function documents(multiple: boolean, type = ['*/*']) {
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false }).catch(
+    ignoreSecondTap,
+  );
+  return (assets ?? []).map(({ uri, name, mimeType, size }) =>
+    pickedFile({ uri, name, type: mimeType ?? '', size: size ?? 0 }),
+  );
+}
+
+async function photos(allowsMultipleSelection: boolean) {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
+    allowsMultipleSelection,
     // iPhones keep photos as HEIC, which browsers cannot show.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  const asset = assets?.[0];
-  if (!asset) return null;
-  return pickedFile({
-    uri: asset.uri,
-    name: asset.fileName ?? 'photo',
-    type: asset.mimeType ?? 'image/jpeg',
-    size: asset.fileSize ?? 0,
-  });
+  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) =>
+    pickedFile({
+      uri,
+      name: fileName ?? 'photo',
+      type: mimeType ?? 'image/jpeg',
+      size: fileSize ?? 0,
+    }),
+  );
 }
+
+/** Any number of files, of the given media types or of any. Gives none when the user cancels. */
+export const pickDocuments = (types?: string[]) => documents(true, types);
+
+/** Gives null when the user cancels. */
+export const pickDocument = async (types?: string[]) => (await documents(false, types))[0] ?? null;
+
+/** From the photo library, which needs no permission. Gives none when the user cancels. */
+export const pickPhotos = () => photos(true);
+
+/** Gives null when the user cancels. */
+export const pickPhoto = async () => (await photos(false))[0] ?? null;

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 import { Fragment, useEffect, type ReactNode } from 'react';
 
+import { DropTarget } from '@/components/DropTarget';
 import { Button, Notice, Screen } from '@/components/ui';
 import { pickDocument, type PickedFile } from '@/services/files';
 import { checkFileSize, OtherImporterError } from '@bookkeeping/core/files/tables';
@@ -76,6 +77,7 @@ export function FileImport<Content>({
         <Notice tone={action ? 'brand' : 'negative'} message={error.message} action={action} />
       )}
       {children({ busy: isPending, onPress: choose })}
+      <DropTarget label="Drop a file to import it" onFiles={([file]) => mutate(file)} />
     </Screen>
   );
 }
