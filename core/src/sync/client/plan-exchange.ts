@@ -85,7 +85,7 @@ export function planResults(
     }
     return [
       { op: 'accept', table, items: accepted },
-      ...confirming(table, standing),
+      ...understood(confirming(table, standing)),
       { op: 'queue', table, items: queued },
     ];
   });
@@ -108,11 +108,13 @@ export function planRefusedRefill(state: LocalState, results: readonly PushResul
   });
 }
 
-export function planPage({ changes, packed = {} }: PullResponse): Operation[] {
-  const operations = [
+export const planPage = ({ changes, packed = {} }: PullResponse): Operation[] =>
+  understood([
     ...Object.entries(changes).flatMap(([table, rows]) => confirming(table, rows)),
     ...Object.entries(packed).map(([table, rows]) => ({ op: 'confirm' as const, table, rows })),
-  ];
+  ]);
+
+function understood(operations: ReturnType<typeof confirming>): Operation[] {
   for (const { table, rows } of operations) requireKnownChoices(table, rows);
   return operations;
 }

@@ -61,7 +61,7 @@ export const planSave =
         if (draft.create_only && current && !isUndone(current) && !wasUndone(current)) continue;
 
         const parent = current && parentOf(draft, current, author);
-        const replacesLast = last !== undefined && parent === last.row;
+        const replacesLast = last !== undefined && parent === last.row && !isSharedStart(last);
         const neverSent = replacesLast && last.savedAt > state.progress.sentThrough;
         const row = contentOf(table, draft, current, {
           updated_at:
@@ -97,6 +97,9 @@ function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): 
   if (draft.create_only && !current) return ORIGIN_REV;
   return draft.undoes_creation ? author.newRev() + UNDO_SUFFIX : author.newRev();
 }
+
+/** Other devices may make and edit the same row, so it goes up as their common ancestor. */
+const isSharedStart = ({ row, reason }: Pending) => row.rev === ORIGIN_REV && !reason;
 
 /** The server may never get a first version, and must still learn that nothing came before it. */
 const rootedLineage = (parent: SyncRow, onServer: SyncRow | undefined) =>

@@ -91,6 +91,18 @@ test.each([
   expect(web.books.rows('conflicts')).toEqual([]);
 });
 
+test('edits of a row that both devices started offline merge against that start', async () => {
+  const { phone, web, sync } = await twoDevices();
+  const carriedOver = { id: derivedId('tax_year', 2027), year: 2027, wages_cents: 100 };
+  for (const device of [phone, web])
+    await device.edit('tax_years', { ...carriedOver, create_only: true });
+  await phone.edit('tax_years', { retirement_cents: 7 });
+  await web.edit('tax_years', { wages_cents: 0 });
+  await sync();
+  expect(phone.row('tax_years')).toMatchObject({ wages_cents: 0, retirement_cents: 7 });
+  expect(phone.books.rows('conflicts')).toEqual([]);
+});
+
 test('an edit against a delete is a conflict of the whole row', async () => {
   const { phone, web, sync } = await withEntry();
   await phone.edit('entries', { note: 'Needed' });

@@ -31,6 +31,15 @@ const LABELS: Record<string, string | undefined> = {
   schedule_line: 'Schedule C line',
   home_office_sqft: 'Home office, in square feet',
   spouse_wages_cents: 'Spouse’s wages',
+  spouse_age: 'Spouse’s age',
+  spouse_net_profit_cents: 'Spouse’s business profit',
+  home_sqft: 'Whole home, in square feet',
+  hsa_cents: 'HSA contributions',
+  hsa_coverage: 'HSA coverage',
+  employer_plan_months: 'Months with an employer’s health plan',
+  job_deferrals_cents: 'Retirement contributions at a job',
+  state_local_tax_cents: 'State and local taxes',
+  prior_year_state_tax_cents: 'Last year’s state tax',
   itemized_cents: 'Itemized deductions',
   prior_year_tax_cents: 'Last year’s tax',
   prior_year_agi_cents: 'Last year’s adjusted gross income',
@@ -45,7 +54,8 @@ const CHOICE_LABELS: Record<string, Record<string, string> | undefined> = {
   payment_method: PAYMENT_METHOD_LABELS,
 };
 
-const CHOICES = /^(type|kind|status|recurrence|paid_via|period|use|authority|(.*_)?method)$/;
+const CHOICES =
+  /^(type|kind|status|recurrence|paid_via|period|use|authority|(.*_)?(method|plan|coverage))$/;
 
 function showText(field: string, text: string, names: Names): string | undefined {
   if (field === 'category_id') return names.find('categories', text)?.name;

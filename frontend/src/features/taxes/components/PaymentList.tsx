@@ -1,4 +1,5 @@
 import { ListRow, RowGroup } from '@/components/ui';
+import { PendingMark } from '@/features/sync';
 import { useBooks } from '@/hooks/use-books';
 import { formatDay, formatMoney, type TaxPayment } from '@bookkeeping/core/model';
 import { authorityName, paymentsOf, whyUncounted, type Worksheet } from '@bookkeeping/core/tax';
@@ -29,6 +30,7 @@ export function PaymentList({ worksheet, onOpen }: PaymentListProps) {
             title={formatDay(payment.date)}
             subtitle={uncounted ? `${purpose}. ${uncounted}` : purpose}
             amount={formatMoney(payment.amount_cents)}
+            footer={<PendingMark table="tax_payments" id={payment.id} />}
             onPress={() => onOpen(payment)}
           />
         );
