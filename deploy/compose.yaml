@@ -15,6 +15,7 @@ services:
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in deploy/.env}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
+      ALLOW_SIGN_UPS: ${ALLOW_SIGN_UPS:-}
       TRUST_PROXY: 'true'
     volumes:
       - data:/data

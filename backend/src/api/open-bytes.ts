@@ -1,4 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Readable } from 'node:stream';
 
 import { BATCH_BYTES, MB } from '@bookkeeping/core/sync';
 
@@ -73,6 +74,8 @@ export function limitOpenBytes(api: Api) {
     releaseBody(request);
     const bytes = typeof answer === 'string' ? answer.length : BYTES_PER_STREAM;
     if (!answer || bytes <= BYTES_PER_CALL || request.socket.destroyed) return;
+    // A file that is refused here would otherwise stay open.
+    if (answer instanceof Readable) whenOver(reply, () => answer.destroy());
     whenOver(reply, hold(request.userId, bytes));
   });
 }

@@ -17,7 +17,6 @@ type Job = (context: Context, stopping: AbortSignal) => Promise<unknown>;
 
 const JOBS: Record<string, Job> = {
   repeatInvoices,
-  mailInvoices,
   priceTrips,
   eraseDeletedAccounts,
   removeExpiredSecrets,
@@ -25,6 +24,8 @@ const JOBS: Record<string, Job> = {
   removeStaleDrafts,
   freeFiles,
   weighLargeBooks,
+  // Last, since a mail server can be slow.
+  mailInvoices,
 };
 
 /** Runs every job, even if one fails, and gives the names of those that did. */
