@@ -2,8 +2,10 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { filedYears, proposeCategories } from '.';
+import { CATEGORY_IDS } from '../../books';
 import { byId } from '../../model';
-import { makeBooks } from '../../testing';
+import { exportAllData } from '../../reports/export';
+import { makeBooks, makeRow } from '../../testing';
 import { readFile, readText } from '../testing/statements';
 import { zipOf } from '../testing/workbook';
 import totals from './fixtures/totals-in-dollars.json';
@@ -124,7 +126,7 @@ test('this app’s list of entries keeps each row’s filing', () => {
   ]);
 });
 
-test('this app’s export of all data keeps splits and refunds', async () => {
+test('the export of all data from 1.0.0 keeps splits and refunds', async () => {
   const archive = zipOf({
     'clients.csv': 'id,name',
     'entries.csv':
@@ -137,4 +139,14 @@ test('this app’s export of all data keeps splits and refunds', async () => {
     '2026-03-01 -2000 Personal 0%',
     '2026-03-02 -500 Client work 100% refund',
   ]);
+});
+
+test('today’s export of all data reads back', async () => {
+  const entry = { type: 'expense', date: '2026-03-01', amount_cents: 8000, business_pct: 60 };
+  const books = makeBooks({
+    entries: [makeRow('entries', { ...entry, category_id: CATEGORY_IDS.travel })],
+  });
+  const bytes = [];
+  await exportAllData({ books, tables: [], write: (piece) => bytes.push(...piece) });
+  expect(filed(await readFile(Uint8Array.from(bytes)))).toEqual(['2026-03-01 -8000 Travel 60%']);
 });
