@@ -193,3 +193,19 @@ test('undoing a choice opens the conflict again on every device', async () => {
     { current: { note: 'Web' }, lost: { note: 'Phone' } },
   ]);
 });
+
+test('a conflict that is refilled ahead of its winner stays open', async () => {
+  const { phone, web, sync } = await withEntry();
+  await phone.edit('entries', { note: 'Phone' });
+  await web.edit('entries', { note: 'Web' });
+  await sync();
+
+  const [restored, conflict] = [await twoDevices(), web.row('conflicts')];
+  const refill = (changes) => restored.server.push({ changes, refill: true });
+  await refill({ entries: [conflict.lost], conflicts: [conflict] });
+  await refill({ entries: [web.row('entries')] });
+  await restored.sync();
+  expect(openConflicts(restored.web.books)).toMatchObject([
+    { current: { note: 'Web' }, lost: { note: 'Phone' } },
+  ]);
+});

@@ -22,7 +22,7 @@ export async function applyPush(
   const { arrivals, rejections } = await admit(books, request, steps);
   const conflicts = await KeptConflicts.load(books, arrivals);
   const outcomes: Outcome[] = [];
-  for (const arrival of arrivals) outcomes.push(await takeIn(books, conflicts, arrival));
+  for (const arrival of arrivals) outcomes.push(await takeIn(books, conflicts, arrival, request));
 
   await settle(books, steps);
   // A row that was named several times is answered once.
@@ -35,6 +35,7 @@ async function takeIn(
   books: OpenBooks,
   conflicts: KeptConflicts,
   arrival: Arrival,
+  { refill }: PushRequest,
 ): Promise<Outcome> {
   const { table, row: pushed, sent, createOnly } = arrival;
   if (table === 'conflicts') return { arrival, accepted: conflicts.receive(pushed) };
@@ -57,7 +58,9 @@ async function takeIn(
     for (const version of rival ? [stored, rival] : [stored]) {
       if (versionOf(version) !== versionOf(row)) books.retire(table, version);
     }
-    conflicts.settleBy(table, pushed, base);
+    // After a restore, the merge that made a conflict can arrive behind it, and is nobody's choice.
+    const isEditOfBase = !refill && base && pushed.revs[0] === versionOf(base);
+    conflicts.settleBy(table, pushed, isEditOfBase ? base : undefined);
   }
   if (loss) conflicts.keep(table, loss.lost, loss.fields);
   const conflict = conflicts.holding(table, loss?.lost ?? pushed);
