@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import * as z from 'zod';
 
 import * as field from './fields';
 import { amountInput, numberInput, optionalInput, textInput } from './inputs';
@@ -14,6 +15,24 @@ test.each([
   ['999,999.99', undefined],
 ])('the amount %j gives the message %j', (text, message) => {
   expect(messageFor(amountInput(field.cents), text)).toBe(message);
+});
+
+test.each([
+  ['12,50', 1250],
+  ['$ 1250,5', 125_050],
+  ['-3,99', -399],
+  [',5', 50],
+  ['1,250', 125_000],
+  ['1,250,50', undefined],
+  ['1.250,50', undefined],
+  ['1,2500', undefined],
+])('a comma in %j is a decimal point only where it cannot group thousands', (text, cents) => {
+  expect(amountInput(z.number()).safeParse(text).data).toBe(cents);
+});
+
+test('a number takes a decimal comma too', () => {
+  const numbers = ['22,5%', '0,085', '4,200'].map((text) => numberInput(z.number()).parse(text));
+  expect(numbers).toEqual([22.5, 0.085, 4200]);
 });
 
 test('a percentage may carry its sign', () => {

@@ -5,12 +5,15 @@ import { parseAmount } from './money';
 
 const trimmed = z.string().trim();
 
+// In many regions a phone's number pad has a comma and no point. These cannot group thousands.
+const DECIMAL_COMMA = /^([^,.]*),(?=\d{1,2}\D*$)|^(\D*0?),/;
+
 function parsedInput(
   parse: (text: string) => number | null,
   messages: [empty: string, bad: string],
 ) {
   return trimmed.transform((text, context) => {
-    const value = parse(text);
+    const value = parse(text.replace(DECIMAL_COMMA, '$1$2.'));
     if (value === null) context.addIssue(messages[text === '' ? 0 : 1]);
     return value ?? z.NEVER;
   });

@@ -1,6 +1,8 @@
 // The controls of `ui`, each joined to one value of a form.
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
+import { SIGNED_NUMBER_KEYS } from '@/services/keyboard';
+
 import {
   DateBox,
   Segmented,
@@ -54,27 +56,37 @@ export function TextField<Values extends FieldValues, Output>(
   );
 }
 
-export function AmountField<Values extends FieldValues, Output>(
-  props: TextFieldProps<Values, Output>,
-) {
+type NumericFieldProps<Values extends FieldValues, Output> = TextFieldProps<Values, Output> & {
+  /** For a value that can be under zero, such as a loss or a discount. */
+  signed?: boolean;
+};
+
+const keysFor = (signed?: boolean) =>
+  signed ? SIGNED_NUMBER_KEYS : ({ inputMode: 'decimal' } as const);
+
+export function AmountField<Values extends FieldValues, Output>({
+  signed,
+  ...props
+}: NumericFieldProps<Values, Output>) {
   const sign = (
     <Text variant={props.large ? 'metric' : 'value'} color="muted">
       $
     </Text>
   );
-  return <TextField inputMode="decimal" placeholder="0.00" leading={sign} {...props} />;
+  return <TextField {...keysFor(signed)} placeholder="0.00" leading={sign} {...props} />;
 }
 
 export function NumberField<Values extends FieldValues, Output>({
   unit,
+  signed,
   ...props
-}: TextFieldProps<Values, Output> & { unit?: string }) {
+}: NumericFieldProps<Values, Output> & { unit?: string }) {
   const trailing = unit ? (
     <Text variant="value" color="muted">
       {unit}
     </Text>
   ) : null;
-  return <TextField inputMode="decimal" trailing={trailing} {...props} />;
+  return <TextField {...keysFor(signed)} trailing={trailing} {...props} />;
 }
 
 export function DateField<Values extends FieldValues, Output>(props: BoundField<Values, Output>) {

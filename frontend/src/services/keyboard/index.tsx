@@ -1,11 +1,16 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, type TextInputProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
 export { FormScroll } from './FormScroll';
 export { returnKeyOf } from './return-key';
+
+/** Digits with a minus, which the decimal pad lacks. */
+export const SIGNED_NUMBER_KEYS: TextInputProps = {
+  keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+};
 
 /**
  * Fills its parent, which must start at the top of the window, and ends where the keyboard begins.

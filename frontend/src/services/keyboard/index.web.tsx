@@ -5,6 +5,9 @@ import { View, type TextInputProps } from 'react-native';
 export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as FormScroll } from 'react-native';
 
+/** No number pad of a phone's browser is sure to have a minus. */
+export const SIGNED_NUMBER_KEYS: TextInputProps = { inputMode: 'text' };
+
 export function AboveKeyboard({ children }: { children: ReactNode }) {
   return (
     <View pointerEvents="box-none" className="flex-1">

@@ -51,8 +51,7 @@ function QuestionField({ question, form }: { question: Question; form: AnswersFo
     case 'amount':
       return <AmountField {...field} placeholder="" />;
     case 'signed-amount':
-      // A phone's number pad has no minus.
-      return <AmountField {...field} placeholder="" inputMode="text" />;
+      return <AmountField {...field} placeholder="" signed />;
     case 'count':
       return <NumberField {...field} inputMode="numeric" />;
     case 'area':
