@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
