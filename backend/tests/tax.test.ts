@@ -97,9 +97,18 @@ test.each([
   '/estimate/2026?on=2026-02-30',
   '/tables/2026.5',
   '/tables/states/XX',
+  '/tables/2026/due-dates.ics?state=XX',
 ])('%s is refused', async (path) =>
   expect((await (await server.signUp()).get(path)).status).toBe(400),
 );
+
+test("anyone can fetch the due dates as a calendar file, with a state's own", async () => {
+  const calendar = (query) => fetch(`${server.url}/tables/2026/due-dates.ics${query}`);
+  const iowa = await calendar('?state=IA');
+  expect(iowa.headers.get('content-type')).toMatch(/^text\/calendar/);
+  expect(await iowa.text()).toMatch(/DATE:20260415[^]*DATE:20260430[^]*SUMMARY:Iowa tax/);
+  expect((await (await calendar('?state=TX')).text()).match(/BEGIN:VEVENT/g)).toHaveLength(4);
+});
 
 test("a script's change to the profile moves no year in use but the profile's own", async () => {
   const owner = await ownerWith({

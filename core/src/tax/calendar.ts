@@ -1,7 +1,7 @@
-import { addDays, type Day } from '../model';
-import { taxingState } from './next-payment';
+import { addDays, QUARTERS, type Day } from '../model';
+import { dueDate } from './due-dates';
+import type { StateDates } from './states/state-estimate';
 import { DIRECT_PAY_URL, ORDINALS } from './words/payment';
-import type { Worksheet } from './worksheet';
 
 // An all-day event starts at midnight, so these ring at 9 in the morning, a week and a day before.
 const REMINDERS = ['-P6DT15H', '-PT15H'];
@@ -16,16 +16,21 @@ interface DueDate {
   url: string | null;
 }
 
-function dueDatesOf(worksheet: Worksheet): DueDate[] {
-  const { year } = worksheet;
-  const federal = worksheet.quarters.map(({ quarter, due_date }) => ({
+/** A worksheet is one of these. */
+interface CalendarYear {
+  year: number;
+  on: Day;
+  state: StateDates | null;
+}
+
+function dueDatesOf({ year, state }: CalendarYear): DueDate[] {
+  const federal = QUARTERS.map((quarter) => ({
     key: `${year}-q${quarter}`,
-    day: due_date,
+    day: dueDate(year, quarter),
     summary: `Estimated tax: ${ORDINALS[quarter]} payment for ${year}`,
     url: DIRECT_PAY_URL,
   }));
-  const state = taxingState(worksheet);
-  if (!state) return federal;
+  if (!state?.has_income_tax) return federal;
 
   const { code, name, website: url } = state;
   // Someone under the threshold today may pass it later in the year, so they get the dates too.
@@ -70,12 +75,12 @@ function eventLines({ key, day, summary, url }: DueDate, today: Day): string[] {
 }
 
 /** A year's federal and state due dates as an iCalendar file. It holds no amounts, which would go stale. */
-export const dueDatesCalendar = (worksheet: Worksheet): string =>
+export const dueDatesCalendar = (year: CalendarYear): string =>
   [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//Self Employed Bookkeeping//Due dates//EN',
-    ...dueDatesOf(worksheet).flatMap((date) => eventLines(date, worksheet.on)),
+    ...dueDatesOf(year).flatMap((date) => eventLines(date, year.on)),
     'END:VCALENDAR',
     '',
   ].join('\r\n');

@@ -10,6 +10,7 @@ export * from './next-payment';
 export * from './payment-dates-step';
 export * from './payment-form';
 export { ownPartOf, paymentsOf, type QuarterLine, type QuarterStatus } from './quarters';
+export * from './reminders';
 export {
   settingsChanges,
   taxSettingsOf,
@@ -19,6 +20,7 @@ export {
   type SettingsEdits,
 } from './settings';
 export * from './states/places';
+export { stateDates } from './states/state-estimate';
 export type { KnownStates } from './states/tables/schema';
 export * from './words/answer';
 export * from './words/breakdown';

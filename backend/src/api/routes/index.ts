@@ -1,6 +1,7 @@
 import type { Routes } from '../types';
 import { accountRoutes } from './account';
 import { billingRoutes } from './billing';
+import { dueDateRoutes } from './due-dates';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
 import { sessionRoutes } from './session';
@@ -8,7 +9,7 @@ import { signInRoutes } from './sign-in';
 import { syncRoutes } from './sync';
 import { taxRoutes } from './tax';
 
-export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes];
+export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoutes, dueDateRoutes];
 
 export const SIGNED_IN_ROUTES: Routes[] = [
   accountRoutes,

@@ -1,5 +1,5 @@
 // What a state asks during the year: its return, spread over its own dates by its own rules.
-import { percentOf, STATE_NAMES, type StateCode } from '../../model';
+import { percentOf, STATE_NAMES, type Day, type StateCode } from '../../model';
 import { returnDueDate, stateDueDate } from '../due-dates';
 import { orZero } from '../forms/amounts';
 import { requiredInstallments, throughQuarter } from '../forms/form-2210';
@@ -56,11 +56,32 @@ function safeHarbor(terms: Installments, tax: number, settings: TaxSettings, hou
   return Math.min(thisYear, percentOf(lastYear, tier.last_year_pct));
 }
 
+const tablesFor = (known: StateTables, year: number) =>
+  known.reduce((found, each) => (each.year <= year ? each : found));
+
+export type StateDates = ReturnType<typeof stateDates>;
+
+/** When and where a state is paid, which is the same for everyone. */
+export function stateDates(code: StateCode, known: StateTables, asOf: { year: number; on: Day }) {
+  const { installments, website = null } = tablesFor(known, asOf.year);
+  return {
+    code,
+    name: STATE_NAMES[code],
+    has_income_tax: hasIncomeTax(code),
+    website,
+    shares_pct: (installments ?? NO_INSTALLMENTS).shares_pct,
+    return_due_date: installments
+      ? stateDueDate(asOf.year + 1, 1, installments.due[0])
+      : returnDueDate(asOf.year),
+    quarters: quarterLines(asOf, 0, [], installments ?? undefined),
+  };
+}
+
 export type StateEstimate = ReturnType<typeof estimateFor>;
 
 function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, federal: Estimate) {
   const { year, on, settings } = facts;
-  const tables = known.reduce((found, each) => (each.year <= year ? each : found));
+  const tables = tablesFor(known, year);
   const federalAt = returnsByPeriod(facts, federal.to_date, federal.annual.net_cents);
   const household = householdOf(federalAt(4), settings, tables);
   const annual = stateReturn(tables, household);
@@ -90,9 +111,7 @@ function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, f
   );
 
   return {
-    code,
-    name: STATE_NAMES[code],
-    has_income_tax: hasIncomeTax(code),
+    ...stateDates(code, known, facts),
     locality: household.locality || null,
     /** True while a state with county taxes has no county chosen, and a usual one stands in. */
     locality_assumed: household.locality !== '' && !localityOf(settings),
@@ -103,7 +122,6 @@ function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, f
     left_out: (tables.left_out ?? [])
       .filter((tax) => applies(tax, household))
       .map(({ name }) => name),
-    website: tables.website ?? null,
     form: tables.form ?? null,
     ...annual,
     withholding_cents: withheld,
@@ -113,12 +131,8 @@ function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, f
     overpaid_cents: orZero(paid - payable),
     refund_cents: balance < 0 ? paid - balance : 0,
     threshold_cents: installments && moneyOf(installments.threshold, household),
-    shares_pct: (installments ?? NO_INSTALLMENTS).shares_pct,
     /** When false, the quarters ask nothing and the whole tax is due with the return. */
     installments_required: isAsked,
-    return_due_date: installments
-      ? stateDueDate(year + 1, 1, installments.due[0])
-      : returnDueDate(year),
     required_annual_cents: requiredAnnual,
     due_to_date_cents: throughQuarter(payable, lineDueNext(quarters, on).quarter, terms),
     quarters,
