@@ -49,6 +49,19 @@ export default defineConfig([
     files: ['{backend,bench,e2e,scripts}/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
+  {
+    files: ['frontend/src/**'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: [
+            { element: 'Image', message: 'use <Picture>, which leaves no copy on the disk' },
+          ],
+        },
+      ],
+    },
+  },
 
   forbidImports(
     ['core/src/**'],

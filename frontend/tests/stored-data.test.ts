@@ -11,7 +11,6 @@ import {
 import { openConflicts } from '@bookkeeping/core/sync';
 
 import { device, eraseDevice } from './support/device';
-import { startRadio } from './support/radio';
 import { loadPhone, resumeSession } from './support/stored-phone';
 
 const textOf = ({ bytes }) => Buffer.from(bytes).toString();
@@ -29,7 +28,7 @@ describe.each(storedReleases())('what a phone with release %s stored', (release)
 
   async function launch(options?) {
     backend = await launchStoredBackend(release, options);
-    radio = await startRadio(backend.url);
+    radio = await startRelay(backend.url, () => device.online);
   }
 
   async function shutDown() {

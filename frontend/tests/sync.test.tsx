@@ -9,6 +9,7 @@ import {
   backend,
   choose,
   device,
+  expectStored,
   fill,
   launchApp,
   openApp,
@@ -54,6 +55,29 @@ test('acceptance check 11: Offline sync', async () => {
   setOnline(true);
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
   expect(await entriesInBrowser(owner, 'Paper Depot')).toContain('$42.50');
+});
+
+test('an amount that was changed on two devices is compared, and the chosen one stands', async () => {
+  const id = crypto.randomUUID();
+  const owner = await openApp({ rows: { entries: [{ id }] }, path: `/entries/${id}` });
+  await fill('Amount', '50');
+  setOnline(false);
+  await press('Save');
+  await see('Expense saved');
+  const [entry] = await owner.stored('entries');
+  await owner.save({
+    entries: [{ ...entry, amount_cents: 6000, rev: 'laptop', revs: [entry.rev] }],
+  });
+
+  setOnline(true);
+  visit('/settings/sync');
+  await press(/Compare the two versions: amount/);
+  await see('$50.00');
+  await see('$60.00');
+  const [{ amount_cents: current }] = await owner.stored('entries');
+  await press('Keep other');
+  await expectStored(owner, 'entries', [{ amount_cents: current === 5000 ? 6000 : 5000 }]);
+  await see('Everything on this device is on the server too.');
 });
 
 test('the app can be pointed at another server, which never gets these books', async () => {

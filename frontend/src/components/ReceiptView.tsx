@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 
-import { ListRow, Sheet, Text, Touchable, useFeedback } from '@/components/ui';
+import { ListRow, Picture, Sheet, Text, Touchable, useFeedback } from '@/components/ui';
 import { useMediaFile, type ShownFile } from '@/providers/use-media';
 import { shareFile } from '@/services/files';
 import { PDF_TYPE } from '@bookkeeping/core/files/receipts';
@@ -39,17 +38,20 @@ function ReceiptPhoto({ uri }: { uri: string }) {
         className="h-56 overflow-hidden rounded-field bg-sunken lg:h-80"
         onPress={() => setOpen(true)}
       >
-        <Image
-          source={{ uri }}
+        <Picture
+          uri={uri}
           alt="Receipt"
-          contentFit="contain"
           style={{ flex: 1 }}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         />
       </Touchable>
       {isOpen && (
         <Sheet title="Receipt" onClose={() => setOpen(false)}>
-          <Image source={{ uri }} alt="Receipt" style={{ width: '100%', aspectRatio }} />
+          <Picture
+            uri={uri}
+            alt="Receipt"
+            style={{ width: '100%', aspectRatio, backgroundColor: 'white' }}
+          />
         </Sheet>
       )}
     </>

@@ -12,12 +12,20 @@ const newPhone = () => ({
   extra: {},
   /** The bytes of the next photo. */
   inViewfinder: undefined,
-  /** What the next document or photo picker returns; without it, the user cancels. */
+  /** The file or files that the user chooses in a picker: `{ name, bytes }`. None cancels. */
   fileToPick: undefined,
+  /** What the user does in the share sheet: 'send', 'cancel', or 'cancel in the other app'. */
+  inShareSheet: 'send',
   /** What the app handed to the share sheet: `{ name, mimeType, bytes }`. */
   shared: [],
   /** The HTML of each PDF that the app made. */
   printed: [],
+  /** The font size that the user has set for the phone, in percent. */
+  textZoom: 130,
+  notificationsAllowed: true,
+  /** What is scheduled to show: `{ date, title, body }`. */
+  notifications: [],
+  diskIsFull: false,
 });
 
 /** What the phone holds outside the app. The stand-ins for native modules read and write this. */

@@ -6,10 +6,10 @@ import { resolve } from 'node:path';
 import { Dimensions } from 'react-native';
 
 import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
+import { startRelay } from '@bookkeeping/backend/relay';
 
 import { device, eraseDevice } from './device';
 import { networkState } from './native/netinfo';
-import { startRadio } from './radio';
 import { fill, press } from './screen';
 import { stopTimers } from './timers';
 
@@ -42,7 +42,7 @@ beforeAll(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   backend = await globalThis.workersBackend;
-  radio = await startRadio(backend.url);
+  radio = await startRelay(backend.url, () => device.online);
   device.server = radio.url;
 });
 

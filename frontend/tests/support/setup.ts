@@ -49,7 +49,10 @@ jest.mock('react-native-keyboard-controller', () =>
 // expo-sqlite looks for a dev server to show its databases in.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+  __esModule: true,
+  default: jest.requireActual('./native/share-sheet'),
+}));
 
 // This library trusts the built-in decoder wherever it finds Node's Buffer, which a phone lacks.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {

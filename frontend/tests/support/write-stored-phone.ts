@@ -1,11 +1,11 @@
 // The phone's part of `npm run stored-data`.
 import { createAuthApi } from '@/api/auth-api';
 import { sessionStore } from '@/services/session/session-store';
+import { startRelay } from '@bookkeeping/backend/relay';
 import { contentsOf, UNSENT } from '@bookkeeping/backend/stored-data';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { device } from './device';
-import { startRadio } from './radio';
 import { resumeSession, savePhone } from './stored-phone';
 import { pngOf } from '../../../backend/testing/uploads';
 
@@ -14,7 +14,7 @@ const SERVER_URL = process.env.SERVER_URL;
 
 test('a phone stores the books, a refused row, a pending row and a queued file', async () => {
   const { email, password, books: onServer } = contentsOf(RELEASE);
-  const radio = await startRadio(SERVER_URL);
+  const radio = await startRelay(SERVER_URL, () => device.online);
   const tokens = await createAuthApi(radio, {}).signIn({ email, password });
   await sessionStore.saveTokens(tokens);
   await sessionStore.save({ server: 'http://books.test', userId: tokens.user_id, email });

@@ -1,9 +1,10 @@
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import { localDayOf } from '@/services/clock';
-import { dateOf, formatDay, monthOf, yearOf, type Day } from '@bookkeeping/core/model';
+import { localDayOf, localTimeOn } from '@/services/clock';
+import { formatDay, type Day } from '@bookkeeping/core/model';
 
 import { Button } from './Button';
 import { ChoiceBox } from './ChoiceBox';
@@ -18,7 +19,7 @@ export interface DateBoxProps extends BoxState {
 }
 
 // Noon keeps the picker on the same day when the clocks change.
-const localNoonOf = (day: Day) => new Date(yearOf(day), monthOf(day) - 1, dateOf(day), 12);
+const NOON = 12;
 
 export function DateBox({ label, value, onChange, ...state }: DateBoxProps) {
   const [shown, setShown] = useState<Date>();
@@ -28,8 +29,10 @@ export function DateBox({ label, value, onChange, ...state }: DateBoxProps) {
     close();
     onChange(localDayOf(date));
   };
-  const onAndroidAnswer = (event: DateTimePickerEvent, date?: Date) =>
-    event.type === 'set' && date ? choose(date) : close();
+  // With each new handler, Android's dialog goes back to the day that it opened on.
+  const onAndroidAnswer = useLatestCallback((event: DateTimePickerEvent, date?: Date) =>
+    event.type === 'set' && date ? choose(date) : close(),
+  );
 
   return (
     <>
@@ -37,7 +40,7 @@ export function DateBox({ label, value, onChange, ...state }: DateBoxProps) {
         label={label}
         chosen={value ? formatDay(value) : undefined}
         icon="calendar-outline"
-        onPress={() => setShown(value ? localNoonOf(value) : new Date())}
+        onPress={() => setShown(value ? localTimeOn(value, NOON) : new Date())}
         {...state}
       />
       {/* Android's picker is a dialog of its own; iOS's is a view. */}

@@ -15,6 +15,7 @@ export { MetricCard, MetricRow } from './MetricCard';
 export { Notice } from './Notice';
 export { optionsOf, type Option } from './options';
 export { OptionSheet } from './OptionSheet';
+export { Picture } from './Picture';
 export { Point, type PointProps } from './Point';
 export { ProgressBar } from './ProgressBar';
 export { RowGroup, SectionLabel } from './RowGroup';

@@ -22,7 +22,8 @@ export async function fromFiles() {
   }
   const bytes = await picked.read();
   if (isPdf(bytes)) return { uri: picked.uri, bytes, type: PDF_TYPE };
-  return scalePhoto(picked.uri).catch(() => {
+  return scalePhoto(picked.uri).catch((error: unknown) => {
+    if (picked.type.startsWith('image/')) throw error;
     throw new Error('That file cannot be a receipt. Choose a PDF, a JPEG or a PNG.');
   });
 }

@@ -1,6 +1,7 @@
 export { NewYearStarter } from './components/NewYearStarter';
 export { NextPaymentCard } from './components/NextPaymentCard';
 export { Questions } from './components/Questions';
+export { ReminderKeeper } from './components/Reminders';
 export { useAnswersForm } from './hooks/use-answers-form';
 export { useTaxTables } from './hooks/use-tax-tables';
 export { useEstimateInput, useWorksheet } from './hooks/use-worksheet';

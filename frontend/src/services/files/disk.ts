@@ -2,9 +2,10 @@ import './structured-clone';
 import './text-decoder';
 
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { Image } from 'expo-image';
 
 import { newId } from '../ids';
+import { openShareSheet } from './share-sheet';
 import type { FileContent, ShareAsWritten } from './types';
 
 const SHARED = 'Shared';
@@ -33,13 +34,20 @@ export const shareAsWritten: ShareAsWritten = async ({ name, type }, writeAll) =
   const handle = file.open();
   const result = await writeAll((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
 
-  // iOS never answers if the user chooses an app and then cancels there.
+  // The sheet may never answer, and a button must not stay busy.
   await Promise.race([
-    shareAsync(file.uri, { mimeType: type, dialogTitle: name }),
+    openShareSheet(file.uri, { name, type }),
     new Promise((resolve) => setTimeout(resolve, SHEET_OPENING_MS)),
   ]);
   return result;
 };
+
+/** Shares a file, and tells what came of it. Let no button wait for this: it may never settle. */
+export async function sendFile({ bytes, ...about }: FileContent) {
+  const file = createFile(SHARED, about.name);
+  file.write(bytes);
+  return openShareSheet(file.uri, about);
+}
 
 /** Erases what was shared, picked or photographed, which lies outside any user's own store. */
 export function eraseTemporaryFiles() {
@@ -47,4 +55,6 @@ export function eraseTemporaryFiles() {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }
+  // Release 1.0.0 left copies of the pictures that it showed there.
+  void Image.clearDiskCache();
 }

@@ -1,4 +1,4 @@
-import type { ShareAsWritten } from './types';
+import type { FileContent, ShareAsWritten, ShareOutcome } from './types';
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -15,6 +15,12 @@ export const shareAsWritten: ShareAsWritten = async ({ name, type }, writeAll) =
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   return result;
 };
+
+export const sendFile = ({ bytes, ...about }: FileContent) =>
+  shareAsWritten<ShareOutcome>(about, async (write) => {
+    write(bytes);
+    return 'shared';
+  });
 
 /** A browser keeps no copies of what was picked, and downloads are the user's own. */
 export function eraseTemporaryFiles() {}

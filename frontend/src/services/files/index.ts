@@ -1,7 +1,7 @@
 import { shareAsWritten } from './disk';
 import type { FileContent } from './types';
 
-export { eraseTemporaryFiles, readUri, shareAsWritten } from './disk';
+export { eraseTemporaryFiles, readUri, sendFile, shareAsWritten } from './disk';
 export { pickDocument, pickDocuments, pickPhoto, pickPhotos } from './pick';
 export type { FileContent, PickedFile } from './types';
 

@@ -12,6 +12,9 @@ export interface PickedFile extends Omit<FileContent, 'bytes'> {
   read: () => Promise<Uint8Array>;
 }
 
+/** Android does not say what the user did in its share sheet. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+
 /** Shares a file that may be too large for memory, once `writeAll` has written each piece. */
 export type ShareAsWritten = <Result>(
   file: Omit<FileContent, 'bytes'>,

@@ -11,6 +11,8 @@ export async function renderPdf(page: string): Promise<Uint8Array> {
     html: page,
     width,
     height,
+    // Android would print at the font size that the user has set for the phone.
+    textZoom: 100,
     // iOS takes its margins from here, and Android from the page's own style.
     margins: { top: margin, right: margin, bottom: margin, left: margin },
   });

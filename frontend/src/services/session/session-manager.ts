@@ -6,6 +6,7 @@ import type { Tokens } from '@bookkeeping/core/auth';
 import { serially } from '@bookkeeping/core/sync';
 
 import { Listeners } from '../listeners';
+import { reminders } from '../reminders';
 import { eraseCopiesOfDeletedOwners, noteAbsentOwner } from './absent-owners';
 import { connect } from './connect';
 import { eraseLocalCopy, openSession, type OpenSession } from './open-session';
@@ -159,6 +160,7 @@ export class SessionManager {
     await this.close();
     await sessionStore.save({ ...saved, isLeaving: true });
     await eraseLocalCopy(saved);
+    await reminders?.turnOff();
     const { refresh_token } = await sessionStore.loadTokens();
     await this.authAt(saved)
       .logOut(refresh_token)

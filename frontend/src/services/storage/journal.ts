@@ -1,6 +1,6 @@
 import type { JournalRecord } from '@bookkeeping/core/sync';
 
-import { eraseDatabase, openDurable } from './sqlite';
+import { eraseDatabase, inTransaction, openDurable } from './sqlite';
 import { writing } from './storage-error';
 import type { Journal } from './stores';
 
@@ -16,7 +16,7 @@ export async function openJournal(name: string): Promise<Journal> {
     );
     if ((last?.position ?? 0) !== after) return false;
 
-    await db.withTransactionAsync(async () => {
+    await inTransaction(db, async () => {
       for (const [index, text] of texts.entries()) {
         await db.runAsync('INSERT INTO journal VALUES (?, ?)', after + 1 + index, text);
       }

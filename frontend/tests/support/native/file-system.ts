@@ -62,8 +62,8 @@ export const Paths = {
 };
 
 /** Expo's modules hand over a copy, under a name of their own, in a folder of the cache. */
-export function cacheFile(folder, content) {
-  const file = new File(Paths.cache, folder, randomUUID());
+export function cacheFile(folder, content, extension = '') {
+  const file = new File(Paths.cache, folder, randomUUID() + extension);
   file.create({ intermediates: true });
   file.write(content);
   return file;

@@ -40,8 +40,13 @@ class NativeDatabase {
   }
 
   initAsync = async () => {};
-  execAsync = async (source) => void this.database.exec(source);
   isInTransactionAsync = async () => this.database.inTransaction;
+
+  async execAsync(source) {
+    // SQLite takes a limit under the file's size to mean that size.
+    this.database.pragma(`max_page_count = ${device.diskIsFull ? 1 : 1_000_000}`);
+    this.database.exec(source);
+  }
 
   async closeAsync() {
     this.database.close();

@@ -6,7 +6,7 @@ import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNo
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
-import { SyncStatus } from '@/features/sync';
+import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';
 import { useFromBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
@@ -37,6 +37,7 @@ export function HomeScreen() {
           <SyncStatus />
         </View>
       )}
+      <UnkeptWorkNotice />
       <ReviewNotice />
       <Columns>
         <Column main>

@@ -6,7 +6,9 @@ import { PREVIEW_WIDTH } from '@bookkeeping/core/documents';
 import type { InvoicePdf } from '../hooks/use-invoice-pdf';
 
 export function PdfView({ pdf }: { pdf: InvoicePdf }) {
-  return navigator.pdfViewerEnabled ? <FileView {...pdf} /> : <PageView {...pdf} />;
+  // Browsers on an iPhone or iPad claim a viewer, but show only the first page in a frame.
+  const hasViewer = navigator.pdfViewerEnabled && navigator.maxTouchPoints === 0;
+  return hasViewer ? <FileView {...pdf} /> : <PageView {...pdf} />;
 }
 
 function FileView({ file }: InvoicePdf) {

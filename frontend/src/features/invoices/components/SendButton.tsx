@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, useFeedback } from '@/components/ui';
 import { useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
 import { nowInstant } from '@/services/clock';
-import { shareFile } from '@/services/files';
+import { sendFile, type FileContent } from '@/services/files';
 import { isOpen, markSent } from '@bookkeeping/core/invoices';
 import type { Invoice } from '@bookkeeping/core/model';
 
@@ -25,6 +26,14 @@ const WITHOUT_LOGO = {
   harmless: true,
 };
 
+const WAS_IT_SENT = {
+  title: 'Did you send it?',
+  message: 'Your phone does not say whether the invoice went out.',
+  confirmLabel: 'Mark as sent',
+  cancelLabel: 'Not yet',
+  harmless: true,
+};
+
 type SendButtonProps = Pick<ComponentProps<typeof Button>, 'variant' | 'className'> & {
   invoice: Invoice;
 };
@@ -36,14 +45,23 @@ export function SendButton({ invoice, ...look }: SendButtonProps) {
   const save = useSave();
   const { confirm, toastError } = useFeedback();
 
+  // The invoice can change while the share sheet is open.
+  const keepAsSent = useLatestCallback(async (file: FileContent) =>
+    save(markSent(invoice, await media.add(file), nowInstant()), 'Marked as sent'),
+  );
+
+  async function send(file: FileContent) {
+    const outcome = await sendFile(file);
+    if (outcome === 'cancelled' || (!isOpen(invoice) && !invoice.renumbered_from)) return;
+    if (outcome === 'shared' || (await confirm(WAS_IT_SENT))) await keepAsSent(file);
+  }
+
   const { mutate, isPending } = useMutation({
     onError: toastError,
     async mutationFn() {
       const { file, lacksLogo } = await makePdf(invoice);
       if (lacksLogo && !(await confirm(WITHOUT_LOGO))) return;
-      await shareFile(file);
-      if (!isOpen(invoice) && !invoice.renumbered_from) return;
-      await save(markSent(invoice, await media.add(file), nowInstant()), 'Marked as sent');
+      send(file).catch(toastError);
     },
   });
 

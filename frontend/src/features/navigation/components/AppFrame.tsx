@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { View } from 'react-native';
 
-import { NewYearStarter } from '@/features/taxes';
+import { NewYearStarter, ReminderKeeper } from '@/features/taxes';
 import { ViewedYearProvider } from '@/hooks/use-viewed-year';
 import { useIsWide } from '@/theme/use-theme';
 
@@ -12,6 +12,7 @@ export function AppFrame() {
   return (
     <ViewedYearProvider>
       <NewYearStarter />
+      <ReminderKeeper />
       <View className="flex-1 flex-row">
         {useIsWide() && <Sidebar />}
         <View className="flex-1">

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, Icon, Text, useFeedback } from '@/components/ui';
+import { Badge, Button, Card, Icon, Picture, Text, useFeedback } from '@/components/ui';
 import { useMediaPending, useMediaUri } from '@/providers/use-media';
 import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { pickPhoto } from '@/services/files';
@@ -35,12 +34,7 @@ export function LogoCard({ logoKey, chosen, onChange }: LogoCardProps) {
       <View className="flex-row items-center gap-4">
         <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-row border border-line bg-page">
           {uri ? (
-            <Image
-              source={uri}
-              accessibilityLabel="Your logo"
-              contentFit="contain"
-              style={{ width: 72, height: 72 }}
-            />
+            <Picture uri={uri} accessibilityLabel="Your logo" style={{ width: 72, height: 72 }} />
           ) : (
             <Icon name="image-outline" size={28} color="faint" />
           )}

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { Button, Card, Picture, ProgressBar, Text } from '@/components/ui';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 
 const STAGES = {
@@ -19,7 +18,7 @@ export function ReadingCard({ uri, progress, onCancel }: ReadingCardProps) {
   const label = STAGES[progress?.stage ?? 'reading'];
   return (
     <Card>
-      <Image source={{ uri }} alt="The receipt" contentFit="contain" style={{ height: 320 }} />
+      <Picture uri={uri} alt="The receipt" style={{ height: 320 }} />
       <Text variant="strong" aria-live="polite" className="text-center">
         {label}
       </Text>

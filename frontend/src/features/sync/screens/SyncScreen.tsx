@@ -14,6 +14,7 @@ import { useOpenSession } from '@/providers/use-session';
 import { formatCount } from '@bookkeeping/core/model';
 
 import { AttentionList } from '../components/AttentionList';
+import { UnkeptWorkNotice } from '../components/UnkeptWorkNotice';
 import { useEngineStatus, useQueuedFiles } from '../hooks/use-sync-status';
 import { useSyncSummary } from '../hooks/use-sync-summary';
 
@@ -54,6 +55,7 @@ export function SyncScreen() {
           onPress={syncNow}
         />
       </Card>
+      <UnkeptWorkNotice />
       <AttentionList />
     </Screen>
   );

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { Linking, Platform } from 'react-native';
 
 import { useFeedback } from '@/components/ui';
 import { useBooks, useProfile } from '@/hooks/use-books';
+import { useOpenSession } from '@/providers/use-session';
 import { shareFile } from '@/services/files';
 import { renderPdf } from '@/services/pdf';
 import { dueDatesCalendar, paymentsOf, type Worksheet } from '@bookkeeping/core/tax';
@@ -12,6 +14,7 @@ export function useTaxFiles(worksheet: Worksheet) {
   const { year } = worksheet;
   const { business_name } = useProfile();
   const books = useBooks('tax_payments');
+  const { server } = useOpenSession().saved;
   const { toastError } = useFeedback();
 
   const pdf = useMutation({
@@ -34,6 +37,11 @@ export function useTaxFiles(worksheet: Worksheet) {
   const calendar = useMutation({
     onError: toastError,
     async mutationFn() {
+      // iOS's share sheet does not offer Calendar, but Safari adds such a file to it.
+      if (Platform.OS === 'ios') {
+        const query = worksheet.state ? `?state=${worksheet.state.code}` : '';
+        return Linking.openURL(`${server}/tables/${year}/due-dates.ics${query}`);
+      }
       const bytes = new TextEncoder().encode(dueDatesCalendar(worksheet));
       await shareFile({ name: `tax-due-dates-${year}.ics`, type: 'text/calendar', bytes });
     },

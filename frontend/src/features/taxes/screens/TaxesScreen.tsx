@@ -27,6 +27,7 @@ import { PayCard } from '../components/PayCard';
 import { PaymentList } from '../components/PaymentList';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { QuarterCards } from '../components/QuarterCards';
+import { RemindersCard } from '../components/Reminders';
 import { SetAsideCard } from '../components/SetAsideCard';
 import { StatePayments } from '../components/StatePayments';
 import { TaxFiles } from '../components/TaxFiles';
@@ -78,6 +79,7 @@ export function TaxesScreen() {
       <View className="gap-3 lg:flex-row-reverse">
         <Column>
           <PaymentList worksheet={worksheet} onOpen={setEditing} />
+          <RemindersCard />
           <BuildUpChart months={worksheet.months} />
           <MethodCard worksheet={worksheet} />
           <LowerTaxCard worksheet={worksheet} />

@@ -1,19 +1,17 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-import { device } from './device';
-
-/** The phone's way to the server: a relay that drops every connection while the phone is offline. */
-export async function startRadio(serverUrl: string) {
+/** A device's way to the server, which drops every connection while the device is offline. */
+export async function startRelay(serverUrl: string, isOnline: () => boolean) {
   const { hostname, port } = new URL(serverUrl);
   const sockets = new Set<net.Socket>();
 
-  const relay = net.createServer((phone) => {
-    if (!device.online) return void phone.destroy();
+  const relay = net.createServer((device) => {
+    if (!isOnline()) return void device.destroy();
     const server = net.connect(Number(port), hostname);
     for (const [from, to] of [
-      [phone, server],
-      [server, phone],
+      [device, server],
+      [server, device],
     ]) {
       sockets.add(from);
       from

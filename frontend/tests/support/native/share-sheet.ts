@@ -1,0 +1,25 @@
+// The share sheet: expo-sharing, and the native half of React Native's own on iOS.
+import { Platform } from 'react-native';
+
+import { device } from '../device';
+import { File } from './file-system';
+import { present, refuse } from './refuse';
+
+let isOpen = false;
+
+export async function shareAsync(uri, { mimeType } = {}) {
+  if (isOpen && Platform.OS === 'android') refuse('ERR_SHARING_IN_PROGRESS');
+  if (!uri.startsWith('file://')) refuse('ERR_SHARING_INVALID_ARGS', 'Only files can be shared');
+  isOpen = true;
+  await present('The share sheet').finally(() => (isOpen = false));
+
+  const file = new File(uri);
+  device.shared.push({ name: file.name, mimeType, bytes: Buffer.from(await file.bytes()) });
+  const staysSilent = Platform.OS === 'ios' && device.inShareSheet === 'cancel in the other app';
+  if (staysSilent) await new Promise(() => {});
+}
+
+export function showShareActionSheetWithOptions({ url }, onFailure, onAnswer) {
+  const isSent = device.inShareSheet === 'send';
+  shareAsync(url).then(() => onAnswer(isSent), onFailure);
+}
