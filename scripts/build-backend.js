@@ -27,7 +27,8 @@ async function replaceOutput(files) {
   }
   const current = new Set(files.map(({ path }) => basename(path)));
   for (const name of await readdir(OUT_DIR)) {
-    if (name.endsWith('.js') && !current.has(name)) await rm(join(OUT_DIR, name), { force: true });
+    if (!name.endsWith('.draft') && !current.has(name))
+      await rm(join(OUT_DIR, name), { force: true });
   }
 }
 
@@ -50,6 +51,8 @@ export async function buildBackend() {
     banner: { js: REQUIRE_SHIM },
     minifyWhitespace: true,
     lineLimit: 200,
+    // One accented letter in a licence's text would double the memory that the source takes.
+    legalComments: 'linked',
   });
   await replaceOutput(outputFiles);
   return join(OUT_DIR, 'cli.js');

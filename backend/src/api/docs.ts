@@ -25,7 +25,9 @@ export async function addDocs(api: Api) {
       openapi: '3.1.0',
       info: { title: 'Self Employed Bookkeeping', version },
       components: {
-        schemas: describeRows(),
+        get schemas() {
+          return describeRows();
+        },
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
       },
     },

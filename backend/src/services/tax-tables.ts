@@ -4,11 +4,7 @@ import * as z from 'zod';
 
 import type { StateCode } from '@bookkeeping/core/model';
 import type { KnownStates } from '@bookkeeping/core/tax';
-import {
-  BUNDLED_STATES,
-  stateTablesFrom,
-  type StateLayers,
-} from '@bookkeeping/core/tax/states/tables';
+import type { StateLayers } from '@bookkeeping/core/tax/states/tables';
 import {
   BUNDLED_TABLES,
   withYears,
@@ -67,6 +63,7 @@ const uncorrected: KnownStates = {};
 
 /** A state's bundled tables, with files such as `2027-CA.json` laid over them. */
 export async function readStateTables(host: Host, code: StateCode) {
+  const { BUNDLED_STATES, stateTablesFrom } = await import('@bookkeeping/core/tax/states/tables');
   const bundled = BUNDLED_STATES[code];
   if (!bundled) return undefined;
 

@@ -3,11 +3,12 @@ import type * as z from 'zod';
 import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '../model';
 import type { SyncRow } from './wire';
 
-const schemas: Record<TableName, z.ZodType<SyncRow>> = { ...TABLE_SCHEMAS };
+const schemas: Partial<Record<TableName, z.ZodType<SyncRow>>> = {};
+let prepare = (schema: z.ZodType<SyncRow>) => schema;
 
-/** Checks rows several times faster from now on, where a program may generate code. */
+/** Checks rows several times faster, where a program may generate code. Call it before any check. */
 export function compileRowChecks(compile: typeof z.compile): void {
-  for (const table of TABLE_NAMES) schemas[table] = compile(TABLE_SCHEMAS[table]);
+  prepare = compile;
 }
 
 export const isTableName = (name: string): name is TableName =>
@@ -21,7 +22,7 @@ export function fieldLabel(field: string): string {
 
 /** Gives the row with its defaults and without unknown fields, or a reason that is fit to show. */
 export function checkRow(table: TableName, candidate: unknown): SyncRow | string {
-  const { data, error } = schemas[table].safeParse(candidate);
+  const { data, error } = (schemas[table] ??= prepare(TABLE_SCHEMAS[table])).safeParse(candidate);
   if (data) return data;
   const { path = [], message = 'Not valid' } = error.issues[0] ?? {};
   return path.length > 0 ? `${fieldLabel(String(path[0]))}: ${message}` : message;
