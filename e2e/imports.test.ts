@@ -52,7 +52,7 @@ test('a file in doubt is asked about, corrected, and read the same way next time
   await expect(button(page, 'Answer the question first')).toBeDisabled();
   await button(page, 'Correct the columns').click();
   await choose(page, 'Amount', /^Theirs/);
-  await option(page, 'I spent it').click();
+  await button(page, 'Money out').click();
   await expect(text(page, '-$42.10')).toBeVisible();
   await button(page, 'Import 1 entry').click();
 
@@ -61,7 +61,7 @@ test('a file in doubt is asked about, corrected, and read the same way next time
   await expect(button(page, 'Import 1 entry')).toBeEnabled();
 });
 
-test('a declined match stays apart, and the same rows in other words are skipped', async ({
+test('a declined match stays apart, and the same lines in other words are skipped', async ({
   page,
   openApp,
 }) => {
@@ -69,12 +69,16 @@ test('a declined match stays apart, and the same rows in other words are skipped
   const owner = await openApp({ path: '/import', rows: { entries: [typed] } });
   await pickStatement(page, 'Choose a file');
   await field(page, /INKLOOM SUBSCRIPTION/).click();
+  await option(page, 'Only business').click();
   await button(page, 'Import 3 entries').click();
-  await expect.poll(() => owner.stored('entries')).toHaveLength(4);
+  await expect
+    .poll(() => owner.call('get', '/books/2026'))
+    .toMatchObject({ row_count: 4, accounts: [{ use: 'business' }] });
 
   const reworded = STATEMENT.replace('Description', 'Payee').replace(/,[A-Z ]{9,},/g, ',ACH,');
   await pickStatement(page, 'Import another file', reworded);
+  await button(page, 'A bank account').click();
   await expect(button(page, 'Nothing new to import')).toBeDisabled();
-  await field(page, 'Same account as Checking').click();
+  await field(page, 'Account').fill('Savings');
   await expect(button(page, 'Import 3 entries')).toBeEnabled();
 });

@@ -1,26 +1,29 @@
-import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import {
+  button,
+  choose,
+  csvFile,
+  expect,
+  field,
+  openSection,
+  option,
+  test,
+  text,
+  upload,
+} from './support';
 
-import { button, choose, expect, field, openSection, option, test, text } from './support';
-
-const waiting = (vendor, amount_cents, fields = {}) => ({
-  vendor,
-  amount_cents,
-  date: '2026-02-02',
-  category_id: CATEGORY_IDS.uncategorizedExpense,
-  reviewed: false,
-  ...fields,
-});
+const STATEMENT = `Date,Description,Amount
+2026-02-02,ACME ACH DEPOSIT,10000.00
+2026-02-02,ADOBE,-300.00
+2026-02-02,ADOBE,-300.00
+2026-02-02,VERIZON,-600.00
+2026-02-02,MARLOW,-100.00
+2026-02-02,IRS USATAXPYMT,-1000.00`;
 
 test('imported rows are filed by vendor, and reach the estimate', async ({ page, openApp }) => {
-  const entries = [
-    waiting('Acme', 1_000_000, { type: 'income', category_id: CATEGORY_IDS.uncategorizedIncome }),
-    waiting('Adobe', 30_000),
-    waiting('Adobe', 30_000),
-    waiting('Verizon', 60_000),
-    waiting('Marlow', 10_000),
-    waiting('IRS', 100_000),
-  ];
-  await openApp({ rows: { entries }, profile: { income_tax_rate: 22 } });
+  await openApp({ path: '/import', profile: { income_tax_rate: 22 } });
+  await upload(page, 'Choose a file', csvFile(STATEMENT));
+  await button(page, 'Import 6 entries').click();
+  await expect(text(page, 'Imported 6 entries')).toBeVisible();
   await openSection(page, 'Taxes');
   await button(page, 'Review').click();
 

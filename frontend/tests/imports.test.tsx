@@ -12,5 +12,5 @@ test('a statement that was saved as UTF-16 is imported, and syncs', async () => 
   await see('CAFÉ LUNE');
   await press('Import 2 entries');
   await see('Imported 2 entries');
-  await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(2));
+  await waitFor(async () => expect((await owner.call('get', '/books/2026')).rows).toHaveLength(2));
 });

@@ -1,11 +1,26 @@
 // A few rows of every table, with the kinds of value that a change of format could spoil.
 import { randomUUID } from 'node:crypto';
 
-import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import { CATEGORY_IDS, ledgerAfter } from '@bookkeeping/core/books';
+import { importUnattended } from '@bookkeeping/core/books/imports';
+import { openMoneyFile } from '@bookkeeping/core/files/statements';
+import { makeBooks } from '@bookkeeping/core/testing';
 
-const [category, client, receipt, statement, entry] = Array.from({ length: 5 }, () => randomUUID());
+const [category, client, receipt, entry] = Array.from({ length: 4 }, () => randomUUID());
 
 const part = (category_id, amount_cents) => ({ category_id, amount_cents, business_pct: 100 / 3 });
+
+const file = await openMoneyFile(
+  Buffer.from('Date,Description,Amount\n2026-03-02,INKLOOM,-19.99'),
+  'UTC',
+  '2026-03-05',
+);
+const { changes: imported } = importUnattended(
+  makeBooks(),
+  { file, file_name: 'march.csv', into: { name: 'Checking', kind: 'bank' } },
+  { now: '2026-03-05T09:00:00.000Z', newId: randomUUID },
+);
+const [line] = ledgerAfter(makeBooks(), imported).lines;
 
 export const sampleBooks = (userId: string, imageKey: string) => ({
   categories: [{ id: category, name: 'Props', schedule_line: '22' }],
@@ -22,22 +37,7 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
       lines: [{ description: 'Logo “final” 🎨', qty: 1.5, unit_cents: 3_333 }],
     },
   ],
-  imports: [
-    {
-      id: statement,
-      account: 'Checking',
-      file_name: 'march.csv',
-      imported_at: '2026-03-05T09:00:00.000Z',
-      layout: 'sample',
-      also_lists: ['0123456789ab'],
-      mapping: {
-        source: 'bank',
-        columns: { date: 0, amount: 1 },
-        date_order: 'month_first',
-        flip_signs: false,
-      },
-    },
-  ],
+  ...imported,
   entries: [
     { vendor: 'Paper Depot', amount_cents: 1_234, receipt_id: receipt, note: 'Two\nlines' },
     {
@@ -51,12 +51,13 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
       category_id: CATEGORY_IDS.clientWork,
       client_id: client,
     },
-    { vendor: 'Imported', account: 'Checking', reviewed: false, origin: { import_id: statement } },
+    { id: line.id, kind: 'filing', amount_cents: -line.cents, date: line.date },
     { vendor: 'Deleted', deleted_at: '2026-03-10T09:00:00.000Z' },
     // Two rival versions of one entry, of which the server makes a conflict.
     { id: entry, vendor: 'Changed twice', amount_cents: 5_000, rev: 'a' },
     { id: entry, vendor: 'Changed twice', amount_cents: 6_000, rev: 'b' },
   ],
+  links: [{ relation: 'entry', left_id: entry, right_id: line.id, same: false }],
   trips: [{ miles: 12.3, purpose: 'Client visit' }],
   tax_payments: [{ amount_cents: 120_000 }],
   tax_years: [{ wages_cents: 9_999_999_999 }],

@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-const API_PATHS = /^\/(auth|account|sync|media|billing|tables|estimate|health|docs)(\/|\?|$)/;
+const API_PATHS =
+  /^\/(auth|account|sync|imports|books|media|billing|tables|estimate|health|docs)(\/|\?|$)/;
 
 /** Writes the worker that lets every screen open with no network. */
 export async function addServiceWorker(folder) {

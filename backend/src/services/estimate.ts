@@ -1,6 +1,7 @@
-import { calendarOf, DEFAULT_TIME_ZONE, type Day } from '@bookkeeping/core/model';
+import type { Day } from '@bookkeeping/core/model';
 import { TAX_BOOKS, taxSettingsOf, worksheetOf, type Worksheet } from '@bookkeeping/core/tax';
 
+import { readLedger, todayIn } from './ledger';
 import { readStateTables, readTaxTables } from './tax-tables';
 import type { TaskContext } from '../task-context';
 
@@ -12,11 +13,10 @@ export async function readEstimate(
   day?: Day,
 ): Promise<Worksheet> {
   const [books, tables] = await Promise.all([
-    context.books.read(userId, TAX_BOOKS, year),
+    readLedger(context, userId, TAX_BOOKS),
     readTaxTables(context),
   ]);
-  const timeZone = books.profiles[0]?.time_zone ?? DEFAULT_TIME_ZONE;
-  const on = day ?? calendarOf(timeZone)(context.clock().getTime());
+  const on = day ?? todayIn(context, books);
   const { state } = taxSettingsOf(books, year);
   const states = state ? { [state]: await readStateTables(context, state) } : {};
   return worksheetOf({ books, tables, states, year, on });

@@ -1,6 +1,7 @@
 import type { TableName } from '@bookkeeping/core/model';
 
 import { readEstimate } from '../services/estimate';
+import { importFile, removeImport } from '../services/imports';
 import { drawPage } from '../services/invoices/draw-page';
 import {
   makeDueRepeats,
@@ -8,6 +9,7 @@ import {
   readWaitingRepeat,
   reviewWaitingMail,
 } from '../services/invoices/repeats';
+import { readYear } from '../services/ledger';
 import { receivePush } from '../services/sync/receive-push';
 import { weighBooks } from '../services/sync/weigh-books';
 import { priceStoredTrips } from '../services/trip-prices';
@@ -24,6 +26,9 @@ const TASKS = {
   makeDueRepeats,
   noteMail,
   priceStoredTrips,
+  importFile,
+  removeImport,
+  readYear,
   readEstimate,
   readHistory: ({ books }: TaskContext, userId: string, table: TableName, id: string) =>
     books.look(userId, (stored) => stored.history(table, id)),

@@ -67,8 +67,9 @@ describe.each(Object.keys(SERVERS))('the %s', (name) => {
         imported_at: NOW,
         layout: 'a',
         mapping,
-        also_lists: ['0123456789ab'],
+        account_id: userId,
       },
+      accounts: { name: 'Chase', empty_months: ['2026-02'] },
       bucket_plans: {
         id: userId,
         needs_pct: 50,

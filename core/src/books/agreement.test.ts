@@ -39,7 +39,8 @@ function anyEntry(type) {
 
 const anyBooks = fc
   .array(fc.oneof(anyEntry('income'), anyEntry('expense')), { maxLength: 40, size: 'max' })
-  .map((entries) => makeBooks({ entries: newestFirst(entries) }));
+  .map((entries) => makeBooks({ entries }))
+  .map((books) => ({ ...books, ledger: { rows: newestFirst(books.ledger.rows) } }));
 
 test("the list's totals equal Home's, and lead to the estimate's net profit", () => {
   fc.assert(

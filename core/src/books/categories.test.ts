@@ -10,14 +10,16 @@ const { car, fees, meals, office, rent, transferOut, travel, wages } = CATEGORY_
 const DELETED = { deleted_at: '2026-03-02T00:00:00Z' };
 
 test('a category that anything needs can be archived, but not deleted', () => {
-  const uses = categoryUses({
-    entries: [
-      makeRow('entries', { category_id: office }),
-      makeRow('entries', { splits: [{ category_id: meals, amount_cents: 100 }] }),
-      makeRow('entries', { category_id: travel, ...DELETED }),
-    ],
-    rules: [makeRow('rules', { category_id: rent })],
-  });
+  const uses = categoryUses(
+    makeBooks({
+      entries: [
+        makeRow('entries', { category_id: office }),
+        makeRow('entries', { splits: [{ category_id: meals, amount_cents: 100 }] }),
+        makeRow('entries', { category_id: travel, ...DELETED }),
+      ],
+      rules: [makeRow('rules', { category_id: rent })],
+    }),
+  );
   const removals = (...ids) => ids.map((id) => categoryRemoval(id, uses.get(id)));
   expect(removals(office, meals, rent, fees)).toEqual(Array(4).fill('archive'));
   expect(removals(travel, wages)).toEqual(['delete', 'delete']);

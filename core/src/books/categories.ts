@@ -1,6 +1,11 @@
-import { isLive, live, type Books, type Category, type EntryType } from '../model';
-import { CATEGORY_IDS, HOUSEHOLD_COSTS, type HouseholdCost } from './default-categories';
-import { partsOf } from './totals';
+import { isLive, live, partsOf, type Books, type Category, type EntryType } from '../model';
+import {
+  CATEGORY_IDS,
+  HOUSEHOLD_COSTS,
+  type HouseholdCost,
+  isUncategorized,
+} from './default-categories';
+import type { RowBooks } from './ledger';
 
 export interface CategoryUse {
   entries: number;
@@ -21,21 +26,18 @@ const FIXED_IDS = new Set([
 // Imports and paid invoices file entries here by themselves.
 const AUTOMATIC_IDS = new Set([CATEGORY_IDS.clientWork, CATEGORY_IDS.fees, CATEGORY_IDS.salesTax]);
 
-export const isUncategorized = (id: string) =>
-  id === CATEGORY_IDS.uncategorizedIncome || id === CATEGORY_IDS.uncategorizedExpense;
-
 export const isFixedCategory = (id: string) => FIXED_IDS.has(id);
 
-/** How many live entries and rules use each category. An unused category is left out. */
-export function categoryUses(books: Books<'entries' | 'rules'>): Map<string, CategoryUse> {
+/** How many rows and rules use each category. An unused category is left out. */
+export function categoryUses(books: RowBooks<'rules'>): Map<string, CategoryUse> {
   const uses = new Map<string, CategoryUse>();
   const count = (id: string, user: keyof CategoryUse) => {
     const use = uses.get(id) ?? { entries: 0, rules: 0 };
     use[user]++;
     uses.set(id, use);
   };
-  for (const entry of live(books.entries)) {
-    new Set(partsOf(entry).map((part) => part.category_id)).forEach((id) => count(id, 'entries'));
+  for (const row of books.ledger.rows) {
+    new Set(partsOf(row).map((part) => part.category_id)).forEach((id) => count(id, 'entries'));
   }
   for (const rule of live(books.rules)) count(rule.category_id, 'rules');
   return uses;

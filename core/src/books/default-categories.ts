@@ -99,3 +99,18 @@ export const HOUSEHOLD_COSTS: ReadonlyMap<string, HouseholdCost> = new Map([
   [CATEGORY_IDS.homeInsurance, 'home'],
   [CATEGORY_IDS.healthPremiums, 'health'],
 ]);
+
+export const personalId = (type: EntryType) =>
+  type === 'income' ? CATEGORY_IDS.personalIncome : CATEGORY_IDS.personalExpense;
+
+export const transferId = (type: EntryType) =>
+  type === 'income' ? CATEGORY_IDS.transferIn : CATEGORY_IDS.transferOut;
+
+export const isUncategorized = (id: string) =>
+  id === CATEGORY_IDS.uncategorizedIncome || id === CATEGORY_IDS.uncategorizedExpense;
+
+export const isPersonalCategory = (id: string) =>
+  id === CATEGORY_IDS.personalIncome || id === CATEGORY_IDS.personalExpense;
+
+export const isTransferCategory = (id: string) =>
+  id === CATEGORY_IDS.transferIn || id === CATEGORY_IDS.transferOut;

@@ -1,11 +1,12 @@
 import {
   byId,
+  partsOf,
   PAYMENT_METHOD_LABELS,
   plainAmount,
   type Books,
-  type Entry,
   type EntryPart,
 } from '../model';
+import type { LedgerRow } from './ledger';
 import { shownParts } from './listing';
 import { emptyTotals, totalsBy } from './totals';
 
@@ -25,6 +26,7 @@ const HEADER = [
   'Items',
   'Account',
   'Receipt',
+  'Statement text',
 ];
 
 /**
@@ -33,16 +35,20 @@ const HEADER = [
  */
 export function entriesTable(
   books: Books<'categories' | 'clients'>,
-  entries: readonly Entry[],
+  entries: readonly LedgerRow[],
   categoryId?: string,
 ): (string | null | undefined)[][] {
   const categories = byId(books.categories);
   const clients = byId(books.clients);
-  const counted = totalsBy({ ...books, entries }, {}, (_entry, _categoryId, part) => part);
+  // Two rows can hold the very same part, so it is told by its row and its place.
+  const keyOf = (row: LedgerRow, part: EntryPart) => `${row.id} ${partsOf(row).indexOf(part)}`;
+  const counted = totalsBy({ ...books, ledger: { rows: entries } }, {}, (row, _id, part) =>
+    keyOf(row, part),
+  );
 
-  const rowOf = (entry: Entry, part: EntryPart) => {
+  const rowOf = (entry: LedgerRow, part: EntryPart) => {
     const category = categories.get(part.category_id);
-    const totals = counted.get(part) ?? emptyTotals();
+    const totals = counted.get(keyOf(entry, part)) ?? emptyTotals();
     const isIncome = entry.type === 'income';
     return [
       entry.date,
@@ -58,8 +64,9 @@ export function entriesTable(
       PAYMENT_METHOD_LABELS[entry.payment_method],
       entry.note,
       entry.items,
-      entry.account,
+      entry.line?.account.name ?? entry.entries[0]?.account,
       entry.receipt_id ? 'Yes' : null,
+      entry.line?.text,
     ];
   };
   return [

@@ -30,8 +30,8 @@ const save = (values, books = makeBooks(), opened = undefined) =>
   });
 
 function edit(fields, change, rows = {}) {
-  const opened = makeRow('entries', fields);
-  const books = makeBooks({ entries: [opened], ...rows });
+  const books = makeBooks({ entries: [makeRow('entries', fields)], ...rows });
+  const [opened] = books.ledger.rows;
   return { opened, ...save({ ...entryValues(opened, books), ...change }, books, opened) };
 }
 
@@ -72,7 +72,7 @@ test('the fields that a split hides do not hold up its save', () => {
   });
 });
 
-test('saving an entry as it was opened changes nothing, and keeps the rev that was opened', () => {
+test('an edit changes no other field, and keeps the rev that was opened', () => {
   const { opened, entries } = edit(
     {
       rev: 'opened',
@@ -84,9 +84,9 @@ test('saving an entry as it was opened changes nothing, and keeps the rev that w
       client_id: crypto.randomUUID(),
       receipt_id: crypto.randomUUID(),
     },
-    {},
+    { note: 'Ink' },
   );
-  expect(entries).toEqual([opened]);
+  expect(entries).toEqual([{ ...opened.entries[0], note: 'Ink' }]);
 });
 
 test('an imported entry leaves the review once it has a category', () => {
@@ -148,7 +148,11 @@ describe('the client', () => {
 
   test('stays the same one when another has its name', () => {
     const twin = makeRow('clients', { name: acme.name });
-    const { entries } = edit({ ...income, client_id: twin.id }, {}, { clients: [acme, twin] });
+    const { entries } = edit(
+      { ...income, client_id: twin.id },
+      { note: 'Paid' },
+      { clients: [acme, twin] },
+    );
     expect(entries[0].client_id).toBe(twin.id);
   });
 

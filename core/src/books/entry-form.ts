@@ -14,7 +14,7 @@ import {
   type Books,
   type Day,
   type Draft,
-  type Entry,
+  type EntryContent,
   type EntryPart,
   type EntryType,
 } from '../model';
@@ -110,7 +110,10 @@ const partValues = (part: EntryPart) => ({
   business_pct: String(part.business_pct),
 });
 
-export const entryValues = (entry: Entry, { clients }: Books<'clients'>): EntryFormValues => ({
+export const entryValues = (
+  entry: EntryContent,
+  { clients }: Books<'clients'>,
+): EntryFormValues => ({
   ...partValues(entry),
   type: entry.type,
   date: entry.date,
@@ -126,7 +129,7 @@ export const entryValues = (entry: Entry, { clients }: Books<'clients'>): EntryF
 });
 
 /** The same entry again today. The receipt stays with the original. */
-export const duplicateValues = (entry: Entry, books: Books<'clients'>, today: Day) => ({
+export const duplicateValues = (entry: EntryContent, books: Books<'clients'>, today: Day) => ({
   ...entryValues(entry, books),
   date: today,
   receipt_id: null,
@@ -136,7 +139,7 @@ export const duplicateValues = (entry: Entry, books: Books<'clients'>, today: Da
 export function withType(
   values: EntryFormValues,
   type: EntryType,
-  opened?: Entry,
+  opened?: EntryContent,
 ): EntryFormValues {
   if (type === values.type) return values;
   const filingOf = (part?: EntryPart) =>

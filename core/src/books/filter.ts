@@ -1,16 +1,8 @@
 import * as z from 'zod';
 
-import {
-  entryType,
-  field,
-  isLive,
-  isWithin,
-  optionalInput,
-  type Books,
-  type Entry,
-} from '../model';
+import { entryType, field, isWithin, optionalInput, partsOf } from '../model';
+import type { LedgerRow, RowBooks } from './ledger';
 import { searchEntries } from './search';
-import { partsOf } from './totals';
 
 // A filter comes from a link, where a part that makes no sense is better dropped than refused.
 const ifValid = <T>(schema: z.ZodType<T>) => schema.optional().catch(undefined);
@@ -20,6 +12,7 @@ export const entryFilterSchema = z.object({
   type: ifValid(entryType),
   category: ifValid(field.id),
   client: ifValid(field.id),
+  account: ifValid(field.id),
   from: ifValid(field.day),
   to: ifValid(field.day),
 });
@@ -35,19 +28,19 @@ export const rangeFormSchema = z
     error: 'Must not be before the first date',
   });
 
-/** The live entries that pass a filter, in the order that they came. */
+/** The rows that pass a filter, in the order that they came. */
 export function filterEntries(
-  books: Books<'entries' | 'clients'>,
+  books: RowBooks<'clients'>,
   filter: EntryFilter,
-): readonly Entry[] {
-  const { q = '', type, category, client } = filter;
-  const passing = books.entries.filter(
-    (entry) =>
-      isLive(entry) &&
-      (!type || entry.type === type) &&
-      (!client || entry.client_id === client) &&
-      isWithin(entry.date, filter) &&
-      (!category || partsOf(entry).some((part) => part.category_id === category)),
+): readonly LedgerRow[] {
+  const { q = '', type, category, client, account } = filter;
+  const passing = books.ledger.rows.filter(
+    (row) =>
+      (!type || row.type === type) &&
+      (!client || row.client_id === client) &&
+      (!account || row.line?.account.id === account) &&
+      isWithin(row.date, filter) &&
+      (!category || partsOf(row).some((part) => part.category_id === category)),
   );
   return searchEntries(passing, books.clients, q);
 }

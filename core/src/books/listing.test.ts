@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { rowAlone } from './ledger';
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
 import { entriesTable } from './entries-table';
@@ -8,17 +9,18 @@ import { listEntries, newestFirst } from './listing';
 
 const { clientWork, meals, office, personalExpense } = CATEGORY_IDS;
 const client = makeRow('clients', { name: 'Acme' });
+const rowOf = (fields) => rowAlone(makeRow('entries', fields));
 
-const paper = makeRow('entries', { vendor: 'Paper Depot', amount_cents: 4000, date: '2026-03-02' });
-const refund = makeRow('entries', { amount_cents: 500, refund: true, date: '2026-03-31' });
-const fee = makeRow('entries', {
+const paper = rowOf({ vendor: 'Paper Depot', amount_cents: 4000, date: '2026-03-02' });
+const refund = rowOf({ amount_cents: 500, refund: true, date: '2026-03-31' });
+const fee = rowOf({
   type: 'income',
   category_id: clientWork,
   client_id: client.id,
   amount_cents: 100_000,
   date: '2026-04-01',
 });
-const split = makeRow('entries', {
+const split = rowOf({
   vendor: 'Big Box',
   amount_cents: 10_000,
   date: '2025-12-31',
@@ -28,11 +30,10 @@ const split = makeRow('entries', {
     { category_id: personalExpense, amount_cents: 5000 },
   ],
 });
-const deleted = makeRow('entries', { vendor: 'Paper Co', deleted_at: '2026-05-01T00:00:00Z' });
-const books = makeBooks({
-  clients: [client],
-  entries: newestFirst([paper, split, deleted, fee, refund]),
-});
+const books = {
+  ...makeBooks({ clients: [client] }),
+  ledger: { rows: newestFirst([paper, split, fee, refund]) },
+};
 
 test('entries come newest first, under their months', () => {
   const { months, totals } = listEntries(books, {});
@@ -46,7 +47,7 @@ test('entries come newest first, under their months', () => {
 });
 
 test('within a day the latest arrival is first, and an edit does not move it', () => {
-  const added = (created_at, updated_at) => makeRow('entries', { created_at, updated_at });
+  const added = (created_at, updated_at) => rowOf({ created_at, updated_at });
   const edited = added('2026-03-01T08:00:00Z', '2026-06-01T00:00:00Z');
   const later = added('2026-03-01T09:00:00Z', '2026-03-01T09:00:00Z');
   const unsent = added(undefined, '2026-03-01T10:00:00Z');
@@ -85,4 +86,9 @@ test('the spreadsheet has a row for each part, with refunds negative', () => {
     '2025-12-31|Expense|Big Box||Business meals|24b|20.00|100|20.00|10.00',
     '2025-12-31|Expense|Big Box||Personal||50.00|0|0.00|0.00',
   ]);
+});
+
+test('two rows that hold the very same parts are each in the spreadsheet once', () => {
+  const [, first, , , again] = entriesTable(books, [split, { ...split, id: 'copy' }]);
+  expect([first[8], again[8]]).toEqual(['15.00', '15.00']);
 });

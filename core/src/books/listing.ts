@@ -1,38 +1,39 @@
-import { byId, groupBy, sumOf, type Books, type Entry } from '../model';
+import { ascending, byId, groupBy, partsOf, sumOf, type Books } from '../model';
 import { filterEntries, type EntryFilter } from './filter';
-import { emptyTotals, partsOf, totalsBy, type Totals } from './totals';
+import type { LedgerRow, RowBooks } from './ledger';
+import { emptyTotals, totalsBy, type Totals } from './totals';
 
 export interface EntryMonth {
   /** `YYYY-MM` */
   month: string;
-  entries: Entry[];
+  entries: LedgerRow[];
   totals: Totals;
 }
 
 export interface EntryListing {
-  entries: readonly Entry[];
+  entries: readonly LedgerRow[];
   months: EntryMonth[];
   totals: Totals;
 }
 
-export const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
-
-const addedAt = (entry: Entry) => entry.created_at ?? entry.updated_at;
+/** Filing a statement's line is no arrival. */
+const addedAt = ({ entries: [first] }: LedgerRow) =>
+  first && first.kind !== 'filing' ? (first.created_at ?? first.updated_at) : '';
 
 /** By day, and within a day by arrival, so that editing an entry does not move it. */
-export function newestFirst(entries: readonly Entry[]): Entry[] {
+export function newestFirst(entries: readonly LedgerRow[]): LedgerRow[] {
   // Sorting each day by itself takes a fraction of the comparisons.
   const days = groupBy(entries, (entry) => entry.date);
-  const sorted: Entry[] = [];
-  for (const [, day] of [...days].sort(([a], [b]) => descending(a, b))) {
-    day.sort((a, b) => descending(addedAt(a), addedAt(b)) || descending(a.id, b.id));
+  const sorted: LedgerRow[] = [];
+  for (const [, day] of [...days].sort(([a], [b]) => ascending(b, a))) {
+    day.sort((a, b) => ascending(addedAt(b), addedAt(a)) || ascending(b.id, a.id));
     for (const entry of day) sorted.push(entry);
   }
   return sorted;
 }
 
 /** With the newest first, a day is in the month at hand for as long as it sorts after "YYYY-MM". */
-function splitByMonth(entries: readonly Entry[]) {
+function splitByMonth(entries: readonly LedgerRow[]) {
   const months: Omit<EntryMonth, 'totals'>[] = [];
   let current: (typeof months)[number] | undefined;
   for (const entry of entries) {
@@ -44,16 +45,16 @@ function splitByMonth(entries: readonly Entry[]) {
 
 /**
  * What the list shows for a filter, with its totals. Under a category filter, a split adds only
- * that category's parts. The books' entries must come `newestFirst`, which a search then keeps.
+ * that category's parts. The ledger's rows must come `newestFirst`, which a search then keeps.
  */
 export function listEntries(
-  books: Books<'entries' | 'categories' | 'clients'>,
+  books: RowBooks<'categories' | 'clients'>,
   filter: EntryFilter,
 ): EntryListing {
   const entries = filterEntries(books, filter);
-  const isShown = (_entry: Entry, id: string) => !filter.category || id === filter.category;
-  const totalsOfShown = (shown: readonly Entry[]) =>
-    totalsBy({ ...books, entries: shown }, {}, isShown).get(true) ?? emptyTotals();
+  const isShown = (_entry: LedgerRow, id: string) => !filter.category || id === filter.category;
+  const totalsOfShown = (shown: readonly LedgerRow[]) =>
+    totalsBy({ ...books, ledger: { rows: shown } }, {}, isShown).get(true) ?? emptyTotals();
 
   const months = splitByMonth(entries).map((month) => ({
     ...month,
@@ -72,14 +73,11 @@ export function listEntries(
 }
 
 /** The parts of an entry that a category filter shows. */
-export const shownParts = (entry: Entry, categoryId?: string) =>
+export const shownParts = (entry: LedgerRow, categoryId?: string) =>
   partsOf(entry).filter((part) => !categoryId || part.category_id === categoryId);
 
-/** Whether money came in: income, or the refund of an expense. */
-export const isMoneyIn = (entry: Entry) => (entry.type === 'income') !== entry.refund;
-
 /** Gives a function that names whom an entry was with: its client, or else its vendor or payer. */
-export function payeeNamer({ clients }: Books<'clients'>): (entry: Entry) => string | null {
+export function payeeNamer({ clients }: Books<'clients'>): (entry: LedgerRow) => string | null {
   const known = byId(clients);
   return ({ type, client_id, vendor }) => {
     const client = known.get(client_id ?? '')?.name ?? null;

@@ -1,15 +1,5 @@
-import {
-  byId,
-  monthOf,
-  monthRange,
-  yearToDate,
-  type Books,
-  type Day,
-  type DayRange,
-} from '../model';
-import { emptyTotals, totalsBy, totalsByCategory, type Totals } from './totals';
-
-type CountedBooks = Books<'entries' | 'categories'>;
+import { byId, monthOf, monthRange, yearToDate, type Day, type DayRange } from '../model';
+import { emptyTotals, totalsBy, totalsByCategory, type CountedBooks, type Totals } from './totals';
 
 export interface MonthTotals extends Totals {
   month: number;
@@ -25,7 +15,7 @@ export interface CategorySpending {
 
 /** All twelve months of a year, counted up to today. */
 export function monthlyTotals(books: CountedBooks, year: number, today: Day): MonthTotals[] {
-  const totals = totalsBy(books, yearToDate(year, today), (entry) => monthOf(entry.date));
+  const totals = totalsBy(books, yearToDate(year, today), (row) => monthOf(row.date));
   return Array.from({ length: 12 }, (_, index) => {
     const month = index + 1;
     const { from, to } = monthRange(year, month);

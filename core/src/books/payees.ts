@@ -1,14 +1,6 @@
-import {
-  derivedId,
-  foldText,
-  isLive,
-  live,
-  type Books,
-  type Client,
-  type Entry,
-  type EntryType,
-} from '../model';
-import { isUncategorized } from './categories';
+import { derivedId, foldText, live, type Client, type EntryType } from '../model';
+import { isUncategorized } from './default-categories';
+import type { LedgerRow, RowBooks } from './ledger';
 
 /** A vendor or a client, with what the books remember of them. */
 export interface Payee {
@@ -17,7 +9,7 @@ export interface Payee {
   key: string;
   uses: number;
   /** Their latest entry that is filed whole under a category which can still be chosen. */
-  last?: Entry;
+  last?: LedgerRow;
 }
 
 const MAX_SUGGESTIONS = 5;
@@ -37,15 +29,13 @@ export function newClientId(clients: readonly Client[], name: string): string {
   return clients.some((client) => client.id === id) ? newClientId(clients, id) : id;
 }
 
-const isLater = (entry: Entry, other?: Entry) =>
-  !other ||
-  (entry.date === other.date ? entry.updated_at > other.updated_at : entry.date > other.date);
+const savedAt = ({ entries }: LedgerRow) => entries[0]?.updated_at ?? '';
+
+const isLater = (entry: LedgerRow, other?: LedgerRow) =>
+  !other || (entry.date === other.date ? savedAt(entry) > savedAt(other) : entry.date > other.date);
 
 /** The vendors of expenses, or the clients for income, the most used first. */
-export function knownPayees(
-  books: Books<'entries' | 'categories' | 'clients'>,
-  type: EntryType,
-): Payee[] {
+export function knownPayees(books: RowBooks<'categories' | 'clients'>, type: EntryType): Payee[] {
   const payees = new Map<string, Payee>();
   const payeeNamed = (name: string) => {
     const key = nameKey(name);
@@ -62,9 +52,9 @@ export function knownPayees(
       .map(({ id }) => id),
   );
 
-  for (const entry of books.entries) {
+  for (const entry of books.ledger.rows) {
     const reference = type === 'income' ? entry.client_id : entry.vendor;
-    if (!reference || entry.type !== type || !isLive(entry)) continue;
+    if (!reference || entry.type !== type) continue;
     if (type === 'expense' && !seen.has(reference)) seen.set(reference, payeeNamed(reference));
     const payee = seen.get(reference);
     if (!payee) continue;

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { rowAlone } from './ledger';
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
 import { movingParts, recategorize } from './recategorize';
@@ -7,6 +8,8 @@ import { movingParts, recategorize } from './recategorize';
 const { clientWork, meals, office, personalExpense, travel } = CATEGORY_IDS;
 const books = makeBooks();
 const to = books.categories.find(({ id }) => id === travel);
+
+const move = (entries, parts) => recategorize(entries.map(rowAlone), to, parts).entries;
 
 const splitWithShares = (first, second) =>
   makeRow('entries', {
@@ -19,15 +22,12 @@ const splitWithShares = (first, second) =>
 test('entries of the same kind are filed and reviewed, at their own share', () => {
   const waiting = makeRow('entries', { reviewed: false, business_pct: 40 });
   const income = makeRow('entries', { type: 'income', category_id: clientWork });
-  expect(recategorize([waiting, income], to)).toEqual([
-    { ...waiting, category_id: travel, reviewed: true },
-  ]);
+  expect(move([waiting, income])).toEqual([{ ...waiting, category_id: travel, reviewed: true }]);
 });
 
 test('a split becomes whole, unless its parts have different shares', () => {
-  const [even, uneven] = recategorize(
+  const [even, uneven] = move(
     [splitWithShares(50, 50), splitWithShares(100, 0)],
-    to,
     movingParts(books),
   );
   expect(even).toMatchObject({ category_id: travel, business_pct: 50, splits: null });
@@ -38,7 +38,7 @@ test('a split becomes whole, unless its parts have different shares', () => {
 });
 
 test('from one category, the other parts of a split stay', () => {
-  const [moved] = recategorize([splitWithShares(100, 100)], to, movingParts(books, meals));
+  const [moved] = move([splitWithShares(100, 100)], movingParts(books, meals));
   expect(moved.splits.map((part) => part.category_id)).toEqual([office, travel]);
 });
 
@@ -46,7 +46,7 @@ test('a personal part stays personal, though a whole personal entry moves', () =
   const whole = makeRow('entries', { category_id: personalExpense });
   const split = splitWithShares(100, 100);
   split.splits[1].category_id = personalExpense;
-  expect(recategorize([whole, split], to, movingParts(books))).toMatchObject([
+  expect(move([whole, split], movingParts(books))).toMatchObject([
     { category_id: travel },
     { splits: [{ category_id: travel }, { category_id: personalExpense }] },
   ]);

@@ -1,44 +1,47 @@
-import { byId, type Books, type Category, type Entry } from '../model';
-import { isUncategorized } from './categories';
-import { partsOf } from './totals';
+import { byId, partsOf, type Books, type Category, type Changes } from '../model';
+import { editRows, type RowEdit } from './decisions';
+import { isUncategorized } from './default-categories';
+import type { LedgerRow } from './ledger';
+
+type PartTest = (categoryId: string) => boolean;
 
 /**
  * Which parts of a split move: those in `from`, or else the business's. A personal part or sales
  * tax was split off so that it would not count.
  */
-export function movingParts(books: Books<'categories'>, from?: string) {
+export function movingParts(books: Books<'categories'>, from?: string): PartTest {
   const categories = byId(books.categories);
-  return (categoryId: string) =>
+  return (categoryId) =>
     from ? categoryId === from : categories.get(categoryId)?.business !== false;
 }
 
-/**
- * Files entries under a category, and leaves out those of the other kind. No amount or business
- * share ever changes.
- */
-export function recategorize(
-  entries: readonly Entry[],
-  to: Category,
-  partMoves?: (categoryId: string) => boolean,
-): Entry[] {
-  return entries
-    .filter((entry) => entry.type === to.kind)
-    .map((entry) => {
-      const parts = partsOf(entry).map(({ amount_cents, business_pct, category_id }) => ({
-        amount_cents,
-        business_pct,
-        category_id: !entry.splits?.length || partMoves?.(category_id) ? to.id : category_id,
-      }));
-      const { category_id, business_pct } = parts[0] ?? entry;
-      const isWhole = parts.every(
-        (part) => part.category_id === category_id && part.business_pct === business_pct,
-      );
-      return {
-        ...entry,
-        category_id,
-        business_pct,
-        splits: isWhole ? null : parts,
-        reviewed: entry.reviewed || !isUncategorized(to.id),
-      };
-    });
+/** A row under another category. No amount changes, and no business share unless one is given. */
+function movedTo(row: LedgerRow, to: Category, partMoves?: PartTest, share?: number): RowEdit {
+  const parts = partsOf(row).map(({ amount_cents, business_pct, category_id }) =>
+    !row.splits?.length || partMoves?.(category_id)
+      ? { amount_cents, business_pct: share ?? business_pct, category_id: to.id }
+      : { amount_cents, business_pct, category_id },
+  );
+  const { category_id, business_pct } = parts[0] ?? row;
+  const isWhole = parts.every(
+    (part) => part.category_id === category_id && part.business_pct === business_pct,
+  );
+  return {
+    category_id,
+    business_pct,
+    splits: isWhole ? null : parts,
+    reviewed: row.reviewed || !isUncategorized(to.id),
+  };
 }
+
+/** Files rows under a category, and leaves out those of the other kind. */
+export const recategorize = (
+  rows: readonly LedgerRow[],
+  to: Category,
+  partMoves?: PartTest,
+  share?: number,
+): Changes =>
+  editRows(
+    rows.filter(({ type }) => type === to.kind),
+    (row) => movedTo(row, to, partMoves, share),
+  );

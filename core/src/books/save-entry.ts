@@ -1,24 +1,17 @@
 import { NIL } from 'uuid';
 
-import {
-  entrySchema,
-  isLive,
-  live,
-  type Books,
-  type Changes,
-  type Draft,
-  type Entry,
-} from '../model';
-import { isUncategorized } from './categories';
-import { CATEGORY_IDS } from './default-categories';
+import { entrySchema, isLive, live, type Books, type Changes, type Draft } from '../model';
+import { editRow } from './decisions';
+import { CATEGORY_IDS, isUncategorized } from './default-categories';
 import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
+import { rowAlone, type LedgerRow } from './ledger';
 import { clientsByName, nameKey, newClientId } from './payees';
 import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {
   books: Books<'entries' | 'clients' | 'receipts'>;
-  /** The entry as the form opened it. Its `rev` turns a change made meanwhile into a conflict. */
-  opened?: Entry;
+  /** The row as the form opened it. A change that arrived meanwhile is merged, and not overwritten. */
+  opened?: LedgerRow;
   now: string;
   newId: () => string;
 }
@@ -47,7 +40,9 @@ function resolveClient(
 function droppedReceipts(keptId: string | null, { books, opened, now }: SaveContext) {
   const id = opened?.receipt_id;
   if (!id || id === keptId) return [];
-  if (books.entries.some((other) => other.receipt_id === id && other.id !== opened.id)) return [];
+  const ownIds = opened.entries.map((entry) => entry.id);
+  if (books.entries.some((other) => other.receipt_id === id && !ownIds.includes(other.id)))
+    return [];
   return live(books.receipts)
     .filter((receipt) => receipt.id === id)
     .map((receipt) => ({ ...receipt, deleted_at: now }));
@@ -71,21 +66,16 @@ export function entryChanges(form: CheckedEntryForm, context: SaveContext): Chan
   const { new_receipt } = form;
   const client = resolveClient(form, context);
   const receipt_id = new_receipt?.id ?? form.receipt_id;
-  // Only a payment to the IRS waits as Personal, and it waits for its year and quarter.
+  // Only a payment of tax waits as Personal, and it waits for its year and quarter.
   const staysPersonal = [opened, form].every(
     (one) => one?.category_id === CATEGORY_IDS.personalExpense,
   );
   const isFiled = form.splits.length > 0 || !(isUncategorized(form.category_id) || staysPersonal);
 
-  const entry: Draft<'entries'> = {
-    ...(opened ?? { id: newId() }),
-    ...typedFields(form),
-    client_id: client.id,
-    receipt_id,
-    reviewed: isFiled || (opened?.reviewed ?? true),
-  };
+  const reviewed = isFiled || (opened?.reviewed ?? true);
+  const fields = { ...typedFields(form), client_id: client.id, receipt_id, reviewed };
   return {
-    entries: [entry],
+    ...(opened ? editRow(opened, fields) : { entries: [{ id: newId(), ...fields }] }),
     clients: client.added ? [client.added] : [],
     receipts: [...(new_receipt ? [new_receipt] : []), ...droppedReceipts(receipt_id, context)],
   };
@@ -97,5 +87,5 @@ const UNSAVED = { id: NIL, updated_at: '1970-01-01T00:00:00Z' };
 export function previewTotals(values: EntryFormValues, books: Books<'categories'>): Totals | null {
   const form = entryFormSchema.safeParse(values).data;
   const entry = form && entrySchema.safeParse({ ...UNSAVED, ...typedFields(form) }).data;
-  return entry ? totalsOf({ ...books, entries: [entry] }) : null;
+  return entry ? totalsOf({ ...books, ledger: { rows: [rowAlone(entry)] } }) : null;
 }

@@ -1,4 +1,5 @@
-import { foldText, plainAmount, type Client, type Entry } from '../model';
+import { foldText, plainAmount, type Client } from '../model';
+import type { LedgerRow } from './ledger';
 
 const AMOUNT_START = /^[-+]?\$?(\d[\d,]*\.?\d{0,2})$/;
 // The Latin, Greek and Cyrillic blocks that hold letters with accents.
@@ -45,20 +46,21 @@ function wordMatcher(word: string, clients: readonly Client[]) {
   );
   const amount = AMOUNT_START.exec(word)?.[1]?.replaceAll(',', '');
 
-  return (entry: Entry) =>
+  return (entry: LedgerRow) =>
     isIn(entry.vendor) ||
     isIn(entry.note) ||
     isIn(entry.items) ||
+    (entry.line !== null && (isIn(entry.line.text) || isIn(entry.line.memo))) ||
     clientIds.has(entry.client_id) ||
     (amount !== undefined && plainAmount(entry.amount_cents).startsWith(amount));
 }
 
-/** The entries that have every word in their vendor, client, note or items, or as their amount. */
+/** The rows that have every word in their vendor, client, note, items or bank's text, or as their amount. */
 export function searchEntries(
-  entries: readonly Entry[],
+  entries: readonly LedgerRow[],
   clients: readonly Client[],
   query: string,
-): readonly Entry[] {
+): readonly LedgerRow[] {
   const words = new Set(foldText(query).normalize().match(/\S+/g));
   return [...words].reduce((found, word) => found.filter(wordMatcher(word, clients)), entries);
 }

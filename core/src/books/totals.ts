@@ -1,13 +1,6 @@
-import {
-  byId,
-  isLive,
-  isWithin,
-  scaleCents,
-  type Books,
-  type DayRange,
-  type Entry,
-  type EntryPart,
-} from '../model';
+import { byId, isWithin, partsOf, scaleCents, type DayRange, type EntryPart } from '../model';
+import { CATEGORY_IDS } from './default-categories';
+import type { LedgerRow, RowBooks } from './ledger';
 
 export interface Totals {
   income_cents: number;
@@ -17,7 +10,7 @@ export interface Totals {
   deductible_cents: number;
 }
 
-type CountedBooks = Books<'entries' | 'categories'>;
+export type CountedBooks = RowBooks<'categories'>;
 
 // Business shares are exact to a hundredth of a percent.
 const SHARE_SCALE = 10_000;
@@ -28,42 +21,41 @@ export const emptyTotals = (): Totals => ({
   deductible_cents: 0,
 });
 
-/** An entry that is not split is its own single part. */
-export const partsOf = (entry: Entry): readonly EntryPart[] =>
-  entry.splits?.length ? entry.splits : [entry];
+/** Money out may well be private, so it is no expense until it is filed. */
+const isUnfiledSpending = ({ reviewed, category_id }: LedgerRow) =>
+  !reviewed && category_id === CATEGORY_IDS.uncategorizedExpense;
 
 /**
- * Adds up the live business entries in a range, in groups. Every total in the app comes from here.
+ * Adds up the ledger's business rows in a range, in groups. Every total in the app comes from here.
  *
- * An entry is rounded once. Each part of a split gets what it adds to the entry's rounded running
+ * A row is rounded once. Each part of a split gets what it adds to the row's rounded running
  * sum, so that any grouping adds up to the same cent.
  */
 export function totalsBy<Key>(
   books: CountedBooks,
   range: DayRange,
-  keyOf: (entry: Entry, categoryId: string, part: EntryPart) => Key,
+  keyOf: (row: LedgerRow, categoryId: string, part: EntryPart) => Key,
 ): Map<Key, Totals> {
   const categories = byId(books.categories);
   const groups = new Map<Key, Totals>();
 
-  for (const entry of books.entries) {
-    if (!isLive(entry) || !isWithin(entry.date, range)) continue;
+  for (const row of books.ledger.rows) {
+    if (!isWithin(row.date, range) || isUnfiledSpending(row)) continue;
     let business = 0;
     let deductible = 0;
 
-    for (const part of partsOf(entry)) {
+    for (const part of partsOf(row)) {
       // A category that has not synced yet counts like Uncategorized: as business, not deducted.
       const category = categories.get(part.category_id);
       if (category?.business === false) continue;
 
-      const key = keyOf(entry, part.category_id, part);
+      const key = keyOf(row, part.category_id, part);
       let group = groups.get(key);
       if (!group) groups.set(key, (group = emptyTotals()));
 
-      const share =
-        (entry.refund ? -1 : 1) * part.amount_cents * Math.round(part.business_pct * 100);
+      const share = (row.refund ? -1 : 1) * part.amount_cents * Math.round(part.business_pct * 100);
       const deductibleShare = share * (category?.deductible_pct ?? 0);
-      if (entry.type === 'income') {
+      if (row.type === 'income') {
         group.income_cents += centsAdded(business, share, SHARE_SCALE);
       } else {
         group.expense_cents += centsAdded(business, share, SHARE_SCALE);
@@ -81,7 +73,7 @@ function centsAdded(before: number, added: number, scale: number): number {
 }
 
 export const totalsByCategory = (books: CountedBooks, range: DayRange) =>
-  totalsBy(books, range, (_entry, categoryId) => categoryId);
+  totalsBy(books, range, (_row, categoryId) => categoryId);
 
 export const totalsOf = (books: CountedBooks, range: DayRange = {}): Totals =>
   totalsBy(books, range, () => 'all').get('all') ?? emptyTotals();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { clientsByName, nameKey, newClientId, totalsBy } from '../books';
+import { clientsByName, nameKey, newClientId, totalsBy, type RowBooks } from '../books';
 import {
   clientSchema,
   field,
@@ -9,7 +9,6 @@ import {
   optionalInput,
   textInput,
   yearToDate,
-  type Books,
   type Client,
   type Day,
   type Draft,
@@ -33,11 +32,13 @@ export const sortClients = (clients: readonly Client[]): Client[] =>
  * A deleted client stays in the list for as long as an invoice or an entry names it.
  */
 export function clientYears(
-  books: Books<'clients' | 'invoices' | 'entries' | 'categories'>,
+  books: RowBooks<'clients' | 'invoices' | 'categories'>,
   { year, today, thresholdCents }: { year: number; today: Day; thresholdCents: number },
 ): ClientYear[] {
   const totals = totalsBy(books, yearToDate(year, today), (entry) => entry.client_id);
-  const named = new Set(live([...books.invoices, ...books.entries]).map((row) => row.client_id));
+  const named = new Set(
+    live([...books.invoices, ...books.ledger.rows]).map((row) => row.client_id),
+  );
   const listed = books.clients.filter((client) => isLive(client) || named.has(client.id));
   return sortClients(listed).map((client) => {
     const paid_cents = totals.get(client.id)?.income_cents ?? 0;

@@ -10,10 +10,10 @@ import {
   type Invoice,
   type Profile,
 } from '../model';
-import { balanceOf, isOpen } from './status';
+import { balanceOf, isOpen, type BilledInvoice } from './status';
 
 export interface InvoiceDocument {
-  invoice: Invoice;
+  invoice: BilledInvoice;
   client: Client | undefined;
   profile: Profile;
   /** The logo as a data address. */
@@ -27,7 +27,7 @@ export const formatQuantity = (qty: number) =>
   qty.toLocaleString('en-US', { maximumFractionDigits: 6 });
 
 /** The figures under the lines, by label. The last one is what matters to the client. */
-export function invoiceSummary(invoice: Invoice): [label: string, cents: number][] {
+export function invoiceSummary(invoice: BilledInvoice): [label: string, cents: number][] {
   const { subtotal_cents, tax_cents } = invoiceTotals(invoice);
   const rows: [string, number][] = [];
   if (tax_cents > 0) {
@@ -35,8 +35,9 @@ export function invoiceSummary(invoice: Invoice): [label: string, cents: number]
     rows.push(['Subtotal', subtotal_cents], [`Sales tax${rate}`, tax_cents]);
   }
   rows.push(['Total', invoice.total_cents]);
-  if (invoice.prepaid_cents > 0) {
-    rows.push(['Paid earlier', -invoice.prepaid_cents], ['Balance', balanceOf(invoice)]);
+  const balance = balanceOf(invoice);
+  if (isOpen(invoice) && balance < invoice.total_cents) {
+    rows.push(['Paid earlier', balance - invoice.total_cents], ['Balance', balance]);
   }
   return rows;
 }

@@ -1,4 +1,4 @@
-import { countOf, daysBetween, isLive, sumOf, type Day, type Invoice } from '../model';
+import { ascending, countOf, daysBetween, isLive, sumOf, type Day, type Invoice } from '../model';
 
 export const TAB_LABELS = { draft: 'Draft', sent: 'Sent', paid: 'Paid', overdue: 'Overdue' };
 export type InvoiceTab = keyof typeof TAB_LABELS;
@@ -20,22 +20,27 @@ export function describeStanding(invoice: Invoice, today: Day): string {
     : STANDING_LABELS[standing];
 }
 
-/** What the client has to pay, or paid when the invoice was marked paid. */
-export const balanceOf = (invoice: Invoice) =>
-  Math.max(0, invoice.total_cents - invoice.prepaid_cents);
+/** `withPayments` adds what the ledger has been paid on it. A new invoice has nothing to add. */
+export type BilledInvoice = Invoice & { paid_cents?: number };
 
-export const owedCents = (invoices: readonly Invoice[]) =>
+/** What the client still has to pay. */
+export function balanceOf(invoice: BilledInvoice): number {
+  const { total_cents, prepaid_cents, settled_cents, paid_cents = 0 } = invoice;
+  return isOpen(invoice)
+    ? Math.max(0, total_cents - prepaid_cents - settled_cents - paid_cents)
+    : 0;
+}
+
+export const owedCents = (invoices: readonly BilledInvoice[]) =>
   sumOf(invoices, (invoice) => (invoice.status === 'sent' ? balanceOf(invoice) : 0));
 
-const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-
 const newestFirst = (a: Invoice, b: Invoice) =>
-  compare(b.issue_date, a.issue_date) ||
+  ascending(b.issue_date, a.issue_date) ||
   b.number.length - a.number.length ||
-  compare(b.number, a.number);
+  ascending(b.number, a.number);
 
 const longestOverdueFirst = (a: Invoice, b: Invoice) =>
-  compare(a.due_date, b.due_date) || newestFirst(b, a);
+  ascending(a.due_date, b.due_date) || newestFirst(b, a);
 
 /** Each live invoice in its one tab. Void ones stay on record at the end of Sent. */
 export function invoicesByTab(

@@ -7,11 +7,6 @@ const NAMESPACE = 'b6f1c0de-52a7-4e0b-9a54-7d1f3c8e2a90';
 export const derivedId = (...cause: (string | number)[]): string =>
   v5(JSON.stringify(cause), NAMESPACE);
 
-/** Two devices that both mark an invoice paid make this same entry. */
-export const incomeEntryId = (invoiceId: string) => derivedId('invoice income', invoiceId);
-
-/** That entry's id, and the next one, for when the first has become a deposit that paid for other work. */
-export function incomeEntryIds(invoiceId: string): string[] {
-  const first = incomeEntryId(invoiceId);
-  return [first, incomeEntryId(first)];
-}
+/** Two devices that both mark an invoice paid, after the same earlier payments, make this entry. */
+export const incomeEntryId = (invoiceId: string, ...earlierIds: string[]) =>
+  derivedId('invoice income', invoiceId, ...earlierIds);

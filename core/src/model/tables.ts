@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { accountSchema } from './rows/account';
 import { bucketPlanSchema } from './rows/bucket-plan';
 import { categorySchema } from './rows/category';
 import { clientSchema } from './rows/client';
@@ -8,6 +9,7 @@ import { entrySchema } from './rows/entry';
 import { goalSchema } from './rows/goal';
 import { importSchema } from './rows/import';
 import { invoiceSchema } from './rows/invoice';
+import { linkSchema } from './rows/link';
 import { profileSchema, type Profile } from './rows/profile';
 import { receiptSchema } from './rows/receipt';
 import type { RowOf } from './rows/row';
@@ -25,12 +27,14 @@ export const TABLE_SCHEMAS = {
   clients: clientSchema,
   receipts: receiptSchema,
   invoices: invoiceSchema,
+  accounts: accountSchema,
   imports: importSchema,
   entries: entrySchema,
   trips: tripSchema,
   shifts: shiftSchema,
   vehicle_years: vehicleYearSchema,
   tax_payments: taxPaymentSchema,
+  links: linkSchema,
   tax_years: taxYearSchema,
   goals: goalSchema,
   bucket_plans: bucketPlanSchema,

@@ -6,6 +6,9 @@ export function foldText(text: string): string {
   return NOT_ASCII.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
 }
 
+/** Orders ids and days. `localeCompare` is far slower, and differs between devices. */
+export const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
 export const formatCount = (count: number) => count.toLocaleString('en-US');
 
 /** "1 trip", "1,200 trips" */

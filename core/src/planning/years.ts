@@ -1,7 +1,8 @@
-import { isLive, live, yearOf, type Books, type Day } from '../model';
+import type { RowBooks } from '../books';
+import { isLive, live, yearOf, type Day } from '../model';
 import { dueDate } from '../tax';
 
-export const YEAR_BOOKS = ['profiles', 'entries', 'trips', 'tax_years'] as const;
+export const YEAR_BOOKS = ['profiles', 'trips', 'tax_years'] as const;
 
 /** A return can be amended for three years. */
 const YEARS_BACK = 3;
@@ -12,10 +13,10 @@ const EARLIEST_YEAR = 1971;
  * The years that make sense to view, and the one to start on: the profile's, or the year before
  * while this one's books are empty and that one has books or a payment still to come.
  */
-export function viewableYears(books: Books<(typeof YEAR_BOOKS)[number]>, today: Day) {
+export function viewableYears(books: RowBooks<(typeof YEAR_BOOKS)[number]>, today: Day) {
   const thisYear = yearOf(today);
   const inUse = new Set<number>();
-  for (const rows of [books.entries, books.trips]) {
+  for (const rows of [books.ledger.rows, books.trips]) {
     for (const row of rows) if (isLive(row)) inUse.add(yearOf(row.date));
   }
   const first = Math.max(EARLIEST_YEAR, Math.min(thisYear - YEARS_BACK, ...inUse));

@@ -93,10 +93,12 @@ const formOrder = (printed: string) => SCHEDULE_LINES.findIndex(({ line }) => li
 
 /** The form lists refunds apart, so that line 1 can be matched with what clients reported. */
 function salesReturned({ books, year, on }: EstimateInput): number {
-  const refunds = books.entries.filter(({ refund }) => refund);
+  const refunds = books.ledger.rows.filter(({ refund }) => refund);
   const categories = byId(books.categories);
-  const totals = totalsBy({ ...books, entries: refunds }, yearToDate(year, on), (_entry, id) =>
-    categories.get(id)?.schedule_line === LINES.otherIncome ? 'other' : 'sales',
+  const totals = totalsBy(
+    { ...books, ledger: { rows: refunds } },
+    yearToDate(year, on),
+    (_entry, id) => (categories.get(id)?.schedule_line === LINES.otherIncome ? 'other' : 'sales'),
   );
   return 0 - (totals.get('sales')?.income_cents ?? 0);
 }

@@ -17,24 +17,25 @@ interface FieldRules<Field extends string = string> {
 const RULES: { [T in TableName]?: FieldRules<keyof Row<T> & string> } = {
   entries: {
     ties: [
-      { fields: ['amount_cents', 'splits'] },
+      { fields: ['amount_cents', 'splits', 'own_amount'] },
+      { fields: ['date', 'own_date'] },
       { fields: ['splits', 'category_id', 'business_pct'], when: 'splits' },
       { fields: ['type', 'refund', 'amount_cents', 'category_id'], when: 'type' },
     ],
-    followers: ['origin', 'import_key'],
+    followers: ['import_key', 'kind', 'own_amount', 'own_date', 'converted', 'line'],
     notRestored: ['invoice_id', 'account'],
   },
   invoices: {
     ties: [
       { fields: ['lines', 'tax_pct', 'imported_tax_cents', 'total_cents'] },
-      { fields: ['status', 'paid_on', 'paid_at', 'income_entry_id'] },
+      { fields: ['status', 'paid_on', 'paid_at', 'settled_cents', 'status_from_payments'] },
       { fields: ['recurrence', 'repeats_from', 'next_run'] },
       { fields: ['number', 'renumbered_from'] },
     ],
     followers: [
       'total_cents',
       'paid_at',
-      'income_entry_id',
+      'status_from_payments',
       'repeats_from',
       'next_run',
       'renumbered_from',

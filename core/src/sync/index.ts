@@ -1,7 +1,7 @@
 export * from './answers';
 export { deviceName } from './server/admit';
 export { applyPush, settle } from './server/apply-push';
-export type * from './client/books-store';
+export * from './client/books-store';
 export { compileRowChecks, fieldLabel } from './check-row';
 export * from './chunks';
 export * from './client/conflicts';
@@ -21,5 +21,5 @@ export * from './server/stand-in-server';
 export * from './sizes';
 export { upgradePacked, upgradeRow } from './upgrade';
 export type { Conversion } from './upgrade/conversions';
-export { NO_ROW_YET, versionOf, undoCreation, wasUndone } from './version';
+export { ancestorList, lineageOf, NO_ROW_YET, ORIGIN_REV, versionOf } from './version';
 export * from './wire';

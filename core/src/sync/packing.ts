@@ -20,7 +20,7 @@ export function packColumn(all: unknown[]): PackedColumn {
   return { values: [...places.keys()], picks };
 }
 
-export function pack(rows: readonly SyncRow[]): PackedRows {
+export function pack(rows: readonly Record<string, unknown>[]): PackedRows {
   const fields = new Set<string>();
   for (const row of rows) for (const field in row) fields.add(field);
   const columns = [...fields].map((field) => [field, packColumn(rows.map((row) => row[field]))]);
@@ -33,12 +33,12 @@ export function valuesIn({ columns }: PackedRows, field: string): unknown[] {
   return picks?.includes(ABSENT) ? [...values, undefined] : values;
 }
 
-export function unpack({ count, columns }: PackedRows): SyncRow[] {
+export function unpack<R = SyncRow>({ count, columns }: PackedRows): R[] {
   const fields = Object.entries(columns);
   // Copying a whole row and changing what differs is much faster than adding fields one by one.
   const firstValues = fields.map(([field, { values }]) => [field, values[0]]);
   const template = JSON.parse(JSON.stringify(Object.fromEntries(firstValues)));
-  const rows: SyncRow[] = Array.from({ length: count }, () => ({ ...template }));
+  const rows = Array.from({ length: count }, () => ({ ...template }));
 
   for (const [field, { values, picks }] of fields) {
     if (!picks && values.length === 1) continue;

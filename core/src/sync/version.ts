@@ -7,8 +7,6 @@ import type { SyncRow } from './wire';
 /** The rev of a row that was imported or made by the server, until somebody edits it. */
 export const ORIGIN_REV = 'origin';
 
-export const UNDO_SUFFIX = '-undo';
-
 /** Starts the rev of a version that the server made out of two. */
 export const MERGE_PREFIX = 'merge-';
 
@@ -53,16 +51,6 @@ export const differingFields = (a: object, b: object): string[] =>
 /** Between two deleted versions there is nothing to choose, whatever they hold. */
 export const sameContent = (a: SyncRow, b: SyncRow) =>
   Boolean(a.deleted_at && b.deleted_at) || differingFields(a, b).length === 0;
-
-/** Deletes a row so that saving it `create_only` again brings it back, as an undone import must. */
-export const undoCreation = <R extends { id: string }>(row: R, now: string) => ({
-  ...row,
-  deleted_at: now,
-  undoes_creation: true,
-});
-
-export const wasUndone = (row: { deleted_at?: string | null; rev?: string | null }) =>
-  Boolean(row.deleted_at && row.rev?.endsWith(UNDO_SUFFIX));
 
 /** What a form opens when its row does not exist yet. One made meanwhile is then a conflict. */
 export const NO_ROW_YET = { updated_at: toInstant(0), deleted_at: null, rev: null, revs: [] };

@@ -1,9 +1,15 @@
-import { live, yearOf } from '../model';
+import { live, yearOf, type Import } from '../model';
 import type { PushStep } from '../sync';
 import { editedYear, taxSettingsOf, type FilingChoices } from './settings';
 
 const differ = (a: FilingChoices, b: FilingChoices) =>
   a.filing_status !== b.filing_status || a.income_tax_rate !== b.income_tax_rate;
+
+function yearsCoveredBy({ period }: Import): number[] {
+  if (!period) return [];
+  const first = yearOf(period.from);
+  return Array.from({ length: yearOf(period.to) - first + 1 }, (_, index) => first + index);
+}
 
 /**
  * The app never changes the profile's status or rate. When a script does, only the profile's own
@@ -17,6 +23,7 @@ export const ownAnswersStep: PushStep = {
     const tax_years = await serverBooks.all('tax_years');
     const years = new Set([
       ...live(await serverBooks.all('entries')).map(({ date }) => yearOf(date)),
+      ...live(await serverBooks.all('imports')).flatMap(yearsCoveredBy),
       ...live(tax_years).map(({ year }) => year),
     ]);
     years.delete(profile.tax_year);

@@ -1,10 +1,16 @@
-import { HOUSEHOLD_COSTS, partsOf, totalsBy, type HouseholdCost, type Totals } from '../books';
+import {
+  HOUSEHOLD_COSTS,
+  totalsBy,
+  type HouseholdCost,
+  type RowBooks,
+  type Totals,
+} from '../books';
 import { drivingDays } from '../mileage';
 import {
   groupBy,
-  isLive,
   isWithin,
   monthOf,
+  partsOf,
   sumOf,
   yearToDate,
   type Books,
@@ -14,15 +20,8 @@ import {
 import type { KnownStates } from './states/tables/schema';
 import type { TaxTables } from './tables';
 
-export const TAX_BOOKS = [
-  'profiles',
-  'categories',
-  'entries',
-  'trips',
-  'tax_payments',
-  'tax_years',
-] as const;
-export type TaxBooks = Books<(typeof TAX_BOOKS)[number]>;
+export const TAX_BOOKS = ['profiles', 'categories', 'trips', 'tax_payments', 'tax_years'] as const;
+export type TaxBooks = RowBooks<(typeof TAX_BOOKS)[number]>;
 
 /** All that an estimate depends on. */
 export interface EstimateInput {
@@ -59,13 +58,13 @@ export interface YearActivity {
 export const carCostCategoryIds = (books: Books<'categories'>) =>
   new Set(books.categories.filter((category) => category.car_cost).map(({ id }) => id));
 
-function householdCostsIn(books: Books<'entries'>, range: DayRange) {
+function householdCostsIn(books: RowBooks, range: DayRange) {
   const costs: Record<HouseholdCost, MonthAmount[]> = { home: [], health: [] };
-  for (const entry of books.entries) {
+  for (const entry of books.ledger.rows) {
     if (entry.type === 'income') continue;
     for (const { category_id, amount_cents } of partsOf(entry)) {
       const kind = HOUSEHOLD_COSTS.get(category_id);
-      if (!kind || !isLive(entry) || !isWithin(entry.date, range)) continue;
+      if (!kind || !isWithin(entry.date, range)) continue;
       const cents = entry.refund ? -amount_cents : amount_cents;
       costs[kind].push({ month: monthOf(entry.date), cents });
     }

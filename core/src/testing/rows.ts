@@ -1,4 +1,4 @@
-import { CATEGORY_IDS, DEFAULT_CATEGORIES } from '../books';
+import { CATEGORY_IDS, DEFAULT_CATEGORIES, withLedger, type LedgerBooks } from '../books';
 import {
   TABLE_NAMES,
   TABLE_SCHEMAS,
@@ -7,6 +7,8 @@ import {
   type Row,
   type TableName,
 } from '../model';
+
+const NOBODY = '00000000-0000-4000-8000-000000000000';
 
 const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   profiles: {
@@ -19,11 +21,13 @@ const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   clients: { name: 'Sample client' },
   receipts: { image_key: 'sample' },
   invoices: {
-    client_id: '00000000-0000-4000-8000-000000000000',
+    client_id: NOBODY,
     number: '1',
     issue_date: '2026-03-01',
     due_date: '2026-03-31',
   },
+  accounts: { name: 'Checking' },
+  links: { relation: 'entry', left_id: NOBODY, right_id: NOBODY, same: true },
   entries: {
     type: 'expense',
     amount_cents: 100,
@@ -51,12 +55,12 @@ export function makeRow<T extends TableName>(
   return { ...row, ...TABLE_SCHEMAS[table].parse(row) } as Row<T>;
 }
 
-/** Books with a profile, the default categories and the given rows. */
-export function makeBooks(rows: Partial<Books> = {}): Books {
-  return {
+/** Books with a profile, the default categories and the given rows, and their ledger. */
+export function makeBooks(rows: Partial<Books> = {}): LedgerBooks<TableName> {
+  return withLedger({
     ...Object.fromEntries(TABLE_NAMES.map((table) => [table, []])),
     profiles: [makeRow('profiles')],
     categories: DEFAULT_CATEGORIES.map((category) => makeRow('categories', category)),
     ...rows,
-  } as Books;
+  } as Books);
 }

@@ -8,7 +8,7 @@ import {
   type Row,
   type TableName,
 } from '@bookkeeping/core/model';
-import type { BooksStore } from '@bookkeeping/core/sync';
+import { tablesIn, type BooksStore } from '@bookkeeping/core/sync';
 
 import { BooksFeedContext } from './books-feed';
 import { useProvided } from './use-provided';
@@ -37,7 +37,7 @@ export function useBooks<T extends TableName>(...tables: T[]): Books<T> {
   const latest = useRef<Partial<Books>>(undefined);
   return useFromBooks((store) => {
     if (tables.some((table) => latest.current?.[table] !== store.rows(table))) {
-      latest.current = Object.fromEntries(tables.map((table) => [table, store.rows(table)]));
+      latest.current = tablesIn(store, tables);
     }
     return latest.current as Books<T>;
   });

@@ -38,29 +38,38 @@ export function useSave() {
 }
 
 /**
- * Gives a function that asks, and then deletes. `noun` is such as "trip" or "3 entries".
- * `changesFor` is for rows whose deletion changes others too.
+ * Gives a function that asks, and then saves a deletion of `count` things. `noun` is such as "trip" or
+ * "3 entries". `plan` runs after the answer, since sync may have changed the books meanwhile.
  */
+export function useConfirmedDelete() {
+  const save = useSave();
+  const { confirm } = useFeedback();
+
+  return async (
+    count: number,
+    noun: string,
+    plan: (now: string) => Changes,
+    consequence = 'It will be removed on all your devices.',
+  ): Promise<boolean> => {
+    const title = count === 1 ? `Delete this ${noun}?` : `Delete ${noun}?`;
+    if (!(await confirm({ title, message: consequence, confirmLabel: 'Delete' }))) return false;
+    if (!(await save(plan(nowInstant()), `Deleted ${noun}`))) return false;
+    feelDelete();
+    return true;
+  };
+}
+
+/** The same for a table's rows. `changesFor` is for rows whose deletion changes others too. */
 export function useDelete<T extends TableName>(
   table: T,
   changesFor = (rows: Row<T>[]): Changes => ({ [table]: rows }),
 ) {
   const store = useBooksStore();
-  const save = useSave();
-  const { confirm } = useFeedback();
+  const deleteIfConfirmed = useConfirmedDelete();
 
-  return async (
-    rows: readonly Row<T>[],
-    noun: string,
-    consequence = 'It will be removed on all your devices.',
-  ): Promise<boolean> => {
-    const title = rows.length === 1 ? `Delete this ${noun}?` : `Delete ${noun}?`;
-    if (!(await confirm({ title, message: consequence, confirmLabel: 'Delete' }))) return false;
-
-    const deleted_at = nowInstant();
-    const deleted = rows.map((row) => ({ ...(store.find(table, row.id) ?? row), deleted_at }));
-    if (!(await save(changesFor(deleted), `Deleted ${noun}`))) return false;
-    feelDelete();
-    return true;
+  return (rows: readonly Row<T>[], noun: string, consequence?: string) => {
+    const plan = (deleted_at: string) =>
+      changesFor(rows.map((row) => ({ ...(store.find(table, row.id) ?? row), deleted_at })));
+    return deleteIfConfirmed(rows.length, noun, plan, consequence);
   };
 }

@@ -3,7 +3,8 @@ import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { preferences } from '@/services/preferences';
 import { viewableYears, YEAR_BOOKS } from '@bookkeeping/core/planning';
 
-import { useBooks, useProfile } from './use-books';
+import { useProfile } from './use-books';
+import { useLedger } from './use-ledger';
 import { useProvided } from './use-provided';
 import { useToday } from './use-today';
 
@@ -15,7 +16,7 @@ const ViewedYearContext = createContext<ViewedYear | null>(null);
 
 /** Holds the year that all sections share. A choice lasts until the year to start on changes. */
 export function ViewedYearProvider({ children }: { children: ReactNode }) {
-  const books = useBooks(...YEAR_BOOKS);
+  const books = useLedger(...YEAR_BOOKS);
   const today = useToday();
   const { first, last, start } = useMemo(() => viewableYears(books, today), [books, today]);
   const occasion = `${useProfile().id} ${start}`;

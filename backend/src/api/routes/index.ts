@@ -1,6 +1,7 @@
 import type { Routes } from '../types';
 import { accountRoutes } from './account';
 import { billingRoutes } from './billing';
+import { booksRoutes } from './books';
 import { dueDateRoutes } from './due-dates';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
@@ -14,6 +15,7 @@ export const PUBLIC_ROUTES: Routes[] = [healthRoutes, signInRoutes, sessionRoute
 export const SIGNED_IN_ROUTES: Routes[] = [
   accountRoutes,
   syncRoutes,
+  booksRoutes,
   mediaRoutes,
   billingRoutes,
   taxRoutes,

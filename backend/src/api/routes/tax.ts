@@ -5,9 +5,9 @@ import { servedTables, servedTablesSchema } from '@bookkeeping/core/tax/tables';
 
 import { readStateTables, readTaxTables } from '../../services/tax-tables';
 import type { Routes } from '../types';
+import { yearParams as params } from '../year-params';
 
 const tags = ['Tax'];
-const params = z.object({ year: z.coerce.number('Use a year such as 2026').pipe(field.year) });
 
 export const taxRoutes: Routes = (api, context) => {
   const response = { 200: servedTablesSchema };

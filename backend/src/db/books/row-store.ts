@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type DayRange, type TableName } from '@bookkeeping/core/model';
+import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
 import {
   batchesOf,
   chunksOf,
@@ -49,10 +49,6 @@ export class RowStore implements RowSource {
 
   all(table: TableName): Promise<SyncRow[]> {
     return this.read(table, '', []);
-  }
-
-  entriesWithin({ from, to }: Required<DayRange>): Promise<SyncRow[]> {
-    return this.read('entries', 'and "date" between ? and ?', [from, to]);
   }
 
   async where(table: TableName, field: string, values: readonly string[]): Promise<SyncRow[]> {

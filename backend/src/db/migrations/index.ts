@@ -7,6 +7,7 @@ import * as history from './0004-history';
 import * as bounds from './0005-bounds';
 import * as household from './0006-household';
 import * as paymentAuthority from './0007-payment-authority';
+import * as ledger from './0008-ledger';
 import * as driving from './0009-driving';
 import * as clientAliases from './0010-client-aliases';
 
@@ -19,6 +20,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-bounds': bounds,
   '0006-household': household,
   '0007-payment-authority': paymentAuthority,
+  '0008-ledger': ledger,
   '0009-driving': driving,
   '0010-client-aliases': clientAliases,
 };

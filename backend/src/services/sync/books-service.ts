@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
-import { groupBy, sumOf, yearRange, type Books, type TableName } from '@bookkeeping/core/model';
+import { groupBy, sumOf, type Books, type TableName } from '@bookkeeping/core/model';
 import {
   applyPush,
   batchesOf,
@@ -115,19 +115,12 @@ export class BooksService {
     }
   }
 
-  /** Whole tables as of one moment, deleted rows included. A year leaves out other years' entries. */
-  read<T extends TableName>(
-    userId: string,
-    tables: readonly T[],
-    year?: number,
-  ): Promise<Books<T>> {
+  /** Whole tables as of one moment, deleted rows included. */
+  read<T extends TableName>(userId: string, tables: readonly T[]): Promise<Books<T>> {
     return inSnapshot(this.parts.db, async (db) => {
       const store = new RowStore(db, userId, this.readBudget());
       const books: Partial<Record<TableName, unknown>> = {};
-      for (const table of tables) {
-        const isByYear = table === 'entries' && year;
-        books[table] = await (isByYear ? store.entriesWithin(yearRange(year)) : store.all(table));
-      }
+      for (const table of tables) books[table] = await store.all(table);
       return books as Books<T>;
     });
   }

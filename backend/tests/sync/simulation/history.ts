@@ -1,15 +1,17 @@
 import { setImmediate as everythingSettles } from 'node:timers/promises';
 import { expect } from 'vitest';
 
-import { markPaid, markUnpaid, nextInvoiceNumber } from '@bookkeeping/core/invoices';
-import { byId, derivedId, live, TABLE_NAMES } from '@bookkeeping/core/model';
+import { ledgerOf } from '@bookkeeping/core/books';
+import { markUnpaid, nextInvoiceNumber, recordPayment } from '@bookkeeping/core/invoices';
+import { byId, derivedId, TABLE_NAMES } from '@bookkeeping/core/model';
 import { keepVersion, NO_ROW_YET, openConflicts } from '@bookkeeping/core/sync';
-import { makeRow, MemoryStorage, seededRandom } from '@bookkeeping/core/testing';
+import { makeBooks, makeRow, MemoryStorage, seededRandom } from '@bookkeeping/core/testing';
 
 import { SimulatedDevice } from './device';
 import { Network } from './network';
 import { NEWER_FIELD, olderApp } from './older-app';
 import { simulatedServer } from './server';
+import { expectSaleOnce, statementChanges } from './statements';
 import { VALUE, WATCHED, Witness } from './witness';
 
 const STEPS = 220;
@@ -89,8 +91,8 @@ export async function runHistory(db, seed: number) {
       const id = derivedId('invoice', ++serial);
       const status = pick(['draft', 'sent']);
       void books.save({ invoices: [makeRow('invoices', { id, number, status, lines: LINES })] });
-    } else if (invoice.status === 'paid') void books.save(markUnpaid({ entries }, invoice, NOW));
-    else void books.save(markPaid({ entries }, invoice, '2026-03-02'));
+    } else if (invoice.status === 'paid') void books.save(markUnpaid({ entries }, invoice));
+    else void books.save(recordPayment(makeBooks({ entries }), invoice, { day: '2026-03-02' }));
   }
 
   /** Set against a payment, this can leave an unpaid invoice with its income entry. */
@@ -99,7 +101,12 @@ export async function runHistory(db, seed: number) {
     if (invoice) void books.save({ invoices: [{ ...invoice, notes: `Edit ${++serial}` }] });
   }
 
-  function importRow({ books }) {
+  function workOnStatement({ books }) {
+    const stamps = { now: NOW, newId: () => derivedId('import', 'file', ++serial) };
+    void books.save(statementChanges(books, pick, stamps));
+  }
+
+  function createOnly({ books }) {
     const { rev, revs, updated_at, ...row } = makeRow('entries', {
       id: derivedId('import', pick([1, 2])),
     });
@@ -146,7 +153,8 @@ export async function runHistory(db, seed: number) {
     [4, (device) => (device.opened = pick(plainEntries(device)))],
     [6, (device) => edit(device, device.opened)],
     [3, resolveConflict],
-    [2, importRow],
+    [2, createOnly],
+    [seed % 4 >= 2 ? 6 : 0, (device) => device !== older && workOnStatement(device)],
     [5, workOnInvoice],
     [seed % 5 === 0 ? 5 : 0, editInvoice],
     [4, ({ books }) => void books.journal.catchUp()],
@@ -178,6 +186,7 @@ export async function runHistory(db, seed: number) {
   await server.remove();
   expectAgreement(books, devices);
   expectSoundInvoices(books);
+  expectSaleOnce(books);
   witness.check(books);
   return { saves: serial, conflicts: books.conflicts.length, merges: server.merges() };
 }
@@ -191,10 +200,12 @@ function expectAgreement(books, devices) {
   }
 }
 
-function expectSoundInvoices({ invoices, entries }) {
+function expectSoundInvoices(books) {
+  const { invoices } = books;
+  const { rows } = ledgerOf(books);
   expect(new Set(invoices.map(({ number }) => number)).size).toBe(invoices.length);
   for (const { id, status } of invoices) {
-    const income = live(entries).filter(({ invoice_id }) => invoice_id === id);
+    const income = rows.filter(({ invoice_id }) => invoice_id === id);
     expect(income.length).toBeLessThanOrEqual(status === 'paid' ? 1 : 0);
   }
 }

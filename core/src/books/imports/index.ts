@@ -1,1 +1,5 @@
-export * from './plan';
+export * from './changes';
+export * from './earlier';
+export * from './preview';
+export * from './stored-lines';
+export * from './unattended';

@@ -1,21 +1,26 @@
 import * as z from 'zod';
 
-import { recategorize } from '..';
-import { isTransfer, type Filing, type VendorGroup } from './groups';
-import { ruleFor, rulesOfKind, wordsOf } from './rules';
-import { isIrsEntry } from './tax-payments';
-import { bankTextIn } from './vendor-name';
 import {
-  live,
+  CATEGORY_IDS,
+  editRows,
+  isUncategorized,
+  recategorize,
+  type LedgerRow,
+  type RowBooks,
+} from '..';
+import type { Filing, VendorGroup } from './groups';
+import { taxLevelOf } from './tax-payments';
+import {
+  combineChanges,
   numberInput,
   ruleSchema,
   textInput,
   type Books,
   type Changes,
   type Draft,
-  type Entry,
   type Rule,
 } from '../../model';
+import { ruleFinder, rulesOfKind, ruleWords } from '../rules';
 
 const { contains, category_id, business_pct } = ruleSchema.shape;
 
@@ -28,23 +33,18 @@ export const filingFormSchema = z.object({ ...filingFields, always: z.boolean() 
 
 export const ruleFormSchema = z.object({
   ...filingFields,
-  contains: textInput(contains).refine((text) => wordsOf(text).trim(), 'Enter a name or a word'),
+  contains: textInput(contains).refine((text) => ruleWords(text).trim(), 'Enter a name or a word'),
   earlier: z.boolean(),
 });
 
-/** An entry that the user split keeps its parts. */
-export const fileEntries = (entries: readonly Entry[], { category, business_pct }: Filing) =>
-  entries.flatMap((entry) =>
-    entry.splits?.length
-      ? [{ ...entry, reviewed: true }]
-      : recategorize([{ ...entry, business_pct }], category),
-  );
+/** Files rows under a category, with a business share. Of a split, only what is uncategorized moves. */
+export const fileRows = (rows: readonly LedgerRow[], { category, business_pct }: Filing): Changes =>
+  recategorize(rows, category, isUncategorized, business_pct);
 
-export const acceptSuggestions = (groups: readonly VendorGroup[]): Changes => ({
-  entries: groups.flatMap(({ entries, suggestion }) =>
-    suggestion ? fileEntries(entries, suggestion) : [],
-  ),
-});
+export const acceptSuggestions = (groups: readonly VendorGroup[]): Changes =>
+  combineChanges(
+    ...groups.map(({ entries, suggestion }) => (suggestion ? fileRows(entries, suggestion) : {})),
+  );
 
 /** The rule that always files a vendor so. It takes the place of one for the same words. */
 export function vendorRule(
@@ -54,7 +54,7 @@ export function vendorRule(
   newId: () => string,
 ): Draft<'rules'> {
   const existing = rulesOfKind(books, category.kind).find(
-    (rule) => wordsOf(rule.contains) === wordsOf(vendor),
+    (rule) => ruleWords(rule.contains) === ruleWords(vendor),
   );
   return {
     ...(existing ?? { id: newId() }),
@@ -65,31 +65,43 @@ export function vendorRule(
 }
 
 /** Moving these would deduct a tax, count money twice or undo the user's own work. */
-const isBeyondRules = (entry: Entry) =>
-  isTransfer(entry.category_id) || entry.invoice_id || entry.splits?.length || isIrsEntry(entry);
+const isBeyondRules = (row: LedgerRow) =>
+  row.transfer ||
+  row.invoice_id ||
+  row.filed_by === 'ledger' ||
+  row.entries.some(({ splits }) => splits?.length) ||
+  taxLevelOf(row);
 
-/** The entries in the books that a rule would change, as it would leave them. */
+/** Files the rows that a rule has filed as the user's own, so that they stay when it is changed or deleted. */
+export const keepFiledBy = ({ ledger }: RowBooks, ruleId: string): Changes =>
+  editRows(
+    ledger.rows.filter((row) => row.rule_id === ruleId),
+    () => ({ reviewed: true }),
+  );
+
+/** Files by a rule what is filed otherwise, and tells how many rows that is. Unfiled lines follow it anyway. */
 export function applyRule(
-  books: Books<'entries' | 'categories' | 'rules'>,
+  books: RowBooks<'categories' | 'rules'>,
   draft: Draft<'rules'>,
   now: string,
-): Entry[] {
+) {
   const rule: Rule = ruleSchema.parse({ ...draft, updated_at: now });
   const category = books.categories.find(({ id }) => id === rule.category_id);
-  if (!category) return [];
+  if (!category) return { changes: {}, count: 0 };
 
-  const others = rulesOfKind(books, category.kind).filter(({ id }) => id !== rule.id);
-  const candidates = live(books.entries).filter(({ type }) => type === category.kind);
+  const findRule = ruleFinder({
+    ...books,
+    rules: [rule, ...books.rules.filter(({ id }) => id !== rule.id)],
+  });
   // A later import would be filed by the bank's text, so an earlier one is too.
-  const ruleOf = (rules: Rule[], { vendor, note, origin }: Entry) =>
-    ruleFor(rules, origin && note ? bankTextIn(note) : '', vendor ?? '');
-  const isRuled = (entry: Entry) =>
-    ruleOf([rule], entry) && ruleOf([rule, ...others], entry) === rule;
-  const isFiledSo = (entry: Entry) =>
-    entry.reviewed && entry.category_id === category.id && entry.business_pct === rule.business_pct;
+  const isRuled = ({ type, line, vendor }: LedgerRow) =>
+    ((line ? findRule(type, line.text) : undefined) ?? findRule(type, vendor ?? '')) === rule;
+  const isFiledSo = (row: LedgerRow) =>
+    row.reviewed && row.category_id === category.id && row.business_pct === rule.business_pct;
 
-  return fileEntries(
-    candidates.filter((entry) => !isFiledSo(entry) && isRuled(entry) && !isBeyondRules(entry)),
-    { category, business_pct: rule.business_pct },
+  const rows = books.ledger.rows.filter(
+    (row) => !isFiledSo(row) && isRuled(row) && !isBeyondRules(row),
   );
+  const isSale = (categoryId: string) => categoryId !== CATEGORY_IDS.salesTax;
+  return { changes: recategorize(rows, category, isSale, rule.business_pct), count: rows.length };
 }

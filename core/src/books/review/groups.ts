@@ -1,17 +1,14 @@
-import { CATEGORY_IDS, choosableCategories, isUncategorized } from '..';
-import { ruleFor, rulesOfKind, wordsOf } from './rules';
-import { categoryByWords } from './suggestions';
-import { isIrsEntry } from './tax-payments';
 import {
-  byId,
-  groupBy,
-  live,
-  sumOf,
-  type Books,
-  type Category,
-  type Entry,
-  type EntryType,
-} from '../../model';
+  CATEGORY_IDS,
+  choosableCategories,
+  isUncategorized,
+  type LedgerRow,
+  type RowBooks,
+} from '..';
+import { categoryByWords } from './suggestions';
+import { taxLevelOf } from './tax-payments';
+import { ascending, byId, groupBy, sumOf, type Category, type EntryType } from '../../model';
+import { ruleFinder, ruleWords } from '../rules';
 
 export interface Filing {
   category: Category;
@@ -24,7 +21,7 @@ export interface VendorGroup {
   /** Empty if the rows name nobody. */
   vendor: string;
   /** The latest first. */
-  entries: [Entry, ...Entry[]];
+  entries: [LedgerRow, ...LedgerRow[]];
   /** Less refunds. */
   total_cents: number;
   suggestion?: Filing;
@@ -34,22 +31,20 @@ export interface ReviewList {
   /** Those with a suggestion first, then the largest. */
   groups: VendorGroup[];
   /** These are confirmed one by one, the earliest first. */
-  irsPayments: Entry[];
+  irsPayments: LedgerRow[];
   waiting: number;
 }
 
-type ReviewBooks = Books<'entries' | 'categories' | 'rules'>;
+type ReviewBooks = RowBooks<'categories' | 'rules'>;
 
-const vendorKey = ({ type, vendor }: Entry) => `${type}${wordsOf(vendor ?? '')}`;
-export const isTransfer = (id: string) =>
-  id === CATEGORY_IDS.transferIn || id === CATEGORY_IDS.transferOut;
+const vendorKey = ({ type, vendor }: LedgerRow) => `${type}${ruleWords(vendor ?? '')}`;
 
 /** Each vendor's latest filed entry. A transfer says nothing about what else a bank charges. */
-function latestFiled(entries: readonly Entry[]): Map<string, Entry> {
-  const latest = new Map<string, Entry>();
+function latestFiled(entries: readonly LedgerRow[]): Map<string, LedgerRow> {
+  const latest = new Map<string, LedgerRow>();
   for (const entry of entries) {
     if (!entry.reviewed || !entry.vendor || entry.splits?.length) continue;
-    if (isTransfer(entry.category_id)) continue;
+    if (entry.transfer) continue;
     const key = vendorKey(entry);
     if (entry.date >= (latest.get(key)?.date ?? '')) latest.set(key, entry);
   }
@@ -57,22 +52,23 @@ function latestFiled(entries: readonly Entry[]): Map<string, Entry> {
 }
 
 /** Suggests what the import proposed, else a rule, else the user's habit, else what the words say. */
-function suggester(books: ReviewBooks, entries: readonly Entry[]) {
+function suggester(books: ReviewBooks, entries: readonly LedgerRow[]) {
   const choosable = byId(choosableCategories(books).filter(({ id }) => !isUncategorized(id)));
   const habits = latestFiled(entries);
-  const rules = { income: rulesOfKind(books, 'income'), expense: rulesOfKind(books, 'expense') };
+  const findRule = ruleFinder(books);
 
   const filingOf = (source?: { category_id?: string; business_pct?: number }) => {
     const category = choosable.get(source?.category_id ?? '');
     return category && { category, business_pct: source?.business_pct ?? 100 };
   };
 
-  return (entry: Entry): Filing | undefined => {
-    const { type, vendor, note, origin } = entry;
-    const byWords = () => categoryByWords(type, vendor ?? '', note ?? '', origin?.label ?? '');
+  return (entry: LedgerRow): Filing | undefined => {
+    const { type, vendor, note, line } = entry;
+    const byWords = () =>
+      categoryByWords(type, vendor ?? '', line?.text ?? note ?? '', line?.label ?? '');
     return (
       filingOf(entry) ??
-      filingOf(ruleFor(rules[type], vendor ?? '')) ??
+      filingOf(findRule(type, vendor ?? '')) ??
       filingOf(habits.get(vendorKey(entry))) ??
       filingOf({ category_id: byWords() }) ??
       (type === 'income' ? filingOf({ category_id: CATEGORY_IDS.clientWork }) : undefined)
@@ -82,12 +78,12 @@ function suggester(books: ReviewBooks, entries: readonly Entry[]) {
 
 /** What waits to be filed. Rows proposed for different categories never share a group. */
 export function reviewList(books: ReviewBooks): ReviewList {
-  const entries = live(books.entries);
+  const entries = books.ledger.rows;
   const waiting = entries
     .filter((entry) => !entry.reviewed)
-    .sort((a, b) => b.date.localeCompare(a.date));
+    .sort((a, b) => ascending(b.date, a.date));
 
-  const irsPayments = new Set(waiting.filter(isIrsEntry));
+  const irsPayments = new Set(waiting.filter((row) => taxLevelOf(row) === 'federal'));
   const byVendor = groupBy(
     waiting.filter((entry) => !irsPayments.has(entry)),
     (entry) => (entry.vendor ? `${vendorKey(entry)}${entry.category_id}` : entry.id),

@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '..';
+import { CATEGORY_IDS } from '../default-categories';
 import { EXPENSE_WORDS, INCOME_WORDS } from './category-words';
 import type { EntryType } from '../../model';
 

@@ -21,7 +21,7 @@ test.each(['freshbooks', 'invoice_ninja', 'quickbooks', 'stripe_invoices', 'xero
       const { books } = await openDevice({});
       const invoices = unlessRefused(() => read(bytes)) ?? [];
       const plan = planInvoiceImport(makeBooks(), invoices);
-      await books.save(invoiceImportChanges(makeBooks(), plan, true));
+      await books.save(invoiceImportChanges(plan, true));
       saved += books.rows('invoices').length;
     }
     expect(saved).toBeGreaterThan(0);

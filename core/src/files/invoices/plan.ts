@@ -1,9 +1,5 @@
 import type { FileInvoice } from './read';
 import { clientIdOf, clientsByName, nameKey } from '../../books';
-import { INVOICE_DAYS, nearestFirst, pairUp } from '../../books/imports/plan/pairs';
-import { wordsOf } from '../../books/review/rules';
-import { vendorName } from '../../books/review/vendor-name';
-import { couldBePaymentBy } from '../../invoices/deposits';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../../invoices/numbers';
 import {
   byId,
@@ -14,7 +10,6 @@ import {
   type Books,
   type Day,
   type Draft,
-  type Entry,
 } from '../../model';
 
 export interface PlannedInvoice extends FileInvoice {
@@ -27,8 +22,6 @@ export interface PlannedInvoice extends FileInvoice {
 export interface InvoiceImportPlan {
   invoices: PlannedInvoice[];
   newClients: Draft<'clients'>[];
-  /** The payments that the books have already, by their invoice's id. */
-  deposits: Map<string, Entry>;
   /** How many of the file's invoices the books have, or had until the user deleted them. */
   alreadyHere: number;
 }
@@ -50,35 +43,8 @@ function withIds(invoices: readonly FileInvoice[]) {
   });
 }
 
-export const dayPaid = ({ paid_on, issue_date }: FileInvoice) => paid_on ?? issue_date;
-
-const NO_PAYER = /\b(deposit|check|credit)\b/i;
-
-/** Nobody confirms these matches one by one, so a deposit that names another payer is none. */
-function mayBeFrom(client: string, { client_id, vendor }: Entry): boolean {
-  if (client_id || !vendor || NO_PAYER.test(vendor)) return true;
-  const [one, other] = [wordsOf(client), wordsOf(vendor)];
-  return one.includes(other) || other.includes(wordsOf(vendorName(client)));
-}
-
-function findDeposits(entries: readonly Entry[], invoices: readonly PlannedInvoice[]) {
-  const payments = invoices.map((invoice) => ({
-    invoice,
-    date: dayPaid(invoice),
-    amount_cents: invoice.paid_cents,
-  }));
-  const pairs = pairUp(
-    payments,
-    entries,
-    nearestFirst(INVOICE_DAYS),
-    ({ invoice }, entry) =>
-      couldBePaymentBy(invoice.client_id, entry) && mayBeFrom(invoice.client, entry),
-  );
-  return new Map([...pairs].map(([{ invoice }, entry]) => [invoice.id, entry]));
-}
-
 export function planInvoiceImport(
-  books: Books<'invoices' | 'clients' | 'entries'>,
+  books: Books<'invoices' | 'clients'>,
   fileInvoices: readonly FileInvoice[],
 ): InvoiceImportPlan {
   const stored = byId(books.invoices.filter((invoice) => !isUndone(invoice)));
@@ -123,6 +89,5 @@ export function planInvoiceImport(
     client_id: clientIdFor(invoice),
     newNumber: kept[at] || newNumberFor(invoice),
   }));
-  const deposits = findDeposits(books.entries, invoices);
-  return { invoices, newClients, deposits, alreadyHere: fileInvoices.length - fresh.length };
+  return { invoices, newClients, alreadyHere: fileInvoices.length - fresh.length };
 }

@@ -1,12 +1,12 @@
 import { doubtfulFields, type ParsedReceipt } from './parse';
-import { findPayee, knownPayees, type EntryFormValues } from '../../books';
-import { plainAmount, type Books } from '../../model';
+import { findPayee, knownPayees, type EntryFormValues, type RowBooks } from '../../books';
+import { plainAmount } from '../../model';
 
 /** What the entry form starts with after a scan, and which of its fields to highlight. */
 export function scannedEntry(
   receipt: ParsedReceipt,
   image: { id: string; image_key: string },
-  books: Books<'entries' | 'clients' | 'categories'>,
+  books: RowBooks<'clients' | 'categories'>,
 ): { values: Partial<EntryFormValues>; doubtful: (keyof EntryFormValues)[] } {
   const { text, fields, confidence } = receipt;
   const new_receipt = { ...image, ocr_text: text, parsed_json: fields, confidence };

@@ -3,4 +3,3 @@ export { openMoneyFile } from './open';
 export { PROCESSOR_NAMES } from './processors';
 export type * from './reading';
 export type { Role } from './table/column-names';
-export * from './mapped';

@@ -1,18 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { finish } from '../../model';
-import { openStatement } from '../statements';
-
 export const bytesOf = (text) => new TextEncoder().encode(text.replace(/^\n|^ +/gm, ''));
 
 export const fixture = (name) =>
   readFileSync(new URL(`../statements/fixtures/${name}`, import.meta.url));
-
-/** Reads a file's text or bytes by the mapping that it suggests. */
-export function read(content, timeZone = 'America/New_York') {
-  const file = openStatement(typeof content === 'string' ? bytesOf(content) : content, timeZone);
-  return { ...file, ...finish(file.read(file.mapping)) };
-}
 
 /** "2026-03-02 -1999 INKLOOM", with any fee and sales tax, and marks for a transfer and a pending line. */
 export const brief = ({

@@ -1,52 +1,54 @@
-import { incomeEntryIds, type Entry, type Invoice } from '../../model';
+import { groupBy, isLive, paysInvoice, type Entry, type Invoice } from '../../model';
 import type { ServerBooks } from '../../sync';
-import { isIncomeOf, isMadeByMarkPaid, releaseEntry, salesTaxSplits } from '../payment';
+import { followingPayments, isCovered, releaseEntry } from '../payment';
+import { isOpen } from '../status';
 
-/** A deposit is money that the bank saw, so it outranks the entry that Mark paid made. */
-function entryToKeep(invoice: Invoice, entries: readonly Entry[]): Entry | undefined {
-  const deposits = entries.filter((entry) => !isMadeByMarkPaid(entry, invoice.id));
-  return deposits.find(({ id }) => id === invoice.income_entry_id) ?? deposits[0] ?? entries[0];
-}
+const isPayment = (entry: Entry | undefined): entry is Entry & { invoice_id: string } =>
+  entry !== undefined && paysInvoice(entry) && isLive(entry);
 
 /**
- * Brings back an entry that was released for an un-paying that did not stand. One that the user
- * deleted by itself is still linked, and stays deleted.
+ * Whether somebody saw the invoice paid and opened it again. An edit from a device that had not heard
+ * of the payments, and the winner of a conflict, say nothing of the kind.
  */
-async function relinkEntry(books: ServerBooks, invoice: Invoice): Promise<void> {
-  const { id, income_entry_id } = invoice;
-  const entry = income_entry_id && (await books.find('entries', income_entry_id));
-  if (!entry || entry.invoice_id) return;
-  const deleted_at = incomeEntryIds(id).includes(entry.id) ? null : entry.deleted_at;
-  const splits = entry.splits ?? salesTaxSplits(invoice, entry.amount_cents, entry.category_id);
-  await books.derive('entries', { ...entry, invoice_id: id, deleted_at, splits });
-}
+const isUnpaying = (row: Invoice, before: Invoice | undefined, books: ServerBooks) =>
+  before?.status === 'paid' &&
+  isOpen(row) &&
+  row.status_from_payments === before.status_from_payments &&
+  !books
+    .written('conflicts')
+    .some((conflict) => conflict.row.row_id === row.id && !conflict.before);
 
-function touchedInvoiceIds(books: ServerBooks): string[] {
-  const ids = new Set(books.written('invoices').map(({ row }) => row.id));
-  for (const { row, before } of books.written('entries')) {
-    if (row.invoice_id) ids.add(row.invoice_id);
-    if (before?.invoice_id) ids.add(before.invoice_id);
-  }
-  return [...ids];
-}
-
-/** An invoice has at most one live income entry, and none while it is unpaid. */
+/** An invoice is paid when its payments cover it, in whatever order they arrive. One with none keeps its word. */
 export async function settlePayments(books: ServerBooks): Promise<void> {
-  const ids = touchedInvoiceIds(books);
+  const changed = books
+    .written('invoices')
+    .filter(
+      ({ row, before }) => row.status !== before?.status || row.total_cents !== before.total_cents,
+    );
+  const unpaid = new Set(
+    changed.flatMap(({ row, before }) => (isUnpaying(row, before, books) ? row.id : [])),
+  );
+  const paidOn = new Set(
+    books
+      .written('entries')
+      .flatMap(({ row, before }) =>
+        [row, before].filter(isPayment).map((entry) => entry.invoice_id),
+      ),
+  );
+  const ids = [...new Set([...changed.map(({ row }) => row.id), ...paidOn])];
   if (ids.length === 0) return;
 
-  const income = new Map<string | null, Entry[]>(ids.map((id) => [id, []]));
-  for (const entry of await books.where('entries', 'invoice_id', ids)) {
-    income.get(entry.invoice_id)?.push(entry);
-  }
-
+  const entries = await books.where('entries', 'invoice_id', ids);
+  const paymentsOf = groupBy(entries.filter(isPayment), (entry) => entry.invoice_id);
   for (const invoice of await books.where('invoices', 'id', ids)) {
-    const entries = income.get(invoice.id)?.filter((entry) => isIncomeOf(entry, invoice.id)) ?? [];
-    const isPaid = invoice.status === 'paid';
-    const kept = isPaid ? entryToKeep(invoice, entries) : undefined;
-    for (const entry of entries.filter((other) => other !== kept)) {
-      await books.derive('entries', releaseEntry(entry, invoice, books.now));
+    const payments: Entry[] = paymentsOf.get(invoice.id) ?? [];
+    if (unpaid.has(invoice.id) && isCovered(invoice, payments)) {
+      for (const entry of payments) await books.derive('entries', releaseEntry(entry, invoice));
+      if (invoice.settled_cents > 0)
+        await books.derive('invoices', { ...invoice, settled_cents: 0 });
+    } else if (payments.length > 0 || paidOn.has(invoice.id)) {
+      const next = followingPayments(invoice, payments);
+      if (next !== invoice) await books.derive('invoices', next);
     }
-    if (isPaid && !kept) await relinkEntry(books, invoice);
   }
 }

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { INVOICE_STEPS } from '.';
-import { CATEGORY_IDS } from '../../books';
-import { byId, incomeEntryId, live } from '../../model';
-import { StandInServer } from '../../sync';
+import { CATEGORY_IDS, findRow, LEDGER_TABLES } from '../../books';
+import { live, paysInvoice } from '../../model';
+import { StandInServer, tablesIn } from '../../sync';
 import { makeBooks, makeRow } from '../../testing';
-import { linkDeposit } from '../deposits';
-import { markPaid, markUnpaid } from '../payment';
+import { twoDevices } from '../../testing/two-devices';
+import { matchingDeposits, payWithDeposit } from '../deposits';
+import { markUnpaid, recordPayment } from '../payment';
 
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const minute = (count) => new Date(NOW - 86_400_000 + count * 60_000).toISOString();
@@ -73,68 +74,83 @@ describe('payments', () => {
     category_id: CATEGORY_IDS.clientWork,
   });
 
-  function act(books, action, now) {
+  function act(tables, action, now) {
+    const books = makeBooks(tables);
     const [current] = books.invoices;
     if (action === 'edit') return { invoices: [{ ...current, notes: now }] };
-    if (current.status === 'paid') return markUnpaid(books, current, now);
-    return action === 'link'
-      ? linkDeposit(books, current, byId(books.entries).get(deposit.id))
-      : markPaid(books, current, '2026-04-01');
+    if (current.status === 'paid') return markUnpaid(books, current);
+    const [found] = matchingDeposits(books, current);
+    return action === 'link' && found
+      ? payWithDeposit(books, current, found)
+      : recordPayment(books, current, { day: '2026-04-01' });
   }
 
-  test('a paid invoice ends with one entry and an unpaid one with none, in any order', async () => {
+  test('an invoice ends paid once or not at all, and no deposit is lost, in any order', async () => {
     const step = fc.record({
-      device: fc.nat(2),
+      device: fc.constantFrom('phone', 'web'),
       action: fc.constantFrom('pay', 'link', 'edit', 'sync'),
     });
     const property = fc.asyncProperty(fc.array(step, { maxLength: 14 }), async (steps) => {
-      const server = startServer();
-      await server.push({ invoices: [sent], entries: [deposit] });
-      const devices = [0, 1, 2].map(() => ({
-        books: makeBooks({ invoices: [sent], entries: [deposit] }),
-        pending: { invoices: [], entries: [] },
-      }));
-
-      async function sync(device) {
-        await server.push(device.pending);
-        for (const table of ['invoices', 'entries']) {
-          device.books[table] = await server.stored(table);
-          device.pending[table] = [];
-        }
+      const devices = await twoDevices({ invoices: [sent], entries: [deposit] });
+      for (const [at, { device, action }] of steps.entries()) {
+        const { books, engine } = devices[device];
+        if (action === 'sync') await engine.sync();
+        else await books.save(act(tablesIn(books, LEDGER_TABLES), action, minute(at + 1)));
       }
+      await devices.sync();
 
-      for (const [at, { device: index, action }] of steps.entries()) {
-        const device = devices[index];
-        const updated_at = minute(at + 1);
-        const changes =
-          action === 'sync' ? await sync(device) : act(device.books, action, updated_at);
-        for (const [table, drafts] of Object.entries(changes ?? {})) {
-          const rows = drafts.map((draft) => makeRow(table, { ...draft, updated_at }));
-          for (const held of [device.books, device.pending]) {
-            held[table] = [...byId([...held[table], ...rows]).values()];
-          }
-        }
-      }
-      for (const device of devices) await sync(device);
-
-      const [{ status }] = await server.stored('invoices');
-      const entries = live(await server.stored('entries'));
-      expect(entries.filter((entry) => entry.invoice_id)).toHaveLength(status === 'paid' ? 1 : 0);
-      expect(entries.filter((entry) => !entry.invoice_id && entry.id !== deposit.id)).toEqual([]);
-      expect(entries.map(({ id }) => id)).toContain(deposit.id);
+      const { invoices, ledger } = makeBooks(tablesIn(devices.web.books, LEDGER_TABLES));
+      expect(ledger.rows.filter(paysInvoice)).toHaveLength(invoices[0].status === 'paid' ? 1 : 0);
+      expect(findRow(ledger, deposit.id).deleted_at).toBeNull();
     });
-    await fc.assert(property, { numRuns: 300 });
+    await fc.assert(property, { numRuns: 150 });
   });
 
-  test('an income entry that the user deleted stays deleted', async () => {
-    const server = startServer();
-    const paid = markPaid(makeBooks(), sent, '2026-04-01');
-    const entry = makeRow('entries', paid.entries[0]);
-    await server.push({ invoices: paid.invoices, entries: [entry] });
-    await server.push({ entries: [{ ...entry, updated_at: minute(1), deleted_at: minute(1) }] });
+  describe('pushed by a script', () => {
+    const payment = makeRow(
+      'entries',
+      recordPayment(makeBooks(), sent, { day: '2026-04-01' }).entries[0],
+    );
+    const later = (row, change, at = 1) => ({ ...row, ...change, updated_at: minute(at) });
+    const paid = { ...sent, status: 'paid' };
 
-    expect(await server.stored('entries')).toMatchObject([
-      { id: incomeEntryId(sent.id), deleted_at: minute(1) },
-    ]);
+    async function after(...pushes) {
+      const server = startServer();
+      for (const changes of pushes) await server.push(changes);
+      return [(await server.stored('invoices'))[0].status, live(await server.stored('entries'))];
+    }
+
+    test('turn an invoice paid whichever comes first, and none is needed', async () => {
+      const pushes = [{ invoices: [sent] }, { entries: [payment] }];
+      expect([await after(...pushes), await after(...pushes.reverse())]).toMatchObject([
+        ['paid', [{}]],
+        ['paid', [{}]],
+      ]);
+      expect(await after({ invoices: [paid] })).toEqual(['paid', []]);
+    });
+
+    test.each([[{ amount_cents: 4000 }], [{ deleted_at: minute(1) }]])(
+      'open it again on %j',
+      async (change) => {
+        const [status] = await after(
+          { invoices: [paid], entries: [payment] },
+          { entries: [later(payment, change)] },
+        );
+        expect(status).toBe('sent');
+      },
+    );
+
+    test.each([
+      ['is deleted if Mark paid made it', payment, []],
+      [
+        'is only unlinked if it is a deposit',
+        { ...deposit, invoice_id: sent.id },
+        [{ invoice_id: null }],
+      ],
+    ])('with "sent" over "paid", the payment %s', async (_what, entry, left) => {
+      expect(
+        await after({ invoices: [paid], entries: [entry] }, { invoices: [later(sent)] }),
+      ).toMatchObject(['sent', left]);
+    });
   });
 });

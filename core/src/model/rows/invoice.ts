@@ -68,8 +68,10 @@ export const invoiceSchema = rowSchema({
 
   paid_at: field.optional(field.instant),
   paid_on: field.optional(field.day),
-  /** The entry that holds the payment. */
-  income_entry_id: field.optional(field.id),
+  /** What the user called paid although no payment in the books says so. */
+  settled_cents: centsOrZero,
+  /** The status last changed because the payments did, and not on anybody's word. */
+  status_from_payments: z.boolean().default(false),
 
   recurrence: z.enum(['none', 'weekly', 'monthly', 'quarterly']).default('none'),
   auto_send: z.boolean().default(false),

@@ -10,8 +10,8 @@ test('the ZIP has every table and image, and names the image that could not be h
   const receipts = ['one', 'two', 'lost'].map((image_key) => makeRow('receipts', { image_key }));
   const books = makeBooks({
     receipts,
-    entries: receipts.map(({ id }) =>
-      makeRow('entries', { receipt_id: id, vendor: '../Café', amount_cents: 1999 }),
+    entries: receipts.map(({ id }, index) =>
+      makeRow('entries', { receipt_id: id, vendor: '../Café', amount_cents: 1999 + index }),
     ),
     invoices: [
       makeRow('invoices', { lines: [{ description: '=1+1', qty: 1.5, unit_cents: 3333 }] }),

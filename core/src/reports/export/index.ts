@@ -1,6 +1,7 @@
 import { sheetsOf } from './sheets';
 import { storedFiles, type StoredFile } from './stored-files';
 import { writeZip, type ZipEntry } from './zip';
+import { withLedger } from '../../books';
 import { toCsv } from '../../documents';
 import { sumOf, type Books } from '../../model';
 import type { TaxTables } from '../../tax/tables';
@@ -28,7 +29,8 @@ const MAX_FILES = 65_000;
 
 /** Everything the user has, as a ZIP. A file that cannot be had is named, and stops nothing. */
 export async function exportAllData(options: ExportOptions) {
-  const { books, tables, readFile, write, onProgress } = options;
+  const { tables, readFile, write, onProgress } = options;
+  const books = withLedger(options.books);
   const files = storedFiles(books);
   const found = await collect(files, options);
   if (found.length > MAX_FILES || sumOf(found, ({ size }) => size) > MAX_BYTES) {

@@ -1,3 +1,4 @@
+import type { LedgerBooks } from '../../books';
 import type { CsvCell } from '../../documents';
 import {
   lineCents,
@@ -5,7 +6,6 @@ import {
   plainAmount,
   TABLE_NAMES,
   TABLE_SCHEMAS,
-  type Books,
   type TableName,
 } from '../../model';
 import type { TaxTables } from '../../tax/tables';
@@ -19,8 +19,24 @@ const MORE_COLUMNS: Partial<Record<TableName, string[]>> = {
   profiles: ['trial_started_at', 'pro_active', 'pro_expires_at'],
 };
 
+const words = (list: string) => list.trim().split(/\s+/);
+
+/** The sheet of entries holds the ledger's rows, so that it adds up as the app does. */
+const ROW_FIELDS = words(`
+  id updated_at type category_id amount_cents business_pct date client_id vendor items payment_method
+  note receipt_id invoice_id refund reviewed account line_id statement_text created_at
+`);
+const LINE_FIELDS = words(`
+  id import_id account date amount_cents tax_cents text memo customer type label bank_id check_number
+  balance_cents pending
+`);
+
 /** Every table as rows of cells, by its file's name. `paths` tells where each stored file lies. */
-export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<string, string>) {
+export function sheetsOf(
+  books: LedgerBooks<TableName>,
+  tables: TaxTables,
+  paths: ReadonlyMap<string, string>,
+) {
   const namesIn = (rows: readonly { id: string; name: string }[]) =>
     new Map(rows.map(({ id, name }) => [id, name]));
   // Beside a reference stands what it refers to, so that each sheet can be read alone.
@@ -64,7 +80,30 @@ export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<str
   };
 
   return Object.entries({
-    ...Object.fromEntries(TABLE_NAMES.map((table) => [table, tableSheet(table)])),
+    ...Object.fromEntries(
+      TABLE_NAMES.filter((table) => table !== 'entries').map((table) => [table, tableSheet(table)]),
+    ),
+    entries: sheet(
+      ROW_FIELDS,
+      books.ledger.rows.map(({ line, entries: [first], ...row }) => ({
+        ...first,
+        ...row,
+        ...(line && { account: line.account.name, line_id: line.id, statement_text: line.text }),
+      })),
+    ),
+    statement_lines: sheet(
+      LINE_FIELDS,
+      [...books.ledger.imports.values()]
+        .flat()
+        .flatMap(({ row, account, lines }) =>
+          lines.map((line) => ({
+            ...line,
+            import_id: row.id,
+            account: account.name,
+            amount_cents: line.cents,
+          })),
+        ),
+    ),
     invoice_lines: sheet(
       ['invoice_id', 'description', 'qty', 'unit_price_cents', 'amount_cents'],
       live(books.invoices).flatMap(({ id, lines }) =>
@@ -78,7 +117,7 @@ export function sheetsOf(books: Books, tables: TaxTables, paths: ReadonlyMap<str
     ),
     entry_splits: sheet(
       ['entry_id', 'category_id', 'amount_cents', 'business_pct'],
-      live(books.entries).flatMap(({ id, splits }) =>
+      books.ledger.rows.flatMap(({ id, splits }) =>
         (splits ?? []).map((part) => ({ ...part, entry_id: id })),
       ),
     ),

@@ -1,4 +1,5 @@
-import { foldText, formatDay, live, type Books } from '../../model';
+import type { RowBooks } from '../../books';
+import { foldText, formatDay, live, type TableName } from '../../model';
 
 export interface StoredFile {
   key: string;
@@ -15,8 +16,8 @@ const slug = (text: string) =>
     .replace(/^-|-$/g, '');
 
 /** Every receipt image, invoice PDF and logo that the books point to, each with a name of its own. */
-export function storedFiles(books: Books): StoredFile[] {
-  const entries = new Map(live(books.entries).map((entry) => [entry.receipt_id, entry]));
+export function storedFiles(books: RowBooks<TableName>): StoredFile[] {
+  const entries = new Map(books.ledger.rows.map((entry) => [entry.receipt_id, entry]));
   const files = new Map<string, StoredFile>();
   const uses = new Map<string, number>();
 

@@ -1,4 +1,4 @@
-import type { Changes, Pace, Row, TableName } from '../../model';
+import type { Books, Changes, Pace, Row, TableName } from '../../model';
 
 /** The device's copy of the books, as screens see it. */
 export interface BooksStore {
@@ -14,3 +14,9 @@ export interface BooksStore {
   save(changes: Changes, pace?: Pace): Promise<void>;
   subscribe(listener: () => void): () => void;
 }
+
+/** Some of a store's tables, as they are now. */
+export const tablesIn = <T extends TableName>(
+  store: Pick<BooksStore, 'rows'>,
+  tables: readonly T[],
+) => Object.fromEntries(tables.map((table) => [table, store.rows(table)])) as Books<T>;

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { keepVersion, openConflicts, StandInServer, TransportError, undoCreation } from '..';
+import { keepVersion, openConflicts, StandInServer, TransportError } from '..';
+import { UNDONE_AT } from '../../model';
 import { makeRow, ManualClock, MemoryStorage, openDevice } from '../../testing';
 
 const NOW = '2026-03-02T12:00:00.000Z';
@@ -90,7 +91,12 @@ test('importing again brings back an undone import, but not a row that was delet
   await books.save({ entries });
   await engine.sync();
   const [undone, deleted] = books.rows('entries');
-  await books.save({ entries: [undoCreation(undone, NOW), { ...deleted, deleted_at: NOW }] });
+  await books.save({
+    entries: [
+      { ...undone, deleted_at: UNDONE_AT },
+      { ...deleted, deleted_at: NOW },
+    ],
+  });
   await engine.sync();
   await books.save({ entries });
   await engine.sync();

@@ -21,9 +21,7 @@ import {
   ORIGIN_REV,
   stampOf,
   toInstant,
-  UNDO_SUFFIX,
   versionOf,
-  wasUndone,
 } from '../version';
 import type { SyncRow } from '../wire';
 
@@ -58,7 +56,7 @@ export const planSave =
         const last = versions.at(-1);
         const onServer = confirmed.get(draft.id);
         const current = last?.row ?? onServer;
-        if (draft.create_only && current && !isUndone(current) && !wasUndone(current)) continue;
+        if (draft.create_only && current && !isUndone(current)) continue;
 
         const parent = current && parentOf(draft, current, author);
         const replacesLast = last !== undefined && parent === last.row && !isSharedStart(last);
@@ -66,7 +64,7 @@ export const planSave =
         const row = contentOf(table, draft, current, {
           updated_at:
             parent && stampOf(parent) >= author.nowMs ? toInstant(stampOf(parent) + 1) : now,
-          rev: revFor(draft, current, author),
+          rev: draft.create_only && !current ? ORIGIN_REV : author.newRev(),
           revs: parent
             ? ancestors(neverSent ? parent.revs : rootedLineage(parent, onServer), onServer)
             : [],
@@ -91,11 +89,6 @@ function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
   let rev: string | undefined = versionOf(current);
   while (rev !== undefined && rev !== versionOf(opened)) rev = author.builtOn.get(rev);
   return rev === undefined ? opened : current;
-}
-
-function revFor(draft: AnyDraft, current: SyncRow | undefined, author: Author): string {
-  if (draft.create_only && !current) return ORIGIN_REV;
-  return draft.undoes_creation ? author.newRev() + UNDO_SUFFIX : author.newRev();
 }
 
 /** Other devices may make and edit the same row, so it goes up as their common ancestor. */

@@ -1,3 +1,4 @@
+import { convertEntry, convertImport, convertInvoice } from './format-1';
 import type { Row, TableName } from '../../model';
 
 /** Rewrites a row whose meaning has changed. A field that is merely new needs only its default. */
@@ -13,5 +14,13 @@ export interface Conversion<T extends TableName> {
   convert(row: Row<T> & Record<string, unknown>): Row<T>;
 }
 
+const isMissing = (value: unknown) => value === undefined;
+
 /** For each table, oldest first. */
-export const CONVERSIONS: { [T in TableName]?: readonly Conversion<T>[] } = {};
+export const CONVERSIONS: { [T in TableName]?: readonly Conversion<T>[] } = {
+  entries: [{ telltale: 'kind', isOld: isMissing, convert: convertEntry }],
+  imports: [{ telltale: 'account_id', isOld: isMissing, convert: convertImport }],
+  invoices: [
+    { telltale: 'income_entry_id', isOld: (id) => !isMissing(id), convert: convertInvoice },
+  ],
+};

@@ -1,12 +1,12 @@
 import type { IconName, TextColor, Tone } from '@/components/ui';
-import { isMoneyIn, payeeNamer, shownParts } from '@bookkeeping/core/books';
+import { payeeNamer, shownParts, type LedgerRow } from '@bookkeeping/core/books';
 import {
   byId,
   formatDay,
   formatMovement,
+  isMoneyIn,
   sumOf,
   type Books,
-  type Entry,
 } from '@bookkeeping/core/model';
 
 /** What a card or a table row says about an entry. */
@@ -22,7 +22,7 @@ export interface EntryLook {
   spoken: string;
 }
 
-export type LookOf = (entry: Entry) => EntryLook;
+export type LookOf = (entry: LedgerRow) => EntryLook;
 
 const STYLES = {
   in: { icon: 'arrow-down', tone: 'positive', color: 'positive' },

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
 import { openSection } from '@/services/navigation';
-import type { EntryFilter } from '@bookkeeping/core/books';
-import type { Entry } from '@bookkeeping/core/model';
+import type { EntryFilter, LedgerRow } from '@bookkeeping/core/books';
 
-export const openEntry = ({ id }: Entry) => router.push(`/entries/${id}`);
+export const openEntry = ({ id }: LedgerRow) => router.push(`/entries/${id}`);
 
 /** Opens the entries behind a figure. */
 export const showEntries = (filter: EntryFilter) =>

@@ -15,6 +15,11 @@ const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
   clients: ({ name }) => ({ title: `Client “${name}”`, href: '/clients' }),
   receipts: () => ({ title: 'A scanned receipt' }),
   invoices: ({ id, number }) => ({ title: `Invoice ${number}`, href: `/invoices/${id}` }),
+  accounts: ({ name }) => ({ title: `Account “${name}”`, href: '/import' }),
+  links: ({ left_id }) => ({
+    title: 'Whether two records are the same money',
+    href: `/entries/${left_id}`,
+  }),
   imports: ({ file_name }) => ({ title: `Import of ${file_name}`, href: '/import' }),
   entries: ({ id, type, vendor, amount_cents, date }) => ({
     title: `${vendor || (type === 'income' ? 'Income' : 'Expense')}, ${formatMoney(amount_cents)} on ${formatDay(date)}`,

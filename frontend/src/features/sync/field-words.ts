@@ -20,6 +20,7 @@ const LABELS: Record<string, string | undefined> = {
   business_pct: 'Business share',
   splits: 'Split',
   reviewed: 'Filed',
+  same: 'The same money',
   lines: 'Items',
   tax_pct: 'Sales tax',
   recurrence: 'Repeats',

@@ -1,6 +1,5 @@
 import type { PushStep } from '../..';
 import { planLimitsStep } from '../../../access';
-import { oneEntryPerRowStep } from '../../../books/imports/one-entry-step';
 import { INVOICE_STEPS } from '../../../invoices/steps';
 import { tripPricingStep } from '../../../mileage';
 import { ownAnswersStep, paymentDatesStep } from '../../../tax';
@@ -11,7 +10,6 @@ export function pushSteps(readTables = async () => BUNDLED_TABLES): PushStep[] {
   return [
     planLimitsStep,
     paymentDatesStep,
-    oneEntryPerRowStep,
     ...INVOICE_STEPS,
     tripPricingStep(readTables),
     ownAnswersStep,

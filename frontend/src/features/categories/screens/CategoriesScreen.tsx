@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { Button, ListRow, RowGroup, Screen, Segmented } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { categoryUses, describeCategory, listCategories } from '@bookkeeping/core/books';
 import { countEntries, type Category, type EntryType } from '@bookkeeping/core/model';
 
@@ -20,7 +20,7 @@ const GROUPS: Record<string, (category: Category) => boolean> = {
 };
 
 export function CategoriesScreen() {
-  const books = useBooks('categories', 'entries', 'rules');
+  const books = useLedger('categories', 'rules');
   const uses = useMemo(() => categoryUses(books), [books]);
   const [kind, setKind] = useState<EntryType>('expense');
   const [editing, setEditing] = useState<{ opened?: Category }>();

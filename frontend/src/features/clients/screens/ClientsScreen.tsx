@@ -12,7 +12,7 @@ import {
   YearSwitcher,
 } from '@/components/ui';
 import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { clientYears, type ClientYear } from '@bookkeeping/core/invoices';
@@ -23,7 +23,7 @@ import { ClientSheet } from '../components/ClientSheet';
 import { FormCheckCard } from '../components/FormCheckCard';
 
 export function ClientsScreen() {
-  const books = useBooks('clients', 'invoices', 'entries', 'categories');
+  const books = useLedger('clients', 'invoices', 'categories');
   const today = useToday();
   const [year] = useViewedYear();
   const thresholdCents = form1099ThresholdCents(useTaxTables(), year);

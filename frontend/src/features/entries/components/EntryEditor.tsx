@@ -6,8 +6,7 @@ import { Button, Column, Columns, Screen } from '@/components/ui';
 import { ConflictNotice } from '@/features/sync';
 import { useToday } from '@/hooks/use-today';
 import type { NewPhoto } from '@/providers/use-new-photo';
-import { blankEntryValues, type EntryFormValues } from '@bookkeeping/core/books';
-import type { Entry } from '@bookkeeping/core/model';
+import { blankEntryValues, type EntryFormValues, type LedgerRow } from '@bookkeeping/core/books';
 
 import { useEntryForm } from '../hooks/use-entry-form';
 import { EntryActions } from './form/EntryActions';
@@ -18,7 +17,7 @@ import { ReceiptCard } from './form/ReceiptCard';
 interface EntryEditorProps {
   title?: string;
   /** The entry to edit, as it was when the screen opened. Without it, the form adds one. */
-  opened?: Entry;
+  opened?: LedgerRow;
   initial?: Partial<EntryFormValues>;
   /** The photo of `initial`'s new receipt. */
   scanned?: NewPhoto;

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardHead, Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { spendingByCategory } from '@bookkeeping/core/books';
 import { formatMoney, sumOf, yearToDate } from '@bookkeeping/core/model';
@@ -14,7 +14,7 @@ const TOP_FILLS = ['bg-series-1', 'bg-series-2', 'bg-series-3', 'bg-series-4'];
 const REST_FILL = 'bg-series-rest';
 
 export function TopCategoriesCard({ year }: { year: number }) {
-  const books = useBooks('entries', 'categories');
+  const books = useLedger('categories');
   const today = useToday();
   const range = useMemo(() => yearToDate(year, today), [year, today]);
   const spending = useMemo(() => spendingByCategory(books, range), [books, range]);

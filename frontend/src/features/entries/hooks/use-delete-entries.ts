@@ -1,30 +1,41 @@
 import { useBooksStore } from '@/hooks/use-books';
-import { useDelete } from '@/hooks/use-save';
-import { withPaidInvoices } from '@bookkeeping/core/invoices';
-import { countEntries, formatMoney, type Entry } from '@bookkeeping/core/model';
+import { ledgerIn } from '@/hooks/use-ledger';
+import { useConfirmedDelete } from '@/hooks/use-save';
+import { deleteRows, type LedgerRow } from '@bookkeeping/core/books';
+import { withInvoiceStatus } from '@bookkeeping/core/invoices';
+import { byId, countEntries, formatMoney, paysInvoice } from '@bookkeeping/core/model';
+import { tablesIn } from '@bookkeeping/core/sync';
 
 /** Gives a function that asks, moves entries to the trash, and offers Undo. */
 export function useDeleteEntries() {
   const store = useBooksStore();
-  const deleteRows = useDelete('entries', (entries) =>
-    withPaidInvoices({ invoices: store.rows('invoices') }, entries),
-  );
+  const deleteIfConfirmed = useConfirmedDelete();
 
-  function invoiceWarning(entries: readonly Entry[]) {
-    const invoices = entries.flatMap(
-      ({ invoice_id: id }) => (id && store.find('invoices', id)) || [],
-    );
+  function invoiceWarning(rows: readonly LedgerRow[]) {
+    const ids = new Set(rows.filter(paysInvoice).map(({ invoice_id }) => invoice_id));
+    const invoices = store
+      .rows('invoices')
+      .filter(({ id, status }) => ids.has(id) && status === 'paid');
     if (invoices.length > 1) return ` The ${invoices.length} invoices that they pay become unpaid.`;
     return invoices[0] ? ` Invoice ${invoices[0].number} becomes unpaid.` : '';
   }
 
-  return (entries: readonly Entry[]) => {
-    const only = entries.length === 1 ? entries[0] : undefined;
+  return (rows: readonly LedgerRow[]) => {
+    function plan(now: string) {
+      const current = byId(ledgerIn(store).rows);
+      const changes = deleteRows(
+        rows.map((row) => current.get(row.id) ?? row),
+        now,
+      );
+      return withInvoiceStatus(tablesIn(store, ['entries', 'invoices']), changes);
+    }
+    const only = rows.length === 1 ? rows[0] : undefined;
     const subject = only ? `The ${formatMoney(only.amount_cents)} ${only.type} moves` : 'They move';
-    return deleteRows(
-      entries,
-      only ? 'entry' : countEntries(entries.length),
-      `${subject} to the trash, which you can restore from.${invoiceWarning(entries)}`,
+    return deleteIfConfirmed(
+      rows.length,
+      only ? 'entry' : countEntries(rows.length),
+      plan,
+      `${subject} to the trash, which you can restore from.${invoiceWarning(rows)}`,
     );
   };
 }

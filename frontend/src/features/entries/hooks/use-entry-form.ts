@@ -12,13 +12,14 @@ import {
   entryFormSchema,
   type CheckedEntryForm,
   type EntryFormValues,
+  type LedgerRow,
 } from '@bookkeeping/core/books';
-import type { Entry } from '@bookkeeping/core/model';
+import { withInvoiceStatus } from '@bookkeeping/core/invoices';
 
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, CheckedEntryForm>;
 
 /** The entry form's state, its guard against losing what was typed, and its save. */
-export function useEntryForm(values: EntryFormValues, opened?: Entry, scanned?: NewPhoto) {
+export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanned?: NewPhoto) {
   const store = useBooksStore();
   const save = useSave();
   const newPhoto = useNewPhoto(scanned);
@@ -32,9 +33,13 @@ export function useEntryForm(values: EntryFormValues, opened?: Entry, scanned?: 
       entries: store.rows('entries'),
       clients: store.rows('clients'),
       receipts: store.rows('receipts'),
+      invoices: store.rows('invoices'),
     };
     const changes = entryChanges(checked, { books, opened, now: nowInstant(), newId });
-    return save(changes, checked.type === 'income' ? 'Income saved' : 'Expense saved');
+    return save(
+      withInvoiceStatus(books, changes),
+      checked.type === 'income' ? 'Income saved' : 'Expense saved',
+    );
   }
 
   const saveThen = (onSaved: (saved: CheckedEntryForm) => void) =>

@@ -1,32 +1,33 @@
 import { useMemo } from 'react';
 
 import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import {
   listEntries,
   newestFirst,
   type EntryFilter,
   type EntryMonth,
+  type LedgerRow,
 } from '@bookkeeping/core/books';
-import { isLive, type Entry } from '@bookkeeping/core/model';
 
 import { entryLooks } from '../entry-look';
 
 /** A month's heading, or an entry under it. */
-export type Line = EntryMonth | Entry;
+export type Line = EntryMonth | LedgerRow;
 
-export const isHeading = (line: Line): line is EntryMonth => 'entries' in line;
+export const isHeading = (line: Line): line is EntryMonth => 'month' in line;
 
 /** What the list shows. Each step is kept until its own input changes, so a keystroke never sorts. */
 export function useListing(filter: EntryFilter) {
   const names = useBooks('categories', 'clients');
-  const { entries: all } = useBooks('entries');
-  const sorted = useMemo(() => newestFirst(all), [all]);
+  const { rows } = useLedger().ledger;
+  const sorted = useMemo(() => newestFirst(rows), [rows]);
   const lookOf = useMemo(() => entryLooks(names, filter.category), [names, filter.category]);
 
   return useMemo(() => {
-    const { entries, months, totals } = listEntries({ ...names, entries: sorted }, filter);
+    const { entries, months, totals } = listEntries({ ...names, ledger: { rows: sorted } }, filter);
     const lines = ([] as Line[]).concat(...months.flatMap((month) => [[month], month.entries]));
-    return { entries, lines, totals, lookOf, filter, isBlank: !sorted.some(isLive) };
+    return { entries, lines, totals, lookOf, filter, isBlank: sorted.length === 0 };
   }, [names, sorted, filter, lookOf]);
 }
 

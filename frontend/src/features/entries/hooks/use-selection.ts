@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
 
 /** The ticked entries. One that a filter hides is left out, so no action reaches what is unseen. */
-export function useSelection(shown: readonly Entry[]) {
+export function useSelection(shown: readonly LedgerRow[]) {
   const [ids, setIds] = useState<ReadonlySet<string>>();
 
-  const mark = useCallback((entries: readonly Entry[], isSelected: boolean) => {
+  const mark = useCallback((entries: readonly LedgerRow[], isSelected: boolean) => {
     setIds((before) => {
       const after = new Set(before);
       for (const { id } of entries) after[isSelected ? 'add' : 'delete'](id);
@@ -20,7 +20,7 @@ export function useSelection(shown: readonly Entry[]) {
       entries,
       isActive: ids !== undefined,
       isAll: entries.length > 0 && entries.length === shown.length,
-      has: ({ id }: Entry) => ids?.has(id) ?? false,
+      has: ({ id }: LedgerRow) => ids?.has(id) ?? false,
       mark,
       markAll: (isSelected: boolean) => mark(shown, isSelected),
       start: () => setIds(new Set()),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
 
 import { openEntry } from '../navigation';
 import type { Selection } from './use-selection';
@@ -15,16 +15,16 @@ const STEPS: Record<string, number> = {
 };
 
 export interface TableCommands {
-  onDelete: (entries: readonly Entry[]) => void;
-  onRecategorize: (entries: readonly Entry[]) => void;
+  onDelete: (entries: readonly LedgerRow[]) => void;
+  onRecategorize: (entries: readonly LedgerRow[]) => void;
   onSearch: () => void;
   onAdd: () => void;
 }
 
 interface TableKeys extends TableCommands {
-  entries: readonly Entry[];
+  entries: readonly LedgerRow[];
   selection: Selection;
-  reveal: (entry: Entry) => void;
+  reveal: (entry: LedgerRow) => void;
 }
 
 /** The table's cursor, and what each key does with it. */

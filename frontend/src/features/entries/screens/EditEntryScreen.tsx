@@ -3,24 +3,31 @@ import { useState } from 'react';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { ChangedElsewhere } from '@/features/sync';
-import { useBooks, useRow } from '@/hooks/use-books';
+import { useBooks } from '@/hooks/use-books';
+import { useLedgerRow } from '@/hooks/use-ledger';
 import { openSection } from '@/services/navigation';
-import { entryValues } from '@bookkeeping/core/books';
-import { isLive, type Entry } from '@bookkeeping/core/model';
+import { entryValues, type LedgerRow } from '@bookkeeping/core/books';
+import { isLive } from '@bookkeeping/core/model';
 
 import { EntryEditor } from '../components/EntryEditor';
 
+const versionOf = ({ entries }: LedgerRow) => entries.map(({ rev }) => rev).join();
+
 export function EditEntryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const current = useRow('entries', id);
+  return <RowEditor key={id} id={id} />;
+}
+
+function RowEditor({ id }: { id: string }) {
+  const current = useLedgerRow(id);
   const books = useBooks('clients');
   // The form keeps the version that it opened, so that nothing typed is replaced under the user.
-  const [opened, setOpened] = useState<Entry>();
-  if (opened?.id !== id && current && isLive(current)) setOpened(current);
+  const [opened, setOpened] = useState<LedgerRow>();
+  if (!opened && current && isLive(current)) setOpened(current);
 
-  if (opened?.id !== id) return <MissingEntry isDeleted={current !== undefined} />;
+  if (!opened) return <MissingEntry isDeleted={current !== undefined} />;
 
-  const notice = current && isLive(current) && current.rev !== opened.rev && (
+  const notice = current && isLive(current) && versionOf(current) !== versionOf(opened) && (
     <ChangedElsewhere
       title="This entry was just changed somewhere else"
       onShow={() => setOpened(current)}
@@ -28,7 +35,7 @@ export function EditEntryScreen() {
   );
   return (
     <EntryEditor
-      key={`${opened.id} ${opened.rev}`}
+      key={versionOf(opened)}
       opened={opened}
       initial={entryValues(opened, books)}
       notice={notice}

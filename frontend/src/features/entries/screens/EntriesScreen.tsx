@@ -5,7 +5,7 @@ import { View, type TextInput } from 'react-native';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useHasColumns } from '@/theme/use-theme';
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
 
 import { EntrySearch } from '../components/list/EntrySearch';
 import { EntryTable } from '../components/list/EntryTable';
@@ -28,12 +28,12 @@ export function EntriesScreen() {
   const selection = useSelection(listing.entries);
   const deleteEntries = useDeleteEntries();
   const isTable = useHasColumns();
-  const [moving, setMoving] = useState<readonly Entry[]>();
+  const [moving, setMoving] = useState<readonly LedgerRow[]>();
   const searchBox = useRef<TextInput>(null);
   const table = useRef<View>(null);
 
   const onAdd = () => router.push(`/entries/new?type=${filters.filter.type ?? 'expense'}`);
-  const onDelete = async (entries: readonly Entry[]) => {
+  const onDelete = async (entries: readonly LedgerRow[]) => {
     if (await deleteEntries(entries)) selection.end();
   };
   const summary = (

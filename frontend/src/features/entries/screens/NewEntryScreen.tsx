@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useBooks, useRow } from '@/hooks/use-books';
+import { useBooks } from '@/hooks/use-books';
+import { useLedgerRow } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { duplicateValues, type EntryFormValues } from '@bookkeeping/core/books';
 
@@ -9,7 +10,7 @@ import { EntryEditor } from '../components/EntryEditor';
 
 export function NewEntryScreen() {
   const { type, copy } = useLocalSearchParams<{ type?: string; copy?: string }>();
-  const original = useRow('entries', copy);
+  const original = useLedgerRow(copy);
   const books = useBooks('clients');
   const today = useToday();
   const [{ round, initial }, setForm] = useState(() => {

@@ -3,21 +3,21 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Button, EmptyState, ListRow, Screen } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
-import { listTrash } from '@bookkeeping/core/books';
-import { restoreEntry } from '@bookkeeping/core/invoices';
-import { formatDay, type Entry } from '@bookkeeping/core/model';
+import { listTrash, restoreRows, type LedgerRow } from '@bookkeeping/core/books';
+import { withInvoiceStatus } from '@bookkeeping/core/invoices';
+import { formatDay } from '@bookkeeping/core/model';
 
 import { entryLooks } from '../entry-look';
 
 export function TrashScreen() {
-  const books = useBooks('entries', 'categories', 'clients', 'invoices');
-  const trash = useMemo(() => listTrash(books), [books]);
+  const books = useLedger('entries', 'categories', 'clients', 'invoices');
+  const trash = useMemo(() => listTrash(books.ledger), [books.ledger]);
   const lookOf = useMemo(() => entryLooks(books), [books]);
   const save = useSave();
 
-  const renderEntry = ({ item: entry }: { item: Entry }) => {
+  const renderEntry = ({ item: entry }: { item: LedgerRow }) => {
     const { title, amount, category } = lookOf(entry);
     return (
       <View className="pb-2">
@@ -31,7 +31,7 @@ export function TrashScreen() {
               label="Restore"
               aria-label={`Restore ${title}, ${amount}`}
               variant="tinted"
-              onPress={() => save(restoreEntry(books, entry), 'Entry restored')}
+              onPress={() => save(withInvoiceStatus(books, restoreRows([entry])), 'Entry restored')}
             />
           }
         />

@@ -9,7 +9,7 @@ import {
   Screen,
   Text,
 } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { countOf, formatCount, isLive } from '@bookkeeping/core/model';
 
 import { useExport } from '../hooks/use-export';
@@ -22,17 +22,17 @@ const STAGES = {
 const MISSING_SHOWN = 10;
 
 const COUNTED = [
-  ['entries', 'Entries'],
   ['receipts', 'Receipts'],
   ['invoices', 'Invoices'],
   ['trips', 'Trips'],
 ] as const;
 
 function Counts() {
-  const books = useBooks('entries', 'receipts', 'invoices', 'trips');
+  const books = useLedger('receipts', 'invoices', 'trips');
   return (
     <>
       <Divider />
+      <FigureLine label="Entries" value={formatCount(books.ledger.rows.length)} />
       {COUNTED.map(([table, label]) => (
         <FigureLine
           key={table}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, CardHead, Divider, Text, Touchable } from '@/components/ui';
 import { showEntries } from '@/features/entries/navigation';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { monthlyTotals, type MonthTotals } from '@bookkeeping/core/books';
 import { formatDollars, formatMoney, monthName, shortMonthName } from '@bookkeeping/core/model';
@@ -16,7 +16,7 @@ const SERIES = [
 
 /** Each month is a button, which a chart library's bars cannot be for a screen reader or a keyboard. */
 export function MonthlyChartCard({ year }: { year: number }) {
-  const books = useBooks('entries', 'categories');
+  const books = useLedger('categories');
   const today = useToday();
   const months = useMemo(() => monthlyTotals(books, year, today), [books, year, today]);
   const [pointed, setPointed] = useState<number>();

@@ -1,14 +1,15 @@
 import { Notice } from '@/components/ui';
-import { useBooks, useProfile } from '@/hooks/use-books';
+import { useProfile } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { isLive, yearOf } from '@bookkeeping/core/model';
+import { yearOf } from '@bookkeeping/core/model';
 
 /** Around New Year: offers the year that has begun, or the one that holds the entries. */
 export function YearNotice() {
   const profile = useProfile();
-  const books = useBooks('entries');
+  const books = useLedger();
   const thisYear = yearOf(useToday());
   const [year, setYear] = useViewedYear();
   const save = useSave();
@@ -27,8 +28,7 @@ export function YearNotice() {
       />
     );
   }
-  const isInUse = (wanted: number) =>
-    books.entries.some((entry) => isLive(entry) && yearOf(entry.date) === wanted);
+  const isInUse = (wanted: number) => books.ledger.rows.some(({ date }) => yearOf(date) === wanted);
   if (isInUse(year) || !isInUse(year - 1)) return null;
   return (
     <Notice

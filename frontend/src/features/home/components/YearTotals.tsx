@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import { MetricCard, MetricRow } from '@/components/ui';
 import { showEntries } from '@/features/entries/navigation';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { profitOf, totalsOf } from '@bookkeeping/core/books';
 import { formatMoney, yearToDate, type EntryType } from '@bookkeeping/core/model';
 
 export function YearTotals({ year }: { year: number }) {
-  const books = useBooks('entries', 'categories');
+  const books = useLedger('categories');
   const today = useToday();
   const totals = useMemo(() => totalsOf(books, yearToDate(year, today)), [books, year, today]);
   const profit = profitOf(totals);

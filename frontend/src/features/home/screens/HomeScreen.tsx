@@ -9,9 +9,9 @@ import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';
 import { useFromBooks } from '@/hooks/use-books';
+import { ledgerIn } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { useHasColumns, useIsWide } from '@/theme/use-theme';
-import { isLive } from '@bookkeeping/core/model';
 
 import { HealthCard } from '../components/HealthCard';
 import { MonthlyChartCard } from '../components/MonthlyChartCard';
@@ -26,7 +26,7 @@ function greetingAt(hour: number) {
 
 export function HomeScreen() {
   const [year] = useViewedYear();
-  const hasEntries = useFromBooks((store) => store.rows('entries').some(isLive));
+  const hasEntries = useFromBooks((store) => ledgerIn(store).rows.length > 0);
   const isWide = useIsWide();
   const hasColumns = useHasColumns();
 

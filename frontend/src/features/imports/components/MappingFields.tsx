@@ -2,23 +2,16 @@ import { useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, optionsOf, SelectBox, Toggle } from '@/components/ui';
-import {
-  mappingProblem,
-  OTHER_PROCESSOR,
-  PROCESSOR_NAMES,
-  withColumn,
-  type Doubts,
-  type Mapping,
-  type StatementFile,
-} from '@bookkeeping/core/files/statements';
+import type { Answers, FileReading, MoneyFile } from '@bookkeeping/core/files/statements';
 
 import { ColumnFields, DateOrderField } from './table-fields';
 
-const SOURCES = [
-  { value: 'bank', label: 'Bank account' },
-  { value: 'card', label: 'Credit card' },
-  ...[...PROCESSOR_NAMES, OTHER_PROCESSOR].map((name) => ({ value: name, label: name })),
-];
+const KINDS = optionsOf({
+  bank: 'Bank account',
+  card: 'Credit card',
+  processor: 'Payment processor or platform',
+  cash: 'Cash',
+});
 const ROLES = optionsOf({
   date: 'Date',
   description: 'Description',
@@ -29,47 +22,50 @@ const ROLES = optionsOf({
 });
 
 interface MappingFieldsProps {
-  file: StatementFile;
-  mapping: Mapping;
-  doubts: Doubts;
-  onChange: (mapping: Mapping) => void;
+  file: MoneyFile;
+  read: FileReading;
+  onAnswer: (answer: Answers) => void;
 }
 
-export function MappingFields({ file, mapping, doubts, onChange }: MappingFieldsProps) {
-  const [showsColumns, setShowsColumns] = useState(() => mappingProblem(file, mapping) !== null);
+/** How a file was read, for a user who wants to correct it. */
+export function MappingFields({ file, read: { statements, used }, onAnswer }: MappingFieldsProps) {
+  const hasColumns = file.columns.length > 0;
+  const [showsColumns, setShowsColumns] = useState(hasColumns && statements.length === 0);
 
   return (
     <>
-      <Field label="Kind of account">
-        <SelectBox
-          label="Kind of account"
-          options={SOURCES}
-          value={mapping.source}
-          onChange={(source) => onChange({ ...mapping, source })}
-        />
-      </Field>
+      {statements.length === 1 && (
+        <Field label="Kind of account">
+          <SelectBox
+            label="Kind of account"
+            options={KINDS}
+            value={statements[0]?.account.kind}
+            onChange={(kind) => onAnswer({ kind })}
+          />
+        </Field>
+      )}
       <Toggle
         label="Flip the signs"
         hint="Switch this if money in and money out are swapped."
-        value={mapping.flip_signs}
-        onChange={(flip_signs) => onChange({ ...mapping, flip_signs })}
+        value={used.flip_signs}
+        onChange={(flip_signs) => onAnswer({ flip_signs })}
       />
       {showsColumns && (
-        <ColumnFields
-          roles={ROLES}
-          columns={file.columns}
-          value={mapping.columns}
-          onChange={(role, column) => onChange(withColumn(mapping, role, column))}
-        />
+        <>
+          <ColumnFields
+            roles={ROLES}
+            columns={file.columns}
+            value={used.columns}
+            onChange={(role, column) => onAnswer({ columns: { [role]: column ?? null } })}
+          />
+          <DateOrderField
+            value={used.date_order}
+            doubt={null}
+            onChange={(date_order) => onAnswer({ date_order })}
+          />
+        </>
       )}
-      {(showsColumns || doubts.date_order) && (
-        <DateOrderField
-          value={mapping.date_order}
-          doubt={doubts.date_order}
-          onChange={(date_order) => onChange({ ...mapping, date_order })}
-        />
-      )}
-      {!showsColumns && file.columns.length > 0 && (
+      {!showsColumns && hasColumns && (
         <Button
           small
           variant="tinted"

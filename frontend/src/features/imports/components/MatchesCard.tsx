@@ -1,13 +1,24 @@
 import { Card, CardHead, Toggle } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
-import type { Match } from '@bookkeeping/core/books/imports';
+import type { Match } from '@bookkeeping/core/books';
 import { countOf, formatDay, formatMoney } from '@bookkeeping/core/model';
 
+export const idOfMatch = ({ left, right }: Match) => `${left.id} ${right.id}`;
+
 interface MatchesCardProps {
+  /** Each is an entry on the left, and a new line on the right. */
   matches: readonly Match[];
-  /** The ids of the entries that the user says are other money. */
+  /** The ids of the matches that the user says are different money. */
   declined: readonly string[];
   onChange: (declined: string[]) => void;
+}
+
+function describeMatch({ left: entry, right: line }: Match) {
+  const amount = entry.cents === line.cents ? '' : `, for ${formatMoney(Math.abs(entry.cents))}`;
+  return {
+    label: `${formatMoney(Math.abs(line.cents))} · ${line.text}`,
+    hint: `${formatDay(line.date)}. Looks like ${entry.name || entry.text || 'your entry'} on ${formatDay(entry.date)}${amount}.`,
+  };
 }
 
 export function MatchesCard({ matches, declined, onChange }: MatchesCardProps) {
@@ -21,17 +32,19 @@ export function MatchesCard({ matches, declined, onChange }: MatchesCardProps) {
         title={`${countOf(matches.length, 'match', 'matches')} in your books`}
         hint="Each counts once. Switch one off if it is different money."
       />
-      {shown.map(({ movement: { row, amount_cents }, entry, fee }) => (
-        <Toggle
-          key={entry.id}
-          label={`${formatMoney(amount_cents)} · ${row.description}`}
-          hint={`${formatDay(row.date)}. Looks like ${entry.vendor ?? entry.note ?? 'your entry'} on ${formatDay(entry.date)}${fee ? `, less a ${formatMoney(fee.amount_cents)} fee` : ''}.`}
-          value={!declined.includes(entry.id)}
-          onChange={(isSame) =>
-            onChange(isSame ? declined.filter((id) => id !== entry.id) : [...declined, entry.id])
-          }
-        />
-      ))}
+      {shown.map((match) => {
+        const id = idOfMatch(match);
+        return (
+          <Toggle
+            key={id}
+            {...describeMatch(match)}
+            value={!declined.includes(id)}
+            onChange={(isSame) =>
+              onChange(isSame ? declined.filter((other) => other !== id) : [...declined, id])
+            }
+          />
+        );
+      })}
       {more}
     </Card>
   );

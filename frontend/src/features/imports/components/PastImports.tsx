@@ -1,39 +1,40 @@
 import { useMemo } from 'react';
 
 import { Button, ListRow, RowGroup, useFeedback } from '@/components/ui';
-import { useBooks, useBooksStore } from '@/hooks/use-books';
+import { useBooksStore } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { formatLocalDay, nowInstant } from '@/services/clock';
 import { pastImports, undoImport } from '@bookkeeping/core/books/imports';
 import { countEntries, type Import } from '@bookkeeping/core/model';
 
 export function PastImports({ onUndone }: { onUndone: () => void }) {
-  const books = useBooks('imports', 'entries');
+  const { ledger } = useLedger();
   const store = useBooksStore();
   const save = useSave();
   const { confirm } = useFeedback();
-  const imports = useMemo(() => pastImports(books), [books]);
+  const imports = useMemo(() => pastImports(ledger), [ledger]);
   if (imports.length === 0) return null;
 
   async function undo(statement: Import) {
     const isSure = await confirm({
       title: 'Undo this import?',
-      message: `The entries that ${statement.file_name} added are removed, with your changes to them. Entries that you typed, invoice payments, confirmed tax payments and rows that another import also lists stay.`,
+      message: `What only ${statement.file_name} lists leaves your books. What you typed or marked paid stays, and importing the file again brings back how you filed it.`,
       confirmLabel: 'Undo import',
     });
     if (!isSure) return;
     // Sync may have changed the books while the question was open.
     const current = { imports: store.rows('imports'), entries: store.rows('entries') };
-    if (await save(undoImport(current, statement, nowInstant()), 'Import undone')) onUndone();
+    if (await save(undoImport(current, statement.id, nowInstant()), 'Import undone')) onUndone();
   }
 
   return (
     <RowGroup label="Past imports">
-      {imports.map(({ statement, count }) => (
+      {imports.map(({ row: statement, account, lines }) => (
         <ListRow
           key={statement.id}
           icon="document-text-outline"
-          title={`${statement.account} · ${countEntries(count)}`}
+          title={`${account.name} · ${countEntries(lines.length)}`}
           subtitle={`${formatLocalDay(statement.imported_at)} · ${statement.file_name}`}
           trailing={<Button small variant="tinted" label="Undo" onPress={() => undo(statement)} />}
         />

@@ -1,102 +1,89 @@
 import { useState } from 'react';
 
 import { Button, Card, Notice, WorkProgress } from '@/components/ui';
-import { withDirection, type StatementFile } from '@bookkeeping/core/files/statements';
+import { useSave } from '@/hooks/use-save';
+import { linksFor } from '@bookkeeping/core/books';
+import { whyEmpty, type MoneyFile } from '@bookkeeping/core/files/statements';
 import { countEntries } from '@bookkeeping/core/model';
 
-import { AccountField } from './AccountField';
-import { DirectionCard } from './DirectionCard';
+import { AccountFields } from './AccountFields';
 import { PreviewScreen, type OpenedFile } from './FileImport';
 import { MappingFields } from './MappingFields';
-import { MatchesCard } from './MatchesCard';
-import { PlanRows, PlanTotals } from './PlanSummary';
-import { RepeatsCard } from './RepeatsCard';
+import { idOfMatch, MatchesCard } from './MatchesCard';
+import { PreviewRows, PreviewTotals } from './PreviewSummary';
+import { QuestionCard } from './QuestionCard';
 import { SkippedRows } from './SkippedRows';
 import { useImportDraft } from '../hooks/use-import-draft';
-import { useSaveImport } from '../hooks/use-save-import';
 
 interface StatementPreviewProps {
-  file: OpenedFile<StatementFile>;
+  file: OpenedFile<MoneyFile>;
   onImported: (outcome: string) => void;
 }
 
 /** A whole screen: how an opened file is read, what it gives, and the button that imports it. */
 export function StatementPreview({ file, onImported }: StatementPreviewProps) {
-  const draft = useImportDraft(file.content);
-  const saving = useSaveImport();
+  const draft = useImportDraft(file.content, file.name);
+  const save = useSave();
   const [declined, setDeclined] = useState<readonly string[]>([]);
-  const [isAnswered, setAnswered] = useState(false);
-  const { plan, read, reading } = draft;
-  const unsureRow = draft.doubts.flip_signs ? read?.example : undefined;
-  const entries = countEntries(plan?.fresh.length ?? 0);
+  const [isSaving, setSaving] = useState(false);
+  const { planned, read } = draft;
+  const [question] = read?.questions ?? [];
+  const problem = read && whyEmpty(read);
+  const what = planned?.rows.length ? countEntries(planned.rows.length) : 'the statement';
 
   async function importAll() {
-    if (!plan) return;
-    const matches = plan.matches.filter(({ entry }) => !declined.includes(entry.id));
-    if (!(await saving.save({ ...plan, matches }, reading, file.name))) return;
-    onImported(`Imported ${entries}`);
+    if (!planned) return;
+    setSaving(true);
+    const apart = planned.matches.filter((match) => declined.includes(idOfMatch(match)));
+    if (!(await save({ ...planned.changes, links: linksFor(apart, false) })))
+      return setSaving(false);
+    onImported(`Imported ${what}`);
     file.close();
   }
 
   function obstacle() {
     if (!read) return 'Reading the file';
-    if (read.problem) return 'Choose the columns first';
-    if (unsureRow && !isAnswered) return 'Answer the question first';
-    if (!reading.account) return 'Name the account first';
-    return plan?.fresh.length ? undefined : 'Nothing new to import';
+    if (question) return 'Answer the question first';
+    if (!planned) return 'Name the account first';
+    return planned.isNews ? undefined : 'Nothing new to import';
   }
 
   const footer = draft.progress ? (
     <WorkProgress {...draft.progress} />
   ) : (
     <Button
-      label={obstacle() ?? `Import ${entries}`}
+      label={obstacle() ?? `Import ${what}`}
       disabled={obstacle() !== undefined || !draft.isCurrent}
-      busy={saving.isBusy}
+      busy={isSaving}
       onPress={importAll}
     />
   );
 
   return (
     <PreviewScreen file={file} footer={footer}>
-      {read?.problem && <Notice tone="caution" message={`${read.problem} Choose it below.`} />}
-      {unsureRow && (
-        <DirectionCard
-          row={unsureRow}
-          isAnswered={isAnswered}
-          onAnswer={(isIn) => {
-            setAnswered(true);
-            draft.setMapping(
-              withDirection(read?.reading.mapping ?? reading.mapping, unsureRow, isIn),
-            );
-          }}
-        />
+      {problem && <Notice tone="caution" message={problem} />}
+      {question && <QuestionCard question={question} onAnswer={draft.answer} />}
+      {!problem && <PreviewTotals preview={planned} />}
+      {read && (
+        <Card form>
+          {read.statements.map(({ account }, index) => (
+            <AccountFields
+              key={index}
+              value={draft.destinations[index]}
+              read={account}
+              label={read.statements.length > 1 ? `Account ${index + 1}` : 'Account'}
+              isRemembered={draft.isRemembered}
+              onChange={(choice) => draft.choose(index, choice)}
+            />
+          ))}
+          <MappingFields file={file.content} read={read} onAnswer={draft.answer} />
+        </Card>
       )}
-      {!read?.problem && <PlanTotals plan={plan} />}
-      {plan && (
-        <RepeatsCard
-          {...plan.repeated}
-          value={!draft.keepsRepeats}
-          onChange={(isSame) => draft.setKeepsRepeats(!isSame)}
-        />
+      {planned && (
+        <MatchesCard matches={planned.matches} declined={declined} onChange={setDeclined} />
       )}
-      <Card form>
-        <AccountField
-          value={draft.account}
-          source={reading.mapping.source}
-          isRemembered={draft.isRemembered}
-          onChange={draft.setAccount}
-        />
-        <MappingFields
-          file={file.content}
-          mapping={reading.mapping}
-          doubts={draft.doubts}
-          onChange={draft.setMapping}
-        />
-      </Card>
-      {plan && <MatchesCard matches={plan.matches} declined={declined} onChange={setDeclined} />}
       {read && <SkippedRows skipped={read.skipped} />}
-      {plan && <PlanRows plan={plan} />}
+      {planned && <PreviewRows rows={planned.rows} />}
     </PreviewScreen>
   );
 }

@@ -1,85 +1,107 @@
 import { useEffect, useMemo, useReducer, useState } from 'react';
 
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useProgress } from '@/hooks/use-progress';
+import { nowInstant } from '@/services/clock';
+import { newId } from '@/services/ids';
+import { LEDGER_TABLES } from '@bookkeeping/core/books';
 import {
-  planImport,
-  readMovements,
+  accountNamed,
+  importChanges,
+  previewImport,
+  readForImport,
   rememberedMapping,
   suggestedAccount,
-  type FileMovements,
-  type Reading,
+  type Destination,
+  type ReadFile,
 } from '@bookkeeping/core/books/imports';
-import { type Mapping, type StatementFile } from '@bookkeeping/core/files/statements';
-import { atPace } from '@bookkeeping/core/model';
+import { withAnswer, type MoneyFile } from '@bookkeeping/core/files/statements';
+import { atPace, combineChanges } from '@bookkeeping/core/model';
 
 interface Reads {
-  /** The account's name rests on this one, since a new name leads to a new reading. */
-  first?: FileMovements;
+  /** Whose answers are remembered rests on this one, since they lead to a new reading. */
+  first?: ReadFile;
   /** The latest, which stays until the next. */
-  read?: FileMovements;
+  read?: ReadFile;
 }
 
-const withRead = ({ first }: Reads, read: FileMovements): Reads => ({ first: first ?? read, read });
+const withRead = ({ first }: Reads, read: ReadFile): Reads => ({ first: first ?? read, read });
 
-/** Reads the file anew whenever the user changes how. */
-function useMovements(
-  file: StatementFile,
-  reading: Reading,
-  onRead: (read: FileMovements) => void,
-) {
+/** Reads the file anew whenever the way to read it changes. That comes as JSON, so that an equal one does not. */
+function useReading(file: MoneyFile, mappingJson: string, onRead: (read: ReadFile) => void) {
   const { progress, track } = useProgress();
 
   useEffect(() => {
     let isWanted = true;
     void track('Reading the file', (pace) =>
-      atPace(readMovements(file, reading), pace, () => isWanted),
+      atPace(readForImport(file, JSON.parse(mappingJson)), pace, () => isWanted),
     ).then((result) => result && onRead(result));
     return () => {
       isWanted = false;
     };
-  }, [file, reading, track, onRead]);
+  }, [file, mappingJson, track, onRead]);
 
   return progress;
 }
 
 /** The user's choices for an opened file, and what importing it would add. */
-export function useImportDraft(file: StatementFile) {
-  const books = useBooks('entries', 'imports');
-  const [typed, setAccount] = useState<string>();
-  const [corrected, setMapping] = useState<Mapping>();
-  const [keepsRepeats, setKeepsRepeats] = useState(false);
+export function useImportDraft(file: MoneyFile, file_name: string) {
+  const books = useLedger(...LEDGER_TABLES);
+  const [answers, answer] = useReducer(withAnswer, {});
+  const [chosen, setChosen] = useState<Record<number, Partial<Destination>>>({});
   const [{ first, read }, noteRead] = useReducer(withRead, {});
+  const { layout } = file;
 
-  const source = corrected?.source;
-  const account = useMemo(
-    () => typed ?? suggestedAccount(books, file, first?.movements, source),
-    [typed, books, file, first, source],
+  const firstName = useMemo(
+    () =>
+      first?.statements[0] &&
+      suggestedAccount(books.ledger, first.statements[0], layout, first.questions.length === 0),
+    [books.ledger, first, layout],
   );
-  const remembered = rememberedMapping(books.imports, file, account);
-  const mapping = corrected ?? remembered ?? file.mapping;
-  const reading = useMemo(
-    () => ({ account: account.trim(), layout: file.layout, mapping }),
-    [account, file, mapping],
+  const remembered = first && rememberedMapping(books.ledger, layout, chosen[0]?.name ?? firstName);
+  const mappingJson = JSON.stringify(withAnswer(remembered ?? {}, answers));
+  const progress = useReading(file, mappingJson, noteRead);
+
+  const destinations = useMemo(
+    () =>
+      read?.statements.map((statement, index) => {
+        const name = chosen[index]?.name ?? suggestedAccount(books.ledger, statement, layout);
+        const use = chosen[index]?.use ?? accountNamed(books, name)?.use ?? 'mixed';
+        return { name, use, kind: read.mapping.kind };
+      }) ?? [],
+    [books, chosen, layout, read],
   );
-  const progress = useMovements(file, reading, noteRead);
-  const plan = useMemo(
-    () => read && planImport(books, read.movements, read.reading, keepsRepeats),
-    [books, read, keepsRepeats],
-  );
+
+  const planned = useMemo(() => {
+    if (!read || destinations.some(({ name }) => !name.trim())) return undefined;
+    const stamps = { now: nowInstant(), newId };
+    const changes = combineChanges(
+      ...read.statements.map((statement, index) =>
+        importChanges(
+          books,
+          {
+            statement,
+            into: destinations[index] as Destination,
+            mapping: read.mapping,
+            layout,
+            file_name,
+          },
+          stamps,
+        ),
+      ),
+    );
+    return { changes, ...previewImport(books, changes) };
+  }, [books, destinations, file_name, layout, read]);
 
   return {
-    account,
-    setAccount,
-    reading,
-    setMapping,
-    keepsRepeats,
-    setKeepsRepeats,
-    isRemembered: remembered !== undefined,
-    doubts: remembered ? {} : file.doubts,
     read,
     progress,
-    plan,
-    isCurrent: read?.reading === reading,
+    answer,
+    destinations,
+    choose: (index: number, choice: Partial<Destination>) =>
+      setChosen({ ...chosen, [index]: { ...chosen[index], ...choice } }),
+    isRemembered: remembered !== undefined,
+    planned,
+    isCurrent: JSON.stringify(read?.mapping) === mappingJson,
   };
 }

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { Button, EmptyState } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
-import { openStatement } from '@bookkeeping/core/files/statements';
+import { useToday } from '@/hooks/use-today';
+import { openMoneyFile } from '@bookkeeping/core/files/statements';
 
 import { FileImport } from '../components/FileImport';
 import { PastImports } from '../components/PastImports';
@@ -11,13 +12,14 @@ import { StatementPreview } from '../components/StatementPreview';
 
 export function ImportScreen() {
   const { time_zone } = useProfile();
+  const today = useToday();
   const [outcome, setOutcome] = useState<string>();
 
   return (
     <FileImport
       title="Import a statement"
       back="/entries"
-      open={(bytes) => openStatement(bytes, time_zone)}
+      open={(bytes) => openMoneyFile(bytes, time_zone, today)}
       preview={(file) => <StatementPreview file={file} onImported={setOutcome} />}
     >
       {(choose) => (
@@ -36,7 +38,7 @@ export function ImportScreen() {
             <EmptyState
               icon="download-outline"
               title="Catch up a year in minutes"
-              message="Download a CSV, OFX or QFX file from your bank, card, PayPal or Stripe. You see what was read before anything is added, and you can undo it."
+              message="Download a statement or an export from your bank, card, PayPal or Stripe. You see what was read before anything is added, and you can undo it."
             >
               <Button label="Choose a file" {...choose} />
             </EmptyState>

@@ -7,11 +7,13 @@ import { SkippedRows } from '@/features/imports/components/SkippedRows';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { goBack } from '@/services/navigation';
+import { LEDGER_TABLES } from '@bookkeeping/core/books';
 import {
   guessMapping,
   INVOICE_FIELD_LABELS,
   invoiceImportChanges,
   missingFields,
+  paymentsInBooks,
   planInvoiceImport,
   readInvoices,
   type InvoiceTable,
@@ -34,7 +36,7 @@ const describeFound = (count: number) =>
 /** A whole screen: the columns of an opened file, what they give, and the button that imports it. */
 export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   const table = file.content;
-  const books = useBooks('invoices', 'clients', 'entries', 'categories');
+  const books = useBooks(...LEDGER_TABLES);
   const { time_zone } = useProfile();
   const save = useSave();
   const [mapping, setMapping] = useState(() => guessMapping(table));
@@ -44,13 +46,14 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   const missing = missingFields(mapping.columns).map((field) => INVOICE_FIELD_LABELS[field]);
   const read = useMemo(() => readInvoices(table, mapping, time_zone), [table, mapping, time_zone]);
   const plan = useMemo(() => planInvoiceImport(books, read.invoices), [books, read]);
+  const found = useMemo(() => paymentsInBooks(books, plan), [books, plan]);
   const paidCents = sumOf(plan.invoices, (invoice) => invoice.paid_cents);
   const isUnanswered = paidCents > 0 && bookIncome === undefined;
   const invoices = countOf(plan.invoices.length, 'invoice');
 
   async function importAll() {
     setSaving(true);
-    const changes = invoiceImportChanges(books, plan, bookIncome ?? false);
+    const changes = invoiceImportChanges(plan, bookIncome ?? false);
     if (await save(changes, `Imported ${invoices}`)) goBack('/invoices');
     else setSaving(false);
   }
@@ -74,7 +77,7 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
         <Card>
           <Field
             label={`${formatMoney(paidCents)} of these invoices is paid. Add it to your income?`}
-            hint={`${describeFound(plan.deposits.size)} Don’t add it if your books have payments under other dates or amounts: they would count twice. A payment with no date gets its invoice’s.`}
+            hint={`${describeFound(found)} Statements that you import later are matched too. A payment with no date gets its deposit’s, or else its invoice’s.`}
           >
             <Segmented
               label="Paid invoices"

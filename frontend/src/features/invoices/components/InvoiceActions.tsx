@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 
 import { ListRow, RowGroup, useFeedback } from '@/components/ui';
-import { useBooks, useRow } from '@/hooks/use-books';
+import { useRow } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
-import { nowInstant } from '@/services/clock';
 import { shareFile } from '@/services/files';
 import { goBack } from '@/services/navigation';
 import {
   invoiceFileName,
-  isIncomeOf,
-  isMadeByMarkPaid,
   markUnpaid,
+  paymentsByInvoice,
   RECURRENCE_LABELS,
   stopRepeating,
   voidInvoice,
@@ -20,23 +20,23 @@ import { formatDay, formatMoney, isLive, type Invoice } from '@bookkeeping/core/
 
 /** The less common things to do with an invoice. */
 export function InvoiceActions({ invoice }: { invoice: Invoice }) {
-  const books = useBooks('entries');
+  const books = useLedger('entries');
   const media = useMedia();
   const save = useSave();
   const remove = useDelete('invoices');
   const { confirm, toastError } = useFeedback();
   const { id, status, next_run, pdf_key } = invoice;
-  const entry = books.entries.find((income) => isIncomeOf(income, id));
+  const payments = useMemo(() => paymentsByInvoice(books).get(id) ?? [], [books, id]);
   const original = useRow('invoices', invoice.parent_id);
 
   async function undoPayment() {
-    const effect =
-      entry && isMadeByMarkPaid(entry, id)
-        ? 'Its income entry is deleted.'
-        : 'No entry is deleted.';
+    const isOnlyMarked = payments.some(
+      ({ line, entries }) => !line && entries.every(({ kind }) => kind === 'payment'),
+    );
+    const effect = isOnlyMarked ? 'Its income entry is deleted.' : 'No entry is deleted.';
     const question = { title: 'Mark this invoice unpaid?', message: effect };
     if (await confirm({ ...question, confirmLabel: 'Mark unpaid' })) {
-      await save(markUnpaid(books, invoice, nowInstant()), 'Marked as unpaid');
+      await save(markUnpaid(books, invoice), 'Marked as unpaid');
     }
   }
 
@@ -60,8 +60,9 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   if (status === 'void' && !pdf_key) return null;
   return (
     <RowGroup>
-      {entry && (
+      {payments.map((entry) => (
         <ListRow
+          key={entry.id}
           icon="cash-outline"
           tone="positive"
           title="Income entry"
@@ -69,7 +70,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
           amount={formatMoney(entry.amount_cents)}
           onPress={() => router.push(`/entries/${entry.id}`)}
         />
-      )}
+      ))}
       {pdf_key && (
         <ListRow
           icon="archive-outline"

@@ -3,12 +3,14 @@ import { useMemo, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, MetricCard, MetricRow, optionsOf, Segmented } from '@/components/ui';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import {
   firstTabOf,
   invoicesByTab,
   owedCents,
   TAB_LABELS,
+  withPayments,
   type InvoiceTab,
 } from '@bookkeeping/core/invoices';
 import { formatMoney, type Invoice } from '@bookkeeping/core/model';
@@ -42,7 +44,9 @@ const NOTHING_HERE: Record<InvoiceTab, ComponentProps<typeof EmptyState>> = {
   },
 };
 
-export function InvoiceList({ invoices }: { invoices: readonly Invoice[] }) {
+export function InvoiceList({ invoices: stored }: { invoices: readonly Invoice[] }) {
+  const books = useLedger();
+  const invoices = useMemo(() => stored.map(withPayments(books)), [stored, books]);
   const today = useToday();
   const byTab = useMemo(() => invoicesByTab(invoices, today), [invoices, today]);
   const [chosen, setChosen] = useState<InvoiceTab>();

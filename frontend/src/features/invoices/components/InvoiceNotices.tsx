@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 
 import { Notice } from '@/components/ui';
 import { useInvoicesLeft } from '@/features/billing/hooks/use-access';
-import { useBooks, useRow } from '@/hooks/use-books';
-import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { INVOICE_LIMIT_REASON } from '@bookkeeping/core/access';
-import { mailNoticeOf, restoreEntry } from '@bookkeeping/core/invoices';
-import { formatDay, isLive, type Invoice } from '@bookkeeping/core/model';
+import { mailNoticeOf } from '@bookkeeping/core/invoices';
+import { formatDay, type Invoice } from '@bookkeeping/core/model';
 
 export function RenumberedNotice({ invoice, linked }: { invoice: Invoice; linked?: boolean }) {
   const open = { label: 'Open', onPress: () => router.push(`/invoices/${invoice.id}`) };
@@ -21,25 +19,6 @@ export function RenumberedNotice({ invoice, linked }: { invoice: Invoice; linked
   );
 }
 
-/** One device can delete the income while another, not knowing, keeps the invoice paid. */
-function DeletedIncomeNotice({ invoice }: { invoice: Invoice }) {
-  const books = useBooks('invoices');
-  const entry = useRow('entries', invoice.income_entry_id);
-  const save = useSave();
-  if (entry?.invoice_id !== invoice.id || isLive(entry)) return null;
-  return (
-    <Notice
-      tone="caution"
-      title="Its income entry was deleted"
-      message="Restore it, or undo the payment below. Until then it is not in your tax estimate."
-      action={{
-        label: 'Restore',
-        onPress: () => save(restoreEntry(books, entry), 'Entry restored'),
-      }}
-    />
-  );
-}
-
 /** What has happened to an invoice, or has not, without the user. */
 export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
   const today = useToday();
@@ -48,7 +27,6 @@ export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
   return (
     <>
       {invoice.renumbered_from && <RenumberedNotice invoice={invoice} />}
-      {invoice.status === 'paid' && <DeletedIncomeNotice invoice={invoice} />}
       {invoice.next_run && invoice.next_run <= today && isOverLimit && (
         <Notice
           tone="caution"

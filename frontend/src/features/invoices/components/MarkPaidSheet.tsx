@@ -2,16 +2,18 @@ import { useMemo, useState } from 'react';
 
 import { DateField, useSchemaForm } from '@/components/form';
 import { Button, ListRow, RowGroup, SectionLabel, Sheet, Text, Toggle } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
+import { newId } from '@/services/ids';
 import {
   balanceOf,
-  linkDeposit,
-  markPaid,
-  markPaidWithoutEntry,
   matchingDeposits,
   paymentFormSchema,
+  payWithDeposit,
+  recordPayment,
+  settleWithoutPayment,
+  type Deposit,
 } from '@bookkeeping/core/invoices';
 import {
   formatDay,
@@ -31,8 +33,16 @@ function describeEffect(invoice: Invoice, isBooked: boolean): string {
   return invoiceTotals(invoice).tax_cents > 0 ? `${effect} ${taxNote}` : effect;
 }
 
+function describeDeposit(invoice: Invoice, { row, pays_cents }: Deposit): string {
+  const action = `Link this deposit of ${formatDay(row.date)}`;
+  const rest = row.amount_cents - pays_cents;
+  if (rest < 0) return `${action}, with a ${formatMoney(-rest)} fee`;
+  if (rest > 0) return `${action}, of which ${formatMoney(rest)} is for something else`;
+  return pays_cents < balanceOf(invoice) ? `${action} as a part payment` : action;
+}
+
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
-  const books = useBooks('entries', 'categories');
+  const books = useLedger('entries', 'clients');
   const today = useToday();
   const save = useSave();
   const deposits = useMemo(() => matchingDeposits(books, invoice), [books, invoice]);
@@ -42,7 +52,8 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
   const [isBooked, setIsBooked] = useState(false);
 
   async function record(changes: Changes) {
-    if (await save(changes, 'Marked as paid')) onClose();
+    if (await save(changes, changes.invoices?.length ? 'Marked as paid' : 'Part payment recorded'))
+      onClose();
   }
 
   return (
@@ -53,13 +64,13 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
           <RowGroup>
             {deposits.map((deposit) => (
               <ListRow
-                key={deposit.id}
+                key={deposit.row.id}
                 icon="link-outline"
                 tone="positive"
-                title={deposit.vendor ?? deposit.note ?? 'Income'}
-                subtitle={`Link this deposit of ${formatDay(deposit.date)}`}
-                amount={formatMoney(deposit.amount_cents)}
-                onPress={() => record(linkDeposit(books, invoice, deposit))}
+                title={deposit.row.vendor ?? deposit.row.note ?? 'Income'}
+                subtitle={describeDeposit(invoice, deposit)}
+                amount={formatMoney(deposit.row.amount_cents)}
+                onPress={() => record(payWithDeposit(books, invoice, deposit, newId))}
               />
             ))}
           </RowGroup>
@@ -74,7 +85,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
       />
       <Toggle
         label="Already in my books"
-        hint="As part of a larger deposit, or less a fee."
+        hint="Within an entry that is not offered here."
         value={isBooked}
         onChange={setIsBooked}
       />
@@ -83,7 +94,11 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
         variant={deposits.length > 0 ? 'secondary' : 'primary'}
         busy={formState.isSubmitting}
         onPress={handleSubmit(({ day }) =>
-          record(isBooked ? markPaidWithoutEntry(invoice, day) : markPaid(books, invoice, day)),
+          record(
+            isBooked
+              ? settleWithoutPayment(books, invoice, day)
+              : recordPayment(books, invoice, { day }, newId),
+          ),
         )}
       />
     </Sheet>

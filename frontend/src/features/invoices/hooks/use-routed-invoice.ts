@@ -1,10 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
 import { useRow } from '@/hooks/use-books';
-import { isLive, type Invoice } from '@bookkeeping/core/model';
+import { useLedger } from '@/hooks/use-ledger';
+import { withPayments, type BilledInvoice } from '@bookkeeping/core/invoices';
+import { isLive } from '@bookkeeping/core/model';
 
-/** The live invoice that the address names. */
-export function useRoutedInvoice(): Invoice | undefined {
+/** The live invoice that the address names, with what has been paid on it. */
+export function useRoutedInvoice(): BilledInvoice | undefined {
   const invoice = useRow('invoices', useLocalSearchParams<{ id: string }>().id);
-  return invoice && isLive(invoice) ? invoice : undefined;
+  const books = useLedger();
+  return useMemo(
+    () => (invoice && isLive(invoice) ? withPayments(books)(invoice) : undefined),
+    [books, invoice],
+  );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { Column, Columns, Screen, YearSwitcher } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { totalsOf } from '@bookkeeping/core/books';
@@ -15,7 +15,7 @@ export function PlannerScreen() {
   const [year] = useViewedYear();
   // Another year shows its month that is nearest to today.
   const month = year === yearOf(today) ? monthOf(today) : year < yearOf(today) ? 12 : 1;
-  const books = useBooks('entries', 'categories');
+  const books = useLedger('categories');
   const income = useMemo(
     () => ({
       month: totalsOf(books, { ...yearToDate(year, today), from: makeDay(year, month, 1) })

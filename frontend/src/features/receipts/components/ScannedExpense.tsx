@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Notice } from '@/components/ui';
 import { EntryEditor } from '@/features/entries/components/EntryEditor';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { newId } from '@/services/ids';
 import { scannedEntry } from '@bookkeeping/core/files/receipts';
 
@@ -14,7 +14,7 @@ export function ScannedExpense({
   failure,
   onRetake,
 }: Scanned & { onRetake: () => void }) {
-  const books = useBooks('entries', 'clients', 'categories');
+  const books = useLedger('clients', 'categories');
   const [{ values, doubtful }] = useState(() =>
     scannedEntry(receipt, { id: newId(), image_key: photo.key }, books),
   );

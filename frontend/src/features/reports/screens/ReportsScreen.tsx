@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
-import { useRows } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { yearOf } from '@bookkeeping/core/model';
 import { deductionsReport, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
@@ -80,7 +80,7 @@ export function ReportsScreen() {
 /** Early in a year, the reports that an accountant wants are last year's. */
 function NothingToReport() {
   const [year, setYear] = useViewedYear();
-  const hasLastYear = useRows('entries').some(({ date }) => yearOf(date) === year - 1);
+  const hasLastYear = useLedger().ledger.rows.some(({ date }) => yearOf(date) === year - 1);
   return (
     <EmptyState
       icon="document-text-outline"

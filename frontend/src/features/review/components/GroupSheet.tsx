@@ -54,11 +54,11 @@ export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: ()
         onPress={submit}
       />
       <RowGroup label="Or open one row">
-        {shown.map(({ id, date, note, account, refund, amount_cents }) => (
+        {shown.map(({ id, date, note, line, refund, amount_cents }) => (
           <ListRow
             key={id}
             title={formatDay(date)}
-            subtitle={[account, note].filter(Boolean).join(' · ')}
+            subtitle={[line?.account.name, note ?? line?.text].filter(Boolean).join(' · ')}
             {...amountProps(type, refund ? -amount_cents : amount_cents)}
             onPress={() => openEntry(id)}
           />

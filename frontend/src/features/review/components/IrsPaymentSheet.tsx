@@ -2,21 +2,28 @@ import { useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, Notice, Segmented, Sheet, Text } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
+import type { LedgerRow } from '@bookkeeping/core/books';
 import {
   confirmTaxPayment,
-  fileAsPersonal,
+  declineTaxPayment,
   likelyPeriod,
   recordedPayment,
   type TaxPeriod,
 } from '@bookkeeping/core/books/review';
-import { formatDay, formatMoney, QUARTERS, yearOf, type Entry } from '@bookkeeping/core/model';
+import { formatDay, formatMoney, QUARTERS, yearOf } from '@bookkeeping/core/model';
+
+interface IrsPaymentSheetProps {
+  entry: LedgerRow;
+  onClose: () => void;
+  onSaved?: () => void;
+}
 
 /** Asks what a payment to the IRS was for. */
-export function IrsPaymentSheet({ entry, onClose }: { entry: Entry; onClose: () => void }) {
-  const books = useBooks('entries', 'tax_payments');
+export function IrsPaymentSheet({ entry, onClose, onSaved = onClose }: IrsPaymentSheetProps) {
+  const books = useLedger('tax_payments');
   const save = useSave();
   const [period, setPeriod] = useState<TaxPeriod>(
     () => recordedPayment(books, entry) ?? likelyPeriod(entry.date),
@@ -24,11 +31,11 @@ export function IrsPaymentSheet({ entry, onClose }: { entry: Entry; onClose: () 
   const years = new Set([yearOf(entry.date) - 1, yearOf(entry.date), period.tax_year]);
 
   const confirm = async () => {
-    const changes = confirmTaxPayment(books, entry, period, nowInstant());
-    if (await save(changes, `Counted toward Q${period.quarter} ${period.tax_year}`)) onClose();
+    const changes = confirmTaxPayment(books, entry, period);
+    if (await save(changes, `Counted toward Q${period.quarter} ${period.tax_year}`)) onSaved();
   };
   const leaveOut = async () => {
-    if (await save({ entries: [fileAsPersonal(entry)] }, 'Filed as Personal')) onClose();
+    if (await save(declineTaxPayment(books, entry, nowInstant()), 'Filed as Personal')) onSaved();
   };
 
   return (

@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { Notice } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
-import { countOf, isLive } from '@bookkeeping/core/model';
+import { useLedger } from '@/hooks/use-ledger';
+import { countOf } from '@bookkeeping/core/model';
 
 /** Says how many imported rows have not been filed, if any. */
 export function ReviewNotice() {
-  const { entries } = useBooks('entries');
-  const waiting = useMemo(
-    () => entries.filter((entry) => !entry.reviewed && isLive(entry)).length,
-    [entries],
-  );
+  const { rows } = useLedger().ledger;
+  const waiting = useMemo(() => rows.filter(({ reviewed }) => !reviewed).length, [rows]);
   if (waiting === 0) return null;
 
   return (
@@ -19,7 +16,7 @@ export function ReviewNotice() {
       tone="caution"
       icon="file-tray-full"
       title={`${countOf(waiting, 'row is', 'rows are')} waiting for review`}
-      message="Until it is filed, money in counts as income and money out is not deducted."
+      message="Until it is filed, money in counts as income and money out is no expense."
       action={{ label: 'Review', onPress: () => router.push('/review') }}
     />
   );

@@ -9,17 +9,19 @@ import {
 } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
-import { useBooks, useRow } from '@/hooks/use-books';
+import { useRow } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave, useDelete } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { applyRule, ruleFormSchema } from '@bookkeeping/core/books/review';
+import { applyRule, keepFiledBy, ruleFormSchema } from '@bookkeeping/core/books/review';
 import { countEntries, type Rule } from '@bookkeeping/core/model';
 
 export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void }) {
-  const books = useBooks('entries', 'categories', 'rules');
+  const books = useLedger('categories', 'rules');
   const save = useSave();
-  const remove = useDelete('rules');
+  const kept = () => (rule ? keepFiledBy(books, rule.id) : {});
+  const remove = useDelete('rules', (rules) => ({ ...kept(), rules }));
   const { control, handleSubmit, formState } = useSchemaForm(ruleFormSchema, {
     contains: rule?.contains ?? '',
     category_id: rule?.category_id ?? '',
@@ -33,9 +35,10 @@ export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void 
   const submit = handleSubmit(async ({ earlier, ...fields }) => {
     const business_pct = isIncome ? 100 : fields.business_pct;
     const draft = { ...(rule ?? { id: newId() }), ...fields, business_pct };
-    const entries = earlier ? applyRule(books, draft, nowInstant()) : [];
-    const moved = earlier ? `, and ${countEntries(entries.length)} filed` : '';
-    if (await save({ rules: [draft], entries }, `Rule saved${moved}`)) onClose();
+    const applied = earlier && applyRule(books, draft, nowInstant());
+    const moved = applied ? `, and ${countEntries(applied.count)} filed` : '';
+    const changes = { ...(applied ? applied.changes : kept()), rules: [draft] };
+    if (await save(changes, `Rule saved${moved}`)) onClose();
   });
 
   return (

@@ -2,7 +2,7 @@ import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { newId } from '@/services/ids';
 import {
-  fileEntries,
+  fileRows,
   vendorRule,
   type Filing,
   type VendorGroup,
@@ -19,7 +19,7 @@ export function useFileGroup() {
   return ({ entries, vendor }: VendorGroup, filing: Filing, always = false) =>
     save(
       {
-        entries: fileEntries(entries, filing),
+        ...fileRows(entries, filing),
         rules: always ? [vendorRule(books, vendor, filing, newId)] : [],
       },
       `Filed ${countOf(entries.length, 'row')} as ${describeFiling(filing)}`,

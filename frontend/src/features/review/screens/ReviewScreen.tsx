@@ -3,12 +3,13 @@ import { useMemo, useState } from 'react';
 
 import { Button, EmptyState, ListRow, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { usePaged } from '@/hooks/use-paged';
 import { useSave } from '@/hooks/use-save';
 import { openSection } from '@/services/navigation';
+import type { LedgerRow } from '@bookkeeping/core/books';
 import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/books/review';
-import { countOf, formatDay, type Entry } from '@bookkeeping/core/model';
+import { countOf, formatDay } from '@bookkeeping/core/model';
 
 import { GroupCard } from '../components/GroupCard';
 import { GroupSheet } from '../components/GroupSheet';
@@ -19,14 +20,16 @@ import { amountProps, groupName } from '../words';
 const GROUPS_AT_A_TIME = 60;
 
 export function ReviewScreen() {
-  const books = useBooks('entries', 'categories', 'rules');
+  const books = useLedger('categories', 'rules');
   const { groups, irsPayments, waiting } = useMemo(() => reviewList(books), [books]);
   const save = useSave();
   const file = useFileGroup();
   const [shown, more] = usePaged(groups, 'vendors', GROUPS_AT_A_TIME);
-  const [opened, setOpened] = useState<{ group?: VendorGroup; pick?: VendorGroup; irs?: Entry }>(
-    {},
-  );
+  const [opened, setOpened] = useState<{
+    group?: VendorGroup;
+    pick?: VendorGroup;
+    irs?: LedgerRow;
+  }>({});
   const { group, pick, irs } = opened;
   const close = () => setOpened({});
 

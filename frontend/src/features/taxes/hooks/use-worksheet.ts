@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import type { StateCode } from '@bookkeeping/core/model';
 import { nextPayments, TAX_BOOKS, worksheetOf } from '@bookkeeping/core/tax';
@@ -10,7 +10,7 @@ import { useTaxTables } from './use-tax-tables';
 
 /** All that today's estimates depend on. It stays the same object until one of them changes. */
 export function useEstimateInput(unsavedState?: StateCode | null) {
-  const books = useBooks(...TAX_BOOKS);
+  const books = useLedger(...TAX_BOOKS);
   const tables = useTaxTables();
   const states = useStateTables(unsavedState);
   const on = useToday();

@@ -2,20 +2,23 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, ListRow, RowGroup } from '@/components/ui';
+import { TaxPaymentRow } from '@/features/review';
 import { HistoryButton } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
+import { formatDay, formatMovement } from '@bookkeeping/core/model';
 
 import { useDeleteEntries } from '../../hooks/use-delete-entries';
 
 /** Where a saved entry came from, and what else can be done with it. */
-export function EntryActions({ entry, onDone }: { entry: Entry; onDone: () => void }) {
+export function EntryActions({ entry, onDone }: { entry: LedgerRow; onDone: () => void }) {
   const invoice = useRow('invoices', entry.invoice_id);
+  const { line } = entry;
   const deleteEntries = useDeleteEntries();
 
   return (
     <>
-      {(invoice || entry.account) && (
+      {(invoice || line) && (
         <RowGroup>
           {invoice && (
             <ListRow
@@ -24,9 +27,15 @@ export function EntryActions({ entry, onDone }: { entry: Entry; onDone: () => vo
               onPress={() => router.push(`/invoices/${invoice.id}`)}
             />
           )}
-          {entry.account && (
-            <ListRow icon="download-outline" title={entry.account} subtitle="From a statement" />
+          {line && (
+            <ListRow
+              icon="download-outline"
+              title={line.account.name}
+              subtitle={[formatDay(line.date), line.text, line.memo].filter(Boolean).join(' · ')}
+              amount={formatMovement(line.cents)}
+            />
           )}
+          {entry.tax_payment_id && <TaxPaymentRow row={entry} onChanged={onDone} />}
         </RowGroup>
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -37,7 +46,9 @@ export function EntryActions({ entry, onDone }: { entry: Entry; onDone: () => vo
           className="flex-auto"
           onPress={() => router.replace({ pathname: '/entries/new', params: { copy: entry.id } })}
         />
-        <HistoryButton table="entries" id={entry.id} className="flex-auto" onRestored={onDone} />
+        {entry.entries.length > 0 && (
+          <HistoryButton table="entries" id={entry.id} className="flex-auto" onRestored={onDone} />
+        )}
         <Button
           label="Delete"
           aria-label="Delete entry"

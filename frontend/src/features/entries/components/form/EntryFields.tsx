@@ -10,8 +10,8 @@ import {
 } from '@/components/form';
 import { Card, optionsOf, Segmented } from '@/components/ui';
 import { KIND_LABELS } from '@/features/categories/category-options';
-import { withType, type EntryFormValues } from '@bookkeeping/core/books';
-import { PAYMENT_METHOD_LABELS, type Entry, type EntryType } from '@bookkeeping/core/model';
+import { withType, type EntryFormValues, type LedgerRow } from '@bookkeeping/core/books';
+import { PAYMENT_METHOD_LABELS, type EntryType } from '@bookkeeping/core/model';
 
 import { CategoryFields } from './CategoryFields';
 import { PayeeField } from './PayeeField';
@@ -28,7 +28,7 @@ const REFUND_HINTS = {
 
 interface EntryFieldsProps {
   form: EntryForm;
-  opened: Entry | undefined;
+  opened: LedgerRow | undefined;
   doubtful: DoubtfulFields;
   onSubmit: () => void;
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Field } from '@/components/form';
 import { Chip, TextBox } from '@/components/ui';
-import { useBooks } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { findPayee, knownPayees, suggestPayees, usualFiling } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
 
@@ -28,7 +28,7 @@ export function PayeeField({ form, type, isNew, doubtful, onSubmit }: PayeeField
   const { name, label, placeholder } = PAYEES[type];
   const { field, fieldState } = useController({ control: form.control, name });
   // Read once, or the form's own save would go through all the entries again before it closes.
-  const [books] = useState(useBooks('entries', 'categories', 'clients'));
+  const [books] = useState(useLedger('categories', 'clients'));
   const payees = useMemo(() => knownPayees(books, type), [books, type]);
   const brought = useRef(usualFiling(type));
 

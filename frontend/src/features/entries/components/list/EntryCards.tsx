@@ -5,7 +5,8 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import useLatestCallback from 'use-latest-callback';
 
 import { Icon, ListRow, Text } from '@/components/ui';
-import { formatDay, type Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
+import { formatDay } from '@bookkeeping/core/model';
 
 import { EntryLines, MonthHeading } from './EntryLines';
 import { EntryMarks, Tick } from './EntryMarks';
@@ -18,7 +19,7 @@ interface EntryCardsProps {
   listing: Listing;
   selection: Selection;
   header: ReactElement;
-  onDelete: (entries: readonly Entry[]) => Promise<unknown>;
+  onDelete: (entries: readonly LedgerRow[]) => Promise<unknown>;
 }
 
 export default function EntryCards({ listing, selection, header, onDelete }: EntryCardsProps) {
@@ -56,7 +57,7 @@ const renderDeleteHint = () => (
 );
 
 interface EntryCardProps extends Pick<EntryCardsProps, 'onDelete'> {
-  entry: Entry;
+  entry: LedgerRow;
   lookOf: LookOf;
   /** Undefined while entries are not being selected. */
   isSelected?: boolean;

@@ -3,8 +3,8 @@ import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatMonth, type EntryMonth } from '@bookkeeping/core/books';
-import { formatMoney, type Entry } from '@bookkeeping/core/model';
+import { formatMonth, type EntryMonth, type LedgerRow } from '@bookkeeping/core/books';
+import { formatMoney } from '@bookkeeping/core/model';
 
 import { isHeading, type Line, type Listing } from '../../hooks/use-listing';
 
@@ -22,7 +22,7 @@ interface EntryLinesProps {
   listRef?: RefObject<FlashListRef<Line> | null>;
   header?: ReactElement;
   renderMonth: (month: EntryMonth) => ReactElement;
-  renderEntry: (entry: Entry) => ReactElement;
+  renderEntry: (entry: LedgerRow) => ReactElement;
 }
 
 /** Draws only the lines in view, and starts from the top for each new filter. */

@@ -1,10 +1,10 @@
 import { Badge, Icon } from '@/components/ui';
 import { PendingMark } from '@/features/sync';
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
 
 import type { EntryLook } from '../../entry-look';
 
-export function EntryMarks({ entry, look }: { entry: Entry; look: EntryLook }) {
+export function EntryMarks({ entry, look }: { entry: LedgerRow; look: EntryLook }) {
   return (
     <>
       {entry.receipt_id && <Icon name="attach" size={16} />}

@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatDay, PAYMENT_METHOD_LABELS, type Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
+import { formatDay, PAYMENT_METHOD_LABELS } from '@bookkeeping/core/model';
 
 import { EntryMarks, Tick } from './EntryMarks';
 import type { LookOf } from '../../entry-look';
@@ -17,7 +18,7 @@ const COLUMNS = {
 };
 const ROW = 'min-h-11 flex-row items-center gap-3 border-b border-line pr-4';
 
-export const rowIdOf = ({ id }: Entry) => `entry-${id}`;
+export const rowIdOf = ({ id }: LedgerRow) => `entry-${id}`;
 
 interface TickCellProps {
   label: string;
@@ -59,13 +60,13 @@ export function HeaderRow({ isAll, onToggle }: { isAll: boolean; onToggle: () =>
 }
 
 interface EntryRowProps {
-  entry: Entry;
+  entry: LedgerRow;
   lookOf: LookOf;
   isSelected: boolean;
   isCursor: boolean;
   showsCursor: boolean;
-  onOpen: (entry: Entry) => void;
-  onToggle: (entry: Entry, extend: boolean) => void;
+  onOpen: (entry: LedgerRow) => void;
+  onToggle: (entry: LedgerRow, extend: boolean) => void;
 }
 
 /** A keystroke in the search box redraws every row, so a row has as few elements as it can. */
@@ -79,7 +80,7 @@ export const EntryRow = memo(function EntryRow({
   onToggle,
 }: EntryRowProps) {
   const look = lookOf(entry);
-  const detail = entry.note === look.title ? null : entry.note;
+  const detail = [entry.note, entry.line?.text].find((text) => text && text !== look.title);
   return (
     <Pressable
       id={rowIdOf(entry)}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { Card, Text } from '@/components/ui';
-import type { Entry } from '@bookkeeping/core/model';
+import type { LedgerRow } from '@bookkeeping/core/books';
 
 import { EntryLines, MonthHeading } from './EntryLines';
 import { EntryRow, HeaderRow, rowIdOf } from './EntryRow';
@@ -34,7 +34,7 @@ export function EntryTable({ listing, selection, tableRef, ...commands }: EntryT
     useCallback(() => void (wasUsed.current && tableRef.current?.focus()), [tableRef]),
   );
 
-  const reveal = (entry: Entry) => {
+  const reveal = (entry: LedgerRow) => {
     const index = lines.indexOf(entry);
     const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
     if (index > startIndex && index < endIndex) return;
@@ -42,15 +42,15 @@ export function EntryTable({ listing, selection, tableRef, ...commands }: EntryT
   };
   const { cursor, moveTo, onKeyDown } = useTableKeys({ entries, selection, reveal, ...commands });
 
-  const point = (entry: Entry, extend?: boolean) => {
+  const point = (entry: LedgerRow, extend?: boolean) => {
     moveTo(entries.indexOf(entry), extend);
     tableRef.current?.focus();
   };
-  const open = useLatestCallback((entry: Entry) => {
+  const open = useLatestCallback((entry: LedgerRow) => {
     point(entry);
     openEntry(entry);
   });
-  const toggle = useLatestCallback((entry: Entry, extend: boolean) => {
+  const toggle = useLatestCallback((entry: LedgerRow, extend: boolean) => {
     point(entry, extend);
     if (!extend) selection.mark([entry], !selection.has(entry));
   });

@@ -3,7 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/ui';
 import { categoryOptions, KIND_LABELS } from '@/features/categories/category-options';
-import { useBooks, useRow } from '@/hooks/use-books';
+import { useRow } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { categoryUses, describeRange, listCategories } from '@bookkeeping/core/books';
 import { sortClients } from '@bookkeeping/core/invoices';
 import { live } from '@bookkeeping/core/model';
@@ -62,7 +63,7 @@ interface ChoiceSheetProps extends Pick<FilterState, 'filter' | 'change'> {
 }
 
 function ChoiceSheet({ name, filter, change, onClose }: ChoiceSheetProps) {
-  const books = useBooks('entries', 'rules', 'categories', 'clients');
+  const books = useLedger('rules', 'categories', 'clients');
   const choices: Record<Choice, () => Option<string>[]> = {
     type: () => optionsOf(KIND_LABELS),
     category: () =>

@@ -1,11 +1,11 @@
 import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { movingParts, recategorize } from '@bookkeeping/core/books';
-import { countEntries, type Category, type Entry } from '@bookkeeping/core/model';
+import { movingParts, recategorize, type LedgerRow } from '@bookkeeping/core/books';
+import { countEntries, type Category } from '@bookkeeping/core/model';
 
 interface RecategorizePickerProps {
-  entries: readonly Entry[];
+  entries: readonly LedgerRow[];
   /** The category that the list is filtered to. */
   from: string | undefined;
   onMoved: () => void;
@@ -22,7 +22,7 @@ export function RecategorizePicker({ entries, from, onMoved, onClose }: Recatego
     const parts = movingParts({ categories: store.rows('categories') }, from);
     const left = entries.length - before.length;
     const moved = `Moved ${countEntries(before.length)} to ${category.name}${left ? `; ${left} of the other type stayed` : ''}`;
-    if (await save({ entries: recategorize(before, category, parts) }, moved)) onMoved();
+    if (await save(recategorize(before, category, parts), moved)) onMoved();
   };
 
   return (

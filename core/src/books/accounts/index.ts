@@ -1,0 +1,3 @@
+export * from './before-you-pay';
+export * from './changes';
+export * from './coverage';

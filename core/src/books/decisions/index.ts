@@ -1,0 +1,3 @@
+export { answerQuestion, joinRows, linkOf, linksFor, partRow } from './answers';
+export * from './drafts';
+export * from './edit';

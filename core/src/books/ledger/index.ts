@@ -1,0 +1,5 @@
+export { ledgerKeeper, ledgerOf, withLedger } from './ledger';
+export * from './lookup';
+export { rowAlone } from './row';
+export { ledgerAfter } from './trial';
+export * from './types';

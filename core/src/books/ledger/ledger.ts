@@ -1,0 +1,109 @@
+// The ledger: what counts, worked out from the facts and the decisions. It is never stored.
+import { dequal } from 'dequal/lite';
+
+import { isLive, live, type Books, type HeldLine } from '../../model';
+import { isTransferCategory } from '../default-categories';
+import { assembleRows } from './assemble';
+import { isFiled } from './combine';
+import { sortEntries, type SortedEntries } from './entries';
+import { filerOf } from './filing';
+import { matchLines, matchRecorded, type MatchedLines, type Recorded } from './matching';
+import type { Verdicts } from './matching/matcher';
+import { openImports } from './open-imports';
+import { overpayments, questionsOf } from './questions';
+import { rowMaker } from './row';
+import type { Ledger, LedgerBooks, LedgerSources } from './types';
+import { weigh } from './weigh';
+
+const BETWEEN_LINES = ['duplicate', 'payout', 'move', 'return'];
+
+/** Works a step out again only when its input, which must be plain data, has changed. */
+function step<Input, Result>(compute: (input: Input) => Result): (input: Input) => Result {
+  let last: { input: Input; result: Result } | undefined;
+  return (input) => {
+    const result = last && dequal(last.input, input) ? last.result : compute(input);
+    last = { input, result };
+    return result;
+  };
+}
+
+/** Of a filing, only what can change a match, so that filing a line does not start the matcher. */
+function recordedIn(
+  books: LedgerSources,
+  entries: SortedEntries,
+  statements: MatchedLines,
+): Recorded {
+  const [deletedIds, overruledIds]: [string[], string[]] = [[], []];
+  for (const filing of entries.filings.values()) {
+    const line = statements.find(filing.id);
+    if (!line) continue;
+    if (!isLive(filing)) deletedIds.push(line.id);
+    else if (
+      isFiled(filing) &&
+      isTransferCategory(filing.category_id) !== statements.isTransfer(line)
+    ) {
+      overruledIds.push(line.id);
+    }
+  }
+  const { clients, invoices } = books;
+  const tax_payments = live(books.tax_payments);
+  return { entries: entries.standalone, clients, invoices, tax_payments, deletedIds, overruledIds };
+}
+
+/** The steps that rest on one set of imports. Each holds the steps that rest on it in turn. */
+function stepsFor({
+  accounts,
+  imports: rows,
+  heldLines,
+}: Books<'accounts' | 'imports'> & { heldLines: HeldLine[] }) {
+  const imports = openImports(accounts, rows, heldLines);
+  return {
+    imports,
+    rowMaker: step((books: Books<'rules' | 'categories' | 'clients'>) => rowMaker(filerOf(books))),
+    matchLines: step((verdicts: Verdicts) => {
+      const statements = matchLines(imports, verdicts);
+      return {
+        statements,
+        matchRecorded: step((input: [Recorded, Verdicts]) => matchRecorded(statements, ...input)),
+      };
+    }),
+  };
+}
+
+/**
+ * Gives `ledgerOf` with a memory, for books that change a little at a time. It repeats only the steps
+ * whose input has changed, and a row that a change did not touch stays the same object.
+ */
+export function ledgerKeeper(): (books: LedgerSources) => Ledger {
+  const open = step(stepsFor);
+
+  return (books) => {
+    const { accounts, rules, categories, clients, filed_years: filedYears = [] } = books;
+    const entries = sortEntries(books);
+    const links = [...entries.heldLinks, ...live(books.links)];
+    const verdicts = (areOnLines: boolean): Verdicts => ({
+      links: links.filter(({ relation }) => BETWEEN_LINES.includes(relation) === areOnLines),
+      filedYears,
+    });
+
+    const steps = open({ accounts, imports: books.imports, heldLines: entries.heldLines });
+    const { statements, matchRecorded } = steps.matchLines(verdicts(true));
+    const recorded = matchRecorded([recordedIn(books, entries, statements), verdicts(false)]);
+    const matches = weigh([...statements.matches, ...recorded], entries.filingsOf);
+
+    const { lines, lapsed, behind } = statements;
+    const pieces = { ...entries, lines, behind, matches: matches.filter(({ holds }) => holds) };
+    const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients }));
+    const rows = live(all);
+    const trash = rows.length < all.length ? all.filter((row) => !isLive(row)) : [];
+    const questions = questionsOf([...matches, ...overpayments(books, rows)]);
+    return { rows, trash, questions, imports: steps.imports, lines, lapsed };
+  };
+}
+
+export const ledgerOf = (books: LedgerSources): Ledger => ledgerKeeper()(books);
+
+export const withLedger = <B extends LedgerSources>(books: B): B & LedgerBooks => ({
+  ...books,
+  ledger: ledgerOf(books),
+});

@@ -1,0 +1,216 @@
+// What the user typed, scanned or marked paid, and the line on which the bank shows it.
+import { groupBy } from '../../../model';
+import { isTransferCategory } from '../../default-categories';
+import { dayNumber, earliestFirst } from '../sides';
+import type { Claim, Line } from '../types';
+import {
+  citesInvoice,
+  compareChecks,
+  isAboutAsMuch,
+  isCashWithdrawal,
+  isOnPaper,
+  isShortByFee,
+  POSTING_DAYS,
+} from './clues';
+import type { Matcher } from './matcher';
+import { compareSides, namesAgree, namesAllow, spellingOf, stemOf } from './names';
+import type { Evidence } from './pair-up';
+import { matchSums } from './sums';
+
+type ClaimEvidence = Evidence<Claim, Line>;
+
+/** An invoice is often marked paid well before or after its money clears. */
+const INVOICE_DAYS = 14;
+/** A check can lie in a drawer, and an invoice can be marked paid at the year's end. */
+export const LONGEST_DAYS = 180;
+/** Short of a month before, which would be last month's; and net 30, with some delay, after. */
+const FAR_DAYS = [-25, 45] as const;
+const MONTH_DAYS = 35;
+
+const paidBy = ({ entry }: Claim) => entry.payment_method;
+const daysUntil = (claim: Claim, line: Line) => line.day - claim.day;
+const isAfterIssue = ({ invoice }: Claim, line: Line) =>
+  invoice !== undefined && line.date >= invoice.issue_date;
+
+/** A file of invoices that gives no day of payment leaves the payment on the day of issue. */
+export const hasGuessedDay = ({ invoice, date }: Claim) =>
+  invoice?.imported === true && date === invoice.issue_date;
+
+function isOnTime(claim: Claim, line: Line): boolean {
+  const days = daysUntil(claim, line);
+  if (claim.invoice && hasGuessedDay(claim))
+    return days >= 0 && line.day <= dayNumber(claim.invoice.due_date) + MONTH_DAYS;
+  if (claim.invoice) return isAfterIssue(claim, line) && Math.abs(days) <= INVOICE_DAYS;
+  return (
+    days >= -POSTING_DAYS && days <= (paidBy(claim) === 'check' ? MONTH_DAYS : POSTING_DAYS + 1)
+  );
+}
+
+/** Cash is on a statement only as it is drawn or paid in, and nothing else is drawn as cash. */
+function isSameChannel(claim: Claim, line: Line): boolean {
+  if (line.account.kind === 'cash') return true;
+  if (paidBy(claim) !== 'cash') return !isCashWithdrawal(line);
+  return isCashWithdrawal(line) || (line.cents > 0 && isOnPaper(line));
+}
+
+const ofOneAmount = (days: ClaimEvidence['days'], fits: ClaimEvidence['fits']): ClaimEvidence => ({
+  key: ({ cents }) => cents,
+  days,
+  fits: (claim, line) => fits(claim, line) && compareChecks(claim, line) !== 'different',
+});
+
+const BY_NAME = ofOneAmount(
+  [-INVOICE_DAYS, LONGEST_DAYS / 2],
+  (claim, line) => isOnTime(claim, line) && namesAgree(claim, line) && isSameChannel(claim, line),
+);
+
+const SURE: ClaimEvidence[] = [
+  ofOneAmount(
+    [-LONGEST_DAYS, LONGEST_DAYS],
+    (claim, line) =>
+      compareChecks(claim, line) === 'same' ||
+      (claim.invoice !== undefined && citesInvoice(line, claim.invoice)),
+  ),
+  // Among many equal amounts, the very same name is found without a search.
+  { ...BY_NAME, key: (side) => `${side.cents} ${spellingOf(side)}` },
+  BY_NAME,
+  // An invoice can be written after it was paid.
+  ofOneAmount(
+    [-POSTING_DAYS, 0],
+    (claim, line) => claim.invoice !== undefined && namesAgree(claim, line),
+  ),
+];
+
+/** Lines that are one of a series, such as a subscription. A far one is another period's. */
+function recurringAmong(lines: readonly Line[]): Set<Line> {
+  const recurring = new Set<Line>();
+  for (const series of groupBy(lines, (line) => `${line.cents} ${line.name}`).values()) {
+    series.sort(earliestFirst).forEach((line, index) => {
+      const next = series[index + 1];
+      if (next && next.day - line.day <= MONTH_DAYS) recurring.add(line).add(next);
+    });
+  }
+  return recurring;
+}
+
+/** The name agrees, and the day or the way of paying is off. */
+function byNameAlone(recurring: ReadonlySet<Line>): ClaimEvidence[] {
+  function isPlausible(claim: Claim, line: Line): boolean {
+    const days = daysUntil(claim, line);
+    // An earlier deposit of this amount is the part that was paid before the invoice was imported.
+    if (days < 0 && claim.invoice?.prepaid_cents === claim.cents) return false;
+    if (isAfterIssue(claim, line) && (days < 0 || hasGuessedDay(claim))) return true;
+    const latest =
+      line.account.kind === 'card' && paidBy(claim) === 'card' ? -FAR_DAYS[0] : FAR_DAYS[1];
+    return days >= FAR_DAYS[0] && days <= latest && !recurring.has(line);
+  }
+  return [
+    {
+      ...ofOneAmount(
+        [-1, POSTING_DAYS],
+        (claim, line) => paidBy(claim) === 'cash' && namesAgree(claim, line),
+      ),
+      doubt: 'paid_in_cash',
+    },
+    {
+      ...ofOneAmount(
+        [-LONGEST_DAYS, LONGEST_DAYS],
+        (claim, line) =>
+          isPlausible(claim, line) && isSameChannel(claim, line) && namesAgree(claim, line),
+      ),
+      doubt: 'far_apart',
+    },
+  ];
+}
+
+const lessFee = (names: typeof namesAgree): ClaimEvidence => ({
+  key: ({ cents, id }) => (cents > 0 ? 'money in' : id),
+  days: [-LONGEST_DAYS / 3, MONTH_DAYS],
+  fits: (claim, line) =>
+    isShortByFee(line, claim.cents) &&
+    isInReach(claim, line) &&
+    paidBy(claim) !== 'cash' &&
+    names(claim, line),
+  doubt: 'less_fee',
+});
+
+/** The name agrees, and the amount is off. */
+const OTHER_AMOUNT: ClaimEvidence[] = [
+  lessFee(namesAgree),
+  {
+    key: stemOf,
+    days: [-2, POSTING_DAYS],
+    fits: (claim, line) =>
+      isAboutAsMuch(claim, line) && isSameChannel(claim, line) && namesAgree(claim, line),
+    doubt: 'other_amount',
+  },
+];
+
+/** How far apart two sides can be when no name bears them out. */
+function isInReach(claim: Claim, line: Line): boolean {
+  const days = daysUntil(claim, line);
+  if (days < 0) return days >= -POSTING_DAYS || isAfterIssue(claim, line);
+  return (
+    days <= (claim.cents > 0 ? INVOICE_DAYS : POSTING_DAYS) ||
+    isOnTime(claim, line) ||
+    isOnPaper(line)
+  );
+}
+
+const NAMELESS: ClaimEvidence = {
+  ...ofOneAmount(
+    [-LONGEST_DAYS / 3, MONTH_DAYS],
+    (claim, line) =>
+      line.reads_as !== 'fee' &&
+      isInReach(claim, line) &&
+      isSameChannel(claim, line) &&
+      compareSides(claim, line) === 'unknown',
+  ),
+  doubt: 'nameless',
+};
+
+/** The lines worth comparing: most have neither the amount nor the name of any claim. */
+function within(lines: readonly Line[], claims: readonly Claim[]): Line[] {
+  const amounts = new Set(claims.map(({ cents }) => cents));
+  const stems = new Set(claims.map(stemOf));
+  return lines.filter(
+    (line) => line.cents > 0 || amounts.has(line.cents) || stems.has(stemOf(line)),
+  );
+}
+
+export interface Offered {
+  /** Lines that count. */
+  counted: readonly Line[];
+  /** Lines whose money a processor's statement counts. */
+  payouts: readonly Line[];
+  /** Lines that only move the owner's money. */
+  transfers: readonly Line[];
+}
+
+export function matchClaims(
+  matcher: Matcher<Claim, Line>,
+  all: readonly Claim[],
+  offered: Offered,
+): void {
+  const isTransfer = groupBy(all.filter(matcher.isFree), ({ entry }) =>
+    isTransferCategory(entry.category_id),
+  );
+  const nearby = [-POSTING_DAYS, POSTING_DAYS] as const;
+  matcher.pair(
+    isTransfer.get(true) ?? [],
+    [...offered.transfers, ...offered.payouts],
+    [ofOneAmount(nearby, () => true)],
+  );
+
+  const claims = all.filter(matcher.isFree);
+  if (claims.length === 0) return;
+  const lines = within(offered.counted, claims);
+  matcher.pair(claims, lines, SURE);
+  matcher.pair(claims, lines, byNameAlone(recurringAmong(lines.filter(matcher.isFree))));
+  matchSums(matcher, claims, lines, 'named');
+  matcher.pair(claims, lines, [...OTHER_AMOUNT, NAMELESS]);
+  // Income can be typed as it reached the bank, while the processor's statement counts the sales.
+  matcher.pair(claims, offered.payouts, [BY_NAME, NAMELESS]);
+  matcher.pair(claims, lines, [lessFee(namesAllow)]);
+  matchSums(matcher, claims, lines, 'nameless');
+}

@@ -1,0 +1,163 @@
+// The order in which the relations are looked for. Each works on what the ones before it left.
+import { byId, isLive, type Account, type Books, type Entry } from '../../../model';
+import { claimOf, dayNumber, holdsLine, idsOf } from '../sides';
+import type { Claim, Line, Match, OpenImport, Side } from '../types';
+import { LONGEST_DAYS, matchClaims } from './claims';
+import { distinctLines } from './duplicates';
+import { Matcher, type Finder, type Verdicts } from './matcher';
+import { matchMoves } from './moves';
+import { matchPayouts, type Payouts } from './payouts';
+import { matchReturns } from './returns';
+import { matchTaxPayments } from './tax-payments';
+import { matchTwins } from './twins';
+
+/** Most books have no link to look up, so the index is made on first use. */
+function finderOf<S extends Side>(list: () => readonly S[]): Finder<S> {
+  let index: Map<string, S> | undefined;
+  return (id) => {
+    if (!index) {
+      index = byId(list());
+      for (const side of list())
+        if (side.copies.length > 0) for (const own of idsOf(side)) index.set(own, side);
+    }
+    return index.get(id);
+  };
+}
+
+const isSure = ({ holds, doubt }: Match) => holds && !doubt;
+const without = (lines: readonly Line[], taken: ReadonlySet<Side>) =>
+  taken.size > 0 ? lines.filter((line) => !taken.has(line)) : lines;
+
+export interface MatchedLines extends Pick<Payouts, 'behind'> {
+  lines: readonly Line[];
+  lapsed: readonly Line[];
+  matches: readonly Match[];
+  find: Finder<Line>;
+  /** The lines that surely are a processor's payouts. */
+  payouts: ReadonlySet<Line>;
+  isTransfer(line: Line): boolean;
+  /** Whether any statement is near enough to a day to list what was recorded on it. */
+  reaches(day: number): boolean;
+}
+
+/** What the statements say about each other. */
+export function matchLines(
+  imports: ReadonlyMap<Account, readonly OpenImport[]>,
+  verdicts: Verdicts,
+): MatchedLines {
+  const accounts = [...imports.values()].map((own) =>
+    distinctLines(
+      own,
+      verdicts,
+      finderOf(() => own.flatMap(({ lines }) => lines)),
+    ),
+  );
+  const lines = ([] as Line[]).concat(...accounts.map((account) => account.lines));
+  const find = finderOf(() => lines);
+
+  const { matches: payoutMatches, behind } = matchPayouts(lines, imports, verdicts, find);
+  const unpaid = without(lines, new Set(payoutMatches.map(({ left }) => left)));
+  // A withdrawal that a processor lists reaches only one bank.
+  const unlisted = without(unpaid, new Set(payoutMatches.map(({ right }) => right)));
+  const moves = accounts.length > 1 ? matchMoves(unlisted, verdicts, find) : [];
+  const returns = matchReturns(
+    without(unpaid, new Set(moves.flatMap(({ left, right }) => [left, right]))),
+    verdicts,
+    find,
+  );
+
+  const payouts = new Set(payoutMatches.filter(isSure).map(({ left }) => left));
+  const moved = new Set(moves.filter(isSure).flatMap(({ left, right }) => [left, right]));
+  const ends = [...imports.values()]
+    .flat()
+    .flatMap(({ period }) => [period.from, period.to].map(dayNumber));
+  const [first, last] = [Math.min(...ends) - LONGEST_DAYS, Math.max(...ends) + LONGEST_DAYS];
+  return {
+    lines,
+    lapsed: accounts.flatMap(({ lapsed }) => lapsed),
+    matches: [
+      ...accounts.flatMap(({ matches }) => matches),
+      ...payoutMatches,
+      ...moves,
+      ...returns,
+    ],
+    find,
+    behind,
+    payouts,
+    isTransfer: (line) => line.reads_as === 'transfer' || moved.has(line),
+    reaches: (day) => day >= first && day <= last,
+  };
+}
+
+/** What the user recorded, and the ids of the lines that their filing takes out of the count or puts back. */
+export interface Recorded extends Books<'entries' | 'clients' | 'invoices' | 'tax_payments'> {
+  deletedIds: readonly string[];
+  /** Lines that are filed as a transfer against what the statements say, or the reverse. */
+  overruledIds: readonly string[];
+}
+
+/** What the statements say about the user's own records, and those about each other. */
+export function matchRecorded(
+  statements: MatchedLines,
+  recorded: Recorded,
+  verdicts: Verdicts,
+): Match[] {
+  const [clients, invoices] = [byId(recorded.clients), byId(recorded.invoices)];
+  const linked = new Set(verdicts.links.flatMap(({ left_id, right_id }) => [left_id, right_id]));
+  const mayMatch = (entry: Entry) =>
+    linked.has(entry.id) ||
+    (isLive(entry) &&
+      (entry.type === 'income' || entry.receipt_id || statements.reaches(dayNumber(entry.date))));
+  const all = recorded.entries
+    .filter(mayMatch)
+    .map((entry) =>
+      claimOf(entry, clients.get(entry.client_id ?? ''), invoices.get(entry.invoice_id ?? '')),
+    );
+  const claims = all.filter(({ entry }) => isLive(entry));
+  const findClaim = finderOf(() => all);
+
+  const deleted = new Set(recorded.deletedIds.flatMap((id) => statements.find(id) ?? []));
+  const overruled = new Set(recorded.overruledIds.map(statements.find));
+  const offered = { counted: [] as Line[], payouts: [] as Line[], transfers: [] as Line[] };
+  for (const line of all.length + recorded.tax_payments.length > 0
+    ? without(statements.lines, deleted)
+    : []) {
+    const isTransfer = statements.isTransfer(line) !== overruled.has(line);
+    offered[statements.payouts.has(line) ? 'payouts' : isTransfer ? 'transfers' : 'counted'].push(
+      line,
+    );
+  }
+
+  const onLines = new Matcher(
+    'entry',
+    verdicts,
+    findClaim,
+    statements.find,
+    possibleLinks(deleted),
+  );
+  if (statements.lines.length > 0) matchClaims(onLines, claims, offered);
+
+  const twins = new Matcher('twin', verdicts, findClaim, findClaim, (...pair) =>
+    pair.every(({ entry }) => isLive(entry)),
+  );
+  matchTwins(twins, claims, (claim) => !onLines.isFree(claim));
+
+  const taxes = matchTaxPayments(recorded.tax_payments, offered.counted, verdicts, statements.find);
+  return [...onLines.matches, ...twins.matches, ...taxes];
+}
+
+/**
+ * An entry and its line are in the trash together or not at all, and a deposit that two devices each
+ * gave to another invoice pays only the first.
+ */
+function possibleLinks(deleted: ReadonlySet<Line>) {
+  const spent = new Map<Line, number>();
+  return ({ entry, invoice, cents }: Claim, line: Line): boolean => {
+    if (!isLive(entry)) return deleted.has(line) || holdsLine(entry, line);
+    if (deleted.has(line)) return false;
+    if (!invoice) return true;
+    const before = spent.get(line) ?? 0;
+    spent.set(line, before + cents);
+    return before < Math.abs(line.cents);
+  };
+}

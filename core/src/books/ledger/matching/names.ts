@@ -1,0 +1,73 @@
+// What names say about two sides.
+import { remembering } from '../../../model';
+import { compareNames, partyOf, wordSet, wordsIn, type Party } from '../../names';
+import { isLine } from '../sides';
+import type { Claim, Line, Side } from '../types';
+
+/** They take or pay money for others, so a bank prints their name in place of the real party's. */
+const STOREFRONTS = wordSet(`
+  adp affirm afterpay apple bookingcom deel doordash eventbrite expedia fastspring fiverr google
+  googleplay grubhub gusto hotelscom intuit klarna lemonsqueezy paddle priceline ramp rippling
+  ticketmaster tipalti toast ubereats
+`);
+const PAYOUT = /\b(pay-?outs?|cash ?out|settlement|(merch(ant)?|bankcard|mtot) (\w+ )?dep)/i;
+
+/** A shorter name can stand in any text by chance. */
+const TELLING_LENGTH = 7;
+const STEM_LENGTH = 3;
+
+const partyIn = remembering(partyOf);
+const squeezed = remembering((text: string) => wordsIn(text).join(''));
+
+export const partyOfSide = (side: Side): Party =>
+  partyIn(isLine(side) ? side.customer || side.text || side.name : side.name);
+
+/** The same for sides that spell their party alike. */
+export const spellingOf = ({ name }: Side) => squeezed(name);
+
+const stemIn = remembering((name: string) =>
+  squeezed(name.replace(/^the /i, '')).slice(0, STEM_LENGTH),
+);
+
+/** How a name begins. Sides whose amounts differ are compared only if this is the same. */
+export const stemOf = ({ name }: Side) => stemIn(name);
+
+/** Whether a processor or a storefront stands between the line and whoever paid, or was paid. */
+export function isThroughOther(line: Line): boolean {
+  const { kind, key } = partyOfSide(line);
+  return kind === 'processor' || STOREFRONTS.has(key) || PAYOUT.test(line.text);
+}
+
+/** A processor's own text often says what was sold, and not to whom. */
+const hidesParty = (side: Side) =>
+  isLine(side) && (side.account.kind === 'processor' ? !side.customer : isThroughOther(side));
+
+/** Income can name both a client and a payer. */
+function partiesOf(side: Side): Party[] {
+  const payer = (side as Partial<Claim>).entry?.vendor;
+  return payer && payer !== side.name ? [partyOfSide(side), partyIn(payer)] : [partyOfSide(side)];
+}
+
+/** A name that the user gave can stand anywhere in the bank's text, as a payroll service prints it. */
+const mentions = (side: Side, { key }: Party) =>
+  isLine(side) &&
+  key.length >= TELLING_LENGTH &&
+  squeezed(`${side.text} ${side.memo}`).includes(key);
+
+export function compareSides(one: Side, other: Side): 'same' | 'different' | 'unknown' {
+  let verdict: 'different' | 'unknown' = 'unknown';
+  for (const party of partiesOf(one)) {
+    for (const otherParty of partiesOf(other)) {
+      const likeness = compareNames(party, otherParty);
+      if (likeness === 'same') return likeness;
+      if (likeness === 'different') verdict = likeness;
+    }
+    if (!isLine(one) && mentions(other, party)) return 'same';
+  }
+  return verdict === 'different' && (hidesParty(one) || hidesParty(other)) ? 'unknown' : verdict;
+}
+
+export const namesAgree = (one: Side, other: Side) => compareSides(one, other) === 'same';
+
+/** They agree, or one side names nobody. */
+export const namesAllow = (one: Side, other: Side) => compareSides(one, other) !== 'different';

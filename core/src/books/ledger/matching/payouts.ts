@@ -1,0 +1,214 @@
+// Money that passes through a processor is on two statements. The processor's counts it, so the
+// bank's or the card's line is a transfer for as long as that statement covers it.
+import { mentionOf, processorMentionedIn } from '../../../files/statements/processors';
+import { groupBy, remembering, sumOf, type Account } from '../../../model';
+import { compareNames, partyOf } from '../../names';
+import { dayNumber, earliestFirst } from '../sides';
+import type { Doubt, Line, Match, OpenImport } from '../types';
+import { isShortByFee } from './clues';
+import { Matcher, type Finder, type Verdicts } from './matcher';
+import { isThroughOther, namesAllow, spellingOf } from './names';
+import type { Evidence } from './pair-up';
+
+/** How long after a processor's line its money usually reaches the bank. */
+const PAYOUT_DAYS = 10;
+/** Some platforms pay once a month, for the month before the last. */
+const SLOWEST_PAYOUT_DAYS = 65;
+
+const MOVES_MONEY = /\b(transfer|xfer|add (funds|cash|money|to balance)|top.?up|reversal)\b/i;
+const BY_CARD = /\b(\w*card|pos|purchase)\b|\.com\b|\*/i;
+/** What people add to a processor's name when they name its account. */
+const ACCOUNT_WORDS = /\b(my|account|business|payments?|payouts?|sales|earnings|\d+)\b/gi;
+
+interface Processor {
+  /** The earliest first. */
+  lines: Line[];
+  imports: OpenImport[];
+  isNamedBy(line: Line): boolean;
+}
+
+/** A known processor is found anywhere in a bank's text, and any other by its account's name. */
+function mentionTest(name: string): (line: Line) => boolean {
+  const mention = mentionOf(name);
+  if (mention) return (line) => line.name === name || mention.test(line.text);
+
+  const own = partyOf(name.replace(ACCOUNT_WORDS, ' ').trim());
+  const isAlike = remembering((other: string) => compareNames(own, partyOf(other)) === 'same');
+  return (line) => spellingOf(line)[0] === own.key[0] && isAlike(line.name);
+}
+
+/** Two accounts with one processor are taken together, since a bank's text does not tell them apart. */
+function processorsOf(
+  imports: ReadonlyMap<Account, readonly OpenImport[]>,
+  lines: readonly Line[],
+) {
+  const named = [...imports]
+    .filter(([{ kind }]) => kind === 'processor')
+    .map(([account, own]) => {
+      const known =
+        own.find(({ row }) => row.processor)?.row.processor ?? processorMentionedIn(account.name);
+      return { account, own, known };
+    });
+  return [...groupBy(named, ({ known, account }) => known ?? account.name)].map(
+    ([name, group]): Processor => ({
+      lines: lines
+        .filter((line) => group.some(({ account }) => account === line.account))
+        .sort(earliestFirst),
+      imports: group.flatMap(({ own }) => own),
+      isNamedBy: mentionTest(name),
+    }),
+  );
+}
+
+const covers = ({ imports }: Processor, { day }: Line, graceDays = 0) =>
+  imports.some(
+    ({ period }) => day >= dayNumber(period.from) && day <= dayNumber(period.to) + graceDays,
+  );
+
+const isMoved = (line: Line) => line.reads_as === 'transfer';
+const isRefundToClient = (line: Line) => line.cents < 0 && line.reads_as === 'refund';
+const namesSeller = (line: Line) =>
+  !isThroughOther(line) && processorMentionedIn(line.text) !== undefined;
+const netOf = (line: Line) => line.cents + line.fee_cents;
+
+/** A processor lists a withdrawal the other way round, and a purchase as the bank does. */
+const LISTED: Evidence<Line, Line>[] = [
+  {
+    days: [-PAYOUT_DAYS, 2],
+    fits: (line, own) =>
+      line.cents === own.cents &&
+      !isMoved(own) &&
+      (line.cents < 0 || line.account.kind === 'card' || own.reads_as === 'refund'),
+  },
+  { days: [-PAYOUT_DAYS, 5], fits: (line, own) => line.cents === -own.cents && isMoved(own) },
+  // An instant payout arrives less its fee.
+  {
+    key: (line) => (line.account.kind === 'processor' && !isMoved(line) ? 'sale' : 'move'),
+    days: [-3, 0],
+    fits: (line, own) => isShortByFee(line, -own.cents),
+  },
+];
+
+/** A refund takes nothing from a payout that is already on its way. */
+const effectiveDay = (line: Line) => line.day + (isRefundToClient(line) ? PAYOUT_DAYS : 0);
+
+/** The processor's lines whose money a bank's line moved: one of them, or a run that adds up to it. */
+function linesBehind(line: Line, { lines }: Processor): Line[] {
+  const recent = lines.filter(
+    (own) =>
+      own.day <= line.day &&
+      own.day >= line.day - SLOWEST_PAYOUT_DAYS &&
+      !isMoved(own) &&
+      own.reads_as !== 'fee',
+  );
+  const single = recent.filter((own) => netOf(own) === line.cents).pop();
+  if (single) return [single];
+
+  const startAt = new Map([[0, 0]]);
+  let [total, run]: [number, Line[]] = [0, []];
+  recent.forEach((own, index) => {
+    total += netOf(own);
+    const start = startAt.get(total - line.cents);
+    if (start !== undefined) run = recent.slice(start, index + 1);
+    startAt.set(total, index + 1);
+  });
+  return run;
+}
+
+/**
+ * Follows what the processor holds, to judge the bank's lines that it does not list. Past its
+ * statement's last day a payout may be of later sales, so there the money must still be held.
+ */
+function matchUnlisted(matcher: Matcher<Line, Line>, processor: Processor, outside: Line[]) {
+  const own = [...processor.lines].sort((a, b) => effectiveDay(a) - effectiveDay(b));
+  const refunds = own.filter(isRefundToClient);
+  let held = Math.max(0, processor.imports[processor.imports.length - 1]?.row.opening_cents ?? 0);
+  let next = 0;
+
+  /** False if the line is no payout of these statements' money. */
+  function doubtAboutPayout(payout: Line): Doubt | null | false {
+    const isMostlyHeld = held * 2 >= payout.cents;
+    if (covers(processor, payout)) return isMostlyHeld ? null : 'unexplained';
+    if (covers(processor, payout, PAYOUT_DAYS)) {
+      return payout.cents <= held ? null : isMostlyHeld && 'unexplained';
+    }
+    const isLate = covers(processor, payout, SLOWEST_PAYOUT_DAYS) && payout.cents <= held;
+    return isLate && (payout.cents === held || linesBehind(payout, processor).length > 0) && null;
+  }
+
+  // A purchase through a processor need not be on a seller's statement, so it stays an expense.
+  function fundsProcessor(debit: Line): boolean {
+    if (!covers(processor, debit, PAYOUT_DAYS) || BY_CARD.test(debit.text)) return false;
+    const recent = refunds.filter(({ day }) => day <= debit.day && debit.day <= day + PAYOUT_DAYS);
+    return (
+      sumOf(recent, netOf) <= debit.cents || (MOVES_MONEY.test(debit.text) && !namesSeller(debit))
+    );
+  }
+
+  for (const line of outside.sort(earliestFirst)) {
+    for (; next < own.length && effectiveDay(own[next] as Line) <= line.day; next++) {
+      held = Math.max(0, held + (own[next] as Line).cents);
+    }
+    const isFree = matcher.isFree(line);
+    if (line.account.kind === 'card' || (line.cents > 0 && line.reads_as === 'refund')) continue;
+    const doubt = line.cents > 0 ? isFree && doubtAboutPayout(line) : fundsProcessor(line) && null;
+    if (doubt === false) continue;
+
+    if (isFree) matcher.join(line, own[Math.max(0, next - 1)] as Line, doubt);
+    const isFunding = line.cents < 0 && refunds.length > 0;
+    if (isFunding || (line.cents > 0 && !doubt)) held = Math.max(0, held - line.cents);
+  }
+}
+
+/** A bank can print the payer's name, or none, on what is exactly a sale less its fee. */
+const NET_OF_A_SALE: Evidence<Line, Line> = {
+  key: netOf,
+  days: [-PAYOUT_DAYS, 0],
+  fits: (deposit, sale) =>
+    !(sale.import.processor && processorMentionedIn(deposit.text)) && namesAllow(deposit, sale),
+  doubt: 'nameless',
+};
+
+export interface Payouts {
+  matches: Match<Line, Line>[];
+  /** The processor's lines that take over what the user said of a payout. */
+  behind(payout: Match<Line, Line>): Line[];
+}
+
+export function matchPayouts(
+  lines: readonly Line[],
+  imports: ReadonlyMap<Account, readonly OpenImport[]>,
+  verdicts: Verdicts,
+  find: Finder<Line>,
+): Payouts {
+  const matcher = new Matcher('payout', verdicts, find, find);
+  const processors = processorsOf(imports, lines);
+  const owns = (processor: Processor, line: Line) =>
+    processor.imports.some(({ account }) => account === line.account);
+
+  const unseen = processors.filter((processor) => {
+    const outside = lines.filter(
+      (line) => processor.isNamedBy(line) && !owns(processor, line) && !matcher.hasRefusal(line),
+    );
+    matcher.pair(outside, processor.lines, LISTED);
+    matchUnlisted(matcher, processor, outside);
+    return !outside.some(({ cents }) => cents > 0) && !processor.lines.some(isMoved);
+  });
+  const sales = unseen.flatMap((one) =>
+    one.lines.filter((line) => line.cents > 0 && line.fee_cents),
+  );
+  if (sales.length > 0) {
+    const deposits = lines.filter(
+      ({ cents, account, reads_as }) => cents > 0 && account.kind === 'bank' && !reads_as,
+    );
+    matcher.pair(deposits, sales, [NET_OF_A_SALE]);
+  }
+
+  const behind = remembering(({ left, right, answered }: Match<Line, Line>) => {
+    const processor = processors.find((one) => owns(one, right));
+    const isItself = netOf(right) === left.cents && !isMoved(right);
+    const found = isItself || !processor ? [] : linesBehind(left, processor);
+    return isItself || (answered && found.length === 0 && !isMoved(right)) ? [right] : found;
+  });
+  return { matches: matcher.matches, behind };
+}

@@ -1,0 +1,77 @@
+// Money that goes back the way it came: a shop's refund, a refund to a client, a bounced check. It
+// lowers its own side of the books, and is filed as the line that it reverses was.
+import type { Line, Match } from '../types';
+import { Matcher, type Finder, type Verdicts } from './matcher';
+import { isThroughOther, namesAgree, namesAllow, partyOfSide, stemOf } from './names';
+import type { Evidence } from './pair-up';
+
+const RETURN_DAYS = 120;
+const BOUNCE_DAYS = 30;
+
+const CAME_BACK = /\b(return(ed)?|revers(al|ed)|rejected|unpaid|nsf)\b/i;
+/** How a client pays, who may be a supplier as well. */
+const PAYS_FOR_WORK =
+  /\b(zelle|wire|ach|ppd|ccd|inv(oice)?|payroll|payables|pay|dep(osit)?)\b|des:/i;
+
+export const isRefund = ({ reads_as, cents, account }: Line) =>
+  reads_as === 'refund' || (reads_as === null && cents > 0 && account.kind === 'card');
+
+/** Some banks print a debit card's refund exactly as they do the purchase. */
+const mayBeUnmarkedRefund = (line: Line) =>
+  line.cents > 0 &&
+  line.account.kind === 'bank' &&
+  partyOfSide(line).kind !== 'person' &&
+  !PAYS_FOR_WORK.test(line.text) &&
+  (!isThroughOther(line) || /\b(amazon|amzn)/i.test(line.text));
+
+const reversing = (
+  days: number,
+  fits: (back: Line, first: Line) => boolean,
+): Evidence<Line, Line> => ({
+  days: [-days, 0],
+  fits: (back, first) => back.account === first.account && fits(back, first),
+});
+
+const EVIDENCE: Evidence<Line, Line>[] = [
+  reversing(
+    RETURN_DAYS,
+    (back, first) => (isRefund(back) || mayBeUnmarkedRefund(back)) && namesAgree(back, first),
+  ),
+  {
+    ...reversing(
+      RETURN_DAYS,
+      (back, first) =>
+        Math.abs(back.cents) < Math.abs(first.cents) &&
+        (isRefund(back) ||
+          (mayBeUnmarkedRefund(back) && /card|pos/i.test(`${back.type} ${back.text}`))) &&
+        namesAgree(back, first),
+    ),
+    key: stemOf,
+  },
+  reversing(
+    BOUNCE_DAYS,
+    (back, first) =>
+      (isRefund(back) || CAME_BACK.test(back.text)) &&
+      back.account.kind !== 'card' &&
+      namesAllow(back, first),
+  ),
+];
+
+export function matchReturns(
+  lines: readonly Line[],
+  verdicts: Verdicts,
+  find: Finder<Line>,
+): Match<Line, Line>[] {
+  const matcher = new Matcher('return', verdicts, find, find);
+  const counted = lines.filter(({ reads_as }) => reads_as !== 'transfer' && reads_as !== 'fee');
+  const moneyIn = counted.filter(({ cents }) => cents > 0);
+  const moneyOut = counted.filter(({ cents }) => cents < 0);
+  const isFirst = (line: Line) => !isRefund(line);
+  const mayBeBack = (line: Line) =>
+    isRefund(line) ||
+    (line.account.kind === 'bank' && (CAME_BACK.test(line.text) || !PAYS_FOR_WORK.test(line.text)));
+
+  matcher.pair(moneyOut.filter(isRefund), moneyIn.filter(isFirst), EVIDENCE);
+  matcher.pair(moneyIn.filter(mayBeBack), moneyOut.filter(isFirst), EVIDENCE);
+  return matcher.matches;
+}

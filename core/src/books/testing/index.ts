@@ -1,0 +1,3 @@
+export * from './bookkeeper';
+export * from './money-cases';
+export * from './steps';

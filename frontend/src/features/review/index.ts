@@ -1,0 +1,1 @@
+export { TaxPaymentRow } from './components/TaxPaymentRow';
