@@ -24,6 +24,7 @@ export const pushAnswerSchema = z.object({
       reason: z.string().optional(),
       row: row.optional(),
       conflict: row.optional(),
+      other_conflicts: z.array(row).optional(),
     }),
   ),
   ...serverAnswer,

@@ -45,6 +45,8 @@ export interface PushResult {
   /** The version that stands. */
   row?: SyncRow;
   conflict?: SyncRow;
+  /** The other conflicts over the row that are still open. */
+  other_conflicts?: SyncRow[];
 }
 
 export interface ServerAnswer {

@@ -60,7 +60,9 @@ export function planResults(
   pushed: RowsByTable,
   results: readonly PushResult[],
 ): Operation[] {
-  const conflicts = results.flatMap(({ conflict }) => conflict ?? []);
+  const conflicts = results.flatMap(({ conflict, other_conflicts = [] }) =>
+    other_conflicts.concat(conflict ?? []),
+  );
   const operations = Object.entries(pushed).flatMap(([table, rows]): Operation[] => {
     const { outbox } = state.table(table);
     const resultOf = new Map(results.filter((r) => r.table === table).map((r) => [r.id, r]));

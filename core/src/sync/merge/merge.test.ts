@@ -209,3 +209,16 @@ test('a conflict that is refilled ahead of its winner stays open', async () => {
     { current: { note: 'Web' }, lost: { note: 'Phone' } },
   ]);
 });
+
+test('a merged row comes with its open conflicts, so that a restore cannot lose them', async () => {
+  const { server, phone } = await withEntry();
+  const base = phone.row('entries');
+  const push = async (rev, change) => {
+    const entries = [{ ...base, ...change, rev, revs: [base.rev] }];
+    return (await server.push({ changes: { entries } })).results;
+  };
+  await push('a', { note: 'A', vendor: 'A' });
+  const [{ status, conflict }] = await push('b', { note: 'B', items: 'B' });
+  expect([status, conflict.fields]).toEqual(['adjusted', ['note']]);
+  expect(await push('c', { amount_cents: 7 })).toMatchObject([{ other_conflicts: [conflict] }]);
+});

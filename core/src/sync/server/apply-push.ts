@@ -26,7 +26,7 @@ export async function applyPush(
 
   await settle(books, steps);
   // A row that was named several times is answered once.
-  const results = outcomes.flatMap((outcome) => resultOf(books, outcome) ?? []);
+  const results = outcomes.flatMap((outcome) => resultOf(books, conflicts, outcome) ?? []);
   const byRow = new Map(results.map((result) => [result.table + result.id, result]));
   return [...rejections, ...byRow.values()];
 }
@@ -59,8 +59,7 @@ async function takeIn(
       if (versionOf(version) !== versionOf(row)) books.retire(table, version);
     }
     // After a restore, the merge that made a conflict can arrive behind it, and is nobody's choice.
-    const isEditOfBase = !refill && base && pushed.revs[0] === versionOf(base);
-    conflicts.settleBy(table, pushed, isEditOfBase ? base : undefined);
+    if (!refill) conflicts.settleBy(table, pushed, base);
   }
   if (loss) conflicts.keep(table, loss.lost, loss.fields);
   const conflict = conflicts.holding(table, loss?.lost ?? pushed);
@@ -71,16 +70,30 @@ export async function settle(books: ServerBooks, steps: readonly PushStep[]): Pr
   for (const step of steps) await step.settle?.(books);
 }
 
-function resultOf(books: OpenBooks, outcome: Outcome): PushResult | undefined {
+function resultOf(
+  books: OpenBooks,
+  conflicts: KeptConflicts,
+  outcome: Outcome,
+): PushResult | undefined {
   const { arrival, accepted, conflict } = outcome;
   const { table, sent, row: pushed } = arrival;
   const { id } = pushed;
   const row = books.peek(table, id);
   if (!row || row === pushed) return undefined;
+
+  // A device that holds the row must be able to refill what lost to it.
+  const others = conflicts.openOver(table, id).filter((other) => other.id !== conflict?.id);
+  const standing = {
+    table,
+    id,
+    row,
+    conflict,
+    ...(others.length > 0 && { other_conflicts: others }),
+  };
   if (!accepted || versionOf(row) !== versionOf(accepted)) {
-    return { table, id, status: 'superseded', row, conflict };
+    return { ...standing, status: 'superseded' };
   }
   const isAdjusted =
     stampOf(row) !== stampOf(pushed) || differingFields(row, pushed).some((name) => name in sent);
-  return isAdjusted ? { table, id, status: 'adjusted', row } : undefined;
+  return isAdjusted ? { ...standing, status: 'adjusted' } : undefined;
 }

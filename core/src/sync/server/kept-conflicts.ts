@@ -30,15 +30,21 @@ export class KeptConflicts {
     return this.of(table, rowId).map(lostIn);
   }
 
+  openOver(table: TableName, rowId: string): SyncRow[] {
+    return live(this.of(table, rowId));
+  }
+
   holding(table: TableName, version: SyncRow): SyncRow | undefined {
     const name = versionOf(version);
     return this.of(table, version.id).find((conflict) => versionOf(lostIn(conflict)) === name);
   }
 
   keep(table: TableName, lost: SyncRow, fields: string[] | null): void {
-    if (this.holding(table, lost)) return;
+    // After a restore, one version can lose again, and in other fields.
+    const id = derivedId('conflict', table, lost.id, versionOf(lost), ...(fields ?? []));
+    if (this.books.peek('conflicts', id)) return;
     this.add({
-      id: derivedId('conflict', table, lost.id, versionOf(lost)),
+      id,
       updated_at: this.books.now,
       deleted_at: null,
       rev: ORIGIN_REV,
@@ -53,13 +59,16 @@ export class KeptConflicts {
 
   /** What lost leaves nothing to decide once somebody who saw it has edited it. */
   settleBy(table: TableName, edit: SyncRow, base: SyncRow | undefined): void {
-    for (const conflict of live(this.of(table, edit.id))) {
+    // Its further ancestors include those that lost to them, which its author never saw.
+    const [parent] = edit.revs;
+    for (const conflict of this.openOver(table, edit.id)) {
       const [lost, fields] = [lostIn(conflict), conflict.fields as string[] | null];
-      const replaced = base
-        ? differingGroups(table, base, edit).filter((group) => !differIn(group, base, lost))
-        : [];
+      const replaced =
+        base && versionOf(base) === parent
+          ? differingGroups(table, base, edit).filter((group) => !differIn(group, base, lost))
+          : [];
       const left = fields?.filter((field) => !replaced.flat().includes(field));
-      if (left ? left.length === 0 : edit.revs.includes(versionOf(lost))) {
+      if (left ? left.length === 0 : versionOf(lost) === parent) {
         this.books.put('conflicts', { ...conflict, deleted_at: this.books.now });
       } else if (left?.length !== fields?.length) {
         this.books.put('conflicts', { ...conflict, fields: left });
