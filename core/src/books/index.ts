@@ -16,4 +16,5 @@ export * from './save-entry';
 export * from './schedule-c';
 export * from './totals';
 export * from './trash';
+export * from './words';
 export * from './year-summary';

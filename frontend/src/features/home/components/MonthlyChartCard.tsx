@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardHead, Divider, Text, Touchable } from '@/components/ui';
-import { showEntries } from '@/features/entries/navigation';
+import { showEntries } from '@/features/entries';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { monthlyTotals, type MonthTotals } from '@bookkeeping/core/books';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { MetricCard, MetricRow } from '@/components/ui';
-import { showEntries } from '@/features/entries/navigation';
+import { showEntries } from '@/features/entries';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { profitOf, totalsOf } from '@bookkeeping/core/books';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
-import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
+import { TopCategoriesCard } from '@/features/entries';
 import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Notice } from '@/components/ui';
-import { EntryEditor } from '@/features/entries/components/EntryEditor';
+import { EntryEditor } from '@/features/entries/editor';
 import { useLedger } from '@/hooks/use-ledger';
 import { newId } from '@/services/ids';
 import { scannedEntry } from '@bookkeeping/core/files/receipts';

@@ -12,7 +12,7 @@ import {
   Text,
   YearSwitcher,
 } from '@/components/ui';
-import { TopCategoriesCard } from '@/features/entries/components/TopCategoriesCard';
+import { TopCategoriesCard } from '@/features/entries';
 import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
 import { useLedger } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';

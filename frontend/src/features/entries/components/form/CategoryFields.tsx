@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AmountField, FieldRow, NumberField } from '@/components/form';
 import { Button, IconButton, Text } from '@/components/ui';
-import { CategoryField } from '@/features/categories/components/CategoryField';
+import { CategoryField } from '@/features/categories';
 import { useRoomForText } from '@/theme/use-theme';
 import { describeUnassigned, nextPart, unassignedCents } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';

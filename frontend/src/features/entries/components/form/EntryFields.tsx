@@ -9,7 +9,7 @@ import {
   ToggleField,
 } from '@/components/form';
 import { Card, optionsOf, Segmented } from '@/components/ui';
-import { KIND_LABELS } from '@/features/categories/category-options';
+import { KIND_LABELS } from '@/features/categories';
 import { withType, type EntryFormValues, type LedgerRow } from '@bookkeeping/core/books';
 import { PAYMENT_METHOD_LABELS, type EntryType } from '@bookkeeping/core/model';
 

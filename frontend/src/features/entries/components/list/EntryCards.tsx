@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import useLatestCallback from 'use-latest-callback';
 
-import { Icon, ListRow, Text } from '@/components/ui';
+import { Icon, ListRow, Text, Tick } from '@/components/ui';
 import type { LedgerRow } from '@bookkeeping/core/books';
 import { formatDay } from '@bookkeeping/core/model';
 
 import { EntryLines, MonthHeading } from './EntryLines';
-import { EntryMarks, Tick } from './EntryMarks';
+import { EntryMarks } from './EntryMarks';
 import type { LookOf } from '../../entry-look';
 import type { Listing } from '../../hooks/use-listing';
 import type { Selection } from '../../hooks/use-selection';

@@ -15,11 +15,3 @@ export function EntryMarks({ entry, look }: { entry: LedgerRow; look: EntryLook 
     </>
   );
 }
-
-export function Tick({ checked }: { checked: boolean }) {
-  return checked ? (
-    <Icon name="checkbox" size={22} color="brand" />
-  ) : (
-    <Icon name="square-outline" size={22} />
-  );
-}

@@ -2,11 +2,11 @@ import clsx from 'clsx';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, Tick } from '@/components/ui';
 import type { LedgerRow } from '@bookkeeping/core/books';
 import { formatDay, PAYMENT_METHOD_LABELS } from '@bookkeeping/core/model';
 
-import { EntryMarks, Tick } from './EntryMarks';
+import { EntryMarks } from './EntryMarks';
 import type { LookOf } from '../../entry-look';
 
 const COLUMNS = {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/ui';
-import { categoryOptions, KIND_LABELS } from '@/features/categories/category-options';
+import { categoryOptions, KIND_LABELS } from '@/features/categories';
 import { useRow } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
 import { categoryUses, describeRange, listCategories } from '@bookkeeping/core/books';

@@ -1,4 +1,4 @@
-import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
+import { CategoryPicker } from '@/features/categories';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { movingParts, recategorize, type LedgerRow } from '@bookkeeping/core/books';

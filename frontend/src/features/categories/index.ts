@@ -1,0 +1,3 @@
+export { categoryOptions, KIND_LABELS } from './category-options';
+export { CategoryField } from './components/CategoryField';
+export { CategoryPicker } from './components/CategoryPicker';

@@ -1,0 +1,1 @@
+export { EntryEditor } from './components/EntryEditor';
