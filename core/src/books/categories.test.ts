@@ -1,10 +1,23 @@
 import { expect, test } from 'vitest';
 
 import { makeBooks, makeRow } from '../testing';
-import { categoryRemoval, categoryUses, choosableCategories, listCategories } from './categories';
-import { blankCategoryValues, categoryFormSchema, categoryValues } from './category-form';
+import {
+  archiveCategory,
+  categoryRemoval,
+  categoryUses,
+  choosableCategories,
+  listCategories,
+} from './categories';
+import {
+  blankCategoryValues,
+  categoryFormSchema,
+  categoryValues,
+  newCategory,
+  restoredCategory,
+} from './category-form';
 import { CATEGORY_IDS } from './default-categories';
 import { scheduleLineName } from './schedule-c';
+import { checking, openBookkeeper } from './testing';
 
 const { car, fees, meals, office, rent, transferOut, travel, wages } = CATEGORY_IDS;
 const DELETED = { deleted_at: '2026-03-02T00:00:00Z' };
@@ -73,4 +86,27 @@ test('a category that moves off the car line stops being a car cost', () => {
   const opened = books.categories.find(({ id }) => id === car);
   const moved = { ...categoryValues(opened), schedule_line: '22' };
   expect(categoryFormSchema(books, opened).parse(moved).car_cost).toBe(false);
+});
+
+test('a name that is added again, here or on another device, is the same category', () => {
+  const add = (name, ...categories) => newCategory({ categories }, { kind: 'expense', name });
+  const props = makeRow('categories', add('Props'));
+  expect(add(' PROPS').id).toBe(props.id);
+  expect(add('Props', { ...props, name: 'Sets' }).id).not.toBe(props.id);
+
+  const deleted = makeRow('categories', { kind: 'expense', name: 'Props', ...DELETED });
+  expect(add('props', deleted)).toMatchObject({ id: deleted.id, deleted_at: null });
+  expect(restoredCategory({ categories: [props, deleted] }, deleted).name).toBe('Props 2');
+});
+
+test('an archived category keeps what its rule filed, and takes nothing more', async () => {
+  const keeper = await openBookkeeper();
+  await keeper.save({ rules: [makeRow('rules', { contains: 'Inkloom', category_id: office })] });
+  await keeper.take(checking(['03-02', 'INKLOOM MARCH', -20]));
+  const category = keeper.books().categories.find(({ id }) => id === office);
+  await keeper.save(archiveCategory(keeper.books(), category));
+  await keeper.take(checking(['04-02', 'INKLOOM APRIL', -30]));
+
+  expect(keeper.row('APRIL').reviewed).toBe(false);
+  expect(keeper.totals()).toEqual([0, 2000]);
 });

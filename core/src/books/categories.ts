@@ -1,4 +1,13 @@
-import { isLive, live, partsOf, type Books, type Category, type EntryType } from '../model';
+import {
+  isLive,
+  live,
+  partsOf,
+  type Books,
+  type Category,
+  type Changes,
+  type EntryType,
+} from '../model';
+import { editRows } from './decisions';
 import {
   CATEGORY_IDS,
   HOUSEHOLD_COSTS,
@@ -48,6 +57,15 @@ export function categoryRemoval(id: string, use?: CategoryUse): 'delete' | 'arch
   if (isFixedCategory(id)) return 'none';
   return use || AUTOMATIC_IDS.has(id) ? 'archive' : 'delete';
 }
+
+/** Its rules stop filing, so what they have filed becomes the user's own word, and stays. */
+export const archiveCategory = ({ ledger }: RowBooks, category: Category): Changes => ({
+  ...editRows(
+    ledger.rows.filter((row) => row.filed_by === 'rule' && row.category_id === category.id),
+    () => ({ reviewed: true }),
+  ),
+  categories: [{ ...category, archived: true }],
+});
 
 const rank = ({ id, business }: Category) => (isUncategorized(id) ? 2 : business ? 0 : 1);
 

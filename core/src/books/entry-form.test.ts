@@ -2,7 +2,13 @@ import { describe, expect, test } from 'vitest';
 
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
-import { blankEntryValues, duplicateValues, entryFormSchema, entryValues } from './entry-form';
+import {
+  blankEntryValues,
+  duplicateValues,
+  entryFormSchema,
+  entryValues,
+  withoutArchived,
+} from './entry-form';
 import { entryChanges } from './save-entry';
 
 const { clientWork, meals, office, uncategorizedExpense } = CATEGORY_IDS;
@@ -111,6 +117,18 @@ test('a duplicate is dated today, without the receipt, the invoice or the import
     invoice_id: null,
     import_key: null,
   });
+});
+
+test('no new entry starts in an archived category, and an old one may stay in it', () => {
+  const categories = makeBooks().categories.map((one) => ({ ...one, archived: one.id !== meals }));
+  const start = (values, opened) => withoutArchived(values, { categories }, opened);
+
+  expect(start(blankEntryValues('income', '2026-03-20')).category_id).toBe('');
+  expect(start(typed({ splits: [part('60', meals), part('40')] })).splits).toEqual([
+    part('60', meals),
+    part('40', ''),
+  ]);
+  expect(start(typed(), makeRow('entries', { category_id: office })).category_id).toBe(office);
 });
 
 describe('the client', () => {

@@ -5,6 +5,8 @@ import {
   entrySchema,
   field,
   formatMoney,
+  isLive,
+  partsOf,
   numberInput,
   optionalInput,
   parseAmount,
@@ -134,6 +136,21 @@ export const duplicateValues = (entry: EntryContent, books: Books<'clients'>, to
   date: today,
   receipt_id: null,
 });
+
+/** Leaves the category to be chosen where it is archived, unless `opened` is already filed there. */
+export function withoutArchived<
+  Filed extends { category_id: string; splits?: { category_id: string }[] },
+>(values: Filed, books: Books<'categories'>, opened?: EntryContent): Filed {
+  const { category_id, splits } = values;
+  const category = books.categories.find(({ id }) => id === category_id);
+  const isOpen = category && isLive(category) && !category.archived;
+  const isOwn = opened && partsOf(opened).some((part) => part.category_id === category_id);
+  return {
+    ...values,
+    category_id: isOpen || isOwn ? category_id : '',
+    ...(splits && { splits: splits.map((part) => withoutArchived(part, books, opened)) }),
+  };
+}
 
 /** The form as the other type. A category has one type, so only `opened`'s own can come back. */
 export function withType(

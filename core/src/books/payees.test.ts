@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
-import { findPayee, knownPayees, suggestPayees } from './payees';
+import { findPayee, knownPayees, suggestPayees, completePayee } from './payees';
 
 const { depletion, meals, office, productSales, travel, uncategorizedExpense } = CATEGORY_IDS;
 const entries = (...all) => all.map((fields) => makeRow('entries', fields));
@@ -51,4 +51,10 @@ test('names that start with the text come first, then the most used', () => {
   const books = makeBooks({ entries: entries(...vendors.map((vendor) => ({ vendor }))) });
   const names = suggestPayees(knownPayees(books, 'expense'), 'pap').map(({ name }) => name);
   expect(names).toEqual(['Paper Depot', 'Papa', 'Newspaper']);
+});
+
+test('only the start of a name is completed', () => {
+  const payees = [{ name: 'Acme', key: 'acme', uses: 1 }];
+  expect(completePayee(payees, 'AC')).toBe(payees[0]);
+  expect(completePayee(payees, 'CME')).toBeUndefined();
 });

@@ -71,7 +71,13 @@ export function findPayee(payees: readonly Payee[], name: string): Payee | undef
   return payees.find((payee) => payee.key === key);
 }
 
-/** The payees that complete some typed text: those that start with it, then those that hold it. */
+/** The payee whose name was being typed. "CME" is a name of its own, and no start of "Acme". */
+export function completePayee(payees: readonly Payee[], typed: string): Payee | undefined {
+  const text = nameKey(typed);
+  return payees.find(({ key }) => key.startsWith(text));
+}
+
+/** The payees to offer for some typed text: those that start with it, then those that hold it. */
 export function suggestPayees(payees: readonly Payee[], typed: string): Payee[] {
   const text = nameKey(typed);
   const matching = payees.filter(({ key }) => key.includes(text));

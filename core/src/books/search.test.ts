@@ -11,6 +11,12 @@ const ENTRIES = {
   cafe: makeRow('entries', { vendor: 'CAFÉ Señor', note: "Joe's pitch", amount_cents: 1240 }),
   decomposed: makeRow('entries', { vendor: 'Re\u0301sume\u0301 Pros', amount_cents: 9900 }),
   signs: makeRow('entries', { vendor: 'A+B [x] (c.*) \\ ^-', amount_cents: 300 }),
+  grocer: makeRow('entries', {
+    vendor: 'Trader Joe’s',
+    note: 'MACYS',
+    amount_cents: 8000,
+    splits: [5725, 2275].map((amount_cents) => ({ amount_cents, category_id: client.id })),
+  }),
   fee: makeRow('entries', { type: 'income', client_id: client.id, amount_cents: 125_000 }),
 };
 
@@ -25,7 +31,10 @@ test.each([
   ['staples', ['paper']],
   ['cafe senor', ['cafe']],
   ['café', ['cafe']],
-  ['joe’s', ['cafe']],
+  ['joe’s', ['cafe', 'grocer']],
+  ['trader joes', ['grocer']],
+  ["macy's", ['grocer']],
+  ['22.75', ['grocer']],
   ['resume', ['decomposed']],
   ['RÉSUMÉ', ['decomposed']],
   ['ørsted societe', ['fee']],

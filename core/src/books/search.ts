@@ -1,4 +1,4 @@
-import { foldText, plainAmount, type Client } from '../model';
+import { foldText, plainAmount, type Client, type EntryPart } from '../model';
 import type { LedgerRow } from './ledger';
 
 const AMOUNT_START = /^[-+]?\$?(\d[\d,]*\.?\d{0,2})$/;
@@ -9,13 +9,12 @@ const ACCENTED_BLOCKS = [
   [0x1e00, 0x1fff],
 ] as const;
 
+// Phones type a curly one, and banks print a straight one or none.
+const APOSTROPHES = "'’";
+
 /** The other ways to write each plain character, such as "àáâ…" for "a". */
 const SPELLINGS = (() => {
-  // Phones type a curly apostrophe where banks print a straight one.
-  const spellings = new Map([
-    ["'", '’'],
-    ['’', "'"],
-  ]);
+  const spellings = new Map<string, string>();
   for (const [first, last] of ACCENTED_BLOCKS) {
     for (let code = first; code <= last; code++) {
       const letter = String.fromCharCode(code);
@@ -27,15 +26,18 @@ const SPELLINGS = (() => {
 })();
 
 /**
- * Finds a word in any case and with any accents. Widening the word, instead of folding every
+ * Finds a word in any case, with any accents and apostrophes. Widening the word, instead of folding every
  * entry's text, needs no index: the first keystroke is as quick as the rest.
  */
 function patternOf(word: string): RegExp {
-  const letters = word.split('').map((letter) => {
-    const escaped = letter.replace(/[\\\]^-]/, '\\$&');
-    return `[${escaped}${SPELLINGS.get(letter) ?? ''}]`;
-  });
-  return new RegExp(letters.join('[\\u0300-\\u036f]*'), 'i');
+  const letters = word
+    .split('')
+    .filter((letter) => !APOSTROPHES.includes(letter))
+    .map((letter) => {
+      const escaped = letter.replace(/[\\\]^-]/, '\\$&');
+      return `[${escaped}${SPELLINGS.get(letter) ?? ''}]`;
+    });
+  return new RegExp(letters.join(`[\\u0300-\\u036f${APOSTROPHES}]*`), 'i');
 }
 
 function wordMatcher(word: string, clients: readonly Client[]) {
@@ -45,6 +47,8 @@ function wordMatcher(word: string, clients: readonly Client[]) {
     clients.filter((client) => isIn(client.name)).map((client) => client.id),
   );
   const amount = AMOUNT_START.exec(word)?.[1]?.replaceAll(',', '');
+  const hasAmount = ({ amount_cents }: EntryPart) =>
+    amount !== undefined && plainAmount(amount_cents).startsWith(amount);
 
   return (entry: LedgerRow) =>
     isIn(entry.vendor) ||
@@ -52,10 +56,11 @@ function wordMatcher(word: string, clients: readonly Client[]) {
     isIn(entry.items) ||
     (entry.line !== null && (isIn(entry.line.text) || isIn(entry.line.memo))) ||
     clientIds.has(entry.client_id) ||
-    (amount !== undefined && plainAmount(entry.amount_cents).startsWith(amount));
+    hasAmount(entry) ||
+    Boolean(entry.splits?.some(hasAmount));
 }
 
-/** The rows that have every word in their vendor, client, note, items or bank's text, or as their amount. */
+/** The rows that have every word in their vendor, client, note, items or bank's text, or as an amount. */
 export function searchEntries(
   entries: readonly LedgerRow[],
   clients: readonly Client[],

@@ -9,6 +9,7 @@ import {
   formatDay,
   weekdayOf,
   yearToDate,
+  likelyPastDay,
 } from './day';
 
 test('an instant falls on the day of its time zone', () => {
@@ -39,4 +40,15 @@ test('counting days undoes adding them', () => {
       expect(daysBetween('2026-03-08', addDays('2026-03-08', days))).toBe(days);
     }),
   );
+});
+
+test.each([
+  ['2027-12-20', '2026-12-20'],
+  ['2062-01-03', '2027-01-03'],
+  ['2028-02-29', '2026-02-28'],
+  ['2027-01-15', undefined],
+  ['2026-12-20', undefined],
+  ['', undefined],
+])('on January 9, 2027, %j likely means %j', (day, meant) => {
+  expect(likelyPastDay(day, '2027-01-09')).toBe(meant);
 });

@@ -59,6 +59,14 @@ export function addMonths(day: Day, months: number): Day {
   return makeDay(year, month, Math.min(dateOf(day), daysInMonth(year, month)));
 }
 
+/** What a day that is still to come was likely meant as: December 20, typed in January, is last year's. */
+export function likelyPastDay(day: Day, today: Day): Day | undefined {
+  if (day <= today) return undefined;
+  const yearsAhead = yearOf(day) - yearOf(today) + (day.slice(5) > today.slice(5) ? 1 : 0);
+  const past = addMonths(day, -12 * yearsAhead);
+  return daysBetween(past, today) < daysBetween(today, day) ? past : undefined;
+}
+
 export const yearRange = (year: number): Required<DayRange> => ({
   from: makeDay(year, 1, 1),
   to: makeDay(year, 12, 31),

@@ -34,11 +34,13 @@ const latestFirst = (a: Rule, b: Rule) =>
 
 /**
  * Finds the rule for a bank's text or a vendor's name. The longest wins, as "Fern Cafe" does over
- * "Fern", and of equal ones the last that was made.
+ * "Fern", and of equal ones the last that was made. A rule rests while its category is archived.
  */
 export function ruleFinder(books: Books<'rules' | 'categories'>): RuleFinder {
+  const categories = byId(books.categories);
   const inOrder = (kind: EntryType) =>
     rulesOfKind(books, kind)
+      .filter((rule) => !categories.get(rule.category_id)?.archived)
       .map((rule) => ({ rule, words: ruleWords(rule.contains) }))
       .filter(({ words }) => words.trim())
       .sort((a, b) => b.words.length - a.words.length || latestFirst(a.rule, b.rule))

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
+import { useReveal } from '@/services/keyboard';
 import { useRoomForText } from '@/theme/use-theme';
 
 import { Badge, Text } from '../ui';
@@ -15,18 +16,26 @@ export interface FieldFrame {
   inRow?: boolean;
 }
 
+interface FieldProps extends FieldFrame {
+  error?: string;
+  /** A refused form focuses its first wrong field. For a control that takes no focus, this scrolls to it. */
+  ref?: Ref<{ focus: () => void }>;
+  children: ReactNode;
+}
+
 /** A label above a control, and its error or hint beneath. */
-export function Field({
-  label,
-  hint,
-  doubtful,
-  inRow,
-  error,
-  children,
-}: FieldFrame & { error?: string; children: ReactNode }) {
+export function Field({ label, hint, doubtful, inRow, error, ref, children }: FieldProps) {
+  const frame = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [reveal]);
   const room = useRoomForText(140);
   return (
-    <View className={clsx('gap-1.5', inRow && 'flex-1')} style={inRow && room}>
+    <View
+      ref={frame}
+      collapsable={false}
+      className={clsx('gap-1.5', inRow && 'flex-1')}
+      style={inRow && room}
+    >
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

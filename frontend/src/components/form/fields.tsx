@@ -1,9 +1,12 @@
 // The controls of `ui`, each joined to one value of a form.
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
+import { useToday } from '@/hooks/use-today';
 import { SIGNED_NUMBER_KEYS } from '@/services/keyboard';
+import { formatDay, likelyPastDay } from '@bookkeeping/core/model';
 
 import {
+  Button,
   DateBox,
   Segmented,
   SelectBox,
@@ -89,11 +92,27 @@ export function NumberField<Values extends FieldValues, Output>({
   return <TextField {...keysFor(signed)} trailing={trailing} {...props} />;
 }
 
-export function DateField<Values extends FieldValues, Output>(props: BoundField<Values, Output>) {
+export function DateField<Values extends FieldValues, Output>({
+  past,
+  ...props
+}: BoundField<Values, Output> & {
+  /** For the day on which something happened. It offers the right year for a day that is still to come. */
+  past?: boolean;
+}) {
   const { field, frame, box } = useBinding(props);
+  const today = useToday();
+  const meant = past && likelyPastDay(field.value, today);
   return (
-    <Field {...frame}>
+    <Field ref={field.ref} {...frame}>
       <DateBox value={field.value} onChange={field.onChange} {...box} />
+      {meant ? (
+        <Button
+          small
+          variant="tinted"
+          label={`Use ${formatDay(meant)}`}
+          onPress={() => field.onChange(meant)}
+        />
+      ) : null}
     </Field>
   );
 }
@@ -104,7 +123,7 @@ export function SelectField<Values extends FieldValues, Output>(
 ) {
   const { field, frame, box, rest } = useBinding(props);
   return (
-    <Field {...frame}>
+    <Field ref={field.ref} {...frame}>
       <SelectBox<unknown> value={field.value} onChange={field.onChange} {...box} {...rest} />
     </Field>
   );
@@ -115,7 +134,7 @@ export function SegmentedField<Values extends FieldValues, Output>(
 ) {
   const { field, frame } = useBinding(props);
   return (
-    <Field {...frame}>
+    <Field ref={field.ref} {...frame}>
       <Segmented<unknown>
         label={props.label}
         options={props.options}

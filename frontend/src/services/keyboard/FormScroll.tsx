@@ -1,8 +1,13 @@
-import { useRef } from 'react';
+import { createContext, use, useCallback, useRef } from 'react';
 import { ScrollView, View, type FocusEvent, type ScrollViewProps } from 'react-native';
 
 // A field's error, hint or suggestions stand beneath it.
 const ROOM_BENEATH = 64;
+
+const RevealContext = createContext((_view: View | null) => {});
+
+/** Gives a function that scrolls the form around it to a view. */
+export const useReveal = () => use(RevealContext);
 
 /** Keeps the field that is being typed in within view, as the keyboard takes room away. */
 export function FormScroll({ children, ...props }: ScrollViewProps) {
@@ -20,6 +25,13 @@ export function FormScroll({ children, ...props }: ScrollViewProps) {
       }
     });
   }
+
+  const reveal = useCallback((view: View | null) => {
+    if (!content.current) return;
+    view?.measureLayout(content.current, (_left, top, _width, height) =>
+      scroll.current?.scrollTo({ y: Math.max(0, top + (height - shown.current.height) / 2) }),
+    );
+  }, []);
 
   return (
     <ScrollView
@@ -41,7 +53,7 @@ export function FormScroll({ children, ...props }: ScrollViewProps) {
       {...props}
     >
       <View ref={content} collapsable={false} style={{ flexGrow: 1 }}>
-        {children}
+        <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
-export { FormScroll } from './FormScroll';
+export { FormScroll, useReveal } from './FormScroll';
 export { returnKeyOf } from './return-key';
 
 /** Digits with a minus, which the decimal pad lacks. */

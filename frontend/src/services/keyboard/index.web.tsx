@@ -18,5 +18,11 @@ export function AboveKeyboard({ children }: { children: ReactNode }) {
 
 export function useKeyboardDismissal() {}
 
+function reveal(view: View | null) {
+  if (view instanceof Element) view.scrollIntoView({ block: 'center' });
+}
+
+export const useReveal = () => reveal;
+
 export const returnKeyOf = ({ enterKeyHint }: TextInputProps): TextInputProps =>
   enterKeyHint === 'next' ? { enterKeyHint: undefined } : {};

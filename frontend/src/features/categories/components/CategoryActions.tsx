@@ -1,9 +1,15 @@
 import { View } from 'react-native';
 
 import { Button, Divider, Text, useFeedback } from '@/components/ui';
+import { useLedger } from '@/hooks/use-ledger';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { openSection } from '@/services/navigation';
-import { categoryRemoval, type CategoryUse } from '@bookkeeping/core/books';
+import {
+  archiveCategory,
+  categoryRemoval,
+  restoredCategory,
+  type CategoryUse,
+} from '@bookkeeping/core/books';
 import { countEntries, countOf, type Category } from '@bookkeeping/core/model';
 
 interface CategoryActionsProps {
@@ -19,13 +25,16 @@ function whyItStays(use: CategoryUse | undefined) {
 }
 
 export function CategoryActions({ category, use, onDone }: CategoryActionsProps) {
+  const books = useLedger('categories');
   const save = useSave();
   const deleteCategories = useDelete('categories');
   const { confirm } = useFeedback();
   const removal = categoryRemoval(category.id, use);
 
   const setArchived = async (archived: boolean) => {
-    const changes = { categories: [{ ...category, archived, deleted_at: null }] };
+    const changes = archived
+      ? archiveCategory(books, category)
+      : { categories: [restoredCategory(books, category)] };
     if (await save(changes, archived ? 'Category archived' : 'Category restored')) onDone();
   };
 
@@ -36,7 +45,7 @@ export function CategoryActions({ category, use, onDone }: CategoryActionsProps)
     }
     const wantsArchive = await confirm({
       title: 'Archive it instead?',
-      message: `${whyItStays(use)}, so it can’t be deleted. An archived category keeps its entries, and is no longer offered for new ones.`,
+      message: `${whyItStays(use)}, so it can’t be deleted. An archived category keeps its entries and takes no new ones.`,
       confirmLabel: 'Archive',
       harmless: true,
     });

@@ -20,7 +20,7 @@ export function CategoryField<Values extends FieldValues, Output>({
   const [open, setOpen] = useState(false);
 
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field ref={field.ref} {...frame} error={fieldState.error?.message}>
       <ChoiceBox
         label={frame.label}
         chosen={category?.name}

@@ -1,16 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TextField, useCloseGuard, useSchemaForm } from '@/components/form';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { newId } from '@/services/ids';
 import {
   blankCategoryValues,
   categoryFormSchema,
   categoryValues,
   describeCategory,
   isFixedCategory,
+  newCategory,
 } from '@bookkeeping/core/books';
 import type { Category, EntryType } from '@bookkeeping/core/model';
 
@@ -29,7 +29,6 @@ interface CategorySheetProps {
 export function CategorySheet({ kind, opened, onSaved, onClose, children }: CategorySheetProps) {
   const books = useBooks('categories');
   const save = useSave();
-  const [id] = useState(() => opened?.id ?? newId());
   const form = useSchemaForm(
     categoryFormSchema(books, opened),
     opened ? categoryValues(opened) : blankCategoryValues(kind),
@@ -38,9 +37,10 @@ export function CategorySheet({ kind, opened, onSaved, onClose, children }: Cate
   const close = useCloseGuard(isDirty, onClose);
 
   const submit = form.handleSubmit(async (fields) => {
-    if (!(await save({ categories: [{ ...opened, ...fields, id }] }, 'Category saved'))) return;
+    const category = opened ? { ...opened, ...fields } : newCategory(books, fields);
+    if (!(await save({ categories: [category] }, 'Category saved'))) return;
     onClose();
-    onSaved?.(id);
+    onSaved?.(category.id);
   });
 
   return (
@@ -52,7 +52,7 @@ export function CategorySheet({ kind, opened, onSaved, onClose, children }: Cate
         autoFocus={!opened}
         onSubmitEditing={() => submit()}
       />
-      {opened && isFixedCategory(id) ? (
+      {opened && isFixedCategory(opened.id) ? (
         <Text color="muted">
           {describeCategory(opened)}. The books rely on this category, so only its name can change.
         </Text>

@@ -4,9 +4,15 @@ import { View } from 'react-native';
 
 import { Button, Column, Columns, Screen } from '@/components/ui';
 import { ConflictNotice } from '@/features/sync';
+import { useBooks } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
 import type { NewPhoto } from '@/providers/use-new-photo';
-import { blankEntryValues, type EntryFormValues, type LedgerRow } from '@bookkeeping/core/books';
+import {
+  blankEntryValues,
+  withoutArchived,
+  type EntryFormValues,
+  type LedgerRow,
+} from '@bookkeeping/core/books';
 
 import { useEntryForm } from '../hooks/use-entry-form';
 import { EntryActions } from './form/EntryActions';
@@ -40,10 +46,14 @@ export function EntryEditor({
   onAddAnother,
 }: EntryEditorProps) {
   const today = useToday();
-  const [values] = useState(() => ({
-    ...blankEntryValues(initial?.type ?? 'expense', today),
-    ...initial,
-  }));
+  const books = useBooks('categories');
+  const [values] = useState(() =>
+    withoutArchived(
+      { ...blankEntryValues(initial?.type ?? 'expense', today), ...initial },
+      books,
+      opened,
+    ),
+  );
   const { form, newPhoto, saveThen, leave } = useEntryForm(values, opened, scanned);
   const close = () => leave('/entries');
   const saveAndClose = () => saveThen(close);

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useFutureGuard, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
@@ -25,6 +25,7 @@ export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanne
   const newPhoto = useNewPhoto(scanned);
   const form: EntryForm = useSchemaForm(entryFormSchema, values);
   const leave = useLeaveGuard(form.formState.isDirty || values.new_receipt !== null);
+  const maySaveOn = useFutureGuard(opened?.date);
   // A second press must not add the entry twice, also while the screen is on its way out.
   const isTaken = useRef(false);
 
@@ -46,7 +47,8 @@ export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanne
     form.handleSubmit(async (checked) => {
       if (isTaken.current) return;
       isTaken.current = true;
-      isTaken.current = (await newPhoto.store()) && (await saveEntry(checked));
+      isTaken.current =
+        (await maySaveOn(checked.date)) && (await newPhoto.store()) && (await saveEntry(checked));
       if (isTaken.current) onSaved(checked);
     })();
 

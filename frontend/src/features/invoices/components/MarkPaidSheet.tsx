@@ -80,6 +80,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
       <DateField
         control={control}
         name="day"
+        past
         label="Date paid"
         hint={describeEffect(invoice, isBooked)}
       />

@@ -78,7 +78,7 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps) {
         label="Amount"
         onSubmitEditing={submit}
       />
-      <DateField control={control} name="date" label="Date paid" />
+      <DateField control={control} name="date" label="Date paid" past />
       {authorities.size > 1 && (
         <SegmentedField
           control={control}

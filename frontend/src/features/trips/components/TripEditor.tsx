@@ -7,6 +7,7 @@ import {
   NumberField,
   TextField,
   ToggleField,
+  useFutureGuard,
   useLeaveGuard,
   useSchemaForm,
 } from '@/components/form';
@@ -34,6 +35,7 @@ export function TripEditor({ trip }: { trip?: Trip }) {
   const { control, handleSubmit, formState, reset } = useSchemaForm(tripForm, start);
   const [date, miles, round_trip] = useWatch({ control, name: ['date', 'miles', 'round_trip'] });
   const leave = useLeaveGuard(formState.isDirty);
+  const maySaveOn = useFutureGuard(trip?.date);
   const hasPro = useHasPro();
   const tables = useTaxTables();
   const save = useSave();
@@ -41,6 +43,7 @@ export function TripEditor({ trip }: { trip?: Trip }) {
   const deleteTrips = useDelete('trips');
 
   const submit = handleSubmit(async (values) => {
+    if (!(await maySaveOn(values.date))) return;
     const edited = { ...opened, ...values, ...priceTrip(values, tables) };
     if (!(await save({ trips: [edited] }, 'Trip saved'))) return;
     if (yearOf(edited.date) !== year) setYear(yearOf(edited.date));
@@ -82,7 +85,7 @@ export function TripEditor({ trip }: { trip?: Trip }) {
           />
         )}
         <DeductionPreview date={date || today} miles={distance?.miles ?? 0} />
-        {hasPro && <DateField control={control} name="date" label="Date" />}
+        {hasPro && <DateField control={control} name="date" label="Date" past />}
         <TextField
           {...typed}
           name="purpose"

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AmountField, FieldRow, NumberField } from '@/components/form';
 import { Button, IconButton, Text } from '@/components/ui';
 import { CategoryField } from '@/features/categories';
+import { useReveal } from '@/services/keyboard';
 import { useRoomForText } from '@/theme/use-theme';
 import { describeUnassigned, nextPart, unassignedCents } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
@@ -116,7 +117,15 @@ export function CategoryFields({ form, type }: CategoryFieldsProps) {
 /** How far the parts are from the amount, with one press to give the rest to an empty part. */
 function Unassigned({ form: { control, setValue } }: { form: EntryForm }) {
   const [amount, splits] = useWatch({ control, name: ['amount', 'splits'] });
-  const { isSubmitted } = useFormState({ control });
+  const { isSubmitted, submitCount, errors } = useFormState({ control });
+  const message = useRef<View>(null);
+  const reveal = useReveal();
+  // This error belongs to no one field, so the form focuses none.
+  const isRefused = Boolean(errors.splits?.root ?? errors.splits?.message);
+  useEffect(() => {
+    if (isRefused) reveal(message.current);
+  }, [isRefused, submitCount, reveal]);
+
   const cents = unassignedCents({ amount, splits });
   const empty = splits.filter((part) => part.amount === '');
 
@@ -134,9 +143,11 @@ function Unassigned({ form: { control, setValue } }: { form: EntryForm }) {
   }
   if (cents === 0) return null;
   return (
-    <Text variant="label" color={isSubmitted ? 'negative' : 'caution-ink'} aria-live="polite">
-      {describeUnassigned(cents)}
-    </Text>
+    <View ref={message} collapsable={false}>
+      <Text variant="label" color={isSubmitted ? 'negative' : 'caution-ink'} aria-live="polite">
+        {describeUnassigned(cents)}
+      </Text>
+    </View>
   );
 }
 

@@ -10,7 +10,13 @@ import {
 } from '@/components/form';
 import { Card, optionsOf, Segmented } from '@/components/ui';
 import { KIND_LABELS } from '@/features/categories';
-import { withType, type EntryFormValues, type LedgerRow } from '@bookkeeping/core/books';
+import { useBooks } from '@/hooks/use-books';
+import {
+  withoutArchived,
+  withType,
+  type EntryFormValues,
+  type LedgerRow,
+} from '@bookkeeping/core/books';
 import { PAYMENT_METHOD_LABELS, type EntryType } from '@bookkeeping/core/model';
 
 import { CategoryFields } from './CategoryFields';
@@ -36,6 +42,7 @@ interface EntryFieldsProps {
 export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsProps) {
   const { control, getValues } = form;
   const type = useWatch({ control, name: 'type' });
+  const books = useBooks('categories');
   const bind = (name: keyof EntryFormValues) => ({
     control,
     name,
@@ -48,7 +55,9 @@ export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsPro
   const paysInvoice = Boolean(opened?.invoice_id);
 
   const chooseType = (chosen: EntryType) =>
-    form.reset(withType(getValues(), chosen, opened), { keepDefaultValues: true });
+    form.reset(withoutArchived(withType(getValues(), chosen, opened), books, opened), {
+      keepDefaultValues: true,
+    });
 
   return (
     <Card form>
@@ -74,7 +83,7 @@ export function EntryFields({ form, opened, doubtful, onSubmit }: EntryFieldsPro
       {type === 'income' && isShown('vendor') && <TextField {...bind('vendor')} label="Payer" />}
       <CategoryFields form={form} type={type} />
       <FieldRow>
-        <DateField {...bind('date')} label="Date" inRow />
+        <DateField {...bind('date')} label="Date" past inRow />
         <SelectField {...bind('payment_method')} label="Payment method" options={METHODS} inRow />
       </FieldRow>
       <TextField {...bind('note')} label="Note" placeholder="What it was for" multiline />

@@ -1,11 +1,19 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
-import { Field } from '@/components/form';
+import { Field, useSuggestions } from '@/components/form';
 import { Chip, TextBox } from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
-import { findPayee, knownPayees, suggestPayees, usualFiling } from '@bookkeeping/core/books';
+import {
+  completePayee,
+  findPayee,
+  knownPayees,
+  suggestPayees,
+  usualFiling,
+  withoutArchived,
+  type Payee,
+} from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
 
 import type { EntryForm } from '../../hooks/use-entry-form';
@@ -30,24 +38,18 @@ export function PayeeField({ form, type, isNew, doubtful, onSubmit }: PayeeField
   // Read once, or the form's own save would go through all the entries again before it closes.
   const [books] = useState(useLedger('categories', 'clients'));
   const payees = useMemo(() => knownPayees(books, type), [books, type]);
-  const brought = useRef(usualFiling(type));
+  const filingFor = (payee?: Payee) => withoutArchived(usualFiling(type, payee), books);
+  const suggest = useSuggestions(form, filingFor());
 
   const change = (text: string) => {
     field.onChange(text);
-    if (!isNew) return;
-    // What the user chose stays; only what an earlier name brought is replaced.
-    const filing = usualFiling(type, findPayee(payees, text));
-    for (const key of ['category_id', 'business_pct'] as const) {
-      if (form.getValues(key) !== brought.current[key]) continue;
-      form.setValue(key, filing[key], { shouldValidate: form.formState.isSubmitted });
-    }
-    brought.current = filing;
+    if (isNew) suggest(filingFor(findPayee(payees, text)));
   };
 
   const typed = field.value.trim();
   const isUnknown = fieldState.isDirty && typed !== '' && !findPayee(payees, typed);
   const suggestions = isUnknown || (isNew && !typed) ? suggestPayees(payees, typed) : [];
-  const completion = isUnknown ? suggestions[0] : undefined;
+  const completion = isUnknown ? completePayee(suggestions, typed) : undefined;
   const state = { label, doubtful: doubtful && !fieldState.isDirty };
 
   return (
