@@ -29,12 +29,14 @@ const isUnfiledSpending = ({ reviewed, category_id }: LedgerRow) =>
  * Adds up the ledger's business rows in a range, in groups. Every total in the app comes from here.
  *
  * A row is rounded once. Each part of a split gets what it adds to the row's rounded running
- * sum, so that any grouping adds up to the same cent.
+ * sum, so that any grouping adds up to the same cent. Private parts go to `onPrivate`, which
+ * saves a second pass.
  */
 export function totalsBy<Key>(
   books: CountedBooks,
   range: DayRange,
   keyOf: (row: LedgerRow, categoryId: string, part: EntryPart) => Key,
+  onPrivate?: (row: LedgerRow, part: EntryPart) => void,
 ): Map<Key, Totals> {
   const categories = byId(books.categories);
   const groups = new Map<Key, Totals>();
@@ -47,7 +49,10 @@ export function totalsBy<Key>(
     for (const part of partsOf(row)) {
       // A category that has not synced yet counts like Uncategorized: as business, not deducted.
       const category = categories.get(part.category_id);
-      if (category?.business === false) continue;
+      if (category?.business === false) {
+        onPrivate?.(row, part);
+        continue;
+      }
 
       const key = keyOf(row, part.category_id, part);
       let group = groups.get(key);

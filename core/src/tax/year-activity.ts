@@ -2,20 +2,19 @@ import {
   HOUSEHOLD_COSTS,
   totalsBy,
   type HouseholdCost,
+  type LedgerRow,
   type RowBooks,
   type Totals,
 } from '../books';
 import { drivingDays } from '../mileage';
 import {
   groupBy,
-  isWithin,
   monthOf,
-  partsOf,
   sumOf,
   yearToDate,
   type Books,
   type Day,
-  type DayRange,
+  type EntryPart,
 } from '../model';
 import type { KnownStates } from './states/tables/schema';
 import type { TaxTables } from './tables';
@@ -58,20 +57,6 @@ export interface YearActivity {
 export const carCostCategoryIds = (books: Books<'categories'>) =>
   new Set(books.categories.filter((category) => category.car_cost).map(({ id }) => id));
 
-function householdCostsIn(books: RowBooks, range: DayRange) {
-  const costs: Record<HouseholdCost, MonthAmount[]> = { home: [], health: [] };
-  for (const entry of books.ledger.rows) {
-    if (entry.type === 'income') continue;
-    for (const { category_id, amount_cents } of partsOf(entry)) {
-      const kind = HOUSEHOLD_COSTS.get(category_id);
-      if (!kind || !isWithin(entry.date, range)) continue;
-      const cents = entry.refund ? -amount_cents : amount_cents;
-      costs[kind].push({ month: monthOf(entry.date), cents });
-    }
-  }
-  return costs;
-}
-
 const byMonth = (amounts: MonthAmount[]): MonthAmount[] =>
   [...groupBy(amounts, ({ month }) => month)].map(([month, group]) => ({
     month,
@@ -86,13 +71,21 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
   const carCosts = carCostCategoryIds(books);
   const driven = drivingDays(books.trips, tables, range);
   const drivenByMonth = byMonth(driven.map(({ day, cents }) => ({ month: monthOf(day), cents })));
+  const household: Record<HouseholdCost, MonthAmount[]> = { home: [], health: [] };
+  function noteHouseholdCost({ type, refund, date }: LedgerRow, part: EntryPart) {
+    const kind = HOUSEHOLD_COSTS.get(part.category_id);
+    const cents = refund ? -part.amount_cents : part.amount_cents;
+    if (kind && type !== 'income') household[kind].push({ month: monthOf(date), cents });
+  }
   // Car costs go under the month's negative, which keeps the keys cheap on large books.
   const groups = [
-    ...totalsBy(books, range, ({ date }, categoryId) =>
-      carCosts.has(categoryId) ? -monthOf(date) : monthOf(date),
+    ...totalsBy(
+      books,
+      range,
+      ({ date }, categoryId) => (carCosts.has(categoryId) ? -monthOf(date) : monthOf(date)),
+      noteHouseholdCost,
     ),
   ].map(([key, totals]) => ({ month: Math.abs(key), isCarCost: key < 0, ...totals }));
-  const household = householdCostsIn(books, range);
   const homeCosts = byMonth(household.home);
 
   return {
