@@ -8,6 +8,8 @@ export interface WorkLimits {
   readBytes: number;
   /** For the rows that it stores, and again for those that it answers with. */
   writeBytes: number;
+  /** An edit also writes history, which makes it several times the work of a new row. */
+  edits: number;
   pushBytes: number;
   pushRows: number;
   /** The JSON values in a push, which cost far more to read and check than their bytes say. */
@@ -19,6 +21,7 @@ export const MAIN_THREAD_LIMITS: WorkLimits = {
   isLongWork: false,
   readBytes: 3 * MB,
   writeBytes: 4 * MB,
+  edits: 1_000,
   pushBytes: 3 * MB,
   pushRows: 2_500,
   pushValues: 120_000,
@@ -28,6 +31,7 @@ export const WORKER_LIMITS: WorkLimits = {
   isLongWork: true,
   readBytes: 128 * MB,
   writeBytes: 2 * MAX_PUSH_BYTES,
+  edits: Infinity,
   pushBytes: MAX_PUSH_BYTES,
   pushRows: MAX_PUSH_ROWS,
   pushValues: 2_000_000,

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { discardBody } from './discard-body';
 import { ApiError, hasCode, invalidRequest, serverBusy } from '../errors';
 
 export const notFound = () => new ApiError(404, 'not_found', 'There is nothing at this address.');
@@ -26,5 +27,6 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
     refusal ?? new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
   // Closing the connection on a caller who is still sending would hide the answer from them.
   if (status === 413) reply.removeHeader('connection');
+  discardBody(request.raw);
   void reply.status(status).type('application/json').send({ error: { code, message } });
 }

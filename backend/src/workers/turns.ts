@@ -1,7 +1,7 @@
 import { setImmediate as afterTheAnswer, setTimeout as delay } from 'node:timers/promises';
 
 const LONG_TURN_MS = 20;
-const LONGEST_REST_MS = 200;
+const LONGEST_REST_MS = 500;
 const SHARED_FOR_MS = 5_000;
 
 /**

@@ -21,7 +21,7 @@ import {
 } from '@bookkeeping/core/sync';
 
 import type { News } from './news';
-import { booksFullReason, chargeRepeats, rejectAll, rowCountStep } from './push-bounds';
+import { booksFullReason, rejectAll, rowCountStep, weighEdits } from './push-bounds';
 import { ReadAhead } from './read-ahead';
 import { pageUpTo, readPage, unpackPage } from './read-page';
 import type { Clock } from '../../clock';
@@ -158,7 +158,7 @@ export class BooksService {
 
   private async takeIn(request: PushRequest, books: OpenBooks, { db, clock, reads }: Transaction) {
     if (this.isFull(clock)) return rejectAll(request, booksFullReason(this.parts.booksLimitMb));
-    await chargeRepeats(books, request, reads);
+    await weighEdits(books, request, reads, this.parts.limits.edits);
     // A refill escapes plan limits, so only a server that has been restored takes one.
     const refill = request.refill && (await wasEverRestored(db));
     const steps = [rowCountStep(clock.row_count), ...this.parts.steps];

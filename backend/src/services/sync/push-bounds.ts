@@ -9,7 +9,7 @@ import {
   type PushStep,
 } from '@bookkeeping/core/sync';
 
-import { inMegabytes, type ByteBudget } from '../../limits';
+import { inMegabytes, TooHeavy, type ByteBudget } from '../../limits';
 
 const MAX_ROWS = 1_000_000;
 const TOO_MANY_ROWS = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;
@@ -38,12 +38,27 @@ export const rejectAll = ({ changes }: PushRequest, reason: string): PushResult[
     rows.map((row) => ({ table, id: idOf(row), status: 'rejected', reason })),
   );
 
-/** A few bytes can name a large row again, and each mention is as much work as reading it. */
-export async function chargeRepeats(books: OpenBooks, { changes }: PushRequest, reads: ByteBudget) {
+/**
+ * Weighs what a push does to stored rows before it is done. A few bytes can name a large row again,
+ * and each mention is as much work as reading it.
+ */
+export async function weighEdits(
+  books: OpenBooks,
+  { changes }: PushRequest,
+  reads: ByteBudget,
+  maxEdits: number,
+) {
+  let edits = 0;
   for (const table of TABLE_NAMES) {
-    for (const [id, mentions] of groupBy(changes[table] ?? [], idOf)) {
-      if (mentions.length === 1 || !field.id.safeParse(id).success) continue;
-      let largest = Math.max(sizeOf({ ...(await books.find(table, id)) }), LEAST_BYTES_PER_REPEAT);
+    const byId = groupBy(changes[table] ?? [], idOf);
+    const ids = [...byId.keys()].filter((id) => field.id.safeParse(id).success);
+    await books.load(table, ids);
+    for (const id of ids) {
+      if (books.peek(table, id) && ++edits > maxEdits)
+        throw new TooHeavy('Send fewer edits in one call.');
+      const mentions = byId.get(id)!;
+      if (mentions.length === 1) continue;
+      let largest = Math.max(sizeOf({ ...books.peek(table, id) }), LEAST_BYTES_PER_REPEAT);
       for (const mention of mentions.slice(0, -1)) {
         largest = Math.max(largest, sizeOf([field.anyValue.safeParse(mention).data]));
         reads.spend(largest);
