@@ -33,9 +33,9 @@ test('imported rows are filed by vendor, and reach the estimate', async ({ page,
   await field(page, 'Business share').fill('50');
   await field(page, 'Always file this vendor here').click();
   await button(page, 'File 1 row').click();
-  await button(page, 'Accept 2 suggestions').click();
   await button(page, 'Choose a category for Marlow').click();
   await option(page, 'Supplies').click();
+  await button(page, 'Accept 2 suggestions').click();
   await text(page, 'Confirm its year and quarter').click();
   await button(page, 'Confirm tax payment').click();
   await button(page, 'See what to pay').click();

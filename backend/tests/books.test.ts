@@ -84,6 +84,21 @@ test('a year comes with its rows, accounts and totals, a page at a time', async 
   expect((await user.get('/estimate/2026')).body.to_date.income_cents).toBe(90_000);
 });
 
+test('a waiting row comes with its group and its suggestion', async () => {
+  const user = await server.signUp();
+  const { import: file } = card(
+    ['03-04', 'ADOBE *CREATIVE CLOUD', -70],
+    ['03-05', 'SAFEWAY #12', -40],
+    ['03-06', 'TESSALY GOODS', -900],
+    ['04-04', 'ADOBE INC', -70],
+  );
+  await upload(user, { ...file, use: 'mixed' });
+
+  const { rows } = (await user.get('/books/2026')).body;
+  expect(rows.map((row) => row.suggested_business_pct)).toEqual([100, 0, null, 100]);
+  expect(rows.map(({ group }) => group === rows[0].group)).toEqual([true, false, false, true]);
+});
+
 test('the order of dates and the signs can be given', async () => {
   const user = await server.signUp();
   const { text } = checking(['03-04', 'INKLOOM', 20]).import;

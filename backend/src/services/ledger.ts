@@ -1,4 +1,6 @@
 import { LEDGER_TABLES, withLedger, yearSummary } from '@bookkeeping/core/books';
+import { reviewGroups, suggestionsByRow } from '@bookkeeping/core/books/suggestions';
+import { loadVendors } from '@bookkeeping/core/books/vendors';
 import { calendarOf, DEFAULT_TIME_ZONE, type Books, type TableName } from '@bookkeeping/core/model';
 
 import type { TaskContext } from '../task-context';
@@ -27,5 +29,8 @@ export async function readYear(
   page: { offset: number; limit: number },
 ): Promise<string> {
   const books = await readLedger(context, userId, ['profiles']);
-  return JSON.stringify(yearSummary(books, year, todayIn(context, books), page));
+  const summary = yearSummary(books, year, todayIn(context, books), page);
+  const suggested = suggestionsByRow(reviewGroups(books, await loadVendors()));
+  const rows = summary.rows.map((row) => ({ ...row, ...suggested.get(row.id) }));
+  return JSON.stringify({ ...summary, rows });
 }

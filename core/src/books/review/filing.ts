@@ -8,19 +8,23 @@ import {
   type LedgerRow,
   type RowBooks,
 } from '..';
-import type { Filing, VendorGroup } from './groups';
 import { taxLevelOf } from './tax-payments';
 import {
-  combineChanges,
   numberInput,
   ruleSchema,
   textInput,
   type Books,
+  type Category,
   type Changes,
   type Draft,
   type Rule,
 } from '../../model';
 import { ruleFinder, rulesOfKind, ruleWords } from '../rules';
+
+export interface Filing {
+  category: Category;
+  business_pct: number;
+}
 
 const { contains, category_id, business_pct } = ruleSchema.shape;
 
@@ -40,11 +44,6 @@ export const ruleFormSchema = z.object({
 /** Files rows under a category, with a business share. Of a split, only what is uncategorized moves. */
 export const fileRows = (rows: readonly LedgerRow[], { category, business_pct }: Filing): Changes =>
   recategorize(rows, category, isUncategorized, business_pct);
-
-export const acceptSuggestions = (groups: readonly VendorGroup[]): Changes =>
-  combineChanges(
-    ...groups.map(({ entries, suggestion }) => (suggestion ? fileRows(entries, suggestion) : {})),
-  );
 
 /** The rule that always files a vendor so. It takes the place of one for the same words. */
 export function vendorRule(

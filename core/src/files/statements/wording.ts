@@ -1,7 +1,7 @@
 // What the words on a statement say about a row.
 import { processorMentionedIn } from './processors';
 import type { AccountKind, StatementLine } from './reading';
-import { isExpenseWording } from '../../books/review/suggestions';
+import { isExpenseWording } from './spending-words';
 
 type Worded = Pick<StatementLine, 'description' | 'type' | 'label' | 'amount_cents'>;
 

@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { answerQuestion, CATEGORY_IDS } from '../..';
-import { acceptSuggestions, reviewList } from '../../review';
+import { acceptSuggestions, reviewGroups } from '../../suggestions';
 import { card, checking, named, openBookkeeper, savings } from '../../testing';
+import { loadVendors } from '../../vendors';
 
 let user;
 beforeEach(async () => void (user = await openBookkeeper()));
@@ -54,7 +55,8 @@ test('a transfer that has both of its sides claims no third line', async () => {
 });
 
 test('deposits that were filed stay income while another bank’s equal moves come and go', async () => {
-  const accept = () => user.save(acceptSuggestions(reviewList(user.books()).groups));
+  const accept = async () =>
+    user.save(acceptSuggestions(reviewGroups(user.books(), await loadVendors())));
   await user.take(
     checking(
       ['03-02', 'FERN CO', 1000],

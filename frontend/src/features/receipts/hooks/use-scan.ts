@@ -1,11 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
+import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { scalePhoto } from '@/services/images';
 import { recognizeText } from '@/services/text-recognition';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
+import { knownPayees } from '@bookkeeping/core/books';
+import { loadVendors } from '@bookkeeping/core/books/vendors';
 import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/files/receipts';
 
 export interface Scanned {
@@ -24,6 +27,7 @@ type ScanState =
 export function useScan() {
   const [state, setState] = useState<ScanState>({ step: 'choosing' });
   const reading = useRef<AbortController>(undefined);
+  const books = useLedger('clients', 'categories');
   const today = useToday();
   const { toastError } = useFeedback();
 
@@ -38,8 +42,16 @@ export function useScan() {
       (found) => ({ fragments: found, failure: undefined }),
       (error: Error) => ({ fragments: [], failure: error.message }),
     );
+    // Without the brands, a receipt is still read.
+    const vendors = await loadVendors().catch(() => undefined);
     if (signal.aborted) return;
-    setState({ step: 'confirming', photo, receipt: parseReceipt(fragments, today), failure });
+    const own = knownPayees(books, 'expense').map(({ name }) => name);
+    setState({
+      step: 'confirming',
+      photo,
+      receipt: parseReceipt(fragments, today, { vendors, own }),
+      failure,
+    });
   }
 
   /** `getPhoto` gives an address, or nothing when the user cancels. */

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 import { Button, Card, ListRow } from '@/components/ui';
 import { useRows } from '@/hooks/use-books';
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
-import type { Filing, VendorGroup } from '@bookkeeping/core/books/review';
+import type { Filing } from '@bookkeeping/core/books/review';
+import type { ReviewGroup } from '@bookkeeping/core/books/suggestions';
 
-import { amountProps, describeFiling, describeRows, groupName } from '../words';
+import { amountProps, describeFiling, describeRows } from '../words';
 
 const PERSONAL = { income: CATEGORY_IDS.personalIncome, expense: CATEGORY_IDS.personalExpense };
 
 interface GroupCardProps {
-  group: VendorGroup;
+  group: ReviewGroup;
   onFile: (filing: Filing) => unknown;
   onChoose: () => void;
   onOpen: () => void;
@@ -18,8 +19,7 @@ interface GroupCardProps {
 
 /** A vendor's waiting rows, with the ways to settle them in one tap. */
 export function GroupCard({ group, onFile, onChoose, onOpen }: GroupCardProps) {
-  const { type, suggestion } = group;
-  const name = groupName(group);
+  const { type, name, suggestion } = group;
   const personal = useRows('categories').find(({ id }) => id === PERSONAL[type]);
 
   return (

@@ -5,18 +5,20 @@ import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { CategoryField } from '@/features/categories/components/CategoryField';
 import { useBooksStore } from '@/hooks/use-books';
 import { usePaged } from '@/hooks/use-paged';
-import { filingFormSchema, type VendorGroup } from '@bookkeeping/core/books/review';
+import { filingFormSchema } from '@bookkeeping/core/books/review';
+import type { ReviewGroup } from '@bookkeeping/core/books/suggestions';
 import { countOf, formatDay } from '@bookkeeping/core/model';
 
 import { useFileGroup } from '../hooks/use-file-group';
-import { amountProps, groupName } from '../words';
+import { amountProps } from '../words';
 
 /** Files a vendor with a business share or a rule, and leads to each of its rows. */
-export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: () => void }) {
-  const { type, entries, suggestion } = group;
+export function GroupSheet({ group, onClose }: { group: ReviewGroup; onClose: () => void }) {
+  const { type, rows } = group;
+  const suggestion = group.suggestion ?? group.ifBusiness;
   const store = useBooksStore();
   const file = useFileGroup();
-  const [shown, more] = usePaged(entries, 'rows');
+  const [shown, more] = usePaged(rows, 'rows');
   const { control, handleSubmit, formState } = useSchemaForm(filingFormSchema, {
     category_id: suggestion?.category.id ?? '',
     business_pct: String(suggestion?.business_pct ?? 100),
@@ -35,7 +37,7 @@ export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: ()
   };
 
   return (
-    <Sheet title={groupName(group)} onClose={close}>
+    <Sheet title={group.name} onClose={close}>
       <CategoryField control={control} name="category_id" label="Category" kind={type} />
       {type === 'expense' && (
         <NumberField control={control} name="business_pct" label="Business share" unit="%" />
@@ -49,7 +51,7 @@ export function GroupSheet({ group, onClose }: { group: VendorGroup; onClose: ()
         />
       ) : null}
       <Button
-        label={`File ${countOf(entries.length, 'row')}`}
+        label={`File ${countOf(rows.length, 'row')}`}
         busy={formState.isSubmitting}
         onPress={submit}
       />

@@ -1,12 +1,8 @@
 import { useBooks } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { newId } from '@/services/ids';
-import {
-  fileRows,
-  vendorRule,
-  type Filing,
-  type VendorGroup,
-} from '@bookkeeping/core/books/review';
+import { fileRows, vendorRule, type Filing } from '@bookkeeping/core/books/review';
+import type { ReviewGroup } from '@bookkeeping/core/books/suggestions';
 import { countOf } from '@bookkeeping/core/model';
 
 import { describeFiling } from '../words';
@@ -16,12 +12,12 @@ export function useFileGroup() {
   const books = useBooks('rules', 'categories');
   const save = useSave();
 
-  return ({ entries, vendor }: VendorGroup, filing: Filing, always = false) =>
+  return ({ rows, vendor }: ReviewGroup, filing: Filing, always = false) =>
     save(
       {
-        ...fileRows(entries, filing),
-        rules: always ? [vendorRule(books, vendor, filing, newId)] : [],
+        ...fileRows(rows, filing),
+        rules: always && vendor ? [vendorRule(books, vendor, filing, newId)] : [],
       },
-      `Filed ${countOf(entries.length, 'row')} as ${describeFiling(filing)}`,
+      `Filed ${countOf(rows.length, 'row')} as ${describeFiling(filing)}`,
     );
 }

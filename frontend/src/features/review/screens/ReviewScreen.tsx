@@ -6,28 +6,37 @@ import { CategoryPicker } from '@/features/categories/components/CategoryPicker'
 import { useLedger } from '@/hooks/use-ledger';
 import { usePaged } from '@/hooks/use-paged';
 import { useSave } from '@/hooks/use-save';
+import { useVendors } from '@/hooks/use-vendors';
 import { openSection } from '@/services/navigation';
 import type { LedgerRow } from '@bookkeeping/core/books';
-import { acceptSuggestions, reviewList, type VendorGroup } from '@bookkeeping/core/books/review';
+import {
+  acceptSuggestions,
+  reviewGroups,
+  type ReviewGroup,
+} from '@bookkeeping/core/books/suggestions';
 import { countOf, formatDay } from '@bookkeeping/core/model';
 
 import { GroupCard } from '../components/GroupCard';
 import { GroupSheet } from '../components/GroupSheet';
 import { IrsPaymentSheet } from '../components/IrsPaymentSheet';
 import { useFileGroup } from '../hooks/use-file-group';
-import { amountProps, groupName } from '../words';
+import { amountProps } from '../words';
 
 const GROUPS_AT_A_TIME = 60;
 
 export function ReviewScreen() {
-  const books = useLedger('categories', 'rules');
-  const { groups, irsPayments, waiting } = useMemo(() => reviewList(books), [books]);
+  const books = useLedger('categories', 'clients');
+  const vendors = useVendors();
+  const all = useMemo(() => (vendors ? reviewGroups(books, vendors) : []), [books, vendors]);
+  const groups = all.filter(({ tax }) => tax !== 'federal');
+  const irsPayments = all.flatMap(({ tax, rows }) => (tax === 'federal' ? rows : [])).reverse();
+  const waiting = books.ledger.rows.filter(({ reviewed }) => !reviewed).length;
   const save = useSave();
   const file = useFileGroup();
   const [shown, more] = usePaged(groups, 'vendors', GROUPS_AT_A_TIME);
   const [opened, setOpened] = useState<{
-    group?: VendorGroup;
-    pick?: VendorGroup;
+    group?: ReviewGroup;
+    pick?: ReviewGroup;
     irs?: LedgerRow;
   }>({});
   const { group, pick, irs } = opened;
@@ -39,7 +48,7 @@ export function ReviewScreen() {
   const acceptAll = () =>
     save(acceptSuggestions(suggested), `Filed ${countOf(suggested.length, 'vendor')}`);
 
-  const cardOf = (item: VendorGroup) => (
+  const cardOf = (item: ReviewGroup) => (
     <GroupCard
       key={item.key}
       group={item}
@@ -115,7 +124,7 @@ export function ReviewScreen() {
       {pick && (
         <CategoryPicker
           kind={pick.type}
-          title={`File ${groupName(pick)} as`}
+          title={`File ${pick.name} as`}
           onPick={(category) => file(pick, { category, business_pct: 100 })}
           onClose={close}
         />

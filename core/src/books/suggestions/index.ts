@@ -1,0 +1,8 @@
+export {
+  acceptSuggestions,
+  reviewGroups,
+  suggestedBusinessPct,
+  suggestionsByRow,
+  type ReviewGroup,
+} from './groups';
+export { REVIEW_STEPS, type ReviewStep } from './proposal';
