@@ -50,6 +50,16 @@ export default defineConfig([
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   {
+    files: ['{core,frontend}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'localeCompare', message: 'Hermes makes a collator for each call: use `ascending` or `alphabetically`.' },
+      ],
+    },
+  },
+  {
     files: ['frontend/src/**'],
     rules: {
       'react/forbid-elements': [

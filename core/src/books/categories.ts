@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   isLive,
   live,
   partsOf,
@@ -71,7 +72,7 @@ const rank = ({ id, business }: Category) => (isUncategorized(id) ? 2 : business
 
 /** Business categories by name, then the others, with Uncategorized last. */
 const inOrder = (categories: Category[]) =>
-  categories.sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, 'en-US'));
+  categories.sort((a, b) => rank(a) - rank(b) || alphabetically(a.name, b.name));
 
 /** The categories to show. One that was deleted while another device used it shows as archived. */
 export const listCategories = (

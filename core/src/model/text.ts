@@ -9,6 +9,9 @@ export function foldText(text: string): string {
 /** Orders ids and days. `localeCompare` is far slower, and differs between devices. */
 export const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
+/** Orders names as people do, whatever their case and accents. */
+export const alphabetically = (a: string, b: string) => ascending(foldText(a), foldText(b));
+
 export const formatCount = (count: number) => count.toLocaleString('en-US');
 
 /** "1 trip", "1,200 trips" */

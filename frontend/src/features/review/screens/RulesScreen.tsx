@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { Button, EmptyState, ListRow, RowGroup, Screen } from '@/components/ui';
 import { useBooks, useRows } from '@/hooks/use-books';
-import { byId, type Rule } from '@bookkeeping/core/model';
+import { alphabetically, byId, type Rule } from '@bookkeeping/core/model';
 
 import { RuleSheet } from '../components/RuleSheet';
 import { describeFiling } from '../words';
 
 export function RulesScreen() {
-  const rules = [...useRows('rules')].sort((a, b) => a.contains.localeCompare(b.contains));
+  const rules = [...useRows('rules')].sort((a, b) => alphabetically(a.contains, b.contains));
   const categories = byId(useBooks('categories').categories);
   const [editing, setEditing] = useState<{ rule?: Rule }>();
 
