@@ -25,6 +25,9 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
+// jest-expo would play Expo Go, and the tests are of the built app.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
 // Nothing is laid out here, so lists are told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -2,7 +2,8 @@
 const babelJest = require('babel-jest').default;
 const esbuild = require('esbuild');
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
 
 const NEEDS_BABEL = /@flow|\bjest\s*\.mock\(|codegenNative/;
 
@@ -19,6 +20,22 @@ exports.createTransformer = ({ platform }) => {
     presets: ['babel-preset-expo'],
     caller: { name: 'metro', bundler: 'metro', platform },
   });
+
+  /** Jest keeps a cache for each platform, but what Babel makes of a library seldom differs. */
+  function withBabel(source, file, options) {
+    if (!file.includes('node_modules')) return babel.process(source, file, options);
+    const { cacheDirectory, rootDir } = options.config;
+    const key = hashOf(TOOLS, source.includes('EXPO_OS') && platform, path.relative(rootDir, file), source);
+    const kept = path.join(cacheDirectory, 'both-platforms', key);
+    if (!existsSync(kept)) {
+      const draft = `${kept}.${process.pid}`;
+      mkdirSync(path.dirname(kept), { recursive: true });
+      // Without its source map, which is most of it, and would be read again for each test file.
+      writeFileSync(draft, babel.process(source, file, options).code.split('\n//# sourceMappingURL=')[0]);
+      renameSync(draft, kept);
+    }
+    return { code: readFileSync(kept, 'utf8') };
+  }
 
   const withEsbuild = (source, file) =>
     esbuild.transformSync(source, {
@@ -37,6 +54,6 @@ exports.createTransformer = ({ platform }) => {
   return {
     getCacheKey: (source, file) => hashOf(TOOLS, platform, file, source),
     process: (source, file, options) =>
-      NEEDS_BABEL.test(source) ? babel.process(source, file, options) : withEsbuild(source, file),
+      NEEDS_BABEL.test(source) ? withBabel(source, file, options) : withEsbuild(source, file),
   };
 };
