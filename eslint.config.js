@@ -55,7 +55,10 @@ export default defineConfig([
     rules: {
       'no-restricted-properties': [
         'error',
-        { property: 'localeCompare', message: 'Hermes makes a collator for each call: use `ascending` or `alphabetically`.' },
+        {
+          property: 'localeCompare',
+          message: 'Hermes makes a collator for each call: use `ascending` or `alphabetically`.',
+        },
       ],
     },
   },

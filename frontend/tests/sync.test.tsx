@@ -59,7 +59,10 @@ test('acceptance check 11: Offline sync', async () => {
 
 test('an amount that was changed on two devices is compared, and the chosen one stands', async () => {
   const id = crypto.randomUUID();
-  const owner = await openApp({ rows: { entries: [{ id, rev: 'first' }] }, path: `/entries/${id}` });
+  const owner = await openApp({
+    rows: { entries: [{ id, rev: 'first' }] },
+    path: `/entries/${id}`,
+  });
   await fill('Amount', '50');
   setOnline(false);
   await press('Save');

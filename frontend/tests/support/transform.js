@@ -25,13 +25,21 @@ exports.createTransformer = ({ platform }) => {
   function withBabel(source, file, options) {
     if (!file.includes('node_modules')) return babel.process(source, file, options);
     const { cacheDirectory, rootDir } = options.config;
-    const key = hashOf(TOOLS, source.includes('EXPO_OS') && platform, path.relative(rootDir, file), source);
+    const key = hashOf(
+      TOOLS,
+      source.includes('EXPO_OS') && platform,
+      path.relative(rootDir, file),
+      source,
+    );
     const kept = path.join(cacheDirectory, 'both-platforms', key);
     if (!existsSync(kept)) {
       const draft = `${kept}.${process.pid}`;
       mkdirSync(path.dirname(kept), { recursive: true });
       // Without its source map, which is most of it, and would be read again for each test file.
-      writeFileSync(draft, babel.process(source, file, options).code.split('\n//# sourceMappingURL=')[0]);
+      writeFileSync(
+        draft,
+        babel.process(source, file, options).code.split('\n//# sourceMappingURL=')[0],
+      );
       renameSync(draft, kept);
     }
     return { code: readFileSync(kept, 'utf8') };
