@@ -57,6 +57,8 @@ export function clientFormSchema(others: readonly Client[]) {
       'You already have a client with this name',
     ),
     email: optionalInput(textInput(field.email)),
+    contact: optionalInput(textInput(field.text('name'))),
+    address: optionalInput(textInput(field.text('line'))),
     form_expected: z.boolean(),
     paid_via: clientSchema.shape.paid_via.unwrap(),
   });
@@ -69,5 +71,12 @@ export function addedClient(
 ): Draft<'clients'> {
   const archived = clientsByName(clients).get(nameKey(values.name));
   if (!archived) return { ...values, id: newClientId(clients, values.name) };
-  return { ...archived, ...values, email: values.email ?? archived.email, deleted_at: null };
+  return {
+    ...archived,
+    ...values,
+    email: values.email ?? archived.email,
+    contact: values.contact ?? archived.contact,
+    address: values.address ?? archived.address,
+    deleted_at: null,
+  };
 }

@@ -60,6 +60,10 @@ export const invoiceSchema = rowSchema({
     .default([]),
   /** Follows from the lines and the tax. */
   total_cents: field.yearlyCents.default(0),
+  /** The client's purchase order. */
+  po_number: field.optional(field.text('name')),
+  /** The part of the total that is asked for at once. */
+  deposit_cents: centsOrZero,
   notes: field.optional(field.text('note')),
   sent_at: field.optional(field.instant),
   pdf_key: field.optional(field.text('name')),

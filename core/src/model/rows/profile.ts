@@ -28,6 +28,9 @@ export function taxYearOn(today: Day) {
 
 export const DEFAULT_TIME_ZONE = 'America/New_York';
 
+export const USUAL_DAYS_TO_PAY = 30;
+const DAYS_MESSAGE = 'Use a whole number from 0 to 365';
+
 /** One row, whose id is the user's id. */
 export const profileSchema = rowSchema({
   business_name: field.requiredText('name'),
@@ -37,6 +40,18 @@ export const profileSchema = rowSchema({
   payment_link: field.optional(field.httpsLink),
   logo_key: field.optional(field.text('name')),
   time_zone: field.timeZone.default(DEFAULT_TIME_ZONE),
+
+  address: field.optional(field.text('line')),
+  /** For clients. It need not be the address that signs in. */
+  contact_email: field.optional(field.email),
+  phone: field.optional(field.text('name')),
+  days_to_pay: z
+    .int(DAYS_MESSAGE)
+    .min(0, DAYS_MESSAGE)
+    .max(365, DAYS_MESSAGE)
+    .default(USUAL_DAYS_TO_PAY),
+  invoice_terms: field.optional(field.text('note')),
+  payment_instructions: field.optional(field.text('note')),
 });
 
 /** Set by the server alone. */

@@ -23,6 +23,7 @@ const LABELS: Record<string, string | undefined> = {
   same: 'The same money',
   lines: 'Items',
   tax_pct: 'Sales tax',
+  po_number: 'PO number',
   recurrence: 'Repeats',
   auto_send: 'Email each repeat',
   authority: 'Paid to',

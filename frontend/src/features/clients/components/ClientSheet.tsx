@@ -34,6 +34,8 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
   const { control, handleSubmit, formState } = useSchemaForm(schema, {
     name: client?.name ?? '',
     email: client?.email ?? '',
+    contact: client?.contact ?? '',
+    address: client?.address ?? '',
     form_expected: client?.form_expected ?? true,
     paid_via: client?.paid_via ?? 'direct',
   });
@@ -76,6 +78,21 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="contact"
+        label="Contact"
+        placeholder="Optional: a person or a department"
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="address"
+        label="Billing address"
+        placeholder="Optional"
       />
       <SegmentedField
         control={control}
