@@ -126,6 +126,86 @@ test('the keyboard recategorizes and deletes, and both can be taken back', async
   expect(await owner.stored('conflicts')).toEqual([]);
 });
 
+test('many entries get a share or a client at once, and two taps in the trash restore one', async ({
+  page,
+  openApp,
+  now,
+}) => {
+  await openApp({ rows: { entries }, path: '/entries' });
+  await choose(page, 'Receipt filter', 'Expenses without a receipt');
+  await expect(row(page, 'Acme')).toBeHidden();
+  await field(page, 'Select all shown').click();
+  await button(page, 'Business %').click();
+  await field(page, 'Business share').fill('50');
+  await button(page, 'Set for 2 expenses').click();
+  await expect(field(page, 'Expenses shown: $34.55')).toBeVisible();
+
+  await button(page, 'Clear').click();
+  await field(page, 'Select Acme').click();
+  await button(page, 'Client').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Birch');
+  await button(page, /^Add “Birch”/).click();
+  await expect(row(page, 'Birch')).toBeVisible();
+
+  await field(page, 'Select all shown').click();
+  await button(page, 'Delete selected').click();
+  await confirm(page, 'Delete');
+  await button(page, 'Entries menu').click();
+  await button(page, 'Trash').click();
+  const { x, y } = await button(page, /^Restore Paper/).boundingBox();
+  // With the clock stopped, the second tap is a quick one on any machine.
+  await page.clock.pauseAt(Date.parse(now) + 300_000);
+  await page.mouse.click(x + 9, y + 9);
+  await expect(button(page, /^Restore Paper/)).toBeHidden();
+  await page.mouse.click(x + 9, y + 9);
+  await page.clock.resume();
+  await field(page, 'Search the trash').fill('cafe');
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Restore selected').click();
+  await button(page, 'Back').click();
+  await expect(text(page, /^2 entries/)).toBeVisible();
+});
+
+test.describe('on January 9', () => {
+  test.use({ now: '2027-01-09T16:00:00.000Z', viewport: { width: 390, height: 600 } });
+
+  test('the form keeps a choice, questions next December, and brings its errors into view', async ({
+    page,
+    openApp,
+  }) => {
+    const phone = { vendor: 'Telco', category_id: travel, business_pct: 60 };
+    const owner = await openApp({ rows: { entries: [phone] }, path: '/entries/new' });
+    await field(page, 'Amount').fill('100');
+    await field(page, 'Items').fill('Router');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Choose a category')).toBeInViewport();
+
+    await choose(page, 'Category', 'Supplies');
+    await field(page, 'Vendor').fill('Telco');
+    await expect(field(page, 'Business share')).toHaveValue('100');
+    await button(page, 'Split into parts').click();
+    await field(page, 'Part 1 amount').fill('70');
+    await choose(page, 'Part 2 category', 'Travel');
+    await button(page, 'Put $30.00 in part 2').click();
+    await field(page, 'Amount').fill('110');
+    await button(page, 'Save').click();
+    await expect(text(page, '$10.00 left to assign')).toBeInViewport();
+
+    await field(page, 'Part 2 amount').fill('40');
+    await field(page, 'Date').fill('2027-12-20');
+    await button(page, 'Save').click();
+    await confirm(page, 'Change the date');
+    await button(page, 'Use Dec 20, 2026').click();
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => owner.stored('entries'))
+      .toContainEqual(
+        expect.objectContaining({ date: '2026-12-20', category_id: CATEGORY_IDS.supplies }),
+      );
+  });
+});
+
 test('a swipe deletes an entry after a confirmation', async ({ page, openApp }) => {
   await page.setViewportSize(PHONE_WIDTH);
   await openApp({ rows: { entries }, path: '/entries' });

@@ -4,6 +4,7 @@ import { live } from '@bookkeeping/core/model';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { PASSWORD, signIn, signUp } from './api-client';
+import { formWith } from './uploads';
 
 /** The moment at which screen tests run, unless they choose another. */
 export const TEST_NOW = '2026-03-20T16:00:00.000Z';
@@ -41,6 +42,10 @@ export async function createOwner(url: string, { now = TEST_NOW, profile = {}, r
     }
   }
 
+  /** Imports a step such as `checking(['03-02', 'INKLOOM', -20])`. */
+  const importFile = ({ import: { account, kind, text } }) =>
+    call('post', `/imports?account=${encodeURIComponent(account)}&kind=${kind}`, formWith(text));
+
   /** A table's live rows, as the server holds them. */
   async function stored(table: string) {
     const found = new Map();
@@ -58,5 +63,5 @@ export async function createOwner(url: string, { now = TEST_NOW, profile = {}, r
     profiles: [{ id: userId, tax_year: Number(now.slice(0, 4)), ...profile }],
     ...rows,
   });
-  return { email, password: PASSWORD, userId, call, save, stored };
+  return { email, password: PASSWORD, userId, call, save, importFile, stored };
 }

@@ -1,5 +1,6 @@
 // Every screen and sheet of the app, and how to reach each from a link.
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
+import { card } from '@bookkeeping/core/books/testing';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { csvFile, upload } from './files';
@@ -56,6 +57,8 @@ async function editOnTwoDevices(_page, owner) {
   }
 }
 
+const importCard = (_page, owner) => owner.importFile(card([expense.date, 'PAPER DEPOT', -1.2]));
+
 const askForCode = [type('Email', 'new@example.com'), press('Send code'), see('Enter your code')];
 const signUp = [
   press('Create an account'),
@@ -102,6 +105,12 @@ export const TOUR = {
     'category picker': ['/entries/new', ...open(/^Category:/)],
     history: [`/entries/${expense.id}`, press('History'), see('Created')],
     'delete entry': [`/entries/${expense.id}`, ...open('Delete entry')],
+  },
+  accounts: {
+    'before you pay': ['/', importCard, see('Before you pay')],
+    accounts: ['/accounts', see('Import what is missing')],
+    'manage account': ['/accounts', ...open('Manage Card')],
+    'same money': [`/entries/${expense.id}`, see('Where it comes from')],
   },
   importing: {
     import: ['/import'],

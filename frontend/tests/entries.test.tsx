@@ -48,3 +48,24 @@ test('a long press selects entries to delete, and Undo brings them back', async 
   await press('Undo');
   await screen.findByLabelText('Expenses shown: $69.10');
 });
+
+test('an entry is split, its parts must add up, and many get a share at once', async () => {
+  await openApp({ rows: { entries }, path: '/entries' });
+  await press(/^Paper Depot,/);
+  await press('Split into parts');
+  await fill('Part 1 amount', '30');
+  await choose('Part 2 category', 'Personal');
+  await fill('Part 2 amount', '10');
+  await press('Save');
+  await see('$5.10 left to assign');
+  await fill('Part 2 amount', '15.10');
+  await press('Save');
+  await screen.findByLabelText('Expenses shown: $54.00');
+
+  fireEvent(await screen.findByRole('button', { name: /^Paper Depot,/ }), 'longPress');
+  await press('Select all');
+  await press('Business %');
+  await fill('Business share', '50');
+  await press('Set for 2 expenses');
+  await screen.findByLabelText('Expenses shown: $27.00');
+});

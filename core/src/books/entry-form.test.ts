@@ -55,7 +55,7 @@ test.each([
   [{ amount: '0' }, 'amount: Must be more than $0'],
   [{ amount: '-5' }, 'amount: Must be more than $0'],
   [{ amount: '1,000,000' }, 'amount: Must be at most $999,999.99'],
-  [{ amount: '1,25' }, 'amount: Enter an amount like 1,250.00'],
+  [{ amount: '1,2,5' }, 'amount: Enter an amount like 1,250.00'],
   [{ date: '2026-02-30' }, 'date: Enter a valid date'],
   [{ category_id: '' }, 'category_id: Choose a category'],
   [{ business_pct: '120' }, 'business_pct: Must be from 0 to 100%'],

@@ -31,6 +31,8 @@ const partFields = z.object({
   business_pct: numberInput(row.business_pct.unwrap()),
 });
 
+export const shareFormSchema = partFields.pick({ business_pct: true });
+
 const textField = (rule: z.ZodDefault<z.ZodNullable<z.ZodString>>) =>
   optionalInput(textInput(rule.unwrap().unwrap()));
 

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './already-there';
 export * from './categories';
 export * from './category-form';
 export * from './date-presets';
@@ -14,6 +15,8 @@ export * from './payees';
 export * from './recategorize';
 export * from './save-entry';
 export * from './schedule-c';
+export * from './search';
+export * from './sources';
 export * from './totals';
 export * from './trash';
 export * from './words';

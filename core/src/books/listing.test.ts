@@ -92,3 +92,11 @@ test('two rows that hold the very same parts are each in the spreadsheet once', 
   const [, first, , , again] = entriesTable(books, [split, { ...split, id: 'copy' }]);
   expect([first[8], again[8]]).toEqual(['15.00', '15.00']);
 });
+
+test('only business purchases are without a receipt', () => {
+  const kept = rowOf({ receipt_id: crypto.randomUUID() });
+  const rows = [...books.ledger.rows, kept, rowOf({ category_id: personalExpense })];
+  const found = (receipt) => listEntries({ ...books, ledger: { rows } }, { receipt }).entries;
+  expect(found('missing')).toEqual([paper, split]);
+  expect(found('attached')).toEqual([kept]);
+});

@@ -1,4 +1,12 @@
-import { derivedId, foldText, live, type Client, type EntryType } from '../model';
+import {
+  derivedId,
+  foldText,
+  isLive,
+  live,
+  type Client,
+  type Draft,
+  type EntryType,
+} from '../model';
 import { isUncategorized } from './default-categories';
 import type { LedgerRow, RowBooks } from './ledger';
 
@@ -27,6 +35,22 @@ export const clientIdOf = (name: string) => derivedId('client', nameKey(name));
 export function newClientId(clients: readonly Client[], name: string): string {
   const id = clientIdOf(name);
   return clients.some((client) => client.id === id) ? newClientId(clients, id) : id;
+}
+
+export interface NamedClient {
+  id: string;
+  /** Its row, when it is new or comes back from the archive. */
+  added?: Draft<'clients'>;
+}
+
+/** The client that a typed name means. */
+export function clientNamed(clients: readonly Client[], name: string): NamedClient {
+  const known = clientsByName(clients).get(nameKey(name));
+  if (known && isLive(known)) return { id: known.id };
+  const added = known
+    ? { ...known, deleted_at: null }
+    : { id: newClientId(clients, name), name, create_only: true };
+  return { id: added.id, added };
 }
 
 const savedAt = ({ entries }: LedgerRow) => entries[0]?.updated_at ?? '';

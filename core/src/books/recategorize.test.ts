@@ -3,7 +3,9 @@ import { expect, test } from 'vitest';
 import { rowAlone } from './ledger';
 import { makeBooks, makeRow } from '../testing';
 import { CATEGORY_IDS } from './default-categories';
-import { movingParts, recategorize } from './recategorize';
+import { clientNamed } from './payees';
+import { giveClient, giveShare, movingParts, recategorize } from './recategorize';
+import { checking, openBookkeeper, paid } from './testing';
 
 const { clientWork, meals, office, personalExpense, travel } = CATEGORY_IDS;
 const books = makeBooks();
@@ -50,4 +52,29 @@ test('a personal part stays personal, though a whole personal entry moves', () =
     { category_id: travel },
     { splits: [{ category_id: travel }, { category_id: personalExpense }] },
   ]);
+});
+
+test('a share goes to business expenses, and to the business parts of a split', () => {
+  const rows = [
+    { category_id: office },
+    { splits: [office, personalExpense].map((category_id) => ({ category_id, amount_cents: 50 })) },
+    { category_id: personalExpense },
+    { type: 'income', category_id: clientWork },
+  ].map((fields) => rowAlone(makeRow('entries', fields)));
+  expect(giveShare(rows, 60, movingParts(books)).entries).toMatchObject([
+    { business_pct: 60 },
+    { splits: [{ business_pct: 60 }, { business_pct: 100 }] },
+  ]);
+});
+
+test('a new client gets the chosen deposits, but not what pays another’s invoice', async () => {
+  const user = await openBookkeeper();
+  await user.take(
+    checking(['03-02', 'DEPOSIT', 100], ['04-02', 'DEPOSIT', 200], ['04-03', 'INKLOOM', -5]),
+  );
+  await user.take(paid('1', 'Tarn', 900, '06-01', '07-01'));
+  await user.save(giveClient(user.rows(), clientNamed(user.books().clients, 'Moss')));
+  expect(
+    Object.fromEntries(user.year().clients.map(({ name, paid_cents }) => [name, paid_cents])),
+  ).toEqual({ Moss: 30_000, Tarn: 90_000 });
 });

@@ -2,6 +2,7 @@ import { byId, partsOf, type Books, type Category, type Changes } from '../model
 import { editRows, type RowEdit } from './decisions';
 import { isUncategorized } from './default-categories';
 import type { LedgerRow } from './ledger';
+import type { NamedClient } from './payees';
 
 type PartTest = (categoryId: string) => boolean;
 
@@ -45,3 +46,33 @@ export const recategorize = (
     rows.filter(({ type }) => type === to.kind),
     (row) => movedTo(row, to, partMoves, share),
   );
+
+/** The rows that have a business share to set: the expenses with a part that `movingParts` allows. */
+export const rowsWithShare = (rows: readonly LedgerRow[], hasShare: PartTest) =>
+  rows.filter(
+    (row) => row.type === 'expense' && partsOf(row).some((part) => hasShare(part.category_id)),
+  );
+
+export const giveShare = (
+  rows: readonly LedgerRow[],
+  business_pct: number,
+  hasShare: PartTest,
+): Changes =>
+  editRows(rowsWithShare(rows, hasShare), ({ splits }) =>
+    splits?.length
+      ? {
+          splits: splits.map((part) =>
+            hasShare(part.category_id) ? { ...part, business_pct } : part,
+          ),
+        }
+      : { business_pct },
+  );
+
+/** The rows whose client can be set. What pays an invoice is that invoice's client's. */
+export const rowsWithClient = (rows: readonly LedgerRow[]) =>
+  rows.filter(({ type, transfer, invoice_id }) => type === 'income' && !transfer && !invoice_id);
+
+export const giveClient = (rows: readonly LedgerRow[], { id, added }: NamedClient): Changes => ({
+  ...editRows(rowsWithClient(rows), () => ({ client_id: id })),
+  clients: added ? [added] : [],
+});

@@ -1,11 +1,11 @@
 import { NIL } from 'uuid';
 
-import { entrySchema, isLive, live, type Books, type Changes, type Draft } from '../model';
+import { entrySchema, live, type Books, type Changes, type Draft } from '../model';
 import { editRow } from './decisions';
 import { CATEGORY_IDS, isUncategorized } from './default-categories';
 import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
 import { rowAlone, type LedgerRow } from './ledger';
-import { clientsByName, nameKey, newClientId } from './payees';
+import { clientNamed, nameKey } from './payees';
 import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {
@@ -16,7 +16,7 @@ interface SaveContext {
   newId: () => string;
 }
 
-/** The client that a typed name means, with its row when it is new or comes back. */
+/** The form's client, with its row when it is new or comes back. */
 function resolveClient(
   { type, client: name }: CheckedEntryForm,
   { books, opened }: SaveContext,
@@ -28,12 +28,7 @@ function resolveClient(
   if (!name) return { id: null };
 
   if (current && nameKey(current.name) === nameKey(name)) return { id: current.id };
-  const known = clientsByName(books.clients).get(nameKey(name));
-  if (known && isLive(known)) return { id: known.id };
-  const added = known
-    ? { ...known, deleted_at: null }
-    : { id: newClientId(books.clients, name), name, create_only: true };
-  return { id: added.id, added };
+  return clientNamed(books.clients, name);
 }
 
 /** The receipt that the entry let go of, deleted, unless another entry has it too. */

@@ -46,3 +46,6 @@ export function useLedgerRow(id: string | undefined) {
   const { ledger } = useLedger();
   return useMemo(() => (id ? findRow(ledger, id) : undefined), [ledger, id]);
 }
+
+/** False for someone who has never imported, and has no use for what is about statements. */
+export const useHasAccounts = () => useFromBooks((store) => ledgerIn(store).imports.size > 0);

@@ -5,9 +5,10 @@ import {
   beforeYouPay,
   CATEGORY_IDS,
   closeAccount,
+  describeLooseEnd,
   editAccount,
   listAccounts,
-  markMonthEmpty,
+  markMonthsEmpty,
 } from '..';
 import { addDays, plainAmount } from '../../model';
 import { openBookkeeper, TODAY, typed } from '../testing';
@@ -40,12 +41,26 @@ test('the last 90 days of a year leave the other months named, beside what is in
     { kind: 'questions', count: 1, cents: 1000 },
     { kind: 'unfiled', count: 81, out_cents: 81_000 },
   ]);
+  expect(describeLooseEnd(looseEnds()[0])).toEqual({
+    title: 'Checking is missing January to September and part of October',
+    detail: 'Its other months average $305 out.',
+  });
   expect(user.year(2027).accounts).toMatchObject([{ missing_months: [], balanced: null }]);
+});
+
+test('scattered months are each named, and a gap in the balances has its amount', async () => {
+  await user.add('Checking', days('03-01', '04-30'));
+  await user.add('Checking', days('06-01', '12-31'));
+  expect(looseEnds().map(describeLooseEnd)).toMatchObject([
+    { title: 'Checking is missing January, February and May' },
+    { title: 'Checking is off by $310.00', detail: expect.stringContaining('more money out') },
+    { title: '275 entries to file', detail: '$2,750.00 spent is not deducted yet.' },
+  ]);
 });
 
 test('no statement is missed for an empty month, or after the account was closed', async () => {
   await user.add('Checking', days('02-01', '06-10'));
-  await user.save(markMonthEmpty(account(), '2026-01'));
+  await user.save(markMonthsEmpty(account(), 2026, [1]));
   await user.save(closeAccount(account(), '2026-06-10'));
   expect(looseEnds()).toMatchObject([{ kind: 'unfiled' }]);
 });

@@ -1,7 +1,15 @@
 // The user's decisions about an account. None changes an id, so no filing and no answer is lost.
 import * as z from 'zod';
 
-import { accountSchema, textInput, type Account, type Changes, type Day } from '../../model';
+import {
+  accountSchema,
+  field,
+  makeDay,
+  textInput,
+  type Account,
+  type Changes,
+  type Day,
+} from '../../model';
 import type { Ledger } from '../ledger';
 import { nameKey } from '../payees';
 
@@ -32,18 +40,28 @@ export const editAccount = (
   accounts: [{ ...account, ...edit }],
 });
 
-/** Its imports become the other's, and a line that both list counts once. */
-export const mergeAccount = (account: Account, into: Account): Changes => ({
-  accounts: [{ ...account, merged_into: into.id }],
+/** Its imports become the other's, and a line that both list counts once. Null parts them again. */
+export const mergeAccount = (account: Account, into: Account | null): Changes => ({
+  accounts: [{ ...account, merged_into: into?.id ?? null }],
 });
+
+export const closingFormSchema = z.object({ closed_on: field.day });
 
 /** No statement is missed after this day. Null opens the account again. */
 export const closeAccount = (account: Account, closed_on: Day | null): Changes => ({
   accounts: [{ ...account, closed_on }],
 });
 
-/** `month` is `YYYY-MM`. */
-export function markMonthEmpty(account: Account, month: string, isEmpty = true): Changes {
-  const others = account.empty_months.filter((other) => other !== month);
-  return { accounts: [{ ...account, empty_months: isEmpty ? [...others, month].sort() : others }] };
+/** `months` are from 1 to 12. */
+export function markMonthsEmpty(
+  account: Account,
+  year: number,
+  months: number[],
+  isEmpty = true,
+): Changes {
+  const marked = months.map((month) => makeDay(year, month, 1).slice(0, 7));
+  const others = account.empty_months.filter((other) => !marked.includes(other));
+  return {
+    accounts: [{ ...account, empty_months: isEmpty ? [...others, ...marked].sort() : others }],
+  };
 }

@@ -1,2 +1,3 @@
+export * from './loose-ends';
 export * from './questions';
 export * from './records';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsWide } from '@/theme/use-theme';
 import { foldText } from '@bookkeeping/core/model';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import type { ChoiceProps, Option } from './options';
 import { Sheet } from './Sheet';
@@ -19,6 +20,8 @@ export interface OptionSheetProps<Value> extends ChoiceProps<Value> {
   onClose: () => void;
   /** Follows the options, such as a button that adds one. */
   footer?: ReactNode;
+  /** Offers to add what was searched for, if no option has that name. */
+  onAdd?: (name: string) => void;
 }
 
 /** A choice among many options. A long list can be searched, and Enter takes the first match. */
@@ -29,12 +32,14 @@ export function OptionSheet<Value>({
   onChange,
   onClose,
   footer,
+  onAdd,
 }: OptionSheetProps<Value>) {
   const [query, setQuery] = useState('');
   const isWide = useIsWide();
-  const searchable = options.length >= SEARCH_FROM;
+  const searchable = options.length >= SEARCH_FROM || onAdd !== undefined;
   const wanted = foldText(query.trim());
   const matches = options.filter((option) => foldText(option.label).includes(wanted));
+  const isNewName = wanted !== '' && !matches.some((option) => foldText(option.label) === wanted);
 
   const choose = (option: Option<Value> | undefined) => {
     if (!option) return;
@@ -51,6 +56,7 @@ export function OptionSheet<Value>({
         searchable && (
           <SearchBox
             label="Search"
+            placeholder={onAdd ? 'Search, or type a new name' : 'Search'}
             autoFocus={isWide}
             value={query}
             onChangeText={setQuery}
@@ -69,7 +75,18 @@ export function OptionSheet<Value>({
           />
         ))}
       </View>
-      {matches.length === 0 && wanted !== '' && (
+      {onAdd && isNewName && (
+        <Button
+          label={`Add “${query.trim()}”`}
+          icon="add"
+          variant="tinted"
+          onPress={() => {
+            onClose();
+            onAdd(query.trim());
+          }}
+        />
+      )}
+      {!onAdd && isNewName && matches.length === 0 && (
         <Text color="muted">Nothing matches “{query.trim()}”.</Text>
       )}
       {matches.length > MOST_SHOWN && <Text variant="hint">Search to see the rest.</Text>}

@@ -6,14 +6,16 @@ const SETTLING_MS = 400;
 
 interface SteadyProps {
   /** Changes whenever the content moves, as a count of rows does. */
-  watch: string | number | undefined;
+  watch?: string | number;
+  /** For content that appears under the finger. */
+  atFirst?: boolean;
   className?: string;
   children: ReactNode;
 }
 
 /** Takes no press for a moment after its content moves, so that a second tap misses the next row. */
-export function Steady({ watch, className, children }: SteadyProps) {
-  const [settled, setSettled] = useState(watch);
+export function Steady({ watch, atFirst, className, children }: SteadyProps) {
+  const [settled, setSettled] = useState(atFirst ? null : watch);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(watch), SETTLING_MS);
     return () => clearTimeout(timer);

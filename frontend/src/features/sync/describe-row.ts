@@ -15,7 +15,7 @@ const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
   clients: ({ name }) => ({ title: `Client “${name}”`, href: '/clients' }),
   receipts: () => ({ title: 'A scanned receipt' }),
   invoices: ({ id, number }) => ({ title: `Invoice ${number}`, href: `/invoices/${id}` }),
-  accounts: ({ name }) => ({ title: `Account “${name}”`, href: '/import' }),
+  accounts: ({ name }) => ({ title: `Account “${name}”`, href: '/accounts' }),
   links: ({ left_id }) => ({
     title: 'Whether two records are the same money',
     href: `/entries/${left_id}`,

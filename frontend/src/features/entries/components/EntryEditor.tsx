@@ -19,6 +19,7 @@ import { EntryActions } from './form/EntryActions';
 import { EntryFields, type DoubtfulFields } from './form/EntryFields';
 import { HowItCounts } from './form/HowItCounts';
 import { ReceiptCard } from './form/ReceiptCard';
+import { EntrySources } from './sources/EntrySources';
 
 interface EntryEditorProps {
   title?: string;
@@ -54,9 +55,10 @@ export function EntryEditor({
       opened,
     ),
   );
-  const { form, newPhoto, saveThen, leave } = useEntryForm(values, opened, scanned);
+  const { form, newPhoto, saveThen, leave, lookalikeSheet } = useEntryForm(values, opened, scanned);
   const close = () => leave('/entries');
   const saveAndClose = () => saveThen(close);
+  const saved = opened && { entry: opened, isEdited: form.formState.isDirty, onDone: close };
 
   const footer = (
     <View className="flex-row flex-wrap justify-end gap-2">
@@ -104,10 +106,12 @@ export function EntryEditor({
         </Column>
         <Column>
           <HowItCounts form={form} />
+          {saved && <EntrySources {...saved} />}
           <ReceiptCard form={form} {...newPhoto} />
-          {opened && <EntryActions entry={opened} onDone={close} />}
+          {saved && <EntryActions {...saved} />}
         </Column>
       </Columns>
+      {lookalikeSheet}
     </Screen>
   );
 }

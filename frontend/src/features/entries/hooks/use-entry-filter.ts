@@ -14,6 +14,8 @@ export function useEntryFilter() {
     type,
     category,
     client,
+    account,
+    receipt,
     from,
     to,
   } = entryFilterSchema.parse(useLocalSearchParams());
@@ -38,8 +40,8 @@ export function useEntryFilter() {
   }, [words, q, isFocused]);
 
   const filter = useMemo<EntryFilter>(
-    () => ({ q: words || undefined, type, category, client, from, to }),
-    [words, type, category, client, from, to],
+    () => ({ q: words || undefined, type, category, client, account, receipt, from, to }),
+    [words, type, category, client, account, receipt, from, to],
   );
 
   return {

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useFutureGuard, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useSaveNewEntry } from '@/features/questions';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
@@ -22,6 +23,7 @@ export type EntryForm = UseFormReturn<EntryFormValues, unknown, CheckedEntryForm
 export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanned?: NewPhoto) {
   const store = useBooksStore();
   const save = useSave();
+  const [saveNew, lookalikeSheet] = useSaveNewEntry();
   const newPhoto = useNewPhoto(scanned);
   const form: EntryForm = useSchemaForm(entryFormSchema, values);
   const leave = useLeaveGuard(form.formState.isDirty || values.new_receipt !== null);
@@ -37,10 +39,8 @@ export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanne
       invoices: store.rows('invoices'),
     };
     const changes = entryChanges(checked, { books, opened, now: nowInstant(), newId });
-    return save(
-      withInvoiceStatus(books, changes),
-      checked.type === 'income' ? 'Income saved' : 'Expense saved',
-    );
+    const done = checked.type === 'income' ? 'Income saved' : 'Expense saved';
+    return opened ? save(withInvoiceStatus(books, changes), done) : saveNew(changes, done);
   }
 
   const saveThen = (onSaved: (saved: CheckedEntryForm) => void) =>
@@ -52,5 +52,5 @@ export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanne
       if (isTaken.current) onSaved(checked);
     })();
 
-  return { form, newPhoto, saveThen, leave };
+  return { form, newPhoto, saveThen, leave, lookalikeSheet };
 }

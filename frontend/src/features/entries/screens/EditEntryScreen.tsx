@@ -11,7 +11,8 @@ import { isLive } from '@bookkeeping/core/model';
 
 import { EntryEditor } from '../components/EntryEditor';
 
-const versionOf = ({ entries }: LedgerRow) => entries.map(({ rev }) => rev).join();
+const versionOf = ({ entries, matches }: LedgerRow) =>
+  [matches.length, ...entries.map(({ rev }) => rev)].join();
 
 export function EditEntryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

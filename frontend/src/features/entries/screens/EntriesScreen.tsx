@@ -11,9 +11,13 @@ import { EntrySearch } from '../components/list/EntrySearch';
 import { EntryTable } from '../components/list/EntryTable';
 import { FilterChips } from '../components/list/FilterChips';
 import { ListActions } from '../components/list/ListActions';
-import { RecategorizePicker } from '../components/list/RecategorizePicker';
-import { SelectionBar } from '../components/list/SelectionBar';
 import { ShownTotals } from '../components/list/ShownTotals';
+import type { BulkField } from '../components/selection/bulk-edit';
+import { BulkActions } from '../components/selection/BulkActions';
+import { ClientPicker } from '../components/selection/ClientPicker';
+import { RecategorizePicker } from '../components/selection/RecategorizePicker';
+import { SelectionBar } from '../components/selection/SelectionBar';
+import { ShareSheet } from '../components/selection/ShareSheet';
 import { useDeleteEntries } from '../hooks/use-delete-entries';
 import { useEntryFilter } from '../hooks/use-entry-filter';
 import { useListing } from '../hooks/use-listing';
@@ -22,13 +26,16 @@ import { useSelection } from '../hooks/use-selection';
 // The libraries behind its swipe are a fifth of the web client, and a table needs none of them.
 const EntryCards = lazy(() => import('../components/list/EntryCards'));
 
+const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: ClientPicker };
+
 export function EntriesScreen() {
   const filters = useEntryFilter();
   const listing = useListing(filters.filter);
   const selection = useSelection(listing.entries);
   const deleteEntries = useDeleteEntries();
   const isTable = useHasColumns();
-  const [moving, setMoving] = useState<readonly LedgerRow[]>();
+  const [editing, setEditing] = useState<{ field: BulkField; entries: readonly LedgerRow[] }>();
+  const BulkSheet = editing && BULK_SHEETS[editing.field];
   const searchBox = useRef<TextInput>(null);
   const table = useRef<View>(null);
 
@@ -51,7 +58,13 @@ export function EntriesScreen() {
       actions={<ListActions listing={listing} onAdd={onAdd} onSelect={selection.start} />}
       footer={
         selection.isActive && (
-          <SelectionBar selection={selection} onDelete={onDelete} onRecategorize={setMoving} />
+          <SelectionBar selection={selection}>
+            <BulkActions
+              entries={selection.entries}
+              onEdit={(field) => setEditing({ field, entries: selection.entries })}
+              onDelete={() => onDelete(selection.entries)}
+            />
+          </SelectionBar>
         )
       }
     >
@@ -74,7 +87,7 @@ export function EntriesScreen() {
           <EntryTable
             {...{ listing, selection, onAdd, onDelete }}
             tableRef={table}
-            onRecategorize={setMoving}
+            onRecategorize={(entries) => setEditing({ field: 'category', entries })}
             onSearch={() => searchBox.current?.focus()}
           />
         </>
@@ -88,12 +101,12 @@ export function EntriesScreen() {
           />
         </Suspense>
       )}
-      {moving && (
-        <RecategorizePicker
-          entries={moving}
+      {BulkSheet && (
+        <BulkSheet
+          entries={editing.entries}
           from={filters.filter.category}
-          onMoved={selection.end}
-          onClose={() => setMoving(undefined)}
+          onSaved={selection.end}
+          onClose={() => setEditing(undefined)}
         />
       )}
     </Screen>

@@ -1,40 +1,77 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, EmptyState, ListRow, Screen } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  Screen,
+  SearchBox,
+  Steady,
+  Text,
+  Tick,
+} from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
-import { listTrash, restoreRows, type LedgerRow } from '@bookkeeping/core/books';
+import { listTrash, restoreRows, searchEntries, type LedgerRow } from '@bookkeeping/core/books';
 import { withInvoiceStatus } from '@bookkeeping/core/invoices';
-import { formatDay } from '@bookkeeping/core/model';
+import { countEntries, formatDay } from '@bookkeeping/core/model';
 
+import { SelectionBar } from '../components/selection/SelectionBar';
 import { entryLooks } from '../entry-look';
+import { useSelection } from '../hooks/use-selection';
 
 export function TrashScreen() {
   const books = useLedger('entries', 'categories', 'clients', 'invoices');
+  const [query, setQuery] = useState('');
   const trash = useMemo(() => listTrash(books.ledger), [books.ledger]);
+  const shown = useMemo(
+    () => searchEntries(trash, books.clients, query),
+    [trash, books.clients, query],
+  );
   const lookOf = useMemo(() => entryLooks(books), [books]);
+  const selection = useSelection(shown);
   const save = useSave();
 
+  async function restore(entries: readonly LedgerRow[]) {
+    const changes = withInvoiceStatus(books, restoreRows(entries));
+    if (await save(changes, `Restored ${countEntries(entries.length)}`)) selection.end();
+  }
+
   const renderEntry = ({ item: entry }: { item: LedgerRow }) => {
-    const { title, amount, category } = lookOf(entry);
+    const { title, amount, category, spoken } = lookOf(entry);
+    const row = {
+      card: true,
+      title,
+      subtitle: `${amount} · ${formatDay(entry.date)} · ${category}`,
+    };
+    const isSelected = selection.has(entry);
     return (
       <View className="pb-2">
-        <ListRow
-          card
-          title={title}
-          subtitle={`${amount} · ${formatDay(entry.date)} · ${category}`}
-          trailing={
-            <Button
-              small
-              label="Restore"
-              aria-label={`Restore ${title}, ${amount}`}
-              variant="tinted"
-              onPress={() => save(withInvoiceStatus(books, restoreRows([entry])), 'Entry restored')}
-            />
-          }
-        />
+        {selection.isActive ? (
+          <ListRow
+            {...row}
+            role="checkbox"
+            aria-label={spoken}
+            aria-checked={isSelected}
+            trailing={<Tick checked={isSelected} />}
+            onPress={() => selection.mark([entry], !isSelected)}
+          />
+        ) : (
+          <ListRow
+            {...row}
+            trailing={
+              <Button
+                small
+                label="Restore"
+                aria-label={`Restore ${title}, ${amount}`}
+                variant="tinted"
+                onPress={() => restore([entry])}
+              />
+            }
+          />
+        )}
       </View>
     );
   };
@@ -47,9 +84,39 @@ export function TrashScreen() {
       title="Trash"
       subtitle="Deleted entries count toward nothing until you restore them."
       back="/entries"
+      actions={
+        trash.length > 1 &&
+        !selection.isActive && (
+          <Button small label="Select" variant="secondary" onPress={selection.start} />
+        )
+      }
+      footer={
+        selection.isActive && (
+          <SelectionBar selection={selection}>
+            <Button
+              small
+              label="Restore selected"
+              className="grow"
+              disabled={selection.entries.length === 0}
+              onPress={() => restore(selection.entries)}
+            />
+          </SelectionBar>
+        )
+      }
     >
       {trash.length ? (
-        <FlashList data={trash} keyExtractor={({ id }) => id} renderItem={renderEntry} />
+        <>
+          <SearchBox label="Search the trash" value={query} onChangeText={setQuery} />
+          <Steady watch={trash.length} className="flex-1">
+            <FlashList
+              data={shown}
+              keyExtractor={({ id }) => id}
+              renderItem={renderEntry}
+              keyboardShouldPersistTaps="handled"
+              ListEmptyComponent={<Text color="muted">Nothing matches “{query.trim()}”.</Text>}
+            />
+          </Steady>
+        </>
       ) : (
         <EmptyState
           icon="trash-outline"

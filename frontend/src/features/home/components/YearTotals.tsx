@@ -4,13 +4,17 @@ import { MetricCard, MetricRow } from '@/components/ui';
 import { showEntries } from '@/features/entries';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
-import { profitOf, totalsOf } from '@bookkeeping/core/books';
+import { profitOf, totalsOf, unfiledMoney } from '@bookkeeping/core/books';
 import { formatMoney, yearToDate, type EntryType } from '@bookkeeping/core/model';
 
 export function YearTotals({ year }: { year: number }) {
   const books = useLedger('categories');
   const today = useToday();
   const totals = useMemo(() => totalsOf(books, yearToDate(year, today)), [books, year, today]);
+  const unfiled = useMemo(
+    () => unfiledMoney(books, yearToDate(year, today)).out_cents,
+    [books, year, today],
+  );
   const profit = profitOf(totals);
   const openEntries = (type?: EntryType) => () => showEntries({ ...yearToDate(year, today), type });
 
@@ -28,7 +32,7 @@ export function YearTotals({ year }: { year: number }) {
         label="Expenses"
         icon="arrow-up"
         value={formatMoney(totals.expense_cents)}
-        hint="Business share"
+        hint={unfiled > 0 ? `${formatMoney(unfiled)} more is not filed yet` : 'Business share'}
         onPress={openEntries('expense')}
       />
       <MetricCard
@@ -36,7 +40,11 @@ export function YearTotals({ year }: { year: number }) {
         icon="trending-up"
         color={profit < 0 ? 'negative' : undefined}
         value={formatMoney(profit)}
-        hint="Income less expenses"
+        hint={
+          unfiled > 0
+            ? `Before ${formatMoney(unfiled)} of unfiled spending`
+            : 'Income less expenses'
+        }
         onPress={openEntries()}
       />
     </MetricRow>

@@ -5,7 +5,6 @@ import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/com
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries';
-import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';
 import { useFromBooks } from '@/hooks/use-books';
@@ -38,7 +37,6 @@ export function HomeScreen() {
         </View>
       )}
       <UnkeptWorkNotice />
-      <ReviewNotice />
       <Columns>
         <Column main>
           <NextPaymentCard hasEntries={hasEntries} />

@@ -6,14 +6,23 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { formatLocalDay, nowInstant } from '@/services/clock';
 import { pastImports, undoImport } from '@bookkeeping/core/books/imports';
-import { countEntries, type Import } from '@bookkeeping/core/model';
+import { countEntries, type Account, type Import } from '@bookkeeping/core/model';
 
-export function PastImports({ onUndone }: { onUndone: () => void }) {
+interface PastImportsProps {
+  /** All accounts' imports are listed without it. */
+  account?: Account;
+  onUndone?: () => void;
+}
+
+export function PastImports({ account: only, onUndone }: PastImportsProps) {
   const { ledger } = useLedger();
   const store = useBooksStore();
   const save = useSave();
   const { confirm } = useFeedback();
-  const imports = useMemo(() => pastImports(ledger), [ledger]);
+  const imports = useMemo(
+    () => pastImports(ledger).filter(({ account }) => !only || account.id === only.id),
+    [ledger, only],
+  );
   if (imports.length === 0) return null;
 
   async function undo(statement: Import) {
@@ -25,7 +34,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
     if (!isSure) return;
     // Sync may have changed the books while the question was open.
     const current = { imports: store.rows('imports'), entries: store.rows('entries') };
-    if (await save(undoImport(current, statement.id, nowInstant()), 'Import undone')) onUndone();
+    if (await save(undoImport(current, statement.id, nowInstant()), 'Import undone')) onUndone?.();
   }
 
   return (

@@ -17,10 +17,11 @@ interface QuestionCardProps {
   question: Question;
   /** Stands above the question. */
   head?: ReactNode;
+  disabled?: boolean;
   onAnswered?: () => void;
 }
 
-export function QuestionCard({ question, head, onAnswered }: QuestionCardProps) {
+export function QuestionCard({ question, head, disabled, onAnswered }: QuestionCardProps) {
   const save = useSave();
   const { title, reason, meanwhile, halves, yes, no } = describeQuestion(question);
 
@@ -33,7 +34,12 @@ export function QuestionCard({ question, head, onAnswered }: QuestionCardProps) 
     onPress: () => router.push(`/invoices/${question.right[0]?.id}`),
   };
   // Neither answer is the louder one, since only the user knows.
-  const look = { small: true, variant: 'tinted', className: 'grow basis-[130px]' } as const;
+  const look = {
+    small: true,
+    disabled,
+    variant: 'tinted',
+    className: 'grow basis-[130px]',
+  } as const;
 
   return (
     <Card role="group" aria-label={title}>

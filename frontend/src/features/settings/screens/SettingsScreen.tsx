@@ -7,6 +7,7 @@ import { useAccount } from '@/features/account/hooks/use-account';
 import { useAccess } from '@/features/billing/hooks/use-access';
 import { planSummary } from '@/features/billing/plan-summary';
 import { useProfile } from '@/hooks/use-books';
+import { useHasAccounts } from '@/hooks/use-ledger';
 import { useOpenSession } from '@/providers/use-session';
 
 export function SettingsScreen() {
@@ -44,6 +45,14 @@ export function SettingsScreen() {
             />
           </RowGroup>
           <RowGroup label="Books">
+            {useHasAccounts() && (
+              <LinkRow
+                to="/accounts"
+                icon="wallet-outline"
+                title="Accounts"
+                subtitle="Your statements, month by month"
+              />
+            )}
             <LinkRow
               to="/settings/categories"
               icon="pricetags-outline"

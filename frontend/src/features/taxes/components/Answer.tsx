@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Badge, CardHead, FigureLine, Notice, Text } from '@/components/ui';
+import { BeforeYouPay } from '@/features/accounts';
 import {
   amountsOwed,
   answerFor,
@@ -46,6 +47,7 @@ export function Answer({ worksheet }: { worksheet: Worksheet }) {
           ))}
         </View>
       )}
+      <BeforeYouPay year={worksheet.year} />
       {warning ? <Notice tone="caution" icon="time-outline" message={warning} /> : null}
       <MethodWarning worksheet={worksheet} />
     </>

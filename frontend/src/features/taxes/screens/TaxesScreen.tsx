@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
-import { ReviewNotice } from '@/features/review/components/ReviewNotice';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { useHasColumns } from '@/theme/use-theme';
 import {
@@ -59,7 +58,6 @@ export function TaxesScreen() {
       {lastYear && lastYear.year !== year && (
         <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />
       )}
-      <ReviewNotice />
       <Columns>
         <Column main>
           <PayCard worksheet={worksheet} onRecord={record} />

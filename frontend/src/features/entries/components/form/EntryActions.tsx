@@ -1,43 +1,44 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ListRow, RowGroup } from '@/components/ui';
-import { TaxPaymentRow } from '@/features/review';
+import { Button, Text } from '@/components/ui';
 import { HistoryButton } from '@/features/sync';
-import { useRow } from '@/hooks/use-books';
+import { useHasAccounts } from '@/hooks/use-ledger';
 import type { LedgerRow } from '@bookkeeping/core/books';
-import { formatDay, formatMovement } from '@bookkeeping/core/model';
 
 import { useDeleteEntries } from '../../hooks/use-delete-entries';
+import { JoinSheet } from '../sources/JoinSheet';
 
-/** Where a saved entry came from, and what else can be done with it. */
-export function EntryActions({ entry, onDone }: { entry: LedgerRow; onDone: () => void }) {
-  const invoice = useRow('invoices', entry.invoice_id);
-  const { line } = entry;
+interface EntryActionsProps {
+  entry: LedgerRow;
+  isEdited: boolean;
+  onDone: () => void;
+}
+
+/** What else can be done with a saved entry. */
+export function EntryActions({ entry, isEdited, onDone }: EntryActionsProps) {
   const deleteEntries = useDeleteEntries();
+  const hasAccounts = useHasAccounts();
+  const [isJoining, setJoining] = useState(false);
 
   return (
     <>
-      {(invoice || line) && (
-        <RowGroup>
-          {invoice && (
-            <ListRow
-              icon="document-text-outline"
-              title={`Pays invoice ${invoice.number}`}
-              onPress={() => router.push(`/invoices/${invoice.id}`)}
-            />
-          )}
-          {line && (
-            <ListRow
-              icon="download-outline"
-              title={line.account.name}
-              subtitle={[formatDay(line.date), line.text, line.memo].filter(Boolean).join(' · ')}
-              amount={formatMovement(line.cents)}
-            />
-          )}
-          {entry.tax_payment_id && <TaxPaymentRow row={entry} onChanged={onDone} />}
-        </RowGroup>
+      {hasAccounts && (
+        <Button
+          label="Same money as another entry"
+          icon="git-merge-outline"
+          variant="secondary"
+          disabled={isEdited}
+          onPress={() => setJoining(true)}
+        />
       )}
+      {hasAccounts && isEdited && (
+        <Text variant="hint" className="text-center">
+          Save your changes before you join or part entries.
+        </Text>
+      )}
+      {isJoining && <JoinSheet entry={entry} onJoined={onDone} onClose={() => setJoining(false)} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Duplicate"

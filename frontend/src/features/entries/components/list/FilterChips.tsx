@@ -1,42 +1,61 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/ui';
 import { categoryOptions, KIND_LABELS } from '@/features/categories';
 import { useRow } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
-import { categoryUses, describeRange, listCategories } from '@bookkeeping/core/books';
-import { sortClients } from '@bookkeeping/core/invoices';
-import { live } from '@bookkeeping/core/model';
+import { categoryUses, describeRange, listAccounts, listCategories } from '@bookkeeping/core/books';
 
 import { DateRangeSheet } from './DateRangeSheet';
+import { clientOptions } from '../../client-options';
 import type { FilterState } from '../../hooks/use-entry-filter';
 
-type Choice = 'type' | 'category' | 'client';
+const LABELS = {
+  type: 'Type',
+  dates: 'Dates',
+  category: 'Category',
+  client: 'Client',
+  account: 'Account',
+  receipt: 'Receipt',
+};
+const RECEIPT_LABELS = { missing: 'Expenses without a receipt', attached: 'With a receipt' };
 
-const LABELS = { type: 'Type', dates: 'Dates', category: 'Category', client: 'Client' };
+type Choice = Exclude<keyof typeof LABELS, 'dates'>;
 
 export function FilterChips({ filter, isFiltered, change, clear }: FilterState) {
   const [open, setOpen] = useState<keyof typeof LABELS>();
   const close = () => setOpen(undefined);
   const category = useRow('categories', filter.category);
   const client = useRow('clients', filter.client);
+  const accounts = listAccounts(useLedger().ledger);
+  const account = accounts.find(({ id }) => id === filter.account);
+  const showsAccount = accounts.length > 0 || filter.account;
   const chosen = {
     type: filter.type && KIND_LABELS[filter.type],
     dates: (filter.from ?? filter.to) && describeRange(filter),
     category: filter.category && (category?.name ?? 'Unknown category'),
     client: filter.client && (client?.name ?? 'Unknown client'),
+    account: filter.account && (account?.name ?? 'Unknown account'),
+    receipt: filter.receipt && RECEIPT_LABELS[filter.receipt],
   };
+  // A phone shows only the first few, and a filter must not be at work out of sight.
+  const chips = optionsOf(LABELS)
+    .filter(({ value }) => value !== 'account' || showsAccount)
+    .sort((a, b) => Number(!chosen[a.value]) - Number(!chosen[b.value]));
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => scroll.current?.scrollTo({ x: 0, animated: false }), [filter]);
 
   return (
     <View className="shrink">
       <ScrollView
+        ref={scroll}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
         <View className="flex-row gap-1.5">
-          {optionsOf(LABELS).map(({ value: name, label }) => (
+          {chips.map(({ value: name, label }) => (
             <Chip
               key={name}
               label={chosen[name] ?? label}
@@ -72,8 +91,9 @@ function ChoiceSheet({ name, filter, change, onClose }: ChoiceSheetProps) {
           ({ kind }) => !filter.type || kind === filter.type,
         ),
       ),
-    client: () =>
-      sortClients(live(books.clients)).map(({ id, name: label }) => ({ value: id, label })),
+    client: () => clientOptions(books.clients),
+    account: () => listAccounts(books.ledger).map(({ id, name: label }) => ({ value: id, label })),
+    receipt: () => optionsOf(RECEIPT_LABELS),
   };
   return (
     <OptionSheet<string | undefined>

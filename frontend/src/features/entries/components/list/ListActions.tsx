@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, IconButton, ListRow, RowGroup, Sheet, type IconName } from '@/components/ui';
+import { useHasAccounts } from '@/hooks/use-ledger';
 import { useHasColumns } from '@/theme/use-theme';
 import { countEntries } from '@bookkeeping/core/model';
 
@@ -17,6 +18,7 @@ interface ListActionsProps {
 export function ListActions({ listing, onAdd, onSelect }: ListActionsProps) {
   const [isOpen, setOpen] = useState(false);
   const exportEntries = useExportEntries(listing);
+  const hasAccounts = useHasAccounts();
   const count = listing.entries.length;
   const openImport = () => router.push('/import');
 
@@ -71,8 +73,17 @@ export function ListActions({ listing, onAdd, onSelect }: ListActionsProps) {
             {item('checkmark-done', 'To review', 'File what was imported', () =>
               router.push('/review'),
             )}
+            {hasAccounts &&
+              item('wallet-outline', 'Accounts', 'Your statements, month by month', () =>
+                router.push('/accounts'),
+              )}
             {count > 0 &&
-              item('checkbox-outline', 'Select entries', 'To recategorize or delete', onSelect)}
+              item(
+                'checkbox-outline',
+                'Select entries',
+                'To change or delete many at once',
+                onSelect,
+              )}
             {count > 0 &&
               item(
                 'share-outline',

@@ -1,12 +1,21 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Text, type TextColor } from '@/components/ui';
-import { profitOf } from '@bookkeeping/core/books';
+import { profitOf, unfiledMoney } from '@bookkeeping/core/books';
 import { countEntries, formatMoney } from '@bookkeeping/core/model';
 
 import type { Listing } from '../../hooks/use-listing';
 
 export function ShownTotals({ listing: { totals, entries } }: { listing: Listing }) {
+  const unfiled = useMemo(
+    () => unfiledMoney({ ledger: { rows: entries } }, {}).out_cents,
+    [entries],
+  );
+  const note =
+    unfiled > 0
+      ? `before ${formatMoney(unfiled)} of unfiled spending`
+      : 'totals count business money only';
   return (
     <View className="gap-x-4 gap-y-1.5 rounded-row border border-line bg-card px-4 py-3 lg:flex-row lg:items-center">
       <View className="flex-row flex-wrap justify-between gap-x-3 lg:flex-1 lg:justify-start lg:gap-x-12">
@@ -14,7 +23,9 @@ export function ShownTotals({ listing: { totals, entries } }: { listing: Listing
         <Total label="Expenses" cents={totals.expense_cents} />
         <Total label="Profit" cents={profitOf(totals)} />
       </View>
-      <Text variant="hint">{countEntries(entries.length)} · totals count business money only</Text>
+      <Text variant="hint">
+        {countEntries(entries.length)} · {note}
+      </Text>
     </View>
   );
 }

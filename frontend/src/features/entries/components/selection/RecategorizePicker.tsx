@@ -1,18 +1,12 @@
 import { CategoryPicker } from '@/features/categories';
 import { useBooksStore } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-import { movingParts, recategorize, type LedgerRow } from '@bookkeeping/core/books';
+import { movingParts, recategorize } from '@bookkeeping/core/books';
 import { countEntries, type Category } from '@bookkeeping/core/model';
 
-interface RecategorizePickerProps {
-  entries: readonly LedgerRow[];
-  /** The category that the list is filtered to. */
-  from: string | undefined;
-  onMoved: () => void;
-  onClose: () => void;
-}
+import type { BulkEditProps } from './bulk-edit';
 
-export function RecategorizePicker({ entries, from, onMoved, onClose }: RecategorizePickerProps) {
+export function RecategorizePicker({ entries, from, onSaved, onClose }: BulkEditProps) {
   const store = useBooksStore();
   const save = useSave();
   const kinds = [...new Set(entries.map((entry) => entry.type))];
@@ -22,7 +16,7 @@ export function RecategorizePicker({ entries, from, onMoved, onClose }: Recatego
     const parts = movingParts({ categories: store.rows('categories') }, from);
     const left = entries.length - before.length;
     const moved = `Moved ${countEntries(before.length)} to ${category.name}${left ? `; ${left} of the other type stayed` : ''}`;
-    if (await save(recategorize(before, category, parts), moved)) onMoved();
+    if (await save(recategorize(before, category, parts), moved)) onSaved();
   };
 
   return (

@@ -1,0 +1,1 @@
+export { BeforeYouPay } from './components/BeforeYouPay';
