@@ -52,13 +52,20 @@ function withoutPlace(words: string[], hasTown: boolean): string[] {
   return words.slice(0, town);
 }
 
+const capitalized = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
 function inTitleCase(name: string): string {
   if (/[a-z]/.test(name)) return name;
   return name.replace(/[^\s/-]+/g, (word, at: number) => {
     const lower = word.toLowerCase();
     if (at > 0 && JOINERS.has(lower)) return lower;
     const isWord = !INITIALS.test(word) || /^(co|el|la|le|de|my|so|go|st|dr|mr|in|on)$/.test(lower);
-    return isWord ? lower.replace(/^.|(?<=^mc|^o')./g, (letter) => letter.toUpperCase()) : word;
+    return isWord
+      ? lower
+          .split(/^(mc|o')/)
+          .map(capitalized)
+          .join('')
+      : word;
   });
 }
 

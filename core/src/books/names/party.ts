@@ -2,6 +2,7 @@ import { cleanName } from './clean-name';
 import { nameFieldOf, type NameField } from './name-field';
 import { knownSpelling } from './spellings';
 import { BANK_WORDS, isBusinessWord, wordSet, wordsIn } from './words';
+import { remembering } from '../../model';
 
 /** Who was paid, or who paid. */
 export interface Party {
@@ -38,8 +39,6 @@ const WALLET_MARK = /^(?:aplpay|gglpay|(?:apple|google) pay|sp)[\s-]+(?=\w)/i;
 const OWN_ACCOUNTS = new Map(Object.entries({ SAV: 'Savings account', CHK: 'Checking account' }));
 
 const MAX_TEXT = 400;
-const MAX_REMEMBERED = 20_000;
-const remembered = new Map<string, Party>();
 
 function named(name: string, kind: Party['kind'], via?: string, mayBePerson = false): Party {
   const words = wordsIn(name).filter((word, at) => at > 0 || word !== 'the');
@@ -84,15 +83,12 @@ function partyIn(field: NameField): Party {
   return named(name, service && mayBePerson ? 'person' : 'business', service ?? via, mayBePerson);
 }
 
+const partiesLaidOut = remembering((layout: NameField['layout']) =>
+  remembering((text: string) => partyIn({ text, layout })),
+);
+
 /** Reads a bank's text or a typed name: "CHECKCARD 0304 TST* FERN & LADLE PELLAM OR" is "Fern & Ladle". */
 export function partyOf(text: string): Party {
   const field = nameFieldOf(text.slice(0, MAX_TEXT).trim());
-  const key = field.layout + field.text;
-  let party = remembered.get(key);
-  if (!party) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    party = partyIn(field);
-    remembered.set(key, party);
-  }
-  return party;
+  return partiesLaidOut(field.layout)(field.text);
 }

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { repairWords } from './words';
 import { wordsIn } from '../../books/names';
 import type { Vendors } from '../../books/vendors';
+import { remembering } from '../../model';
 
 export interface KnownVendors {
   vendors?: Vendors;
@@ -40,8 +41,10 @@ function matcherOf(names: readonly string[]) {
   };
 }
 
+const brandMatcherOf = remembering((vendors?: Vendors) => matcherOf(vendors?.allNames() ?? []));
+
 export function recognizerOf({ vendors, own = [] }: KnownVendors): Recognize {
-  const [ownNamed, brandNamed] = [matcherOf(own), matcherOf(vendors?.allNames() ?? [])];
+  const [ownNamed, brandNamed] = [matcherOf(own), brandMatcherOf(vendors)];
 
   return (printed, isClear) => {
     const opening = vendors?.vendorNamed(wordsIn(printed));

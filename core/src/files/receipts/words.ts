@@ -5,7 +5,7 @@ export function repairWords(text: string): string {
     .replace(/(?<=[a-z])[01]+(?=[a-z])/g, (digits) =>
       digits.replaceAll('0', 'o').replaceAll('1', 'l'),
     )
-    .replace(/(?<=^E)[1I](?= )|(?<=[a-z]{2})I(?= |$)/g, 'l')
+    .replace(/(?<=\bE)[1I](?= )|(?<=[a-z]{2})I(?= |$)/g, 'l')
     .replace(/(?<=[A-Z])0+(?=[A-Z])/g, (zeros) => 'O'.repeat(zeros.length))
     .replace(/(?<=[a-z]{2}l|[A-Z][a-z]{2,})1(?=[ )]|$)/g, 'l');
 }
