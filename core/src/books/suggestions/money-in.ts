@@ -13,9 +13,20 @@ const STRAY_SHARE = 0.1;
 
 const STOREFRONTS = ['Amazon', 'eBay', 'Etsy', 'Gumroad', 'Shopify'];
 /** People also sell their own things there, let a room, or get a refund. */
-const MARKETPLACES = ['Airbnb', 'Amazon', 'eBay'];
+const MARKETPLACES = [
+  'Airbnb',
+  'Amazon',
+  'Depop',
+  'eBay',
+  'Mercari',
+  'Poshmark',
+  'StubHub',
+  'ThredUp',
+];
 const PAYS_HOUSEHOLDS: readonly (VendorKind | undefined)[] = [
   'finance',
+  'payroll',
+  'homeInsurance',
   'insurance',
   'healthInsurance',
   'mortgage',
@@ -24,7 +35,7 @@ const MAY_BE_PAY = /payroll|salary|dir(ect)? ?dep/i;
 const MAY_BE_PRIVATE =
   /\b(claim|reimb|loan|disb|escrow|settlement|benefit|pension|annuity|retire|grant|hsa|fsa|treas|state of|dept of|brokerage|bonus|p2p)|trnsfr|xfer|transfer/i;
 
-function isDoubtful(cluster: Cluster, earned_cents: number): boolean {
+function isDoubtful(cluster: Cluster, earned_cents: number, paid: ReadonlySet<string>): boolean {
   const { party, vendor, rows, isUnusual, usual_cents, total_cents } = cluster;
   const text = rows[0].line?.text ?? '';
   const readsSo = MAY_BE_PAY.test(text) || (MAY_BE_PRIVATE.test(text) && !/wire/i.test(text));
@@ -37,18 +48,24 @@ function isDoubtful(cluster: Cluster, earned_cents: number): boolean {
       usual_cents < SMALL_CENTS ||
       total_cents < earned_cents * STRAY_SHARE
     );
-  if (party.kind === 'processor')
-    return namesNobody(party) || MARKETPLACES.includes(party.name) || MAY_BE_PAY.test(text);
+  if (MARKETPLACES.includes(vendor?.name ?? '')) return true;
+  if (party.kind === 'processor') return namesNobody(party) || MAY_BE_PAY.test(text);
   if (isPayForDriving(cluster)) return false;
-  // A household name is likelier to be an employer, or to give money back, than to be a client.
+  // A shop that the user buys from is likelier to give money back than to be a client.
   return (
-    readsSo || !!vendor?.name || PAYS_HOUSEHOLDS.includes(vendor?.kind) || isLikeWages(cluster)
+    readsSo ||
+    (!!vendor?.name && paid.has(vendor.name)) ||
+    PAYS_HOUSEHOLDS.includes(vendor?.kind) ||
+    isLikeWages(cluster)
   );
 }
 
 export function moneyInProposer(clusters: readonly Cluster[]) {
   const earned_cents = sumOf(clusters, (one) =>
     one.type === 'income' && !one.isPrivate && !one.isTransfer ? one.total_cents : 0,
+  );
+  const paid = new Set(
+    clusters.flatMap(({ type, vendor }) => (type === 'expense' && vendor?.name) || []),
   );
   const isFriend = friendTest(clusters);
   const askedAlone = new Set(
@@ -72,6 +89,6 @@ export function moneyInProposer(clusters: readonly Cluster[]) {
     if (isPrivate) return { ...proposal, choice: choiceOf('personalIncome') };
     if (!isMixed || rows[0].client_id) return { ...proposal, choice: ifBusiness };
     if (isPerson) return { ...proposal, choice: null, pool: poolOf(cluster) };
-    return { ...proposal, choice: isDoubtful(cluster, earned_cents) ? null : ifBusiness };
+    return { ...proposal, choice: isDoubtful(cluster, earned_cents, paid) ? null : ifBusiness };
   };
 }

@@ -39,6 +39,8 @@ describe('in a mixed account', () => {
     ['OR CHILD SUPPORT PPD ID: 1', 300, 'income', 'personalIncome'],
     ['THE GIFT HORSE LLC PAYMENTS', 800, 'income', 'clientWork'],
     ['Zelle payment from IDA VANTERPOOL 2304118', 900, 'income', 'ask'],
+    ['ACME PAYMENTS', 800, 'income', 'clientWork'],
+    ['POSHMARK PAYMENTS', 80, 'income', 'ask'],
     ['VENMO CASHOUT PPD ID: 1', 300, 'income', 'ask'],
     ['AMAZON.COM SVCS PAYROLL PPD ID: 1', 1500, 'income', 'ask'],
     ['IRS USATAXPYMT', -2900, 'tax', 'personalExpense'],
