@@ -1,4 +1,5 @@
 // For a form that is about to save money which the books may have already.
+import { indexLines } from '../ledger/matching/line-index';
 import { linkOf } from './answers';
 import { editRow } from './edit';
 import { byId, combineChanges, signedCents, type Changes, type Entry } from '../../model';
@@ -39,7 +40,8 @@ export function findLookalike(
     () => undefined,
     () => undefined,
   );
-  matchClaims(matcher, [claim], { counted: [...unclaimed.keys()], payouts: [], transfers: [] });
+  const none = indexLines([]);
+  matchClaims(matcher, [claim], { counted: indexLines([...unclaimed.keys()]), payouts: none, transfers: none });
   const [match] = matcher.matches;
   const onStatement = match && { row: unclaimed.get(match.right) as LedgerRow, doubt: match.doubt };
   if (onStatement?.doubt === null) return onStatement;

@@ -23,7 +23,6 @@ const FILING_FIELDS = [
 
 /** An entry that files a line, and says nothing of it yet. */
 const blankFiling = ({ type, refund }: LedgerRow, line: Line): Entry => ({
-  ...NO_ROW_YET,
   id: line.id,
   kind: 'filing',
   type,
@@ -47,6 +46,7 @@ const blankFiling = ({ type, refund }: LedgerRow, line: Line): Entry => ({
   own_date: false,
   converted: false,
   line: null,
+  ...NO_ROW_YET,
 });
 
 /** Each copy of a line is filed, so that the filing outlives the undoing of any one import. */

@@ -13,6 +13,7 @@ export interface Pieces {
   lines: readonly Line[];
   /** The entries that count by themselves unless they are matched. */
   standalone: readonly Entry[];
+  filings: ReadonlyMap<string, Entry>;
   filingsOf(line: Line): readonly Entry[];
   matches: readonly Match[];
   behind: Payouts['behind'];
@@ -41,8 +42,8 @@ function sharesIn(line: Line, claims: readonly Claim[]): readonly Claim[] {
   return shares.length > 1 || (shares[0]?.invoice && !shares[0].entry.own_amount) ? shares : NONE;
 }
 
-export function assembleRows(pieces: Pieces, rowOf: RowMaker): LedgerRow[] {
-  const { lines, standalone, filingsOf, matches, behind } = pieces;
+export function assembleRows(pieces: Pieces, { of: rowOf, ofUnmatched }: RowMaker): LedgerRow[] {
+  const { lines, standalone, filings, filingsOf, matches, behind } = pieces;
   const about = matchesById(matches);
   const related = (id: string, relation: Match['relation']) =>
     about.get(id)?.filter((match) => match.relation === relation) ?? [];
@@ -138,13 +139,13 @@ export function assembleRows(pieces: Pieces, rowOf: RowMaker): LedgerRow[] {
 
   const rows: LedgerRow[] = [];
   for (const line of lines) {
-    if (about.has(line.id) || line.copies.length > 0)
-      rows.push(...makingsOfMatched(line).map(rowOf));
-    else rows.push(rowOf(unmatched(line, filingsOf(line), passedTo.get(line))));
+    const isPlain = !about.has(line.id) && line.copies.length === 0 && !passedTo.has(line);
+    if (isPlain) rows.push(ofUnmatched(line, filings.get(line.id)));
+    else rows.push(...makingsOfMatched(line).map(rowOf));
   }
   for (const entry of standalone) {
     if (!about.has(entry.id)) {
-      rows.push(rowOf(unmatched(null, [entry])));
+      rows.push(ofUnmatched(null, entry));
     } else if (lineCountOf(entry) === 0 && !absorbed.has(entry.id)) {
       const entries = withTwins(entry);
       rows.push(rowOf({ ...unmatched(null, entries), matches: twinMatches(entries) }));

@@ -57,6 +57,12 @@ export interface Filer {
 export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer {
   const categories = byId(books.categories);
   const findRule = ruleFinder(books);
+  // Most of a vendor's lines differ only in their numbers, which few rules look at.
+  const hasNumberedRule = books.rules.some(({ contains }) => /\d/.test(contains));
+  const ruleOn = {
+    income: remembering((text: string) => findRule('income', text)),
+    expense: remembering((text: string) => findRule('expense', text)),
+  };
   const findClient = clientFinder(books.clients);
 
   function byTool(
@@ -74,9 +80,9 @@ export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer
 
   // A rule for a bank's or an agency's name must not deduct a card payment or a tax.
   function byRule({ reads_as, customer, text }: Line, direction: Direction) {
-    if (reads_as === 'transfer' || reads_as === 'tax') return undefined;
+    if (books.rules.length === 0 || reads_as === 'transfer' || reads_as === 'tax') return undefined;
     const rule =
-      (customer ? findRule(direction.type, customer) : undefined) ?? findRule(direction.type, text);
+      (customer ? findRule(direction.type, customer) : undefined) ?? ruleOn[direction.type](hasNumberedRule ? text : text.replace(/\d/g, '0'));
     return rule && under(direction, rule.category_id, 'rule', rule.business_pct, rule.id);
   }
 

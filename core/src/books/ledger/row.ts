@@ -167,17 +167,31 @@ const sameMakings = (one: Makings, other: Makings) =>
   sameItems(one.passed, other.passed) &&
   sameItems(one.matches, other.matches);
 
-export type RowMaker = (makings: Makings) => LedgerRow;
-
 /** A row stays the same object for as long as its makings do. */
+export interface RowMaker {
+  of(makings: Makings): LedgerRow;
+  /** The quick way to most rows: a line, with its filing if it has one, or an entry. */
+  ofUnmatched(line: Line | null, entry: Entry | undefined): LedgerRow;
+}
+
 export function rowMaker(filer: Filer): RowMaker {
   const made = new Map<string | undefined, { makings: Makings; row: LedgerRow }>();
-  return (makings) => {
-    const id = (makings.entries[0] ?? makings.line)?.id;
-    const last = made.get(id);
-    if (last && sameMakings(last.makings, makings)) return last.row;
-    const row = rowOf(makings, filer);
-    made.set(id, { makings, row });
-    return row;
+  const plain = new Map<Entry | Line | null, LedgerRow>();
+  return {
+    of(makings) {
+      const id = (makings.entries[0] ?? makings.line)?.id;
+      const last = made.get(id);
+      if (last && sameMakings(last.makings, makings)) return last.row;
+      const row = rowOf(makings, filer);
+      made.set(id, { makings, row });
+      return row;
+    },
+    ofUnmatched(line, entry) {
+      const last = plain.get(entry ?? line);
+      if (last?.line === line) return last;
+      const row = rowOf(unmatched(line, entry ? [entry] : NONE), filer);
+      plain.set(entry ?? line, row);
+      return row;
+    },
   };
 }

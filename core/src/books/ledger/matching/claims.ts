@@ -1,17 +1,10 @@
 // What the user typed, scanned or marked paid, and the line on which the bank shows it.
+import type { LineIndex } from './line-index';
 import { groupBy } from '../../../model';
 import { isTransferCategory } from '../../default-categories';
 import { dayNumber, earliestFirst } from '../sides';
 import type { Claim, Line } from '../types';
-import {
-  citesInvoice,
-  compareChecks,
-  isAboutAsMuch,
-  isCashWithdrawal,
-  isOnPaper,
-  isShortByFee,
-  POSTING_DAYS,
-} from './clues';
+import { checkNumberOf, citesInvoice, compareChecks, isAboutAsMuch, isCashWithdrawal, isOnPaper, isShortByFee, mayHideFee, POSTING_DAYS } from './clues';
 import type { Matcher } from './matcher';
 import { compareSides, namesAgree, namesAllow, spellingOf, stemOf } from './names';
 import type { Evidence } from './pair-up';
@@ -28,6 +21,8 @@ const FAR_DAYS = [-25, 45] as const;
 const MONTH_DAYS = 35;
 
 const paidBy = ({ entry }: Claim) => entry.payment_method;
+const isCash = (claim: Claim) => paidBy(claim) === 'cash';
+const isPayment = ({ invoice }: Claim) => invoice !== undefined;
 const daysUntil = (claim: Claim, line: Line) => line.day - claim.day;
 const isAfterIssue = ({ invoice }: Claim, line: Line) =>
   invoice !== undefined && line.date >= invoice.issue_date;
@@ -49,7 +44,7 @@ function isOnTime(claim: Claim, line: Line): boolean {
 /** Cash is on a statement only as it is drawn or paid in, and nothing else is drawn as cash. */
 function isSameChannel(claim: Claim, line: Line): boolean {
   if (line.account.kind === 'cash') return true;
-  if (paidBy(claim) !== 'cash') return !isCashWithdrawal(line);
+  if (!isCash(claim)) return !isCashWithdrawal(line);
   return isCashWithdrawal(line) || (line.cents > 0 && isOnPaper(line));
 }
 
@@ -65,20 +60,18 @@ const BY_NAME = ofOneAmount(
 );
 
 const SURE: ClaimEvidence[] = [
-  ofOneAmount(
-    [-LONGEST_DAYS, LONGEST_DAYS],
-    (claim, line) =>
-      compareChecks(claim, line) === 'same' ||
-      (claim.invoice !== undefined && citesInvoice(line, claim.invoice)),
-  ),
+  {
+    ...ofOneAmount(
+      [-LONGEST_DAYS, LONGEST_DAYS],
+      (claim, line) => compareChecks(claim, line) === 'same' || (claim.invoice !== undefined && citesInvoice(line, claim.invoice)),
+    ),
+    isFor: (claim) => isPayment(claim) || checkNumberOf(claim) !== undefined,
+  },
   // Among many equal amounts, the very same name is found without a search.
   { ...BY_NAME, key: (side) => `${side.cents} ${spellingOf(side)}` },
   BY_NAME,
   // An invoice can be written after it was paid.
-  ofOneAmount(
-    [-POSTING_DAYS, 0],
-    (claim, line) => claim.invoice !== undefined && namesAgree(claim, line),
-  ),
+  { ...ofOneAmount([-POSTING_DAYS, 0], namesAgree), isFor: isPayment },
 ];
 
 /** Lines that are one of a series, such as a subscription. A far one is another period's. */
@@ -105,18 +98,12 @@ function byNameAlone(recurring: ReadonlySet<Line>): ClaimEvidence[] {
     return days >= FAR_DAYS[0] && days <= latest && !recurring.has(line);
   }
   return [
-    {
-      ...ofOneAmount(
-        [-1, POSTING_DAYS],
-        (claim, line) => paidBy(claim) === 'cash' && namesAgree(claim, line),
-      ),
-      doubt: 'paid_in_cash',
-    },
+    { ...ofOneAmount([-1, POSTING_DAYS], namesAgree), isFor: isCash, doubt: 'paid_in_cash' },
     {
       ...ofOneAmount(
         [-LONGEST_DAYS, LONGEST_DAYS],
         (claim, line) =>
-          isPlausible(claim, line) && isSameChannel(claim, line) && namesAgree(claim, line),
+          isPlausible(claim, line) && namesAgree(claim, line) && isSameChannel(claim, line),
       ),
       doubt: 'far_apart',
     },
@@ -124,27 +111,19 @@ function byNameAlone(recurring: ReadonlySet<Line>): ClaimEvidence[] {
 }
 
 const lessFee = (names: typeof namesAgree): ClaimEvidence => ({
-  key: ({ cents, id }) => (cents > 0 ? 'money in' : id),
+  key: ({ cents }) => Math.sign(cents),
   days: [-LONGEST_DAYS / 3, MONTH_DAYS],
-  fits: (claim, line) =>
-    isShortByFee(line, claim.cents) &&
-    isInReach(claim, line) &&
-    paidBy(claim) !== 'cash' &&
-    names(claim, line),
+  isFor: (claim) => !isCash(claim),
+  fits: (claim, line) => isShortByFee(line, claim.cents) && isInReach(claim, line) && names(claim, line),
   doubt: 'less_fee',
 });
 
-/** The name agrees, and the amount is off. */
-const OTHER_AMOUNT: ClaimEvidence[] = [
-  lessFee(namesAgree),
-  {
-    key: stemOf,
-    days: [-2, POSTING_DAYS],
-    fits: (claim, line) =>
-      isAboutAsMuch(claim, line) && isSameChannel(claim, line) && namesAgree(claim, line),
-    doubt: 'other_amount',
-  },
-];
+const WITH_A_TIP: ClaimEvidence = {
+  key: stemOf,
+  days: [-2, POSTING_DAYS],
+  fits: (claim, line) => isAboutAsMuch(claim, line) && namesAgree(claim, line) && isSameChannel(claim, line),
+  doubt: 'other_amount',
+};
 
 /** How far apart two sides can be when no name bears them out. */
 function isInReach(claim: Claim, line: Line): boolean {
@@ -162,55 +141,44 @@ const NAMELESS: ClaimEvidence = {
     [-LONGEST_DAYS / 3, MONTH_DAYS],
     (claim, line) =>
       line.reads_as !== 'fee' &&
-      isInReach(claim, line) &&
-      isSameChannel(claim, line) &&
-      compareSides(claim, line) === 'unknown',
+      compareSides(claim, line) === 'unknown' && isInReach(claim, line) && isSameChannel(claim, line),
   ),
   doubt: 'nameless',
 };
 
-/** The lines worth comparing: most have neither the amount nor the name of any claim. */
-function within(lines: readonly Line[], claims: readonly Claim[]): Line[] {
-  const amounts = new Set(claims.map(({ cents }) => cents));
-  const stems = new Set(claims.map(stemOf));
-  return lines.filter(
-    (line) => line.cents > 0 || amounts.has(line.cents) || stems.has(stemOf(line)),
-  );
-}
+const TYPED_TRANSFER = ofOneAmount([-POSTING_DAYS, POSTING_DAYS], () => true);
 
 export interface Offered {
   /** Lines that count. */
-  counted: readonly Line[];
+  counted: LineIndex;
   /** Lines whose money a processor's statement counts. */
-  payouts: readonly Line[];
-  /** Lines that only move the owner's money. */
-  transfers: readonly Line[];
+  payouts: LineIndex;
+  /** Lines that only move the owner's money, payouts included. */
+  transfers: LineIndex;
 }
 
-export function matchClaims(
-  matcher: Matcher<Claim, Line>,
-  all: readonly Claim[],
-  offered: Offered,
-): void {
-  const isTransfer = groupBy(all.filter(matcher.isFree), ({ entry }) =>
-    isTransferCategory(entry.category_id),
-  );
-  const nearby = [-POSTING_DAYS, POSTING_DAYS] as const;
-  matcher.pair(
-    isTransfer.get(true) ?? [],
-    [...offered.transfers, ...offered.payouts],
-    [ofOneAmount(nearby, () => true)],
-  );
+/** From the best evidence to the weakest. */
+export function matchClaims(matcher: Matcher<Claim, Line>, all: readonly Claim[], { counted, payouts, transfers }: Offered): void {
+  let claims = all;
+  const free = () => (claims = claims.filter(matcher.isFree));
+  const ofEqualAmount = (lines: LineIndex) => lines.withAmountOf(free()).filter(matcher.isFree);
 
-  const claims = all.filter(matcher.isFree);
-  if (claims.length === 0) return;
-  const lines = within(offered.counted, claims);
-  matcher.pair(claims, lines, SURE);
-  matcher.pair(claims, lines, byNameAlone(recurringAmong(lines.filter(matcher.isFree))));
-  matchSums(matcher, claims, lines, 'named');
-  matcher.pair(claims, lines, [...OTHER_AMOUNT, NAMELESS]);
+  const moves = all.filter(({ entry }) => isTransferCategory(entry.category_id));
+  matcher.pair(moves, transfers.withAmountOf(moves), [TYPED_TRANSFER]);
+  matcher.pair(free(), ofEqualAmount(counted), SURE);
+  const equal = ofEqualAmount(counted);
+  matcher.pair(free(), equal, byNameAlone(recurringAmong(equal)));
+
+  const alike = counted.withStemOf(free());
+  const deposits = free().some(({ cents }) => cents > 0) ? counted.moneyIn().filter(matcher.isFree) : [];
+  const afterFees = deposits.filter(mayHideFee);
+  matchSums(matcher, free(), alike, 'named');
+  matcher.pair(free(), afterFees, [lessFee(namesAgree)]);
+  matcher.pair(free(), alike, [WITH_A_TIP]);
+
+  matcher.pair(free(), equal, [NAMELESS]);
   // Income can be typed as it reached the bank, while the processor's statement counts the sales.
-  matcher.pair(claims, offered.payouts, [BY_NAME, NAMELESS]);
-  matcher.pair(claims, lines, [lessFee(namesAllow)]);
-  matchSums(matcher, claims, lines, 'nameless');
+  matcher.pair(free(), ofEqualAmount(payouts), [BY_NAME, NAMELESS]);
+  matcher.pair(free(), afterFees, [lessFee(namesAllow)]);
+  matchSums(matcher, free(), deposits, 'nameless');
 }

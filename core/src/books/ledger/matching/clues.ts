@@ -12,7 +12,7 @@ const CHECK_NUMBER =
   /\b(?:che(?:ck|que)|chk|ck|draft)(?: paid)?\W*(?:no\W*|number\W*)?0*(\d{2,8})\b/i;
 const ONLY_A_NUMBER = /^(?:#|no\W*)?0*(\d{2,8})$/i;
 
-function checkNumberOf(side: Side): string | undefined {
+export function checkNumberOf(side: Side): string | undefined {
   // On a deposit, the bank's number is the slip's.
   const listed = isLine(side) && side.cents < 0 ? side.check_number : '';
   return (ONLY_A_NUMBER.exec(listed || side.text) ?? CHECK_NUMBER.exec(side.text))?.[1];

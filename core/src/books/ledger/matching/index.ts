@@ -1,4 +1,5 @@
 // The order in which the relations are looked for. Each works on what the ones before it left.
+import { indexLines, type LineIndex } from './line-index';
 import { byId, isLive, type Account, type Books, type Entry } from '../../../model';
 import { claimOf, dayNumber, holdsLine, idsOf } from '../sides';
 import type { Claim, Line, Match, OpenImport, Side } from '../types';
@@ -33,6 +34,7 @@ export interface MatchedLines extends Pick<Payouts, 'behind'> {
   lapsed: readonly Line[];
   matches: readonly Match[];
   find: Finder<Line>;
+  index: LineIndex;
   /** The lines that surely are a processor's payouts. */
   payouts: ReadonlySet<Line>;
   isTransfer(line: Line): boolean;
@@ -82,6 +84,7 @@ export function matchLines(
       ...returns,
     ],
     find,
+    index: indexLines(lines),
     behind,
     payouts,
     isTransfer: (line) => line.reads_as === 'transfer' || moved.has(line),
@@ -118,15 +121,13 @@ export function matchRecorded(
 
   const deleted = new Set(recorded.deletedIds.flatMap((id) => statements.find(id) ?? []));
   const overruled = new Set(recorded.overruledIds.map(statements.find));
-  const offered = { counted: [] as Line[], payouts: [] as Line[], transfers: [] as Line[] };
-  for (const line of all.length + recorded.tax_payments.length > 0
-    ? without(statements.lines, deleted)
-    : []) {
-    const isTransfer = statements.isTransfer(line) !== overruled.has(line);
-    offered[statements.payouts.has(line) ? 'payouts' : isTransfer ? 'transfers' : 'counted'].push(
-      line,
-    );
-  }
+  const isTransfer = (line: Line) => statements.payouts.has(line) || statements.isTransfer(line) !== overruled.has(line);
+  const kept = statements.index.where((line) => !deleted.has(line));
+  const offered = {
+    counted: kept.where((line) => !isTransfer(line)),
+    payouts: kept.where((line) => statements.payouts.has(line)),
+    transfers: kept.where(isTransfer),
+  };
 
   const onLines = new Matcher(
     'entry',

@@ -42,17 +42,15 @@ export function isThroughOther(line: Line): boolean {
 const hidesParty = (side: Side) =>
   isLine(side) && (side.account.kind === 'processor' ? !side.customer : isThroughOther(side));
 
+/** A name that the user gave can stand anywhere in the bank's text, as a payroll service prints it. */
+const mentions = (side: Side, { key }: Party) =>
+  isLine(side) && key.length >= TELLING_LENGTH && (squeezed(side.text).includes(key) || squeezed(side.memo).includes(key));
+
 /** Income can name both a client and a payer. */
 function partiesOf(side: Side): Party[] {
   const payer = (side as Partial<Claim>).entry?.vendor;
   return payer && payer !== side.name ? [partyOfSide(side), partyIn(payer)] : [partyOfSide(side)];
 }
-
-/** A name that the user gave can stand anywhere in the bank's text, as a payroll service prints it. */
-const mentions = (side: Side, { key }: Party) =>
-  isLine(side) &&
-  key.length >= TELLING_LENGTH &&
-  squeezed(`${side.text} ${side.memo}`).includes(key);
 
 export function compareSides(one: Side, other: Side): 'same' | 'different' | 'unknown' {
   let verdict: 'different' | 'unknown' = 'unknown';

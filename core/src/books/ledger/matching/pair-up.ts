@@ -1,5 +1,5 @@
 // The search behind every match: the best evidence first, then the nearest day, and each side once.
-import { groupBy, remembering } from '../../../model';
+import { groupBy } from '../../../model';
 import { earliestFirst } from '../sides';
 import type { Doubt, Side } from '../types';
 
@@ -11,6 +11,8 @@ export interface Evidence<Left extends Side, Right extends Side> {
   days: readonly [number, number];
   /** The number of days to look at first. */
   usualDays?: number;
+  /** Which left sides the evidence can apply to at all. */
+  isFor?(left: Left): boolean;
   fits(left: Left, right: Right): boolean;
   /** Set if the evidence is too weak to go without a question. */
   doubt?: Doubt;
@@ -27,24 +29,31 @@ const MAX_MISFITS = 30;
 
 const amountOf = ({ cents }: Side) => Math.abs(cents);
 
-const gapsWithin = remembering((range: string) => {
-  const [least = 0, most = 0, usual = 0] = range.split(' ').map(Number);
-  const gaps = Array.from({ length: most - least + 1 }, (_, index) => most - index);
-  return gaps.sort((a, b) => Math.abs(a - usual) - Math.abs(b - usual) || b - a);
-});
-
-/** The numbers of days that some evidence allows, the likeliest first. */
-const gapsOf = ({ days, usualDays = 0 }: Pick<Evidence<Side, Side>, 'days' | 'usualDays'>) =>
-  gapsWithin(`${days[0]} ${days[1]} ${usualDays}`);
+/** The numbers of days to look across, the likeliest first. With few sides, only those between them. */
+function gapsOf(
+  { days: [least, most], usualDays = 0 }: Pick<Evidence<Side, Side>, 'days' | 'usualDays'>,
+  seekers: readonly Side[],
+  offeredOn: ReadonlyMap<number, unknown>,
+): number[] {
+  const gaps = new Set<number>();
+  if (seekers.length * offeredOn.size > most - least) {
+    for (let gap = least; gap <= most; gap++) gaps.add(gap);
+  } else {
+    for (const seeker of seekers) for (const day of offeredOn.keys()) gaps.add(day - seeker.day);
+  }
+  return Array.from(gaps)
+    .filter((gap) => gap >= least && gap <= most)
+    .sort((a, b) => Math.abs(a - usualDays) - Math.abs(b - usualDays) || b - a);
+}
 
 /** For each key that both lists have: its left sides in order, and its right sides by day. */
 function comparable<Left extends Side, Right extends Side>(
   lefts: readonly Left[],
   rights: readonly Right[],
-  { key = amountOf }: Evidence<Left, Right>,
+  { key = amountOf, isFor }: Evidence<Left, Right>,
 ) {
-  if (lefts.length === 0 || rights.length === 0) return [];
-  const seekers = groupBy(lefts, key);
+  const seekers = groupBy(rights.length === 0 ? [] : isFor ? lefts.filter(isFor) : lefts, key);
+  if (seekers.size === 0) return [];
   const offers = rights.filter((right) => seekers.has(key(right)));
   return [...groupBy(offers, key)].map(([value, offered]) => ({
     seekers: (seekers.get(value) as Left[]).sort(earliestFirst),
@@ -58,7 +67,6 @@ function pairsBy<Left extends Side, Right extends Side>(
   evidence: Evidence<Left, Right>,
 ): Pair<Left, Right>[] {
   const pairs: Pair<Left, Right>[] = [];
-  const gaps = gapsOf(evidence);
 
   /** Takes the first that fits, and tells whether the search is over. */
   function search(seeker: { left: Left; misfits: number }, offered: Right[] | undefined): boolean {
@@ -76,7 +84,7 @@ function pairsBy<Left extends Side, Right extends Side>(
 
   for (const { seekers, offeredOn } of comparable(lefts, rights, evidence)) {
     let waiting = seekers.map((left) => ({ left, misfits: 0 }));
-    for (const gap of gaps) {
+    for (const gap of gapsOf(evidence, seekers, offeredOn)) {
       waiting = waiting.filter((seeker) => !search(seeker, offeredOn.get(seeker.left.day + gap)));
       if (waiting.length === 0) break;
     }
@@ -90,7 +98,7 @@ export function pairUp<Left extends Side, Right extends Side>(
   rights: readonly Right[],
   [evidence, ...weaker]: readonly Evidence<Left, Right>[],
 ): Pair<Left, Right>[] {
-  if (!evidence) return [];
+  if (!evidence || lefts.length === 0) return [];
   const pairs = pairsBy(lefts, rights, evidence);
   if (pairs.length === 0) return pairUp(lefts, rights, weaker);
 
@@ -107,11 +115,10 @@ export function nearestFits<Left extends Side, Right extends Side>(
   evidence: Evidence<Left, Right>,
   limit: number,
 ): [Left, Right[]][] {
-  const gaps = gapsOf(evidence);
   return comparable(lefts, rights, evidence).flatMap(({ seekers, offeredOn }) =>
     seekers.map((left): [Left, Right[]] => {
       const near: Right[] = [];
-      for (const gap of gaps) {
+      for (const gap of gapsOf(evidence, [left], offeredOn)) {
         const offered = offeredOn.get(left.day + gap);
         if (offered && near.push(...offered.slice(0, MAX_MISFITS)) >= MAX_MISFITS) break;
       }

@@ -1,5 +1,6 @@
 // Money that goes back the way it came: a shop's refund, a refund to a client, a bounced check. It
 // lowers its own side of the books, and is filed as the line that it reverses was.
+import { groupBy } from '../../../model';
 import type { Line, Match } from '../types';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { isThroughOther, namesAgree, namesAllow, partyOfSide, stemOf } from './names';
@@ -63,15 +64,15 @@ export function matchReturns(
   find: Finder<Line>,
 ): Match<Line, Line>[] {
   const matcher = new Matcher('return', verdicts, find, find);
-  const counted = lines.filter(({ reads_as }) => reads_as !== 'transfer' && reads_as !== 'fee');
-  const moneyIn = counted.filter(({ cents }) => cents > 0);
-  const moneyOut = counted.filter(({ cents }) => cents < 0);
-  const isFirst = (line: Line) => !isRefund(line);
+  const counts = (line: Line) => line.reads_as !== 'transfer' && line.reads_as !== 'fee';
   const mayBeBack = (line: Line) =>
     isRefund(line) ||
-    (line.account.kind === 'bank' && (CAME_BACK.test(line.text) || !PAYS_FOR_WORK.test(line.text)));
+    (line.cents > 0 && line.account.kind === 'bank' && counts(line) && (!PAYS_FOR_WORK.test(line.text) || CAME_BACK.test(line.text)));
 
-  matcher.pair(moneyOut.filter(isRefund), moneyIn.filter(isFirst), EVIDENCE);
-  matcher.pair(moneyIn.filter(mayBeBack), moneyOut.filter(isFirst), EVIDENCE);
+  const backs = groupBy(lines.filter(mayBeBack), (line) => Math.sign(line.cents));
+  for (const sign of [...backs.keys()].sort()) {
+    const firsts = lines.filter((line) => line.cents * sign < 0 && counts(line) && !isRefund(line));
+    matcher.pair(backs.get(sign) ?? [], firsts, EVIDENCE);
+  }
   return matcher.matches;
 }

@@ -48,7 +48,7 @@ const CLAIMS_IN_A_LINE: Record<'named' | 'nameless', Evidence<Line, Claim>> = {
   },
   // Checks are taken to the bank together, and a processor pays out several sales at once.
   nameless: {
-    key: ({ cents, id }) => (cents > 0 ? 'money in' : id),
+    key: ({ cents }) => Math.sign(cents),
     days: [-14, 14],
     fits: (line, claim) =>
       isPartOf(line, claim) &&
@@ -75,7 +75,7 @@ export function matchSums(
     free(parts).filter((part) => matcher.allows(whole, part));
 
   for (const [line, near] of nearestFits(
-    free(lines),
+claims.length > 1 ? free(lines) : [],
     free(claims),
     CLAIMS_IN_A_LINE[evidence],
     MAX_PARTS,

@@ -1,4 +1,5 @@
 // A payment of tax that the user recorded, and the line on which it left the bank.
+import type { LineIndex } from './line-index';
 import { byId, STATE_NAMES, type TaxPayment } from '../../../model';
 import { taxAgencyOf } from '../../names';
 import { recordedSide } from '../sides';
@@ -25,7 +26,7 @@ const EVIDENCE: Evidence<Side, Line>[] = [
 
 export function matchTaxPayments(
   payments: readonly TaxPayment[],
-  lines: readonly Line[],
+  lines: LineIndex,
   verdicts: Verdicts,
   find: Finder<Line>,
 ): Match<Side, Line>[] {
@@ -34,7 +35,7 @@ export function matchTaxPayments(
   const matcher = new Matcher('tax_payment', verdicts, (id) => sides.get(id), find);
   matcher.pair(
     [...sides.values()],
-    lines.filter(({ cents }) => cents < 0),
+    lines.withAmountOf([...sides.values()]),
     EVIDENCE,
   );
   return matcher.matches;
