@@ -4,8 +4,9 @@ import {
   card,
   checking,
   checkMoneyCase,
-  MONEY_CASES,
+  CHIEF_CASES,
   NOW,
+  ordersOf,
   rowsOfStep,
 } from '@bookkeeping/core/books/testing';
 
@@ -17,7 +18,7 @@ afterAll(server.stop);
 const upload = (user, { text, ...query }) =>
   user.post(`/imports?${new URLSearchParams(query)}`, formWith(text));
 
-async function scriptFor(user) {
+function scriptFor(user) {
   async function take(step) {
     if (step.import) return (await upload(user, step.import)).body.import_ids[0];
     const tables = Object.entries(rowsOfStep(step));
@@ -34,14 +35,10 @@ async function scriptFor(user) {
   };
 }
 
-// The other orders are tried where no call has to be made.
-describe('through the API', () => {
-  test.each(MONEY_CASES)('$name', async (moneyCase) => {
-    await checkMoneyCase(
-      moneyCase,
-      moneyCase.steps.toReversed(),
-      await scriptFor(await server.signUp()),
-    );
+describe('through the API, in every order', () => {
+  test.each(CHIEF_CASES)('$name', async (moneyCase) => {
+    for (const order of ordersOf(moneyCase.steps))
+      await checkMoneyCase(moneyCase, order, scriptFor(await server.signUp()));
   });
 });
 

@@ -1,10 +1,10 @@
 // For a form that is about to save money which the books may have already.
-import { indexLines } from '../ledger/matching/line-index';
 import { linkOf } from './answers';
 import { editRow } from './edit';
 import { byId, combineChanges, signedCents, type Changes, type Entry } from '../../model';
 import { distinctLines, isFiled, scaledParts } from '../ledger/combine';
 import { LONGEST_DAYS, matchClaims } from '../ledger/matching/claims';
+import { indexLines } from '../ledger/matching/line-index';
 import { Matcher } from '../ledger/matching/matcher';
 import { namesAgree } from '../ledger/matching/names';
 import { claimOf, dayNumber } from '../ledger/sides';
@@ -41,7 +41,11 @@ export function findLookalike(
     () => undefined,
   );
   const none = indexLines([]);
-  matchClaims(matcher, [claim], { counted: indexLines([...unclaimed.keys()]), payouts: none, transfers: none });
+  matchClaims(matcher, [claim], {
+    counted: indexLines([...unclaimed.keys()]),
+    payouts: none,
+    transfers: none,
+  });
   const [match] = matcher.matches;
   const onStatement = match && { row: unclaimed.get(match.right) as LedgerRow, doubt: match.doubt };
   if (onStatement?.doubt === null) return onStatement;

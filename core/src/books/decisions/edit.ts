@@ -6,7 +6,7 @@ import { signedCents, type Changes, type Draft, type Entry, type EntryContent } 
 import { NO_ROW_YET } from '../../sync/version';
 import { isTransferCategory, uncategorizedId } from '../default-categories';
 import { scaledParts } from '../ledger/combine';
-import { amountOf } from '../ledger/row';
+import { amountOf, makesTransfer } from '../ledger/row';
 import type { LedgerRow, Line, Match } from '../ledger/types';
 
 export type RowEdit = Partial<EntryContent>;
@@ -95,13 +95,9 @@ function changedFields(row: LedgerRow, edit: RowEdit): Partial<Entry> {
 }
 
 /** Filing a transfer as anything else, or a return as no refund, says that its match was wrong. */
-function isOverruled({ relation }: Match, { category_id, refund }: Partial<Entry>): boolean {
-  if (relation === 'return') return refund === false;
-  return (
-    (relation === 'move' || relation === 'payout') &&
-    category_id !== undefined &&
-    !isTransferCategory(category_id)
-  );
+function isOverruled(match: Match, { category_id, refund }: Partial<Entry>): boolean {
+  if (match.relation === 'return') return refund === false;
+  return makesTransfer(match) && category_id !== undefined && !isTransferCategory(category_id);
 }
 
 /** Edits rows. A matched row stays matched, whatever the edit does to its name, amount or day. */

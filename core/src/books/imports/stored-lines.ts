@@ -1,41 +1,12 @@
 // What a reader gave, as an import keeps it.
-import type {
-  AccountStatement,
-  Answers,
-  FileReading,
-  MoneyFile,
-  StatementLine,
-} from '../../files/statements';
-import { FEE, isShopRefund, REFUND } from '../../files/statements/wording';
-import { field, mapInSteps, partOf, type Account, type StoredLine, type Work } from '../../model';
-import { partyOf, privateIncomeKind, taxAgencyOf } from '../names';
+import { readingOf } from './line-reading';
+import type { AccountStatement, Answers, FileReading, MoneyFile } from '../../files/statements';
+import { field, mapInSteps, partOf, type StoredLine, type Work } from '../../model';
+import { partyOf } from '../names';
 import { nameKey } from '../payees';
 import { lineKey } from './line-key';
 
 const { TEXT_LIMITS } = field;
-
-/** A deposit that the bank takes back. */
-const BOUNCED =
-  /\b(return(ed)?|rtn|reversed|unpaid|dishonored)( of)?( \w+)? (dep(osit(ed)?)?|item|che?c?k)\b|\b(dep(osit)?|item|che?c?k|ach|credit|payment) (return(ed)?|rtn|revers(al|ed))\b|\bcharge ?back\b/i;
-
-/** What a line's own words say that it is, if it is not simply a payment. */
-function readingOf(line: StatementLine, kind: Account['kind']): StoredLine['reads_as'] {
-  const { description: text, type, filing } = line;
-  const isIn = line.amount_cents > 0;
-  if (!isIn && taxAgencyOf(text)) return 'tax';
-  if (line.transfer) return 'transfer';
-  if (filing?.refund) return 'refund';
-  if (filing) return isIn && filing.business_pct === 0 ? 'private' : null;
-
-  if (kind === 'processor') {
-    if (!isIn && FEE.test(type || text)) return 'fee';
-    return REFUND.test(`${type} ${text}`) ? 'refund' : null;
-  }
-  if (kind === 'card') return null;
-  if (!isIn) return BOUNCED.test(text) && !FEE.test(text) ? 'refund' : null;
-  const privately = privateIncomeKind(text, type);
-  return privately === 'refund' || isShopRefund(line) ? 'refund' : privately ? 'private' : null;
-}
 
 function storedLines({ lines, account }: AccountStatement): Work<StoredLine[]> {
   const occurrences = new Map<string, number>();

@@ -1,32 +1,45 @@
 // Sorts the lines and the entries into rows, by the matches that hold.
-import { groupBy, isLive, sumOf, type Entry } from '../../model';
+import { isLive, sumOf, type Entry } from '../../model';
 import { isTransferCategory } from '../default-categories';
+import type { SortedEntries } from './entries';
 import { directionOf } from './filing';
-import { Forest } from './forest';
 import { isAboutAsMuch, mayHideFee } from './matching/clues';
 import type { Payouts } from './matching/payouts';
-import { amountOf, unmatched, type Makings, type RowMaker } from './row';
-import { feeOn, holdsLine, idsOf, NONE } from './sides';
+import { amountOf, makesTransfer, unmatched, type Makings, type RowMaker } from './row';
+import { feeOn, holdsLine, NONE } from './sides';
+import { Ties } from './ties';
 import type { Claim, LedgerRow, Line, Match } from './types';
 
-export interface Pieces {
+interface Pieces
+  extends Pick<SortedEntries, 'standalone' | 'filings' | 'filingsOf'>, Pick<Payouts, 'behind'> {
   lines: readonly Line[];
-  /** The entries that count by themselves unless they are matched. */
-  standalone: readonly Entry[];
-  filings: ReadonlyMap<string, Entry>;
-  filingsOf(line: Line): readonly Entry[];
   matches: readonly Match[];
-  behind: Payouts['behind'];
 }
 
-/** By the id of each side whose row a match affects. A sale is not changed by its payout, nor a purchase by its return. */
-function matchesById(matches: readonly Match[]) {
-  const ends = matches.flatMap((match) => {
-    const isOneSided = ['duplicate', 'payout', 'return'].includes(match.relation);
-    return (isOneSided ? [match.left] : [match.left, match.right]).map(({ id }) => ({ id, match }));
-  });
-  const byEnd = [...groupBy(ends, ({ id }) => id)];
-  return new Map(byEnd.map(([id, own]) => [id, own.map(({ match }) => match)]));
+interface Assembly extends Pieces {
+  ties: Ties;
+  passedTo: ReadonlyMap<Line, readonly Entry[]>;
+  make: RowMaker;
+}
+
+const entryOf = ({ entry }: Claim) => entry;
+const totalOf = (claims: readonly Claim[]) => sumOf(claims, ({ cents }) => cents);
+
+/** What the user said of each payout, by the processor's lines that it passes to. */
+function passedOn({ matches, filingsOf, behind }: Pieces, ties: Ties): Map<Line, Entry[]> {
+  const passedTo = new Map<Line, Entry[]>();
+  const payouts = matches.filter(({ relation }) => relation === 'payout') as Match<Line, Line>[];
+  for (const payout of payouts) {
+    const said = [
+      ...ties.withTwins(ties.claimsOn(payout.left).map(entryOf)),
+      ...filingsOf(payout.left),
+    ].filter((entry) => isLive(entry) && !isTransferCategory(entry.category_id));
+    for (const line of said.length > 0 ? behind(payout) : NONE) {
+      const ofItsSide = said.filter(({ type }) => type === directionOf(line).type);
+      passedTo.set(line, ofItsSide);
+    }
+  }
+  return passedTo;
 }
 
 /**
@@ -35,120 +48,101 @@ function matchesById(matches: readonly Match[]) {
  */
 function sharesIn(line: Line, claims: readonly Claim[]): readonly Claim[] {
   const smaller = claims.filter(({ cents, entry }) => cents / line.cents < 1 && isLive(entry));
-  const isTooMuch = sumOf(smaller, ({ cents }) => cents) / line.cents > 1;
+  const isTooMuch = totalOf(smaller) / line.cents > 1;
   const shares = smaller.filter(
     (claim) => claim.invoice || !(isTooMuch && isAboutAsMuch(claim, line)),
   );
   return shares.length > 1 || (shares[0]?.invoice && !shares[0].entry.own_amount) ? shares : NONE;
 }
 
-export function assembleRows(pieces: Pieces, { of: rowOf, ofUnmatched }: RowMaker): LedgerRow[] {
-  const { lines, standalone, filings, filingsOf, matches, behind } = pieces;
-  const about = matchesById(matches);
-  const related = (id: string, relation: Match['relation']) =>
-    about.get(id)?.filter((match) => match.relation === relation) ?? [];
-  const claimsOn = (line: Line) => related(line.id, 'entry').map(({ left }) => left as Claim);
-  const lineCountOf = ({ id }: { id: string }) => related(id, 'entry').length;
+/** The fee by which a line falls short of what was paid. Format 1 gave such a fee an entry of its own. */
+function feeWithin(line: Line, claims: readonly Claim[]): Line | undefined {
+  const cents = line.cents - totalOf(claims);
+  const isUnbooked = claims.every(({ entry }) => isLive(entry) && !holdsLine(entry, line));
+  return cents < 0 && isUnbooked && mayHideFee(line) ? feeOn(line, cents, line.name) : undefined;
+}
 
-  const twins = new Forest<Claim>();
-  for (const { relation, left, right } of matches)
-    if (relation === 'twin') twins.join(left as Claim, right as Claim);
-  const twinsOf = new Map<string, Claim[]>();
-  for (const [root, followers] of groupBy(twins.followers(), (claim) => twins.rootOf(claim))) {
-    // The one that a statement bears out leads, and the others have no row.
-    const [lead = root, ...others] = [root, ...followers].sort(
-      (a, b) => lineCountOf(b) - lineCountOf(a),
-    );
-    twinsOf.set(
-      lead.id,
-      others.filter((twin) => lineCountOf(twin) === 0),
-    );
-  }
-  const absorbed = new Set([...twinsOf.values()].flat().map(({ id }) => id));
-  const withTwins = (entry: Entry) => [
-    entry,
-    ...(twinsOf.get(entry.id) ?? NONE).map((twin) => twin.entry),
-  ];
-  const entriesOf = (claims: readonly Claim[]) => claims.flatMap(({ entry }) => withTwins(entry));
-  const twinMatches = (entries: readonly Entry[]) => [
-    ...new Set(entries.flatMap(({ id }) => related(id, 'twin'))),
-  ];
+/** A matched line as one row, before any division: with all that was said of the whole of it. */
+function wholeOf(
+  line: Line,
+  claims: readonly Claim[],
+  spread: readonly Claim[],
+  assembly: Assembly,
+): Makings {
+  const { ties, filingsOf, passedTo } = assembly;
+  const entries = [...ties.withTwins(claims.map(entryOf)), ...filingsOf(line)];
+  const passed = [...ties.withTwins(spread.map(entryOf)), ...(passedTo.get(line) ?? NONE)];
+  return {
+    ...unmatched(line, entries),
+    passed,
+    matches: [...ties.of(line), ...ties.betweenTwins(entries)],
+  };
+}
 
-  const passedTo = new Map<Line, Entry[]>();
-  for (const payout of matches.filter(({ relation }) => relation === 'payout') as Match<
-    Line,
-    Line
-  >[]) {
-    const said = [...entriesOf(claimsOn(payout.left)), ...filingsOf(payout.left)].filter(
-      (entry) => isLive(entry) && !isTransferCategory(entry.category_id),
-    );
-    for (const line of said.length > 0 ? behind(payout) : NONE) {
-      passedTo.set(
-        line,
-        said.filter(({ type }) => type === directionOf(line).type),
-      );
-    }
-  }
+/** A matched line gives one row, or one for each share and one for their rest; and a fee gives another. */
+function makingsOf(line: Line, assembly: Assembly): Makings[] {
+  const { ties, filingsOf } = assembly;
+  // A claim that several lines add up to has no row: its lines count, and take on what it says.
+  const spread = ties.claimsOn(line).filter(({ entry }) => ties.lineCountOf(entry) > 1);
+  const claims = ties.claimsOn(line).filter((claim) => !spread.includes(claim));
+  if (claims.length === 0 || ties.of(line).some(makesTransfer))
+    return [wholeOf(line, claims, spread, assembly)];
 
-  function makingsOfMatched(line: Line, isReversed = false): Makings[] {
-    const own = idsOf(line).flatMap((id) => about.get(id) ?? []);
-    const reversed = isReversed
-      ? undefined
-      : (related(line.id, 'return')[0]?.right as Line | undefined);
-    const reverses = reversed ? rowOf(makingsOfMatched(reversed, true)[0] as Makings) : null;
-    const isMoved = own.some(({ relation }) => relation === 'move' || relation === 'payout');
+  const shares = sharesIn(line, claims);
+  const whole = wholeOf(
+    line,
+    claims.filter((claim) => !shares.includes(claim)),
+    spread,
+    assembly,
+  );
+  const fee = feeWithin(line, shares.length > 0 ? shares : claims.slice(0, 1));
+  const fees = fee ? [unmatched(fee, filingsOf(fee))] : NONE;
+  if (shares.length === 0)
+    return [fee ? { ...whole, amount_cents: line.cents - fee.cents } : whole, ...fees];
 
-    // A claim that several lines add up to has no row: its lines count, and take on what it says.
-    const isSpread = groupBy(claimsOn(line), (claim) => lineCountOf(claim) > 1);
-    const claims: Claim[] = isSpread.get(false) ?? [];
-    const passed = [...entriesOf(isSpread.get(true) ?? NONE), ...(passedTo.get(line) ?? NONE)];
-    const shares = isMoved ? NONE : sharesIn(line, claims);
-    const wholes = claims.filter((claim) => !shares.includes(claim));
-    const ofWhole = [...entriesOf(wholes), ...filingsOf(line)];
-
-    const part = (
-      entries: Entry[],
-      cents: number | null,
-      portion: Makings['portion'],
-    ): Makings => ({
-      line,
+  const rest = amountOf(line, whole.entries) - Math.abs(totalOf(shares));
+  const parts = shares.map(({ entry }): Makings => {
+    const entries = ties.withTwins([entry]);
+    return {
+      ...whole,
       entries,
-      passed,
-      matches: [...own, ...twinMatches(entries)],
-      amount_cents: cents && Math.abs(cents),
-      portion,
-      reverses,
-    });
-    const claimed =
-      shares.length > 0 ? sumOf(shares, ({ cents }) => cents) : (wholes[0]?.cents ?? line.cents);
-    // Format 1 gave such a fee an entry of its own.
-    const hasFee =
-      claimed > line.cents &&
-      !isMoved &&
-      mayHideFee(line) &&
-      claims.every(({ entry }) => isLive(entry) && !holdsLine(entry, line));
-    const fee = hasFee ? feeOn(line, line.cents - claimed, line.name) : undefined;
-    const fees = fee ? [unmatched(fee, filingsOf(fee))] : NONE;
-    if (shares.length === 0) return [part(ofWhole, fee ? claimed : null, null), ...fees];
+      passed: rest > 0 ? whole.passed : [...whole.entries, ...whole.passed],
+      matches: [...ties.of(line), ...ties.betweenTwins(entries)],
+      amount_cents: entry.amount_cents,
+      portion: 'share',
+    };
+  });
+  return rest > 0
+    ? [...parts, { ...whole, amount_cents: rest, portion: 'rest' }]
+    : [...parts, ...fees];
+}
 
-    const rest = amountOf(line, ofWhole) - Math.abs(claimed);
-    const parts = shares.map(({ entry, cents }) => part(withTwins(entry), cents, 'share'));
-    if (rest > 0) return [...parts, part(ofWhole, rest, 'rest')];
-    return [...parts.map((share) => ({ ...share, passed: [...ofWhole, ...passed] })), ...fees];
-  }
+function rowsOfMatched(line: Line, assembly: Assembly): LedgerRow[] {
+  const { ties, make } = assembly;
+  const reversed = ties.reversedBy(line);
+  const [reverses = null] = reversed ? makingsOf(reversed, assembly).map(make.of) : [];
+  return makingsOf(line, assembly).map((makings) =>
+    make.of(reverses ? { ...makings, reverses } : makings),
+  );
+}
 
+export function assembleRows(pieces: Pieces, make: RowMaker): LedgerRow[] {
+  const ties = new Ties(pieces.matches);
+  const passedTo = passedOn(pieces, ties);
+  const assembly = { ...pieces, ties, passedTo, make };
   const rows: LedgerRow[] = [];
-  for (const line of lines) {
-    const isPlain = !about.has(line.id) && line.copies.length === 0 && !passedTo.has(line);
-    if (isPlain) rows.push(ofUnmatched(line, filings.get(line.id)));
-    else rows.push(...makingsOfMatched(line).map(rowOf));
+
+  for (const line of pieces.lines) {
+    const isPlain = !ties.has(line.id) && line.copies.length === 0 && !passedTo.has(line);
+    if (isPlain) rows.push(make.ofUnmatched(line, pieces.filings.get(line.id)));
+    else rows.push(...rowsOfMatched(line, assembly));
   }
-  for (const entry of standalone) {
-    if (!about.has(entry.id)) {
-      rows.push(ofUnmatched(null, entry));
-    } else if (lineCountOf(entry) === 0 && !absorbed.has(entry.id)) {
-      const entries = withTwins(entry);
-      rows.push(rowOf({ ...unmatched(null, entries), matches: twinMatches(entries) }));
+  for (const entry of pieces.standalone) {
+    if (!ties.has(entry.id)) {
+      rows.push(make.ofUnmatched(null, entry));
+    } else if (!ties.countsElsewhere(entry)) {
+      const entries = ties.withTwins([entry]);
+      rows.push(make.of({ ...unmatched(null, entries), matches: ties.betweenTwins(entries) }));
     }
   }
   return rows;

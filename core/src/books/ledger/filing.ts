@@ -82,7 +82,8 @@ export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer
   function byRule({ reads_as, customer, text }: Line, direction: Direction) {
     if (books.rules.length === 0 || reads_as === 'transfer' || reads_as === 'tax') return undefined;
     const rule =
-      (customer ? findRule(direction.type, customer) : undefined) ?? ruleOn[direction.type](hasNumberedRule ? text : text.replace(/\d/g, '0'));
+      (customer ? findRule(direction.type, customer) : undefined) ??
+      ruleOn[direction.type](hasNumberedRule ? text : text.replace(/\d/g, '0'));
     return rule && under(direction, rule.category_id, 'rule', rule.business_pct, rule.id);
   }
 

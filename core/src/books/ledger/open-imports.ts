@@ -91,12 +91,17 @@ const lineOf = (stored: StoredLine, id: string, home: Home, converted = false): 
 function linesOf(parts: readonly Import[], held: readonly HeldLine[], home: Home): Line[] {
   const { account_id, processor } = home.import;
   const prefix = account_id.slice(0, ID_PREFIX_LENGTH);
-  const lines = held.map((line) => lineOf({ ...UNKNOWN_TO_FORMAT_1, ...line }, line.id, home, !line.released));
+  const lines = held.map((line) =>
+    lineOf({ ...UNKNOWN_TO_FORMAT_1, ...line }, line.id, home, !line.released),
+  );
 
-  for (const stored of parts.flatMap((part) => (part.lines ? unpack<StoredLine>(part.lines) : []))) {
+  for (const stored of parts.flatMap((part) =>
+    part.lines ? unpack<StoredLine>(part.lines) : [],
+  )) {
     const line = lineOf(stored, prefix + stored.key, home);
     if (line.cents !== 0) lines.push(line);
-    if (line.fee_cents !== 0) lines.push(feeOn(line, line.fee_cents, processor ?? home.account.name));
+    if (line.fee_cents !== 0)
+      lines.push(feeOn(line, line.fee_cents, processor ?? home.account.name));
   }
   return lines;
 }
@@ -149,7 +154,10 @@ export function openImports(
   const opened = rows.flatMap((stored): OpenImport[] => {
     const row = { ...stored, lines: null };
     const account = accountOf(row);
-    const lines = linesOf(parts.get(row.id) ?? NONE, held.get(row.id) ?? NONE, { account, import: row });
+    const lines = linesOf(parts.get(row.id) ?? NONE, held.get(row.id) ?? NONE, {
+      account,
+      import: row,
+    });
     if (lines.length === 0) return [];
     const pendingIds = new Set(lines.filter(({ pending }) => pending).map(({ id }) => id));
     return [{ row, account, lines, pendingIds, period: row.period ?? periodOf(lines) }];

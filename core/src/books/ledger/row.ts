@@ -1,12 +1,12 @@
 // One row of the ledger, from the line and the entries that are the same money.
-import type { Account, Entry, PaymentMethod, Relation } from '../../model';
+import type { Account, Entry, PaymentMethod } from '../../model';
 import { CATEGORY_IDS, isTransferCategory } from '../default-categories';
 import { combine, scaledParts } from './combine';
 import { asSaid, filerOf, type Filer, type Filing } from './filing';
 import { hasGuessedDay } from './matching/claims';
 import { isOnPaper, isPayout } from './matching/clues';
 import { NONE } from './sides';
-import type { Claim, LedgerRow, Line } from './types';
+import type { Claim, LedgerRow, Line, Match } from './types';
 
 /** All that a row depends on, besides the filer. It has a line, or an entry, or both. */
 export interface Makings extends Pick<LedgerRow, 'line' | 'portion' | 'entries' | 'matches'> {
@@ -18,14 +18,10 @@ export interface Makings extends Pick<LedgerRow, 'line' | 'portion' | 'entries' 
   reverses: LedgerRow | null;
 }
 
-export const unmatched = (
-  line: Line | null,
-  entries: readonly Entry[],
-  passed: readonly Entry[] = NONE,
-): Makings => ({
+export const unmatched = (line: Line | null, entries: readonly Entry[]): Makings => ({
   line,
   entries,
-  passed,
+  passed: NONE,
   matches: NONE,
   amount_cents: null,
   portion: null,
@@ -40,8 +36,8 @@ const PAID_BY: Record<Account['kind'], PaymentMethod> = {
 };
 const PAID_ON_THE_SPOT: readonly PaymentMethod[] = ['cash', 'check', 'card'];
 
-const matchOf = ({ matches }: Makings, relation: Relation) =>
-  matches.length > 0 ? matches.find((match) => match.relation === relation) : undefined;
+export const makesTransfer = ({ relation }: Match) => relation === 'move' || relation === 'payout';
+const isTaxPayment = ({ relation }: Match) => relation === 'tax_payment';
 
 /** The tax is on cash, and cash, a check or a card changes hands before the bank shows it. */
 function dateOf(makings: Makings, line: Line): string {
@@ -98,8 +94,8 @@ function rowOf(makings: Makings, filer: Filer): LedgerRow {
   const { line, entries, reverses } = makings;
   const said = combine(entries, makings.passed);
   const lead = entries[0] as Entry;
-  const isMoved = Boolean(matchOf(makings, 'move') ?? matchOf(makings, 'payout'));
-  const tax_payment_id = matchOf(makings, 'tax_payment')?.left.id ?? null;
+  const isMoved = makings.matches.some(makesTransfer);
+  const tax_payment_id = makings.matches.find(isTaxPayment)?.left.id ?? null;
   const vendor = said?.vendor ?? (line?.name || null);
   const payer =
     vendor && (line ? line.cents > 0 : lead.type === 'income') ? filer.clientNamed(vendor) : null;

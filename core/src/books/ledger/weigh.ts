@@ -1,5 +1,6 @@
 // Holds each match against what the user said of its sides. A guess never overrules how they filed a
 // row, and where evidence does, it asks.
+import { MERGING } from './matching/matcher';
 import { groupBy, isLive, yearOf, type Entry } from '../../model';
 import { isPersonalCategory, isTransferCategory } from '../default-categories';
 import { disagree, isFiled } from './combine';
@@ -75,9 +76,7 @@ export function weigh(
   matches: readonly Match[],
   filingsOf: (line: Line) => readonly Entry[],
 ): Match[] {
-  const isMerge = groupBy(matches, ({ relation }) =>
-    ['duplicate', 'entry', 'twin'].includes(relation),
-  );
+  const isMerge = groupBy(matches, ({ relation }) => MERGING.includes(relation));
   const ownOf: SaidOf = (side) =>
     isLine(side) ? filingsOf(side) : [(side as Claim).entry ?? []].flat();
   const merges = sumsAsOne(

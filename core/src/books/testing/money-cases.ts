@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from 'vitest';
 
+import { ODD_WORDING_CASES } from './odd-wording-cases';
 import { RECORDED_CASES } from './recorded-cases';
 import { STATEMENT_CASES } from './statement-cases';
 
@@ -9,8 +10,16 @@ const written = readFileSync(
   'utf8',
 );
 
+/** The chief kinds of case, which every interface is tried with. */
+export const CHIEF_CASES = JSON.parse(written);
+
 /** Steps whose money must count once, in whatever order they are taken. */
-export const MONEY_CASES = [...JSON.parse(written), ...RECORDED_CASES, ...STATEMENT_CASES];
+export const MONEY_CASES = [
+  ...CHIEF_CASES,
+  ...RECORDED_CASES,
+  ...STATEMENT_CASES,
+  ...ODD_WORDING_CASES,
+];
 
 export const ordersOf = (items) =>
   items.length <= 1

@@ -4,7 +4,17 @@ import { groupBy } from '../../../model';
 import { isTransferCategory } from '../../default-categories';
 import { dayNumber, earliestFirst } from '../sides';
 import type { Claim, Line } from '../types';
-import { checkNumberOf, citesInvoice, compareChecks, isAboutAsMuch, isCashWithdrawal, isOnPaper, isShortByFee, mayHideFee, POSTING_DAYS } from './clues';
+import {
+  checkNumberOf,
+  citesInvoice,
+  compareChecks,
+  isAboutAsMuch,
+  isCashWithdrawal,
+  isOnPaper,
+  isShortByFee,
+  mayHideFee,
+  POSTING_DAYS,
+} from './clues';
 import type { Matcher } from './matcher';
 import { compareSides, namesAgree, namesAllow, spellingOf, stemOf } from './names';
 import type { Evidence } from './pair-up';
@@ -63,7 +73,9 @@ const SURE: ClaimEvidence[] = [
   {
     ...ofOneAmount(
       [-LONGEST_DAYS, LONGEST_DAYS],
-      (claim, line) => compareChecks(claim, line) === 'same' || (claim.invoice !== undefined && citesInvoice(line, claim.invoice)),
+      (claim, line) =>
+        compareChecks(claim, line) === 'same' ||
+        (claim.invoice !== undefined && citesInvoice(line, claim.invoice)),
     ),
     isFor: (claim) => isPayment(claim) || checkNumberOf(claim) !== undefined,
   },
@@ -112,16 +124,26 @@ function byNameAlone(recurring: ReadonlySet<Line>): ClaimEvidence[] {
 
 const lessFee = (names: typeof namesAgree): ClaimEvidence => ({
   key: ({ cents }) => Math.sign(cents),
-  days: [-LONGEST_DAYS / 3, MONTH_DAYS],
+  days: [-LONGEST_DAYS, MONTH_DAYS],
   isFor: (claim) => !isCash(claim),
-  fits: (claim, line) => isShortByFee(line, claim.cents) && isInReach(claim, line) && names(claim, line),
+  fits: (claim, line) =>
+    isShortByFee(line, claim.cents) && isInReach(claim, line) && names(claim, line),
   doubt: 'less_fee',
 });
 
 const WITH_A_TIP: ClaimEvidence = {
   key: stemOf,
   days: [-2, POSTING_DAYS],
-  fits: (claim, line) => isAboutAsMuch(claim, line) && namesAgree(claim, line) && isSameChannel(claim, line),
+  fits: (claim, line) =>
+    isAboutAsMuch(claim, line) && namesAgree(claim, line) && isSameChannel(claim, line),
+  doubt: 'other_amount',
+};
+
+/** A client can round, or pay at another rate of exchange. */
+const PAID_ROUGHLY: ClaimEvidence = {
+  key: ({ cents }) => Math.sign(cents),
+  days: [-INVOICE_DAYS, INVOICE_DAYS],
+  fits: (claim, line) => isOnTime(claim, line) && WITH_A_TIP.fits(claim, line),
   doubt: 'other_amount',
 };
 
@@ -138,10 +160,12 @@ function isInReach(claim: Claim, line: Line): boolean {
 
 const NAMELESS: ClaimEvidence = {
   ...ofOneAmount(
-    [-LONGEST_DAYS / 3, MONTH_DAYS],
+    [-LONGEST_DAYS, MONTH_DAYS],
     (claim, line) =>
       line.reads_as !== 'fee' &&
-      compareSides(claim, line) === 'unknown' && isInReach(claim, line) && isSameChannel(claim, line),
+      compareSides(claim, line) === 'unknown' &&
+      isInReach(claim, line) &&
+      isSameChannel(claim, line),
   ),
   doubt: 'nameless',
 };
@@ -158,7 +182,11 @@ export interface Offered {
 }
 
 /** From the best evidence to the weakest. */
-export function matchClaims(matcher: Matcher<Claim, Line>, all: readonly Claim[], { counted, payouts, transfers }: Offered): void {
+export function matchClaims(
+  matcher: Matcher<Claim, Line>,
+  all: readonly Claim[],
+  { counted, payouts, transfers }: Offered,
+): void {
   let claims = all;
   const free = () => (claims = claims.filter(matcher.isFree));
   const ofEqualAmount = (lines: LineIndex) => lines.withAmountOf(free()).filter(matcher.isFree);
@@ -170,11 +198,14 @@ export function matchClaims(matcher: Matcher<Claim, Line>, all: readonly Claim[]
   matcher.pair(free(), equal, byNameAlone(recurringAmong(equal)));
 
   const alike = counted.withStemOf(free());
-  const deposits = free().some(({ cents }) => cents > 0) ? counted.moneyIn().filter(matcher.isFree) : [];
+  const deposits = free().some(({ cents }) => cents > 0)
+    ? counted.moneyIn().filter(matcher.isFree)
+    : [];
   const afterFees = deposits.filter(mayHideFee);
   matchSums(matcher, free(), alike, 'named');
   matcher.pair(free(), afterFees, [lessFee(namesAgree)]);
   matcher.pair(free(), alike, [WITH_A_TIP]);
+  matcher.pair(free(), deposits, [PAID_ROUGHLY]);
 
   matcher.pair(free(), equal, [NAMELESS]);
   // Income can be typed as it reached the bank, while the processor's statement counts the sales.

@@ -36,19 +36,21 @@ const sharesReference = (one: Line, other: Line) =>
 const outdates = ({ period }: OpenImport, line: Line) =>
   period.from <= line.date && line.date < period.to;
 
+const WITH_A_TIP: LineEvidence = {
+  key: stemOf,
+  days: [0, POSTING_DAYS],
+  fits: (one, other) => isAboutAsMuch(one, other) && namesAgree(one, other),
+};
+
 const postedSince = (later: OpenImport): LineEvidence[] => [
-  { days: [-1, PENDING_DAYS], fits: (one, other) => one.pending && namesAgree(one, other) },
-  { days: [-1, POSTING_DAYS], fits: (one, other) => one.pending && namesAllow(one, other) },
-  ...[true, false].map((isOutdated) => ({
-    key: stemOf,
-    days: [0, POSTING_DAYS] as const,
-    fits: (one: Line, other: Line) =>
-      one.pending &&
-      outdates(later, one) === isOutdated &&
-      isAboutAsMuch(one, other) &&
-      namesAgree(one, other),
-    ...(!isOutdated && { doubt: 'other_amount' as const }),
-  })),
+  { days: [-1, PENDING_DAYS], fits: namesAgree },
+  // A pending line's words are not yet the bank's last, so a file that should have it may name anyone.
+  {
+    days: [-1, POSTING_DAYS],
+    fits: (one, other) => namesAllow(one, other) || isWithin(one.date, later.period),
+  },
+  { ...WITH_A_TIP, fits: (one, other) => outdates(later, one) && WITH_A_TIP.fits(one, other) },
+  { ...WITH_A_TIP, doubt: 'other_amount' },
 ];
 
 /** Files of one layout word a line alike, unless the earlier one had it pending without saying so. */
@@ -132,7 +134,7 @@ function evidenceBetween(earlier: OpenImport, later: OpenImport, shared: readonl
     // Two accounts that were merged gave the same line different ids.
     { key: ({ key }) => key, days: [0, 0], fits: () => true },
     { days: [-PENDING_DAYS, PENDING_DAYS], fits: sharesReference },
-    ...postedSince(later),
+    ...postedSince(later).map((one) => ({ ...one, isFor: (line: Line) => line.pending })),
     ...(isOneLayout ? inOneLayout(earlier, later, shared) : inTwoLayouts(earlier, later)),
   ];
   return evidence.map(({ fits, ...rest }): LineEvidence => ({

@@ -121,7 +121,8 @@ export function matchRecorded(
 
   const deleted = new Set(recorded.deletedIds.flatMap((id) => statements.find(id) ?? []));
   const overruled = new Set(recorded.overruledIds.map(statements.find));
-  const isTransfer = (line: Line) => statements.payouts.has(line) || statements.isTransfer(line) !== overruled.has(line);
+  const isTransfer = (line: Line) =>
+    statements.payouts.has(line) || statements.isTransfer(line) !== overruled.has(line);
   const kept = statements.index.where((line) => !deleted.has(line));
   const offered = {
     counted: kept.where((line) => !isTransfer(line)),

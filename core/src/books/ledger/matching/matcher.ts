@@ -11,7 +11,7 @@ export interface Verdicts {
 export type Finder<S extends Side> = (id: string) => S | undefined;
 
 /** In these relations two sides become one row with one day, so money can change its year. */
-const MERGING: readonly Relation[] = ['duplicate', 'entry', 'twin'];
+export const MERGING: readonly Relation[] = ['duplicate', 'entry', 'twin'];
 
 /** Finds the matches of one relation: first those that the user confirmed, then by evidence. */
 export class Matcher<Left extends Side, Right extends Side> {

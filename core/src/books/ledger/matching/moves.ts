@@ -15,17 +15,25 @@ import { Matcher, type Finder, type Verdicts } from './matcher';
 import { isThroughOther, namesAgree, partyOfSide } from './names';
 import type { Evidence } from './pair-up';
 
-const NAMES_NO_ONE =
-  /^((ach|online|electronic|external|instant|misc\w*|preauthorized|rtp) )*(deposit|withdrawal|credit|debit)[^a-z]*$/i;
+const ONLY_A_DIRECTION = /^((misc\w*|descriptive|rtp) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
+const NO_WAY_TO_MOVE =
+  /\b(mobile|remote|edeposit|che?c?k|draft|item|atm|cash|branch|pos|purchase|card)\b/i;
+const BETWEEN_BUSINESSES = /\b(vendor|payables?|pay|ap|ccd|ctx)\b/i;
 const NEVER_PAYS_A_CARD = /\b(zelle|payroll)\b|^check\W+\d+$/i;
 const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;
 
 const saysSo = ({ reads_as }: Line) => reads_as === 'transfer';
 const readsAsBill = ({ text }: Line) => PAYMENT_WORD.test(text) || /\b(pay|ach)\b/i.test(text);
 
+/** A check, cash or a purchase can name nobody too, but none is a bank's way to move money. */
+const namesNoOne = (line: Line) =>
+  ONLY_A_DIRECTION.test(line.text) ||
+  (partyOfSide(line).kind === 'nobody' &&
+    ![NO_WAY_TO_MOVE, THIRD_PARTY, PAYMENT_WORD].some((words) => words.test(line.text)));
+
 /** A payment's reference can look like a shop's number, so of a bill only the name counts. */
 const readsAsPurchase = (line: Line) =>
-  !NAMES_NO_ONE.test(line.text) &&
+  !namesNoOne(line) &&
   !BANKING.test(line.text) &&
   isShop(readsAsBill(line) ? line.name : line.text);
 
@@ -40,10 +48,9 @@ const isSomeoneElses = (line: Line) =>
 /** A bank can be a client too, and then says what it is paying for. */
 const readsAsMove = (line: Line) =>
   saysSo(line) ||
-  NAMES_NO_ONE.test(line.text) ||
+  namesNoOne(line) ||
   (BANKING.test(line.text) &&
-    !THIRD_PARTY.test(line.text) &&
-    !/\b(vendor|payables?)\b/i.test(line.text));
+    ![THIRD_PARTY, PAYMENT_WORD, BETWEEN_BUSINESSES].some((words) => words.test(line.text)));
 
 function mayBeOneMove(out: Line, into: Line): boolean {
   if (out.account.kind === 'card' || isSomeoneElses(out) || isSomeoneElses(into)) return false;

@@ -13,7 +13,7 @@ const STOREFRONTS = wordSet(`
 const PAYOUT = /\b(pay-?outs?|cash ?out|settlement|(merch(ant)?|bankcard|mtot) (\w+ )?dep)/i;
 
 /** A shorter name can stand in any text by chance. */
-const TELLING_LENGTH = 7;
+export const TELLING_LENGTH = 7;
 const STEM_LENGTH = 3;
 
 const partyIn = remembering(partyOf);
@@ -44,7 +44,13 @@ const hidesParty = (side: Side) =>
 
 /** A name that the user gave can stand anywhere in the bank's text, as a payroll service prints it. */
 const mentions = (side: Side, { key }: Party) =>
-  isLine(side) && key.length >= TELLING_LENGTH && (squeezed(side.text).includes(key) || squeezed(side.memo).includes(key));
+  isLine(side) &&
+  key.length >= TELLING_LENGTH &&
+  (squeezed(side.text).includes(key) || squeezed(side.memo).includes(key));
+
+/** Ana Ruiz can pay for Ruiz Ceramics. */
+const mayOwn = ({ kind, words }: Party, business: Party) =>
+  kind === 'person' && words[words.length - 1] === business.words[0];
 
 /** Income can name both a client and a payer. */
 function partiesOf(side: Side): Party[] {
@@ -58,7 +64,7 @@ export function compareSides(one: Side, other: Side): 'same' | 'different' | 'un
     for (const otherParty of partiesOf(other)) {
       const likeness = compareNames(party, otherParty);
       if (likeness === 'same') return likeness;
-      if (likeness === 'different') verdict = likeness;
+      if (likeness === 'different' && !mayOwn(otherParty, party)) verdict = likeness;
     }
     if (!isLine(one) && mentions(other, party)) return 'same';
   }

@@ -7,7 +7,7 @@ import { dayNumber, earliestFirst } from '../sides';
 import type { Doubt, Line, Match, OpenImport } from '../types';
 import { isShortByFee } from './clues';
 import { Matcher, type Finder, type Verdicts } from './matcher';
-import { isThroughOther, namesAllow, spellingOf } from './names';
+import { isThroughOther, namesAllow, spellingOf, TELLING_LENGTH } from './names';
 import type { Evidence } from './pair-up';
 
 /** How long after a processor's line its money usually reaches the bank. */
@@ -34,7 +34,11 @@ function mentionTest(name: string): (line: Line) => boolean {
 
   const own = partyOf(name.replace(ACCOUNT_WORDS, ' ').trim());
   const isAlike = remembering((other: string) => compareNames(own, partyOf(other)) === 'same');
-  return (line) => spellingOf(line)[0] === own.key[0] && isAlike(line.name);
+  // A long name is told even behind that of the bank which sends its payouts.
+  const anywhere = own.key.length >= TELLING_LENGTH && new RegExp(own.words.join('\\W*'), 'i');
+  return (line) =>
+    (anywhere && anywhere.test(line.text)) ||
+    (spellingOf(line)[0] === own.key[0] && isAlike(line.name));
 }
 
 /** Two accounts with one processor are taken together, since a bank's text does not tell them apart. */
@@ -115,48 +119,59 @@ function linesBehind(line: Line, { lines }: Processor): Line[] {
   return run;
 }
 
-/**
- * Follows what the processor holds, to judge the bank's lines that it does not list. Past its
- * statement's last day a payout may be of later sales, so there the money must still be held.
- */
-function matchUnlisted(matcher: Matcher<Line, Line>, processor: Processor, outside: Line[]) {
+/** Past a statement's last day a payout may be of later sales, so there the money must still be `held`. */
+function judgePayout(
+  payout: Line,
+  held: number,
+  processor: Processor,
+): 'covered' | 'unexplained' | 'income' {
+  const isMostlyHeld = held * 2 >= payout.cents;
+  if (covers(processor, payout)) return isMostlyHeld ? 'covered' : 'unexplained';
+
+  const isJustAfter = covers(processor, payout, PAYOUT_DAYS);
+  if (payout.cents > held) return isJustAfter && isMostlyHeld ? 'unexplained' : 'income';
+  if (isJustAfter) return 'covered';
+  const isExact = payout.cents === held || linesBehind(payout, processor).length > 0;
+  return isExact && covers(processor, payout, SLOWEST_PAYOUT_DAYS) ? 'covered' : 'income';
+}
+
+/** A purchase through a processor need not be on a seller's statement, so it stays an expense. */
+function fundsProcessor(debit: Line, refunds: readonly Line[], processor: Processor): boolean {
+  if (!covers(processor, debit, PAYOUT_DAYS) || BY_CARD.test(debit.text)) return false;
+  const recent = refunds.filter(({ day }) => day <= debit.day && debit.day <= day + PAYOUT_DAYS);
+  return (
+    sumOf(recent, netOf) <= debit.cents || (MOVES_MONEY.test(debit.text) && !namesSeller(debit))
+  );
+}
+
+/** Follows what the processor holds from day to day, to judge the bank's lines that it does not list. */
+function matchUnlisted(
+  matcher: Matcher<Line, Line>,
+  processor: Processor,
+  outside: readonly Line[],
+) {
   const own = [...processor.lines].sort((a, b) => effectiveDay(a) - effectiveDay(b));
   const refunds = own.filter(isRefundToClient);
+  const atBank = outside.filter(
+    (line) => line.account.kind !== 'card' && !(line.cents > 0 && line.reads_as === 'refund'),
+  );
   let held = Math.max(0, processor.imports[processor.imports.length - 1]?.row.opening_cents ?? 0);
+  const add = (cents: number) => (held = Math.max(0, held + cents));
   let next = 0;
 
-  /** False if the line is no payout of these statements' money. */
-  function doubtAboutPayout(payout: Line): Doubt | null | false {
-    const isMostlyHeld = held * 2 >= payout.cents;
-    if (covers(processor, payout)) return isMostlyHeld ? null : 'unexplained';
-    if (covers(processor, payout, PAYOUT_DAYS)) {
-      return payout.cents <= held ? null : isMostlyHeld && 'unexplained';
+  for (const line of atBank.sort(earliestFirst)) {
+    for (; next < own.length && effectiveDay(own[next] as Line) <= line.day; next++)
+      add((own[next] as Line).cents);
+    const latest = own[Math.max(0, next - 1)] as Line;
+
+    if (line.cents < 0 && fundsProcessor(line, refunds, processor)) {
+      if (matcher.isFree(line)) matcher.join(line, latest, null);
+      if (refunds.length > 0) add(-line.cents);
+    } else if (line.cents > 0 && matcher.isFree(line)) {
+      const verdict = judgePayout(line, held, processor);
+      if (verdict !== 'income') matcher.join(line, latest, verdict === 'covered' ? null : verdict);
+      if (verdict === 'covered') add(-line.cents);
     }
-    const isLate = covers(processor, payout, SLOWEST_PAYOUT_DAYS) && payout.cents <= held;
-    return isLate && (payout.cents === held || linesBehind(payout, processor).length > 0) && null;
-  }
-
-  // A purchase through a processor need not be on a seller's statement, so it stays an expense.
-  function fundsProcessor(debit: Line): boolean {
-    if (!covers(processor, debit, PAYOUT_DAYS) || BY_CARD.test(debit.text)) return false;
-    const recent = refunds.filter(({ day }) => day <= debit.day && debit.day <= day + PAYOUT_DAYS);
-    return (
-      sumOf(recent, netOf) <= debit.cents || (MOVES_MONEY.test(debit.text) && !namesSeller(debit))
-    );
-  }
-
-  for (const line of outside.sort(earliestFirst)) {
-    for (; next < own.length && effectiveDay(own[next] as Line) <= line.day; next++) {
-      held = Math.max(0, held + (own[next] as Line).cents);
-    }
-    const isFree = matcher.isFree(line);
-    if (line.account.kind === 'card' || (line.cents > 0 && line.reads_as === 'refund')) continue;
-    const doubt = line.cents > 0 ? isFree && doubtAboutPayout(line) : fundsProcessor(line) && null;
-    if (doubt === false) continue;
-
-    if (isFree) matcher.join(line, own[Math.max(0, next - 1)] as Line, doubt);
-    const isFunding = line.cents < 0 && refunds.length > 0;
-    if (isFunding || (line.cents > 0 && !doubt)) held = Math.max(0, held - line.cents);
   }
 }
 

@@ -11,18 +11,25 @@ const BOUNCE_DAYS = 30;
 
 const CAME_BACK = /\b(return(ed)?|revers(al|ed)|rejected|unpaid|nsf)\b/i;
 /** How a client pays, who may be a supplier as well. */
-const PAYS_FOR_WORK =
-  /\b(zelle|wire|ach|ppd|ccd|inv(oice)?|payroll|payables|pay|dep(osit)?)\b|des:/i;
+const PAYS_FOR_WORK = /\b(zelle|wire|ach|ppd|ccd|inv(oice)?|payroll|payables|dep(osit)?)\b|des:/i;
+
+export const BY_DEBIT_CARD = /\b(che?c?k ?card|debit[ _]card|point of sale|pos)\b/i;
+/** A debit card can be paid to, as well as refunded. */
+export const PAID_TO_A_CARD =
+  /\b(visa direct|rcvd|received|instant|transfer|from|pay|payout|cash ?out)\b/i;
 
 export const isRefund = ({ reads_as, cents, account }: Line) =>
   reads_as === 'refund' || (reads_as === null && cents > 0 && account.kind === 'card');
+
+const isByDebitCard = ({ type, text }: Line) => BY_DEBIT_CARD.test(`${type} ${text}`);
 
 /** Some banks print a debit card's refund exactly as they do the purchase. */
 const mayBeUnmarkedRefund = (line: Line) =>
   line.cents > 0 &&
   line.account.kind === 'bank' &&
+  (isByDebitCard(line) || !PAYS_FOR_WORK.test(line.text)) &&
+  !PAID_TO_A_CARD.test(line.text) &&
   partyOfSide(line).kind !== 'person' &&
-  !PAYS_FOR_WORK.test(line.text) &&
   (!isThroughOther(line) || /\b(amazon|amzn)/i.test(line.text));
 
 const reversing = (
@@ -43,8 +50,7 @@ const EVIDENCE: Evidence<Line, Line>[] = [
       RETURN_DAYS,
       (back, first) =>
         Math.abs(back.cents) < Math.abs(first.cents) &&
-        (isRefund(back) ||
-          (mayBeUnmarkedRefund(back) && /card|pos/i.test(`${back.type} ${back.text}`))) &&
+        (isRefund(back) || (mayBeUnmarkedRefund(back) && isByDebitCard(back))) &&
         namesAgree(back, first),
     ),
     key: stemOf,
@@ -66,8 +72,9 @@ export function matchReturns(
   const matcher = new Matcher('return', verdicts, find, find);
   const counts = (line: Line) => line.reads_as !== 'transfer' && line.reads_as !== 'fee';
   const mayBeBack = (line: Line) =>
-    isRefund(line) ||
-    (line.cents > 0 && line.account.kind === 'bank' && counts(line) && (!PAYS_FOR_WORK.test(line.text) || CAME_BACK.test(line.text)));
+    counts(line) &&
+    (isRefund(line) ||
+      (line.cents > 0 && (mayBeUnmarkedRefund(line) || CAME_BACK.test(line.text))));
 
   const backs = groupBy(lines.filter(mayBeBack), (line) => Math.sign(line.cents));
   for (const sign of [...backs.keys()].sort()) {

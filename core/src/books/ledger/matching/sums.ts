@@ -75,7 +75,7 @@ export function matchSums(
     free(parts).filter((part) => matcher.allows(whole, part));
 
   for (const [line, near] of nearestFits(
-claims.length > 1 ? free(lines) : [],
+    claims.length > 1 ? free(lines) : [],
     free(claims),
     CLAIMS_IN_A_LINE[evidence],
     MAX_PARTS,

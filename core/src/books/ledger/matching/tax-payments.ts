@@ -33,10 +33,6 @@ export function matchTaxPayments(
   if (payments.length === 0) return [];
   const sides = byId(payments.map(taxPaymentSide));
   const matcher = new Matcher('tax_payment', verdicts, (id) => sides.get(id), find);
-  matcher.pair(
-    [...sides.values()],
-    lines.withAmountOf([...sides.values()]),
-    EVIDENCE,
-  );
+  matcher.pair([...sides.values()], lines.withAmountOf([...sides.values()]), EVIDENCE);
   return matcher.matches;
 }
