@@ -199,7 +199,7 @@ test('every line counts once, and so does everything that the user recorded', ()
           (row) =>
             row.matches.some(
               ({ relation, left }) => relation === 'entry' && left.id === entry.id,
-            ) && !row.shares_line,
+            ) && !row.portion,
         ).length > 1;
       expect(ledger.rows.filter((row) => row.entries.includes(entry)).length).toBeLessThanOrEqual(
         isSpread ? 0 : 1,

@@ -4,7 +4,7 @@ import { mentionOf, processorMentionedIn } from '../../../files/statements/proce
 import { groupBy, remembering, sumOf, type Account } from '../../../model';
 import { compareNames, partyOf } from '../../names';
 import { dayNumber, earliestFirst } from '../sides';
-import type { Doubt, Line, Match, OpenImport } from '../types';
+import type { Line, Match, OpenImport } from '../types';
 import { isShortByFee } from './clues';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { isThroughOther, namesAllow, spellingOf, TELLING_LENGTH } from './names';
