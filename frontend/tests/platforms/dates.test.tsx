@@ -72,7 +72,7 @@ test('reminders are asked for, follow what is still to pay, and end at sign-out'
   await signIn(owner);
   await screen.findByRole('tab', { name: 'Home' });
   visit('/taxes');
-  expect(await screen.findByLabelText(REMIND_ME)).toHaveProp('value', false);
+  expect(await screen.findByLabelText(REMIND_ME)).toHaveProp(isIos ? 'value' : 'on', false);
   expect(device.notifications).toEqual([]);
 });
 

@@ -1,17 +1,18 @@
 import * as z from 'zod';
 
-import { field, stateCode } from '@bookkeeping/core/model';
+import { stateCode } from '@bookkeeping/core/model';
 import { dueDatesCalendar, stateDates } from '@bookkeeping/core/tax';
 
 import { readStateTables } from '../../services/tax-tables';
 import type { Routes } from '../types';
+import { yearParams } from '../year-params';
 
 /** An iPhone adds a calendar file only from Safari or Mail. The dates are the law's, so anyone may ask. */
 export const dueDateRoutes: Routes = (api, context) => {
   const schema = {
     tags: ['Tax'],
     summary: "Read a year's due dates as a calendar file",
-    params: z.object({ year: z.coerce.number('Use a year such as 2026').pipe(field.year) }),
+    params: yearParams,
     querystring: z.object({ state: stateCode.optional() }),
   };
   api.get('/tables/:year/due-dates.ics', { schema }, async ({ params, query }, reply) => {
