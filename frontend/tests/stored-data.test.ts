@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { sessionStore } from '@/services/session/session-store';
+import { startRelay } from '@bookkeeping/backend/relay';
 import {
   launchStoredBackend,
   sortedById,

@@ -3,16 +3,8 @@ import path from 'node:path';
 
 import { device } from '../device';
 import { cacheFile } from './file-system';
+import { typeOf } from './file-types';
 import { present, refuse } from './refuse';
-
-// A phone takes a file's type from its name, and knows none for QIF, OFX or QBO.
-const TYPES = {
-  '.csv': 'text/csv',
-  '.heic': 'image/heic',
-  '.jpg': 'image/jpeg',
-  '.pdf': 'application/pdf',
-  '.png': 'image/png',
-};
 
 async function pick(folder, types, multiple, describe) {
   await present('The picker');
@@ -21,11 +13,10 @@ async function pick(folder, types, multiple, describe) {
   if (chosen.length > 1 && !multiple) refuse('ERR_ONE_ONLY', 'This picker takes only one file');
 
   const assets = chosen.map(({ name, bytes }) => {
-    const extension = path.extname(name);
-    const mimeType = TYPES[extension.toLowerCase()] ?? 'application/octet-stream';
+    const mimeType = typeOf(name);
     const matching = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
     if (!types.some((type) => matching.includes(type))) refuse('ERR_TYPE', `${name} is greyed out`);
-    const { uri, size } = cacheFile(folder, bytes, extension);
+    const { uri, size } = cacheFile(folder, bytes, path.extname(name));
     return { uri, mimeType, ...describe(name, size) };
   });
   return { canceled: false, assets };

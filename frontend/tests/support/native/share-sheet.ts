@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 
 import { device } from '../device';
 import { File } from './file-system';
+import { typeOf } from './file-types';
 import { present, refuse } from './refuse';
 
 let isOpen = false;
 
-export async function shareAsync(uri, { mimeType } = {}) {
+export async function shareAsync(uri, { mimeType = typeOf(uri) } = {}) {
   if (isOpen && Platform.OS === 'android') refuse('ERR_SHARING_IN_PROGRESS');
   if (!uri.startsWith('file://')) refuse('ERR_SHARING_INVALID_ARGS', 'Only files can be shared');
   isOpen = true;
