@@ -53,7 +53,7 @@ test('a mileage log is handed over, imported, undone, and never doubled', async 
     await option(page, 'Business').click();
   }
 
-  await upload(page, 'Choose a file', csvFile(LOG));
+  await upload(page, 'Choose files', csvFile(LOG));
   await button(page, 'Import trips').click();
   await option(page, 'Personal').click();
   await button(page, 'Import 1 trip').click();

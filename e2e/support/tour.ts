@@ -114,7 +114,7 @@ export const TOUR = {
   },
   importing: {
     import: ['/import'],
-    'import preview': ['/import', give('Choose a file', STATEMENT), see(/^Line 3/)],
+    'import preview': ['/import', give('Choose files', STATEMENT), see(/^Line 3/)],
     review: ['/review'],
     'review vendor': ['/review', tap('Adobe'), seeDialog],
     'review IRS payment': ['/review', tap('Confirm its year and quarter'), seeDialog],

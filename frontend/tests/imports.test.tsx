@@ -8,7 +8,7 @@ test('a statement that was saved as UTF-16 is imported, and syncs', async () => 
   const owner = await openApp({ path: '/import' });
   const bytes = Buffer.from(`\ufeff${STATEMENT}`, 'utf16le');
   device.fileToPick = { name: 'march.csv', mimeType: 'text/csv', bytes };
-  await press('Choose a file');
+  await press('Choose files');
   await see('CAFÉ LUNE');
   await press('Import 2 entries');
   await see('Imported 2 entries');

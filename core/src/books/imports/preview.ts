@@ -1,6 +1,7 @@
-import { isMoneyIn, sumOf, type Changes } from '../../model';
+import { sumOf, type Changes } from '../../model';
 import {
   ledgerAfter,
+  type Ledger,
   type LedgerBooks,
   type LedgerRow,
   type LedgerSources,
@@ -9,10 +10,10 @@ import {
 import { idsOf } from '../ledger/sides';
 
 export interface ImportPreview {
+  /** As it would be. */
+  ledger: Ledger;
   /** The rows whose line the books do not have yet. */
   rows: LedgerRow[];
-  in_cents: number;
-  out_cents: number;
   /** How many of the new imports' lines the books have already. */
   known: number;
   /** Whether the imports would tell the books anything: a line, that one has posted, or more days. */
@@ -42,13 +43,10 @@ export function previewImport(books: LedgerSources & LedgerBooks, changes: Chang
         (one) => ids.has(one.row.id) || one.period.from > period.from || one.period.to < period.to,
       ),
   );
-  const pendingIn = ({ lines }: typeof before) => lines.filter(({ pending }) => pending).length;
-  const total = (isIn: boolean) =>
-    sumOf(rows, (row) => (isMoneyIn(row) === isIn ? row.amount_cents : 0));
+  const pendingIn = ({ lines }: Ledger) => lines.filter(({ pending }) => pending).length;
   return {
+    ledger: after,
     rows,
-    in_cents: total(true),
-    out_cents: total(false),
     known: sumOf(added, ({ lines }) => lines.length) - fresh.size,
     isNews: fresh.size > 0 || coversMore || pendingIn(after) !== pendingIn(before),
     matches: [...new Set(rows.flatMap(({ matches }) => matches))].filter(

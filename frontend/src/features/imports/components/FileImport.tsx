@@ -1,14 +1,15 @@
-// What every importer shares: choosing a file, and the preview's frame.
+// What the importers of one file at a time share: choosing it, and the preview's frame.
 import { useMutation } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 import { Fragment, useEffect, type ReactNode } from 'react';
 
 import { DropTarget } from '@/components/DropTarget';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Button, Screen } from '@/components/ui';
 import { pickDocument, type PickedFile } from '@/services/files';
-import { checkFileSize, OtherImporterError } from '@bookkeeping/core/files/tables';
+import { checkFileSize } from '@bookkeeping/core/files/tables';
 
-import { handOver, takeHandedFile } from '../hand-over';
+import { takeHandedFile } from '../hand-over';
+import { Refusal } from './Refusal';
 
 interface Page {
   title: string;
@@ -67,15 +68,9 @@ export function FileImport<Content>({
     const file = { ...data, page, chooseAnother: choose, close: reset };
     return <Fragment key={submittedAt}>{preview(file)}</Fragment>;
   }
-  const action =
-    error instanceof OtherImporterError && variables
-      ? { label: `Import ${error.importer}`, onPress: () => handOver(variables, error) }
-      : undefined;
   return (
     <Screen narrow {...page}>
-      {error && (
-        <Notice tone={action ? 'brand' : 'negative'} message={error.message} action={action} />
-      )}
+      {error && variables && <Refusal file={variables} error={error} />}
       {children({ busy: isPending, onPress: choose })}
       <DropTarget label="Drop a file to import it" onFiles={([file]) => mutate(file)} />
     </Screen>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, optionsOf, SelectBox, Toggle } from '@/components/ui';
-import type { Answers, FileReading, MoneyFile } from '@bookkeeping/core/files/statements';
+import type { ReadBatchFile } from '@bookkeeping/core/books/batch';
+import type { Answers } from '@bookkeeping/core/files/statements';
 
 import { ColumnFields, DateOrderField } from './table-fields';
 
@@ -22,15 +23,20 @@ const ROLES = optionsOf({
 });
 
 interface MappingFieldsProps {
-  file: MoneyFile;
-  read: FileReading;
+  file: ReadBatchFile;
+  /** Whether the columns show at once. */
+  startsOpen: boolean;
   onAnswer: (answer: Answers) => void;
 }
 
 /** How a file was read, for a user who wants to correct it. */
-export function MappingFields({ file, read: { statements, used }, onAnswer }: MappingFieldsProps) {
-  const hasColumns = file.columns.length > 0;
-  const [showsColumns, setShowsColumns] = useState(hasColumns && statements.length === 0);
+export function MappingFields({ file, startsOpen, onAnswer }: MappingFieldsProps) {
+  const { columns, layout } = file.content;
+  const { statements, used, mapping } = file.read;
+  // A PDF's signs are proved, or else they were asked about.
+  const canFlip = layout !== 'pdf' || mapping.flip_signs !== undefined;
+  const hasColumns = columns.length > 0;
+  const [showsColumns, setShowsColumns] = useState(hasColumns && startsOpen);
 
   return (
     <>
@@ -44,17 +50,19 @@ export function MappingFields({ file, read: { statements, used }, onAnswer }: Ma
           />
         </Field>
       )}
-      <Toggle
-        label="Flip the signs"
-        hint="Switch this if money in and money out are swapped."
-        value={used.flip_signs}
-        onChange={(flip_signs) => onAnswer({ flip_signs })}
-      />
+      {canFlip && (
+        <Toggle
+          label="Flip the signs"
+          hint="Switch this if money in and money out are swapped."
+          value={used.flip_signs}
+          onChange={(flip_signs) => onAnswer({ flip_signs })}
+        />
+      )}
       {showsColumns && (
         <>
           <ColumnFields
             roles={ROLES}
-            columns={file.columns}
+            columns={columns}
             value={used.columns}
             onChange={(role, column) => onAnswer({ columns: { [role]: column ?? null } })}
           />

@@ -1,35 +1,46 @@
 import { View } from 'react-native';
 
-import { Field } from '@/components/form';
-import { Button, Card, Text } from '@/components/ui';
-import type { Answers, FileQuestion } from '@bookkeeping/core/files/statements';
+import { Button, Card, Steady, Text } from '@/components/ui';
+import type { ReadBatchFile, Reply } from '@bookkeeping/core/books/batch';
 
 interface QuestionCardProps {
-  question: FileQuestion;
-  onAnswer: (answer: Answers) => void;
+  file: ReadBatchFile;
+  onReply: (reply: Reply) => void;
+  onLeaveOut: () => void;
 }
 
-/** Asks about what a file does not say for sure. */
-export function QuestionCard({
-  question: { text, example, options },
-  onAnswer,
-}: QuestionCardProps) {
+/** Asks the first of what a file does not say for sure. */
+export function QuestionCard({ file, onReply, onLeaveOut }: QuestionCardProps) {
+  const [question] = file.read.questions;
+  if (!question) return null;
+
   return (
-    <Card>
-      <Field label={text}>
-        <Text>{example}</Text>
+    <Steady watch={`${file.id} ${question.about}`}>
+      <Card form>
+        <View className="gap-1" aria-live="polite">
+          <Text variant="hint" numberOfLines={1}>
+            {file.name}
+          </Text>
+          <Text variant="heading" level={2}>
+            {question.text}
+          </Text>
+        </View>
+        <View className="rounded-field bg-sunken px-4 py-3">
+          <Text variant="value">{question.example}</Text>
+        </View>
         <View className="flex-row flex-wrap gap-2">
-          {options.map(({ label, answer }) => (
+          {question.options.map((option) => (
             <Button
-              key={label}
+              key={option.label}
               variant="tinted"
               className="max-w-full flex-auto"
-              label={label}
-              onPress={() => onAnswer(answer)}
+              label={option.label}
+              onPress={() => onReply({ to: file, option })}
             />
           ))}
         </View>
-      </Field>
-    </Card>
+        <Button small variant="plain" label="Leave this file out" onPress={onLeaveOut} />
+      </Card>
+    </Steady>
   );
 }

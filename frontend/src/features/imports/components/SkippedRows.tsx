@@ -5,8 +5,13 @@ import { countOf } from '@bookkeeping/core/model';
 
 const FIRST_ROWS = 8;
 
+interface SkippedRowsProps {
+  /** Rows of several files name theirs. */
+  skipped: readonly (SkippedRow & { file?: string })[];
+}
+
 /** Those that may hold money come first. */
-export function SkippedRows({ skipped }: { skipped: readonly SkippedRow[] }) {
+export function SkippedRows({ skipped }: SkippedRowsProps) {
   const unreadable = skipped.filter((row) => row.unreadable);
   const unmoved = skipped.filter((row) => !row.unreadable);
   const [shown, more] = usePaged([...unreadable, ...unmoved], 'skipped rows', FIRST_ROWS);
@@ -21,12 +26,12 @@ export function SkippedRows({ skipped }: { skipped: readonly SkippedRow[] }) {
         title={`${countOf(skipped.length, 'row')} skipped`}
         hint={
           isMoneyMissing
-            ? 'You can fix the file and import it again. Nothing is added twice.'
+            ? 'Money may be missing. Add it by hand, or fix the file and import it again: nothing counts twice.'
             : 'No money moved in these.'
         }
       />
-      {shown.map(({ line, reason }, index) => (
-        <Text key={index}>{`Line ${line}: ${reason}`}</Text>
+      {shown.map(({ file, line, reason }, index) => (
+        <Text key={index}>{`${file ? `${file}, line` : 'Line'} ${line}: ${reason}`}</Text>
       ))}
       {more}
     </Card>

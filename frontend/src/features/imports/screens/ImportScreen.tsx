@@ -1,51 +1,76 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
+import { Platform } from 'react-native';
 
-import { Button, EmptyState } from '@/components/ui';
-import { useProfile } from '@/hooks/use-books';
-import { useToday } from '@/hooks/use-today';
-import { openMoneyFile } from '@bookkeeping/core/files/statements';
+import { DropTarget } from '@/components/DropTarget';
+import { Button, Card, EmptyState, Point, Screen, WorkProgress } from '@/components/ui';
+import { useIsWide } from '@/theme/use-theme';
 
-import { FileImport } from '../components/FileImport';
+import { Imported } from '../components/Imported';
 import { PastImports } from '../components/PastImports';
-import { StatementPreview } from '../components/StatementPreview';
+import { Refusal } from '../components/Refusal';
+import { useOpenedFiles } from '../hooks/use-opened-files';
+
+const BatchImport = lazy(() => import('../components/BatchImport'));
 
 export function ImportScreen() {
-  const { time_zone } = useProfile();
-  const today = useToday();
+  const opened = useOpenedFiles();
   const [outcome, setOutcome] = useState<string>();
+  const canDrop = useIsWide() && Platform.OS === 'web';
+  const hasFiles = opened.files.length > 0;
+  const choose = { busy: opened.isOpening || hasFiles, onPress: opened.choose };
 
-  return (
-    <FileImport
-      title="Import a statement"
+  function finish(text: string) {
+    setOutcome(text);
+    opened.remove(opened.files.map(({ id }) => id));
+  }
+
+  const start = (
+    <Screen
+      narrow
+      title="Import statements"
       back="/entries"
-      open={(bytes) => openMoneyFile(bytes, time_zone, today)}
-      preview={(file) => <StatementPreview file={file} onImported={setOutcome} />}
+      footer={opened.progress && <WorkProgress {...opened.progress} />}
     >
-      {(choose) => (
+      {opened.refused.map((refused, at) => (
+        <Refusal key={at} {...refused} />
+      ))}
+      {outcome ? (
+        <Imported title={outcome}>
+          <Button variant="tinted" label="Import more files" {...choose} />
+        </Imported>
+      ) : (
         <>
-          {outcome ? (
-            <EmptyState
-              icon="checkmark-circle-outline"
-              tone="positive"
-              title={outcome}
-              message="Add your other accounts, then file everything by vendor. Money out is not deducted until it is filed."
-            >
-              <Button label="Review entries" onPress={() => router.replace('/review')} />
-              <Button variant="tinted" label="Import another file" {...choose} />
-            </EmptyState>
-          ) : (
-            <EmptyState
-              icon="download-outline"
-              title="Catch up a year in minutes"
-              message="Download a statement or an export from your bank, card, PayPal or Stripe. You see what was read before anything is added, and you can undo it."
-            >
-              <Button label="Choose a file" {...choose} />
-            </EmptyState>
-          )}
-          <PastImports onUndone={() => setOutcome(undefined)} />
+          <EmptyState
+            icon="download-outline"
+            title="Catch up a year in minutes"
+            message={`${canDrop ? 'Drop all your statements here, or choose them' : 'Choose all your statements'} at once. You see what was read before anything is added.`}
+          >
+            <Button label="Choose files" {...choose} />
+          </EmptyState>
+          <Card form>
+            <Point
+              icon="card-outline"
+              title="Banks, cards and payment services"
+              message="PDF statements, or CSV, Excel, OFX and QIF downloads. Also from PayPal, Stripe, Square and Etsy."
+            />
+            <Point
+              icon="swap-horizontal-outline"
+              title="Moving from another app"
+              message="An export of QuickBooks Self-Employed or Wave keeps all that you have sorted."
+            />
+          </Card>
         </>
       )}
-    </FileImport>
+      <PastImports onUndone={() => setOutcome(undefined)} />
+    </Screen>
+  );
+
+  return (
+    <>
+      <Suspense fallback={start}>
+        {hasFiles ? <BatchImport opened={opened} onImported={finish} /> : start}
+      </Suspense>
+      <DropTarget label="Drop to import" onFiles={opened.add} />
+    </>
   );
 }

@@ -1,33 +1,9 @@
-import { ListRow, MetricCard, MetricRow, Notice, RowGroup } from '@/components/ui';
+import { ListRow, RowGroup } from '@/components/ui';
 import { usePaged } from '@/hooks/use-paged';
 import type { LedgerRow } from '@bookkeeping/core/books';
-import type { ImportPreview } from '@bookkeeping/core/books/imports';
-import {
-  countEntries,
-  formatDay,
-  formatMoney,
-  isMoneyIn,
-  signedCents,
-} from '@bookkeeping/core/model';
+import { formatDay, formatMoney, isMoneyIn, signedCents } from '@bookkeeping/core/model';
 
-const FIRST_ROWS = 8;
-
-/** `preview` is missing while the file is first read. */
-export function PreviewTotals({ preview }: { preview: ImportPreview | undefined }) {
-  const known = preview?.known ?? 0;
-  const figure = (cents?: number) => (cents === undefined ? '…' : formatMoney(cents));
-  return (
-    <>
-      <MetricRow>
-        <MetricCard label="Money in" value={figure(preview?.in_cents)} color="positive" />
-        <MetricCard label="Money out" value={figure(preview?.out_cents)} />
-      </MetricRow>
-      {known > 0 && (
-        <Notice message={`Skipping ${countEntries(known)} that you imported before.`} />
-      )}
-    </>
-  );
-}
+const FIRST_ROWS = 5;
 
 function kindOf(row: LedgerRow): string {
   const sides = row.matches.flatMap(({ left, right }) => [left, right]);
