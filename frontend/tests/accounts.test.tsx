@@ -1,6 +1,5 @@
-import { card } from '@bookkeeping/core/books/testing';
-
 import { choose, expectStored, fill, openApp, press, screen, see } from './support';
+import { card } from '../../core/src/books/testing/steps';
 
 test('a missing month is put right, and a typed charge that the card lists counts once', async () => {
   const lunch = {

@@ -78,7 +78,7 @@ export function knownPayees(books: RowBooks<'categories' | 'clients'>, type: Ent
 
   for (const entry of books.ledger.rows) {
     const reference = type === 'income' ? entry.client_id : entry.vendor;
-    if (!reference || entry.type !== type) continue;
+    if (!reference || entry.type !== type || entry.transfer) continue;
     if (type === 'expense' && !seen.has(reference)) seen.set(reference, payeeNamed(reference));
     const payee = seen.get(reference);
     if (!payee) continue;

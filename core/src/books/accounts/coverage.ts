@@ -126,7 +126,7 @@ function breaksOf(chain: readonly Balanced[], lines: readonly Line[]): BalanceBr
     .filter(({ off_cents }) => off_cents !== 0);
 }
 
-export function accountYears(ledger: Ledger, year: number, today: Day): AccountYear[] {
+function coverageOf(ledger: Ledger, year: number, today: Day): AccountYear[] {
   const days = yearRange(year);
   const touchesYear = ({ from, to }: { from: Day; to: Day }) => from <= days.to && to >= days.from;
 
@@ -145,6 +145,22 @@ export function accountYears(ledger: Ledger, year: number, today: Day): AccountY
       balance: latest ? { on: latest.period.to, cents: latest.row.closing_cents ?? 0 } : null,
     };
   });
+}
+
+const known = new WeakMap<
+  Ledger['imports'],
+  { lines: Ledger['lines']; asked: string; years: AccountYear[] }
+>();
+
+/** Home asks after every save, so the answer is kept for as long as the statements stay the same. */
+export function accountYears(ledger: Ledger, year: number, today: Day): readonly AccountYear[] {
+  const { imports, lines } = ledger;
+  const asked = `${year} ${today}`;
+  const last = known.get(imports);
+  const years =
+    last?.lines === lines && last.asked === asked ? last.years : coverageOf(ledger, year, today);
+  known.set(imports, { lines, asked, years });
+  return years;
 }
 
 /** The months, from 1 to 12, that are in a state. */

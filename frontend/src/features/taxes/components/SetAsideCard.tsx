@@ -12,7 +12,7 @@ export function SetAsideCard({ worksheet }: { worksheet: Worksheet }) {
   const share = set_aside.per_100_dollars_cents;
   if (worksheet.state_pending) return null;
   return (
-    <Card role="group" aria-label="Set aside" className="grow">
+    <Card role="group" aria-label="Set aside">
       <CardHead icon="wallet-outline" tone="positive" title="Set aside" />
       <View className="grow gap-1">
         <Text variant="metric">
