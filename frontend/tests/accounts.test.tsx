@@ -1,4 +1,4 @@
-import { choose, expectStored, fill, openApp, press, screen, see } from './support';
+import { choose, confirm, expectStored, fill, openApp, press, screen, see } from './support';
 import { card } from '../../core/src/books/testing/steps';
 
 test('a missing month is put right, and a typed charge that the card lists counts once', async () => {
@@ -34,4 +34,10 @@ test('a missing month is put right, and a typed charge that the card lists count
   await press('Save');
   await press('Count it once');
   await screen.findByLabelText('Expenses shown: $20.00');
+
+  await press(/^Fern Cafe,/);
+  await press('Same money as another entry');
+  await press(/^Join with Fern Cafe/);
+  await confirm('Join anyway');
+  await screen.findByLabelText('Expenses shown: $68.00');
 });

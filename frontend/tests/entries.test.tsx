@@ -37,7 +37,7 @@ test('a refused amount keeps the form, which then saves on the chosen day', asyn
   );
 });
 
-test('a long press selects entries to delete, and Undo brings them back', async () => {
+test('a long press selects entries to delete, and Undo or the trash brings them back', async () => {
   await openApp({ rows: { entries }, path: '/entries' });
   fireEvent(await screen.findByRole('button', { name: /^Paper Depot,/ }), 'longPress');
   await press('Select all');
@@ -47,6 +47,14 @@ test('a long press selects entries to delete, and Undo brings them back', async 
 
   await press('Undo');
   await screen.findByLabelText('Expenses shown: $69.10');
+
+  fireEvent(await screen.findByRole('button', { name: /^Café Uno,/ }), 'accessibilityAction');
+  await confirm('Delete');
+  await press('Entries menu');
+  await press('Trash');
+  await fill('Search the trash', 'cafe');
+  await press(/^Restore Café Uno/);
+  await see('The trash is empty');
 });
 
 test('an entry is split, its parts must add up, and many get a share at once', async () => {
