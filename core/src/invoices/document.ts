@@ -1,7 +1,8 @@
 // The invoice as its recipient sees it.
-import { html, multiline } from '../documents/html';
+import { html, multiline, type HtmlValue } from '../documents/html';
 import { pdfPage, pdfTable, type TableContent } from '../documents/page';
 import {
+  daysBetween,
   formatDay,
   formatMoney,
   invoiceTotals,
@@ -10,7 +11,14 @@ import {
   type Invoice,
   type Profile,
 } from '../model';
-import { balanceOf, isOpen, type BilledInvoice } from './status';
+import {
+  balanceOf,
+  depositDue,
+  isOpen,
+  isPartPaid,
+  nextPaymentOf,
+  type BilledInvoice,
+} from './status';
 
 export interface InvoiceDocument {
   invoice: BilledInvoice;
@@ -36,18 +44,34 @@ export function invoiceSummary(invoice: BilledInvoice): [label: string, cents: n
   }
   rows.push(['Total', invoice.total_cents]);
   const balance = balanceOf(invoice);
-  if (isOpen(invoice) && balance < invoice.total_cents) {
-    rows.push(['Paid earlier', balance - invoice.total_cents], ['Balance', balance]);
+  if (isPartPaid(invoice)) {
+    rows.push(['Paid to date', balance - invoice.total_cents], ['Balance due', balance]);
   }
+  const deposit = depositDue(invoice);
+  if (deposit > 0 && deposit < balance)
+    rows.push([`Due ${formatDay(invoice.due_date)}`, balance - deposit]);
+  if (deposit > 0) rows.push(['Deposit due now', deposit]);
   return rows;
 }
+
+/** A party's address and contacts, each on its line. */
+function details(...lines: (string | null | undefined)[]) {
+  const text = lines.filter(Boolean).join('\n');
+  return text && html`<p class="muted">${multiline(text)}</p>`;
+}
+
+const fact = (name: string, value: HtmlValue, look = '') =>
+  value &&
+  html`<h3>${name}</h3>
+    <p class="${look}">${typeof value === 'string' ? multiline(value) : value}</p>`;
 
 function heading({ invoice, profile, logo }: InvoiceDocument) {
   const fit = JSON.stringify({ fit: [160, 56], margin: [0, 0, 0, 8] });
   const business = html`${logo && html`<img src="${logo}" alt="" data-pdfmake="${fit}" />`}
-    <p class="large">${profile.business_name}</p>`;
+    <p class="large">${profile.business_name}</p>
+    ${details(profile.address, profile.contact_email, profile.phone)}`;
   const title = html`<h1>Invoice</h1>
-    <p class="muted">${invoice.number}</p>`;
+    <p class="strong">${invoice.number}</p>`;
   return pdfTable({
     plain: true,
     columns: [{ width: 60 }, { width: 40, align: 'right' }],
@@ -55,33 +79,37 @@ function heading({ invoice, profile, logo }: InvoiceDocument) {
   });
 }
 
-function terms({ invoice, client }: InvoiceDocument) {
-  const [label, figure] = isOpen(invoice)
-    ? ['AMOUNT DUE', formatMoney(balanceOf(invoice))]
-    : ['STATUS', invoice.status === 'paid' ? 'Paid' : 'Void'];
-  const recipient = html`<h3>BILL TO</h3>
-    <p class="strong">${client?.name}</p>
-    ${client?.email && html`<p class="muted">${client.email}</p>`}`;
-  const fact = (name: string, value: string, look = '') =>
-    html`<h3>${name}</h3>
-      <p class="${look}">${value}</p>`;
+function amountDue(invoice: BilledInvoice) {
+  if (!isOpen(invoice)) return fact('STATUS', invoice.status === 'paid' ? 'Paid' : 'Void', 'large');
+  const label = depositDue(invoice) > 0 ? 'DEPOSIT DUE NOW' : 'AMOUNT DUE';
+  return fact(`${label} (USD)`, formatMoney(nextPaymentOf(invoice)), 'large');
+}
 
+function terms({ invoice, client }: InvoiceDocument) {
+  const days = daysBetween(invoice.issue_date, invoice.due_date);
+  const attention = client?.contact && `Attn: ${client.contact}`;
   return pdfTable({
     plain: true,
     columns: [
-      { width: 44 },
-      { width: 4 },
-      { width: 16 },
-      { width: 16 },
-      { width: 20, align: 'right' },
+      { width: 40 },
+      { width: 3 },
+      { width: 15 },
+      { width: 20 },
+      { width: 22, align: 'right' },
     ],
     rows: [
       [
-        recipient,
+        [
+          fact('BILL TO', client?.name, 'strong'),
+          details(attention, client?.address, client?.email),
+        ],
         null,
-        fact('ISSUED', formatDay(invoice.issue_date)),
-        fact('DUE', formatDay(invoice.due_date)),
-        fact(label, figure, 'large'),
+        [
+          fact('ISSUED', formatDay(invoice.issue_date)),
+          fact('TERMS', days > 0 ? `Net ${days}` : 'On receipt'),
+        ],
+        [fact('DUE', formatDay(invoice.due_date)), fact('PO NUMBER', invoice.po_number)],
+        amountDue(invoice),
       ],
     ],
   });
@@ -109,38 +137,25 @@ function charges(invoice: Invoice) {
   });
 }
 
+const waysToPay = ({ payment_link: link, payment_instructions }: Profile) => [
+  fact('PAY ONLINE', link && html`<a href="${link}" target="_blank">${link}</a>`),
+  fact('HOW TO PAY', payment_instructions),
+];
+
 export function invoicePage(document: InvoiceDocument): string {
   const { invoice, profile } = document;
-  const link = isOpen(invoice) && profile.payment_link;
   return pdfPage({
     title: `Invoice ${invoice.number}`,
     body: [
       heading(document),
       terms(document),
       charges(invoice),
-      link &&
-        html`<h3>PAY ONLINE</h3>
-          <p><a href="${link}" target="_blank">${link}</a></p>`,
-      invoice.notes &&
-        html`<h3>NOTES</h3>
-          <p>${multiline(invoice.notes)}</p>`,
+      isOpen(invoice) && waysToPay(profile),
+      fact('NOTES', invoice.notes),
+      fact('TERMS AND CONDITIONS', profile.invoice_terms),
     ],
   });
 }
 
 export const invoiceFileName = ({ number }: Invoice, extension = 'pdf') =>
   `Invoice-${number.replace(/[^\w-]+/g, '-').slice(0, 60)}.${extension}`;
-
-/** The mail that carries a repeat. */
-export function invoiceMail({ invoice, profile }: InvoiceDocument) {
-  const sender = profile.business_name;
-  const paragraphs = [
-    `${sender} sent you invoice ${invoice.number} for ${formatMoney(balanceOf(invoice))}, due ${formatDay(invoice.due_date)}.`,
-    profile.payment_link && `Pay online: ${profile.payment_link}`,
-    invoice.notes,
-  ];
-  return {
-    subject: `Invoice ${invoice.number} from ${sender}`,
-    text: paragraphs.filter(Boolean).join('\n\n'),
-  };
-}

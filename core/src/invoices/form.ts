@@ -5,37 +5,35 @@ import {
   addDays,
   amountInput,
   field,
-  INVOICE_TOO_LARGE,
   invoiceLineSchema,
   invoiceSchema,
   invoiceTotals,
   isLive,
-  MAX_CENTS,
   numberInput,
   optionalInput,
   plainAmount,
+  priceInput,
   textInput,
+  totalCheck,
   type Day,
   type Draft,
   type Invoice,
+  type Profile,
 } from '../model';
 import { NumberBook, nextInvoiceNumber } from './numbers';
 import { DAYS_IN_HALF_A_PERIOD, firstRunFrom, type Recurrence } from './schedule';
-
-const USUAL_DAYS_TO_PAY = 30;
-
-export const usualDueDate = (issued: Day) => addDays(issued, USUAL_DAYS_TO_PAY);
+import type { BilledInvoice } from './status';
+import { NO_ROW_YET } from '../sync/version';
 
 const { shape } = invoiceSchema;
 
 const lineInput = z.object({
   description: textInput(field.requiredText('note')),
   qty: numberInput(invoiceLineSchema.shape.qty),
-  unit_cents: amountInput(invoiceLineSchema.shape.unit_cents),
+  unit_cents: priceInput(invoiceLineSchema.shape.unit_cents),
 });
 const taxInput = optionalInput(numberInput(field.percent())).transform((rate) => rate ?? 0);
-
-const isOtherwiseValid = ({ issues }: { issues: readonly unknown[] }) => issues.length === 0;
+const depositInput = optionalInput(amountInput(field.yearlyCents)).transform((cents) => cents ?? 0);
 
 /** `others` are the invoices whose numbers this one may not take. */
 export function invoiceFormSchema(others: readonly Invoice[]) {
@@ -51,6 +49,8 @@ export function invoiceFormSchema(others: readonly Invoice[]) {
       due_date: shape.due_date,
       lines: z.array(lineInput).min(1, 'Add a line'),
       tax_pct: taxInput,
+      po_number: optionalInput(textInput(field.text('name'))),
+      deposit_cents: depositInput,
       notes: optionalInput(textInput(field.text('note'))),
       recurrence: shape.recurrence.unwrap(),
       auto_send: z.boolean(),
@@ -59,15 +59,11 @@ export function invoiceFormSchema(others: readonly Invoice[]) {
       path: ['due_date'],
       error: 'Must be on or after the issue date',
     })
-    .refine((values) => invoiceTotals(values).total_cents <= MAX_CENTS, {
-      path: ['lines'],
-      error: INVOICE_TOO_LARGE,
-      when: isOtherwiseValid,
-    })
-    .refine((values) => invoiceTotals(values).total_cents > 0, {
-      path: ['lines'],
-      error: 'The total must be more than $0',
-      when: isOtherwiseValid,
+    .check(totalCheck)
+    .refine((values) => values.deposit_cents <= invoiceTotals(values).total_cents, {
+      path: ['deposit_cents'],
+      error: 'Must not be more than the total',
+      when: ({ issues }) => issues.length === 0,
     });
 }
 
@@ -76,13 +72,19 @@ export type InvoiceFormValues = z.output<ReturnType<typeof invoiceFormSchema>>;
 
 export const BLANK_LINE = { description: '', qty: '1', unit_cents: '' };
 
-export const newInvoiceText = (invoices: readonly Invoice[], today: Day): InvoiceFormText => ({
+export const newInvoiceText = (
+  invoices: readonly Invoice[],
+  today: Day,
+  { days_to_pay }: Profile,
+): InvoiceFormText => ({
   client_id: '',
   number: nextInvoiceNumber(invoices),
   issue_date: today,
-  due_date: usualDueDate(today),
+  due_date: addDays(today, days_to_pay),
   lines: [BLANK_LINE],
   tax_pct: '',
+  po_number: '',
+  deposit_cents: '',
   notes: '',
   recurrence: 'none',
   auto_send: false,
@@ -99,20 +101,66 @@ export const invoiceText = (invoice: Invoice): InvoiceFormText => ({
     unit_cents: plainAmount(unit_cents),
   })),
   tax_pct: invoice.tax_pct ? String(invoice.tax_pct) : '',
+  po_number: invoice.po_number ?? '',
+  deposit_cents: invoice.deposit_cents ? plainAmount(invoice.deposit_cents) : '',
   notes: invoice.notes ?? '',
   recurrence: invoice.recurrence,
   auto_send: invoice.auto_send,
 });
 
+/** The same work for the same client, with the number, dates and schedule of a `blank` form. */
+export function duplicateText(invoice: Invoice, blank: InvoiceFormText): InvoiceFormText {
+  const { number, issue_date, due_date, recurrence, auto_send } = blank;
+  // An imported invoice has its tax as an amount, which a new one can only state as a rate.
+  const { subtotal_cents, tax_cents } = invoiceTotals(invoice);
+  const tax_pct = invoice.tax_pct || Number(((100 * tax_cents) / subtotal_cents).toFixed(4));
+  return {
+    ...invoiceText({ ...invoice, tax_pct }),
+    number,
+    issue_date,
+    due_date,
+    recurrence,
+    auto_send,
+  };
+}
+
 const pricedLineInput = lineInput.extend({ description: z.string() });
 
-/** The figures of a form as it is typed. A line that cannot be read yet counts as nothing. */
-export function typedTotals(text: Pick<InvoiceFormText, 'lines' | 'tax_pct'>, opened?: Invoice) {
-  return invoiceTotals({
-    lines: text.lines.flatMap((line) => pricedLineInput.safeParse(line).data ?? []),
-    tax_pct: taxInput.safeParse(text.tax_pct).data ?? 0,
-    imported_tax_cents: opened?.imported_tax_cents,
-  });
+type ChargesText = Pick<InvoiceFormText, 'lines' | 'tax_pct'>;
+
+/** A line that cannot be read yet counts as nothing. */
+const typedCharges = (text: ChargesText, opened?: Invoice) => ({
+  lines: text.lines.flatMap((line) => pricedLineInput.safeParse(line).data ?? []),
+  tax_pct: taxInput.safeParse(text.tax_pct).data ?? 0,
+  imported_tax_cents: opened?.imported_tax_cents ?? 0,
+});
+
+/** The figures of a form as it is typed. */
+export const typedTotals = (text: ChargesText, opened?: Invoice) =>
+  invoiceTotals(typedCharges(text, opened));
+
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+/** A form as it is typed, to show and never to save. */
+export function typedInvoice(
+  text: InvoiceFormText,
+  today: Day,
+  opened?: BilledInvoice,
+): BilledInvoice {
+  const charges = typedCharges(text, opened);
+  const issue_date = field.day.safeParse(text.issue_date).data ?? today;
+  const days = { issue_date, due_date: field.day.safeParse(text.due_date).data ?? issue_date };
+  const blank = { ...NO_ROW_YET, ...days, id: NO_ID, client_id: NO_ID, number: '1' };
+  return {
+    ...(opened ?? invoiceSchema.parse(blank)),
+    ...charges,
+    ...days,
+    number: text.number,
+    total_cents: invoiceTotals(charges).total_cents,
+    po_number: text.po_number.trim(),
+    deposit_cents: depositInput.safeParse(text.deposit_cents).data ?? 0,
+    notes: text.notes.trim(),
+  };
 }
 
 interface Editing {

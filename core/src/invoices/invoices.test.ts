@@ -5,11 +5,21 @@ import { recordPayment } from './payment';
 import { CATEGORY_IDS, totalsOf } from '../books';
 import { invoiceSchema, invoiceTotals } from '../model';
 import { makeBooks, makeRow } from '../testing';
+import { overdueSummary, stuckRepeats } from './attention';
 import { clientYears } from './clients';
-import { invoicePage } from './document';
-import { invoiceDraft, invoiceFormSchema, newInvoiceText, plannedRun, typedTotals } from './form';
+import { invoicePage, invoiceSummary } from './document';
+import {
+  duplicateText,
+  typedInvoice,
+  invoiceDraft,
+  invoiceFormSchema,
+  newInvoiceText,
+  plannedRun,
+  typedTotals,
+} from './form';
+import { mailtoLink, reminderLetter } from './letters';
 import { nextInvoiceNumber } from './numbers';
-import { describeStanding, invoicesByTab } from './status';
+import { describeStanding, figureOf, invoicesByTab, owedCents } from './status';
 
 const NOW = '2026-04-10T15:00:00.000Z';
 const line = (qty, unit_cents) => ({ description: 'Work', qty, unit_cents });
@@ -92,6 +102,11 @@ test.each([
   [['INV-0009', 'inv-0002'], 'inv-0010'],
   [['0000043'], '0000044'],
   [['2025-140', '2026-009'], '2026-010'],
+  [['001-2027'], '002-2027'],
+  [['014-2026', 'INV 9/2027'], 'INV 10/2027'],
+  [['099/27'], '100/27'],
+  [['2026-2027'], '2026-2028'],
+  [['INV-2027'], 'INV-2028'],
   [['99'], '100'],
   [['Spring job'], 'Spring job-2'],
 ])('after %j comes %s', (numbers, next) => {
@@ -100,7 +115,7 @@ test.each([
 
 describe('the form', () => {
   const text = {
-    ...newInvoiceText([], '2027-01-31'),
+    ...newInvoiceText([], '2027-01-31', makeRow('profiles', { days_to_pay: 15 })),
     client_id: makeRow('clients').id,
     lines: [{ description: 'Work', qty: '1', unit_cents: '19.99' }],
   };
@@ -116,6 +131,61 @@ describe('the form', () => {
     expect(messages({}, [makeRow('invoices', { number: 'inv-0001' })])).toEqual([
       'Another invoice has this number',
     ]);
+  });
+
+  const typed = (...lines) => ({ lines: lines.map(([qty, unit_cents]) => line(qty, unit_cents)) });
+
+  test.each([
+    [
+      [
+        ['1', '1,200'],
+        ['1', '-300'],
+      ],
+      90_000,
+      '-$300.00',
+    ],
+    [[['4,200', '0.085']], 35_700, '$0.085'],
+    [[['120', '.725']], 8700, '$0.725'],
+    [[['333', '0,0855']], 2847, '$0.0855'],
+    [
+      [
+        ['1', '50'],
+        ['1', '(50)'],
+      ],
+      0,
+      '-$50.00',
+    ],
+  ])('the lines %j total %i cents', (lines, total_cents, printed) => {
+    const values = invoiceFormSchema([]).parse({ ...text, ...typed(...lines) });
+    const invoice = makeRow('invoices', invoiceDraft(values, { id: text.client_id, invoices: [] }));
+    expect(invoice.total_cents).toBe(total_cents);
+    expect(pageOf(invoice)).toContain(`>${printed}<`);
+    expect(invoiceFormSchema([]).parse(duplicateText(invoice, text))).toEqual(values);
+  });
+
+  test('refuses a total under zero, a finer price, and a deposit over the total', () => {
+    expect(messages(typed(['1', '100'], ['1', '-100.01']))).toEqual([
+      'The total cannot be under $0',
+    ]);
+    expect(messages(typed(['1', '0.08555']))).toEqual(['Enter a price like 1,250.00 or 0.085']);
+    expect(messages({ deposit_cents: '20' })).toEqual(['Must not be more than the total']);
+    for (const lines of [[line(1, -1)], [line(1, 8.555)], [line(9, 9e7), line(9, -9e7)]])
+      expect(invoiceSchema.safeParse({ ...makeRow('invoices'), lines }).success).toBe(false);
+  });
+
+  test('a duplicate has new dates on the saved terms, its tax, and no schedule', () => {
+    const original = priced([line(1, 20_000)], { imported_tax_cents: 1650, recurrence: 'weekly' });
+    expect(duplicateText(original, text)).toMatchObject({
+      number: 'INV-0001',
+      due_date: '2027-02-15',
+      tax_pct: '8.25',
+      recurrence: 'none',
+    });
+  });
+
+  test('can be previewed while it is half typed', () => {
+    const halfTyped = { ...text, ...typed(['2', '5'], ['1', '-']), number: '', due_date: '' };
+    expect(pageOf(typedInvoice(halfTyped, '2027-01-31'))).toContain('$10.00');
   });
 
   test('a schedule starts after the issue date, and never in the past', () => {
@@ -152,6 +222,82 @@ test('the PDF keeps text as text, and links to the payment page only while money
   expect(pageOf(invoice, more)).toContain('&#60;b&#62;Zoë&#60;/b&#62;');
   expect(pageOf(invoice, more)).toContain('href="https://pay.example/?a=1&#38;b=&#34;2&#34;"');
   expect(pageOf({ ...invoice, status: 'paid' }, more)).not.toContain('href');
+});
+
+test('the PDF says who bills whom, against which order, and how to pay', () => {
+  const profile = {
+    address: '12 Alder St',
+    contact_email: 'me@example.org',
+    phone: '555-0100',
+    payment_instructions: 'Checks to Orla',
+    invoice_terms: 'Late fee',
+  };
+  const client = { contact: 'Payables', address: '9 Quay Rd' };
+  const page = pageOf(priced([line(1, 100)], { po_number: 'PO-77' }), {
+    profile: makeRow('profiles', profile),
+    client: makeRow('clients', client),
+  });
+  for (const words of ['PO-77', ...Object.values(profile), ...Object.values(client)])
+    expect(page).toContain(words);
+});
+
+test.each([
+  [{}, { 'Due Mar 31, 2026': 600, 'Deposit due now': 400 }],
+  [
+    { paid_cents: 100 },
+    { 'Paid to date': -100, 'Balance due': 900, 'Due Mar 31, 2026': 600, 'Deposit due now': 300 },
+  ],
+  [{ paid_cents: 400 }, { 'Paid to date': -400, 'Balance due': 600 }],
+  [{ prepaid_cents: 400, status: 'paid' }, {}],
+])('an invoice that asks for a deposit, with %j, prints %j', (fields, rows) => {
+  const invoice = priced([line(1, 1000)], { deposit_cents: 400, due_date: '2026-03-31' });
+  expect(invoiceSummary({ ...invoice, ...fields })).toEqual(
+    Object.entries({ Total: 1000, ...rows }),
+  );
+});
+
+describe('late invoices', () => {
+  const client = makeRow('clients', { name: 'Fern & Co', email: 'ap+1@example.org' });
+  const late = (due_date, fields) => priced([line(1, 100_000)], { due_date, ...fields });
+  const partPaid = { ...late('2026-03-05', { client_id: client.id }), paid_cents: 40_000 };
+  const summary = (...invoices) => overdueSummary(invoices, [client], '2026-03-10')?.text;
+
+  test('are named in one line, by their balances', () => {
+    expect([figureOf(partPaid), owedCents([partPaid])]).toEqual([60_000, 60_000]);
+    expect(summary(late('2026-03-10'))).toBeUndefined();
+    expect(summary(partPaid)).toBe('Fern & Co owes $600.00, 5 days overdue');
+    expect(summary(late('2026-03-08'), partPaid)).toBe(
+      'Fern & Co and 1 other owe $1,600.00 on 2 overdue invoices',
+    );
+  });
+
+  test('get a reminder that reaches the mail app whole', () => {
+    const letter = reminderLetter(
+      { invoice: partPaid, client, profile: makeRow('profiles') },
+      '2026-03-10',
+    );
+    expect(letter.text).toMatch(/Fern & Co.*5 days ago.*\$400\.00 paid.*balance is \$600\.00/s);
+    const [to, subject, body] = mailtoLink(client.email, letter)
+      .split(/[?&]/)
+      .map(decodeURIComponent);
+    expect([to, subject, body.replaceAll('\r', '')]).toEqual([
+      'mailto:ap+1@example.org',
+      `subject=${letter.subject}`,
+      `body=${letter.text}`,
+    ]);
+  });
+});
+
+test('a repeat that is held by the free limit, or was not mailed, is named', () => {
+  const source = makeRow('invoices', { number: '7', status: 'paid', next_run: '2026-03-10' });
+  const unmailed = makeRow('invoices', { number: '8', status: 'sent', email_problem: 'refused' });
+  const said = (invoices, left) => stuckRepeats(invoices, '2026-03-10', left)?.text;
+
+  expect(said([source], 1)).toBeUndefined();
+  expect(said([source, unmailed], 1)).toBe('Invoice 8: Not emailed.');
+  expect(said([source, unmailed], 0)).toBe(
+    'Invoice 7: The repeat for Mar 10, 2026 is waiting. 1 more repeat needs a look.',
+  );
 });
 
 test('a form is due from direct clients who are expected to send one, at the threshold', () => {

@@ -1,14 +1,21 @@
 import { field, live, type Invoice } from '../model';
 
 const FIRST_NUMBER = 'INV-0001';
-const COUNTED = /^(.*?)(\d{1,15})(\D*)$/s;
+
+/** The count is a number's last digits, unless those are its year, as in "001-2027" and "001/27". */
+const COUNTED = [
+  /^(|.*\D)(?!20[1-4]\d\D)(\d{1,15})(\D+20[1-4]\d\D*)$/s,
+  /^(|.*\D)(\d{3})(\/[2-4]\d)$/s,
+  /^(.*?)(\d{1,15})(\D*)$/s,
+];
 
 /** Numbers that differ only in letter case or outer spaces are the same number. */
 export const numberKey = (number: string) => number.trim().toLowerCase();
 
 /** "INV-0041/A" is count 41 in the series "INV-#/A". A number with no digits opens a series. */
 function partsOf(number: string) {
-  const [, prefix = `${number}-`, digits = '1', suffix = ''] = COUNTED.exec(number) ?? [];
+  const [, prefix = `${number}-`, digits = '1', suffix = ''] =
+    COUNTED.find((form) => form.test(number))?.exec(number) ?? [];
   const series = numberKey(`${prefix}#${suffix}`);
   return { prefix, suffix, series, width: digits.length, count: Number(digits) };
 }

@@ -2,8 +2,9 @@
 import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
-import { CATEGORY_IDS, type LedgerBooks, type LedgerRow, type RowBooks } from '../books';
+import { CATEGORY_IDS, linkOf, type LedgerBooks, type LedgerRow, type RowBooks } from '../books';
 import {
+  amountInput,
   byId,
   field,
   groupBy,
@@ -44,6 +45,15 @@ export function withPayments(
     paid_cents: sumOf(payments.get(invoice.id) ?? [], (row) => row.amount_cents),
   });
 }
+
+/** Null where a file gave no day, and the payment is only counted on its invoice's. */
+export const knownDayOf = (
+  payment: LedgerRow,
+  { imported, issue_date, paid_on }: Invoice,
+): Day | null =>
+  imported && !payment.line && payment.date === issue_date && paid_on !== issue_date
+    ? null
+    : payment.date;
 
 /** Sales tax is collected for the state, so its share of a payment is not income. */
 function salesTaxSplits(invoice: Payable, amount_cents: number, category_id: string) {
@@ -88,8 +98,12 @@ const asPaid = (invoice: Invoice, day: Day): Invoice => ({
 
 const UNPAID = { paid_at: null, paid_on: null };
 
-export const paymentFormSchema = (today: Day) =>
-  z.object({ day: field.day.refine((day) => day <= today, 'Must not be in the future') });
+/** An invoice that is only settled needs a day, and no amount. */
+export const paymentFormSchema = (today: Day, needsAmount: boolean) =>
+  z.object({
+    day: field.day.refine((day) => day <= today, 'Must not be in the future'),
+    amount_cents: needsAmount ? amountInput(field.cents) : z.string().transform(() => 0),
+  });
 
 const entriesPaying = (entries: readonly Entry[], invoiceId: string) =>
   entries.filter((entry) => entry.invoice_id === invoiceId && paysInvoice(entry) && isLive(entry));
@@ -128,6 +142,12 @@ export function recordPayment(
     entries: cents > 0 ? [{ ...paymentEntry(invoice, cents, day), ...details, id }] : [],
   };
 }
+
+/** Adds to a payment's `changes` the user's word that it is meant to be more than was owed. */
+export const asOverpayment = (changes: Changes, invoice: Invoice): Changes => ({
+  ...changes,
+  links: changes.entries?.map(({ id }) => linkOf('overpayment', id, invoice.id, true)),
+});
 
 /** Closes an invoice and adds no income: for a balance that is written off, or is in the books in another shape. */
 export function settleWithoutPayment(

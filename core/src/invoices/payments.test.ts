@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import {
+  asOverpayment,
   balanceOf,
   markUnpaid,
   matchingDeposits,
@@ -15,6 +16,7 @@ import { checking, file, newId, NOW, openBookkeeper } from '../books/testing';
 import { makeRow } from '../testing';
 
 const client = makeRow('clients', { name: 'Fern Studio' });
+const SAVED_AT = '2026-03-15T12:00:00.000Z';
 
 let user;
 beforeEach(async () => {
@@ -34,7 +36,7 @@ async function send(dollars, fields = {}) {
   await user.save({ invoices: [draft] });
 
   const row = () => user.books().invoices.find(({ id }) => id === draft.id);
-  const deposits = () => matchingDeposits(user.books(), row());
+  const deposits = () => matchingDeposits(user.books(), { ...row(), updated_at: SAVED_AT });
   return {
     row,
     deposits,
@@ -92,7 +94,7 @@ test('a balance that is written off adds no income, and stays settled', async ()
 
 test('one deposit pays two invoices, and un-paying only unlinks it', async () => {
   await user.take(checking(['03-20', 'FERN STUDIO ACH', 1500]));
-  const invoices = [await send(1000), await send(500)];
+  const invoices = [await send(1000)];
   const amounts = () =>
     user
       .rows()
@@ -104,6 +106,7 @@ test('one deposit pays two invoices, and un-paying only unlinks it', async () =>
     [100_000, true],
     [50_000, false],
   ]);
+  invoices.push(await send(500));
   await invoices[1].link();
   expect([invoices.map(({ state }) => state()[0]), user.totals(), user.questions()]).toEqual([
     ['paid', 'paid'],
@@ -164,3 +167,43 @@ test('an overpayment counts, and asks once', async () => {
   await user.save(answerQuestion(user.questions()[0], true));
   expect(user.questions()).toEqual([]);
 });
+
+test('an overpayment that the user has agreed to is not asked about again', async () => {
+  const invoice = (await send(300)).row();
+  const payment = { day: '2026-03-05', amount_cents: 35_000 };
+  await user.save(asOverpayment(recordPayment(user.books(), invoice, payment, newId), invoice));
+  expect([user.totals(), user.questions()]).toEqual([[35_000, 0], []]);
+});
+
+test.each([
+  ['FERN STUDIO ACH', 1700, 0],
+  ['MOBILE DEPOSIT', 1700, 0],
+  ['WIRE FROM FERN STUDIO', 1675, 2500],
+])('"%s" settles the invoices that add up to it in one step', async (text, dollars, fee) => {
+  await user.take(checking(['03-20', text, dollars]));
+  const invoices = [await send(1000), await send(450), await send(90), await send(250)];
+  await invoices[0].link();
+  expect([invoices.map(({ state }) => state()[0]), user.money(), user.questions()]).toEqual([
+    ['paid', 'paid', 'sent', 'paid'],
+    [170_000, fee],
+    [],
+  ]);
+});
+
+test('a nameless check is offered for the deposit that was asked for', async () => {
+  await user.take(checking(['03-05', 'MOBILE DEPOSIT', 400], ['03-06', 'MOBILE DEPOSIT', 350]));
+  const invoice = await send(1000, { deposit_cents: 40_000 });
+  expect(invoice.deposits()).toMatchObject([{ pays_cents: 40_000 }]);
+});
+
+test.each([
+  ['both halves', ['03-05', '2026-04-20']],
+  ['only the half that came after the import', ['2026-03-20']],
+])(
+  'an imported, half-paid invoice is offered the other half when the books have %s',
+  async (_, days) => {
+    const invoice = await send(3000, { prepaid_cents: 150_000, imported: true });
+    await user.take(checking(...days.map((day) => [day, 'FERN STUDIO ACH', 1500])));
+    expect(invoice.deposits()).toMatchObject([{ row: { date: days.at(-1) }, pays_cents: 150_000 }]);
+  },
+);

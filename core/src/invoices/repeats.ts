@@ -47,7 +47,7 @@ function dueRuns(invoices: readonly Invoice[], today: Day, limit: number) {
 }
 
 function repeatOf(source: Invoice, day: Day) {
-  const { client_id, lines, tax_pct, imported_tax_cents, total_cents, notes } = source;
+  const { client_id, lines, tax_pct, imported_tax_cents, total_cents, po_number, notes } = source;
   const daysToPay = daysBetween(source.issue_date, source.due_date);
   return {
     id: repeatId(source.id, day),
@@ -59,6 +59,7 @@ function repeatOf(source: Invoice, day: Day) {
     tax_pct,
     imported_tax_cents,
     total_cents,
+    po_number,
     notes,
   };
 }

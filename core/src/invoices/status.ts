@@ -31,6 +31,22 @@ export function balanceOf(invoice: BilledInvoice): number {
     : 0;
 }
 
+/** What is still to come of the deposit that was asked for. Every payment goes to it first. */
+export function depositDue(invoice: BilledInvoice): number {
+  const afterDeposit = Math.max(0, invoice.total_cents - invoice.deposit_cents);
+  return Math.max(0, balanceOf(invoice) - afterDeposit);
+}
+
+/** The amount that the client is asked for next. */
+export const nextPaymentOf = (invoice: BilledInvoice) => depositDue(invoice) || balanceOf(invoice);
+
+export const isPartPaid = (invoice: BilledInvoice) =>
+  isOpen(invoice) && balanceOf(invoice) < invoice.total_cents;
+
+/** The one figure that stands for an invoice, so that open ones add up to what is owed. */
+export const figureOf = (invoice: BilledInvoice) =>
+  isOpen(invoice) ? balanceOf(invoice) : invoice.total_cents;
+
 export const owedCents = (invoices: readonly BilledInvoice[]) =>
   sumOf(invoices, (invoice) => (invoice.status === 'sent' ? balanceOf(invoice) : 0));
 

@@ -1,7 +1,7 @@
 // Turns what people type into a row's values, so that a form checks by the row's own rules.
 import * as z from 'zod';
 
-import { parseAmount } from './money';
+import { parseAmount, parsePrice } from './money';
 
 const trimmed = z.string().trim();
 
@@ -28,6 +28,9 @@ function parseNumber(text: string): number | null {
 
 export const amountInput = (rule: z.ZodType<number, number>) =>
   parsedInput(parseAmount, ['Enter an amount', 'Enter an amount like 1,250.00']).pipe(rule);
+
+export const priceInput = (rule: z.ZodType<number, number>) =>
+  parsedInput(parsePrice, ['Enter a price', 'Enter a price like 1,250.00 or 0.085']).pipe(rule);
 
 export const numberInput = (rule: z.ZodType<number, number>) =>
   parsedInput(parseNumber, ['Enter a number', 'Enter a number like 12.5']).pipe(rule);

@@ -2,15 +2,12 @@
 export const MAX_CENTS = 99_999_999;
 
 const PERCENT_PRECISION = 10_000;
-const AMOUNT = /^(\d+|[1-9]\d{0,2}(?:,\d{3})+)?(?:\.(\d{0,2})0*)?$/;
+const AMOUNT = /^(\d+|[1-9]\d{0,2}(?:,\d{3})+)?(?:\.(\d{0,4}?)0*)?$/;
 const CURRENCY_SIGN = /^([-−+(]?)\s*\$\s*/;
 const SIGNED = /^(?:\((.*)\)|[-−](.*)|(.*)-|\+?(.*))$/;
 
-/**
- * Reads dollars as people write them ("1,250", "$19.99", "12.4", "(45.10)") into signed cents.
- * Gives null for anything that would need a guess, such as "1,25" or a fraction of a cent.
- */
-export function parseAmount(text: string): number | null {
+/** Dollars as a signed whole number of their last place. */
+function parseToPlaces(text: string, places: 2 | 4): number | null {
   const [, bracketed, leadingMinus, trailingMinus, positive] =
     SIGNED.exec(text.trim().replace(CURRENCY_SIGN, '$1')) ?? [];
   const digits = (bracketed ?? leadingMinus ?? trailingMinus ?? positive ?? '').trim();
@@ -18,9 +15,21 @@ export function parseAmount(text: string): number | null {
   if (!match) return null;
 
   const [, dollars = '0', fraction = ''] = match;
-  const cents = Number(dollars.replaceAll(',', '') + fraction.padEnd(2, '0'));
-  if (!Number.isSafeInteger(cents)) return null;
-  return positive === undefined ? 0 - cents : cents;
+  const count = Number(dollars.replaceAll(',', '') + fraction.padEnd(places, '0'));
+  if (fraction.length > places || !Number.isSafeInteger(count)) return null;
+  return positive === undefined ? 0 - count : count;
+}
+
+/**
+ * Reads dollars as people write them ("1,250", "$19.99", "12.4", "(45.10)") into signed cents.
+ * Gives null for anything that would need a guess, such as "1,25" or a fraction of a cent.
+ */
+export const parseAmount = (text: string) => parseToPlaces(text, 2);
+
+/** The same for a unit's price, whose cents can have two decimals: "0.085" is 8.5. */
+export function parsePrice(text: string): number | null {
+  const hundredths = parseToPlaces(text, 4);
+  return hundredths && hundredths / 100;
 }
 
 /** `cents × numerator / denominator` for whole numbers, exactly, with halves rounded away from zero. */
@@ -45,10 +54,11 @@ export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): num
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
-/** "1250.00" or "-45.10": for form fields and spreadsheets. */
+/** "1250.00", "-45.10" or a price of "0.085": for form fields and spreadsheets. */
 export function plainAmount(cents: number): string {
-  const digits = String(Math.abs(cents)).padStart(3, '0');
-  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  const [whole = '', fraction = ''] = String(Math.abs(cents)).split('.');
+  const digits = whole.padStart(3, '0');
+  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}${fraction}`;
 }
 
 /** "$1,250.00" or "-$45.10". */

@@ -4,6 +4,7 @@ import {
   dayReader,
   findDecimalMark,
   readAmount,
+  readPrice,
   valuesOf,
   type DateOrder,
   type TableRow,
@@ -51,10 +52,10 @@ export function cellsOf(
   }
 
   const strictly =
-    <Value>(kind: string, read: (cell: string) => Value | null) =>
+    <Value>(kind: string, read: (cell: string, field: InvoiceField) => Value | null) =>
     (row: TableRow, field: InvoiceField): Value | null => {
       const cell = text(row, field);
-      const value = cell ? read(cell) : null;
+      const value = cell ? read(cell, field) : null;
       if (cell && value === null) {
         throw new RowProblem(
           row,
@@ -63,6 +64,9 @@ export function cellsOf(
       }
       return value;
     };
+
+  const readCents = (cell: string, field: InvoiceField) =>
+    (field === 'unit_price' ? readPrice : readAmount)(cell, mark);
 
   function daysOf(field: InvoiceField) {
     const values = valuesOf(table.rows, columns[field]);
@@ -78,9 +82,9 @@ export function cellsOf(
     text,
     nameOf,
     has: (field: InvoiceField) => columns[field] !== undefined,
-    cents: strictly('an amount in dollars', (cell) => readAmount(cell, mark)),
+    cents: strictly('an amount in dollars', readCents),
     /** For a figure that the invoice can do without. */
-    centsIfReadable: (row: TableRow, field: InvoiceField) => readAmount(text(row, field), mark),
+    centsIfReadable: (row: TableRow, field: InvoiceField) => readCents(text(row, field), field),
     /** NaN if it cannot be read. */
     quantity(row: TableRow): number {
       const cell = text(row, 'quantity') || '1';

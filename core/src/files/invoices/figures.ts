@@ -24,7 +24,7 @@ export interface Figures {
 const UNDESCRIBED = 'Services';
 
 const isLine = ({ qty, unit_cents }: InvoiceLine) =>
-  qty > 0 && unit_cents > 0 && unit_cents <= MAX_CENTS;
+  qty > 0 && Math.abs(unit_cents) * Math.max(qty, 1) <= MAX_CENTS;
 const distinct = <Value>(values: Value[]) => [...new Set(values)];
 
 function readRow(row: TableRow, cells: Cells) {
@@ -68,7 +68,12 @@ function hasTotalsByRow(rows: readonly ReadRow[], columnName: string): boolean {
 
 function lineOf({ description: text, qty, unit_cents, computed }: ReadRow, amount: number) {
   const description = text.slice(0, field.TEXT_LIMITS.note) || UNDESCRIBED;
-  const itemized = { description, qty, unit_cents: unit_cents ?? 0 };
+  // Some tools write a credit as a negative quantity.
+  const itemized = {
+    description,
+    qty: Math.abs(qty),
+    unit_cents: Math.sign(qty) * (unit_cents ?? 0),
+  };
   return computed === amount && isLine(itemized)
     ? itemized
     : { description, qty: 1, unit_cents: amount };
@@ -104,7 +109,7 @@ export function figuresOf(tableRows: Rows, cells: Cells): Figures {
   const addsUp = subtotal + tax_cents === total_cents && lines.length <= MAX_INVOICE_LINES;
   if (addsUp && lines.every(isLine)) return { lines, tax_cents, total_cents };
 
-  // With a discount, shipping or no prices, one line carries what the client was asked for.
+  // With no prices, or a discount or shipping that is no line, one line carries what the client was asked for.
   const description = distinct(rows.map((row) => row.description))
     .join('\n')
     .trim();

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { invoiceImportChanges, paymentsInBooks } from './changes';
 import { planInvoiceImport } from './plan';
 import { guessMapping, readInvoices } from './read';
 import { totalsOf } from '../../books';
 import { checking, openBookkeeper } from '../../books/testing';
-import { recordPayment } from '../../invoices';
+import { balanceOf, knownDayOf, recordPayment, withPayments } from '../../invoices';
 import { addDays } from '../../model';
 import { makeBooks, makeRow } from '../../testing';
 import { openInvoiceText } from '../testing/invoices';
@@ -100,3 +100,50 @@ test.each(['before', 'after'])(
     expect(user.books().invoices.filter(({ paid_on }) => paid_on)).toEqual([]);
   },
 );
+
+describe('a newer export', () => {
+  async function openImporter() {
+    const user = await openBookkeeper();
+    function plan(paid, day = '', total = 3000) {
+      const text = `Number,Client,Date,Total,Amount paid,Date paid\n7,Fern Co,2026-03-01,${total},${paid},${day}`;
+      const table = openInvoiceText(Buffer.from(text));
+      return planInvoiceImport(
+        user.books(),
+        readInvoices(table, guessMapping(table), 'UTC').invoices,
+      );
+    }
+    const invoice = () => withPayments(user.books())(user.books().invoices[0]);
+    return { user, plan, invoice };
+  }
+
+  test.each([true, false])('adds only what was paid since (as income: %s)', async (bookIncome) => {
+    const { user, plan, invoice } = await openImporter();
+    for (const [paid, day, balance] of [
+      [0, '', 3000],
+      [1000, '2026-03-09', 2000],
+      [2000, '2026-04-09', 1000],
+      [1000, '2026-03-09', 1000],
+      [3000, '2026-05-09', 0],
+    ]) {
+      await user.save(invoiceImportChanges(plan(paid, day), bookIncome));
+      expect(balanceOf(invoice())).toBe(balance * 100);
+    }
+    expect(invoice()).toMatchObject({ status: 'paid', paid_on: '2026-05-09' });
+    expect([user.totals()[0], user.questions()]).toEqual([bookIncome ? 300_000 : 0, []]);
+    expect(plan(3000)).toMatchObject({ invoices: [], paidSince: [], alreadyHere: 1 });
+  });
+
+  test('leaves an invoice alone whose total is another', async () => {
+    const { user, plan } = await openImporter();
+    await user.save(invoiceImportChanges(plan(0), true));
+    expect(plan(2500, '2026-04-01', 2500).paidSince).toEqual([]);
+  });
+
+  test('with no paid date shows none, until a statement has the deposit', async () => {
+    const { user, plan, invoice } = await openImporter();
+    for (const paid of [0, 3000]) await user.save(invoiceImportChanges(plan(paid), true));
+    expect([invoice().paid_on, knownDayOf(user.rows()[0], invoice())]).toEqual([null, null]);
+    await user.take(checking(['03-28', 'FERN CO ACH', 3000]));
+    expect(user.rows().map((row) => knownDayOf(row, invoice()))).toEqual(['2026-03-28']);
+  });
+});

@@ -1,15 +1,18 @@
 import type { FileInvoice } from './read';
-import { clientIdOf, clientsByName, nameKey } from '../../books';
+import { clientIdOf, clientsByName, nameKey, type RowBooks } from '../../books';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../../invoices/numbers';
+import { withPayments } from '../../invoices/payment';
+import { balanceOf, type BilledInvoice } from '../../invoices/status';
 import {
   byId,
   derivedId,
+  isLive,
   isUndone,
   live,
   yearOf,
-  type Books,
   type Day,
   type Draft,
+  type Invoice,
 } from '../../model';
 
 export interface PlannedInvoice extends FileInvoice {
@@ -19,10 +22,19 @@ export interface PlannedInvoice extends FileInvoice {
   newNumber: string;
 }
 
+/** An open invoice in the books, of which the file says that more has been paid. */
+export interface PaidSince {
+  invoice: Invoice;
+  inFile: FileInvoice;
+  /** What the books lack. */
+  cents: number;
+}
+
 export interface InvoiceImportPlan {
   invoices: PlannedInvoice[];
+  paidSince: PaidSince[];
   newClients: Draft<'clients'>[];
-  /** How many of the file's invoices the books have, or had until the user deleted them. */
+  /** How many of the file's invoices the books have as they are, or had until the user deleted them. */
   alreadyHere: number;
 }
 
@@ -43,20 +55,37 @@ function withIds(invoices: readonly FileInvoice[]) {
   });
 }
 
+/** A file never takes a payment back, and says nothing of an invoice whose total is another. */
+function paidSinceOf(invoice: BilledInvoice, inFile: FileInvoice): number {
+  const isComparable = isLive(invoice) && invoice.total_cents === inFile.total_cents;
+  // The ledger allows for a guessed day of payment only on an imported invoice.
+  if (!isComparable || !(invoice.imported || inFile.paid_on)) return 0;
+  return balanceOf(invoice) - (inFile.total_cents - inFile.paid_cents);
+}
+
 export function planInvoiceImport(
-  books: Books<'invoices' | 'clients'>,
+  books: RowBooks<'invoices' | 'clients'>,
   fileInvoices: readonly FileInvoice[],
 ): InvoiceImportPlan {
   const stored = byId(books.invoices.filter((invoice) => !isUndone(invoice)));
   const storedClients = byId(books.clients.filter((client) => !isUndone(client)));
-  const known = new Set(
-    live(books.invoices).map(({ number, client_id, issue_date }) =>
-      identityOf(number, storedClients.get(client_id)?.name ?? '', issue_date),
-    ),
+  const known = new Map<string | null, Invoice>(
+    live(books.invoices).map((invoice) => {
+      const client = storedClients.get(invoice.client_id)?.name ?? '';
+      return [identityOf(invoice.number, client, invoice.issue_date), invoice];
+    }),
   );
-  const fresh = withIds(fileInvoices).filter(
-    ({ id, identity }) => !stored.has(id) && !(identity && known.has(identity)),
-  );
+  const all = withIds(fileInvoices).map((one) => ({
+    ...one,
+    here: stored.get(one.id) ?? known.get(one.identity),
+  }));
+  const fresh = all.filter(({ here }) => !here);
+
+  const billed = withPayments(books);
+  const paidSince = all.flatMap(({ here, invoice: inFile }) => {
+    const cents = here ? paidSinceOf(billed(here), inFile) : 0;
+    return here && cents > 0 ? { invoice: here, inFile, cents } : [];
+  });
 
   const clientIds = new Map(
     [...clientsByName([...storedClients.values()])].map(([key, { id }]) => [key, id]),
@@ -89,5 +118,6 @@ export function planInvoiceImport(
     client_id: clientIdFor(invoice),
     newNumber: kept[at] || newNumberFor(invoice),
   }));
-  return { invoices, newClients, alreadyHere: fileInvoices.length - fresh.length };
+  const alreadyHere = fileInvoices.length - fresh.length - paidSince.length;
+  return { invoices, paidSince, newClients, alreadyHere };
 }

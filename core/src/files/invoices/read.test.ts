@@ -152,16 +152,38 @@ describe('other layouts', () => {
     expect(invoices).toMatchObject([{ total_cents: 15_000, lines: { length: 3 } }]);
   });
 
-  test('a discount leaves one line with what was billed', () => {
+  test('a discount is a line, unless the file has it only in the total', () => {
     const { invoices } = read(
       'Number,Client,Date,Item,Qty,Rate,Total',
       '7,Fern Co,2026-03-01,Logo,2,50,80',
-      '7,Fern Co,2026-03-01,Discount,1,-20,80',
+      '7,Fern Co,2026-03-01,Discount,1,(15.00),80',
+      '7,Fern Co,2026-03-01,Returned,-1,5,80',
+      '8,Fern Co,2026-03-02,Logo,2,50,80',
     );
-    expect(invoices[0].lines).toEqual([
-      { description: 'Logo\nDiscount', qty: 1, unit_cents: 8000 },
+    expect(
+      invoices.map(({ lines }) => lines.map(({ qty, unit_cents }) => [qty, unit_cents])),
+    ).toEqual([
+      [
+        [2, 5000],
+        [1, -1500],
+        [1, -500],
+      ],
+      [[1, 8000]],
     ]);
   });
+
+  test.each(['0.085', '$0.0850', '8.5E-2', '0.08500000000000001'])(
+    'a price of %s a word is kept',
+    (price) => {
+      const { invoices } = read(
+        'Number,Client,Date,Item,Qty,Rate',
+        `7,Fern Co,2026-03-01,Words,4200,${price}`,
+      );
+      expect(invoices).toMatchObject([
+        { total_cents: 35_700, lines: [{ qty: 4200, unit_cents: 8.5 }] },
+      ]);
+    },
+  );
 });
 
 test('bad rows are listed by line, and take their whole invoice with them', () => {

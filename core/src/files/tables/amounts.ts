@@ -1,4 +1,4 @@
-import { parseAmount } from '../../model';
+import { parseAmount, parsePrice } from '../../model';
 
 export type DecimalMark = '.' | ',';
 
@@ -28,11 +28,9 @@ function centsOfComputed(text: string): number | null {
   return Number.isSafeInteger(cents) && Math.abs(exact - cents) < 1e-4 ? cents : null;
 }
 
-/** Signed cents, or null for a cell that is blank or is no amount in dollars. */
-export function readAmount(cell: string, mark: DecimalMark = '.'): number | null {
-  if (mark === '.' && PLAIN.test(cell)) return Number(cell.replace('.', '')) + 0;
-
-  let text = cell
+/** A cell's figure as an American would type it. */
+function figureIn(cell: string, mark: DecimalMark): string {
+  const text = cell
     .normalize('NFKC')
     .replace(DOLLAR_WORDS, '')
     .replace(/(\d)\s*\$/, '$1')
@@ -40,8 +38,20 @@ export function readAmount(cell: string, mark: DecimalMark = '.'): number | null
     .replace(SPACED_THOUSANDS, '$1')
     .replace(/^\$\s*\(/, '($')
     .trim();
-  if (mark === ',') text = text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ','));
+  return mark === ',' ? text.replace(/[.,]/g, (found) => (found === ',' ? '.' : ',')) : text;
+}
+
+/** Signed cents, or null for a cell that is blank or is no amount in dollars. */
+export function readAmount(cell: string, mark: DecimalMark = '.'): number | null {
+  if (mark === '.' && PLAIN.test(cell)) return Number(cell.replace('.', '')) + 0;
+  const text = figureIn(cell, mark);
   return COMPUTED.test(text) ? centsOfComputed(text) : parseAmount(text);
+}
+
+/** The same for a unit's price, whose cents can have two decimals. */
+export function readPrice(cell: string, mark: DecimalMark): number | null {
+  const text = figureIn(cell, mark);
+  return parsePrice(COMPUTED.test(text) ? Number(text).toFixed(4) : text);
 }
 
 /** As `readAmount`, but what a formula or a rate left with four or more decimals is rounded. */

@@ -7,11 +7,23 @@ import { rowSchema, type RowOf } from './row';
 export const MAX_INVOICE_LINES = 500;
 export const MAX_QUANTITY = 1_000_000;
 
+const QUANTITY_SCALE = 1_000_000;
+const PRICE_SCALE = 100;
+
+/** A discount's is negative, and a rate's can be 8.5 cents a word. */
+const unitPrice = z
+  .number('Enter a price')
+  .refine((cents) => Math.abs(cents) <= MAX_CENTS, `Must be at most ${formatMoney(MAX_CENTS)}`)
+  .refine(
+    (cents) => Math.round(cents * PRICE_SCALE) / PRICE_SCALE === cents,
+    'Must not be finer than a hundredth of a cent',
+  );
+
 export const invoiceLineSchema = z.object({
   id: field.id.optional(),
   description: field.text('note'),
   qty: z.number('Enter a quantity').positive('Must be more than 0').max(MAX_QUANTITY, 'Too large'),
-  unit_cents: field.cents,
+  unit_cents: unitPrice,
 });
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 
@@ -21,10 +33,12 @@ interface Priced {
   imported_tax_cents?: number;
 }
 
-const QUANTITY_SCALE = 1_000_000;
-
 export const lineCents = ({ qty, unit_cents }: Pick<InvoiceLine, 'qty' | 'unit_cents'>) =>
-  scaleCents(unit_cents, Math.round(qty * QUANTITY_SCALE), QUANTITY_SCALE);
+  scaleCents(
+    Math.round(unit_cents * PRICE_SCALE),
+    Math.round(qty * QUANTITY_SCALE),
+    PRICE_SCALE * QUANTITY_SCALE,
+  );
 
 /** Each line is rounded to the cent, then summed, then taxed, so the printed figures add up. */
 export function invoiceTotals({ lines, tax_pct, imported_tax_cents = 0 }: Priced) {
@@ -34,6 +48,20 @@ export function invoiceTotals({ lines, tax_pct, imported_tax_cents = 0 }: Priced
 }
 
 export const INVOICE_TOO_LARGE = `An invoice can total at most ${formatMoney(MAX_CENTS)}`;
+
+/** Why lines that are each valid make no invoice together. Fit to show. */
+function totalProblem(invoice: Priced): string | undefined {
+  const { subtotal_cents, total_cents } = invoiceTotals(invoice);
+  if (subtotal_cents < 0) return 'The total cannot be under $0';
+  const amounts = [total_cents, ...invoice.lines.map(lineCents)];
+  return amounts.some((cents) => cents > MAX_CENTS) ? INVOICE_TOO_LARGE : undefined;
+}
+
+export const totalCheck = z.refine<Priced>((invoice) => !totalProblem(invoice), {
+  path: ['lines'],
+  error: ({ input }) => totalProblem(input as Priced),
+  when: ({ issues }) => issues.length === 0,
+});
 
 const centsOrZero = z.literal(0).or(field.cents).default(0);
 
@@ -93,10 +121,6 @@ export const invoiceSchema = rowSchema({
   imported_tax_cents: centsOrZero,
   /** A part payment that was made before the import. */
   prepaid_cents: centsOrZero,
-}).refine((invoice) => invoiceTotals(invoice).total_cents <= MAX_CENTS, {
-  path: ['lines'],
-  error: INVOICE_TOO_LARGE,
-  when: ({ issues }) => issues.length === 0,
-});
+}).check(totalCheck);
 
 export type Invoice = RowOf<typeof invoiceSchema>;

@@ -6,10 +6,10 @@ import { namesAgree, namesAllow, stemOf } from './names';
 import { nearestFits, type Evidence } from './pair-up';
 
 /** Among more parts than this, some would add up to anything. */
-const MAX_PARTS = 8;
+export const MAX_PARTS = 8;
 
 /** The fewest and nearest of the parts, two or more, whose total is accepted. */
-function partsAddingUp<Part extends Side>(
+export function partsAddingUp<Part extends Side>(
   parts: readonly Part[],
   accepts: (cents: number) => boolean,
 ) {
