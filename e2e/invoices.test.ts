@@ -4,6 +4,7 @@ import {
   button,
   choose,
   confirm,
+  csvFile,
   download,
   expect,
   field,
@@ -102,6 +103,72 @@ test('an invoice is previewed, sent as a PDF with its link, and voided', async (
     .toMatchObject([{ status: 'void', total_cents: 19_598, pdf_key: expect.any(String) }]);
 });
 
+test('an invoice with a deposit is paid in two parts, chased in between, and duplicated', async ({
+  page,
+  openApp,
+}) => {
+  const owner = await openApp({ rows: { clients: [client] }, path: '/invoices/new' });
+  await choose(page, 'Client', client.name);
+  await field(page, 'Issue date').fill('2026-03-01');
+  await button(page, /Invoice details/).click();
+  await field(page, 'Days to pay').fill('14');
+  await field(page, 'How to pay').fill('Checks to 12 Alder St');
+  await button(page, 'Save details').click();
+  await expect(field(page, 'Due date')).toHaveValue('2026-03-15');
+
+  await button(page, 'PO number or deposit').click();
+  await field(page, 'PO number').fill('PO-77');
+  await field(page, 'Deposit').fill('100');
+  await field(page, 'Description').fill('Words');
+  await field(page, 'Quantity').fill('4,200');
+  await field(page, 'Unit price').fill('0.085');
+  await button(page, 'Add a line').click();
+  await field(page, 'Description').last().fill('Discount');
+  await field(page, 'Unit price').last().fill('-57');
+  await expect(page.getByTitle('Invoice preview').contentFrame().locator('body')).toContainText(
+    /PO-77.*\$357\.00.*Deposit due now\$100\.00.*12 Alder St/,
+  );
+  await button(page, 'Save invoice').click();
+  await download(page, 'Send');
+
+  await button(page, 'Mark paid').click();
+  await field(page, 'Amount paid').fill('100');
+  await expect(text(page, '$200.00 stays open.')).toBeVisible();
+  await button(page, 'Add to income').click();
+  await expect(text(page, 'Still owed of $300.00')).toBeVisible();
+  await openSection(page, 'Invoices');
+  await expect(row(page, 'INV-0001')).toContainText(/\$100\.00 of \$300\.00 paid.*\$200\.00/);
+  await openSection(page, 'Home');
+  await expect(text(page, `${client.name} owes $200.00, 5 days overdue`)).toBeVisible();
+  await button(page, 'View').click();
+  await button(page, 'Remind').click();
+  await expect(field(page, 'Message')).toHaveValue(/PO-77.*balance is \$200\.00.*12 Alder St/s);
+  await button(page, 'Back').click();
+
+  await button(page, 'Mark paid').click();
+  await field(page, 'Amount paid').fill('2000');
+  await button(page, 'Add to income').click();
+  await expect(text(page, 'Did they pay $1,800.00 more than they owe?')).toBeVisible();
+  await confirm(page, 'Cancel');
+  await field(page, 'Amount paid').fill('200');
+  await button(page, 'Add to income').click();
+  await expect(button(page, /Income entry/)).toHaveCount(2);
+
+  await button(page, 'Duplicate').click();
+  await expect(field(page, 'Due date')).toHaveValue('2026-04-03');
+  await option(page, 'Monthly').click();
+  await button(page, 'Save invoice').click();
+  await button(page, 'Delete draft').click();
+  await expect(text(page, /Its repeats end too/)).toBeVisible();
+  await expect
+    .poll(async () =>
+      (await owner.stored('invoices'))
+        .map((one) => `${one.number} ${one.status} ${one.total_cents}`)
+        .sort(),
+    )
+    .toEqual(['INV-0001 paid 30000', 'INV-0002 draft 30000']);
+});
+
 test('an invoice is paid for as long as its income is in the books', async ({ page, openApp }) => {
   const owner = await openApp({ rows: { clients: [client], invoices: [overdue] } });
   await openSection(page, 'Invoices');
@@ -166,7 +233,7 @@ test('an import asks about income, feeds the 1099 check, and adds nothing twice'
 }) => {
   async function pickFile() {
     await button(page, 'Import invoices').click();
-    await upload(page, 'Choose a CSV file', 'core/src/files/invoices/fixtures/xero.csv');
+    await upload(page, 'Choose a CSV or XLSX file', 'core/src/files/invoices/fixtures/xero.csv');
   }
   await openApp({ path: '/invoices' });
   await pickFile();
@@ -183,6 +250,26 @@ test('an import asks about income, feeds the 1099 check, and adds nothing twice'
   await openSection(page, 'Clients');
   await expect(button(page, /Quillmere/)).toContainText('$1,800.00');
   await expect(page.getByTestId('form-check')).toContainText('No client owes you a 1099-NEC');
+});
+
+test('a newer export, given to the statement importer, updates a paid invoice until Undo', async ({
+  page,
+  openApp,
+}) => {
+  const rows = { clients: [client], invoices: [{ ...overdue, imported: true }] };
+  const owner = await openApp({ rows, path: '/import' });
+  const newer = `Invoice number,Client,Invoice date,Due date,Total,Status\n41,${client.name},2026-03-01,2026-03-15,2500,Paid`;
+  await upload(page, /^Choose/, csvFile(newer));
+  await button(page, 'Import invoices').click();
+  await option(page, 'Add as income').click();
+  await button(page, 'Update 1 invoice').click();
+  await row(page, '41').click();
+  await expect(button(page, /Date not in the file/)).toContainText('$2,500.00');
+
+  await button(page, 'Undo').click();
+  await expect(text(page, '5 days overdue')).toBeVisible();
+  await expect(text(page, 'Date not in the file')).toBeHidden();
+  await expect.poll(() => owner.stored('invoices')).toMatchObject([{ status: 'sent' }]);
 });
 
 test('an invoice whose payment is part of a larger deposit adds no income', async ({

@@ -123,6 +123,8 @@ export const TOUR = {
     invoices: ['/invoices'],
     invoice: [`/invoices/${invoice.id}`],
     'mark paid': [`/invoices/${invoice.id}`, ...open('Mark paid')],
+    reminder: [`/invoices/${invoice.id}/remind`],
+    'invoice details': ['/settings/invoice-details'],
     'edit invoice': [`/invoices/${invoice.id}/edit`, pick('Monthly')],
     preview: [
       `/invoices/${invoice.id}/preview`,
@@ -131,7 +133,11 @@ export const TOUR = {
   },
   clients: {
     'new invoice with errors': ['/invoices/new', press(/^Save/)],
-    'invoice import': ['/invoices/import', give('Choose a CSV file', INVOICES), see(/^Line 3/)],
+    'invoice import': [
+      '/invoices/import',
+      give('Choose a CSV or XLSX file', INVOICES),
+      see(/^Line 3/),
+    ],
     clients: ['/clients'],
     'edit client': ['/clients', ...open(/Fern Co/)],
   },

@@ -16,7 +16,7 @@ const newPhone = () => ({
   fileToPick: undefined,
   /** What the user does in the share sheet: 'send', 'cancel', or 'cancel in the other app'. */
   inShareSheet: 'send',
-  /** What the app handed to the share sheet: `{ name, mimeType, bytes }`. */
+  /** What the app handed to the share sheet: `{ name, mimeType, bytes }` or `{ message }`. */
   shared: [],
   /** The HTML of each PDF that the app made. */
   printed: [],

@@ -1,2 +1,2 @@
 export { Paywall } from './components/Paywall';
-export { useHasPro } from './hooks/use-access';
+export { useHasPro, useInvoicesLeft } from './hooks/use-access';

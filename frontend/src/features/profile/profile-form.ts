@@ -22,3 +22,12 @@ export const profileFormSchema = (today: Day) =>
 
 type Schema = ReturnType<typeof profileFormSchema>;
 export type ProfileForm = UseFormReturn<z.input<Schema>, unknown, z.output<Schema>>;
+
+export const invoiceDetailsSchema = z.object({
+  address: optionalInput(textInput(field.text('line'))),
+  contact_email: optionalInput(textInput(field.email)),
+  phone: optionalInput(textInput(field.text('name'))),
+  days_to_pay: numberInput(profileSchema.shape.days_to_pay.unwrap()),
+  payment_instructions: optionalInput(textInput(field.text('note'))),
+  invoice_terms: optionalInput(textInput(field.text('note'))),
+});

@@ -20,7 +20,10 @@ export async function shareAsync(uri, { mimeType = typeOf(uri) } = {}) {
   if (staysSilent) await new Promise(() => {});
 }
 
-export function showShareActionSheetWithOptions({ url }, onFailure, onAnswer) {
+export function showShareActionSheetWithOptions({ url, message }, onFailure, onAnswer) {
   const isSent = device.inShareSheet === 'send';
-  shareAsync(url).then(() => onAnswer(isSent), onFailure);
+  const sharing = url
+    ? shareAsync(url)
+    : present('The share sheet').then(() => device.shared.push({ message }));
+  sharing.then(() => onAnswer(isSent), onFailure);
 }

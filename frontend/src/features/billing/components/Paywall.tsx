@@ -22,7 +22,7 @@ const BENEFITS: PointProps[] = [
   {
     icon: 'download-outline',
     title: 'Invoice import',
-    message: 'From a CSV file of another tool.',
+    message: 'From another tool, or your own spreadsheet.',
   },
 ];
 

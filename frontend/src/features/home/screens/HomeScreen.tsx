@@ -5,6 +5,7 @@ import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/com
 import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
 import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries';
+import { OverdueNotice, StuckRepeatsNotice } from '@/features/invoices';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';
 import { useFromBooks } from '@/hooks/use-books';
@@ -49,6 +50,8 @@ export function HomeScreen() {
         </Column>
         <Column>
           {hasColumns && <QuickAdd />}
+          <OverdueNotice />
+          <StuckRepeatsNotice />
           <HealthCard year={year} />
           {hasEntries && !hasColumns && <MonthlyChartCard year={year} />}
           {hasEntries && <TopCategoriesCard year={year} />}

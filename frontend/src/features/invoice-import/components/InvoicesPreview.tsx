@@ -4,21 +4,23 @@ import { Field } from '@/components/form';
 import { Button, Card, Notice, Segmented } from '@/components/ui';
 import { PreviewScreen, type OpenedFile } from '@/features/imports/components/FileImport';
 import { SkippedRows } from '@/features/imports/components/SkippedRows';
-import { useBooks, useProfile } from '@/hooks/use-books';
+import { useProfile } from '@/hooks/use-books';
+import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
-import { goBack } from '@/services/navigation';
+import { openSection } from '@/services/navigation';
 import { LEDGER_TABLES } from '@bookkeeping/core/books';
 import {
   guessMapping,
   INVOICE_FIELD_LABELS,
   invoiceImportChanges,
   missingFields,
+  newlyPaidCents,
   paymentsInBooks,
   planInvoiceImport,
   readInvoices,
   type InvoiceTable,
 } from '@bookkeeping/core/files/invoices';
-import { countOf, formatMoney, sumOf } from '@bookkeeping/core/model';
+import { countOf, formatMoney } from '@bookkeeping/core/model';
 
 import { ColumnsCard } from './ColumnsCard';
 import { PlannedInvoices } from './PlannedInvoices';
@@ -36,7 +38,7 @@ const describeFound = (count: number) =>
 /** A whole screen: the columns of an opened file, what they give, and the button that imports it. */
 export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   const table = file.content;
-  const books = useBooks(...LEDGER_TABLES);
+  const books = useLedger(...LEDGER_TABLES);
   const { time_zone } = useProfile();
   const save = useSave();
   const [mapping, setMapping] = useState(() => guessMapping(table));
@@ -47,14 +49,17 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   const read = useMemo(() => readInvoices(table, mapping, time_zone), [table, mapping, time_zone]);
   const plan = useMemo(() => planInvoiceImport(books, read.invoices), [books, read]);
   const found = useMemo(() => paymentsInBooks(books, plan), [books, plan]);
-  const paidCents = sumOf(plan.invoices, (invoice) => invoice.paid_cents);
+  const paidCents = useMemo(() => newlyPaidCents(plan), [plan]);
   const isUnanswered = paidCents > 0 && bookIncome === undefined;
-  const invoices = countOf(plan.invoices.length, 'invoice');
+  const count = plan.invoices.length + plan.paidSince.length;
+  const invoices = countOf(count, 'invoice');
+  const [verb, done] =
+    count > 0 && plan.invoices.length === 0 ? ['Update', 'Updated'] : ['Import', 'Imported'];
 
   async function importAll() {
     setSaving(true);
     const changes = invoiceImportChanges(plan, bookIncome ?? false);
-    if (await save(changes, `Imported ${invoices}`)) goBack('/invoices');
+    if (await save(changes, `${done} ${invoices}`)) openSection('/invoices');
     else setSaving(false);
   }
 
@@ -63,8 +68,8 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
       file={file}
       footer={
         <Button
-          label={isUnanswered ? 'Answer the income question first' : `Import ${invoices}`}
-          disabled={isUnanswered || plan.invoices.length === 0}
+          label={isUnanswered ? 'Answer the income question first' : `${verb} ${invoices}`}
+          disabled={isUnanswered || count === 0}
           busy={saving}
           onPress={importAll}
         />

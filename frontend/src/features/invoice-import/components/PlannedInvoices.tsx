@@ -1,5 +1,5 @@
 import { Badge, ListRow, Notice, RowGroup } from '@/components/ui';
-import { STANDING_TONES } from '@/features/invoices/components/StandingBadge';
+import { STANDING_TONES } from '@/features/invoices';
 import { usePaged } from '@/hooks/use-paged';
 import type { InvoiceImportPlan, PlannedInvoice } from '@bookkeeping/core/files/invoices';
 import { STANDING_LABELS } from '@bookkeeping/core/invoices';
@@ -7,6 +7,7 @@ import { countOf, formatDay, formatMoney, sumOf } from '@bookkeeping/core/model'
 
 export function PlannedInvoices({ plan }: { plan: InvoiceImportPlan }) {
   const [invoices, moreInvoices] = usePaged(plan.invoices, 'invoices');
+  const [paidSince, morePaidSince] = usePaged(plan.paidSince, 'invoices');
   const total = formatMoney(sumOf(plan.invoices, (invoice) => invoice.total_cents));
   const clients = countOf(plan.newClients.length, 'new client');
 
@@ -16,6 +17,19 @@ export function PlannedInvoices({ plan }: { plan: InvoiceImportPlan }) {
         <Notice
           message={`Skipping ${countOf(plan.alreadyHere, 'invoice')} that you already have.`}
         />
+      )}
+      {paidSince.length > 0 && (
+        <RowGroup label="Already here, and paid since">
+          {paidSince.map(({ invoice, inFile, cents }) => (
+            <ListRow
+              key={invoice.id}
+              title={inFile.client}
+              subtitle={`${invoice.number} · ${inFile.status === 'paid' ? 'Now paid' : 'A part payment'}`}
+              amount={formatMoney(cents)}
+            />
+          ))}
+          {morePaidSince}
+        </RowGroup>
       )}
       {invoices.length > 0 && (
         <RowGroup label={`${countOf(plan.invoices.length, 'invoice')} · ${total} · ${clients}`}>

@@ -1,6 +1,5 @@
 import { Button, EmptyState } from '@/components/ui';
-import { Paywall } from '@/features/billing/components/Paywall';
-import { useHasPro } from '@/features/billing/hooks/use-access';
+import { Paywall, useHasPro } from '@/features/billing';
 import { FileImport } from '@/features/imports/components/FileImport';
 import { openInvoiceFile } from '@bookkeeping/core/files/invoices';
 
@@ -20,9 +19,9 @@ export function ImportInvoicesScreen() {
         <EmptyState
           icon="download-outline"
           title="Bring your invoices with you"
-          message="Export them as CSV from QuickBooks, FreshBooks, Wave, Xero, Stripe or any spreadsheet. You see what was read before anything is added."
+          message="Export them as CSV or XLSX from QuickBooks, FreshBooks, Wave, Xero, Stripe or any spreadsheet. You see what was read before anything is added."
         >
-          <Button label="Choose a CSV file" {...choose} />
+          <Button label="Choose a CSV or XLSX file" {...choose} />
         </EmptyState>
       )}
     </FileImport>

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 
 import { ListRow, RowGroup, useFeedback } from '@/components/ui';
-import { useRow } from '@/hooks/use-books';
-import { useLedger } from '@/hooks/use-ledger';
+import { useBooks, useRow } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
 import { shareFile } from '@/services/files';
@@ -11,29 +9,32 @@ import { goBack } from '@/services/navigation';
 import {
   invoiceFileName,
   markUnpaid,
-  paymentsByInvoice,
   RECURRENCE_LABELS,
   stopRepeating,
   voidInvoice,
 } from '@bookkeeping/core/invoices';
-import { formatDay, formatMoney, isLive, type Invoice } from '@bookkeeping/core/model';
+import { formatDay, isLive, type Invoice } from '@bookkeeping/core/model';
+
+import { usePayments } from '../hooks/use-payments';
 
 /** The less common things to do with an invoice. */
 export function InvoiceActions({ invoice }: { invoice: Invoice }) {
-  const books = useLedger('entries');
+  const books = useBooks('entries');
   const media = useMedia();
   const save = useSave();
   const remove = useDelete('invoices');
   const { confirm, toastError } = useFeedback();
   const { id, status, next_run, pdf_key } = invoice;
-  const payments = useMemo(() => paymentsByInvoice(books).get(id) ?? [], [books, id]);
+  const payments = usePayments(invoice);
   const original = useRow('invoices', invoice.parent_id);
 
   async function undoPayment() {
     const isOnlyMarked = payments.some(
       ({ line, entries }) => !line && entries.every(({ kind }) => kind === 'payment'),
     );
-    const effect = isOnlyMarked ? 'Its income entry is deleted.' : 'No entry is deleted.';
+    const effect = isOnlyMarked
+      ? 'The income that you recorded for it is deleted.'
+      : 'No entry is deleted.';
     const question = { title: 'Mark this invoice unpaid?', message: effect };
     if (await confirm({ ...question, confirmLabel: 'Mark unpaid' })) {
       await save(markUnpaid(books, invoice), 'Marked as unpaid');
@@ -48,7 +49,10 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   }
 
   async function deleteDraft() {
-    if (await remove([invoice], 'invoice')) goBack('/invoices');
+    const consequence = next_run
+      ? 'Its repeats end too. The invoices made so far stay.'
+      : undefined;
+    if (await remove([invoice], 'invoice', consequence)) goBack('/invoices');
   }
 
   const shareSentCopy = (key: string) =>
@@ -57,20 +61,13 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
       .then((file) => shareFile({ ...file, name: invoiceFileName(invoice) }))
       .catch(toastError);
 
-  if (status === 'void' && !pdf_key) return null;
   return (
     <RowGroup>
-      {payments.map((entry) => (
-        <ListRow
-          key={entry.id}
-          icon="cash-outline"
-          tone="positive"
-          title="Income entry"
-          subtitle={formatDay(entry.date)}
-          amount={formatMoney(entry.amount_cents)}
-          onPress={() => router.push(`/entries/${entry.id}`)}
-        />
-      ))}
+      <ListRow
+        icon="copy-outline"
+        title="Duplicate"
+        onPress={() => router.push(`/invoices/new?copy=${id}`)}
+      />
       {pdf_key && (
         <ListRow
           icon="archive-outline"

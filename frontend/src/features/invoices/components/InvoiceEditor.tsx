@@ -1,58 +1,68 @@
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { DateField, FieldRow, TextField, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { Button, Card, Notice, Screen, useFeedback } from '@/components/ui';
-import { useRows } from '@/hooks/use-books';
+import { Button, Card, ListRow, Notice, Screen, useFeedback } from '@/components/ui';
+import { useProfile, useRows } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
+import { useHasColumns } from '@/theme/use-theme';
 import {
+  duplicateText,
   invoiceDraft,
   invoiceFormSchema,
   invoiceText,
   newInvoiceText,
-  usualDueDate,
 } from '@bookkeeping/core/invoices';
-import { field, type Invoice } from '@bookkeeping/core/model';
+import { addDays, field, type Invoice } from '@bookkeeping/core/model';
 
 import { ClientField } from './ClientField';
 import { LinesCard } from './LinesCard';
+import { LivePreview } from './LivePreview';
+import { OrderFields } from './OrderFields';
 import { RepeatFields } from './RepeatFields';
 
-/** A whole screen that makes an invoice, or changes the given one. */
-export function InvoiceEditor({ opened, notice }: { opened?: Invoice; notice?: ReactNode }) {
+interface InvoiceEditorProps {
+  opened?: Invoice;
+  /** What a new invoice starts as a duplicate of. */
+  original?: Invoice;
+  notice?: ReactNode;
+}
+
+/** A whole screen that makes an invoice, or changes the `opened` one. */
+export function InvoiceEditor({ opened, original, notice }: InvoiceEditorProps) {
   const invoices = useRows('invoices');
+  const profile = useProfile();
+  const hasColumns = useHasColumns();
   const today = useToday();
   const save = useSave();
   const { toastError } = useFeedback();
-  const [{ id, text }] = useState(() => ({
-    id: opened?.id ?? newId(),
-    text: opened ? invoiceText(opened) : newInvoiceText(invoices, today),
-  }));
+  const [id] = useState(() => opened?.id ?? newId());
+  const [text] = useState(() => {
+    if (opened) return invoiceText(opened);
+    const blank = newInvoiceText(invoices, today, profile);
+    return original ? duplicateText(original, blank) : blank;
+  });
   const schema = useMemo(
     () => invoiceFormSchema(invoices.filter((other) => other.id !== id)),
     [invoices, id],
   );
-  const { control, handleSubmit, formState, resetField, subscribe } = useSchemaForm(schema, text);
+  const { control, handleSubmit, formState, resetField, getFieldState } = useSchemaForm(
+    schema,
+    text,
+  );
   const leave = useLeaveGuard(formState.isDirty);
   const address = `/invoices/${id}` as const;
 
-  // A new invoice's due date follows its issue date, until it is chosen.
-  useEffect(
-    () =>
-      subscribe({
-        name: 'issue_date',
-        formState: { values: true, dirtyFields: true },
-        callback: ({ values, dirtyFields }) => {
-          if (opened || dirtyFields?.due_date || !field.day.safeParse(values.issue_date).success)
-            return;
-          const defaultValue = usualDueDate(values.issue_date);
-          if (defaultValue !== values.due_date) resetField('due_date', { defaultValue });
-        },
-      }),
-    [opened, resetField, subscribe],
-  );
+  // A new invoice's due date follows its issue date and the saved terms, until it is chosen.
+  const issued = useWatch({ control, name: 'issue_date' });
+  useEffect(() => {
+    if (opened || getFieldState('due_date').isDirty || !field.day.safeParse(issued).success) return;
+    resetField('due_date', { defaultValue: addDays(issued, profile.days_to_pay) });
+  }, [opened, issued, profile.days_to_pay, getFieldState, resetField]);
 
   const submit = handleSubmit(
     async (values) => {
@@ -65,7 +75,7 @@ export function InvoiceEditor({ opened, notice }: { opened?: Invoice; notice?: R
 
   return (
     <Screen
-      narrow
+      narrow={!hasColumns}
       eyebrow="Get paid"
       title={opened ? 'Edit invoice' : 'New invoice'}
       back={opened ? address : '/invoices'}
@@ -75,25 +85,42 @@ export function InvoiceEditor({ opened, notice }: { opened?: Invoice; notice?: R
       {opened?.status === 'sent' && (
         <Notice message="Your client already has this invoice. Send it again after you change it." />
       )}
-      <Card form>
-        <ClientField control={control} />
-        <TextField control={control} name="number" label="Invoice number" autoCorrect={false} />
-        <FieldRow>
-          <DateField inRow control={control} name="issue_date" label="Issue date" />
-          <DateField inRow control={control} name="due_date" label="Due date" />
-        </FieldRow>
-      </Card>
-      <LinesCard control={control} opened={opened} />
-      <Card form>
-        <TextField
-          multiline
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="Payment terms, your address or a thank-you"
-        />
-        <RepeatFields control={control} opened={opened} />
-      </Card>
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-3">
+          <Card form>
+            <ClientField control={control} />
+            <TextField control={control} name="number" label="Invoice number" autoCorrect={false} />
+            <FieldRow>
+              <DateField inRow control={control} name="issue_date" label="Issue date" />
+              <DateField inRow control={control} name="due_date" label="Due date" />
+            </FieldRow>
+            <OrderFields control={control} inUse={!!(text.po_number || text.deposit_cents)} />
+          </Card>
+          <LinesCard control={control} opened={opened} />
+          <Card form>
+            <TextField
+              multiline
+              control={control}
+              name="notes"
+              label="Notes"
+              placeholder="A thank-you, or what the work was for"
+            />
+            <RepeatFields control={control} opened={opened} />
+          </Card>
+          <ListRow
+            card
+            icon="business-outline"
+            title="Invoice details"
+            subtitle="Your address, terms and how to pay you, saved for every invoice"
+            onPress={() => router.push('/settings/invoice-details')}
+          />
+        </View>
+        {hasColumns && (
+          <View className="flex-1">
+            <LivePreview control={control} opened={opened} />
+          </View>
+        )}
+      </View>
     </Screen>
   );
 }

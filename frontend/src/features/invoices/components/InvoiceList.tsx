@@ -3,6 +3,7 @@ import { useMemo, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, MetricCard, MetricRow, optionsOf, Segmented } from '@/components/ui';
+import { useInvoicesLeft } from '@/features/billing';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import {
@@ -15,6 +16,7 @@ import {
 } from '@bookkeeping/core/invoices';
 import { formatMoney, type Invoice } from '@bookkeeping/core/model';
 
+import { StuckRepeatsNotice } from './AttentionNotices';
 import { RenumberedNotice } from './InvoiceNotices';
 import { InvoiceRow } from './InvoiceRow';
 
@@ -48,6 +50,7 @@ export function InvoiceList({ invoices: stored }: { invoices: readonly Invoice[]
   const books = useLedger();
   const invoices = useMemo(() => stored.map(withPayments(books)), [stored, books]);
   const today = useToday();
+  const invoicesLeft = useInvoicesLeft();
   const byTab = useMemo(() => invoicesByTab(invoices, today), [invoices, today]);
   const [chosen, setChosen] = useState<InvoiceTab>();
   const tab = chosen ?? firstTabOf(byTab);
@@ -70,6 +73,7 @@ export function InvoiceList({ invoices: stored }: { invoices: readonly Invoice[]
         />
       </MetricRow>
       {renumbered && <RenumberedNotice linked invoice={renumbered} />}
+      <StuckRepeatsNotice />
       <Segmented label="Invoices to show" options={tabs} value={tab} onChange={setChosen} />
     </View>
   );
@@ -79,7 +83,9 @@ export function InvoiceList({ invoices: stored }: { invoices: readonly Invoice[]
       data={byTab[tab]}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <InvoiceRow invoice={item} today={today} />}
+      renderItem={({ item }) => (
+        <InvoiceRow invoice={item} today={today} invoicesLeft={invoicesLeft} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState {...NOTHING_HERE[tab]} />}
     />

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
 import { Notice } from '@/components/ui';
-import { useInvoicesLeft } from '@/features/billing/hooks/use-access';
+import { useInvoicesLeft } from '@/features/billing';
 import { useToday } from '@/hooks/use-today';
-import { INVOICE_LIMIT_REASON } from '@bookkeeping/core/access';
-import { mailNoticeOf } from '@bookkeeping/core/invoices';
-import { formatDay, type Invoice } from '@bookkeeping/core/model';
+import { holdNoticeOf, mailNoticeOf } from '@bookkeeping/core/invoices';
+import type { Invoice } from '@bookkeeping/core/model';
 
 export function RenumberedNotice({ invoice, linked }: { invoice: Invoice; linked?: boolean }) {
   const open = { label: 'Open', onPress: () => router.push(`/invoices/${invoice.id}`) };
@@ -21,17 +20,15 @@ export function RenumberedNotice({ invoice, linked }: { invoice: Invoice; linked
 
 /** What has happened to an invoice, or has not, without the user. */
 export function InvoiceNotices({ invoice }: { invoice: Invoice }) {
-  const today = useToday();
-  const isOverLimit = useInvoicesLeft() === 0;
+  const holdNotice = holdNoticeOf(invoice, useToday(), useInvoicesLeft());
   const mailNotice = mailNoticeOf(invoice);
   return (
     <>
       {invoice.renumbered_from && <RenumberedNotice invoice={invoice} />}
-      {invoice.next_run && invoice.next_run <= today && isOverLimit && (
+      {holdNotice && (
         <Notice
           tone="caution"
-          title={`The repeat for ${formatDay(invoice.next_run)} is waiting`}
-          message={INVOICE_LIMIT_REASON}
+          {...holdNotice}
           action={{ label: 'Get Pro', onPress: () => router.push('/upgrade') }}
         />
       )}

@@ -4,12 +4,25 @@ import { View } from 'react-native';
 import { Badge, ListRow } from '@/components/ui';
 import { PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
-import { RECURRENCE_LABELS, standingOf } from '@bookkeeping/core/invoices';
-import { formatDay, formatMoney, type Day, type Invoice } from '@bookkeeping/core/model';
+import {
+  figureOf,
+  holdNoticeOf,
+  isPartPaid,
+  RECURRENCE_LABELS,
+  standingOf,
+  type BilledInvoice,
+} from '@bookkeeping/core/invoices';
+import { formatDay, formatMoney, type Day } from '@bookkeeping/core/model';
 
 import { STANDING_TONES, StandingBadge } from './StandingBadge';
 
-export function InvoiceRow({ invoice, today }: { invoice: Invoice; today: Day }) {
+interface InvoiceRowProps {
+  invoice: BilledInvoice;
+  today: Day;
+  invoicesLeft: number;
+}
+
+export function InvoiceRow({ invoice, today, invoicesLeft }: InvoiceRowProps) {
   const client = useRow('clients', invoice.client_id);
   return (
     <View className="pb-2">
@@ -19,13 +32,21 @@ export function InvoiceRow({ invoice, today }: { invoice: Invoice; today: Day })
         tone={STANDING_TONES[standingOf(invoice, today)]}
         title={client?.name ?? 'Unknown client'}
         subtitle={`${invoice.number} · Due ${formatDay(invoice.due_date)}`}
-        amount={formatMoney(invoice.total_cents)}
+        amount={formatMoney(figureOf(invoice))}
         amountColor={invoice.status === 'void' ? 'muted' : undefined}
         footer={
           <>
             <StandingBadge invoice={invoice} today={today} />
+            {isPartPaid(invoice) && (
+              <Badge
+                label={`${formatMoney(invoice.total_cents - figureOf(invoice))} of ${formatMoney(invoice.total_cents)} paid`}
+              />
+            )}
             {invoice.next_run && (
               <Badge icon="repeat" label={RECURRENCE_LABELS[invoice.recurrence]} />
+            )}
+            {holdNoticeOf(invoice, today, invoicesLeft) && (
+              <Badge tone="caution" label="Repeat held by the free limit" />
             )}
             <PendingMark table="invoices" id={invoice.id} />
           </>

@@ -86,9 +86,11 @@ function LineFields({ control, index, onRemove }: LineFieldsProps) {
         <NumberField inRow control={control} name={`lines.${index}.qty`} label="Quantity" />
         <AmountField
           inRow
+          signed
           control={control}
           name={`lines.${index}.unit_cents`}
           label="Unit price"
+          hint={index > 0 && !line.unit_cents ? 'Negative for a discount.' : undefined}
         />
       </FieldRow>
       <View className="pt-1">

@@ -1,14 +1,26 @@
 import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import { DateField, useSchemaForm } from '@/components/form';
-import { Button, ListRow, RowGroup, SectionLabel, Sheet, Text, Toggle } from '@/components/ui';
+import { AmountField, DateField, useSchemaForm } from '@/components/form';
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Sheet,
+  Text,
+  Toggle,
+  useFeedback,
+} from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
 import {
+  asOverpayment,
   balanceOf,
   matchingDeposits,
+  nextPaymentOf,
   paymentFormSchema,
   payWithDeposit,
   recordPayment,
@@ -19,42 +31,66 @@ import {
   formatDay,
   formatMoney,
   invoiceTotals,
+  parseAmount,
+  plainAmount,
+  sumOf,
   type Changes,
   type Invoice,
 } from '@bookkeeping/core/model';
 
-function describeEffect(invoice: Invoice, isBooked: boolean): string {
-  const [effect, taxNote] = isBooked
-    ? ['Adds nothing to your entries.', 'Split its sales tax out of the entry that you have.']
-    : [
-        `Adds ${formatMoney(balanceOf(invoice))} to your entries on this day.`,
-        'Its sales tax is not counted as income.',
-      ];
-  return invoiceTotals(invoice).tax_cents > 0 ? `${effect} ${taxNote}` : effect;
+const hasSalesTax = (invoice: Invoice) => invoiceTotals(invoice).tax_cents > 0;
+
+function describeAmount(invoice: Invoice, cents: number | null): string {
+  const rest = balanceOf(invoice) - (cents ?? Infinity);
+  const effect = rest > 0 ? `${formatMoney(rest)} stays open.` : 'Enter less for a part payment.';
+  return hasSalesTax(invoice) ? `${effect} Its sales tax is not counted as income.` : effect;
 }
 
-function describeDeposit(invoice: Invoice, { row, pays_cents }: Deposit): string {
-  const action = `Link this deposit of ${formatDay(row.date)}`;
-  const rest = row.amount_cents - pays_cents;
-  if (rest < 0) return `${action}, with a ${formatMoney(-rest)} fee`;
-  if (rest > 0) return `${action}, of which ${formatMoney(rest)} is for something else`;
-  return pays_cents < balanceOf(invoice) ? `${action} as a part payment` : action;
+function describeDeposit(invoice: Invoice, { row, pays_cents, others }: Deposit): string {
+  const rest = row.amount_cents - pays_cents - sumOf(others, balanceOf);
+  return [
+    formatDay(row.date),
+    pays_cents < balanceOf(invoice) && 'A part payment',
+    rest < 0 && `After a ${formatMoney(-rest)} fee`,
+    rest > 0 && `${formatMoney(rest)} of it is for something else`,
+    others.length > 0 && `Also pays ${others.map(({ number }) => number).join(', ')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
-  const books = useLedger('entries', 'clients');
+  const books = useLedger('entries', 'clients', 'invoices');
   const today = useToday();
   const save = useSave();
+  const { confirm } = useFeedback();
+  const balance = balanceOf(invoice);
   const deposits = useMemo(() => matchingDeposits(books, invoice), [books, invoice]);
-  const { control, handleSubmit, formState } = useSchemaForm(paymentFormSchema(today), {
+  const [isBooked, setIsBooked] = useState(balance === 0);
+  const { control, handleSubmit, formState } = useSchemaForm(paymentFormSchema(today, !isBooked), {
     day: today,
+    amount_cents: plainAmount(today < invoice.due_date ? nextPaymentOf(invoice) : balance),
   });
-  const [isBooked, setIsBooked] = useState(false);
+  const typedCents = parseAmount(useWatch({ control, name: 'amount_cents' }));
 
   async function record(changes: Changes) {
     if (await save(changes, changes.invoices?.length ? 'Marked as paid' : 'Part payment recorded'))
       onClose();
   }
+
+  const submit = handleSubmit(async (payment) => {
+    if (isBooked) return record(settleWithoutPayment(books, invoice, payment.day));
+    const changes = recordPayment(books, invoice, payment, newId);
+    if (payment.amount_cents <= balance) return record(changes);
+
+    const isMeant = await confirm({
+      title: `Did they pay ${formatMoney(payment.amount_cents - balance)} more than they owe?`,
+      message: 'It all counts as income. If you pay the difference back, add that as a refund.',
+      confirmLabel: 'Record it',
+      harmless: true,
+    });
+    if (isMeant) await record(asOverpayment(changes, invoice));
+  });
 
   return (
     <Sheet title="Mark paid" onClose={onClose}>
@@ -77,16 +113,28 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
           <SectionLabel>Or add it</SectionLabel>
         </>
       )}
+      {!isBooked && (
+        <AmountField
+          control={control}
+          name="amount_cents"
+          label="Amount paid"
+          hint={describeAmount(invoice, typedCents)}
+        />
+      )}
       <DateField
         control={control}
         name="day"
         past
         label="Date paid"
-        hint={describeEffect(invoice, isBooked)}
+        hint={
+          isBooked && hasSalesTax(invoice)
+            ? 'Split its sales tax out of the entry that you have.'
+            : undefined
+        }
       />
       <Toggle
         label="Already in my books"
-        hint="Within an entry that is not offered here."
+        hint="Or written off. The invoice closes, and no income is added."
         value={isBooked}
         onChange={setIsBooked}
       />
@@ -94,13 +142,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
         label={isBooked ? 'Save as paid' : 'Add to income'}
         variant={deposits.length > 0 ? 'secondary' : 'primary'}
         busy={formState.isSubmitting}
-        onPress={handleSubmit(({ day }) =>
-          record(
-            isBooked
-              ? settleWithoutPayment(books, invoice, day)
-              : recordPayment(books, invoice, { day }, newId),
-          ),
-        )}
+        onPress={submit}
       />
     </Sheet>
   );

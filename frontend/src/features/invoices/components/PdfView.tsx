@@ -14,6 +14,10 @@ export function PdfView({ pdf }: { pdf: InvoicePdf }) {
   return Platform.OS === 'ios' ? <FileView {...pdf} /> : <Viewer source={{ html: pdf.page }} />;
 }
 
+export function PageView({ label, page }: { label: string; page: string }) {
+  return <Viewer aria-label={label} source={{ html: page }} />;
+}
+
 /** iOS takes every address without a host for a file's, and crashes on a `data:` one. */
 function FileView({ file }: InvoicePdf) {
   const [uri, setUri] = useState<string>();
@@ -26,11 +30,11 @@ function FileView({ file }: InvoicePdf) {
   return uri ? <Viewer source={{ uri }} /> : null;
 }
 
-function Viewer({ source }: Pick<WebViewProps, 'source'>) {
+function Viewer(props: Pick<WebViewProps, 'source' | 'aria-label'>) {
   return (
     <WebView
       aria-label="Invoice PDF"
-      source={source}
+      {...props}
       originWhitelist={['*']}
       javaScriptEnabled={false}
       onShouldStartLoadWithRequest={({ url }) => {

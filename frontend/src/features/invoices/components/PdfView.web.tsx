@@ -8,7 +8,7 @@ import type { InvoicePdf } from '../hooks/use-invoice-pdf';
 export function PdfView({ pdf }: { pdf: InvoicePdf }) {
   // Browsers on an iPhone or iPad claim a viewer, but show only the first page in a frame.
   const hasViewer = navigator.pdfViewerEnabled && navigator.maxTouchPoints === 0;
-  return hasViewer ? <FileView {...pdf} /> : <PageView {...pdf} />;
+  return hasViewer ? <FileView {...pdf} /> : <PageView label="Invoice PDF" page={pdf.page} />;
 }
 
 function FileView({ file }: InvoicePdf) {
@@ -24,13 +24,15 @@ function FileView({ file }: InvoicePdf) {
 }
 
 /** Many phone browsers cannot show a PDF, so they get the page that it was drawn from. */
-function PageView({ page }: InvoicePdf) {
+export function PageView({ label, page }: { label: string; page: string }) {
   const [{ width, height }, setBox] = useState({ width: PREVIEW_WIDTH, height: 0 });
   const scale = width / PREVIEW_WIDTH;
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
       <iframe
-        title="Invoice PDF"
+        // A frame that loads another page adds a step to the browser's history.
+        key={page}
+        title={label}
         sandbox="allow-popups allow-popups-to-escape-sandbox"
         srcDoc={page}
         className="absolute origin-top-left"

@@ -14,18 +14,23 @@ export interface InvoicePdf {
   lacksLogo: boolean;
 }
 
+/** Gives a function that reads the business's logo as a data address, if this device can get it. */
+export function useLogoReader() {
+  const { logo_key } = useProfile();
+  const media = useMedia();
+  return async () => {
+    const file = logo_key ? await media.read(logo_key).catch(() => undefined) : undefined;
+    return file && LOGO_TYPES.includes(file.type) ? dataAddress(file) : undefined;
+  };
+}
+
 export function useInvoicePdf(): (invoice: Invoice) => Promise<InvoicePdf> {
   const store = useBooksStore();
   const profile = useProfile();
-  const media = useMedia();
-
-  async function readLogo(key: string) {
-    const file = await media.read(key).catch(() => undefined);
-    return file && LOGO_TYPES.includes(file.type) ? dataAddress(file) : undefined;
-  }
+  const readLogo = useLogoReader();
 
   return async (invoice) => {
-    const logo = profile.logo_key ? await readLogo(profile.logo_key) : undefined;
+    const logo = await readLogo();
     const client = store.find('clients', invoice.client_id);
     const page = invoicePage({ invoice, client, profile, logo });
     const bytes = await renderPdf(page);

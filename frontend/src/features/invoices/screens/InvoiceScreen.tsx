@@ -16,7 +16,7 @@ import {
 import { ConflictNotice, HistoryButton, PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
-import { isOpen } from '@bookkeeping/core/invoices';
+import { figureOf, isOpen, isPartPaid, standingOf } from '@bookkeeping/core/invoices';
 import { formatDay, formatMoney, type Invoice } from '@bookkeeping/core/model';
 
 import { ChargesCard } from '../components/ChargesCard';
@@ -24,6 +24,7 @@ import { InvoiceActions } from '../components/InvoiceActions';
 import { InvoiceNotices } from '../components/InvoiceNotices';
 import { MarkPaidSheet } from '../components/MarkPaidSheet';
 import { MissingInvoice } from '../components/MissingInvoice';
+import { Payments } from '../components/Payments';
 import { SendButton } from '../components/SendButton';
 import { StandingBadge } from '../components/StandingBadge';
 import { useRoutedInvoice } from '../hooks/use-routed-invoice';
@@ -55,6 +56,7 @@ export function InvoiceScreen() {
         <Column>
           <SummaryCard invoice={invoice} />
           <NextSteps invoice={invoice} />
+          <Payments invoice={invoice} />
         </Column>
         <Column main>
           <ChargesCard invoice={invoice} />
@@ -69,6 +71,7 @@ export function InvoiceScreen() {
 /** The likeliest step stands first and alone: sending a draft, or recording a payment. */
 function NextSteps({ invoice }: { invoice: Invoice }) {
   const [paying, setPaying] = useState(false);
+  const isOverdue = standingOf(invoice, useToday()) === 'overdue';
   const lookFor = (status: Invoice['status']) =>
     invoice.status === status
       ? ({ variant: 'primary', className: 'w-full' } as const)
@@ -88,6 +91,15 @@ function NextSteps({ invoice }: { invoice: Invoice }) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {invoice.status === 'draft' ? [send, pay] : [pay, send]}
+      {isOverdue && (
+        <Button
+          label="Remind"
+          icon="mail-outline"
+          variant="secondary"
+          className="flex-auto"
+          onPress={() => router.push(`/invoices/${invoice.id}/remind`)}
+        />
+      )}
       <Button
         label="Preview"
         icon="eye-outline"
@@ -107,7 +119,10 @@ function SummaryCard({ invoice }: { invoice: Invoice }) {
     <Card>
       <View className="gap-1">
         <Text variant="strong">{client?.name ?? 'Unknown client'}</Text>
-        <Text variant="figure">{formatMoney(invoice.total_cents)}</Text>
+        <Text variant="figure">{formatMoney(figureOf(invoice))}</Text>
+        {isPartPaid(invoice) && (
+          <Text color="muted">{`Still owed of ${formatMoney(invoice.total_cents)}`}</Text>
+        )}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <StandingBadge invoice={invoice} today={today} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Button, EmptyState, IconButton, Screen } from '@/components/ui';
-import { useInvoicesLeft } from '@/features/billing/hooks/use-access';
+import { useInvoicesLeft } from '@/features/billing';
 import { useRows } from '@/hooks/use-books';
 import { countOf } from '@bookkeeping/core/model';
 

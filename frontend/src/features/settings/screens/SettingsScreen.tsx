@@ -38,6 +38,12 @@ export function SettingsScreen() {
               subtitle={profile.payment_link ?? 'What your invoices carry'}
             />
             <LinkRow
+              to="/settings/invoice-details"
+              icon="document-text-outline"
+              title="Invoice details"
+              subtitle="Your address, terms and how to pay you"
+            />
+            <LinkRow
               to="/upgrade"
               icon="sparkles-outline"
               title="Subscription"
