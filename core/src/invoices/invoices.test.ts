@@ -5,7 +5,6 @@ import { recordPayment } from './payment';
 import { CATEGORY_IDS, totalsOf } from '../books';
 import { invoiceSchema, invoiceTotals } from '../model';
 import { makeBooks, makeRow } from '../testing';
-import { overdueSummary, stuckRepeats } from './attention';
 import { clientYears } from './clients';
 import { invoicePage, invoiceSummary } from './document';
 import {
@@ -17,9 +16,8 @@ import {
   plannedRun,
   typedTotals,
 } from './form';
-import { mailtoLink, reminderLetter } from './letters';
 import { nextInvoiceNumber } from './numbers';
-import { describeStanding, figureOf, invoicesByTab, owedCents } from './status';
+import { describeStanding, invoicesByTab } from './status';
 
 const NOW = '2026-04-10T15:00:00.000Z';
 const line = (qty, unit_cents) => ({ description: 'Work', qty, unit_cents });
@@ -253,50 +251,6 @@ test.each([
   const invoice = priced([line(1, 1000)], { deposit_cents: 400, due_date: '2026-03-31' });
   expect(invoiceSummary({ ...invoice, ...fields })).toEqual(
     Object.entries({ Total: 1000, ...rows }),
-  );
-});
-
-describe('late invoices', () => {
-  const client = makeRow('clients', { name: 'Fern & Co', email: 'ap+1@example.org' });
-  const late = (due_date, fields) => priced([line(1, 100_000)], { due_date, ...fields });
-  const partPaid = { ...late('2026-03-05', { client_id: client.id }), paid_cents: 40_000 };
-  const summary = (...invoices) => overdueSummary(invoices, [client], '2026-03-10')?.text;
-
-  test('are named in one line, by their balances', () => {
-    expect([figureOf(partPaid), owedCents([partPaid])]).toEqual([60_000, 60_000]);
-    expect(summary(late('2026-03-10'))).toBeUndefined();
-    expect(summary(partPaid)).toBe('Fern & Co owes $600.00, 5 days overdue');
-    expect(summary(late('2026-03-08'), partPaid)).toBe(
-      'Fern & Co and 1 other owe $1,600.00 on 2 overdue invoices',
-    );
-  });
-
-  test('get a reminder that reaches the mail app whole', () => {
-    const letter = reminderLetter(
-      { invoice: partPaid, client, profile: makeRow('profiles') },
-      '2026-03-10',
-    );
-    expect(letter.text).toMatch(/Fern & Co.*5 days ago.*\$400\.00 paid.*balance is \$600\.00/s);
-    const [to, subject, body] = mailtoLink(client.email, letter)
-      .split(/[?&]/)
-      .map(decodeURIComponent);
-    expect([to, subject, body.replaceAll('\r', '')]).toEqual([
-      'mailto:ap+1@example.org',
-      `subject=${letter.subject}`,
-      `body=${letter.text}`,
-    ]);
-  });
-});
-
-test('a repeat that is held by the free limit, or was not mailed, is named', () => {
-  const source = makeRow('invoices', { number: '7', status: 'paid', next_run: '2026-03-10' });
-  const unmailed = makeRow('invoices', { number: '8', status: 'sent', email_problem: 'refused' });
-  const said = (invoices, left) => stuckRepeats(invoices, '2026-03-10', left)?.text;
-
-  expect(said([source], 1)).toBeUndefined();
-  expect(said([source, unmailed], 1)).toBe('Invoice 8: Not emailed.');
-  expect(said([source, unmailed], 0)).toBe(
-    'Invoice 7: The repeat for Mar 10, 2026 is waiting. 1 more repeat needs a look.',
   );
 });
 

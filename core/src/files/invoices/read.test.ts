@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
 import { missingFields } from './columns';
-import { guessMapping, readInvoices } from './read';
+import { guessMapping, openInvoiceFile, readInvoices } from './read';
 import { invoiceTotals } from '../../model';
 import { openInvoiceText } from '../testing/invoices';
+import { workbookOf } from '../testing/workbook';
 
 const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
@@ -265,4 +266,16 @@ test('the clients of a processor’s invoices pay through it', () => {
     (tool) => readBytes(fixture(`${tool}.csv`)).invoices[0].paid_via,
   );
   expect(ways).toEqual(['card_platform', 'direct']);
+});
+
+test('a workbook keeps a fractional price and a discount', async () => {
+  const Invoices = [
+    ['Number', 'Client', 'Date', 'Item', 'Qty', 'Rate'],
+    [7, 'Fern Co', '2026-03-01', 'Miles', 120, 0.725],
+    [7, 'Fern Co', '2026-03-01', 'Discount', 1, -7],
+  ];
+  const table = await openInvoiceFile(await workbookOf({ Invoices }));
+  expect(readInvoices(table, guessMapping(table), 'UTC').invoices).toMatchObject([
+    { number: '7', total_cents: 8000, lines: [{ unit_cents: 72.5 }, { unit_cents: -700 }] },
+  ]);
 });
