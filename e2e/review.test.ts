@@ -1,50 +1,69 @@
-import {
-  button,
-  choose,
-  csvFile,
-  expect,
-  field,
-  openSection,
-  option,
-  test,
-  text,
-  upload,
-} from './support';
+import { formWith } from '@bookkeeping/backend/uploads';
+
+import { button, expect, field, PHONE_WIDTH, test, text } from './support';
 
 const STATEMENT = `Date,Description,Amount
-2026-02-02,ACME ACH DEPOSIT,10000.00
-2026-02-02,ADOBE,-300.00
-2026-02-02,ADOBE,-300.00
-2026-02-02,VERIZON,-600.00
-2026-02-02,MARLOW,-100.00
-2026-02-02,IRS USATAXPYMT,-1000.00`;
+2026-02-02,Zelle payment from IDA VANTERPOOL,900.00
+2026-02-03,Zelle payment from NILS HALGATE,400.00
+2026-02-02,ACH DEPOSIT FERN STUDIO,10000.00
+2026-02-02,ADOBE *CREATIVE CLOUD,-300.00
+2026-02-04,DROPBOX,-100.00
+2026-02-05,FIGMA MONTHLY,-20.00
+2026-02-06,SAFEWAY #0912,-41.17
+2026-02-09,SAFEWAY #0912,-52.00`;
 
-test('imported rows are filed by vendor, and reach the estimate', async ({ page, openApp }) => {
-  await openApp({ path: '/import', profile: { income_tax_rate: 22 } });
-  await upload(page, 'Choose a file', csvFile(STATEMENT));
-  await button(page, 'Import 6 entries').click();
-  await expect(text(page, 'Imported 6 entries')).toBeVisible();
-  await openSection(page, 'Taxes');
-  await button(page, 'Review').click();
+async function openReview(page, openApp) {
+  const owner = await openApp({ profile: { income_tax_rate: 22 } });
+  await owner.call('post', '/imports?account=Checking&kind=bank&use=mixed', formWith(STATEMENT));
+  await page.goto('/review');
+  await expect(text(page, 'Who paid you')).toBeVisible();
+}
 
-  await button(page, 'File Adobe as Personal').click();
-  await button(page, 'Undo').click();
-  await text(page, 'Verizon').click();
-  await field(page, 'Business share').fill('50');
-  await field(page, 'Always file this vendor here').click();
-  await button(page, 'File 1 row').click();
-  await button(page, 'Choose a category for Marlow').click();
-  await option(page, 'Supplies').click();
-  await button(page, 'Accept 2 suggestions').click();
-  await text(page, 'Confirm its year and quarter').click();
-  await button(page, 'Confirm tax payment').click();
-  await button(page, 'See what to pay').click();
-  await expect(text(page, 'Pay $2,111.78 by April 15')).toBeVisible();
+test('the whole pass works from the keyboard', async ({ page, openApp }) => {
+  await openReview(page, openApp);
+  async function keys(pressed, outcome) {
+    for (const key of pressed) await page.keyboard.press(key);
+    await expect(text(page, outcome)).toBeVisible();
+  }
 
-  await page.goto('/settings/rules');
-  await text(page, 'Phone, internet and utilities, 50% business').click();
-  await choose(page, 'Category', 'Office expenses');
-  await field(page, 'Apply to earlier entries').click();
-  await button(page, 'Save rule').click();
-  await expect(text(page, 'Rule saved, and 1 entry filed')).toBeVisible();
+  await keys(['ArrowDown', 'p'], '$400 of $11,813 sorted');
+  await keys(['ArrowUp', 'b'], 'Filed 1 row as Client work, and added 1 client');
+  await keys(['a'], 'What looks like business');
+  await keys(['o'], 'File Adobe as');
+  await keys([...'suppl', 'Enter'], 'Filed 1 row as Supplies');
+  await keys(['a'], 'Everything else');
+
+  await page.keyboard.press('/');
+  await field(page, 'Search the waiting rows').pressSequentially('safeway 41.1');
+  await button(page, 'Business: Safeway').click();
+  await button(page, 'Close the search').click();
+  await keys(['a'], 'Everything is filed');
+  await expect(page.getByTestId('year-so-far')).toContainText(/\$10,900.00.*\$461.17/);
+});
+
+test.describe('at a phone’s width', () => {
+  test.use({ viewport: PHONE_WIDTH });
+
+  test('a second tap misses what slides under it, and a swipe files', async ({ page, openApp }) => {
+    await openReview(page, openApp);
+    async function centreOf(control) {
+      await control.hover();
+      const { x, y, width, height } = await control.boundingBox();
+      return [x + width / 2, y + height / 2] as const;
+    }
+    async function tapTwice(name) {
+      await page.mouse.click(...(await centreOf(button(page, name))), { clickCount: 2, delay: 75 });
+    }
+
+    await tapTwice('Personal: Ida Vanterpool');
+    await button(page, 'Business: Nils Halgate').click();
+    await tapTwice('Accept 1 suggestion');
+
+    const [x, y] = await centreOf(button(page, /^Adobe/));
+    await page.mouse.down();
+    await page.mouse.move(x - 150, y, { steps: 10 });
+    await page.mouse.up();
+    await expect(text(page, 'Filed 1 row as Personal')).toBeVisible();
+    await expect(button(page, 'Accept 2 suggestions')).toBeInViewport();
+  });
 });

@@ -116,8 +116,9 @@ export const TOUR = {
     import: ['/import'],
     'import preview': ['/import', give('Choose files', STATEMENT), see(/^Line 3/)],
     review: ['/review'],
-    'review vendor': ['/review', tap('Adobe'), seeDialog],
-    'review IRS payment': ['/review', tap('Confirm its year and quarter'), seeDialog],
+    'review vendor': ['/review', pick('Business'), tap('Adobe'), seeDialog],
+    'review tax payment': ['/review', tap('IRS'), seeDialog],
+    'review search': ['/review', press('Find a row')],
   },
   invoices: {
     invoices: ['/invoices'],

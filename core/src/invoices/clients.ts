@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { clientsByName, nameKey, newClientId, totalsBy, type RowBooks } from '../books';
+import { withSpelling } from '../books/names';
 import {
   clientSchema,
   field,
@@ -9,6 +10,8 @@ import {
   optionalInput,
   textInput,
   yearToDate,
+  type Books,
+  type Changes,
   type Client,
   type Day,
   type Draft,
@@ -78,5 +81,36 @@ export function addedClient(
     contact: values.contact ?? archived.contact,
     address: values.address ?? archived.address,
     deleted_at: null,
+  };
+}
+
+/** Deposits find their client by name, so a former name stays one of their spellings. */
+export const editedClient = (client: Client, edits: Partial<Client>): Client =>
+  withSpelling({ ...client, ...edits, deleted_at: null }, client.name);
+
+/** Makes two clients one, who is found by the names of both. */
+export function mergeClients(
+  books: Books<'clients' | 'entries' | 'invoices'>,
+  { from, into }: { from: string; into: string },
+  now: string,
+): Changes {
+  const [merged, kept] = [from, into].map((id) => books.clients.find((one) => one.id === id));
+  if (!merged || !kept || merged === kept) return {};
+
+  const moved = <Row extends { client_id: string | null }>(rows: readonly Row[]) =>
+    rows.filter(({ client_id }) => client_id === from).map((row) => ({ ...row, client_id: into }));
+  const whole = {
+    ...kept,
+    email: kept.email ?? merged.email,
+    contact: kept.contact ?? merged.contact,
+    address: kept.address ?? merged.address,
+  };
+  return {
+    clients: [
+      withSpelling(whole, merged.name, ...(merged.aliases ?? [])),
+      { ...merged, aliases: null, deleted_at: merged.deleted_at ?? now },
+    ],
+    entries: moved(books.entries),
+    invoices: moved(books.invoices),
   };
 }

@@ -23,6 +23,7 @@ const pressRole = (role) => (name: string | RegExp) =>
 
 export const press = pressRole('button');
 export const pressOption = pressRole('radio');
+export const tick = pressRole('checkbox');
 export const openSection = pressRole('tab');
 
 export const fill = (label: string | RegExp, text: string) =>

@@ -7,7 +7,7 @@ import { readText } from '../../files/testing/statements';
 import { finish, sumOf } from '../../model';
 import { makeRow } from '../../testing';
 import { importChanges, storable } from '../imports';
-import { fileRows, keepFiledBy } from '../review';
+import { dropRules, fileRows } from '../review';
 import { card, checking, newId, NOW, openBookkeeper, TODAY } from '../testing';
 
 let user;
@@ -61,10 +61,7 @@ test('rules file lines whenever they were imported, but never a payment of tax',
     [],
   ]);
 
-  await user.save({
-    ...keepFiledBy(user.books(), rules[0].id),
-    rules: [{ ...rules[0], deleted_at: NOW }],
-  });
+  await user.save(dropRules(user.books(), [rules[0]], NOW));
   expect([user.totals(), user.row('INKLOOM').filed_by]).toEqual([[0, 1000], 'user']);
 });
 

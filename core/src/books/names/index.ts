@@ -1,6 +1,6 @@
 export { clientFinder, withSpelling } from './clients';
-export { compareNames } from './compare';
+export { compareNames, isSameName } from './compare';
 export { partyOf, type Party } from './party';
 export { privateIncomeKind, type PrivateIncome } from './private-income';
-export { taxAgencyOf } from './tax-agency';
+export { stateNamedIn, taxAgencyOf } from './tax-agency';
 export { BANK_WORDS, GENERIC_WORDS, wordSet, wordsIn } from './words';

@@ -1,2 +1,5 @@
 export * from './filing';
+export * from './payers';
+export * from './rules';
+export * from './tax-guesses';
 export * from './tax-payments';

@@ -22,7 +22,7 @@ export type TaxPeriod = Pick<TaxPayment, 'tax_year' | 'quarter'> &
   Partial<Pick<TaxPayment, 'authority'>>;
 
 /** How long a payment of tax can take to show on a statement. */
-const CLEARING_DAYS = 7;
+export const CLEARING_DAYS = 7;
 
 /** Whose income tax a row reads as paying. */
 export function taxLevelOf({

@@ -102,13 +102,20 @@ function partyKeyOf(row: LedgerRow, vendors: Vendors): string {
   return `${row.type}|${clientOf(row) ?? name}`;
 }
 
+export const waitsWithReceipt = ({ type, receipt_id, reviewed, category_id }: LedgerRow) =>
+  type === 'expense' && receipt_id !== null && !reviewed && isUncategorized(category_id);
+
 /** Rows of one vendor that the ledger already takes for different things are never one cluster. */
 function sortOf(row: LedgerRow): string {
   if (readsAsPrivate(row)) return 'private';
   if (row.line?.reads_as === 'transfer') return 'transfer';
-  return (
-    taxLevelOf(row) ?? (row.reviewed || isUncategorized(row.category_id) ? '' : row.category_id)
-  );
+  const tax = taxLevelOf(row);
+  if (tax || row.reviewed) return tax ?? '';
+  return waitsWithReceipt(row)
+    ? 'receipt'
+    : isUncategorized(row.category_id)
+      ? ''
+      : row.category_id;
 }
 
 function clusterKeyOf(row: LedgerRow, vendors: Vendors): string {
@@ -159,6 +166,22 @@ function partsOf(source: Source, rows: Rows) {
   });
 }
 
+function clustersIn(key: string, all: Rows, vendors: Vendors): Cluster[] {
+  const source = sourceOf(all[0], vendors);
+  const parts = partsOf(source, all);
+  return [...parts].map(([part, rows]) => ({
+    ...source,
+    key: key + part,
+    rows,
+    total_cents: sumOf(rows, (row) => (row.refund ? 0 : row.amount_cents)),
+    usual_cents: centsAt(rows, 0.5),
+    isUnusual: part !== '' && parts.has(''),
+  }));
+}
+
+/** By a vendor's first row. Their clusters stand until one of their rows changes. */
+const lastClusters = new WeakMap<LedgerRow, { all: Rows; clusters: Cluster[] }>();
+
 export function clustersOf(rows: readonly LedgerRow[], vendors: Vendors): Cluster[] {
   const byVendor = groupBy(
     rows.filter(({ filed_by }) => filed_by !== 'ledger'),
@@ -166,15 +189,11 @@ export function clustersOf(rows: readonly LedgerRow[], vendors: Vendors): Cluste
   );
 
   return [...byVendor].flatMap(([key, all]) => {
-    const source = sourceOf(all[0], vendors);
-    const parts = partsOf(source, all);
-    return [...parts].map(([part, rows]) => ({
-      ...source,
-      key: key + part,
-      rows,
-      total_cents: sumOf(rows, (row) => (row.refund ? 0 : row.amount_cents)),
-      usual_cents: centsAt(rows, 0.5),
-      isUnusual: part !== '' && parts.has(''),
-    }));
+    const last = lastClusters.get(all[0]);
+    if (last?.all.length === all.length && last.all.every((row, at) => row === all[at]))
+      return last.clusters;
+    const clusters = clustersIn(key, all, vendors);
+    lastClusters.set(all[0], { all, clusters });
+    return clusters;
   });
 }

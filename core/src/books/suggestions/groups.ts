@@ -1,4 +1,4 @@
-import { choosableCategories, isUncategorized } from '..';
+import { choosableCategories, isPersonalCategory, isUncategorized } from '..';
 import {
   ascending,
   byId,
@@ -12,7 +12,14 @@ import {
 import type { LedgerRow, RowBooks } from '../ledger';
 import { fileRows, type Filing } from '../review';
 import type { Vendors } from '../vendors';
-import { CHECK_NUMBER, clustersOf, namesNobody, type Cluster, type Rows } from './clusters';
+import {
+  CHECK_NUMBER,
+  clustersOf,
+  namesNobody,
+  waitsWithReceipt,
+  type Cluster,
+  type Rows,
+} from './clusters';
 import { habitApplier } from './habits';
 import { moneyInProposer } from './money-in';
 import { moneyOutProposer } from './money-out';
@@ -45,6 +52,9 @@ export interface ReviewGroup {
 
 /** Past this many questions, the smallest spending in mixed accounts is left to the presumption. */
 const MAX_QUESTIONS = 45;
+
+export const totalOf = (rows: readonly LedgerRow[]) =>
+  sumOf(rows, ({ refund, amount_cents }) => (refund ? -amount_cents : amount_cents));
 
 const isWaiting = (row: LedgerRow) => !row.filed_by;
 
@@ -84,6 +94,14 @@ function presumptions(clusters: readonly Cluster[], categories: Map<string, Cate
   return new Map(clusters.map((cluster) => [cluster, proposalFor(cluster)]));
 }
 
+/** Nobody scans a private receipt, so such rows are asked about and never presumed personal. */
+function heedingReceipts<P extends Proposal>({ rows }: Cluster, proposal: P): P {
+  const isDismissed = isPersonalCategory(proposal.choice?.category_id ?? '');
+  return isDismissed && waitsWithReceipt(rows[0])
+    ? { ...proposal, step: 'unclear', choice: null, pool: undefined, isHabit: false }
+    : proposal;
+}
+
 function nameOf({ party, vendor }: Cluster, [row, ...others]: Rows): string {
   if (party.key) return vendor?.name ?? party.name;
   if (row.line?.account.kind === 'processor') return `${row.line.account.name} payments`;
@@ -105,7 +123,10 @@ export function reviewGroups(
   const since = waiting.map(({ date }) => date).reduce((a, b) => (a < b ? a : b));
   const proposed = [...withFewQuestions(presumptions(clusters, categories), since)]
     .filter(([cluster]) => cluster.rows.some(isWaiting))
-    .map(([cluster, presumed]) => ({ cluster, ...withHabit(cluster, presumed) }));
+    .map(([cluster, presumed]) => ({
+      cluster,
+      ...heedingReceipts(cluster, withHabit(cluster, presumed)),
+    }));
 
   const filingOf = (choice: Choice | null) => {
     const category = choice && categories.get(choice.category_id);
@@ -129,9 +150,7 @@ export function reviewGroups(
       name: (!isOneParty && pool) || client?.name || nameOf(cluster, rows),
       vendor: isOneParty && !namesNobody(cluster.party) ? cluster.party.name : null,
       rows,
-      total_cents: sumOf(rows, ({ refund, amount_cents }) =>
-        refund ? -amount_cents : amount_cents,
-      ),
+      total_cents: totalOf(rows),
       suggestion: filingOf(choice),
       ifBusiness: filingOf(ifBusiness),
       isHabit,

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { acceptSuggestions, reviewGroups, suggestedBusinessPct } from '.';
-import { CATEGORY_IDS } from '..';
+import { acceptSuggestions, reviewGroups, searchGroups, suggestedBusinessPct } from '.';
+import { CATEGORY_IDS, editRow } from '..';
 import { makeBooks, makeRow } from '../../testing';
 import { fileRows } from '../review';
 import { loadVendors } from '../vendors';
@@ -230,4 +230,28 @@ describe('a habit', () => {
       expect(await suggested(february)).toEqual(['clientWork']);
     },
   );
+});
+
+test("a row with a receipt is asked about, apart from its vendor's private ones", async () => {
+  const books = await booksOf(times('SAFEWAY #12', -40, -45, -50));
+  const row = books.ledger.rows.find(costing(45));
+  const scanned = saved(books, editRow(row, { receipt_id: makeRow('receipts').id }));
+  expect(await groupsOf(scanned)).toMatchObject([
+    { step: 'unclear', suggestion: null, total_cents: 4500 },
+    { step: 'rest', total_cents: 9000 },
+  ]);
+});
+
+test.each([
+  ['fuel', { name: 'Fuel', total_cents: 7000 }],
+  ['chevron', { name: 'Fuel', total_cents: 3000 }],
+  ['safeway', { vendor: 'Safeway', total_cents: 9500 }],
+  ['safeway 45', { vendor: null, total_cents: 4500 }],
+])('searching the waiting rows for "%s" leaves only what it finds', async (query, found) => {
+  const books = await booksOf([
+    ...times('SAFEWAY #12', -45, -50),
+    ['CHEVRON 0091', -30],
+    ['SHELL OIL 5744', -40],
+  ]);
+  expect(searchGroups(await groupsOf(books), [], query)).toMatchObject([found]);
 });

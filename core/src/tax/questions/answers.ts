@@ -99,6 +99,20 @@ export function stepsFor(opened: TaxSettings, answers: Answers, { withRare = tru
     .filter(({ questions }) => questions.length > 0);
 }
 
+/** Only the two sizes that give an office its share of the home. Here neither may stay blank. */
+export const officeSizeSteps = (opened: TaxSettings, answers: Answers): Step[] =>
+  stepsFor(opened, answers).map((step) => ({
+    ...step,
+    questions: step.questions
+      .filter(({ kind }) => kind === 'area')
+      .map((question) => ({
+        ...question,
+        topic: undefined,
+        error:
+          question.error || (!/[1-9]/.test(String(answers[question.name])) && 'Enter its size'),
+      })),
+  }));
+
 /** Refuses a form for the errors of the questions that it shows, and for no others. */
 export const answersSchema = (stepsOf: (answers: Answers) => Step[]) =>
   z.custom<Answers>().superRefine((answers, context) => {

@@ -19,11 +19,13 @@ interface SheetProps {
   tall?: boolean;
   /** Stays above the content as that scrolls. */
   header?: ReactNode;
+  /** Stays beneath it, within reach of a thumb. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet on phones and a dialog on wide screens. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, tall, header, children }: SheetProps) {
+export function Sheet({ title, onClose, tall, header, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   // The browser's Back can leave the screen beneath, and the sheet must not stay over the next one.
   const screen = useContext(NavigationContext);
@@ -54,6 +56,7 @@ export function Sheet({ title, onClose, tall, header, children }: SheetProps) {
             <FormScroll>
               <View className="gap-4 px-5 pb-6 pt-1">{children}</View>
             </FormScroll>
+            {footer ? <View className="border-t border-line px-5 py-3">{footer}</View> : null}
           </View>
         </View>
       </AboveKeyboard>

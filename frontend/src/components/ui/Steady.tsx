@@ -24,7 +24,9 @@ export function Steady({ watch, atFirst, className, children }: SteadyProps) {
   return (
     <View className={className}>
       {children}
-      {settled !== watch && <View aria-hidden collapsable={false} className="absolute inset-0" />}
+      {settled !== watch && (
+        <View aria-hidden collapsable={false} className="absolute inset-0 web:select-none" />
+      )}
     </View>
   );
 }

@@ -1,1 +1,2 @@
+export { ReviewNotice } from './components/ReviewNotice';
 export { TaxPaymentRow } from './components/TaxPaymentRow';

@@ -1,17 +1,21 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import {
+  Field,
   SegmentedField,
   TextField,
   ToggleField,
   useCloseGuard,
   useSchemaForm,
 } from '@/components/form';
-import { Button, optionsOf, Sheet, Text } from '@/components/ui';
+import { Button, Chip, optionsOf, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
-import { addedClient, clientFormSchema } from '@bookkeeping/core/invoices';
+import { addedClient, clientFormSchema, editedClient } from '@bookkeeping/core/invoices';
 import { isLive, live, type Client } from '@bookkeeping/core/model';
+
+import { MergeButton } from './MergeButton';
 
 const WAYS_TO_PAY = optionsOf({ direct: 'Directly', card_platform: 'By card or platform' });
 
@@ -39,11 +43,13 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
     form_expected: client?.form_expected ?? true,
     paid_via: client?.paid_via ?? 'direct',
   });
+  const [aliases, setAliases] = useState(client?.aliases ?? []);
+  const isDirty = formState.isDirty || aliases.length < (client?.aliases?.length ?? 0);
   const repeating = live(invoices).find(({ client_id, next_run }) => client_id === id && next_run);
 
   const submit = handleSubmit(async (values) => {
     const saved = client
-      ? { ...client, ...values, deleted_at: null }
+      ? editedClient(client, { ...values, aliases })
       : addedClient(clients, values);
     if (!(await save({ clients: [saved] }, 'Client saved'))) return;
     onSaved?.(saved.id);
@@ -56,10 +62,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
   }
 
   return (
-    <Sheet
-      title={client ? 'Edit client' : 'New client'}
-      onClose={useCloseGuard(formState.isDirty, onClose)}
-    >
+    <Sheet title={client ? 'Edit client' : 'New client'} onClose={useCloseGuard(isDirty, onClose)}>
       <TextField
         control={control}
         name="name"
@@ -107,11 +110,27 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
         label="Expect a 1099"
         hint="Businesses send one. Private people do not."
       />
+      {aliases.length > 0 && (
+        <Field label="Also pays as" hint="Deposits in these names count for this client.">
+          <View className="flex-row flex-wrap gap-2">
+            {aliases.map((name) => (
+              <Chip
+                key={name}
+                label={name}
+                aria-label={`Remove ${name}`}
+                trailingIcon="close"
+                onPress={() => setAliases(aliases.filter((other) => other !== name))}
+              />
+            ))}
+          </View>
+        </Field>
+      )}
       <Button
         label={client && !isLive(client) ? 'Restore client' : 'Save client'}
         busy={formState.isSubmitting}
         onPress={submit}
       />
+      {client && <MergeButton client={client} onMerged={onClose} />}
       {repeating && (
         <Text variant="hint">{`To delete this client, first stop invoice ${repeating.number} from repeating.`}</Text>
       )}

@@ -11,16 +11,17 @@ import {
   SectionLabel,
   YearSwitcher,
 } from '@/components/ui';
-import { useTaxTables } from '@/features/taxes/hooks/use-tax-tables';
+import { useTaxTables } from '@/features/taxes';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { clientYears, type ClientYear } from '@bookkeeping/core/invoices';
-import { formatMoney, isLive, type Client } from '@bookkeeping/core/model';
+import { formatMoney, isLive, yearToDate, type Client } from '@bookkeeping/core/model';
 import { form1099ThresholdCents } from '@bookkeeping/core/tax/tables';
 
 import { ClientSheet } from '../components/ClientSheet';
 import { FormCheckCard } from '../components/FormCheckCard';
+import { UnassignedIncome } from '../components/UnassignedIncome';
 
 export function ClientsScreen() {
   const books = useLedger('clients', 'invoices', 'categories');
@@ -32,6 +33,7 @@ export function ClientsScreen() {
     () => clientYears(books, { year, today, thresholdCents }),
     [books, year, today, thresholdCents],
   );
+  const range = useMemo(() => yearToDate(year, today), [year, today]);
   const addButton = (
     <Button
       small={clients.length > 0}
@@ -49,6 +51,7 @@ export function ClientsScreen() {
       title="Clients"
       actions={clients.length > 0 && <YearSwitcher />}
     >
+      <UnassignedIncome range={range} />
       {clients.length === 0 ? (
         <EmptyState
           icon="people-outline"

@@ -3,7 +3,7 @@ import { lazy, Suspense, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { ReviewNotice } from '@/features/review/components/ReviewNotice';
+import { ReviewNotice } from '@/features/review';
 import { useHasColumns } from '@/theme/use-theme';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
@@ -14,7 +14,7 @@ import { ListActions } from '../components/list/ListActions';
 import { ShownTotals } from '../components/list/ShownTotals';
 import type { BulkField } from '../components/selection/bulk-edit';
 import { BulkActions } from '../components/selection/BulkActions';
-import { ClientPicker } from '../components/selection/ClientPicker';
+import { GiveClientPicker } from '../components/selection/GiveClientPicker';
 import { RecategorizePicker } from '../components/selection/RecategorizePicker';
 import { SelectionBar } from '../components/selection/SelectionBar';
 import { ShareSheet } from '../components/selection/ShareSheet';
@@ -26,7 +26,7 @@ import { useSelection } from '../hooks/use-selection';
 // The libraries behind its swipe are a fifth of the web client, and a table needs none of them.
 const EntryCards = lazy(() => import('../components/list/EntryCards'));
 
-const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: ClientPicker };
+const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: GiveClientPicker };
 
 export function EntriesScreen() {
   const filters = useEntryFilter();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Field } from '@/components/form';
 import { ChoiceBox, IconButton, SelectBox } from '@/components/ui';
-import { ClientSheet } from '@/features/clients/components/ClientSheet';
+import { ClientSheet } from '@/features/clients';
 import { useBooks } from '@/hooks/use-books';
 import { sortClients } from '@bookkeeping/core/invoices';
 import { isLive } from '@bookkeeping/core/model';

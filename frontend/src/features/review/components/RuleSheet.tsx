@@ -8,20 +8,20 @@ import {
   useSchemaForm,
 } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
-import { CategoryField } from '@/features/categories/components/CategoryField';
-import { useRow } from '@/hooks/use-books';
-import { useLedger } from '@/hooks/use-ledger';
-import { useSave, useDelete } from '@/hooks/use-save';
+import { CategoryField } from '@/features/categories';
+import { useBooksStore, useRow } from '@/hooks/use-books';
+import { ledgerIn, useLedger } from '@/hooks/use-ledger';
+import { useConfirmedDelete, useSave } from '@/hooks/use-save';
 import { nowInstant } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { applyRule, keepFiledBy, ruleFormSchema } from '@bookkeeping/core/books/review';
+import { dropRules, ruleFormSchema, saveRule } from '@bookkeeping/core/books/review';
 import { countEntries, type Rule } from '@bookkeeping/core/model';
 
 export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void }) {
   const books = useLedger('categories', 'rules');
   const save = useSave();
-  const kept = () => (rule ? keepFiledBy(books, rule.id) : {});
-  const remove = useDelete('rules', (rules) => ({ ...kept(), rules }));
+  const store = useBooksStore();
+  const deleteIfConfirmed = useConfirmedDelete();
   const { control, handleSubmit, formState } = useSchemaForm(ruleFormSchema, {
     contains: rule?.contains ?? '',
     category_id: rule?.category_id ?? '',
@@ -35,11 +35,16 @@ export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void 
   const submit = handleSubmit(async ({ earlier, ...fields }) => {
     const business_pct = isIncome ? 100 : fields.business_pct;
     const draft = { ...(rule ?? { id: newId() }), ...fields, business_pct };
-    const applied = earlier && applyRule(books, draft, nowInstant());
-    const moved = applied ? `, and ${countEntries(applied.count)} filed` : '';
-    const changes = { ...(applied ? applied.changes : kept()), rules: [draft] };
+    const { changes, refiled } = saveRule(books, draft, { earlier, now: nowInstant() });
+    const moved = earlier ? `, and ${countEntries(refiled)} filed` : '';
     if (await save(changes, `Rule saved${moved}`)) onClose();
   });
+
+  async function deleteRule(deleted: Rule) {
+    const plan = (now: string) => dropRules({ ledger: ledgerIn(store) }, [deleted], now);
+    const consequence = 'The entries that it filed stay as they are.';
+    if (await deleteIfConfirmed(1, 'rule', plan, consequence)) onClose();
+  }
 
   return (
     <Sheet title={rule ? 'Edit rule' : 'New rule'} onClose={close}>
@@ -61,14 +66,7 @@ export function RuleSheet({ rule, onClose }: { rule?: Rule; onClose: () => void 
       />
       <Button label="Save rule" busy={formState.isSubmitting} onPress={submit} />
       {rule && (
-        <Button
-          label="Delete rule"
-          variant="destructive"
-          onPress={async () =>
-            (await remove([rule], 'rule', 'The entries that it filed stay as they are.')) &&
-            onClose()
-          }
-        />
+        <Button label="Delete rule" variant="destructive" onPress={() => deleteRule(rule)} />
       )}
     </Sheet>
   );

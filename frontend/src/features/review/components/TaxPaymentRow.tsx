@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { ListRow } from '@/components/ui';
 import { useRow } from '@/hooks/use-books';
 import type { LedgerRow } from '@bookkeeping/core/books';
+import { authorityName } from '@bookkeeping/core/tax';
 
-import { IrsPaymentSheet } from './IrsPaymentSheet';
+import { TaxPaymentSheet } from './TaxPaymentSheet';
 
 /** Says which quarter a row was paid toward, and lets the user change that. */
 export function TaxPaymentRow({ row, onChanged }: { row: LedgerRow; onChanged: () => void }) {
@@ -17,9 +18,10 @@ export function TaxPaymentRow({ row, onChanged }: { row: LedgerRow; onChanged: (
       <ListRow
         icon="business"
         title={`Estimated tax for Q${payment.quarter} ${payment.tax_year}`}
-        onPress={payment.authority === 'federal' ? () => setOpen(true) : undefined}
+        subtitle={authorityName(payment.authority)}
+        onPress={() => setOpen(true)}
       />
-      {isOpen && <IrsPaymentSheet entry={row} onClose={() => setOpen(false)} onSaved={onChanged} />}
+      {isOpen && <TaxPaymentSheet row={row} onClose={() => setOpen(false)} onSaved={onChanged} />}
     </>
   );
 }

@@ -1,134 +1,136 @@
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
-import { Button, EmptyState, ListRow, RowGroup, Screen, SectionLabel } from '@/components/ui';
-import { CategoryPicker } from '@/features/categories/components/CategoryPicker';
-import { useLedger } from '@/hooks/use-ledger';
-import { usePaged } from '@/hooks/use-paged';
-import { useSave } from '@/hooks/use-save';
-import { useVendors } from '@/hooks/use-vendors';
-import { openSection } from '@/services/navigation';
-import type { LedgerRow } from '@bookkeeping/core/books';
 import {
-  acceptSuggestions,
-  reviewGroups,
-  type ReviewGroup,
-} from '@bookkeeping/core/books/suggestions';
-import { countOf, formatDay } from '@bookkeeping/core/model';
+  IconButton,
+  ProgressBar,
+  Screen,
+  SearchBox,
+  Segmented,
+  Steady,
+  Text,
+} from '@/components/ui';
+import { OpenQuestions } from '@/features/questions';
+import { useVendors } from '@/hooks/use-vendors';
+import { useShortcuts } from '@/services/keys';
+import { searchGroups } from '@bookkeeping/core/books/suggestions';
+import type { Vendors } from '@bookkeeping/core/books/vendors';
+import { formatDollars } from '@bookkeeping/core/model';
 
-import { GroupCard } from '../components/GroupCard';
-import { GroupSheet } from '../components/GroupSheet';
-import { IrsPaymentSheet } from '../components/IrsPaymentSheet';
-import { useFileGroup } from '../hooks/use-file-group';
-import { amountProps } from '../words';
+import { AllFiled } from '../components/AllFiled';
+import { FiledByRules } from '../components/FiledByRules';
+import { OfficeQuestion } from '../components/OfficeQuestion';
+import { StepButton } from '../components/StepButton';
+import { TaxSoFar } from '../components/TaxSoFar';
+import { WaitingList } from '../components/WaitingList';
+import { usePass } from '../hooks/use-pass';
+import { usePassProgress } from '../hooks/use-pass-progress';
+import { itemsOf } from '../items';
+import { STEP_WORDS } from '../steps';
 
-const GROUPS_AT_A_TIME = 60;
+const HEAD = { back: '/entries', eyebrow: 'Entries', title: 'To review' } as const;
 
 export function ReviewScreen() {
-  const books = useLedger('categories', 'clients');
   const vendors = useVendors();
-  const all = useMemo(() => (vendors ? reviewGroups(books, vendors) : []), [books, vendors]);
-  const groups = all.filter(({ tax }) => tax !== 'federal');
-  const irsPayments = all.flatMap(({ tax, rows }) => (tax === 'federal' ? rows : [])).reverse();
-  const waiting = books.ledger.rows.filter(({ reviewed }) => !reviewed).length;
-  const save = useSave();
-  const file = useFileGroup();
-  const [shown, more] = usePaged(groups, 'vendors', GROUPS_AT_A_TIME);
-  const [opened, setOpened] = useState<{
-    group?: ReviewGroup;
-    pick?: ReviewGroup;
-    irs?: LedgerRow;
-  }>({});
-  const { group, pick, irs } = opened;
-  const close = () => setOpened({});
-
-  // Only what the user can see is accepted.
-  const suggested = shown.filter(({ suggestion }) => suggestion);
-  const unknown = shown.filter(({ suggestion }) => !suggestion);
-  const acceptAll = () =>
-    save(acceptSuggestions(suggested), `Filed ${countOf(suggested.length, 'vendor')}`);
-
-  const cardOf = (item: ReviewGroup) => (
-    <GroupCard
-      key={item.key}
-      group={item}
-      onFile={(filing) => file(item, filing)}
-      onChoose={() => setOpened({ pick: item })}
-      onOpen={() => setOpened({ group: item })}
-    />
-  );
-
-  return (
-    <Screen
-      back="/entries"
-      eyebrow="Entries"
-      title="To review"
-      subtitle={
-        waiting > 0
-          ? `${countOf(waiting, 'row is', 'rows are')} waiting. One tap files all of a vendor’s rows.`
-          : undefined
-      }
-      actions={
-        <Button
-          small
-          label="Rules"
-          variant="secondary"
-          onPress={() => router.push('/settings/rules')}
-        />
-      }
-    >
-      {waiting === 0 && (
-        <EmptyState
-          icon="checkmark-done"
-          tone="positive"
-          title="Everything is filed"
-          message="Rows from the statements that you import wait here until they have a category."
-        >
-          <Button label="See what to pay" onPress={() => openSection('/taxes')} />
-          <Button
-            variant="tinted"
-            label="Import a statement"
-            onPress={() => router.replace('/import')}
-          />
-        </EmptyState>
-      )}
-      {irsPayments.length > 0 && (
-        <RowGroup label="Paid to the IRS">
-          {irsPayments.map((entry) => (
-            <ListRow
-              key={entry.id}
-              icon="business"
-              title={formatDay(entry.date)}
-              subtitle="Confirm its year and quarter"
-              {...amountProps(entry.type, entry.amount_cents)}
-              onPress={() => setOpened({ irs: entry })}
-            />
-          ))}
-        </RowGroup>
-      )}
-      {suggested.length > 0 && <SectionLabel>Suggested</SectionLabel>}
-      {suggested.map(cardOf)}
-      {suggested.length > 1 && (
-        <Button
-          label={`Accept ${suggested.length} suggestions`}
-          icon="checkmark-done"
-          onPress={acceptAll}
-        />
-      )}
-      {unknown.length > 0 && <SectionLabel>Need a category</SectionLabel>}
-      {unknown.map(cardOf)}
-      {more}
-
-      {group && <GroupSheet group={group} onClose={close} />}
-      {irs && <IrsPaymentSheet entry={irs} onClose={close} />}
-      {pick && (
-        <CategoryPicker
-          kind={pick.type}
-          title={`File ${pick.name} as`}
-          onPick={(category) => file(pick, { category, business_pct: 100 })}
-          onClose={close}
-        />
-      )}
+  return vendors ? (
+    <Pass vendors={vendors} />
+  ) : (
+    <Screen {...HEAD}>
+      <ActivityIndicator aria-label="Loading" />
     </Screen>
+  );
+}
+
+function Pass({ vendors }: { vendors: Vendors }) {
+  const { books, groups, steps, step, goTo, skip } = usePass(vendors);
+  const progress = usePassProgress(groups);
+  const { waiting, sorted_cents, total_cents, worksheet } = progress;
+
+  const [query, setQuery] = useState<string>();
+  const isSearching = query !== undefined && waiting > 0;
+  useShortcuts({ '/': () => setQuery('') });
+  const [isOfficePutOff, putOffOffice] = useState(false);
+  const asksOffice = worksheet.to_date.home_office.needs_share && !isOfficePutOff;
+  const view = isSearching ? 'search' : asksOffice ? 'office' : (step ?? 'done');
+
+  const items = useMemo(() => {
+    const inView = isSearching
+      ? searchGroups(groups, books.clients, query)
+      : groups.filter((group) => group.step === step);
+    return itemsOf(inView, books);
+  }, [books, groups, step, isSearching, query]);
+
+  // The key starts each step at the top of the page.
+  return (
+    <Steady watch={`${step} ${asksOffice} ${waiting}`} className="flex-1">
+      <Screen
+        key={view}
+        {...HEAD}
+        actions={
+          waiting > 0 && (
+            <IconButton
+              variant="secondary"
+              icon={isSearching ? 'close' : 'search'}
+              label={isSearching ? 'Close the search' : 'Find a row'}
+              onPress={() => setQuery(isSearching ? undefined : '')}
+            />
+          )
+        }
+        footer={
+          view !== 'done' && (
+            <View className="flex-row items-center gap-3">
+              <TaxSoFar {...progress} />
+              {view === step && <StepButton step={step} items={items} onSkip={skip} />}
+            </View>
+          )
+        }
+      >
+        {waiting > 0 && (
+          <View className="gap-1.5">
+            <Text variant="label" tabular>
+              {formatDollars(sorted_cents)} of {formatDollars(total_cents)} sorted
+            </Text>
+            <ProgressBar label="Money sorted" share={sorted_cents / total_cents} />
+          </View>
+        )}
+
+        {view === step && (
+          <>
+            {steps.length > 1 && (
+              <Segmented
+                label="Steps"
+                options={steps.map((value) => ({ value, label: STEP_WORDS[value].label }))}
+                value={step}
+                onChange={goTo}
+              />
+            )}
+            <View className="gap-1 pt-1">
+              <Text variant="heading" level={2}>
+                {STEP_WORDS[step].title}
+              </Text>
+              <Text color="muted">{STEP_WORDS[step].intro}</Text>
+            </View>
+            {step === 'matches' ? <OpenQuestions /> : <WaitingList items={items} />}
+          </>
+        )}
+        {view === 'search' && (
+          <>
+            <SearchBox
+              autoFocus
+              label="Search the waiting rows"
+              value={query}
+              onChangeText={setQuery}
+            />
+            <WaitingList items={items} />
+            {items.length === 0 && <Text color="muted">No waiting row matches “{query}”.</Text>}
+          </>
+        )}
+        {view === 'office' && (
+          <OfficeQuestion worksheet={worksheet} onLater={() => putOffOffice(true)} />
+        )}
+        {view === 'done' && <AllFiled {...progress} />}
+        {(view === step || view === 'done') && <FiledByRules />}
+      </Screen>
+    </Steady>
   );
 }

@@ -3,12 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/ui';
 import { categoryOptions, KIND_LABELS } from '@/features/categories';
+import { clientOptions } from '@/features/clients';
 import { useRow } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
 import { categoryUses, describeRange, listAccounts, listCategories } from '@bookkeeping/core/books';
 
 import { DateRangeSheet } from './DateRangeSheet';
-import { clientOptions } from '../../client-options';
 import type { FilterState } from '../../hooks/use-entry-filter';
 
 const LABELS = {

@@ -1,62 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import {
-  applyRule,
-  confirmTaxPayment,
-  declineTaxPayment,
-  likelyPeriod,
-  taxLevelOf,
-  vendorRule,
-} from '.';
-import { CATEGORY_IDS, findRow } from '..';
+import { confirmTaxPayment, declineTaxPayment, likelyPeriod, taxLevelOf } from '.';
+import { findRow } from '..';
 import { live } from '../../model';
-import { makeBooks, makeRow } from '../../testing';
-import { card, checking, openBookkeeper } from '../testing';
-
-const NOW = '2027-01-06T12:00:00.000Z';
-const { software, travel, meals, transferOut, uncategorizedExpense } = CATEGORY_IDS;
-
-const waiting = (vendor, fields = {}) =>
-  makeRow('entries', { vendor, category_id: uncategorizedExpense, reviewed: false, ...fields });
-
-describe('rules', () => {
-  test("reach an earlier row by the bank's text, as they would a later one", async () => {
-    const user = await openBookkeeper();
-    await user.take(card(['03-02', 'AMZN Mktp US*GNNB1', -20]));
-    await user.file('AMZN', meals);
-    const rule = makeRow('rules', { contains: 'AMZN', category_id: software });
-    expect(applyRule(user.books(), rule, NOW).changes.entries).toMatchObject([
-      { category_id: software },
-    ]);
-  });
-
-  test("a vendor's second rule replaces its first", () => {
-    const first = makeRow('rules', { contains: 'FIGMA' });
-    const books = makeBooks({ rules: [first] });
-    const category = books.categories.find(({ id }) => id === software);
-    const rule = vendorRule(books, 'Figma', { category, business_pct: 80 }, () => 'new');
-    expect(rule).toMatchObject({ id: first.id, category_id: software, business_pct: 80 });
-  });
-
-  test('reach earlier entries, but not transfers, splits or those of a narrower rule', () => {
-    const parts = [40, 60].map((amount_cents) => ({ category_id: meals, amount_cents }));
-    const ride = makeRow('entries', { vendor: 'Uber Trip' });
-    const books = makeBooks({
-      rules: [makeRow('rules', { contains: 'Uber Eats', category_id: meals })],
-      entries: [
-        ride,
-        waiting('Uber Eats'),
-        waiting('Uber', { category_id: transferOut }),
-        waiting('Uber', { splits: parts }),
-        waiting('Uber', { type: 'income', category_id: CATEGORY_IDS.uncategorizedIncome }),
-      ],
-    });
-    const rule = makeRow('rules', { contains: 'uber', category_id: travel, business_pct: 60 });
-    expect(applyRule(books, rule, NOW).changes.entries).toMatchObject([
-      { id: ride.id, category_id: travel, business_pct: 60 },
-    ]);
-  });
-});
+import { makeRow } from '../../testing';
+import { checking, NOW, openBookkeeper } from '../testing';
 
 describe('payments to the IRS', () => {
   const Q2 = { tax_year: 2026, quarter: 2 };
