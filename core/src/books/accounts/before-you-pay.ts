@@ -30,7 +30,7 @@ export type LooseEnd =
   | { kind: 'questions'; count: number; cents: number }
   | ({ kind: 'unfiled' } & MoneyMoved);
 
-function movedBy(rows: readonly LedgerRow[]): MoneyMoved {
+export function movedBy(rows: readonly LedgerRow[]): MoneyMoved {
   const total = (isIn: boolean) =>
     sumOf(rows, (row) => (isMoneyIn(row) === isIn ? row.amount_cents : 0));
   return { count: rows.length, in_cents: total(true), out_cents: total(false) };

@@ -15,6 +15,7 @@ import {
 import { CATEGORY_IDS } from '..';
 import { openPages } from '../../files/pdf/open';
 import { CALENDAR, pagesOf } from '../../files/pdf/testing/pages';
+import { whyEmpty } from '../../files/statements';
 import { csv } from '../../files/testing/files';
 import { openWritten } from '../../files/testing/statements';
 import { finish } from '../../model';
@@ -87,6 +88,15 @@ test('a file that is picked twice counts once', () => {
   expect(plan().rows).toHaveLength(3);
 });
 
+test('a file that is refused as it is read does not stop the others', () => {
+  const books = ['Cash,-20', 'Software,20', 'Cash,-30', 'Meals,30'].map(
+    (cells) => `2026-03-14,Inkloom,${cells}`,
+  );
+  pick(['Date,Description,Account,Amount', ...books].join('\n'), checking(1));
+  expect(whyEmpty(files()[0].read)).toContain('lists every amount twice');
+  expect(accounts()).toEqual(['Checking: 1']);
+});
+
 test('moving one file to another account moves no other', () => {
   pick(checking(1), checking(2), checking(3));
   said = withAccountName(said, files(), [files()[1].parts[0].id], 'Savings');
@@ -135,6 +145,7 @@ test('another tool’s years are compared with what the ledger will count', () =
       row('INKLOOM,-20,Business,Apps/software/web services'),
       row('CON ED,-100,Business,Utilities (home office)'),
       row('QUARRY,-7,Business,Whatnots'),
+      row('IRS USATAXPYMT,-500,Personal,Personal spending'),
       row('TAVERN,-50,Personal,Personal spending'),
     ].join('\n'),
   );
@@ -153,6 +164,12 @@ test('another tool’s years are compared with what the ledger will count', () =
   }
 
   expect(moveOf(user.books(), files()).categories).toHaveLength(4);
+  // A payment of tax counts only once review has asked for its year and quarter.
+  const { rows } = plan({ tool_categories: toolCategoriesOf(moveOf(user.books(), files())) });
+  expect(rows.flatMap(({ reviewed, line }) => (reviewed ? [] : line.text)).sort()).toEqual([
+    'IRS USATAXPYMT',
+    'QUARRY',
+  ]);
   expect(compared()).toEqual([
     2000,
     'The same as in the export.',

@@ -2,13 +2,12 @@
 import {
   combineChanges,
   groupBy,
-  isMoneyIn,
-  sumOf,
   type Account,
   type Changes,
   type Day,
   type Import,
 } from '../../model';
+import { movedBy, type MoneyMoved } from '../accounts';
 import { accountIdOf } from '../accounts/account-id';
 import {
   accountNamed,
@@ -25,15 +24,13 @@ export interface Decided extends Partial<Pick<Import, 'tool_categories'>> {
   uses?: Readonly<Record<string, Account['use']>>;
 }
 
-export interface PlannedAccount extends Pick<Account, 'id' | 'name' | 'kind' | 'use'> {
+export interface PlannedAccount extends MoneyMoved, Pick<Account, 'id' | 'name' | 'kind' | 'use'> {
   /** Whether this is its first import. */
   isNew: boolean;
   parts: Part[];
   period: { from: Day; to: Day };
   /** What the books do not have yet. */
   rows: LedgerRow[];
-  in_cents: number;
-  out_cents: number;
 }
 
 export interface BatchPlan extends ImportPreview {
@@ -93,9 +90,7 @@ export function planBatch(
 
   const accounts = planned.map(({ account }) => {
     const rows = rowsOf.get(account.id) ?? [];
-    const total = (isIn: boolean) =>
-      sumOf(rows, (row) => (isMoneyIn(row) === isIn ? row.amount_cents : 0));
-    return { ...account, rows, in_cents: total(true), out_cents: total(false) };
+    return { ...account, rows, ...movedBy(rows) };
   });
   return { ...preview, accounts, changes };
 }

@@ -46,13 +46,25 @@ export interface ReadBatchFile extends BatchFile {
   parts: Part[];
 }
 
+/** Some files prove unfit only as their rows are read, and that must not stop the others. */
+function* readOrRefuse(content: MoneyFile, mapping: Answers): Work<ReadFile> {
+  try {
+    return yield* readForImport(content, mapping);
+  } catch (error) {
+    const reason = (error as Error).message.replace(/\.$/, '');
+    const skipped = [{ line: 1, reason, unreadable: true }];
+    const used = { columns: {}, date_order: 'month_first', flip_signs: false } as const;
+    return { statements: [], questions: [], tool: null, skipped, used, mapping };
+  }
+}
+
 const readings = new WeakMap<MoneyFile, Map<string, ReadFile>>();
 
 /** An answer about one file must not cost a new reading of all the others. */
 function* readOnce(content: MoneyFile, mapping: Answers): Work<ReadFile> {
   const known = readings.get(content) ?? new Map<string, ReadFile>();
   const key = JSON.stringify(withAnswer({}, mapping));
-  const read = known.get(key) ?? (yield* readForImport(content, mapping));
+  const read = known.get(key) ?? (yield* readOrRefuse(content, mapping));
   readings.set(content, known.set(key, read));
   return read;
 }
@@ -65,7 +77,7 @@ function* readFile(ledger: Ledger, opened: BatchFile, said: Said): Work<ReadBatc
 
   const { statements, questions } = yield* readOnce(content, {});
   const name = statements[0] && nameOf(statements[0], 0, questions.length === 0);
-  const remembered = { ...rememberedMapping(ledger, content.layout, name), sheet: undefined };
+  const remembered = rememberedMapping(ledger, content.layout, name) ?? {};
 
   const unused = new Set(said.replies);
   let read = yield* readOnce(content, withAnswer(remembered, said.corrections[opened.id] ?? {}));

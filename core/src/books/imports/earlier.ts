@@ -84,7 +84,8 @@ export function suggestedAccount(
 
 /**
  * What the user said about the last file with the same columns: this account's, or anyone's while no
- * account is known. Their word that a statement need not add up held for that one alone.
+ * account is known. Their choice of a sheet, and their word that a statement need not add up, held for
+ * that one alone.
  */
 export function rememberedMapping(
   ledger: Ledger,
@@ -95,5 +96,5 @@ export function rememberedMapping(
     ({ row, account }) =>
       row.layout === layout && (name === undefined || nameKey(account.name) === nameKey(name)),
   );
-  return last && { ...(last.row.mapping as Answers), accept_gap: undefined };
+  return last && { ...(last.row.mapping as Answers), accept_gap: undefined, sheet: undefined };
 }

@@ -104,8 +104,12 @@ export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer
     // Format 1 left it unfiled, and the upgrade changes no figure.
     if (own?.converted) return asSaid(own);
     if (line.reads_as === 'fee') return under(direction, CATEGORY_IDS.fees, 'ledger');
+    const moved = line.reads_as === 'transfer' ? undefined : byTool(line, direction);
+    // No other tool says which year and quarter a payment of tax is for, so review must ask.
+    const needsPeriod =
+      line.reads_as === 'tax' && moved?.category_id === personalId(direction.type);
     return (
-      (line.reads_as === 'transfer' ? undefined : byTool(line, direction)) ??
+      (needsPeriod ? undefined : moved) ??
       byRule(line, direction) ??
       under(direction, presumedCategory(row, direction.type), null)
     );
