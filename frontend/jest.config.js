@@ -13,6 +13,7 @@ const UNTRANSPILED = [
   'uuid',
   'ensure-string',
   'entities',
+  'unpdf',
   '@exodus/bytes',
 ];
 
@@ -25,12 +26,13 @@ const project = (platform, testMatch) => ({
   testEnvironment: '<rootDir>/tests/support/environment.ts',
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   transform: {
-    '\\.[jt]sx?$': ['<rootDir>/tests/support/transform.js', { platform }],
+    '\\.[cm]?[jt]sx?$': ['<rootDir>/tests/support/transform.js', { platform }],
     '\\.css$': ['<rootDir>/tests/support/transform-styles.js', { platform }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    '^unpdf/pdfjs$': path.join(require.resolve('unpdf'), '../pdfjs.mjs'),
     '^axios$': require.resolve('axios'),
     '^\\./ExpoSQLite$': native('sqlite.ts'),
     '^expo-(camera|image-manipulator)$': native('camera.ts'),

@@ -1,1 +1,1 @@
-export { isPdf, readPdfText, type TextPiece } from './text';
+export { isPdf, loadPdfLibrary, readPdfText, type TextPiece } from './text';

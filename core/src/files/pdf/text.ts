@@ -59,13 +59,18 @@ function piecesOf(items: readonly Item[], page: Page): TextPiece[] {
   });
 }
 
+export async function loadPdfLibrary() {
+  const { getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
+  await getResolvedPDFJS();
+  return getDocumentProxy;
+}
+
 /** The text of each page. A scanned page has none. Throws a `FileError`. */
 export async function readPdfText(bytes: Uint8Array, pace?: Pace): Promise<TextPiece[][]> {
   checkFileSize(bytes.length);
   checkUnpackedSize(bytes);
-  const { getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
   // Loaded first, so that a failure to load it is not blamed on the file.
-  await getResolvedPDFJS();
+  const getDocumentProxy = await loadPdfLibrary();
   const spend = readingAllowance();
 
   let document;

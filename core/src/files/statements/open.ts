@@ -2,6 +2,8 @@ import type { MoneyFile } from './reading';
 import { addMonths, type Day, type Pace } from '../../model';
 import { checkFileSize } from '../tables/file';
 
+export const loadFormats = () => import('./formats');
+
 /** Opens a file of statements, in any format. Throws a `FileError`. */
 export async function openMoneyFile(
   bytes: Uint8Array,
@@ -10,6 +12,6 @@ export async function openMoneyFile(
   pace?: Pace,
 ): Promise<MoneyFile> {
   checkFileSize(bytes.length);
-  const { openByFormat } = await import('./formats');
+  const { openByFormat } = await loadFormats();
   return openByFormat(bytes, { timeZone, lastDay: addMonths(today, 12) }, pace);
 }

@@ -44,7 +44,7 @@ export default function BatchImport({ opened, onImported }: BatchImportProps) {
     const apart = plan.matches.filter((match) => declined.includes(idOfMatch(match)));
     if (await save({ ...plan.changes, links: linksFor(apart, false) }))
       onImported(`Imported ${what}`);
-    else setSaving(false);
+    setSaving(false);
   }
 
   function footer() {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button, EmptyState } from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
+import { openSection } from '@/services/navigation';
 import { unfiledMoney } from '@bookkeeping/core/books';
 
 /** The end of an import, which leads on to review. `children` is the button for more files. */
@@ -24,7 +25,7 @@ export function Imported({ title, children }: { title: string; children: ReactNo
       {needsReview ? (
         <Button label="Review entries" onPress={() => router.replace('/review')} />
       ) : (
-        <Button label="See your totals" onPress={() => router.dismissTo('/')} />
+        <Button label="See your totals" onPress={() => openSection('/')} />
       )}
       {children}
     </EmptyState>

@@ -11,6 +11,8 @@ import { openMoneyFile } from '@bookkeeping/core/files/statements';
 import { checkFileSize } from '@bookkeeping/core/files/tables';
 import { countOf, type Pace } from '@bookkeeping/core/model';
 
+import { preloadReaders } from '../preload';
+
 export interface RefusedFile {
   file: PickedFile;
   error: Error;
@@ -56,6 +58,7 @@ export function useOpenedFiles() {
     isOpening,
     add,
     async choose() {
+      preloadReaders();
       const picked = await pickDocuments();
       if (picked.length > 0) add(picked);
     },
