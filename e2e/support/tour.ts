@@ -45,6 +45,12 @@ const see = (words) => (page) => text(page, words).first().waitFor();
 const seeDialog = (page) => page.getByRole('dialog').last().waitFor();
 const open = (name) => [press(name), seeDialog];
 
+const givePaths =
+  (name, ...paths) =>
+  (page) =>
+    upload(page, name, paths);
+const PDF = 'core/src/files/pdf/fixtures/statements/amex.pdf';
+const OLD_BOOKS = 'core/src/files/statements/fixtures/quickbooks_self_employed.csv';
 const give = (name, csv) => (page) => upload(page, name, csvFile(csv));
 const STATEMENT = 'Date,Description,Amount\n03/02/2026,INKLOOM,-19.99\n03/15/2026,PAPER SHOP,abc';
 const INVOICES = 'Client,Date,Amount,Status\nTarn Books,03/14/2026,450.00,Paid\nMoss,soon,1,Sent';
@@ -94,6 +100,7 @@ export const TOUR = {
     'confirm email': ['/', ...open('Confirm')],
     more: ['/more'],
     scan: ['/scan'],
+    'several receipts': ['/scan', givePaths('Choose PDFs', PDF, PDF), see('To check')],
   },
   entries: {
     entries: ['/entries'],
@@ -114,6 +121,8 @@ export const TOUR = {
   },
   importing: {
     import: ['/import'],
+    'import change': ['/import', givePaths('Choose files', PDF), ...open(/^Change/)],
+    'moving in': ['/import', givePaths('Choose files', OLD_BOOKS), see('Match your categories')],
     'import preview': ['/import', give('Choose files', STATEMENT), see(/^Line 3/)],
     review: ['/review'],
     'review vendor': ['/review', pick('Business'), tap('Adobe'), seeDialog],

@@ -119,3 +119,12 @@ test('signing out leaves no photo behind, and an export has what only the server
   expect(await zip.file('entries.csv').async('string')).toContain('From the laptop');
   expect(await zip.file(PHOTO_IN_ZIP).async('nodebuffer')).toEqual(PHOTO);
 });
+
+test('one receipt that is picked twice is one expense', async () => {
+  const owner = await openApp({ path: '/scan' });
+  device.fileToPick = ['a.jpg', 'b.jpg'].map((name) => ({ name, bytes: PHOTO }));
+  await press('Choose from library');
+  await see('Scanned before, and counted once');
+  await see('Choose a category');
+  await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(1));
+});

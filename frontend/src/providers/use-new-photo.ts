@@ -12,24 +12,27 @@ export interface NewPhoto extends ShownFile {
 
 export const withKey = <File extends ShownFile>(photo: File) => ({ ...photo, key: newId() });
 
-/** Holds a form's photo in memory, so that one in a discarded form is never stored or uploaded. */
-export function useNewPhoto(initial?: NewPhoto) {
-  const [photo, setPhoto] = useState(initial);
+/** Gives a function to call before saving the row that has a photo's key. It tells whether to go on. */
+export function useStorePhoto() {
   const media = useMedia();
   const { toastError } = useFeedback();
 
-  /** Call it before saving the row that has the key. It tells whether to go on. */
-  async function store(): Promise<boolean> {
+  return async ({ bytes, type, key }: NewPhoto): Promise<boolean> => {
     try {
-      if (photo) await media.add({ bytes: photo.bytes, type: photo.type }, photo.key);
+      await media.add({ bytes, type }, key);
       return true;
     } catch (error) {
       toastError(error);
       return false;
     }
-  }
+  };
+}
 
-  return { photo, setPhoto, store };
+/** Holds a form's photo in memory, so that one in a discarded form is never stored or uploaded. */
+export function useNewPhoto(initial?: NewPhoto) {
+  const [photo, setPhoto] = useState(initial);
+  const storePhoto = useStorePhoto();
+  return { photo, setPhoto, store: async () => !photo || storePhoto(photo) };
 }
 
 export type NewPhotoState = ReturnType<typeof useNewPhoto>;

@@ -1,5 +1,6 @@
 export { isPdf } from '../pdf';
 export type { KnownVendors } from './known-vendors';
+export * from './landing';
 export type { TextFragment } from './lines';
 export * from './parse';
 export { fragmentsOfPdf } from './pdf';

@@ -6,9 +6,17 @@ import { goBack } from '@/services/navigation';
 import { useCloseWarning } from '@/services/window';
 
 import { useFeedback } from '../ui';
+import type { Question } from '../ui/ConfirmDialog';
+
+interface LeaveOptions {
+  /** Other words, where what would be lost was not typed. */
+  question?: Partial<Question>;
+  /** Takes the place of leaving, for a form that is one step of its screen. */
+  onDiscard?: () => void;
+}
 
 /** Gives a function that tells whether to drop what was typed, asking only if there is any. */
-function useMayDiscard(dirty: boolean) {
+function useMayDiscard(dirty: boolean, question?: Partial<Question>) {
   const { confirm } = useFeedback();
   useCloseWarning(dirty);
   return async () =>
@@ -18,6 +26,7 @@ function useMayDiscard(dirty: boolean) {
       message: 'What you typed has not been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
+      ...question,
     });
 }
 
@@ -25,13 +34,15 @@ function useMayDiscard(dirty: boolean) {
  * Asks before a screen with unsaved changes is left. After a save or a delete, call the returned
  * function: it leaves without asking, back to `to` or by the navigation that it is given.
  */
-export function useLeaveGuard(dirty: boolean) {
+export function useLeaveGuard(dirty: boolean, { question, onDiscard }: LeaveOptions = {}) {
   const navigation = useNavigation();
-  const mayDiscard = useMayDiscard(dirty);
+  const mayDiscard = useMayDiscard(dirty, question);
   const finished = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (finished.current || (await mayDiscard())) navigation.dispatch(data.action);
+    if (!finished.current && !(await mayDiscard())) return;
+    if (onDiscard) onDiscard();
+    else navigation.dispatch(data.action);
   });
 
   return (to: Href | (() => void)) => {

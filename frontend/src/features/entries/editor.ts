@@ -1,1 +1,2 @@
 export { EntryEditor } from './components/EntryEditor';
+export { receiptFileOf } from './receipt-sources';

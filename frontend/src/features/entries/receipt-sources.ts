@@ -1,5 +1,5 @@
 import type { ShownFile } from '@/providers/use-media';
-import { pickDocument, pickPhoto } from '@/services/files';
+import { pickDocument, pickPhoto, type PickedFile } from '@/services/files';
 import { scalePhoto } from '@/services/images';
 import { isPdf, MAX_STORED_MEGABYTES, PDF_TYPE } from '@bookkeeping/core/files/receipts';
 
@@ -14,16 +14,20 @@ export async function fromLibrary() {
   return picked && scalePhoto(picked.uri);
 }
 
-export async function fromFiles() {
-  const picked = await pickDocument([PDF_TYPE, 'image/*']);
-  if (!picked) return null;
-  if (picked.size > MAX_STORED_MEGABYTES * 1024 * 1024) {
+/** A PDF is kept as it is, and a photo is scaled down. */
+export async function receiptFileOf({ uri, type, size, read }: PickedFile) {
+  if (type.startsWith('image/')) return scalePhoto(uri);
+  if (size > MAX_STORED_MEGABYTES * 1024 * 1024) {
     throw new Error(`A receipt can be at most ${MAX_STORED_MEGABYTES} MB.`);
   }
-  const bytes = await picked.read();
-  if (isPdf(bytes)) return { uri: picked.uri, bytes, type: PDF_TYPE };
-  return scalePhoto(picked.uri).catch((error: unknown) => {
-    if (picked.type.startsWith('image/')) throw error;
+  const bytes = await read();
+  if (isPdf(bytes)) return { uri, bytes, type: PDF_TYPE } as const;
+  return scalePhoto(uri).catch(() => {
     throw new Error('That file cannot be a receipt. Choose a PDF, a JPEG or a PNG.');
   });
+}
+
+export async function fromFiles() {
+  const picked = await pickDocument([PDF_TYPE, 'image/*']);
+  return picked && receiptFileOf(picked);
 }

@@ -34,6 +34,8 @@ interface EntryEditorProps {
   notice?: ReactNode;
   /** Offers "Save and add another", and gets what the next entry starts with. */
   onAddAnother?: (kept: Partial<EntryFormValues>) => void;
+  /** These take the place of going back, where the form is one step of a screen. */
+  step?: { onSaved: () => void; onDiscard: () => void };
 }
 
 /** The whole screen that adds or edits an entry. It goes back once that is saved. */
@@ -45,6 +47,7 @@ export function EntryEditor({
   doubtful = [],
   notice,
   onAddAnother,
+  step,
 }: EntryEditorProps) {
   const today = useToday();
   const books = useBooks('categories');
@@ -55,8 +58,13 @@ export function EntryEditor({
       opened,
     ),
   );
-  const { form, newPhoto, saveThen, leave, lookalikeSheet } = useEntryForm(values, opened, scanned);
-  const close = () => leave('/entries');
+  const { form, newPhoto, saveThen, leave, lookalikeSheet } = useEntryForm(
+    values,
+    opened,
+    scanned,
+    step?.onDiscard,
+  );
+  const close = () => leave(step?.onSaved ?? '/entries');
   const saveAndClose = () => saveThen(close);
   const saved = opened && { entry: opened, isEdited: form.formState.isDirty, onDone: close };
 

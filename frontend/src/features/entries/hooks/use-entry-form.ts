@@ -20,13 +20,18 @@ import { withInvoiceStatus } from '@bookkeeping/core/invoices';
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, CheckedEntryForm>;
 
 /** The entry form's state, its guard against losing what was typed, and its save. */
-export function useEntryForm(values: EntryFormValues, opened?: LedgerRow, scanned?: NewPhoto) {
+export function useEntryForm(
+  values: EntryFormValues,
+  opened?: LedgerRow,
+  scanned?: NewPhoto,
+  onDiscard?: () => void,
+) {
   const store = useBooksStore();
   const save = useSave();
   const [saveNew, lookalikeSheet] = useSaveNewEntry();
   const newPhoto = useNewPhoto(scanned);
   const form: EntryForm = useSchemaForm(entryFormSchema, values);
-  const leave = useLeaveGuard(form.formState.isDirty || values.new_receipt !== null);
+  const leave = useLeaveGuard(form.formState.isDirty || values.new_receipt !== null, { onDiscard });
   const maySaveOn = useFutureGuard(opened?.date);
   // A second press must not add the entry twice, also while the screen is on its way out.
   const isTaken = useRef(false);

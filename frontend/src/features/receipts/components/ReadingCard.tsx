@@ -3,13 +3,14 @@ import { ActivityIndicator } from 'react-native';
 import { Button, Card, Picture, ProgressBar, Text } from '@/components/ui';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 
-const STAGES = {
+export const STAGES = {
   downloading: 'Getting ready for your first scan…',
   reading: 'Reading the receipt…',
 };
 
 interface ReadingCardProps {
-  uri: string;
+  /** Missing for a PDF. */
+  uri?: string;
   progress?: RecognitionProgress;
   onCancel: () => void;
 }
@@ -18,7 +19,7 @@ export function ReadingCard({ uri, progress, onCancel }: ReadingCardProps) {
   const label = STAGES[progress?.stage ?? 'reading'];
   return (
     <Card>
-      <Picture uri={uri} alt="The receipt" style={{ height: 320 }} />
+      {uri ? <Picture uri={uri} alt="The receipt" style={{ height: 320 }} /> : null}
       <Text variant="strong" aria-live="polite" className="text-center">
         {label}
       </Text>

@@ -1,23 +1,26 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 
 import { Notice } from '@/components/ui';
 import { EntryEditor } from '@/features/entries/editor';
 import { useLedger } from '@/hooks/use-ledger';
-import { newId } from '@/services/ids';
 import { scannedEntry } from '@bookkeeping/core/files/receipts';
 
-import type { Scanned } from '../hooks/use-scan';
+import type { Scanned } from '../read-receipt';
+
+interface ScannedExpenseProps extends Scanned, Pick<ComponentProps<typeof EntryEditor>, 'step'> {
+  onRetake?: () => void;
+}
 
 export function ScannedExpense({
   photo,
+  image,
   receipt,
   failure,
   onRetake,
-}: Scanned & { onRetake: () => void }) {
+  step,
+}: ScannedExpenseProps) {
   const books = useLedger('clients', 'categories');
-  const [{ values, doubtful }] = useState(() =>
-    scannedEntry(receipt, { id: newId(), image_key: photo.key }, books),
-  );
+  const [{ values, doubtful }] = useState(() => scannedEntry(receipt, image, books));
 
   const notice = receipt.fields ? (
     <Notice
@@ -28,8 +31,8 @@ export function ScannedExpense({
     <Notice
       tone="caution"
       title="Couldn't read this receipt"
-      message={`${failure ? `${failure} ` : ''}The photo is attached, so you can type in the details.`}
-      action={{ label: 'Try another photo', onPress: onRetake }}
+      message={`${failure ? `${failure} ` : ''}It is attached, so you can type in the details.`}
+      action={onRetake && { label: 'Try another photo', onPress: onRetake }}
     />
   );
   return (
@@ -39,6 +42,7 @@ export function ScannedExpense({
       scanned={photo}
       doubtful={doubtful}
       notice={notice}
+      step={step}
     />
   );
 }

@@ -1,77 +1,109 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
-import { useLedger } from '@/hooks/use-ledger';
+import { useBooksStore } from '@/hooks/use-books';
+import { ledgerIn } from '@/hooks/use-ledger';
+import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
-import { withKey, type NewPhoto } from '@/providers/use-new-photo';
-import { scalePhoto } from '@/services/images';
-import { recognizeText } from '@/services/text-recognition';
+import { useStorePhoto } from '@/providers/use-new-photo';
+import { newId } from '@/services/ids';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
-import { knownPayees } from '@bookkeeping/core/books';
-import { loadVendors } from '@bookkeeping/core/books/vendors';
-import { parseReceipt, type ParsedReceipt } from '@bookkeeping/core/files/receipts';
+import { LANDING_TABLES, landReceipt, PDF_TYPE } from '@bookkeeping/core/files/receipts';
+import { tablesIn } from '@bookkeeping/core/sync';
 
-export interface Scanned {
-  photo: NewPhoto;
-  receipt: ParsedReceipt;
-  /** Why recognition did not run. */
-  failure?: string;
+import { readReceipt, type ReceiptFile, type Scanned } from '../read-receipt';
+
+interface Source {
+  name: string;
+  /** Rejects with a message that is fit to show. */
+  open: () => Promise<ReceiptFile>;
 }
 
-type ScanState =
-  | { step: 'choosing' }
-  | { step: 'reading'; uri: string; progress?: RecognitionProgress }
-  | ({ step: 'confirming' } & Scanned);
+/** It waits to be read until it has one of the optional fields. */
+export interface ScanItem extends Source {
+  refusal?: string;
+  /** While the user has yet to check it. */
+  scanned?: Scanned;
+  /** Once it is in the books. */
+  saved?: { receipt_id: string; isRepeat?: boolean };
+}
 
-/** From a photo to what it says. Whether or not it can be read, the image is kept. */
+export interface Reading {
+  uri?: string;
+  progress?: RecognitionProgress;
+}
+
+export const isUnread = ({ refusal, scanned, saved }: ScanItem) => !(refusal ?? scanned ?? saved);
+
+/** Reads receipts one after another. Of several, each sure one is saved as soon as it is read. */
 export function useScan() {
-  const [state, setState] = useState<ScanState>({ step: 'choosing' });
-  const reading = useRef<AbortController>(undefined);
-  const books = useLedger('clients', 'categories');
+  const [items, setItems] = useState<readonly ScanItem[]>([]);
+  const [reading, setReading] = useState<Reading>();
+  const running = useRef<AbortController>(undefined);
+  const store = useBooksStore();
+  const save = useSave();
+  const storePhoto = useStorePhoto();
   const today = useToday();
   const { toastError } = useFeedback();
 
-  useEffect(() => () => reading.current?.abort(), []);
+  useEffect(() => () => running.current?.abort(), []);
 
-  async function read(source: string, signal: AbortSignal) {
-    const photo = withKey(await scalePhoto(source));
+  const books = () => ({ ...tablesIn(store, LANDING_TABLES), ledger: ledgerIn(store) });
+  const update = ({ open }: Source, change: Partial<ScanItem>) =>
+    setItems((all) => all.map((item) => (item.open === open ? { ...item, ...change } : item)));
+
+  async function read({ open }: Source, signal: AbortSignal) {
+    const file = await open();
+    const uri = file.type === PDF_TYPE ? undefined : file.uri;
     const onProgress = (progress?: RecognitionProgress) =>
-      setState({ step: 'reading', uri: photo.uri, progress });
+      signal.aborted || setReading({ uri, progress });
     onProgress();
-    const { fragments, failure } = await recognizeText(photo, { onProgress, signal }).then(
-      (found) => ({ fragments: found, failure: undefined }),
-      (error: Error) => ({ fragments: [], failure: error.message }),
-    );
-    // Without the brands, a receipt is still read.
-    const vendors = await loadVendors().catch(() => undefined);
-    if (signal.aborted) return;
-    const own = knownPayees(books, 'expense').map(({ name }) => name);
-    setState({
-      step: 'confirming',
-      photo,
-      receipt: parseReceipt(fragments, today, { vendors, own }),
-      failure,
-    });
+    return readReceipt(file, books(), today, { onProgress, signal });
   }
 
-  /** `getPhoto` gives an address, or nothing when the user cancels. */
-  async function scan(getPhoto: () => Promise<string | undefined>) {
-    try {
-      const source = await getPhoto();
-      if (!source) return;
-      reading.current?.abort();
-      reading.current = new AbortController();
-      await read(source, reading.current.signal);
-    } catch (error) {
-      setState({ step: 'choosing' });
-      toastError(error);
+  async function land(scanned: Scanned): Promise<Partial<ScanItem>> {
+    const landing = landReceipt(books(), scanned.receipt, scanned.image, newId);
+    if (!landing) return { scanned };
+    const { receipt_id, changes } = landing;
+    const isKept = !changes || ((await storePhoto(scanned.photo)) && (await save(changes)));
+    return isKept ? { saved: { receipt_id, isRepeat: !changes } } : { scanned };
+  }
+
+  async function readAll(all: readonly ScanItem[]) {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    setItems(all);
+    for (const item of all.filter(isUnread)) {
+      setReading({});
+      try {
+        const scanned = await read(item, signal);
+        if (!signal.aborted) update(item, all.length > 1 ? await land(scanned) : { scanned });
+      } catch (error) {
+        update(item, { refusal: (error as Error).message });
+      }
+      if (signal.aborted) return;
     }
+    setReading(undefined);
   }
 
-  function cancel() {
-    reading.current?.abort();
-    setState({ step: 'choosing' });
+  function pause() {
+    running.current?.abort();
+    setReading(undefined);
   }
 
-  return { state, scan, cancel };
+  return {
+    items,
+    reading,
+    update,
+    pause,
+    resume: () => readAll(items),
+    /** `getSources` gives none when the user cancels. */
+    start: (getSources: () => Promise<Source[]>) => getSources().then(readAll, toastError),
+    reset() {
+      pause();
+      setItems([]);
+    },
+  };
 }
+
+export type Scan = ReturnType<typeof useScan>;
