@@ -60,3 +60,17 @@ test('a new entry that the card already lists adds its note there, and another i
   await button(page, /^Join with Florist/).click();
   await expect(field(page, 'Expenses shown: $110.00')).toBeVisible();
 });
+
+test('To review asks one question at a time, the largest first', async ({ page, openApp }) => {
+  const entries = [4000, 9000].map((amount_cents) => ({ amount_cents, date: '2026-03-02' }));
+  const owner = await openApp({ rows: { entries } });
+  await owner.importFile(card(['03-03', 'FERN CAFE', -40], ['03-03', 'INKLOOM', -90]));
+  await button(page, 'Answer').click();
+  await expect(text(page, 'INKLOOM')).toBeVisible();
+
+  await button(page, 'Skip this question').click();
+  await expect(text(page, 'FERN CAFE')).toBeVisible();
+  await button(page, 'Same money').click();
+  await expect(text(page, 'INKLOOM')).toBeVisible();
+  await expect.poll(() => owner.stored('links')).toMatchObject([{ same: true }]);
+});
