@@ -9,7 +9,6 @@ const UNTRANSPILED = [
   '@expo',
   'nativewind',
   '@shopify/flash-list',
-  'gifted-charts-core',
   'uuid',
   'ensure-string',
   'entities',
