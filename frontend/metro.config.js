@@ -7,6 +7,9 @@ const config = getDefaultConfig(__dirname);
 // The web build has this setting compiled in, and must never take it from another build's cache.
 if (process.env.STAND_INS === '1') config.cacheVersion = 'stand-ins';
 
+// Shortening names does nearly all the good. The rest would double the minifier's time to save 2%.
+config.transformer.minifierConfig.compress = false;
+
 // Metro cannot drop unused code, and zod's index would bring its messages in every language.
 const ZOD_LOCALES = /\/locales\/index\.c?js$/;
 // The web build names a folder with a font and a glyph map of only the icons in use.
