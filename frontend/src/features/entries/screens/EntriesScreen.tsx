@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
@@ -7,6 +7,7 @@ import { ReviewNotice } from '@/features/review';
 import { useHasColumns } from '@/theme/use-theme';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
+import { EntryCards } from '../components/list/EntryCards';
 import { EntrySearch } from '../components/list/EntrySearch';
 import { EntryTable } from '../components/list/EntryTable';
 import { FilterChips } from '../components/list/FilterChips';
@@ -22,9 +23,6 @@ import { useDeleteEntries } from '../hooks/use-delete-entries';
 import { useEntryFilter } from '../hooks/use-entry-filter';
 import { useListing } from '../hooks/use-listing';
 import { useSelection } from '../hooks/use-selection';
-
-// The libraries behind its swipe are a fifth of the web client, and a table needs none of them.
-const EntryCards = lazy(() => import('../components/list/EntryCards'));
 
 const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: GiveClientPicker };
 
@@ -92,14 +90,7 @@ export function EntriesScreen() {
           />
         </>
       ) : (
-        <Suspense fallback={summary}>
-          <EntryCards
-            listing={listing}
-            selection={selection}
-            header={summary}
-            onDelete={onDelete}
-          />
-        </Suspense>
+        <EntryCards listing={listing} selection={selection} header={summary} onDelete={onDelete} />
       )}
       {BulkSheet && (
         <BulkSheet

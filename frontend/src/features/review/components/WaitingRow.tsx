@@ -2,13 +2,18 @@ import clsx from 'clsx';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { Swipe, type Choice } from '@/components/Swipe';
 import { Badge, Button, ListRow, Text } from '@/components/ui';
 import { useShortcuts } from '@/services/keys';
 import { useIsWide } from '@/theme/use-theme';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
-import { Swipe, type Choice } from './Swipe';
 import { amountProps, describeRows } from '../words';
+
+interface NamedChoice extends Choice {
+  /** Its accessible name, which says what it is about. */
+  name: string;
+}
 
 /** Where the keys act. Once an arrow has moved it, the row that has it takes the focus too. */
 export type Cursor = 'resting' | 'moved';
@@ -21,11 +26,11 @@ interface WaitingRowProps {
   notes: (string | false | null)[];
   isUnusual?: boolean;
   /** It counts toward the tax. */
-  yes: Choice | null;
-  no: Choice | null;
-  other: Choice;
+  yes: NamedChoice | null;
+  no: NamedChoice | null;
+  other: NamedChoice;
   /** A choice that is worth making though there is a suggestion. */
-  prompt?: Choice | false;
+  prompt?: NamedChoice | false;
   cursor?: Cursor;
   onOpen: () => void;
 }

@@ -1,15 +1,14 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import useLatestCallback from 'use-latest-callback';
 
-import { Icon, ListRow, Text, Tick } from '@/components/ui';
+import { ListRow, Text, Tick } from '@/components/ui';
 import type { LedgerRow } from '@bookkeeping/core/books';
 import { formatDay } from '@bookkeeping/core/model';
 
 import { EntryLines, MonthHeading } from './EntryLines';
 import { EntryMarks } from './EntryMarks';
+import { SwipeArea, SwipeToDelete } from './SwipeToDelete';
 import type { LookOf } from '../../entry-look';
 import type { Listing } from '../../hooks/use-listing';
 import type { Selection } from '../../hooks/use-selection';
@@ -22,10 +21,10 @@ interface EntryCardsProps {
   onDelete: (entries: readonly LedgerRow[]) => Promise<unknown>;
 }
 
-export default function EntryCards({ listing, selection, header, onDelete }: EntryCardsProps) {
+export function EntryCards({ listing, selection, header, onDelete }: EntryCardsProps) {
   const deleteEntries = useLatestCallback(onDelete);
   return (
-    <GestureHandlerRootView>
+    <SwipeArea>
       <EntryLines
         listing={listing}
         header={header}
@@ -44,17 +43,11 @@ export default function EntryCards({ listing, selection, header, onDelete }: Ent
           />
         )}
       />
-    </GestureHandlerRootView>
+    </SwipeArea>
   );
 }
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
-
-const renderDeleteHint = () => (
-  <View aria-hidden className="ml-2 w-20 items-center justify-center rounded-row bg-danger">
-    <Icon name="trash-outline" color="on-brand" />
-  </View>
-);
 
 interface EntryCardProps extends Pick<EntryCardsProps, 'onDelete'> {
   entry: LedgerRow;
@@ -73,31 +66,10 @@ const EntryCard = memo(function EntryCard({
 }: EntryCardProps) {
   const look = lookOf(entry);
   const isSelecting = isSelected !== undefined;
-  const swipeable = useRef<SwipeableMethods>(null);
-  // In a browser, the end of a drag is also a click.
-  const isSwiping = useRef(false);
-  // The list reuses this card for other entries.
-  useEffect(() => {
-    if (isSwiping.current) swipeable.current?.reset();
-    isSwiping.current = false;
-  }, [entry.id]);
-
-  const press = () => {
-    if (isSelecting) onMark([entry], !isSelected);
-    else if (!isSwiping.current) openEntry(entry);
-  };
 
   return (
     <View className="pb-2">
-      <Swipeable
-        ref={swipeable}
-        enabled={!isSelecting}
-        rightThreshold={60}
-        renderRightActions={renderDeleteHint}
-        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-        onSwipeableClose={() => (isSwiping.current = false)}
-        onSwipeableWillOpen={() => void onDelete([entry]).then(() => swipeable.current?.close())}
-      >
+      <SwipeToDelete rowId={entry.id} enabled={!isSelecting} onDelete={() => onDelete([entry])}>
         <ListRow
           card
           title={look.title}
@@ -118,10 +90,10 @@ const EntryCard = memo(function EntryCard({
           }
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={() => void onDelete([entry])}
-          onPress={press}
-          onLongPress={() => !isSwiping.current && onMark([entry], true)}
+          onPress={() => (isSelecting ? onMark([entry], !isSelected) : openEntry(entry))}
+          onLongPress={() => onMark([entry], true)}
         />
-      </Swipeable>
+      </SwipeToDelete>
     </View>
   );
 });

@@ -7,8 +7,6 @@ import { Text } from '@/components/ui';
 
 export interface Choice {
   label: string;
-  /** Its accessible name, which says what it is about. */
-  name: string;
   onPress: () => unknown;
 }
 
@@ -37,7 +35,6 @@ export function Swipe({ right, left, children }: SwipeProps) {
       setToward(undefined),
     );
   });
-  // Not gesture-handler: once two screens use it, the web's first download holds all of it.
   const [{ panHandlers }] = useState(() =>
     PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
