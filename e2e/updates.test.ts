@@ -76,3 +76,15 @@ test('a new version waits to be asked for, and then every tab takes it', async (
   await expect(upgraded(page)).toBeAttached();
   await expect(text(page, 'Paper Depot')).toBeVisible();
 });
+
+base('a screen whose code did not arrive says so, and can try again', async ({ page, openApp }) => {
+  await page.route(/later-screens/, (route) => route.abort());
+  await openApp();
+  await page.getByRole('tab', { name: 'Entries' }).click();
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await page.getByRole('tab', { name: 'Entries' }).click();
+  await expect(text(page, 'No entries yet')).toBeVisible();
+});

@@ -6,6 +6,7 @@ import { relative } from 'node:path';
 import { filesAt } from './support/files.js';
 import { EXPO_ENV, fromRoot, ROOT, runQuietly } from './support/run.js';
 import { compress } from './web/compress.js';
+import { checkFirstDownload } from './web/first-download.js';
 import { subsetIcons } from './web/icons.js';
 import { addServiceWorker } from './web/service-worker.js';
 import { addTextRecognition } from './web/text-recognition.js';
@@ -39,5 +40,6 @@ if (!existsSync(FINGERPRINT) || readFileSync(FINGERPRINT, 'utf8') !== wanted) {
   await addTextRecognition(OUTPUT);
   await addServiceWorker(OUTPUT);
   await compress(OUTPUT);
+  checkFirstDownload(OUTPUT);
   writeFileSync(FINGERPRINT, wanted);
 }

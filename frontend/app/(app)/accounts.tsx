@@ -1,1 +1,3 @@
-export { AccountsScreen as default } from '@/features/accounts/screens/AccountsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('AccountsScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/imports/screens/ImportScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/features/review/screens/ReviewScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ReviewScreen');

@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/features/receipts/screens/ScanScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ScanScreen');

@@ -1,1 +1,3 @@
-export { SubscriptionScreen as default } from '@/features/billing/screens/SubscriptionScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('SubscriptionScreen');

@@ -1,16 +1,6 @@
-import { useEffect, useState } from 'react';
+import { loadVendors } from '@bookkeeping/core/books/vendors';
 
-import { loadVendors, type Vendors } from '@bookkeeping/core/books/vendors';
+import { loadable } from './loadable';
 
-/** What is known of vendors, once it has loaded. A failure goes to the error screen, as a lazy part's does. */
-export function useVendors(): Vendors | undefined {
-  const [loaded, setLoaded] = useState<{ vendors?: Vendors; error?: unknown }>({});
-  useEffect(() => {
-    loadVendors().then(
-      (vendors) => setLoaded({ vendors }),
-      (error: unknown) => setLoaded({ error }),
-    );
-  }, []);
-  if (loaded.error) throw loaded.error;
-  return loaded.vendors;
-}
+/** What is known of vendors, once it has loaded. */
+export const useVendors = loadable(loadVendors).useLoaded;

@@ -49,7 +49,7 @@ export async function downloadTaxTables(
   return withYears(years);
 }
 
-const loadStates = () => import('@bookkeeping/core/tax/states/tables');
+const loadStates = () => import('./bundled-states');
 
 /** What the server last gave, or else what ships with the app. */
 export async function readLocalStateTables(server: string, code: StateCode) {

@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/features/clients/screens/ClientsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ClientsScreen');

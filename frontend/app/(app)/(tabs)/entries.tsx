@@ -1,1 +1,3 @@
-export { EntriesScreen as default } from '@/features/entries/screens/EntriesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('EntriesScreen');

@@ -1,1 +1,3 @@
-export { InvoicesScreen as default } from '@/features/invoices/screens/InvoicesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('InvoicesScreen');

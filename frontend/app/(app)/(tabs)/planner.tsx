@@ -1,1 +1,3 @@
-export { PlannerScreen as default } from '@/features/planner/screens/PlannerScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('PlannerScreen');

@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports/screens/ReportsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ReportsScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/screens/SettingsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { TaxesScreen as default } from '@/features/taxes/screens/TaxesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('TaxesScreen');

@@ -1,1 +1,3 @@
-export { TripsScreen as default } from '@/features/trips/screens/TripsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('TripsScreen');

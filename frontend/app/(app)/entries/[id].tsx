@@ -1,1 +1,3 @@
-export { EditEntryScreen as default } from '@/features/entries/screens/EditEntryScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('EditEntryScreen');

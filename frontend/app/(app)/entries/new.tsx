@@ -1,1 +1,3 @@
-export { NewEntryScreen as default } from '@/features/entries/screens/NewEntryScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('NewEntryScreen');

@@ -1,1 +1,3 @@
-export { TrashScreen as default } from '@/features/entries/screens/TrashScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('TrashScreen');

@@ -1,1 +1,3 @@
-export { ImportInvoicesScreen as default } from '@/features/invoice-import/screens/ImportInvoicesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ImportInvoicesScreen');

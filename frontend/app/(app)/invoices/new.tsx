@@ -1,1 +1,3 @@
-export { NewInvoiceScreen as default } from '@/features/invoices/screens/NewInvoiceScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('NewInvoiceScreen');

@@ -1,1 +1,3 @@
-export { CategoriesScreen as default } from '@/features/categories/screens/CategoriesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('CategoriesScreen');

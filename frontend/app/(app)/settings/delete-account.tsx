@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/features/account/screens/DeleteAccountScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('DeleteAccountScreen');

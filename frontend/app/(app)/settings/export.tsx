@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/export/screens/ExportScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ExportScreen');

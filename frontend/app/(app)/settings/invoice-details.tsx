@@ -1,1 +1,3 @@
-export { InvoiceDetailsScreen as default } from '@/features/profile/screens/InvoiceDetailsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('InvoiceDetailsScreen');

@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '@/features/account/screens/PasswordScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('PasswordScreen');

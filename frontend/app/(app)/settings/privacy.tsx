@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/settings/screens/PrivacyScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/profile/screens/ProfileScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { RulesScreen as default } from '@/features/review/screens/RulesScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('RulesScreen');

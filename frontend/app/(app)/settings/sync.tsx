@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '@/features/sync/screens/SyncScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('SyncScreen');

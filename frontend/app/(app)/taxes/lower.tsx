@@ -1,1 +1,3 @@
-export { LowerTaxScreen as default } from '@/features/taxes/screens/LowerTaxScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('LowerTaxScreen');

@@ -1,1 +1,3 @@
-export { RefineScreen as default } from '@/features/taxes/screens/RefineScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('RefineScreen');

@@ -1,1 +1,3 @@
-export { EditTripScreen as default } from '@/features/trips/screens/EditTripScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('EditTripScreen');

@@ -1,1 +1,3 @@
-export { ImportTripsScreen as default } from '@/features/trips/screens/ImportTripsScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ImportTripsScreen');

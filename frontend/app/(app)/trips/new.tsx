@@ -1,1 +1,3 @@
-export { NewTripScreen as default } from '@/features/trips/screens/NewTripScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('NewTripScreen');

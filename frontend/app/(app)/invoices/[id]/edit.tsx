@@ -1,1 +1,3 @@
-export { EditInvoiceScreen as default } from '@/features/invoices/screens/EditInvoiceScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('EditInvoiceScreen');

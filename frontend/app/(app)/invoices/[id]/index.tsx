@@ -1,1 +1,3 @@
-export { InvoiceScreen as default } from '@/features/invoices/screens/InvoiceScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('InvoiceScreen');

@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/features/invoices/screens/PreviewScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('PreviewScreen');

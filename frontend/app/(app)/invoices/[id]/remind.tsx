@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/features/invoices/screens/ReminderScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ReminderScreen');

@@ -1,1 +1,3 @@
-export { ConflictScreen as default } from '@/features/sync/screens/ConflictScreen';
+import { laterScreen } from '@/screens';
+
+export default laterScreen('ConflictScreen');

@@ -22,7 +22,7 @@ interface BatchImportProps {
 }
 
 /** A whole screen, which leads from opened files through their questions to one button. */
-export default function BatchImport({ opened, onImported }: BatchImportProps) {
+export function BatchImport({ opened, onImported }: BatchImportProps) {
   const save = useSave();
   const [isSaving, setSaving] = useState(false);
   const batch = useBatch(opened.files, isSaving);

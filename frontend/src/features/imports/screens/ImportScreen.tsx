@@ -1,16 +1,15 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { DropTarget } from '@/components/DropTarget';
 import { Button, Card, EmptyState, Point, Screen, WorkProgress } from '@/components/ui';
 import { useIsWide } from '@/theme/use-theme';
 
+import { BatchImport } from '../components/BatchImport';
 import { Imported } from '../components/Imported';
 import { PastImports } from '../components/PastImports';
 import { Refusal } from '../components/Refusal';
 import { useOpenedFiles } from '../hooks/use-opened-files';
-
-const BatchImport = lazy(() => import('../components/BatchImport'));
 
 export function ImportScreen() {
   const opened = useOpenedFiles();
@@ -67,9 +66,8 @@ export function ImportScreen() {
 
   return (
     <>
-      <Suspense fallback={start}>
-        {hasFiles ? <BatchImport opened={opened} onImported={finish} /> : start}
-      </Suspense>
+      {hasFiles ? <BatchImport opened={opened} onImported={finish} /> : start}
+
       <DropTarget label="Drop to import" onFiles={opened.add} />
     </>
   );

@@ -1,10 +1,8 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/ui';
 
-import type { HistoryProps } from './HistorySheet';
-
-const HistorySheet = lazy(async () => ({ default: (await import('./HistorySheet')).HistorySheet }));
+import { HistorySheet, type HistoryProps } from './HistorySheet';
 
 /** Opens what changed in a row, when and where, with a way back to each version. */
 export function HistoryButton({ className, ...row }: HistoryProps & { className?: string }) {
@@ -18,7 +16,7 @@ export function HistoryButton({ className, ...row }: HistoryProps & { className?
         className={className}
         onPress={() => setOpen(true)}
       />
-      <Suspense>{isOpen && <HistorySheet {...row} onClose={() => setOpen(false)} />}</Suspense>
+      {isOpen && <HistorySheet {...row} onClose={() => setOpen(false)} />}
     </>
   );
 }
