@@ -43,8 +43,7 @@ export function useLedger<T extends TableName = never>(...tables: T[]): LedgerBo
 
 /** The row that has an id, or that the entry or line with it is part of. It may be in the trash. */
 export function useLedgerRow(id: string | undefined) {
-  const { ledger } = useLedger();
-  return useMemo(() => (id ? findRow(ledger, id) : undefined), [ledger, id]);
+  return useFromBooks((store) => (id ? findRow(ledgerIn(store), id) : undefined));
 }
 
 /** False for someone who has never imported, and has no use for what is about statements. */

@@ -21,17 +21,17 @@ export function ViewedYearProvider({ children }: { children: ReactNode }) {
   const { first, last, start } = useMemo(() => viewableYears(books, today), [books, today]);
   const occasion = `${useProfile().id} ${start}`;
   const [kept, setKept] = useState(() => preferences.get(PREFERENCE));
+  const [keptFor, keptYear] = kept?.split('=') ?? [];
+  const year = Math.min(Math.max(keptFor === occasion ? Number(keptYear) : start, first), last);
 
   const value = useMemo((): ViewedYear => {
-    const [keptFor, keptYear] = kept?.split('=') ?? [];
-    const year = keptFor === occasion ? Number(keptYear) : start;
     function choose(chosen: number) {
       const choice = `${occasion}=${chosen}`;
       setKept(choice);
       preferences.set(PREFERENCE, choice);
     }
-    return [Math.min(Math.max(year, first), last), choose, { first, last }];
-  }, [kept, occasion, first, last, start]);
+    return [year, choose, { first, last }];
+  }, [year, occasion, first, last]);
   return <ViewedYearContext value={value}>{children}</ViewedYearContext>;
 }
 

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/theme/use-theme';
 
 import { Icon, type IconName } from './Icon';
+import { memoPressable } from './memo-pressable';
 import { Text, type TextColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -30,7 +31,7 @@ export interface ButtonProps extends PressProps {
   busy?: boolean;
 }
 
-export function Button({
+export const Button = memoPressable(function Button({
   label,
   icon,
   variant = 'primary',
@@ -64,10 +65,10 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 /** A button that shows only its icon; `label` is its accessible name. */
-export function IconButton({
+export const IconButton = memoPressable(function IconButton({
   label,
   icon,
   variant = 'plain',
@@ -86,4 +87,4 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});

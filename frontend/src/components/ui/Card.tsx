@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW } from '@/theme/palette';
@@ -43,7 +43,13 @@ interface CardHeadProps {
   trailing?: ReactNode;
 }
 
-export function CardHead({ title, hint, icon, tone, trailing }: CardHeadProps) {
+export const CardHead = memo(function CardHead({
+  title,
+  hint,
+  icon,
+  tone,
+  trailing,
+}: CardHeadProps) {
   return (
     <View className="flex-row items-center gap-3">
       {icon && <IconTile name={icon} tone={tone} />}
@@ -56,7 +62,7 @@ export function CardHead({ title, hint, icon, tone, trailing }: CardHeadProps) {
       {trailing}
     </View>
   );
-}
+});
 
 export function Divider() {
   return <View className="h-px bg-line" />;

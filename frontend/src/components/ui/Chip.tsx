@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 
 import { Icon, type IconName } from './Icon';
+import { memoPressable } from './memo-pressable';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -11,7 +12,13 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** A filter or a suggestion. */
-export function Chip({ label, active, trailingIcon, className, ...props }: ChipProps) {
+export const Chip = memoPressable(function Chip({
+  label,
+  active,
+  trailingIcon,
+  className,
+  ...props
+}: ChipProps) {
   const color = active ? 'brand-ink' : 'label';
   return (
     <Touchable
@@ -29,4 +36,4 @@ export function Chip({ label, active, trailingIcon, className, ...props }: ChipP
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </Touchable>
   );
-}
+});

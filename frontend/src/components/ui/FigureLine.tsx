@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Text, type TextColor } from './Text';
@@ -12,7 +13,13 @@ interface FigureLineProps {
 }
 
 /** A line of a sum: its name at the left, its figure at the right. */
-export function FigureLine({ label, value, hint, total, color }: FigureLineProps) {
+export const FigureLine = memo(function FigureLine({
+  label,
+  value,
+  hint,
+  total,
+  color,
+}: FigureLineProps) {
   return (
     <View className="flex-row flex-wrap items-start justify-end gap-x-4">
       <View className="shrink grow basis-[40%] gap-0.5">
@@ -24,4 +31,4 @@ export function FigureLine({ label, value, hint, total, color }: FigureLineProps
       </Text>
     </View>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconTile, type IconName } from './Icon';
+import { memoPressable } from './memo-pressable';
 import { Text, type TextColor } from './Text';
 import type { Tone } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -22,7 +23,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   card?: boolean;
 }
 
-export function ListRow({
+export const ListRow = memoPressable(function ListRow({
   title,
   subtitle,
   icon,
@@ -74,4 +75,4 @@ export function ListRow({
   ) : (
     <View className={classes}>{content}</View>
   );
-}
+});

@@ -11,6 +11,7 @@ export { FigureLine } from './FigureLine';
 export { Icon, IconTile, type IconName } from './Icon';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
+export { memoPressable } from './memo-pressable';
 export { MetricCard, MetricRow } from './MetricCard';
 export { Notice } from './Notice';
 export { optionsOf, type Option } from './options';

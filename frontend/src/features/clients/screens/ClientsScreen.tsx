@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { LongList } from '@/components/LongList';
 import {
   Badge,
   Button,
@@ -61,7 +61,7 @@ export function ClientsScreen() {
           {addButton}
         </EmptyState>
       ) : (
-        <FlashList
+        <LongList
           data={clients}
           keyExtractor={({ client }) => client.id}
           ListHeaderComponent={

@@ -2,7 +2,15 @@ import clsx from 'clsx';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, CardHead, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import {
+  Card,
+  CardHead,
+  Icon,
+  memoPressable,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { spendingByCategory } from '@bookkeeping/core/books';
@@ -70,7 +78,13 @@ interface CategoryLineProps {
   onPress: () => void;
 }
 
-function CategoryLine({ name, cents, fill, icon, onPress }: CategoryLineProps) {
+const CategoryLine = memoPressable(function CategoryLine({
+  name,
+  cents,
+  fill,
+  icon,
+  onPress,
+}: CategoryLineProps) {
   return (
     <Touchable
       aria-label={`${name}: ${formatMoney(cents)}`}
@@ -83,4 +97,4 @@ function CategoryLine({ name, cents, fill, icon, onPress }: CategoryLineProps) {
       <Icon name={icon} size={14} color="faint" />
     </Touchable>
   );
-}
+});

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { LongList } from '@/components/LongList';
 import {
   Button,
   EmptyState,
@@ -108,7 +108,7 @@ export function TrashScreen() {
         <>
           <SearchBox label="Search the trash" value={query} onChangeText={setQuery} />
           <Steady watch={trash.length} className="flex-1">
-            <FlashList
+            <LongList
               data={shown}
               keyExtractor={({ id }) => id}
               renderItem={renderEntry}

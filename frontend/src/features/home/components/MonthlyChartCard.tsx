@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import { useMemo, useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardHead, Divider, Text, Touchable } from '@/components/ui';
@@ -41,7 +42,7 @@ export function MonthlyChartCard({ year }: { year: number }) {
               totals={month}
               peak={peak}
               isCurrent={month === current}
-              onPoint={() => setPointed(month.month)}
+              onPoint={setPointed}
             />
           ))}
         </View>
@@ -70,17 +71,17 @@ interface MonthBarsProps {
   totals: MonthTotals;
   peak: number;
   isCurrent: boolean;
-  onPoint: () => void;
+  onPoint: (month: number) => void;
 }
 
-function MonthBars({ totals, peak, isCurrent, onPoint }: MonthBarsProps) {
+const MonthBars = memo(function MonthBars({ totals, peak, isCurrent, onPoint }: MonthBarsProps) {
   const name = monthName(totals.month);
   return (
     <Touchable
       aria-label={`${name}: ${formatMoney(totals.income_cents)} in, ${formatMoney(totals.expense_cents)} out`}
       className={clsx('flex-1 items-center gap-1 rounded-lg pb-1', isCurrent && 'bg-sunken')}
-      onHoverIn={onPoint}
-      onFocus={onPoint}
+      onHoverIn={() => onPoint(totals.month)}
+      onFocus={() => onPoint(totals.month)}
       onPress={() => showEntries(totals.range)}
     >
       <View className="h-32 w-3/4 flex-row items-end justify-center gap-0.5">
@@ -100,4 +101,4 @@ function MonthBars({ totals, peak, isCurrent, onPoint }: MonthBarsProps) {
       </Text>
     </Touchable>
   );
-}
+}, dequal);

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
+import { LongList } from '@/components/LongList';
 import { EmptyState, MetricCard, MetricRow, optionsOf, Segmented } from '@/components/ui';
 import { useInvoicesLeft } from '@/features/billing';
 import { useLedger } from '@/hooks/use-ledger';
@@ -79,7 +79,7 @@ export function InvoiceList({ invoices: stored }: { invoices: readonly Invoice[]
   );
 
   return (
-    <FlashList
+    <LongList
       data={byTab[tab]}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}

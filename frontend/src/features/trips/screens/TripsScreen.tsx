@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { LongList } from '@/components/LongList';
 import {
   Badge,
   EmptyState,
@@ -53,7 +53,7 @@ export function TripsScreen() {
 
   return (
     <Screen eyebrow="Mileage" title="Trips" actions={<YearSwitcher />} underMore fixed>
-      <FlashList
+      <LongList
         data={listed}
         // Its head holds sheets, whose buttons must answer while the keyboard is up.
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
 
+import { LongList } from '@/components/LongList';
 import { Text } from '@/components/ui';
 import { formatMonth, type EntryMonth, type LedgerRow } from '@bookkeeping/core/books';
 import { formatMoney } from '@bookkeeping/core/model';
@@ -12,8 +13,6 @@ const keyOf = (line: Line) => (isHeading(line) ? line.month : line.id);
 const typeOf = (line: Line) => (isHeading(line) ? 'heading' : 'entry');
 // Otherwise a new entry would be added above the top edge, unseen.
 const FREE_POSITION = { disabled: true };
-// Half the usual, since every line that is kept ready out of view is redrawn at each keystroke.
-const DRAW_DISTANCE = 120;
 // A browser counts any scroll as a drag, so the search box would lose the focus mid-word.
 const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -41,10 +40,9 @@ export function EntryLines({
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={listing.lines}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item }) => (isHeading(item) ? renderMonth(item) : renderEntry(item))}
