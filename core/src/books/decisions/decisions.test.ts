@@ -56,6 +56,15 @@ describe('a typed meal that posted with its tip', () => {
   });
 });
 
+test('editing one shipment of an order leaves the other filed as the order was', async () => {
+  await user.take(typed('04-06', 'Tessaly Camera', -140));
+  await user.take(
+    card(['04-07', 'TESSALY CAMERA #101', -90], ['04-10', 'TESSALY CAMERA #102', -50]),
+  );
+  await user.edit('#101', { note: 'The lens' });
+  expect([user.totals(), user.questions()]).toEqual([[0, 14_000], []]);
+});
+
 test('a deleted line does not take a typed entry with it', async () => {
   await user.take(card(['03-02', 'INKLOOM', -20]));
   await user.save(deleteRows(user.rows(), NOW));

@@ -30,8 +30,11 @@ export class Ties {
     return this.byId.has(id);
   }
 
+  /** A line's matches, with those of the other lines that add up to the same entry. */
   of(line: Line): Match[] {
-    return idsOf(line).flatMap((id) => this.byId.get(id) ?? []);
+    return idsOf(line)
+      .flatMap((id) => this.byId.get(id) ?? [])
+      .flatMap((match) => (match.relation === 'entry' ? this.related(match.left, 'entry') : match));
   }
 
   claimsOn(line: Line): Claim[] {
