@@ -226,3 +226,20 @@ test('a form that showed another tab’s version does not overwrite this tab’s
   await engine.sync();
   expect(only(books)).toMatchObject({ note: 'Both', vendor: 'This tab', amount_cents: 7 });
 });
+
+test('a form that was left open keeps what its own tab has saved since', async () => {
+  const { books, engine } = await deviceWithEntry();
+  const opened = only(books);
+  await books.save({ entries: [{ ...opened, vendor: 'From a list', note: 'From a list' }] });
+  await engine.sync();
+  await books.save({ entries: [{ ...only(books), business_pct: 60 }] });
+
+  await books.save({ entries: [{ ...opened, note: 'From the form' }] });
+  await engine.sync();
+  expect(only(books)).toMatchObject({
+    vendor: 'From a list',
+    business_pct: 60,
+    note: 'From the form',
+  });
+  expect(books.rows('conflicts')).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import type { BooksStore } from './books-store';
 import { Journal } from './journal';
 import type { Operation, OutboxItem, Pending } from './local-state';
-import { planSave } from './plan-save';
+import { planSave, type Author } from './plan-save';
 import type { Pace, Changes, Row, TableName } from '../../model';
 import type { SyncClock, SyncStorage } from '../ports';
 
@@ -31,7 +31,7 @@ export class LocalBooks implements BooksStore {
   private readonly saveListeners = new Set<() => void>();
   /** Starts each rev made here, which tells this tab's own saves from those it has not seen. */
   private readonly signature: string;
-  private readonly builtOn = new Map<string, string>();
+  private readonly builtOn: Author['builtOn'] = new Map();
   private summary: OutboxSummary | undefined;
 
   private constructor(private readonly options: LocalBooksOptions) {

@@ -10,6 +10,7 @@ import {
   type TableName,
 } from '../../model';
 import { checkRow } from '../check-row';
+import { differingGroups, withFields } from '../field-groups';
 import { PLANNING_SHARE, type Plan } from './journal';
 import type { Operation, Pending } from './local-state';
 import { withUnknownKeys } from './unknown-keys';
@@ -30,8 +31,8 @@ export interface Author {
   nowMs: number;
   newRev(): string;
   made(rev: string): boolean;
-  /** For each edit made here, the rev that it was made from. */
-  builtOn: Map<string, string>;
+  /** For each edit made here, the version that it was made from. */
+  builtOn: Map<string, SyncRow>;
 }
 
 type AnyDraft = Partial<SyncRow> & { id: string };
@@ -58,10 +59,10 @@ export const planSave =
         const current = last?.row ?? onServer;
         if (draft.create_only && current && !isUndone(current)) continue;
 
-        const parent = current && parentOf(draft, current, author);
+        const { parent, edit } = placeOf(table, draft, current, author);
         const replacesLast = last !== undefined && parent === last.row && !isSharedStart(last);
         const neverSent = replacesLast && last.savedAt > state.progress.sentThrough;
-        const row = contentOf(table, draft, current, {
+        const row = contentOf(table, edit, current, {
           updated_at:
             parent && stampOf(parent) >= author.nowMs ? toInstant(stampOf(parent) + 1) : now,
           rev: draft.create_only && !current ? ORIGIN_REV : author.newRev(),
@@ -69,7 +70,7 @@ export const planSave =
             ? ancestors(neverSent ? parent.revs : rootedLineage(parent, onServer), onServer)
             : [],
         });
-        if (parent) author.builtOn.set(versionOf(row), versionOf(parent));
+        if (parent) author.builtOn.set(versionOf(row), parent);
         const others = replacesLast ? versions.slice(0, -1) : versions;
         queued.set(draft.id, [...others, { row, savedAt: position + 1 }]);
       }
@@ -78,17 +79,34 @@ export const planSave =
     return operations;
   };
 
-/** The version that the draft replaces knowingly: the one it opened, if another has come since. */
-function parentOf(draft: AnyDraft, current: SyncRow, author: Author): SyncRow {
-  if (draft.create_only || !draft.updated_at || !draft.revs) return current;
-  const opened = draft as SyncRow;
-  if (opened.updated_at === NO_ROW_YET.updated_at) {
-    return current.deleted_at || author.made(versionOf(current)) ? current : opened;
+/**
+ * The version that a draft replaces, and with what. If somebody else has saved since the draft was
+ * opened, it replaces the opened version, and the server merges the two.
+ */
+function placeOf(
+  table: TableName,
+  draft: AnyDraft,
+  current: SyncRow | undefined,
+  author: Author,
+): { parent?: SyncRow; edit: AnyDraft } {
+  if (!current || draft.create_only || !draft.updated_at || !draft.revs) {
+    return { parent: current, edit: draft };
   }
-  // A form may save twice, and what this tab has itself built on the opened version was not unseen.
-  let rev: string | undefined = versionOf(current);
-  while (rev !== undefined && rev !== versionOf(opened)) rev = author.builtOn.get(rev);
-  return rev === undefined ? opened : current;
+  const edit = draft as SyncRow;
+  if (edit.updated_at === NO_ROW_YET.updated_at) {
+    return { parent: current.deleted_at || author.made(versionOf(current)) ? current : edit, edit };
+  }
+
+  let opened: SyncRow | undefined = current;
+  while (opened && versionOf(opened) !== versionOf(edit)) {
+    opened = author.builtOn.get(versionOf(opened));
+  }
+  if (!opened || opened === current) return { parent: opened ?? edit, edit };
+
+  // Only this tab has saved since, so what the draft changed is laid over those saves.
+  const whole = { ...opened, ...edit };
+  const changed = ['deleted_at', ...differingGroups(table, opened, whole).flat()];
+  return { parent: current, edit: withFields(current, changed, whole) };
 }
 
 /** Other devices may make and edit the same row, so it goes up as their common ancestor. */
