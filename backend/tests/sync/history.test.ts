@@ -67,3 +67,13 @@ test('the server states its format, and stores nothing of a newer one', async ()
     changes: { entries: [{ rev: 'r0' }] },
   });
 });
+
+test('the 1.0.0 app is told to update as it listens, and every other pull is answered', async () => {
+  const { status, body } = await user.get('/sync?wait=25&packed=true');
+  expect([status, body.error.code]).toEqual([409, 'app_too_old']);
+  expect(body.error.message).toContain('Update the app');
+
+  for (const query of ['packed=true', 'wait=25', `wait=25&packed=true&format=${FORMAT}`]) {
+    expect((await user.get(`/sync?${query}`)).status).toBe(200);
+  }
+});

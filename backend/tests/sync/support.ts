@@ -25,8 +25,10 @@ export function httpTransport(user) {
   };
   return {
     push: (request) => user.post('/sync', request).then(answerOf),
-    pull: ({ since = '', wait = 0, packed = false } = {}) =>
-      user.get(`/sync?since=${since}&wait=${wait}&packed=${packed}`).then(answerOf),
+    pull: ({ since = '', wait = 0, packed = false, format = 1 } = {}) =>
+      user
+        .get(`/sync?since=${since}&wait=${wait}&packed=${packed}&format=${format}`)
+        .then(answerOf),
     stopWaiting() {},
   };
 }

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { TABLE_SCHEMAS } from '../model';
 import { isTableName } from './check-row';
 import { valuesIn } from './packing';
-import type { PackedRows } from './wire';
+import type { PackedRows, PullQuery } from './wire';
 
 /** Rises with a release whose rows an older app would misread. A new field alone is no reason. */
 export const FORMAT = 2;
@@ -12,10 +12,12 @@ export const FORMAT = 2;
 export const UPDATE_NEEDED = {
   app: 'This app is older than its server. Update the app, or reload it in a browser, to sync again.',
   server: 'The server is older than this app. Ask whoever runs it to update it, to sync again.',
+  firstApp:
+    'This app is older than its server, so its totals and tax may be wrong. Update the app, or reload it in a browser.',
 };
 
 export class UpdateNeeded extends Error {
-  constructor(readonly side: keyof typeof UPDATE_NEEDED) {
+  constructor(readonly side: 'app' | 'server') {
     super(UPDATE_NEEDED[side]);
   }
 }
@@ -34,3 +36,10 @@ export function requireKnownChoices(table: string, rows: PackedRows): void {
     if (choices && valuesIn(rows, name).some(isUnknown)) throw new UpdateNeeded('app');
   }
 }
+
+/**
+ * The 1.0.0 app states no format, and is known only by the call with which it listens for news. It
+ * shows that call's refusal on its Sync screen, and still sends and fetches rows on each retry.
+ */
+export const isFirstAppListening = ({ format, packed, wait }: PullQuery) =>
+  format === undefined && packed === true && wait === 25;

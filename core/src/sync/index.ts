@@ -11,7 +11,7 @@ export * from './client/local-books';
 export * from './client/undo';
 export * from './client/without-file';
 export { editedFields } from './field-groups';
-export { FORMAT, UPDATE_NEEDED } from './format';
+export { FORMAT, isFirstAppListening, UPDATE_NEEDED } from './format';
 export * from './server/open-books';
 export { packColumn, unpack } from './packing';
 export * from './ports';

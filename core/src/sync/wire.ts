@@ -68,6 +68,8 @@ export interface PullQuery {
   wait?: number;
   /** Allows rows to come in `packed`, which is a fifth of the size. */
   packed?: boolean;
+  /** The caller's format. A script may leave it out. */
+  format?: number;
 }
 
 /** With no `picks`, `values` has one value for each row, or one for them all. */

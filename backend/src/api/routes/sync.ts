@@ -4,12 +4,15 @@ import * as z from 'zod';
 import { field, TABLE_NAMES } from '@bookkeeping/core/model';
 import {
   historyAnswerSchema,
+  isFirstAppListening,
   MAX_PUSH_BYTES,
   MAX_WAIT_SECONDS,
   pullAnswerSchema,
   pushAnswerSchema,
+  UPDATE_NEEDED,
 } from '@bookkeeping/core/sync';
 
+import { ApiError } from '../../errors';
 import { requireSession } from '../../services/accounts/sessions';
 import { pushBodySchema } from '../../services/sync/receive-push';
 import type { Routes } from '../types';
@@ -30,6 +33,7 @@ const pullSchema = {
   querystring: z.object({
     since: z.literal('').or(field.instant).optional().describe('The cursor of the last page'),
     packed: z.stringbool().optional().describe('Send rows field by field, in `packed`'),
+    format: z.coerce.number().int().optional().describe('The format that the caller reads'),
     wait: z.coerce
       .number()
       .min(0)
@@ -74,6 +78,7 @@ export const syncRoutes: Routes = (api, context) => {
   );
 
   api.get('/sync', { schema: pullSchema }, async ({ userId, sessionId, query }, reply) => {
+    if (isFirstAppListening(query)) throw new ApiError(409, 'app_too_old', UPDATE_NEEDED.firstApp);
     const { wait } = query;
     if (wait === 0 || isClosing) return books.pull(userId, query);
     const call = new AbortController();

@@ -162,7 +162,7 @@ export class Exchange {
   }
 
   private async fetch(since: string | null, wait?: number): Promise<Timed<PullResponse>> {
-    const query = { since: since ?? undefined, wait, packed: true };
+    const query = { since: since ?? undefined, wait, packed: true, format: FORMAT };
     return this.timed(await this.options.transport.pull(query));
   }
 
