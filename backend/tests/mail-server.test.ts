@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { newEmail, startTestServer } from '../testing';
@@ -28,4 +29,17 @@ test.each([
 
   expect((await server.post('/auth/code/request', { email: newEmail() })).status).toBe(status);
   expect(received).toHaveLength(status === 202 ? 1 : 0);
+});
+
+test('a late answer is waited for, and one that never comes leaves the mail unclear', async () => {
+  const server = await startTestServer({ mail: true });
+  onTestFinished(server.stop);
+  const send = (waitMs) =>
+    server.context.mailer.send({ to: newEmail(), subject: 'Hello', text: 'Hello' }, waitMs);
+
+  server.mailServer.onTaken = () => delay(300);
+  expect(await send(60_000)).toBe('sent');
+  server.mailServer.onTaken = () => new Promise(() => {});
+  expect(await send(3_000)).toBe('unclear');
+  expect(server.inbox()).toHaveLength(2);
 });

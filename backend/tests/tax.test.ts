@@ -15,7 +15,7 @@ import {
 } from '@bookkeeping/core/tax/testing';
 import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
-import { startTestServer } from '../testing';
+import { formWith, startTestServer } from '../testing';
 
 // New Year's Eve in New York, and already 2027 in UTC.
 const NOW = '2027-01-01T03:10:00.000Z';
@@ -82,6 +82,14 @@ test.each([
   120_000,
 );
 
+test("an estimate as of an earlier day counts all of the year's payments", async () => {
+  const owner = await ownerWith({
+    entries: [income('2026-03-05', 1_000_000)],
+    tax_payments: [makeRow('tax_payments', { date: '2026-04-15', amount_cents: 50_000 })],
+  });
+  expect((await owner.get('/estimate/2026?on=2026-03-20')).body.paid_cents).toBe(50_000);
+});
+
 test("today is the day in the user's time zone", async () => {
   const owner = await ownerWith({});
   expect((await owner.get('/estimate/2026')).body.on).toBe('2026-12-31');
@@ -115,10 +123,14 @@ test("a script's change to the profile moves no year in use but the profile's ow
     entries: ['2024-05-01', '2026-05-01', '2027-01-01'].map((date) => income(date, 5_000_000)),
     tax_years: [makeRow('tax_years', { year: 2025 })],
   });
+  const statement = formWith('Date,Description,Amount\n2023-05-01,ACME PAYMENT,900.00\n');
+  expect((await owner.post('/imports?account=Checking&kind=bank', statement)).status).toBe(200);
   await owner.push({ profiles: [{ ...owner.profile, updated_at: NOW, income_tax_rate: 10 }] });
   const rateOf = async (year) =>
     (await owner.get(`/estimate/${year}`)).body.settings.income_tax_rate;
-  expect(await Promise.all([2024, 2025, 2026, 2027].map(rateOf))).toEqual([22, 22, 10, 22]);
+  expect(await Promise.all([2023, 2024, 2025, 2026, 2027].map(rateOf))).toEqual([
+    22, 22, 22, 10, 22,
+  ]);
 });
 
 test('a rate that the operator adds reprices trips, and is no edit of them', async () => {

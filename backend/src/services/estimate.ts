@@ -16,8 +16,8 @@ export async function readEstimate(
     readLedger(context, userId, TAX_BOOKS),
     readTaxTables(context),
   ]);
-  const on = day ?? todayIn(context, books);
+  const today = todayIn(context, books);
   const { state } = taxSettingsOf(books, year);
   const states = state ? { [state]: await readStateTables(context, state) } : {};
-  return worksheetOf({ books, tables, states, year, on });
+  return worksheetOf({ books, tables, states, year, on: day ?? today, today });
 }

@@ -12,6 +12,7 @@ import {
 import { dueDate, stateDueDate } from './due-dates';
 import { orZero } from './forms/amounts';
 import { throughQuarter, type InstallmentTerms } from './forms/form-2210';
+import type { EstimateInput } from './year-activity';
 
 /** A quarter is `carried` when its date has passed, but the safe harbor asked no more by then. */
 export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'carried' | 'due' | 'upcoming';
@@ -37,11 +38,14 @@ export const paymentsOf = (books: Books<'tax_payments'>, year: number): TaxPayme
     .filter((payment) => payment.tax_year === year)
     .sort((a, b) => daysBetween(b.date, a.date));
 
-/** The payments that count on a day. */
+/** The year's payments, but for any whose day is still to come. */
 export const paymentsMade = (
-  { books, year, on }: { books: Books<'tax_payments'>; year: number; on: Day },
+  { books, year, on, today = on }: EstimateInput,
   authority: TaxAuthority,
-) => paymentsOf(books, year).filter((paid) => paid.authority === authority && paid.date <= on);
+) =>
+  paymentsOf(books, year).filter(
+    (paid) => paid.authority === authority && (paid.date <= on || paid.date <= today),
+  );
 
 export const totalPaid = (payments: readonly TaxPayment[]) =>
   sumOf(payments, (payment) => payment.amount_cents);

@@ -81,6 +81,14 @@ test("a year's answers are saved in its own row, and never in the profile", () =
   });
 });
 
+test("a script's answers stand over a later copy that the app started", () => {
+  const tax_years = [
+    makeRow('tax_years', { updated_at: '2026-02-01T00:00:00Z', rev: 'origin', children: 1 }),
+    makeRow('tax_years', { updated_at: '2026-01-01T00:00:00Z', children: 2 }),
+  ];
+  expect(taxSettingsOf(makeBooks({ tax_years }), 2026).children).toBe(2);
+});
+
 test('of two rows for one year the later counts, and a kept rate survives it', () => {
   const tax_years = [
     makeRow('tax_years', { updated_at: '2026-02-01T00:00:00Z', home_office_sqft: 50 }),

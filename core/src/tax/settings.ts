@@ -8,7 +8,7 @@ import {
   type Profile,
   type TaxYear,
 } from '../model';
-import { NO_ROW_YET } from '../sync';
+import { NO_ROW_YET, ORIGIN_REV } from '../sync';
 
 /** What the profile lends to a year that has none of its own. */
 export type FilingChoices = Pick<Profile, 'filing_status' | 'income_tax_rate'>;
@@ -33,11 +33,15 @@ const BEFORE_ONBOARDING: FilingChoices = { filing_status: 'single', income_tax_r
 
 export const idOfYear = (year: number) => derivedId('tax_year', year);
 
+/** A row that the app or the server started by itself counts as older than any answer. */
+const answeredAt = ({ rev, updated_at }: TaxYear) =>
+  rev === ORIGIN_REV ? 0 : Date.parse(updated_at);
+
 /** Latest first. The app keeps one row a year, but a script may push another under its own id. */
 const rowsOfYear = (books: Books<'tax_years'>, year: number) =>
   live(books.tax_years)
     .filter((row) => row.year === year)
-    .sort((a, b) => Date.parse(b.updated_at) - Date.parse(a.updated_at) || (a.id < b.id ? 1 : -1));
+    .sort((a, b) => answeredAt(b) - answeredAt(a) || (a.id < b.id ? 1 : -1));
 
 export function taxSettingsOf(books: SettingsBooks, year: number): TaxSettings {
   const rows = rowsOfYear(books, year);

@@ -26,6 +26,8 @@ export type TaxBooks = RowBooks<(typeof TAX_BOOKS)[number]>;
 export interface EstimateInput {
   books: TaxBooks;
   tables: TaxTables;
+  /** The real day, where `on` is another. Payments count up to the later of the two. */
+  today?: Day;
   /** The states whose tables have loaded. */
   states?: KnownStates;
   year: number;
