@@ -59,6 +59,14 @@ test("the estimate moves as it is refined, and ends as the API's", async ({ page
   await expect(text(page, 'Enter an amount like 1,250.00')).toBeVisible();
   await field(page, 'Your wages from a job').fill('20,000');
   await expect(estimate).toContainText('$14,050.80');
+  await field(page, 'Federal income tax withheld').fill('0');
+
+  // A state that is chosen later raises a question on another step.
+  await option(page, 'Home').click();
+  await choose(page, 'State', 'Illinois');
+  await button(page, 'Save').click();
+  await expect(field(page, 'State income tax withheld')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'State income tax withheld').fill('900');
   await button(page, 'Save').click();
 
   await expect.poll(() => owner.stored('tax_years')).toHaveLength(1);

@@ -25,7 +25,7 @@ export function answersOf(settings: TaxSettings): Answers {
     const isGiven = !dequal(value, defaultOf(name));
     if (topic) answers[topic.name] ||= isGiven;
 
-    if (isTyped(question) && !isGiven) answers[name] = '';
+    if (isTyped(question) && !isGiven && !question.required) answers[name] = '';
     else if (typeof value !== 'number') answers[name] = value;
     else answers[name] = isMoney(question) ? plainAmount(value) : String(value);
   }

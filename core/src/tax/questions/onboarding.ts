@@ -89,7 +89,7 @@ export function onboardingSteps(year: number, answers: Answers, today: Day): Ste
     label: 'Paid',
     title: `Paid so far for ${year}`,
     intro:
-      'Your bank statements or your IRS account show these. Each counts as paid on time, and you can change its date under Taxes.',
+      'Your bank statements show any estimated tax that you paid. Each payment counts as on time until you change its date under Taxes.',
     questions: unfolded(
       payments.map(({ question }) => question),
       answers,

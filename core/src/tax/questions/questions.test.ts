@@ -44,6 +44,17 @@ test('an answer goes when its question no longer applies, but outlasts a change 
   expect(edited({ method: 'rate' })).toEqual({ method: 'rate' });
 });
 
+test('wages need an answer about what is withheld, which may be 0', () => {
+  const job = { ...firstAnswers(2026), state: 'NY', has_job: true, wages_cents: '80,000' };
+  const unanswered = (steps) =>
+    questionsOf(steps).flatMap(({ name, error }) => (error ? name : []));
+  const onboarding = (typed) => onboardingSteps(2026, { ...job, ...typed }, '2027-01-09');
+
+  expect(unanswered(onboarding({}))).toEqual(['withholding_cents', 'state_withholding_cents']);
+  expect(unanswered(onboarding({ state: 'TX', withholding_cents: '0' }))).toEqual([]);
+  expect(unanswered(stepsFor(opened, answersOf(opened)))).toEqual([]);
+});
+
 test('only the questions in sight can refuse a form', () => {
   const errors = (typed) =>
     answersSchema((answers) => stepsFor(opened, answers))

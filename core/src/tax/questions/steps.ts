@@ -13,6 +13,10 @@ const EITHER = { method: 'either' } as const;
 const RARE = { rare: true };
 
 const ifJoint = (settings: TaxSettings) => ({ applies: filesJointly(settings) });
+// Nearly every job withholds, and a blank that passed for 0 would ask for that tax a second time.
+const requiredWithWages = ({ wages_cents, spouse_wages_cents }: TaxSettings) => ({
+  required: wages_cents + spouse_wages_cents > 0,
+});
 const ifStateTaxes = ({ state }: TaxSettings) => ({
   applies: state !== null && hasIncomeTax(state),
 });
@@ -37,11 +41,18 @@ const basics: StepFor = () => ({
 function localityQuestion({ state }: TaxSettings) {
   const places = state ? localitiesOf(state) : [];
   const elsewhere = state === 'NY' ? [{ value: '', label: 'Somewhere else' }] : [];
-  return ask.list('locality', 'City or county', "Its own tax is paid with the state's.", {
-    ...EITHER,
-    options: [...places, ...elsewhere],
-    applies: places.length > 0,
-  });
+  return ask.list(
+    'locality',
+    'City or county',
+    state === 'NY'
+      ? 'New York City, Yonkers and the counties around them add a tax of their own.'
+      : 'Every county adds a tax of its own.',
+    {
+      ...EITHER,
+      options: [...places, ...elsewhere],
+      applies: places.length > 0,
+    },
+  );
 }
 
 // prettier-ignore
@@ -65,7 +76,7 @@ const home: StepFor = (settings) => ({
 // prettier-ignore
 const household: StepFor = (settings) => ({
   key: 'household', label: 'Household', title: 'Your household',
-  intro: `Age and children bring credits. Give ages as on December 31, ${settings.year}.`,
+  intro: `Age and children bring credits. Give ages as of December 31, ${settings.year}.`,
   questions: [
     ask.count('age', 'Your age'),
     ask.count('spouse_age', "Your spouse's age", undefined, ifJoint(settings)),
@@ -80,7 +91,7 @@ const household: StepFor = (settings) => ({
 // prettier-ignore
 const income: StepFor = (settings) => ({
   key: 'income', label: 'Income', title: 'Your other income',
-  intro: `It decides the rate that your profit is taxed at. Give amounts for all of ${settings.year}.`,
+  intro: `Your profit is taxed on top of this income. Give amounts for all of ${settings.year}.`,
   questions: [
     ...topic('job', `${filesJointly(settings) ? 'We' : 'I'} have pay from a job, a pension or benefits`, [
       ask.amount('wages_cents', 'Your wages from a job', "Box 1 of your W-2, or a pay stub's taxable pay over the whole year."),
@@ -88,9 +99,9 @@ const income: StepFor = (settings) => ({
       ask.amount('overtime_premium_cents', 'Extra pay for overtime', 'Only the "half" of time and a half, from a pay stub.',
         { applies: hasSchedule1A(settings) }),
       ask.amount('other_income_cents', 'Pensions and other income', 'The taxable part of pensions, Social Security and unemployment pay, from their 1099 forms.'),
-      ask.amount('withholding_cents', 'Federal income tax withheld', 'Box 2 of every W-2, with any that is withheld from a pension.'),
-      ask.amount('state_withholding_cents', 'State income tax withheld', "Box 17 of every W-2, and box 19 where the local tax is paid with the state's.",
-        ifStateTaxes(settings)),
+      ask.amount('withholding_cents', 'Federal income tax withheld', 'Box 2 of every W-2, with any that is withheld from a pension. Enter 0 if there is none.', requiredWithWages(settings)),
+      ask.amount('state_withholding_cents', 'State income tax withheld', "Box 17 of every W-2, with box 19 in New York, Maryland and Indiana. Enter 0 if there is none.",
+        { ...ifStateTaxes(settings), ...requiredWithWages(settings) }),
       ask.amount('job_deferrals_cents', "What you put in your job's 401(k)", 'Box 12 of your W-2. It lowers what a solo 401(k) can take.', RARE),
     ]),
     ...topic('spouse_business', 'My spouse is self-employed too', [
@@ -147,12 +158,12 @@ const lastReturn: StepFor = (settings) => {
   const { year } = settings;
   return {
     key: 'return', label: `${year - 1} return`, title: `Your ${year - 1} tax return`,
-    intro: `Pay about as much on time as that year's tax, and there is no penalty, however much you earn in ${year}.`,
+    intro: `It can lower what you must pay for ${year} to avoid a penalty. Skip this if it is not at hand.`,
     questions: [
       ask.amount('prior_year_tax_cents', `Total tax for ${year - 1}`,
         'Form 1040, line 24, less the refundable credits on lines 27 to 29. Enter 0 if that is below zero.'),
       ask.signedAmount('prior_year_agi_cents', `Adjusted gross income for ${year - 1}`,
-        'Form 1040, line 11. Without it, 110% of that tax is asked, to be safe.'),
+        'Form 1040, line 11. Without it, the stricter rule for high incomes is used.'),
       ask.amount('prior_year_state_tax_cents', `State tax for ${year - 1}`, "The total tax on your state's return, before payments.", ifStateTaxes(settings)),
     ],
   };

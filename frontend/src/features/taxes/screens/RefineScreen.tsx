@@ -38,8 +38,14 @@ export function RefineScreen() {
   const following = steps[steps.indexOf(step) + 1];
 
   const goTo = async (key: string) => (await isAnswered(step)) && setStepKey(key);
-  const save = async () =>
-    (await isAnswered(step)) && (await saveSettings(edits)) && leave('/taxes');
+
+  // An answer on one step can raise a question on another.
+  async function save() {
+    const open = [step, ...steps].find(({ questions }) => questions.some(({ error }) => error));
+    if (!open) return (await saveSettings(edits)) && leave('/taxes');
+    setStepKey(open.key);
+    return isAnswered(open);
+  }
 
   // The key starts each step at the top of the page.
   return (
