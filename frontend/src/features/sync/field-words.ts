@@ -6,6 +6,7 @@ import {
   formatDay,
   formatMoney,
   PAYMENT_METHOD_LABELS,
+  STATE_NAMES,
   type InvoiceLine,
 } from '@bookkeeping/core/model';
 import { fieldLabel, type BooksStore } from '@bookkeeping/core/sync';
@@ -54,10 +55,12 @@ export const labelOf = (field: string) => LABELS[field] ?? fieldLabel(field).rep
 const CHOICE_LABELS: Record<string, Record<string, string> | undefined> = {
   filing_status: FILING_STATUS_LABELS,
   payment_method: PAYMENT_METHOD_LABELS,
+  state: STATE_NAMES,
+  authority: { ...STATE_NAMES, federal: 'IRS' },
 };
 
 const CHOICES =
-  /^(type|kind|status|recurrence|paid_via|period|use|authority|(.*_)?(method|plan|coverage))$/;
+  /^(type|kind|status|recurrence|paid_via|period|use|locality|(.*_)?(method|plan|coverage))$/;
 
 function showText(field: string, text: string, names: Names): string | undefined {
   if (field === 'category_id') return names.find('categories', text)?.name;
@@ -102,10 +105,13 @@ export function fileKeyOf(field: string, value: unknown, names: Names): string |
 }
 
 /** When a version was saved, and where, if that is known. */
-export function whenAndWhere({ updated_at, device }: { updated_at: string; device?: unknown }) {
+export function whenAndWhere(
+  { updated_at, device }: { updated_at: string; device?: unknown },
+  separator = ' · ',
+) {
   const time = new Date(updated_at).toLocaleTimeString('en-US', {
     hour: 'numeric',
     minute: '2-digit',
   });
-  return [`${formatLocalDay(updated_at)}, ${time}`, device].filter(Boolean).join(' · ');
+  return [`${formatLocalDay(updated_at)}, ${time}`, device].filter(Boolean).join(separator);
 }

@@ -60,7 +60,7 @@ export function VersionTable({
               <Text variant="eyebrow" color="ink" level={2}>
                 {title}
               </Text>
-              <Text variant="hint">{whenAndWhere(open[side])}</Text>
+              <Text variant="hint">{whenAndWhere(open[side], '\n')}</Text>
             </View>
           ))}
         </View>

@@ -41,7 +41,7 @@ export function ConflictScreen() {
       back={SYNC}
       eyebrow="Sync"
       title="Choose a version"
-      subtitle="This was changed in two places. Until you choose, your books use the current version. Your choice changes only what differs below."
+      subtitle="This was changed in two places. Until you choose, your books use the current version."
     >
       {open ? (
         <Choice {...open} />

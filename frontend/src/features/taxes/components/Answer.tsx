@@ -40,6 +40,11 @@ export function Answer({ worksheet }: { worksheet: Worksheet }) {
         </Text>
         <Text color="muted">{detail}</Text>
       </View>
+      {payment.has_estimate && !worksheet.in_use && (
+        <Notice
+          message={`Your books have no entries for ${payment.year} yet, so this counts only your other income.`}
+        />
+      )}
       {shares.length > 0 && (
         <View className="gap-2.5 rounded-row bg-sunken px-4 py-3">
           {shares.map((share) => (

@@ -6,6 +6,9 @@ import { describeHousehold, METHOD_LABELS, type Worksheet } from '@bookkeeping/c
 
 import { useSaveSettings } from '../hooks/use-save-settings';
 
+const describeBalance = (cents: number) =>
+  cents < 0 ? `${formatMoney(-cents)} refund` : formatMoney(cents);
+
 /** The chosen method's figure beside the other's, one tap from switching. */
 function BothMethods({ worksheet }: { worksheet: Worksheet }) {
   const { year, method, balance_cents, settings, other_method: other } = worksheet;
@@ -13,8 +16,13 @@ function BothMethods({ worksheet }: { worksheet: Worksheet }) {
   const names = { ...METHOD_LABELS, rate: `${METHOD_LABELS.rate} of ${settings.income_tax_rate}%` };
   return (
     <>
-      <FigureLine total label={names[method]} hint="In use" value={formatMoney(balance_cents)} />
-      <FigureLine label={names[other.method]} value={formatMoney(other.balance_cents)} />
+      <FigureLine
+        total
+        label={names[method]}
+        hint="In use"
+        value={describeBalance(balance_cents)}
+      />
+      <FigureLine label={names[other.method]} value={describeBalance(other.balance_cents)} />
       {method === 'rate' && (
         <Text variant="hint">
           The brackets count a job, a spouse and children only once you add them.

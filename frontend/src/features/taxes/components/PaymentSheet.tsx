@@ -9,7 +9,7 @@ import {
   useSchemaForm,
 } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
-import { HistoryButton } from '@/features/sync';
+import { ConflictNotice, HistoryButton } from '@/features/sync';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
@@ -71,6 +71,7 @@ export function PaymentSheet({ payment, onClose }: PaymentSheetProps) {
 
   return (
     <Sheet title={recorded ? 'Edit payment' : 'Record payment'} onClose={close}>
+      {recorded && <ConflictNotice table="tax_payments" id={recorded.id} closeSheet={onClose} />}
       <AmountField
         large
         control={control}

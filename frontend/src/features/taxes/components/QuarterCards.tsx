@@ -12,10 +12,29 @@ import {
 
 import { StatusBadge } from './StatusBadge';
 
-function QuarterCard({ line }: { line: QuarterLine }) {
-  const name = `Quarter ${line.quarter}`;
+function Figures({ line }: { line: QuarterLine }) {
   const { settled, open } = ownPartOf(line);
   const note = quarterNote(line);
+  return (
+    <>
+      <Divider />
+      <View className="gap-1">
+        <FigureLine label="Estimate" value={formatMoney(line.estimate_cents)} />
+        <FigureLine label="Paid" value={formatMoney(settled)} />
+        <FigureLine
+          total
+          label="Remaining"
+          value={formatMoney(open)}
+          color={line.status === 'late' ? 'negative' : 'ink'}
+        />
+        {note ? <Text variant="hint">{note}</Text> : null}
+      </View>
+    </>
+  );
+}
+
+function QuarterCard({ line, isRefund }: { line: QuarterLine; isRefund: boolean }) {
+  const name = `Quarter ${line.quarter}`;
   return (
     <Card
       role="group"
@@ -31,29 +50,19 @@ function QuarterCard({ line }: { line: QuarterLine }) {
         </View>
         <StatusBadge status={line.status} />
       </View>
-      <Divider />
-      <View className="gap-1">
-        <FigureLine label="Estimate" value={formatMoney(line.estimate_cents)} />
-        <FigureLine label="Paid" value={formatMoney(settled)} />
-        <FigureLine
-          total
-          label="Remaining"
-          value={formatMoney(open)}
-          color={line.status === 'late' ? 'negative' : 'ink'}
-        />
-        {note ? <Text variant="hint">{note}</Text> : null}
-      </View>
+      {!(isRefund && line.status === 'nothing_due') && <Figures line={line} />}
     </Card>
   );
 }
 
 export function QuarterCards({ worksheet }: { worksheet: Worksheet }) {
+  const isRefund = worksheet.in_use && worksheet.refund_cents > 0;
   return (
     <View className="gap-2">
       <SectionLabel>{`Four ${taxingState(worksheet) ? 'federal ' : ''}payments for ${worksheet.year}`}</SectionLabel>
       <View className="flex-row flex-wrap gap-3">
         {worksheet.quarters.map((line) => (
-          <QuarterCard key={line.quarter} line={line} />
+          <QuarterCard key={line.quarter} line={line} isRefund={isRefund} />
         ))}
       </View>
     </View>

@@ -19,7 +19,7 @@ export function SetAsideCard({ worksheet }: { worksheet: Worksheet }) {
           {share === null
             ? 'Nothing yet'
             : share === 0
-              ? 'Nothing to keep'
+              ? 'Nothing to set aside'
               : `Keep ${formatDollars(share)} of each $100`}
         </Text>
         <Text color="muted">
