@@ -127,7 +127,9 @@ test.describe('on January 6', () => {
       { quarter: 1, date: '2026-05-02', amount_cents: 500_000 },
       { quarter: 2, date: '2026-08-20', amount_cents: 600_000 },
     ];
-    await openApp({ rows: { entries: [income('2026-02-01', 6_000_000)], tax_payments } });
+    const owner = await openApp({
+      rows: { entries: [income('2026-02-01', 6_000_000)], tax_payments },
+    });
     await expect(group(page, 'Next tax payment')).toContainText('Pay $9,745.18 by January 15');
     await openSection(page, 'Taxes');
     await expect(group(page, 'Quarter 3')).toContainText('Late');
@@ -146,6 +148,11 @@ test.describe('on January 6', () => {
     await button(page, 'Delete payment').click();
     await confirm(page, 'Delete');
     await expect(group(page, 'What to pay')).toContainText('Pay $9,745.18 by January 15');
+
+    const loss = { date: '2026-12-01', amount_cents: 7_000_000, category_id: CATEGORY_IDS.office };
+    await owner.save({ entries: [loss] });
+    await expect(group(page, 'Quarter 1')).toContainText('You paid $5,000.00');
+    await expect(group(page, 'Quarter 1')).not.toContainText('$0.00');
   });
 
   test("the new year starts from last year's household, and Profile moves neither", async ({

@@ -33,7 +33,7 @@ function Figures({ line }: { line: QuarterLine }) {
   );
 }
 
-function QuarterCard({ line, isRefund }: { line: QuarterLine; isRefund: boolean }) {
+function QuarterCard({ line, owesNothing }: { line: QuarterLine; owesNothing: boolean }) {
   const name = `Quarter ${line.quarter}`;
   return (
     <Card
@@ -50,19 +50,25 @@ function QuarterCard({ line, isRefund }: { line: QuarterLine; isRefund: boolean 
         </View>
         <StatusBadge status={line.status} />
       </View>
-      {!(isRefund && line.status === 'nothing_due') && <Figures line={line} />}
+      {!owesNothing && <Figures line={line} />}
+      {owesNothing && line.paid_cents > 0 && (
+        <Text variant="hint">
+          You paid {formatMoney(line.paid_cents)}, though the estimate asks for nothing.
+        </Text>
+      )}
     </Card>
   );
 }
 
 export function QuarterCards({ worksheet }: { worksheet: Worksheet }) {
-  const isRefund = worksheet.in_use && worksheet.refund_cents > 0;
+  // With a refund or a loss, every figure would be zero.
+  const owesNothing = worksheet.in_use && worksheet.payable_cents === 0;
   return (
     <View className="gap-2">
       <SectionLabel>{`Four ${taxingState(worksheet) ? 'federal ' : ''}payments for ${worksheet.year}`}</SectionLabel>
       <View className="flex-row flex-wrap gap-3">
         {worksheet.quarters.map((line) => (
-          <QuarterCard key={line.quarter} line={line} isRefund={isRefund} />
+          <QuarterCard key={line.quarter} line={line} owesNothing={owesNothing} />
         ))}
       </View>
     </View>
