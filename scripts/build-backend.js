@@ -6,8 +6,6 @@ import { fileURLToPath } from 'node:url';
 
 import { fromRoot, ROOT } from './support/run.js';
 
-const OUT_DIR = fromRoot('backend/dist');
-
 const { dependencies, optionalDependencies } = JSON.parse(await readFile(fromRoot('package.json')));
 
 /** The root's dependencies are what cannot be bundled: native code, and files read at run time. */
@@ -18,17 +16,17 @@ const REQUIRE_SHIM = `import { createRequire as createNodeRequire } from 'node:m
 const require = createNodeRequire(import.meta.url);`;
 
 /** Swaps each file in whole, since another server may be starting from this folder. */
-async function replaceOutput(files) {
-  await mkdir(OUT_DIR, { recursive: true });
+async function replaceOutput(outdir, files) {
+  await mkdir(outdir, { recursive: true });
   for (const { path, contents } of files) {
     const draft = `${path}.${randomUUID()}.draft`;
     await writeFile(draft, contents);
     await rename(draft, path);
   }
   const current = new Set(files.map(({ path }) => basename(path)));
-  for (const name of await readdir(OUT_DIR)) {
+  for (const name of await readdir(outdir)) {
     if (!name.endsWith('.draft') && !current.has(name))
-      await rm(join(OUT_DIR, name), { force: true });
+      await rm(join(outdir, name), { force: true });
   }
 }
 
@@ -36,11 +34,12 @@ async function replaceOutput(files) {
  * Bundles the backend and gives the path of its command. A bundle starts faster and holds less
  * memory than a tree of modules, and what the source imports lazily stays in a file of its own.
  */
-export async function buildBackend() {
+export async function buildBackend(command = 'backend/src/cli.ts', folder = 'backend/dist') {
+  const outdir = fromRoot(folder);
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'backend/src/cli.ts', thread: 'backend/src/workers/worker-thread.ts' },
-    outdir: OUT_DIR,
+    entryPoints: { cli: command, thread: 'backend/src/workers/worker-thread.ts' },
+    outdir,
     write: false,
     bundle: true,
     splitting: true,
@@ -54,8 +53,8 @@ export async function buildBackend() {
     // One accented letter in a licence's text would double the memory that the source takes.
     legalComments: 'linked',
   });
-  await replaceOutput(outputFiles);
-  return join(OUT_DIR, 'cli.js');
+  await replaceOutput(outdir, outputFiles);
+  return join(outdir, 'cli.js');
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildBackend();

@@ -13,8 +13,8 @@ export const TESTING_DIR = dirname(
 
 /** The real backend in a process of its own, for tests that run outside vitest. */
 export async function launchBackend(options: TestServerOptions = {}) {
-  const child = fork(join(TESTING_DIR, 'backend-process.ts'), [JSON.stringify(options)], {
-    execArgv: ['--import', 'tsx'],
+  const child = fork(join(TESTING_DIR, 'start-bundled.js'), [JSON.stringify(options)], {
+    execArgv: [],
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
