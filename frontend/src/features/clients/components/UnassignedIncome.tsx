@@ -69,7 +69,7 @@ export function UnassignedIncome({ range }: { range: DayRange }) {
     <>
       <Notice
         title={`${formatMoney(sumOf(payers, (payer) => payer.income_cents))} of income has no client`}
-        message="It is taxed all the same, but the 1099 check cannot count it."
+        message="The 1099 check leaves it out."
         action={{ label: 'Say who paid', onPress: () => setOpen(true) }}
       />
       {isOpen && (

@@ -46,6 +46,9 @@ function Pass({ vendors }: { vendors: Vendors }) {
   const progress = usePassProgress(groups);
   const { waiting, sorted_cents, total_cents, worksheet } = progress;
 
+  // A seventh tab would not fit a phone. Skipped matches come round again at the end.
+  const tabs = steps.filter((one) => one !== 'matches');
+
   const [query, setQuery] = useState<string>();
   const isSearching = query !== undefined && waiting > 0;
   useShortcuts({ '/': () => setQuery('') });
@@ -96,10 +99,10 @@ function Pass({ vendors }: { vendors: Vendors }) {
 
         {view === step && (
           <>
-            {steps.length > 1 && (
+            {step !== 'matches' && tabs.length > 1 && (
               <Segmented
                 label="Steps"
-                options={steps.map((value) => ({ value, label: STEP_WORDS[value].label }))}
+                options={tabs.map((value) => ({ value, label: STEP_WORDS[value].label }))}
                 value={step}
                 onChange={goTo}
               />
