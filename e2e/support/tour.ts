@@ -26,12 +26,14 @@ export const TOUR_ROWS = {
   trips: [trip],
   invoices: [invoice],
   rules: [{}],
+  received_forms: [{}],
   tax_payments: [{ date: '2026-03-10' }],
   tax_years: [{ state: 'CA' }],
   entries: [
     expense,
     { type: 'income', amount_cents: 900_000, category_id: CATEGORY_IDS.clientWork },
     { vendor: 'Old order', deleted_at: '2026-03-02T12:00:00.000Z' },
+    { vendor: 'Bram Ostrevale', amount_cents: 200_000, category_id: CATEGORY_IDS.contractors },
     toReview('Adobe'),
     toReview('IRS'),
   ],
@@ -169,6 +171,13 @@ export const TOUR = {
     goals: ['/planner', ...open(/goals$/)],
     reports: ['/reports'],
     'mileage report': ['/reports', pick('Mileage')],
+    'report period': ['/reports', ...open(/^Period:/)],
+  },
+  'year end': {
+    finish: ['/finish'],
+    '1099s received': ['/finish/received'],
+    'record a 1099': ['/finish/received', ...open('Record a 1099')],
+    '1099s to send': ['/finish/to-send'],
   },
   settings: {
     settings: ['/settings'],

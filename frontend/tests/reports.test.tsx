@@ -5,11 +5,13 @@ test('each report opens, and goes to the share sheet as CSV or PDF', async () =>
   await openApp({ path: '/reports', rows });
   await see('Net profit');
 
+  await press(/^Period:/);
+  await press('Mar');
   await pressOption('Deductions');
   await see('Line 18 · Office expense');
   await press('Export CSV');
   await waitFor(() => expect(device.shared).toMatchObject([{ mimeType: 'text/csv' }]));
-  expect(String(device.shared[0].bytes)).toContain('45.10');
+  expect(String(device.shared[0].bytes)).toMatch(/Period,"Mar 1 – Mar 20, 2026"[^]*45\.10/);
 
   await pressOption('Mileage');
   await see('Site visit');

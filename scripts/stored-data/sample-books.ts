@@ -4,7 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { CATEGORY_IDS, ledgerAfter } from '@bookkeeping/core/books';
 import { importUnattended } from '@bookkeeping/core/books/imports';
 import { openMoneyFile } from '@bookkeeping/core/files/statements';
-import { makeBooks } from '@bookkeeping/core/testing';
+import { fileYear } from '@bookkeeping/core/tax';
+import { BUNDLED_TABLES } from '@bookkeeping/core/tax/tables';
+import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
 const [category, client, receipt, entry] = Array.from({ length: 4 }, () => randomUUID());
 
@@ -21,6 +23,18 @@ const { changes: imported } = importUnattended(
   { now: '2026-03-05T09:00:00.000Z', newId: randomUUID },
 );
 const [line] = ledgerAfter(makeBooks(), imported).lines;
+
+const filedEntry = makeRow('entries', {
+  date: '2025-11-03',
+  vendor: 'Filed year',
+  amount_cents: 4_200,
+});
+const { filed_years } = fileYear({
+  books: makeBooks({ entries: [filedEntry] }),
+  tables: BUNDLED_TABLES,
+  year: 2025,
+  on: '2026-03-05',
+});
 
 export const sampleBooks = (userId: string, imageKey: string) => ({
   categories: [{ id: category, name: 'Props', schedule_line: '22' }],
@@ -39,6 +53,7 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
   ],
   ...imported,
   entries: [
+    filedEntry,
     { vendor: 'Paper Depot', amount_cents: 1_234, receipt_id: receipt, note: 'Two\nlines' },
     {
       vendor: 'Hardware store',
@@ -72,5 +87,8 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
       taxes_pct: 25,
     },
   ],
+  received_forms: [{ client_id: client, payer: 'Café Müller 東京', amount_cents: 260_000 }],
+  contractors: [{ has_w9: true, sent_years: [2025] }],
+  filed_years,
   rules: [{ contains: 'paper' }],
 });

@@ -1,4 +1,4 @@
-import { LEDGER_TABLES, withLedger, yearSummary } from '@bookkeeping/core/books';
+import { FILING_TABLES, LEDGER_TABLES, withLedger, yearSummary } from '@bookkeeping/core/books';
 import { reviewGroups, suggestionsByRow } from '@bookkeeping/core/books/suggestions';
 import { loadVendors } from '@bookkeeping/core/books/vendors';
 import { calendarOf, DEFAULT_TIME_ZONE, type Books, type TableName } from '@bookkeeping/core/model';
@@ -28,7 +28,7 @@ export async function readYear(
   year: number,
   page: { offset: number; limit: number },
 ): Promise<string> {
-  const books = await readLedger(context, userId, ['profiles']);
+  const books = await readLedger(context, userId, ['profiles', ...FILING_TABLES]);
   const summary = yearSummary(books, year, todayIn(context, books), page);
   const suggested = suggestionsByRow(reviewGroups(books, await loadVendors()));
   const rows = summary.rows.map((row) => ({ ...row, ...suggested.get(row.id) }));

@@ -5,6 +5,8 @@ import {
   monthName,
   monthOf,
   monthRange,
+  QUARTERS,
+  shortMonthName,
   yearOf,
   yearRange,
   type Day,
@@ -32,6 +34,19 @@ export const datePresets = (today: Day): DatePreset[] => [
   { label: 'Last quarter', range: quarterAround(addMonths(today, -3)) },
   { label: 'This year', range: yearRange(yearOf(today)) },
   { label: 'Last year', range: yearRange(yearOf(today) - 1) },
+];
+
+/** A year, its quarters and its months. */
+export const periodsIn = (year: number): DatePreset[] => [
+  { label: `All of ${year}`, range: yearRange(year) },
+  ...QUARTERS.map((quarter) => ({
+    label: `Q${quarter}`,
+    range: quarterAround(makeDay(year, 3 * quarter, 1)),
+  })),
+  ...Array.from({ length: 12 }, (_, index) => ({
+    label: shortMonthName(index + 1),
+    range: monthRange(year, index + 1),
+  })),
 ];
 
 export const isSameRange = (a: DayRange, b: DayRange) => a.from === b.from && a.to === b.to;

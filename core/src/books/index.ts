@@ -7,6 +7,7 @@ export * from './decisions';
 export * from './default-categories';
 export * from './entries-table';
 export * from './entry-form';
+export * from './filed';
 export * from './filter';
 export * from './ledger';
 export * from './listing';

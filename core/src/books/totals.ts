@@ -1,5 +1,14 @@
-import { byId, isWithin, partsOf, scaleCents, type DayRange, type EntryPart } from '../model';
+import {
+  byId,
+  isWithin,
+  partsOf,
+  scaleCents,
+  type Category,
+  type DayRange,
+  type EntryPart,
+} from '../model';
 import { CATEGORY_IDS } from './default-categories';
+import { countedSets } from './filed/years';
 import type { LedgerRow, RowBooks } from './ledger';
 
 export interface Totals {
@@ -27,6 +36,7 @@ const isUnfiledSpending = ({ reviewed, category_id }: LedgerRow) =>
 
 /**
  * Adds up the ledger's business rows in a range, in groups. Every total in the app comes from here.
+ * A filed year counts as it was filed.
  *
  * A row is rounded once. Each part of a split gets what it adds to the row's rounded running
  * sum, so that any grouping adds up to the same cent. Private parts go to `onPrivate`, which
@@ -38,11 +48,9 @@ export function totalsBy<Key>(
   keyOf: (row: LedgerRow, categoryId: string, part: EntryPart) => Key,
   onPrivate?: (row: LedgerRow, part: EntryPart) => void,
 ): Map<Key, Totals> {
-  const categories = byId(books.categories);
   const groups = new Map<Key, Totals>();
 
-  for (const row of books.ledger.rows) {
-    if (!isWithin(row.date, range) || isUnfiledSpending(row)) continue;
+  function count(row: LedgerRow, categories: Map<string, Category>) {
     let business = 0;
     let deductible = 0;
 
@@ -68,6 +76,13 @@ export function totalsBy<Key>(
       }
       business += share;
       deductible += deductibleShare;
+    }
+  }
+
+  for (const set of countedSets(books, range)) {
+    const categories = byId(set.categories);
+    for (const row of set.rows) {
+      if (isWithin(row.date, range) && !isUnfiledSpending(row)) count(row, categories);
     }
   }
   return groups;

@@ -13,6 +13,7 @@ import {
 } from '../model';
 import { accountYears, monthsThatAre, unfiledMoney } from './accounts';
 import { isTransferCategory } from './default-categories';
+import { booksAsFiled, differencesIn, filingOf, type FilingBooks } from './filed';
 import {
   questionsWithin,
   type LedgerBooks,
@@ -22,8 +23,6 @@ import {
 } from './ledger';
 import { totalsBy, totalsOf } from './totals';
 
-type SummaryBooks = LedgerBooks<'categories' | 'clients'>;
-
 /** All the money on one side, business or private. Transfers are left out, and a refund lowers its side. */
 function moneyOf(rows: readonly LedgerRow[], type: EntryType): number {
   const counted = (row: LedgerRow) =>
@@ -31,7 +30,7 @@ function moneyOf(rows: readonly LedgerRow[], type: EntryType): number {
   return sumOf(rows, (row) => (row.type !== type ? 0 : row.refund ? -counted(row) : counted(row)));
 }
 
-function rowDescriber(books: SummaryBooks) {
+function rowDescriber(books: LedgerBooks<'categories' | 'clients'>) {
   const [categories, clients] = [byId(books.categories), byId(books.clients)];
   return (row: LedgerRow) => {
     const category = categories.get(row.category_id);
@@ -76,13 +75,23 @@ const describeQuestion = ({ id, relation, doubt, holds, cents, left, right }: Qu
   right: right.map(describeSide),
 });
 
+function describeDifferences(books: FilingBooks, year: number) {
+  const describe = rowDescriber(books);
+  return differencesIn(books, year).map(({ table, id, filed, now }) =>
+    table === 'ledger'
+      ? { table, id, filed: filed ? describe(filed) : null, now: now ? describe(now) : null }
+      : { table, id, filed: filed ?? null, now: now ?? null },
+  );
+}
+
 /** `rows` has one page of the year, the earliest first. Everything else is of the whole year. */
 export function yearSummary(
-  books: SummaryBooks,
+  current: FilingBooks,
   year: number,
   today: Day,
   { offset = 0, limit = Infinity } = {},
 ) {
+  const books = booksAsFiled(current, year);
   const { ledger } = books;
   const [days, soFar] = [yearRange(year), yearToDate(year, today)];
   const rows = ledger.rows
@@ -93,6 +102,8 @@ export function yearSummary(
 
   return {
     year,
+    filed_on: filingOf(current, year)?.filed_on ?? null,
+    differences: describeDifferences(current, year),
     in_cents: moneyOf(rows, 'income'),
     out_cents: moneyOf(rows, 'expense'),
     income_cents,

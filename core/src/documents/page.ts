@@ -24,7 +24,8 @@ export interface TableContent {
   plain?: boolean;
 }
 
-const cellsOf = (row: TableContent['rows'][number]) => ('strong' in row ? row.strong : row);
+export const cellsOf = <Row extends Cells>(row: Row | { strong: Row }) =>
+  'strong' in row ? row.strong : row;
 
 /** For each percent of a column's width, this much markup is sure to fit on one page. */
 const FITTING_CHARACTERS = 5;

@@ -10,6 +10,8 @@ export * from './rows/category';
 export * from './rows/client';
 export * from './rows/conflict';
 export * from './rows/entry';
+export * from './rows/filed-year';
+export * from './rows/form-1099';
 export * from './rows/goal';
 export * from './rows/import';
 export * from './rows/invoice';

@@ -6,6 +6,8 @@ import { categorySchema } from './rows/category';
 import { clientSchema } from './rows/client';
 import { conflictSchema } from './rows/conflict';
 import { entrySchema } from './rows/entry';
+import { filedYearSchema } from './rows/filed-year';
+import { contractorSchema, receivedFormSchema } from './rows/form-1099';
 import { goalSchema } from './rows/goal';
 import { importSchema } from './rows/import';
 import { invoiceSchema } from './rows/invoice';
@@ -39,6 +41,9 @@ export const TABLE_SCHEMAS = {
   goals: goalSchema,
   bucket_plans: bucketPlanSchema,
   rules: ruleSchema,
+  received_forms: receivedFormSchema,
+  contractors: contractorSchema,
+  filed_years: filedYearSchema,
   conflicts: conflictSchema,
 };
 

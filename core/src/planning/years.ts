@@ -1,4 +1,4 @@
-import type { RowBooks } from '../books';
+import { filingOf, type RowBooks } from '../books';
 import { isLive, live, yearOf, type Day } from '../model';
 import { dueDate } from '../tax';
 
@@ -11,7 +11,8 @@ const EARLIEST_YEAR = 1971;
 
 /**
  * The years that make sense to view, and the one to start on: the profile's, or the year before
- * while this one's books are empty and that one has books or a payment still to come.
+ * while this one's books are empty and that one has books or a payment still to come. It is never
+ * a filed year.
  */
 export function viewableYears(books: RowBooks<(typeof YEAR_BOOKS)[number]>, today: Day) {
   const thisYear = yearOf(today);
@@ -28,5 +29,7 @@ export function viewableYears(books: RowBooks<(typeof YEAR_BOOKS)[number]>, toda
   const own = Math.min(Math.max(books.profiles[0]?.tax_year ?? thisYear, first), last);
   const looksBack =
     own === thisYear && !inUse.has(thisYear) && (inUse.has(lastYear) || isStillOpen);
-  return { first, last, start: looksBack ? lastYear : own };
+  let start = looksBack ? lastYear : own;
+  while (start < last && filingOf(books, start)) start++;
+  return { first, last, start };
 }

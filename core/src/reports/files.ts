@@ -1,25 +1,23 @@
 // A report as a spreadsheet and as a page.
-import { html, keptTogether, pdfPage, pdfTable, toCsv, type CsvCell } from '../documents';
-import { formatDay, formatMoney, plainAmount } from '../model';
-import type { MileageReport } from './mileage';
-import { routeOf } from '../mileage';
+import { html, keptTogether, pdfPage, pdfTable, type CsvCell } from '../documents';
+import { formatMoney, plainAmount } from '../model';
+import { mileageTable, type MileageReport } from './mileage';
 import { describeParts, type Statement } from './statement';
+import { headedCsv, noteLines, printedTable, tableCsv } from './table';
 
 export type Report = Statement | MileageReport;
 
-/** "profit-and-loss-2026" */
-export const reportFileName = ({ title, year }: Report) =>
-  `${title.toLowerCase().replaceAll(' ', '-')}-${year}`;
-
 export const reportCsv = (report: Report) =>
-  toCsv('sections' in report ? statementCells(report) : mileageCells(report));
+  'sections' in report
+    ? headedCsv(report, statementCells(report))
+    : tableCsv(mileageTable(report), report);
 
 export function reportPage(report: Report): string {
   const { title, business, period, notes } = report;
   const body = html`<h1>${title}</h1>
     <p class="muted">${business} · ${period}</p>
-    ${'sections' in report ? statementTables(report) : mileageTable(report)}
-    ${notes.map((note) => html`<p class="muted">${note}</p>`)}`;
+    ${'sections' in report ? statementTables(report) : printedTable(mileageTable(report))}
+    ${noteLines(notes)}`;
   return pdfPage({ title: `${title}, ${period}`, body });
 }
 
@@ -66,36 +64,3 @@ function statementTables(statement: Statement) {
   // The last section is the few lines that lead to net profit.
   return [...tables.slice(0, -1), keptTogether(tables.at(-1))];
 }
-
-const mileageCells = ({ trips, miles, deduction_cents, notes }: MileageReport): CsvCell[][] => [
-  ['Date', 'From', 'To', 'Purpose', 'Vehicle', 'Miles', 'Cents per mile', 'Deduction', 'Note'],
-  ...trips.map((trip) => [
-    ...[trip.date, trip.from_label, trip.to_label, trip.purpose, trip.vehicle, trip.miles],
-    ...[
-      trip.rate_cents_used,
-      plainAmount(trip.deduction_cents),
-      trip.rate_pending ? 'Rate pending' : null,
-    ],
-  ]),
-  ['Total', null, null, null, null, miles, null, plainAmount(deduction_cents), notes.join(' ')],
-];
-
-const mileageTable = ({ trips, miles, deduction_cents }: MileageReport) =>
-  pdfTable({
-    columns: [
-      { label: 'Date', width: 15 },
-      { label: 'Route', width: 22 },
-      { label: 'Purpose', width: 19 },
-      { label: 'Vehicle', width: 12 },
-      { label: 'Miles', width: 10, align: 'right' },
-      { label: 'Rate', width: 9, align: 'right' },
-      { label: 'Deduction', width: 13, align: 'right' },
-    ],
-    rows: [
-      ...trips.map((trip) => [
-        ...[formatDay(trip.date), routeOf(trip), trip.purpose, trip.vehicle, trip.miles.toFixed(1)],
-        ...[`${trip.rate_cents_used}¢`, formatMoney(trip.deduction_cents)],
-      ]),
-      { strong: ['Total', '', '', '', miles.toFixed(1), '', formatMoney(deduction_cents)] },
-    ],
-  });

@@ -1,5 +1,5 @@
-export * from './deductions';
+export { deductionsReport } from './deductions';
 export * from './files';
-export * from './mileage';
+export { mileageReport, type MileageReport } from './mileage';
 export * from './profit-and-loss';
-export { describeParts, type Statement } from './statement';
+export { describeParts, isBlank, type Statement } from './statement';

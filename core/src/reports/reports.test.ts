@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { deductionsReport, mileageReport, profitAndLoss, reportCsv, reportPage } from '.';
-import { CATEGORY_IDS, DEFAULT_CATEGORIES } from '../books';
-import { sumOf } from '../model';
+import { CATEGORY_IDS, DEFAULT_CATEGORIES, periodsIn } from '../books';
+import { monthRange, sumOf } from '../model';
 import { worksheetOf } from '../tax';
 import { BUNDLED_TABLES } from '../tax/tables';
 import { makeBooks, makeRow } from '../testing';
@@ -70,8 +70,55 @@ test('what the user typed stays text in the mileage log', () => {
   expect(reportPage(report)).not.toContain('SUM(<b>)');
 });
 
-test("the mileage log's spreadsheet says when its trips are not deducted", () => {
+test('with car costs chosen, the mileage log deducts nothing, and says why', () => {
   const tax_years = [makeRow('tax_years', { year: 2026, car_method: 'actual' })];
   const report = mileageReport(inputOf({ trips: [makeRow('trips')], tax_years }));
-  expect(reportCsv(report)).toMatch(/^Total,.*deducts actual car costs/m);
+  expect(report).toMatchObject({ miles: 10, deduction_cents: 0, trips: [{ deduction_cents: 0 }] });
+  expect(reportCsv(report)).toMatch(/^Note,.*deducts actual car costs/m);
+});
+
+test.each([profitAndLoss, deductionsReport, mileageReport])(
+  'a spreadsheet names its business and period, and has the notes',
+  (build) => {
+    const report = build({ ...inputOf({}), range: monthRange(2026, 3) });
+    expect(reportCsv(report)).toContain(
+      `${report.title}\r\nBusiness,Sample Studio\r\nPeriod,March 2026\r\nNote,"${report.notes[0]}"`,
+    );
+    expect(report.fileName).toMatch(/-2026-03-01-to-2026-03-31$/);
+  },
+);
+
+describe('a part of a year', () => {
+  const days = ['2025-12-31', '2026-01-01', '2026-03-31', '2026-04-01', '2026-12-31'];
+  const input = inputOf({
+    entries: days.flatMap((date, index) => [
+      makeRow('entries', {
+        date,
+        type: 'income',
+        category_id: CATEGORY_IDS.clientWork,
+        amount_cents: 100_000 * 2 ** index,
+      }),
+      makeRow('entries', { date, category_id: CATEGORY_IDS.car, amount_cents: 100 + index }),
+    ]),
+    trips: [makeRow('trips', { date: '2026-12-31', miles: 100 })],
+    tax_years: [makeRow('tax_years', { home_office_sqft: 100 })],
+  });
+
+  test('adds up with the others to the year, but for the home office', () => {
+    const [year, ...parts] = periodsIn(2026).map(({ range }) =>
+      deductionsReport({ ...input, range }),
+    );
+    const total = (reports) => sumOf(reports, ({ net_cents }) => net_cents) - 50_000;
+    expect([total(parts.slice(0, 4)), total(parts.slice(4))]).toEqual([
+      year.net_cents,
+      year.net_cents,
+    ]);
+    expect(parts[0].notes[0]).toContain('home office');
+  });
+
+  test('counts the car as its own year does, also across New Year', () => {
+    const report = profitAndLoss({ ...input, range: { from: '2025-12-31', to: '2026-01-01' } });
+    expect(report.net_cents).toBe(300_000 - 100);
+    expect(report.sections[0].rows).toMatchObject([{ label: 'Client work', cents: 300_000 }, {}]);
+  });
 });

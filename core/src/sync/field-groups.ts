@@ -53,6 +53,8 @@ const RULES: { [T in TableName]?: FieldRules<keyof Row<T> & string> } = {
   },
   tax_payments: { ties: [{ fields: ['tax_year', 'quarter'], when: 'tax_year' }] },
   tax_years: { ties: [{ fields: ['state', 'locality'] }] },
+  filed_years: { ties: [{ fields: ['filed_on', 'record'] }], followers: ['record'] },
+  received_forms: { ties: [{ fields: ['payer', 'client_id', 'account_id'] }] },
   goals: { ties: [{ fields: ['period', 'year', 'month'] }] },
   bucket_plans: { ties: [{ fields: BUCKETS }] },
 };

@@ -42,6 +42,9 @@ export const stateDueDate = (year: number, quarter: Quarter, monthDay: string) =
 
 export const returnDueDate = (year: number) => dueDate(year + 1, 1);
 
+/** A Form 1099-NEC is due to its recipient and to the IRS on the same day. */
+export const form1099DueDate = (year: number) => onBusinessDay(makeDay(year + 1, 1, 31));
+
 /** The first quarter whose due date has not passed, or the fourth once all have. */
 export const quarterDueNext = (year: number, on: Day): Quarter =>
   QUARTERS.find((quarter) => on <= dueDate(year, quarter)) ?? 4;

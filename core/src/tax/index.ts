@@ -1,11 +1,12 @@
 export type { MonthPoint } from './build-up';
 export * from './calendar';
-export { dueDate, returnDueDate } from './due-dates';
-export { TAX_BOOKS, type EstimateInput, type TaxBooks } from './year-activity';
+export { dueDate, form1099DueDate, returnDueDate } from './due-dates';
+export * from './filed-year';
+export { householdCostsOf, TAX_BOOKS, type EstimateInput, type TaxBooks } from './year-activity';
 export * from './lower-tax';
 export { ALL_MONTHS, answersToBorrow, householdCopy, newYearChanges } from './new-year';
 export * from './own-answers-step';
-export { deductionsByCategory, scheduleCOf, type NetProfit } from './net-profit';
+export { leftOutCategoryIds, scheduleCOf, type NetProfit } from './net-profit';
 export * from './next-payment';
 export * from './payment-dates-step';
 export * from './payment-form';

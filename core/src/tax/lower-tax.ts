@@ -2,6 +2,7 @@
 import type { Day } from '../model';
 import { hsaLimit, retirementLimit } from './contribution-limits';
 import { returnDueDate } from './due-dates';
+import { asFiled } from './filed-year';
 import { orZero } from './forms/amounts';
 import { dependentsOf, earnersOf, filesJointly } from './household';
 import { withSettings, type SettingsEdits } from './settings';
@@ -21,7 +22,8 @@ export interface WayToSave {
 }
 
 /** A flat rate knows nothing of contributions, so these always go by the brackets. */
-export function waysToSave(input: EstimateInput): WayToSave[] {
+export function waysToSave(given: EstimateInput): WayToSave[] {
+  const input = asFiled(given);
   const { year } = input;
   const activity = yearActivityOf(input);
   function worksheetWith(edits: SettingsEdits) {

@@ -1,8 +1,8 @@
-import { totalsByCategory } from '../books';
-import { yearToDate } from '../model';
+import type { Books } from '../model';
 import { wholeMonths, yearElapsed } from './elapsed';
+import { asFiled } from './filed-year';
 import { scheduleC, type ScheduleC } from './forms/schedule-c';
-import { taxSettingsOf, type TaxSettings } from './settings';
+import { taxSettingsOf, type CarMethod, type TaxSettings } from './settings';
 import {
   carCostCategoryIds,
   yearActivityOf,
@@ -31,17 +31,11 @@ export function netProfitThrough(
 }
 
 /** The estimate's own lines from income to net profit, for reports that must agree with it. */
-export const scheduleCOf = (input: EstimateInput): NetProfit =>
-  netProfitToDate(input, yearActivityOf(input), taxSettingsOf(input.books, input.year));
-
-/** What each category deducts. With trips and the home office, these are all the deductions. */
-export function deductionsByCategory(input: EstimateInput): Map<string, number> {
-  const { books, year, on } = input;
-  const leftOut = scheduleCOf(input).car.method === 'mileage' ? carCostCategoryIds(books) : null;
-  return new Map(
-    [...totalsByCategory(books, yearToDate(year, on))].map(([id, totals]) => [
-      id,
-      leftOut?.has(id) ? 0 : totals.deductible_cents,
-    ]),
-  );
+export function scheduleCOf(given: EstimateInput): NetProfit {
+  const input = asFiled(given);
+  return netProfitToDate(input, yearActivityOf(input), taxSettingsOf(input.books, input.year));
 }
+
+/** The categories that deduct nothing, because the mileage rate covers them. */
+export const leftOutCategoryIds = (books: Books<'categories'>, method: CarMethod) =>
+  method === 'mileage' ? carCostCategoryIds(books) : new Set<string>();

@@ -1,3 +1,4 @@
+import { filingOf } from '../books';
 import { yearOf, type Day, type Quarter, type StateCode, type TaxAuthority } from '../model';
 import { returnDueDate } from './due-dates';
 import { lineDueNext, type QuarterLine } from './quarters';
@@ -23,6 +24,7 @@ export interface AmountDue {
 /** The federal payment, with the state's beside it. */
 export interface NextPayment extends AmountDue {
   year: number;
+  filed_on: Day | null;
   /** False while the year has nothing to tax and nothing paid. */
   has_estimate: boolean;
   state: AmountDue | null;
@@ -68,6 +70,7 @@ export function paymentDueIn(worksheet: Worksheet): NextPayment {
   return {
     ...installmentOf('federal', worksheet, worksheet),
     year,
+    filed_on: worksheet.filed_on,
     has_estimate: hasEstimate,
     state: state && (hasEstimate || in_use) ? dueToState(state, worksheet) : null,
     missing_state: worksheet.state_pending ? settings.state : null,
@@ -77,13 +80,14 @@ export function paymentDueIn(worksheet: Worksheet): NextPayment {
 export const amountsDue = (payment: NextPayment): AmountDue[] =>
   payment.state ? [payment, payment.state] : [payment];
 
+/** A filed year asks for nothing. */
 export const amountsOwed = (payment: NextPayment) =>
-  amountsDue(payment).filter(({ amount_cents }) => amount_cents > 0);
+  payment.filed_on ? [] : amountsDue(payment).filter(({ amount_cents }) => amount_cents > 0);
 
 /**
  * The next payment by the calendar, whichever year is on view, and the worksheet behind it. Until
- * its date in January that is last year's fourth. From then until the return is due, `unpaid` is
- * what last year still asks.
+ * its date in January that is last year's fourth. From then until the return is due or filed,
+ * `unpaid` is what last year still asks.
  */
 export function nextPayments(input: Omit<EstimateInput, 'year'>) {
   const { on } = input;
@@ -92,7 +96,8 @@ export function nextPayments(input: Omit<EstimateInput, 'year'>) {
     const worksheet = worksheetOf({ ...input, year: taxYear });
     return { worksheet, next: paymentDueIn(worksheet) };
   };
-  const last = on <= returnDueDate(year - 1) ? dueIn(year - 1) : null;
+  const isUnsettled = on <= returnDueDate(year - 1) && !filingOf(input.books, year - 1);
+  const last = isUnsettled ? dueIn(year - 1) : null;
   if (!last?.worksheet.in_use) return { ...dueIn(year), unpaid: null };
 
   const owed = amountsOwed(last.next);

@@ -14,8 +14,12 @@ import { orZero } from './forms/amounts';
 import { throughQuarter, type InstallmentTerms } from './forms/form-2210';
 import type { EstimateInput } from './year-activity';
 
-/** A quarter is `carried` when its date has passed, but the safe harbor asked no more by then. */
-export type QuarterStatus = 'nothing_due' | 'paid' | 'late' | 'carried' | 'due' | 'upcoming';
+/**
+ * A quarter is `carried` when its date has passed, but the safe harbor asked no more by then. What
+ * it leaves open when the year is `filed` is settled with the return.
+ */
+export type QuarterStatus =
+  'nothing_due' | 'paid' | 'late' | 'carried' | 'due' | 'upcoming' | 'filed';
 
 export interface QuarterLine {
   quarter: Quarter;
@@ -52,7 +56,7 @@ export const totalPaid = (payments: readonly TaxPayment[]) =>
 
 /** Splits what a year asks into four payments that add up to it exactly. */
 export function quarterLines(
-  { year, on }: { year: number; on: Day },
+  { year, on, filed_on }: { year: number; on: Day; filed_on?: Day },
   payable: number,
   payments: readonly TaxPayment[],
   state?: InstallmentTerms & { due: readonly string[] },
@@ -80,7 +84,7 @@ export function quarterLines(
     return {
       ...line,
       covered_cents: orZero(ownPartOf(line).settled - line.paid_cents),
-      status: statusOf(line, on, dueNext),
+      status: on === filed_on && line.remaining_cents > 0 ? 'filed' : statusOf(line, on, dueNext),
     };
   });
 }

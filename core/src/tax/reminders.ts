@@ -1,3 +1,4 @@
+import { filingOf } from '../books';
 import { addDays, formatMonthDay, groupBy, yearOf, type Day, type TaxAuthority } from '../model';
 import { taxingState } from './next-payment';
 import { authorityName } from './words/payment';
@@ -45,9 +46,9 @@ function unpaidDates(worksheet: Worksheet) {
  */
 export function paymentReminders(input: Omit<EstimateInput, 'year'>): Reminder[] {
   const thisYear = yearOf(input.on);
-  const dates = [thisYear - 1, thisYear].flatMap((year) =>
-    unpaidDates(worksheetOf({ ...input, year })),
-  );
+  const dates = [thisYear - 1, thisYear]
+    .filter((year) => !filingOf(input.books, year))
+    .flatMap((year) => unpaidDates(worksheetOf({ ...input, year })));
 
   return [...groupBy(dates, ({ due_date }) => due_date)]
     .flatMap(([date, payments]) => {

@@ -1,6 +1,7 @@
 import { percentOf } from '../model';
 import { buildUp } from './build-up';
 import { monthsIn, yearElapsed } from './elapsed';
+import { asFiled } from './filed-year';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
 import { byBrackets, byFlatRate } from './methods';
@@ -9,13 +10,15 @@ import { setAsideOf } from './set-aside';
 import { taxSettingsOf, type TaxMethod } from './settings';
 import { stateEstimate } from './states/state-estimate';
 import { centsOf, tablesFor } from './tables';
-import { yearActivityOf, type EstimateInput } from './year-activity';
+import { yearActivityOf, type EstimateInput, type YearActivity } from './year-activity';
 
 export type Worksheet = ReturnType<typeof worksheetOf>;
 export type WorksheetBy<Method extends TaxMethod> = Extract<Worksheet, { method: Method }>;
 
 /** A year's estimate as of a day. Every screen, report and API answer shows this one result. */
-export function worksheetOf(input: EstimateInput, yearActivity = yearActivityOf(input)) {
+export function worksheetOf(given: EstimateInput, knownActivity?: YearActivity) {
+  const input = asFiled(given);
+  const yearActivity = knownActivity ?? yearActivityOf(input);
   const { books, year, on } = input;
   const settings = taxSettingsOf(books, year);
   const facts = { ...input, yearActivity, settings, payments: paymentsMade(input, 'federal') };
@@ -31,6 +34,8 @@ export function worksheetOf(input: EstimateInput, yearActivity = yearActivityOf(
   return {
     year,
     on,
+    /** Once this is set, the figures are those of that day, and nothing is asked for any more. */
+    filed_on: input.filed_on ?? null,
     months_elapsed: monthsIn(elapsed),
     tables_pending: tables.year !== year,
     tables_year: tables.year,

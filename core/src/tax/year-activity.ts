@@ -32,6 +32,8 @@ export interface EstimateInput {
   states?: KnownStates;
   year: number;
   on: Day;
+  /** Set by `asFiled`. */
+  filed_on?: Day;
 }
 
 export interface Activity extends Totals {
@@ -52,6 +54,8 @@ export interface YearActivity {
   /** January 1 to the end of `month`. */
   through(month: number): Activity;
   premiums: MonthAmount[];
+  /** What each category of home or health costs came to. */
+  householdCosts: Map<string, number>;
   hasEntries: boolean;
   ratePending: boolean;
 }
@@ -74,10 +78,13 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
   const driven = drivingDays(books.trips, tables, range);
   const drivenByMonth = byMonth(driven.map(({ day, cents }) => ({ month: monthOf(day), cents })));
   const household: Record<HouseholdCost, MonthAmount[]> = { home: [], health: [] };
+  const householdCosts = new Map<string, number>();
   function noteHouseholdCost({ type, refund, date }: LedgerRow, part: EntryPart) {
     const kind = HOUSEHOLD_COSTS.get(part.category_id);
     const cents = refund ? -part.amount_cents : part.amount_cents;
-    if (kind && type !== 'income') household[kind].push({ month: monthOf(date), cents });
+    if (!kind || type === 'income') return;
+    household[kind].push({ month: monthOf(date), cents });
+    householdCosts.set(part.category_id, (householdCosts.get(part.category_id) ?? 0) + cents);
   }
   // Car costs go under the month's negative, which keeps the keys cheap on large books.
   const groups = [
@@ -92,6 +99,7 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
 
   return {
     premiums: byMonth(household.health),
+    householdCosts,
     hasEntries: groups.length > 0,
     ratePending: driven.some(({ rate }) => rate.pending),
     through(month) {
@@ -107,3 +115,5 @@ export function yearActivityOf({ books, tables, year, on }: EstimateInput): Year
     },
   };
 }
+
+export const householdCostsOf = (input: EstimateInput) => yearActivityOf(input).householdCosts;

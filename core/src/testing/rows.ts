@@ -40,6 +40,8 @@ const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   tax_payments: { tax_year: 2026, quarter: 1, date: '2026-01-01', amount_cents: 100 },
   tax_years: { year: 2026 },
   goals: { period: 'year', year: 2026, amount_cents: 100 },
+  received_forms: { year: 2026, payer: 'Sample client', amount_cents: 100 },
+  contractors: { name: 'Sample contractor' },
   rules: { contains: 'sample', category_id: CATEGORY_IDS.office },
 };
 

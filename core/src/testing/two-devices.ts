@@ -4,9 +4,9 @@ import { StandInServer, type SyncTransport } from '../sync';
 import { pushSteps } from '../sync/server/steps';
 
 /** A phone and a browser that both hold `rows`, and sync only when told to. */
-export async function twoDevices(rows = {}) {
+export async function twoDevices(rows = {}, userId = 'user') {
   const clock = new ManualClock();
-  const server = new StandInServer({ userId: 'user', clock, epoch: 'first', steps: pushSteps() });
+  const server = new StandInServer({ userId, clock, epoch: 'first', steps: pushSteps() });
 
   async function open(device: string) {
     const transport: SyncTransport = {

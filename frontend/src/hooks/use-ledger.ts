@@ -34,6 +34,15 @@ export function ledgerIn(store: BooksStore): Ledger {
   return ledger;
 }
 
+/** For event handlers: the ledger as it is now, with some tables beside it. */
+export const ledgerBooksIn = <T extends TableName>(
+  store: BooksStore,
+  tables: readonly T[],
+): LedgerBooks<T> => ({
+  ...tablesIn(store, tables),
+  ledger: ledgerIn(store),
+});
+
 /** The ledger, with some tables beside it. The result stays the same object until one of them changes. */
 export function useLedger<T extends TableName = never>(...tables: T[]): LedgerBooks<T> {
   const books = useBooks(...tables);

@@ -1,20 +1,48 @@
 import { useFeedback } from '@/components/ui';
 import { nowInstant } from '@/services/clock';
 import { feelDelete, feelSave } from '@/services/haptics';
-import type { Changes, Row, TableName } from '@bookkeeping/core/model';
+import { filedYearsChangedBy, FILING_TABLES, reopenYears } from '@bookkeeping/core/books';
+import {
+  combineChanges,
+  isLive,
+  type Changes,
+  type Row,
+  type TableName,
+} from '@bookkeeping/core/model';
 import { saveWithUndo, type Undoing } from '@bookkeeping/core/sync';
 
 import { useBooksStore } from './use-books';
+import { ledgerBooksIn } from './use-ledger';
+
+export const REOPENING =
+  'Its figures will follow your books, categories and rules again, so they may no longer match your return.';
 
 /**
  * Gives a function that saves, or shows why it could not, and tells which happened. With a
- * confirmation, it says that and offers Undo.
+ * confirmation, it says that and offers Undo. A change to a filed year first asks to reopen it.
  */
 export function useSave() {
   const store = useBooksStore();
-  const { toast, toastError, track } = useFeedback();
+  const { confirm, toast, toastError, track } = useFeedback();
 
-  async function save(changes: Changes, confirmation?: string): Promise<boolean> {
+  /** The changes, with the reopening that they need. Nothing if the user would rather not. */
+  async function withReopening(changes: Changes): Promise<Changes | undefined> {
+    const books = () => ledgerBooksIn(store, FILING_TABLES);
+    const years = filedYearsChangedBy(books(), changes);
+    if (years.length === 0) return changes;
+    const isSure = await confirm({
+      title: `Reopen ${years.sort().join(' and ')}?`,
+      message: `This changes a year that you have filed. ${REOPENING}`,
+      confirmLabel: 'Reopen and save',
+      harmless: true,
+    });
+    return isSure ? combineChanges(changes, reopenYears(books(), years, nowInstant())) : undefined;
+  }
+
+  async function save(wanted: Changes, confirmation?: string): Promise<boolean> {
+    const hasFiled = store.rows('filed_years').some(isLive);
+    const changes = hasFiled ? await withReopening(wanted).catch(toastError) : wanted;
+    if (!changes) return false;
     const planUndo = await track('Saving', (pace) => saveWithUndo(store, changes, pace)).catch(
       toastError,
     );

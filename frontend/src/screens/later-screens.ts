@@ -37,3 +37,6 @@ export { EditTripScreen } from '@/features/trips/screens/EditTripScreen';
 export { ImportTripsScreen } from '@/features/trips/screens/ImportTripsScreen';
 export { NewTripScreen } from '@/features/trips/screens/NewTripScreen';
 export { TripsScreen } from '@/features/trips/screens/TripsScreen';
+export { FinishScreen } from '@/features/year-end/screens/FinishScreen';
+export { FormsToSendScreen } from '@/features/year-end/screens/FormsToSendScreen';
+export { ReceivedFormsScreen } from '@/features/year-end/screens/ReceivedFormsScreen';

@@ -48,10 +48,16 @@ export class MediaLibrary {
     return key;
   };
 
-  read = async (key: string): Promise<MediaFile> => {
+  /** Nothing unless the file is on this device. */
+  async readStored(key: string): Promise<MediaFile | undefined> {
     const stored = await this.files.read(key);
     // Release 1.0.0 could keep a Wi-Fi sign-in page in a file's place.
-    if (stored && mediaFileSchema.safeParse(stored).success) return stored;
+    return stored && mediaFileSchema.safeParse(stored).success ? stored : undefined;
+  }
+
+  read = async (key: string): Promise<MediaFile> => {
+    const stored = await this.readStored(key);
+    if (stored) return stored;
     const file = await this.api.download(key);
     // A full device only costs the offline copy.
     await this.files.write(key, file, { pending: false }).catch(() => {});

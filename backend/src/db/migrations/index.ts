@@ -10,6 +10,7 @@ import * as paymentAuthority from './0007-payment-authority';
 import * as ledger from './0008-ledger';
 import * as driving from './0009-driving';
 import * as clientAliases from './0010-client-aliases';
+import * as yearEnd from './0011-year-end';
 import * as invoiceDetails from './0012-invoice-details';
 
 /** Run in the order of their names. One that has been released never changes. */
@@ -24,5 +25,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008-ledger': ledger,
   '0009-driving': driving,
   '0010-client-aliases': clientAliases,
+  '0011-year-end': yearEnd,
   '0012-invoice-details': invoiceDetails,
 };

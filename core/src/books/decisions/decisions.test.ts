@@ -8,7 +8,6 @@ import {
   findLookalike,
   joinRows,
   keptApart,
-  ledgerOf,
   listTrash,
   partRow,
   restoreRows,
@@ -99,8 +98,9 @@ test('a save leaves every other row the same object', async () => {
 
 test('a match across the edge of a filed year moves nothing until it is confirmed', async () => {
   await user.take(typed('12-30', 'Fern Studio', 900, 'bank'));
+  await user.fileYear();
   await user.take(checking(['2027-01-04', 'FERN STUDIO ACH', 900]));
-  const filed = () => ledgerOf({ ...user.books(), filed_years: [2026] });
+  const filed = () => user.books().ledger;
   expect(
     filed()
       .rows.map(({ date }) => date)

@@ -1,5 +1,5 @@
 export { ledgerKeeper, ledgerOf, withLedger } from './ledger';
 export * from './lookup';
 export { rowAlone } from './row';
-export { ledgerAfter } from './trial';
+export { ledgerAfter, tablesAfter } from './trial';
 export * from './types';

@@ -1,7 +1,15 @@
 // The ledger: what counts, worked out from the facts and the decisions. It is never stored.
 import { dequal } from 'dequal/lite';
 
-import { isLive, live, type Books, type HeldLine } from '../../model';
+import {
+  isLive,
+  live,
+  yearOf,
+  type Books,
+  type Day,
+  type FiledYear,
+  type HeldLine,
+} from '../../model';
 import { isTransferCategory } from '../default-categories';
 import { assembleRows } from './assemble';
 import { isFiled } from './combine';
@@ -11,9 +19,10 @@ import { matchLines, matchRecorded, type MatchedLines, type Recorded } from './m
 import type { Verdicts } from './matching/matcher';
 import { openImports } from './open-imports';
 import { overpayments, questionsOf } from './questions';
-import { rowMaker } from './row';
+import { rowMaker, type RowMaker } from './row';
 import type { Ledger, LedgerBooks, LedgerSources } from './types';
 import { weigh } from './weigh';
+import { filingsOf, frozenYears } from '../filed/years';
 
 const BETWEEN_LINES = ['duplicate', 'payout', 'move', 'return'];
 
@@ -50,6 +59,21 @@ function recordedIn(
   return { entries: entries.standalone, clients, invoices, tax_payments, deletedIds, overruledIds };
 }
 
+/** A filed year keeps the rules, categories and clients that it was filed with. */
+function rowMakerByYear({
+  filings,
+  ...books
+}: Books<'rules' | 'categories' | 'clients'> & { filings: FiledYear[] }): RowMaker {
+  const open = rowMaker(filerOf(books));
+  if (filings.length === 0) return open;
+  const filed = new Map(filings.map(({ year, record }) => [year, rowMaker(filerOf(record))]));
+  const makerFor = (source?: { date: Day }) => filed.get(yearOf(source?.date ?? '')) ?? open;
+  return {
+    of: (makings) => makerFor(makings.line ?? makings.entries[0]).of(makings),
+    ofUnmatched: (line, entry) => makerFor(line ?? entry).ofUnmatched(line, entry),
+  };
+}
+
 /** The steps that rest on one set of imports. Each holds the steps that rest on it in turn. */
 function stepsFor({
   accounts,
@@ -59,7 +83,7 @@ function stepsFor({
   const imports = openImports(accounts, rows, heldLines);
   return {
     imports,
-    rowMaker: step((books: Books<'rules' | 'categories' | 'clients'>) => rowMaker(filerOf(books))),
+    rowMaker: step(rowMakerByYear),
     matchLines: step((verdicts: Verdicts) => {
       const statements = matchLines(imports, verdicts);
       return {
@@ -78,12 +102,13 @@ export function ledgerKeeper(): (books: LedgerSources) => Ledger {
   const open = step(stepsFor);
 
   return (books) => {
-    const { accounts, rules, categories, clients, filed_years: filedYears = [] } = books;
+    const { accounts, rules, categories, clients } = books;
+    const filings = filingsOf(books);
     const entries = sortEntries(books);
     const links = [...entries.heldLinks, ...live(books.links)];
     const verdicts = (areOnLines: boolean): Verdicts => ({
       links: links.filter(({ relation }) => BETWEEN_LINES.includes(relation) === areOnLines),
-      filedYears,
+      filedYears: filings.map(({ year }) => year),
     });
 
     const steps = open({ accounts, imports: books.imports, heldLines: entries.heldLines });
@@ -93,11 +118,12 @@ export function ledgerKeeper(): (books: LedgerSources) => Ledger {
 
     const { lines, lapsed, behind } = statements;
     const pieces = { ...entries, lines, behind, matches: matches.filter(({ holds }) => holds) };
-    const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients }));
+    const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients, filings }));
     const rows = live(all);
     const trash = rows.length < all.length ? all.filter((row) => !isLive(row)) : [];
     const questions = questionsOf([...matches, ...overpayments(books, rows)]);
-    return { rows, trash, questions, imports: steps.imports, lines, lapsed };
+    const filed = frozenYears(filings, all);
+    return { rows, trash, questions, imports: steps.imports, lines, lapsed, filed };
   };
 }
 

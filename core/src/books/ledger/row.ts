@@ -150,7 +150,7 @@ function rowOf(makings: Makings, filer: Filer): LedgerRow {
 export const rowAlone = (entry: Entry) =>
   rowOf(unmatched(null, [entry]), filerOf({ rules: [], categories: [], clients: [] }));
 
-const sameItems = <Item>(one: readonly Item[], other: readonly Item[]) =>
+export const sameItems = <Item>(one: readonly Item[], other: readonly Item[]) =>
   one === other ||
   (one.length === other.length && one.every((item, index) => item === other[index]));
 

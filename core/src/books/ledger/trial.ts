@@ -1,15 +1,35 @@
 import { ledgerOf } from './ledger';
 import { LEDGER_TABLES, type Ledger, type LedgerSources } from './types';
-import { byId, TABLE_SCHEMAS, type Changes } from '../../model';
+import { byId, isLive, type Books, type Changes, type TableName } from '../../model';
+import { checkRow } from '../../sync/check-row';
 import { NO_ROW_YET } from '../../sync/version';
+import type { SyncRow } from '../../sync/wire';
 
-/** The ledger as it would be if some changes were saved. */
-export function ledgerAfter(books: LedgerSources, changes: Changes): Ledger {
-  const tables = LEDGER_TABLES.map((table) => {
-    const drafts = changes[table]?.map((draft) =>
-      TABLE_SCHEMAS[table].parse({ ...NO_ROW_YET, ...draft }),
-    );
-    return [table, drafts ? [...byId([...books[table], ...drafts]).values()] : books[table]];
-  });
-  return ledgerOf({ ...books, ...Object.fromEntries(tables) });
+function rowsAfter(table: TableName, rows: readonly SyncRow[], { [table]: drafts }: Changes) {
+  if (!drafts) return rows;
+  const after = byId(rows);
+  for (const draft of drafts) {
+    const current = after.get(draft.id);
+    if (current && draft.create_only) continue;
+    const row = checkRow(table, {
+      ...(current && isLive(current) ? current : NO_ROW_YET),
+      ...draft,
+    });
+    if (typeof row === 'string') throw new Error(row);
+    after.set(row.id, row);
+  }
+  return [...after.values()];
 }
+
+/** Some tables as they would be if the changes were saved. It throws what saving them would. */
+export const tablesAfter = <T extends TableName>(
+  books: Books<NoInfer<T>>,
+  changes: Changes,
+  tables: readonly T[],
+) =>
+  Object.fromEntries(
+    tables.map((table) => [table, rowsAfter(table, books[table], changes)]),
+  ) as Books<T>;
+
+export const ledgerAfter = (books: LedgerSources, changes: Changes): Ledger =>
+  ledgerOf(tablesAfter(books, changes, LEDGER_TABLES));

@@ -4,6 +4,7 @@ import type {
   Day,
   Entry,
   EntryContent,
+  FiledYear,
   Import,
   Invoice,
   Period,
@@ -118,6 +119,12 @@ export interface LedgerRow extends EntryContent {
   matches: readonly Match[];
 }
 
+export interface FrozenYear {
+  filing: FiledYear;
+  /** The rows with the figures that were filed. Notes, receipts and sources are today's. */
+  rows(): readonly LedgerRow[];
+}
+
 export interface Ledger {
   /** Transfers included, in no particular order. */
   rows: readonly LedgerRow[];
@@ -130,6 +137,8 @@ export interface Ledger {
   lines: readonly Line[];
   /** Pending lines that a later statement covers and does not list. */
   lapsed: readonly Line[];
+  /** The years whose return is filed. Totals take their rows from here. */
+  filed: ReadonlyMap<number, FrozenYear>;
 }
 
 export const LEDGER_TABLES = [
@@ -142,18 +151,16 @@ export const LEDGER_TABLES = [
   'clients',
   'invoices',
   'tax_payments',
+  'filed_years',
 ] as const;
 
 /** All that the ledger depends on. */
-export type LedgerSources = Books<(typeof LEDGER_TABLES)[number]> & {
-  /** Years whose return is filed. No match moves money into or out of one unasked. */
-  filed_years?: readonly number[];
-};
+export type LedgerSources = Books<(typeof LEDGER_TABLES)[number]>;
 
 /** The ledger, with some tables beside it. */
 export type LedgerBooks<T extends TableName = never> = Books<T> & { readonly ledger: Ledger };
 
 /** Some of the ledger's rows, with some tables beside them. */
 export type RowBooks<T extends TableName = never> = Books<T> & {
-  readonly ledger: Pick<Ledger, 'rows'>;
+  readonly ledger: Pick<Ledger, 'rows'> & Partial<Pick<Ledger, 'filed'>>;
 };

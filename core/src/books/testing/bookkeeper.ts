@@ -9,6 +9,8 @@ import {
 import { openWritten } from '../../files/testing/statements';
 import { TABLE_NAMES } from '../../model';
 import { tablesIn } from '../../sync';
+import { fileYear } from '../../tax';
+import { BUNDLED_TABLES } from '../../tax/tables';
 import { makeRow, openDevice } from '../../testing';
 import { importUnattended, undoImport } from '../imports';
 
@@ -81,6 +83,8 @@ export function bookkeeperOf(store) {
     edit: (words, edit) => save(editRow(row(words), edit)),
     file: (words, category_id, more) =>
       save(editRow(row(words), { category_id, reviewed: true, ...more })),
+    fileYear: (more) =>
+      save(fileYear({ books: books(), tables: BUNDLED_TABLES, year: 2026, on: TODAY, ...more })),
     questions: () => books().ledger.questions,
     /** All money in, and all money out. */
     money: (which) => [year(which).in_cents, year(which).out_cents],

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import * as field from '../fields';
 import { MAX_CENTS } from '../money';
+import { packedSchema } from './packed';
 
 export const MAX_LINES_PER_IMPORT = 5_000;
 
@@ -40,29 +41,10 @@ const lineSchema = z.object({
 });
 export type StoredLine = z.output<typeof lineSchema>;
 
-/** With no `picks`, `values` has one value for each line, or one for them all. */
-const column = (value: z.ZodType) =>
-  z
-    .object({ values: z.array(value).min(1), picks: z.array(z.number()).optional() })
-    .refine(({ values, picks = [] }) => picks.every((at) => at === at >>> 0 && at < values.length));
-
-const columns = Object.entries(lineSchema.shape).map(
-  ([name, value]) => [name, column(value)] as const,
+export const packedLinesSchema = packedSchema(
+  lineSchema.shape,
+  z.int().min(1).max(MAX_LINES_PER_IMPORT),
 );
-
-/** Lines laid out field by field, since most fields repeat a few values. */
-export const packedLinesSchema = z
-  .object({
-    count: z.int().min(1).max(MAX_LINES_PER_IMPORT),
-    columns: z.object(Object.fromEntries(columns)),
-  })
-  .refine(
-    ({ count, columns }) =>
-      Object.values(columns).every(({ values, picks }) =>
-        picks ? picks.length === count : values.length === 1 || values.length === count,
-      ),
-    'Each column must have a value for every line',
-  );
 
 /** Format 1 kept no lines of its own, so a converted entry holds what is known of its line. */
 export const heldLineSchema = lineSchema

@@ -6,6 +6,18 @@ import { TABLE_NAMES } from '../../model';
 import { BUNDLED_TABLES as tables } from '../../tax/tables';
 import { makeBooks, makeRow } from '../../testing';
 
+async function exported(books) {
+  const readFile = async (key) => {
+    if (key === 'lost') throw new Error('Offline');
+    return { bytes: new TextEncoder().encode(key), type: 'image/jpeg' };
+  };
+  const pieces = [];
+  const write = (piece) => pieces.push(piece);
+  const { missing } = await exportAllData({ books, tables, readFile, write });
+  const zip = await JSZip.loadAsync(Buffer.concat(pieces));
+  return { zip, missing, text: (name) => zip.file(name).async('string') };
+}
+
 test('the ZIP has every table and image, and names the image that could not be had', async () => {
   const receipts = ['one', 'two', 'lost'].map((image_key) => makeRow('receipts', { image_key }));
   const books = makeBooks({
@@ -17,16 +29,7 @@ test('the ZIP has every table and image, and names the image that could not be h
       makeRow('invoices', { lines: [{ description: '=1+1', qty: 1.5, unit_cents: 3333 }] }),
     ],
   });
-  const readFile = async (key) => {
-    if (key === 'lost') throw new Error('Offline');
-    return { bytes: new TextEncoder().encode(key), type: 'image/jpeg' };
-  };
-
-  const pieces = [];
-  const write = (piece) => pieces.push(piece);
-  const { missing } = await exportAllData({ books, tables, readFile, write });
-  const zip = await JSZip.loadAsync(Buffer.concat(pieces));
-  const text = (name) => zip.file(name).async('string');
+  const { zip, text, missing } = await exported(books);
 
   expect(Object.keys(zip.files)).toEqual(
     expect.arrayContaining(TABLE_NAMES.map((table) => `${table}.csv`)),
@@ -39,6 +42,32 @@ test('the ZIP has every table and image, and names the image that could not be h
   expect(await text('invoice_lines.csv')).toContain(`"'=1+1",1.5,33.33,50.00`);
   expect(missing).toEqual(['Receipt of Mar 1, 2026 from ../Café']);
   expect(await text('missing-files.txt')).toBe(missing[0]);
+});
+
+const deleted_at = '2026-03-02T12:00:00.000Z';
+
+test('an entry keeps a receipt that another device replaced, and one that has not arrived is named', async () => {
+  const replaced = makeRow('receipts', { image_key: 'first', deleted_at });
+  const entries = [
+    makeRow('entries', { vendor: 'Depot', receipt_id: replaced.id }),
+    makeRow('entries', { date: '2026-08-01', receipt_id: makeRow('receipts').id }),
+  ];
+  const { text, missing } = await exported(makeBooks({ receipts: [replaced], entries }));
+  expect(await text('receipts/2026-03-01-depot.jpg')).toBe('first');
+  expect(await text('entries.csv')).toContain('receipts/2026-03-01-depot.jpg');
+  expect(missing).toEqual(['Receipt of Aug 1, 2026']);
+});
+
+test('the Trash and other deleted rows have sheets of their own', async () => {
+  const { text } = await exported(
+    makeBooks({
+      entries: [makeRow('entries', { vendor: 'Old order', deleted_at })],
+      clients: [makeRow('clients', { name: 'Old client', deleted_at })],
+    }),
+  );
+  expect(await text('trash.csv')).toContain('Old order');
+  expect(await text('deleted/clients.csv')).toContain('Old client');
+  expect((await text('entries.csv')) + (await text('clients.csv'))).not.toContain('Old');
 });
 
 const PHOTO_BYTES = 1_000_000;

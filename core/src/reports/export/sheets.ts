@@ -1,19 +1,23 @@
-import type { LedgerBooks } from '../../books';
+import type { LedgerBooks, LedgerRow } from '../../books';
 import type { CsvCell } from '../../documents';
 import {
+  isLive,
+  isUndone,
   lineCents,
   live,
   plainAmount,
   TABLE_NAMES,
   TABLE_SCHEMAS,
+  type Row,
   type TableName,
 } from '../../model';
 import type { TaxTables } from '../../tax/tables';
+import { receiptPaths, type FilePaths } from '../archive';
 
 type Values = Record<string, unknown>;
 
 // What only sync needs, and the lists that have sheets of their own.
-const LEFT_OUT = new Set(['rev', 'revs', 'deleted_at', 'lines', 'splits']);
+const LEFT_OUT = new Set(['rev', 'revs', 'deleted_at', 'lines', 'splits', 'record']);
 
 const MORE_COLUMNS: Partial<Record<TableName, string[]>> = {
   profiles: ['trial_started_at', 'pro_active', 'pro_expires_at'],
@@ -32,11 +36,7 @@ const LINE_FIELDS = words(`
 `);
 
 /** Every table as rows of cells, by its file's name. `paths` tells where each stored file lies. */
-export function sheetsOf(
-  books: LedgerBooks<TableName>,
-  tables: TaxTables,
-  paths: ReadonlyMap<string, string>,
-) {
+export function sheetsOf(books: LedgerBooks<TableName>, tables: TaxTables, paths: FilePaths) {
   const namesIn = (rows: readonly { id: string; name: string }[]) =>
     new Map(rows.map(({ id, name }) => [id, name]));
   // Beside a reference stands what it refers to, so that each sheet can be read alone.
@@ -47,10 +47,7 @@ export function sheetsOf(
     category_id: ['category', namesIn(books.categories)],
     client_id: ['client', namesIn(books.clients)],
     invoice_id: ['invoice', new Map(books.invoices.map(({ id, number }) => [id, number]))],
-    receipt_id: [
-      'receipt_file',
-      new Map(books.receipts.map(({ id, image_key }) => [id, paths.get(image_key)])),
-    ],
+    receipt_id: ['receipt_file', receiptPaths(books, paths)],
     image_key: ['file', paths],
   };
 
@@ -71,38 +68,55 @@ export function sheetsOf(
     ];
   }
 
-  const tableSheet = (table: TableName) => {
-    const fields = Object.keys(TABLE_SCHEMAS[table].shape).filter((name) => !LEFT_OUT.has(name));
-    return sheet(
-      [...fields, ...(MORE_COLUMNS[table] ?? []), 'created_at'],
-      live<{ deleted_at: string | null }>(books[table]),
-    );
-  };
+  /** Deleted rows stand apart, so that each sheet adds up as the app does. */
+  function tableSheets(table: TableName) {
+    const own = Object.keys(TABLE_SCHEMAS[table].shape).filter((name) => !LEFT_OUT.has(name));
+    const fields = [...own, ...(MORE_COLUMNS[table] ?? []), 'created_at'];
+    const rows: readonly Row[] = books[table];
+    const deleted = rows.filter((row) => !isLive(row) && !isUndone(row));
+    return {
+      [table]: sheet(fields, live(rows)),
+      ...(deleted.length > 0 && {
+        [`deleted/${table}`]: sheet(
+          [...fields, ...(table === 'invoices' ? ['lines'] : []), 'deleted_at'],
+          deleted,
+        ),
+      }),
+    };
+  }
 
-  return Object.entries({
-    ...Object.fromEntries(
-      TABLE_NAMES.filter((table) => table !== 'entries').map((table) => [table, tableSheet(table)]),
-    ),
-    entries: sheet(
-      ROW_FIELDS,
-      books.ledger.rows.map(({ line, entries: [first], ...row }) => ({
+  const ledgerSheet = (rows: readonly LedgerRow[], ...more: string[]) =>
+    sheet(
+      [...ROW_FIELDS, ...more],
+      rows.map(({ line, entries: [first], ...row }) => ({
         ...first,
         ...row,
         ...(line && { account: line.account.name, line_id: line.id, statement_text: line.text }),
       })),
+    );
+
+  return Object.entries({
+    ...Object.fromEntries(
+      TABLE_NAMES.filter((table) => table !== 'entries').flatMap((table) =>
+        Object.entries(tableSheets(table)),
+      ),
+    ),
+    entries: ledgerSheet(books.ledger.rows),
+    trash: ledgerSheet(books.ledger.trash, 'splits', 'deleted_at'),
+    filed_entries: ledgerSheet(
+      [...books.ledger.filed.values()].flatMap(({ rows }) => rows()),
+      'splits',
     ),
     statement_lines: sheet(
       LINE_FIELDS,
-      [...books.ledger.imports.values()]
-        .flat()
-        .flatMap(({ row, account, lines }) =>
-          lines.map((line) => ({
-            ...line,
-            import_id: row.id,
-            account: account.name,
-            amount_cents: line.cents,
-          })),
-        ),
+      [...books.ledger.imports.values()].flat().flatMap(({ row, account, lines }) =>
+        lines.map((line) => ({
+          ...line,
+          import_id: row.id,
+          account: account.name,
+          amount_cents: line.cents,
+        })),
+      ),
     ),
     invoice_lines: sheet(
       ['invoice_id', 'description', 'qty', 'unit_price_cents', 'amount_cents'],

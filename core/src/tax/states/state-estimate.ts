@@ -56,14 +56,14 @@ function safeHarbor(terms: Installments, tax: number, settings: TaxSettings, hou
   return Math.min(thisYear, percentOf(lastYear, tier.last_year_pct));
 }
 
-const tablesFor = (known: StateTables, year: number) =>
+export const stateYearOf = (known: StateTables, year: number) =>
   known.reduce((found, each) => (each.year <= year ? each : found));
 
 export type StateDates = ReturnType<typeof stateDates>;
 
 /** When and where a state is paid, which is the same for everyone. */
 export function stateDates(code: StateCode, known: StateTables, asOf: { year: number; on: Day }) {
-  const { installments, website = null } = tablesFor(known, asOf.year);
+  const { installments, website = null } = stateYearOf(known, asOf.year);
   return {
     code,
     name: STATE_NAMES[code],
@@ -81,7 +81,7 @@ export type StateEstimate = ReturnType<typeof estimateFor>;
 
 function estimateFor(code: StateCode, known: StateTables, facts: TaxYearFacts, federal: Estimate) {
   const { year, on, settings } = facts;
-  const tables = tablesFor(known, year);
+  const tables = stateYearOf(known, year);
   const federalAt = returnsByPeriod(facts, federal.to_date, federal.annual.net_cents);
   const household = householdOf(federalAt(4), settings, tables);
   const annual = stateReturn(tables, household);

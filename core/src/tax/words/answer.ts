@@ -95,7 +95,13 @@ function nextStepFor(payment: NextPayment, today: Day): Answer {
 
 /** A year's one answer. A federal refund leads, unless the state asks for more than it brings. */
 export function answerFor(payment: NextPayment, today: Day): Answer {
-  const { year, refund_cents, state, missing_state } = payment;
+  const { year, refund_cents, state, missing_state, filed_on } = payment;
+  if (filed_on) {
+    return {
+      headline: `${year} is filed`,
+      detail: `Your return settles what was left to pay or get back. These figures stay as they were on ${formatDay(filed_on)}.`,
+    };
+  }
   if (missing_state) {
     return {
       headline: 'Working out your tax…',
@@ -124,7 +130,7 @@ function shareOf(due: AmountDue) {
 
 /** Who gets what. There are no lines while the IRS gets it all. */
 export const sharesOf = (payment: NextPayment) =>
-  (payment.state ?? payment.missing_state)
+  (payment.state ?? payment.missing_state) && !payment.filed_on
     ? amountsDue(payment).map((due) => ({ label: authorityName(due.authority), ...shareOf(due) }))
     : [];
 

@@ -32,6 +32,7 @@ export const STATUS_LABELS: Record<QuarterStatus, string> = {
   carried: 'No penalty',
   due: 'Due next',
   upcoming: 'Upcoming',
+  filed: 'Filed',
 };
 
 export const authorityName = (authority: TaxAuthority) =>

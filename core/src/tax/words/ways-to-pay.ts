@@ -5,6 +5,7 @@ import { DIRECT_PAY_URL } from './payment';
 /** Where to pay each authority that is owed something, and what to choose there. */
 export function waysToPay(worksheet: Worksheet) {
   const { year, state } = worksheet;
+  if (worksheet.filed_on) return [];
   const payment = paymentDueIn(worksheet);
   const ways = [];
   if (payment.amount_cents > 0) {

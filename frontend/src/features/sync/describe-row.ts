@@ -42,6 +42,12 @@ const DESCRIBERS: { [T in TableName]: (row: Row<T>) => RowDescription } = {
   }),
   bucket_plans: () => ({ title: 'Your buckets', href: '/planner' }),
   rules: ({ contains }) => ({ title: `Rule for “${contains}”`, href: '/settings/rules' }),
+  received_forms: ({ kind, payer, year }) => ({
+    title: `${kind} from ${payer}`,
+    href: `/finish/received?year=${year}`,
+  }),
+  contractors: ({ name }) => ({ title: `Contractor “${name}”`, href: '/finish/to-send' }),
+  filed_years: ({ year }) => ({ title: `${year} as it was filed`, href: `/finish?year=${year}` }),
   conflicts: () => ({ title: 'A choice between two versions' }),
 };
 

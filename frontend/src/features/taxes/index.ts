@@ -1,3 +1,4 @@
+export { FiledNotice } from './components/FiledNotice';
 export { NewYearStarter } from './components/NewYearStarter';
 export { NextPaymentCard } from './components/NextPaymentCard';
 export { Questions } from './components/Questions';

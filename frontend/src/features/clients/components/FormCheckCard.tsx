@@ -1,4 +1,6 @@
-import { Card, CardHead, Divider, FigureLine, Text } from '@/components/ui';
+import { router } from 'expo-router';
+
+import { Button, Card, CardHead, Divider, FigureLine, Text } from '@/components/ui';
 import type { ClientYear } from '@bookkeeping/core/invoices';
 import { countOf, formatDollars, formatMoney } from '@bookkeeping/core/model';
 
@@ -30,6 +32,12 @@ export function FormCheckCard({ year, thresholdCents, clients }: FormCheckCardPr
         All of your income is taxable, with or without a form. Card and platform payments may be
         reported on a 1099-K instead.
       </Text>
+      <Button
+        small
+        variant="secondary"
+        label="Record the 1099s you got"
+        onPress={() => router.push(`/finish/received?year=${year}`)}
+      />
     </Card>
   );
 }

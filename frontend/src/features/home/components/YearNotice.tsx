@@ -4,6 +4,7 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { filingOf } from '@bookkeeping/core/books';
 import { yearOf } from '@bookkeeping/core/model';
 
 /** Around New Year: offers the year that has begun, or the one that holds the entries. */
@@ -14,7 +15,7 @@ export function YearNotice() {
   const [year, setYear] = useViewedYear();
   const save = useSave();
 
-  if (profile.tax_year < thisYear) {
+  if (profile.tax_year < thisYear && !filingOf(books, profile.tax_year)) {
     const moveOn = () => {
       setYear(thisYear);
       return save({ profiles: [{ ...profile, tax_year: thisYear }] });

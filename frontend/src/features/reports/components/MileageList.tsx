@@ -4,13 +4,13 @@ import { routeOf } from '@bookkeeping/core/mileage';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
 import type { MileageReport } from '@bookkeeping/core/reports';
 
-export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
+export function MileageList({ log: { trips }, period }: { log: MileageReport; period: string }) {
   const [shown, more] = usePaged(trips, 'trips');
   if (trips.length === 0) {
     return (
       <EmptyState
         icon="car-outline"
-        title={`No trips in ${year}`}
+        title={`No trips in ${period}`}
         message="The drives that you log under Trips are listed here."
       />
     );
@@ -25,10 +25,12 @@ export function MileageList({ log: { trips, year } }: { log: MileageReport }) {
           footer={
             <>
               <Text variant="hint">{formatDay(trip.date)}</Text>
-              <Badge label={`${trip.miles} mi at ${trip.rate_cents_used}¢`} />
+              <Badge
+                label={`${trip.miles} mi${trip.deduction_cents ? ` at ${trip.rate_cents_used}¢` : ''}`}
+              />
             </>
           }
-          amount={formatMoney(trip.deduction_cents)}
+          amount={trip.deduction_cents ? formatMoney(trip.deduction_cents) : undefined}
         />
       ))}
       {more}

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
+import { DateRangeSheet } from '@/components/DateRangeSheet';
 import {
   Button,
+  Chip,
   Column,
   Columns,
   EmptyState,
@@ -13,11 +16,13 @@ import {
   YearSwitcher,
 } from '@/components/ui';
 import { TopCategoriesCard } from '@/features/entries';
-import { useEstimateInput } from '@/features/taxes/hooks/use-worksheet';
+import { FiledNotice, useEstimateInput } from '@/features/taxes';
+import { FinishLink } from '@/features/year-end';
 import { useLedger } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { yearOf } from '@bookkeeping/core/model';
-import { deductionsReport, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
+import { isSameRange, periodsIn } from '@bookkeeping/core/books';
+import { yearOf, yearRange, type DayRange } from '@bookkeeping/core/model';
+import { deductionsReport, isBlank, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 
 import { MileageList } from '../components/MileageList';
 import { ReportSummary } from '../components/ReportSummary';
@@ -34,13 +39,23 @@ export function ReportsScreen() {
   const [kind, setKind] = useState<keyof typeof REPORTS>('profit');
   const [year] = useViewedYear();
   const { books, tables, on } = useEstimateInput();
+  const [isChoosing, setChoosing] = useState(false);
+  // Chosen dates last until another year comes into view.
+  const [chosen, setChosen] = useState<{ year: number; range: Required<DayRange> }>();
+  const range = chosen?.year === year ? chosen.range : undefined;
   const report = useMemo(
-    () => REPORTS[kind]({ books, tables, on, year }),
-    [kind, books, tables, on, year],
+    () => REPORTS[kind]({ books, tables, on, year, range }),
+    [kind, books, tables, on, year, range],
   );
-  const isBlank =
-    'sections' in report &&
-    report.sections.every(({ rows }) => rows.every(({ cents }) => cents === 0));
+  const period = range ? report.period : String(year);
+  const periodLabel = range ? period : `All of ${year}`;
+
+  /** A blank end is that of the other end's year. */
+  function choose({ from, to }: DayRange) {
+    const around = yearRange(yearOf(from ?? to ?? String(year)));
+    const days = { from: from ?? around.from, to: to ?? around.to };
+    setChosen(isSameRange(days, yearRange(year)) ? undefined : { year, range: days });
+  }
 
   return (
     <Screen
@@ -50,20 +65,42 @@ export function ReportsScreen() {
       subtitle="Ready to hand to your accountant."
       actions={<YearSwitcher />}
     >
-      <Segmented label="Report" options={OPTIONS} value={kind} onChange={setKind} />
-      {isBlank ? (
-        <NothingToReport />
+      <FinishLink />
+      <FiledNotice />
+      <View className="gap-3 md:flex-row md:items-center">
+        <View className="md:flex-1">
+          <Segmented label="Report" options={OPTIONS} value={kind} onChange={setKind} />
+        </View>
+        <Chip
+          label={periodLabel}
+          aria-label={`Period: ${periodLabel}`}
+          active={Boolean(range)}
+          trailingIcon="chevron-down"
+          className="self-start md:self-center"
+          onPress={() => setChoosing(true)}
+        />
+      </View>
+      {isChoosing && (
+        <DateRangeSheet
+          range={range ?? yearRange(year)}
+          presets={periodsIn(year)}
+          onChange={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+      {'sections' in report && isBlank(report) ? (
+        <NothingToReport period={period} />
       ) : (
         <Columns>
           <Column>
             <ReportSummary report={report} />
-            {kind === 'profit' && <TopCategoriesCard year={year} />}
+            {kind === 'profit' && !range && <TopCategoriesCard year={year} />}
           </Column>
           <Column main>
             {'sections' in report ? (
               <StatementCards statement={report} />
             ) : (
-              <MileageList log={report} />
+              <MileageList log={report} period={period} />
             )}
             {report.notes.map((note) => (
               <Text key={note} variant="hint" className="px-1">
@@ -78,13 +115,13 @@ export function ReportsScreen() {
 }
 
 /** Early in a year, the reports that an accountant wants are last year's. */
-function NothingToReport() {
+function NothingToReport({ period }: { period: string }) {
   const [year, setYear] = useViewedYear();
   const hasLastYear = useLedger().ledger.rows.some(({ date }) => yearOf(date) === year - 1);
   return (
     <EmptyState
       icon="document-text-outline"
-      title={`Nothing to report for ${year}`}
+      title={`Nothing to report for ${period}`}
       message="Add income or expenses, and your reports fill in by themselves."
     >
       {hasLastYear && <Button label={`Show ${year - 1}`} onPress={() => setYear(year - 1)} />}

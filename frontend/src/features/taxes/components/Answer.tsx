@@ -18,6 +18,7 @@ export function Answer({ worksheet }: { worksheet: Worksheet }) {
   const { headline, detail, warning } = answerFor(payment, worksheet.on);
   const shares = sharesOf(payment);
   const isSettled =
+    !payment.filed_on &&
     payment.has_estimate &&
     !payment.missing_state &&
     payment.refund_cents === 0 &&
@@ -52,7 +53,7 @@ export function Answer({ worksheet }: { worksheet: Worksheet }) {
           ))}
         </View>
       )}
-      <BeforeYouPay year={worksheet.year} />
+      {!payment.filed_on && <BeforeYouPay year={worksheet.year} />}
       {warning ? <Notice tone="caution" icon="time-outline" message={warning} /> : null}
       <MethodWarning worksheet={worksheet} />
     </>

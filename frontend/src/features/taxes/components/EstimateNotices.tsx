@@ -75,7 +75,8 @@ function CarryOffer({ worksheet: { year } }: NoticeProps) {
 
 /** What the estimate still needs to hear from the user, each with the way to tell it. */
 export function EstimateNotices({ worksheet }: NoticeProps) {
-  const { in_use, to_date, settings } = worksheet;
+  const { in_use, filed_on, to_date, settings } = worksheet;
+  if (filed_on) return null;
   const mayCarry = settings.home_sqft > 0 && settings.home_carryover_cents === 0;
   return (
     <>

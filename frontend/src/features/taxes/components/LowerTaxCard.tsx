@@ -5,9 +5,13 @@ import { formatDay } from '@bookkeeping/core/model';
 import { returnDueDate, type Worksheet } from '@bookkeeping/core/tax';
 
 /** Shown for as long as a contribution can still count for a year with a profit. */
-export function LowerTaxCard({ worksheet: { year, on, annual } }: { worksheet: Worksheet }) {
+export function LowerTaxCard({
+  worksheet: { year, on, filed_on, annual },
+}: {
+  worksheet: Worksheet;
+}) {
   const deadline = returnDueDate(year);
-  if (annual.net_cents <= 0 || on > deadline) return null;
+  if (annual.net_cents <= 0 || on > deadline || filed_on) return null;
   return (
     <ListRow
       card

@@ -8,7 +8,7 @@ import { useSaveSettings } from '../hooks/use-save-settings';
 export function MethodWarning({ worksheet }: { worksheet: Worksheet }) {
   const { year, settings, balance_cents, other_method: other } = worksheet;
   const saveSettings = useSaveSettings(year);
-  if (!other.differs) return null;
+  if (!other.differs || worksheet.filed_on) return null;
 
   const amount = formatDollars(Math.abs(other.balance_cents));
   return (

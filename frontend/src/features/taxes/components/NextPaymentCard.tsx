@@ -6,13 +6,14 @@ import { amountsOwed, DISCLAIMER, stateCaveats } from '@bookkeeping/core/tax';
 import { Answer } from './Answer';
 import { CardFooter } from './CardFooter';
 import { EstimateNotices } from './EstimateNotices';
+import { FiledNotice } from './FiledNotice';
 import { UnpaidNotice } from './UnpaidNotice';
 import { useNextPayments } from '../hooks/use-worksheet';
 
 /** Home's tax card. It follows the calendar, whichever year is on view. */
 export function NextPaymentCard({ hasEntries }: { hasEntries: boolean }) {
   const { next, unpaid, worksheet } = useNextPayments();
-  const [, setYear] = useViewedYear();
+  const [viewed, setYear] = useViewedYear();
 
   function openTaxes(year: number) {
     setYear(year);
@@ -31,6 +32,7 @@ export function NextPaymentCard({ hasEntries }: { hasEntries: boolean }) {
           onPress={() => openTaxes(next.year)}
         />
       </Card>
+      <FiledNotice year={viewed} />
       <EstimateNotices worksheet={worksheet} />
     </>
   );

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Card, Text, useFeedback } from '@/components/ui';
@@ -8,6 +9,7 @@ import { Answer } from './Answer';
 
 export function PayCard({ worksheet, onRecord }: { worksheet: Worksheet; onRecord: () => void }) {
   const { toastError } = useFeedback();
+  const { year, filed_on } = worksheet;
   const payment = paymentDueIn(worksheet);
   const ways = waysToPay(worksheet);
   const isOpen = worksheet.on <= payment.due_date && ways.length > 0;
@@ -30,10 +32,10 @@ export function PayCard({ worksheet, onRecord }: { worksheet: Worksheet; onRecor
           />
         ))}
         <Button
-          label="Record payment"
+          label={filed_on ? 'Get its package, or reopen it' : 'Record payment'}
           variant="tinted"
           className="md:grow md:basis-[45%]"
-          onPress={onRecord}
+          onPress={filed_on ? () => router.push(`/finish?year=${year}`) : onRecord}
         />
       </View>
       {isOpen && (

@@ -10,7 +10,7 @@ export function SetAsideCard({ worksheet }: { worksheet: Worksheet }) {
   const state = taxingState(worksheet);
   const taxes = set_aside.state_annual_cents > 0 ? 'federal and state' : 'federal';
   const share = set_aside.per_100_dollars_cents;
-  if (worksheet.state_pending) return null;
+  if (worksheet.state_pending || worksheet.filed_on) return null;
   return (
     <Card role="group" aria-label="Set aside">
       <CardHead icon="wallet-outline" tone="positive" title="Set aside" />

@@ -8,6 +8,7 @@ const STATUS_TONES: Record<QuarterStatus, Tone> = {
   carried: 'neutral',
   due: 'brand',
   upcoming: 'neutral',
+  filed: 'neutral',
 };
 
 export function StatusBadge({ status }: { status: QuarterStatus }) {

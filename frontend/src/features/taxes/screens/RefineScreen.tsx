@@ -6,7 +6,7 @@ import { useLeaveGuard } from '@/components/form';
 import { Button, Card, Chip, Screen, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { DISCLAIMER, withSettings, worksheetOf } from '@bookkeeping/core/tax';
+import { asFiled, DISCLAIMER, withSettings, worksheetOf } from '@bookkeeping/core/tax';
 import { answersOf, editsFrom, stepsFor } from '@bookkeeping/core/tax/questions';
 
 import { EstimatePreview } from '../components/EstimatePreview';
@@ -32,8 +32,8 @@ export function RefineScreen() {
   const [stepKey, setStepKey] = useState(link.step);
 
   const edits = editsFrom(opened, answers);
-  const input = useEstimateInput(edits.state);
-  const preview = worksheetOf({ ...input, year, books: withSettings(input.books, year, edits) });
+  const input = asFiled({ ...useEstimateInput(edits.state), year });
+  const preview = worksheetOf({ ...input, books: withSettings(input.books, year, edits) });
   const step = steps.find(({ key }) => key === stepKey) ?? steps[0]!;
   const following = steps[steps.indexOf(step) + 1];
 

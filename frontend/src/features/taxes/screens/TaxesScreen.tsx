@@ -19,6 +19,7 @@ import { Breakdown } from '../components/Breakdown';
 import { BuildUpChart } from '../components/BuildUpChart';
 import { CarCard } from '../components/CarCard';
 import { EstimateNotices } from '../components/EstimateNotices';
+import { FiledNotice } from '../components/FiledNotice';
 import { HomeOfficeCard } from '../components/HomeOfficeCard';
 import { LowerTaxCard } from '../components/LowerTaxCard';
 import { MethodCard } from '../components/MethodCard';
@@ -58,6 +59,7 @@ export function TaxesScreen() {
       {lastYear && lastYear.year !== year && (
         <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />
       )}
+      <FiledNotice />
       <Columns>
         <Column main>
           <PayCard worksheet={worksheet} onRecord={record} />

@@ -29,7 +29,7 @@ import {
   yearRange,
   yearToDate,
 } from '@bookkeeping/core/model';
-import { scheduleCOf } from '@bookkeeping/core/tax';
+import { asFiled, scheduleCOf } from '@bookkeeping/core/tax';
 
 import { TripActions } from '../components/TripActions';
 import { Vehicles } from '../components/Vehicles';
@@ -37,18 +37,19 @@ import { Vehicles } from '../components/Vehicles';
 export function TripsScreen() {
   const [year] = useViewedYear();
   const hasPro = useHasPro();
-  const input = useEstimateInput();
+  const current = useEstimateInput();
+  const input = useMemo(() => asFiled({ ...current, year }), [current, year]);
   const { tables, on: today } = input;
-  const { trips } = input.books;
+  const { trips } = current.books;
   const listed = useMemo(
     () => mileageLog(trips, tables, yearRange(year)).trips.reverse(),
     [trips, tables, year],
   );
   const soFar = useMemo(
-    () => mileageLog(trips, tables, yearToDate(year, today)),
-    [trips, tables, year, today],
+    () => mileageLog(input.books.trips, tables, yearToDate(year, today)),
+    [input.books.trips, tables, year, today],
   );
-  const { car } = useMemo(() => scheduleCOf({ ...input, year }), [input, year]);
+  const { car } = useMemo(() => scheduleCOf(input), [input]);
   const isWalled = !hasPro && !trips.some(isLive);
 
   return (

@@ -1,14 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DateRangeSheet } from '@/components/DateRangeSheet';
 import { Button, Chip, OptionSheet, optionsOf, type Option } from '@/components/ui';
 import { categoryOptions, KIND_LABELS } from '@/features/categories';
 import { clientOptions } from '@/features/clients';
 import { useRow } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
-import { categoryUses, describeRange, listAccounts, listCategories } from '@bookkeeping/core/books';
+import { useToday } from '@/hooks/use-today';
+import {
+  categoryUses,
+  datePresets,
+  describeRange,
+  listAccounts,
+  listCategories,
+} from '@bookkeeping/core/books';
 
-import { DateRangeSheet } from './DateRangeSheet';
 import type { FilterState } from '../../hooks/use-entry-filter';
 
 const LABELS = {
@@ -26,6 +33,7 @@ type Choice = Exclude<keyof typeof LABELS, 'dates'>;
 export function FilterChips({ filter, isFiltered, change, clear }: FilterState) {
   const [open, setOpen] = useState<keyof typeof LABELS>();
   const close = () => setOpen(undefined);
+  const today = useToday();
   const category = useRow('categories', filter.category);
   const client = useRow('clients', filter.client);
   const accounts = listAccounts(useLedger().ledger);
@@ -68,7 +76,14 @@ export function FilterChips({ filter, isFiltered, change, clear }: FilterState) 
           {isFiltered && <Button small label="Clear" variant="plain" onPress={clear} />}
         </View>
       </ScrollView>
-      {open === 'dates' && <DateRangeSheet range={filter} onChange={change} onClose={close} />}
+      {open === 'dates' && (
+        <DateRangeSheet
+          range={filter}
+          presets={datePresets(today)}
+          onChange={change}
+          onClose={close}
+        />
+      )}
       {open && open !== 'dates' && (
         <ChoiceSheet name={open} filter={filter} change={change} onClose={close} />
       )}

@@ -13,11 +13,12 @@ interface ZipOutput {
   onProgress: (share: number) => void;
 }
 
-const PIECE_BYTES = 4_000_000;
+const PIECE_BYTES = 2_000_000;
+const READ_AHEAD = 4;
 
 /**
- * Writes a ZIP piece by piece. Each file is read while the one before it is packed, and then let
- * go, so thousands of photos take the memory of two.
+ * Writes a ZIP piece by piece. Each file is read while those before it are packed, and then let
+ * go, so thousands of photos take the memory of a few.
  */
 export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: ZipOutput) {
   return new Promise<void>((resolve, reject) => {
@@ -28,7 +29,7 @@ export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: Zi
 
     entries.forEach(({ path, content }, index) => {
       if (typeof content === 'string') return zip.file(path, content, { compression: 'DEFLATE' });
-      const bytes = turnAfter(entries[index - 1]).then(content);
+      const bytes = turnAfter(entries[index - READ_AHEAD]).then(content);
       bytes.catch(reject);
       zip.file(path, bytes, { createFolders: false });
     });
@@ -39,6 +40,7 @@ export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: Zi
 
     let chunks: Uint8Array[] = [];
     let held = 0;
+    let reported = 0;
     function flush() {
       try {
         write(joined(chunks));
@@ -56,6 +58,8 @@ export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: Zi
         held += chunk.length;
         if (held < PIECE_BYTES) return;
         flush();
+        if (percent < reported + 5) return;
+        reported = percent;
         onProgress(percent / 100);
       })
       .on('error', reject)

@@ -2,18 +2,17 @@ import { View } from 'react-native';
 
 import { DateField, FieldRow, useSchemaForm } from '@/components/form';
 import { Button, Chip, Divider, Sheet } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
-import { datePresets, isSameRange, rangeFormSchema } from '@bookkeeping/core/books';
+import { isSameRange, rangeFormSchema, type DatePreset } from '@bookkeeping/core/books';
 import type { DayRange } from '@bookkeeping/core/model';
 
 interface DateRangeSheetProps {
   range: DayRange;
+  presets: DatePreset[];
   onChange: (range: DayRange) => void;
   onClose: () => void;
 }
 
-export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps) {
-  const presets = datePresets(useToday());
+export function DateRangeSheet({ range, presets, onChange, onClose }: DateRangeSheetProps) {
   const { control, handleSubmit } = useSchemaForm(rangeFormSchema, {
     from: range.from ?? '',
     to: range.to ?? '',

@@ -1,0 +1,3 @@
+import { laterScreen } from '@/screens';
+
+export default laterScreen('FinishScreen');

@@ -1,0 +1,3 @@
+export { ArchiveButton } from './components/ArchiveButton';
+export { ArchiveOutcome } from './components/ArchiveOutcome';
+export { useArchive } from './hooks/use-archive';

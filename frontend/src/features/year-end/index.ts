@@ -1,0 +1,1 @@
+export { FinishLink } from './components/FinishLink';
