@@ -45,6 +45,7 @@ export function findLookalike(
     counted: indexLines([...unclaimed.keys()]),
     payouts: none,
     transfers: none,
+    salesBehind: () => [],
   });
   const [match] = matcher.matches;
   const onStatement = match && { row: unclaimed.get(match.right) as LedgerRow, doubt: match.doubt };

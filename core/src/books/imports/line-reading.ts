@@ -35,7 +35,10 @@ function readingAtBank(line: StatementLine): Reading {
 
 function readingAtProcessor({ description: text, type, amount_cents }: StatementLine): Reading {
   if (amount_cents < 0 && FEE.test(type || text)) return 'fee';
-  return REFUND.test(`${type} ${text}`) ? 'refund' : null;
+  const said = `${type} ${text}`;
+  // A dispute that the seller wins brings the income back.
+  const isDisputeWon = amount_cents > 0 && /\b(chargeback|dispute)/i.test(said) && !FEE.test(said);
+  return REFUND.test(said) && !isDisputeWon ? 'refund' : null;
 }
 
 export function readingOf(line: StatementLine, kind: Account['kind']): Reading {

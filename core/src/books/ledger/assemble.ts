@@ -4,14 +4,14 @@ import { isTransferCategory } from '../default-categories';
 import type { SortedEntries } from './entries';
 import { directionOf } from './filing';
 import { isAboutAsMuch, mayHideFee } from './matching/clues';
-import type { Payouts } from './matching/payouts';
+import type { LinesBehind } from './matching/payouts';
 import { amountOf, makesTransfer, unmatched, type Makings, type RowMaker } from './row';
 import { feeOn, holdsLine, NONE } from './sides';
 import { Ties } from './ties';
 import type { Claim, LedgerRow, Line, Match } from './types';
 
-interface Pieces
-  extends Pick<SortedEntries, 'standalone' | 'filings' | 'filingsOf'>, Pick<Payouts, 'behind'> {
+interface Pieces extends Pick<SortedEntries, 'standalone' | 'filings' | 'filingsOf'> {
+  behind: LinesBehind;
   lines: readonly Line[];
   matches: readonly Match[];
 }

@@ -1,6 +1,14 @@
 import { earliestFirst, recordedSide } from './sides';
 import type { Doubt, LedgerRow, Match, Question, Side } from './types';
-import { ascending, groupBy, live, paysInvoice, sumOf, type Books } from '../../model';
+import {
+  ascending,
+  groupBy,
+  live,
+  paysInvoice,
+  sumOf,
+  type Books,
+  type Relation,
+} from '../../model';
 
 /** Each invoice's last payment, where that takes it past its total and the user has not said so. */
 export function overpayments(
@@ -28,9 +36,19 @@ export function overpayments(
   });
 }
 
+/** A tip that was added to both a typed entry and a pending line is asked about once. */
+function askingOnce(doubted: readonly Match[]): Match[] {
+  const isAboutTip = (match: Match, relation: Relation) =>
+    match.relation === relation && match.doubt === 'other_amount';
+  const asked = new Set(
+    doubted.filter((match) => isAboutTip(match, 'entry')).map(({ right }) => right.id),
+  );
+  return doubted.filter((match) => !(isAboutTip(match, 'duplicate') && asked.has(match.right.id)));
+}
+
 /** The matches that share a side are the parts of one sum, and are asked about together. */
 export function questionsOf(matches: readonly Match[]): Question[] {
-  const doubted = matches.filter(({ doubt }) => doubt);
+  const doubted = askingOnce(matches.filter(({ doubt }) => doubt));
   const parts = groupBy(
     doubted.filter(({ relation }) => relation === 'entry'),
     ({ left }) => left,

@@ -1,9 +1,10 @@
 import type { Party } from './party';
-import { GENERIC_WORDS, wordSet } from './words';
+import { GENERIC_WORDS, isTradeWord, wordSet } from './words';
 
 const SMALL_WORDS = wordSet('and co dr of the');
 /** Banks cut a name at 15 characters or more, of which some are spaces. */
 const CLIPPED_LENGTH = 12;
+const MAX_INITIALS = 5;
 
 type SameWord = (one: string, other: string) => boolean;
 
@@ -41,17 +42,36 @@ export function isSameName(one: Party, other: Party): boolean {
   );
 }
 
-/** For two rows that may be the same money, whose amounts lend weight to a loose likeness. */
+/** "BKL" can stand for Brandt Keller Lowe. Two letters would agree too often by chance. */
+function isInitialsOf({ key }: Party, party: Party): boolean {
+  const initials = tellingWords(party).map((word) => word[0]);
+  return initials.length > 2 && key === initials.join('');
+}
+
+const hasOtherTrade = (one: Party, other: Party) =>
+  one.words.some((word) => isTradeWord(word) && !other.words.some((its) => isShortFor(word, its)));
+
+/** Summit Design may be Summit Studio, but it is not Summit Roofing. */
+function hasLikeWords(one: Party, other: Party): boolean {
+  const distinctive = (party: Party) => tellingWords(party).filter((it) => !GENERIC_WORDS.has(it));
+  return (
+    oneHoldsOther(distinctive(one), distinctive(other), isShortFor) &&
+    (!(hasOtherTrade(one, other) || hasOtherTrade(other, one)) ||
+      oneHoldsOther(tellingWords(one), tellingWords(other), isShortFor))
+  );
+}
+
+/** Compares more loosely than `isSameName`, for two records whose amounts already agree. */
 export function compareNames(one: Party, other: Party): 'same' | 'different' | 'unknown' {
   if (!one.key || !other.key) return 'unknown';
   if (one.key === other.key) return 'same';
   if (one.kind === 'processor' || other.kind === 'processor') return 'unknown';
 
   const [short, long] = byLength(one.key, other.key);
-  const distinctive = (party: Party) => tellingWords(party).filter((it) => !GENERIC_WORDS.has(it));
   const isAlike =
     isSameName(one, other) ||
     (short.length >= CLIPPED_LENGTH / 2 && long.startsWith(short)) ||
-    oneHoldsOther(distinctive(one), distinctive(other), isShortFor);
+    hasLikeWords(one, other) ||
+    (short.length <= MAX_INITIALS && (isInitialsOf(one, other) || isInitialsOf(other, one)));
   return isAlike ? 'same' : 'different';
 }

@@ -3,4 +3,4 @@ export { compareNames, isSameName } from './compare';
 export { partyOf, type Party } from './party';
 export { privateIncomeKind, type PrivateIncome } from './private-income';
 export { stateNamedIn, taxAgencyOf } from './tax-agency';
-export { BANK_WORDS, GENERIC_WORDS, wordSet, wordsIn } from './words';
+export { BANK_WORDS, GENERIC_WORDS, isBusinessWord, wordSet, wordsIn } from './words';

@@ -21,7 +21,9 @@ const ENDS_A_PHRASE = wordSet(`
 /** A day, a time, an amount or a code; or else a word. "BP#9512" and "1800FLOWERS" are no codes. */
 const LEADING_WORD =
   /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?(?=\w{5})[a-z]{0,3}(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
-const CARD_LEAD = /^(?:purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?) /i;
+/** A bank's opening phrases whose words, taken one by one, could begin a name. */
+const OPENING_PHRASE =
+  /^(?:purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?|pre-?auth|(?:real.?time|rtp|fed(?:now)?)(?= (?:payment|credit|transfer|wire|from)\b)) /i;
 
 const REFERENCES =
   /\s(?:\s(?!\s*(?:\*|eats\b))|[-(#:]|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|on \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;
@@ -33,9 +35,11 @@ const NAMED_FIELD = /^orig co name: ?|\b(?:b\/o|orig|org|bnf|from)[:=] ?(?:1\/)?
 
 const ZELLE =
   /^(?:(?:\w+ ){0,2}zelle|zel)\b(?:.*?(?:\b(?:from|to|zelle|name)\b|;)| (?:cr|db|credit|debit|payment|transfer)\b)?[\s:*-]*/i;
+/** How one bank words a payment between two of its customers. */
+const BETWEEN_CUSTOMERS = /^online banking transfer conf# \w+; /i;
 const ZELLE_LAST = /^(.{1,60}?) payment id \w+ zelle/i;
-/** Zelle's confirmation code, which need not hold a digit. */
-const ZELLE_CODE = /\s(?:\S*\d|(?:BAC|WFCT|COF|USB|PNCAA|CTI|CTZ|TDP)\w{8,}).*/;
+/** The sender's note, or Zelle's confirmation code, which need not hold a digit. */
+const AFTER_ZELLE_NAME = /\s(?:for .*;|\S*\d|(?:BAC|WFCT|COF|USB|PNCAA|CTI|CTZ|TDP)\w{8,}).*/;
 
 const CHECK = /^(?:(?:check|chk|share draft)(?: paid)?\W*(?:no\W*)?)?(\d{2,7})(?:$|\s\W*\d*$)/i;
 const AT_THE_BANK =
@@ -81,7 +85,7 @@ const achName = (text: string) =>
     : text;
 
 function unlabelled(text: string): NameField {
-  const rest = afterBankWords(text.replace(CARD_LEAD, '').replace(FIXED_WIDTH, '$1'));
+  const rest = afterBankWords(text.replace(OPENING_PHRASE, '').replace(FIXED_WIDTH, '$1'));
   if (rest.includes(':') && ACH_ENTRY.test(rest)) {
     return { text: beforeReferences(achName(rest)), layout: 'ach' };
   }
@@ -103,10 +107,10 @@ export function nameFieldOf(text: string): NameField {
 
   const payer = text.includes(' ID ') && ZELLE_LAST.exec(text)?.[1];
   if (payer) return { text: payer, layout: 'person' };
-  const zelle = ZELLE.exec(text);
+  const zelle = ZELLE.exec(text) ?? BETWEEN_CUSTOMERS.exec(text);
   if (zelle) {
     const name = beforeReferences(` ${after(text, zelle)}`)
-      .replace(ZELLE_CODE, '')
+      .replace(AFTER_ZELLE_NAME, '')
       .trim();
     return { text: name || 'Zelle', layout: name ? 'person' : 'nameless' };
   }

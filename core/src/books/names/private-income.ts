@@ -21,7 +21,7 @@ const WORDING: [PrivateIncome, RegExp][] = [
     'other',
     /\b(cash ?(back|rewards?)|rewards? (credit|redemption|deposit)|(checking|savings) bonus)\b/i,
   ],
-  ['refund', /\b(refund|rfnd|return|reversal|rebate)\b/i],
+  ['refund', /\b(refund|rfnd|return|reversal|rebate|(provisional|dispute) credit)\b/i],
 ];
 const ANY_WORDING = new RegExp(WORDING.map(([, { source }]) => source).join('|'), 'i');
 

@@ -55,6 +55,7 @@ const VENDORS = `
   Monday.com: mondaycom
   Microsoft: msft
   Namecheap: namecheap
+  QuickBooks: intuitqbooks intuitquickbooks
   Shell: shelloil shellservice
   Southwest Airlines: southwes southwestair southwestairlines
   Spotify: spotify
@@ -65,7 +66,7 @@ const VENDORS = `
   Trader Joe's: traderjoes traderjoe
   Uber: uber
   Uber Eats: ubereats
-  USPS: usps
+  USPS: usps uspostal postoffice
   Verizon: vzwrlss vzw verizon
   Walmart: walmart wmsupercenter wmsuperc
   Whole Foods: wholefds wholefoods

@@ -38,4 +38,6 @@ const TRADE_WORDS = wordSet(`
   software store supply tech therapy trust university water wellness wireless works yoga
 `);
 
-export const isBusinessWord = (word: string) => TRADE_WORDS.has(word) || GENERIC_WORDS.has(word);
+export const isTradeWord = (word: string) => TRADE_WORDS.has(word);
+
+export const isBusinessWord = (word: string) => isTradeWord(word) || GENERIC_WORDS.has(word);

@@ -1,13 +1,18 @@
 // Words that a bank shortens, changes or uses for something else. Invented, and model-labelled.
 import {
+  card,
   checking,
   creditUnion,
+  file,
   headless,
   moneyCase,
   named,
   paid,
+  payPal,
   platform,
   savings,
+  stripe,
+  typed,
 } from './steps';
 
 const FEE = ['06-01', 'Monthly Fee', -5];
@@ -27,7 +32,8 @@ export const ODD_WORDING_CASES = [
     headless(['03-10', 'PURCHASE AUTHORIZED ON 03/09 LYFT *RIDE CA CARD 0004', -60], ['03-16', 'MONEY TRANSFER AUTHORIZED ON 03/16 FROM Lyft CA CARD 0004', 45])),
   moneyCase('a move arrives as a counter credit', [0, 0], 1,
     checking(['03-10', 'Online Banking transfer to CHK 9001 Confirmation# 123', -750]), savings(['03-10', 'Counter Credit', 750])),
-  ...['LARKSPUR CREDIT UNION DES:ACCTS PAY', 'FIRST HARBOR BANK DES:PAYMENTS', 'ATLAS TRANSFER CO DES:AP ID:5 CCD'].map((text) =>
+  ...['ACH Transfer from FERN CREATIVE', 'Online Banking Transfer Conf# a1b2; RUIZ, ANA', 'MERCURY PRESS',
+    'LARKSPUR CREDIT UNION DES:ACCTS PAY', 'FIRST HARBOR BANK DES:PAYMENTS', 'ATLAS TRANSFER CO DES:AP ID:5 CCD'].map((text) =>
     moneyCase(`"${text}" is a client`, [2000, 0], 0, checking(['04-15', text, 2000]), TO_SAVINGS)),
   moneyCase('a platform is named behind its bank', [1000, 30], 0,
     named('Bookwell', platform(['03-02', 'Ana Ruiz', 600, 18], ['03-09', 'Bo Lee', 400, 12])), creditUnion(['03-16', 'External Deposit WEPAY BOOKWELL - PAYMENTS', 970])),
@@ -35,4 +41,32 @@ export const ODD_WORDING_CASES = [
     paid('5', 'Ana Ruiz', 2400, '10-01', '2027-01-08'), checking(['10-19', 'STRIPE DES:TRANSFER', 2330.1])),
   moneyCase('an owner pays for her company', [1200, 0], 1,
     paid('5', 'Ruiz Ceramics', 1200, '09-01', '09-25'), checking(['09-25', 'Zelle payment from ANA RUIZ Conf# 1', 1200])),
+  ...[['Transfer to Wells Fargo 4411', 'NOVO FUNDING 260402 ORLA SAMPLETON'], ['Orla Sampleton', 'Deposit from SAMPLETON DESIGN LLC'],
+    ['Chase - Checking 4411', 'SAMPLETON DESIGN DES:ACH ID:1 INDN:Orla Sampleton CO ID:2 PPD']].map(([out, into]) =>
+    moneyCase(`"${into}" is the owner’s own money`, [0, 0], 1, checking(['11-25', out, -900]), savings(['12-01', into, 900]))),
+  ...[['Brandt Keller Lowe', 'BKL LLP DES:PAYMENTS', 900], ['Acme', 'REAL TIME PAYMENT CREDIT From ACME INC', 900],
+    ['Summit Design', 'ELECTRONIC DEPOSIT SUMMIT ROOFING', 1800]].map(([client, text, total]) =>
+    moneyCase(`${client} and "${text}" come to $${total}`, [total, 0], 0, paid('5', client, 900, '02-01', '03-02'), checking(['03-03', text, 900]))),
+  moneyCase('one card pays off another', [0, 60], 0,
+    card(['03-03', 'BALANCE TRANSFER 1234', -2000], ['03-03', 'BALANCE TRANSFER FEE', -60]), named('Old card', card(['03-05', 'PAYMENT - THANK YOU', 2000]))),
+  moneyCase('a fuel pump’s hold posts in the next file', [0, 48.1], 1,
+    creditUnion(['08-03', 'Pre-auth SHELL OIL 5744', -100, 'Pending']), creditUnion(['08-05', 'Point of Sale Withdrawal SHELL OIL 57442', -48.1])),
+  moneyCase('a typed meal is pending, and then posts with its tip', [0, 72], 1,
+    typed('08-03', 'Bramble Grill', -60), card(['08-03', 'BRAMBLE GRILL', -60, 'Pending']), card(['08-03', 'BRAMBLE GRILL PELLAM OR', -72])),
+  moneyCase('a client adds a tip to an invoice', [220, 6], 1,
+    paid('5', 'Ana Ruiz', 200, '06-01', '06-05'), platform(['06-05', 'Ana Ruiz', 220, 6])),
+  moneyCase('a payout bears the name of the owner’s business', [1000, 29.3], 1,
+    stripe(['07-01', 'Cover art', 1000, 29.3], ['07-03', 'PAYOUT', -970.7, 0, 'payout']), checking(['07-06', 'WREN STUDIO DES:TRANSFER ID:ST-A1B2 CCD', 970.7])),
+  ...['Zelle payment from ANA RUIZ for stripe was down; Conf# a1', 'RED STRIPE MEDIA DES:PAYABLES', 'FERN CO DES:PAYMENTS'].map((text) =>
+    moneyCase(`"${text}" is no payout`, [1970, 30], 0, stripe(['07-01', 'Cover art', 1000, 30]), checking(['07-03', text, 970]))),
+  moneyCase('a withdrawal of another client’s money equals typed income', [800, 0], 0,
+    typed('03-01', 'Fern Co', 400, 'other'), payPal(['03-01', 'Ana Ruiz', 400], ['03-02', '', -400, 0, 'General Withdrawal']), savings(['03-03', 'PAYPAL TRANSFER', 400])),
+  moneyCase('a withdrawal is listed as a payment to the owner', [2000, 1.13], 0,
+    file('Wise', 'processor', 'TransferWise ID,Date,Amount,Currency,Description,Payer Name,Payee Name,Total fees',
+      'TRANSFER-1,14-07-2026,2000.00,USD,Received money,Verlag Ostheim,,0.00', 'TRANSFER-2,16-07-2026,-2000.00,USD,Sent money,,Orla Sampleton,1.13'),
+    checking(['07-17', 'WISE US INC DES:WISE', 1998.87])),
+  moneyCase('a seller wins a dispute', [1000, 45], 0,
+    stripe(['07-01', 'Cover art', 1000, 30], ['07-20', 'Chargeback withdrawal', -1000, 15, 'adjustment'], ['08-22', 'Chargeback reversal', 1000, 0, 'adjustment'])),
+  moneyCase('a check’s number stands where its type would', [0, 325], 0,
+    typed('03-01', 'Ana Ruiz', -325, 'check', 'Ck 5012'), file('Checking', 'bank', 'Date,Transaction,Name,Amount', '2026-03-12,5012,CHECK,-325.00')),
 ];

@@ -167,6 +167,11 @@ function isPaymentToThisCard({ description, type, label, amount_cents }: Worded)
   );
 }
 
+/** Money that is drawn on a card and goes to another of the owner's accounts. */
+const isDrawnOnCard = (text: string) =>
+  /\bbal(ance)? (transfer|xfer)\b|\bcash advance (to|transfer)\b/i.test(text) &&
+  !/\b(fee|interest|charge)/i.test(text);
+
 /** How budgeting apps write both sides of a move. */
 const NAMED_AS_MOVE = /^transfer : /i;
 
@@ -175,7 +180,7 @@ export function isTransfer(line: Worded & { memo: string }, kind: AccountKind): 
   const { description, memo, label } = line;
   if (kind === 'processor') return isProcessorTransfer(line);
   if (NAMED_AS_MOVE.test(description) || /^\[.+\]$/.test(label)) return true;
-  if (kind === 'card') return isPaymentToThisCard(line);
+  if (kind === 'card') return isPaymentToThisCard(line) || isDrawnOnCard(description);
   const saysLittle =
     memo && /^(\w+ )?(transfer|xfer|payment|withdrawal|deposit)$/i.test(description);
   return saysLittle

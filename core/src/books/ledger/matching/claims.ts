@@ -16,7 +16,7 @@ import {
   POSTING_DAYS,
 } from './clues';
 import type { Matcher } from './matcher';
-import { compareSides, namesAgree, namesAllow, spellingOf, stemOf } from './names';
+import { compareSides, isThroughOther, namesAgree, namesAllow, spellingOf, stemOf } from './names';
 import type { Evidence } from './pair-up';
 import { matchSums } from './sums';
 
@@ -158,17 +158,30 @@ function isInReach(claim: Claim, line: Line): boolean {
   );
 }
 
+const mayBeCheck = (line: Line) => line.account.kind === 'bank' && !isThroughOther(line);
+
 const NAMELESS: ClaimEvidence = {
   ...ofOneAmount(
     [-LONGEST_DAYS, MONTH_DAYS],
     (claim, line) =>
       line.reads_as !== 'fee' &&
+      (paidBy(claim) !== 'check' || mayBeCheck(line)) &&
       compareSides(claim, line) === 'unknown' &&
       isInReach(claim, line) &&
       isSameChannel(claim, line),
   ),
   doubt: 'nameless',
 };
+
+/** A payout names nobody, but the sales behind it may show that it is other people's money. */
+const namelessPayout = (salesBehind: Offered['salesBehind']): ClaimEvidence => ({
+  ...NAMELESS,
+  fits(claim, payout) {
+    if (!NAMELESS.fits(claim, payout)) return false;
+    const sales = salesBehind(payout);
+    return sales.length === 0 || sales.some((sale) => namesAllow(claim, sale));
+  },
+});
 
 const TYPED_TRANSFER = ofOneAmount([-POSTING_DAYS, POSTING_DAYS], () => true);
 
@@ -179,13 +192,14 @@ export interface Offered {
   payouts: LineIndex;
   /** Lines that only move the owner's money, payouts included. */
   transfers: LineIndex;
+  salesBehind(payout: Line): readonly Line[];
 }
 
 /** From the best evidence to the weakest. */
 export function matchClaims(
   matcher: Matcher<Claim, Line>,
   all: readonly Claim[],
-  { counted, payouts, transfers }: Offered,
+  { counted, payouts, transfers, salesBehind }: Offered,
 ): void {
   let claims = all;
   const free = () => (claims = claims.filter(matcher.isFree));
@@ -209,7 +223,7 @@ export function matchClaims(
 
   matcher.pair(free(), equal, [NAMELESS]);
   // Income can be typed as it reached the bank, while the processor's statement counts the sales.
-  matcher.pair(free(), ofEqualAmount(payouts), [BY_NAME, NAMELESS]);
+  matcher.pair(free(), ofEqualAmount(payouts), [BY_NAME, namelessPayout(salesBehind)]);
   matcher.pair(free(), afterFees, [lessFee(namesAllow)]);
   matchSums(matcher, free(), deposits, 'nameless');
 }

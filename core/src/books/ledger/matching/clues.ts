@@ -8,14 +8,18 @@ import { isThroughOther, partyOfSide } from './names';
 /** How long money can take to show on a statement. */
 export const POSTING_DAYS = 5;
 
+/** Two round sums can be equal by chance, but two with odd cents seldom are. */
+export const hasOddCents = ({ cents }: Side) => cents % 100 !== 0;
+
 const CHECK_NUMBER =
   /\b(?:che(?:ck|que)|chk|ck|draft)(?: paid)?\W*(?:no\W*|number\W*)?0*(\d{2,8})\b/i;
 const ONLY_A_NUMBER = /^(?:#|no\W*)?0*(\d{2,8})$/i;
 
 export function checkNumberOf(side: Side): string | undefined {
-  // On a deposit, the bank's number is the slip's.
-  const listed = isLine(side) && side.cents < 0 ? side.check_number : '';
-  return (ONLY_A_NUMBER.exec(listed || side.text) ?? CHECK_NUMBER.exec(side.text))?.[1];
+  // One bank gives the number as the line's type. On a deposit, the number is the slip's.
+  const listed = isLine(side) && side.cents < 0 ? side.check_number || side.type : '';
+  const found = ONLY_A_NUMBER.exec(listed) ?? ONLY_A_NUMBER.exec(side.text);
+  return (found ?? CHECK_NUMBER.exec(side.text))?.[1];
 }
 
 export function compareChecks(one: Side, other: Side): 'same' | 'different' | 'unknown' {
@@ -57,9 +61,9 @@ export const isPayout = (line: Line) =>
   line.reads_as !== 'refund' &&
   isThroughOther(line);
 
-const isWire = ({ text, type }: Line) =>
+const isWire = ({ text, type, memo }: Line) =>
   /(\b|_)((fed)?wire|wt|chips|swift|intl|international|book transfer)(\b|_)/i.test(
-    `${text} ${type}`,
+    `${text} ${type} ${memo}`,
   );
 
 /** More than is commonly kept of a payment: by a card processor, a marketplace, and the banks on a wire's way. */
@@ -91,5 +95,9 @@ const MAX_DRIFT = 0.05;
 /** Whether `posted` could be `first` with a tip, at another exchange rate, or before rounding. */
 export function isAboutAsMuch(first: Side, posted: Side): boolean {
   const growth = posted.cents / first.cents - 1;
-  return growth !== 0 && growth >= -MAX_DRIFT && growth <= (first.cents < 0 ? MAX_TIP : MAX_DRIFT);
+  // Clients tip too, but only as they pay through a processor.
+  const mayHaveTip =
+    first.cents < 0 ||
+    (posted.account?.kind === 'processor' && Math.abs(posted.day - first.day) <= 1);
+  return growth !== 0 && growth >= -MAX_DRIFT && growth <= (mayHaveTip ? MAX_TIP : MAX_DRIFT);
 }

@@ -5,7 +5,7 @@ import { wordsIn } from '../../names';
 import { Forest } from '../forest';
 import { dayNumber } from '../sides';
 import type { Line, Match, OpenImport } from '../types';
-import { compareChecks, isAboutAsMuch, POSTING_DAYS } from './clues';
+import { compareChecks, hasOddCents, isAboutAsMuch, POSTING_DAYS } from './clues';
 import { byFormat1Key } from './format-1-keys';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { namesAgree, namesAllow, stemOf } from './names';
@@ -42,6 +42,13 @@ const WITH_A_TIP: LineEvidence = {
   fits: (one, other) => isAboutAsMuch(one, other) && namesAgree(one, other),
 };
 
+/** A hotel or a fuel pump holds a round sum, and then charges whatever was spent. */
+const AFTER_A_HOLD: LineEvidence = {
+  ...WITH_A_TIP,
+  fits: (one, other) =>
+    one.cents < 0 && !hasOddCents(one) && other.cents < 0 && namesAgree(one, other),
+};
+
 const postedSince = (later: OpenImport): LineEvidence[] => [
   { days: [-1, PENDING_DAYS], fits: namesAgree },
   // A pending line's words are not yet the bank's last, so a file that should have it may name anyone.
@@ -49,8 +56,11 @@ const postedSince = (later: OpenImport): LineEvidence[] => [
     days: [-1, POSTING_DAYS],
     fits: (one, other) => namesAllow(one, other) || isWithin(one.date, later.period),
   },
-  { ...WITH_A_TIP, fits: (one, other) => outdates(later, one) && WITH_A_TIP.fits(one, other) },
-  { ...WITH_A_TIP, doubt: 'other_amount' },
+  // A pending line that the later file outdates stops counting anyway, so there is nothing to ask.
+  ...[WITH_A_TIP, AFTER_A_HOLD].flatMap((changed): LineEvidence[] => [
+    { ...changed, fits: (one, other) => outdates(later, one) && changed.fits(one, other) },
+    { ...changed, doubt: 'other_amount' },
+  ]),
 ];
 
 /** Files of one layout word a line alike, unless the earlier one had it pending without saying so. */

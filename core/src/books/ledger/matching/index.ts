@@ -7,7 +7,13 @@ import { LONGEST_DAYS, matchClaims } from './claims';
 import { distinctLines } from './duplicates';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { matchMoves } from './moves';
-import { matchPayouts, type Payouts } from './payouts';
+import {
+  linesBehindAmong,
+  matchNamedPayouts,
+  matchUnnamedPayouts,
+  processorsOf,
+  type LinesBehind,
+} from './payouts';
 import { matchReturns } from './returns';
 import { matchTaxPayments } from './tax-payments';
 import { matchTwins } from './twins';
@@ -26,17 +32,16 @@ function finderOf<S extends Side>(list: () => readonly S[]): Finder<S> {
 }
 
 const isSure = ({ holds, doubt }: Match) => holds && !doubt;
-const without = (lines: readonly Line[], taken: ReadonlySet<Side>) =>
-  taken.size > 0 ? lines.filter((line) => !taken.has(line)) : lines;
 
-export interface MatchedLines extends Pick<Payouts, 'behind'> {
+export interface MatchedLines {
   lines: readonly Line[];
   lapsed: readonly Line[];
   matches: readonly Match[];
   find: Finder<Line>;
   index: LineIndex;
-  /** The lines that surely are a processor's payouts. */
-  payouts: ReadonlySet<Line>;
+  /** The lines that surely are a processor's payouts, each with its match. */
+  payouts: ReadonlyMap<Line, Match<Line, Line>>;
+  behind: LinesBehind;
   isTransfer(line: Line): boolean;
   /** Whether any statement is near enough to a day to list what was recorded on it. */
   reaches(day: number): boolean;
@@ -57,19 +62,20 @@ export function matchLines(
   const lines = ([] as Line[]).concat(...accounts.map((account) => account.lines));
   const find = finderOf(() => lines);
 
-  const { matches: payoutMatches, behind } = matchPayouts(lines, imports, verdicts, find);
-  const unpaid = without(lines, new Set(payoutMatches.map(({ left }) => left)));
-  // A withdrawal that a processor lists reaches only one bank.
-  const unlisted = without(unpaid, new Set(payoutMatches.map(({ right }) => right)));
-  const moves = accounts.length > 1 ? matchMoves(unlisted, verdicts, find) : [];
-  const returns = matchReturns(
-    without(unpaid, new Set(moves.flatMap(({ left, right }) => [left, right]))),
-    verdicts,
-    find,
-  );
+  const payouts = new Matcher('payout', verdicts, find, find);
+  const moves = new Matcher('move', verdicts, find, find);
+  const returns = new Matcher('return', verdicts, find, find);
+  const processors = processorsOf(imports, lines);
 
-  const payouts = new Set(payoutMatches.filter(isSure).map(({ left }) => left));
-  const moved = new Set(moves.filter(isSure).flatMap(({ left, right }) => [left, right]));
+  const unseen = matchNamedPayouts(payouts, moves, processors, lines);
+  if (accounts.length > 1) matchMoves(moves, payouts.freeAmong(lines));
+  const unmoved = moves.freeAmong(lines);
+  matchUnnamedPayouts(payouts, unseen, unmoved);
+  // A sale that was paid out can still be refunded, so only the payouts themselves are left out.
+  const paidOut = new Set(payouts.matches.map(({ left }) => left));
+  matchReturns(returns, paidOut.size > 0 ? unmoved.filter((line) => !paidOut.has(line)) : unmoved);
+
+  const moved = new Set(moves.matches.filter(isSure).flatMap(({ left, right }) => [left, right]));
   const ends = [...imports.values()]
     .flat()
     .flatMap(({ period }) => [period.from, period.to].map(dayNumber));
@@ -77,16 +83,11 @@ export function matchLines(
   return {
     lines,
     lapsed: accounts.flatMap(({ lapsed }) => lapsed),
-    matches: [
-      ...accounts.flatMap(({ matches }) => matches),
-      ...payoutMatches,
-      ...moves,
-      ...returns,
-    ],
+    matches: [...accounts, payouts, moves, returns].flatMap(({ matches }) => matches),
     find,
     index: indexLines(lines),
-    behind,
-    payouts,
+    behind: linesBehindAmong(processors),
+    payouts: new Map(payouts.matches.filter(isSure).map((match) => [match.left, match])),
     isTransfer: (line) => line.reads_as === 'transfer' || moved.has(line),
     reaches: (day) => day >= first && day <= last,
   };
@@ -128,6 +129,10 @@ export function matchRecorded(
     counted: kept.where((line) => !isTransfer(line)),
     payouts: kept.where((line) => statements.payouts.has(line)),
     transfers: kept.where(isTransfer),
+    salesBehind(line: Line) {
+      const payout = statements.payouts.get(line);
+      return payout ? statements.behind(payout) : [];
+    },
   };
 
   const onLines = new Matcher(

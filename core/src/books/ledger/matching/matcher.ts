@@ -44,6 +44,10 @@ export class Matcher<Left extends Side, Right extends Side> {
 
   isFree = (side: Side) => !this.taken.has(side);
 
+  freeAmong<S extends Side>(sides: readonly S[]): readonly S[] {
+    return this.taken.size > 0 ? sides.filter(this.isFree) : sides;
+  }
+
   /** False once the user has said that the two are different money. */
   allows(one: Side, other: Side): boolean {
     return !this.refused.get(one)?.has(other) && !this.refused.get(other)?.has(one);
@@ -63,7 +67,7 @@ export class Matcher<Left extends Side, Right extends Side> {
       ...one,
       fits: (left: Left, right: Right) => this.allows(left, right) && one.fits(left, right),
     }));
-    const pairs = pairUp(lefts.filter(this.isFree), rights.filter(this.isFree), allowed);
+    const pairs = pairUp(this.freeAmong(lefts), this.freeAmong(rights), allowed);
     return pairs.map(({ left, right, doubt }) => this.join(left, right, doubt));
   }
 

@@ -9,11 +9,15 @@ import {
   REFUND,
   THIRD_PARTY,
 } from '../../../files/statements/wording';
-import type { Line, Match } from '../types';
-import { isCashWithdrawal, POSTING_DAYS } from './clues';
-import { Matcher, type Finder, type Verdicts } from './matcher';
-import { isThroughOther, namesAgree, partyOfSide } from './names';
+import { isBusinessWord } from '../../names';
+import type { Line } from '../types';
+import { hasOddCents, isCashWithdrawal, POSTING_DAYS } from './clues';
+import type { Matcher } from './matcher';
+import { isOneOwner, isThroughOther, namesBank, namesHolder, partyOfSide } from './names';
 import type { Evidence } from './pair-up';
+
+/** Five working days, which a transfer between two banks can take. */
+const ARRIVAL_DAYS = 7;
 
 const ONLY_A_DIRECTION = /^((misc\w*|descriptive|rtp) )?(deposit|withdrawal|credit|debit)[^a-z]*$/i;
 const NO_WAY_TO_MOVE =
@@ -31,11 +35,11 @@ const namesNoOne = (line: Line) =>
   (partyOfSide(line).kind === 'nobody' &&
     ![NO_WAY_TO_MOVE, THIRD_PARTY, PAYMENT_WORD].some((words) => words.test(line.text)));
 
+const speaksOfBanks = (line: Line) => BANKING.test(line.text) || namesBank(line);
+
 /** A payment's reference can look like a shop's number, so of a bill only the name counts. */
 const readsAsPurchase = (line: Line) =>
-  !namesNoOne(line) &&
-  !BANKING.test(line.text) &&
-  isShop(readsAsBill(line) ? line.name : line.text);
+  !namesNoOne(line) && !speaksOfBanks(line) && isShop(readsAsBill(line) ? line.name : line.text);
 
 const isSomeoneElses = (line: Line) =>
   !saysSo(line) &&
@@ -45,15 +49,29 @@ const isSomeoneElses = (line: Line) =>
     isThroughOther(line) ||
     readsAsPurchase(line));
 
-/** A bank can be a client too, and then says what it is paying for. */
-const readsAsMove = (line: Line) =>
+/** Banks call a client's payment a "transfer from" the client too. */
+const isFromBusiness = (line: Line) =>
+  /\bfrom\b/i.test(line.text) &&
+  partyOfSide(line).words.some(isBusinessWord) &&
+  !BANKING.test(line.name) &&
+  !namesBank(line);
+
+/** A bank can be a client too, and its text then has the words of a payment. */
+const readsAsPayment = (line: Line) =>
+  [THIRD_PARTY, PAYMENT_WORD, BETWEEN_BUSINESSES].some((words) => words.test(line.text)) ||
+  partyOfSide(line).kind === 'person' ||
+  isFromBusiness(line);
+
+/** Whether a line's words allow it to be the owner's own money, on its way between accounts. */
+export const readsAsMove = (line: Line) =>
   saysSo(line) ||
   namesNoOne(line) ||
-  (BANKING.test(line.text) &&
-    ![THIRD_PARTY, PAYMENT_WORD, BETWEEN_BUSINESSES].some((words) => words.test(line.text)));
+  namesHolder(line) ||
+  (speaksOfBanks(line) && !readsAsPayment(line));
 
 function mayBeOneMove(out: Line, into: Line): boolean {
-  if (out.account.kind === 'card' || isSomeoneElses(out) || isSomeoneElses(into)) return false;
+  if (out.account.kind === 'card' && !saysSo(out)) return false;
+  if (isSomeoneElses(out) || isSomeoneElses(into)) return false;
   if (into.account.kind === 'card') {
     return (
       !NEVER_PAYS_A_CARD.test(out.text) &&
@@ -63,10 +81,7 @@ function mayBeOneMove(out: Line, into: Line): boolean {
   if (isCardPaymentSent(out.text)) return false;
   if (into.account.kind === 'cash' && isCashWithdrawal(out)) return true;
   // Money that owners send to themselves has their name at both ends.
-  return (
-    (readsAsMove(out) && readsAsMove(into)) ||
-    (partyOfSide(out).mayBePerson && namesAgree(out, into))
-  );
+  return (readsAsMove(out) && readsAsMove(into)) || isOneOwner(partyOfSide(out), partyOfSide(into));
 }
 
 function namesAccount({ text }: Line, { account }: Line): boolean {
@@ -76,14 +91,13 @@ function namesAccount({ text }: Line, { account }: Line): boolean {
   );
 }
 
-/** No other bill is likely to come to a card's payment, to the odd cent. */
 const isBeyondChance = (out: Line, into: Line) =>
   namesAccount(out, into) ||
   namesAccount(into, out) ||
-  ((saysSo(out) || saysSo(into)) && into.cents % 100 !== 0);
+  ((saysSo(out) || saysSo(into)) && hasOddCents(into));
 
 const between = (fits: (out: Line, into: Line) => boolean): Evidence<Line, Line> => ({
-  days: [-POSTING_DAYS, POSTING_DAYS],
+  days: [-POSTING_DAYS, ARRIVAL_DAYS],
   fits: (out, into) => out.account !== into.account && fits(out, into),
 });
 
@@ -93,16 +107,10 @@ const EVIDENCE: Evidence<Line, Line>[] = [
   { ...between(mayBeOneMove), doubt: 'nameless' },
 ];
 
-export function matchMoves(
-  lines: readonly Line[],
-  verdicts: Verdicts,
-  find: Finder<Line>,
-): Match<Line, Line>[] {
-  const matcher = new Matcher('move', verdicts, find, find);
+export function matchMoves(matcher: Matcher<Line, Line>, lines: readonly Line[]): void {
   matcher.pair(
     lines.filter(({ cents }) => cents < 0),
     lines.filter(({ cents }) => cents > 0),
     EVIDENCE,
   );
-  return matcher.matches;
 }

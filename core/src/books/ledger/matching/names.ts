@@ -1,6 +1,6 @@
 // What names say about two sides.
 import { remembering } from '../../../model';
-import { compareNames, partyOf, wordSet, wordsIn, type Party } from '../../names';
+import { BANK_WORDS, compareNames, partyOf, wordSet, wordsIn, type Party } from '../../names';
 import { isLine } from '../sides';
 import type { Claim, Line, Side } from '../types';
 
@@ -11,6 +11,16 @@ const STOREFRONTS = wordSet(`
   ticketmaster tipalti toast ubereats
 `);
 const PAYOUT = /\b(pay-?outs?|cash ?out|settlement|(merch(ant)?|bankcard|mtot) (\w+ )?dep)/i;
+
+/** A transfer from another bank often carries only that bank's name. */
+const BANKS = wordSet(`
+  ally america amer betterment bluevine capitalone chase chime citi citibank fidelity found
+  goldmansachs jpmorganchase lili marcus mercury navyfederal novo pnc regions relay schwab sofi td
+  truist us usaa varo wealthfront wellsfargo
+`);
+const AFTER_A_BANK = wordSet('ba bk collection financial funding na');
+/** The field of an ACH entry that names the account's holder. */
+const HOLDER = /\b(?:indn|ind name):(.{1,40}?)(?: co id| trn| {2}|$)/i;
 
 /** A shorter name can stand in any text by chance. */
 export const TELLING_LENGTH = 7;
@@ -38,6 +48,28 @@ export function isThroughOther(line: Line): boolean {
   return kind === 'processor' || STOREFRONTS.has(key) || PAYOUT.test(line.text);
 }
 
+export function namesBank(line: Line): boolean {
+  const { kind, words } = partyOfSide(line);
+  const own = words.filter((word) => !BANK_WORDS.has(word) && !AFTER_A_BANK.has(word));
+  return kind === 'business' && BANKS.has(own.join(''));
+}
+
+/** Whether a business is named after a person, as Ruiz Ceramics is after Ana Ruiz. */
+const isNamedAfter = (business: Party, { words, mayBePerson }: Party) =>
+  mayBePerson && words[words.length - 1] === business.words[0];
+
+/** Whether two parties are one person, or a person and the business that bears their name. */
+export const isOneOwner = (one: Party, other: Party) =>
+  (one.mayBePerson && compareNames(one, other) === 'same') ||
+  (!one.mayBePerson && isNamedAfter(one, other)) ||
+  (!other.mayBePerson && isNamedAfter(other, one));
+
+/** Whether the other party of a line is the account's holder, or the holder's business. */
+export function namesHolder(line: Line): boolean {
+  const holder = HOLDER.exec(line.text)?.[1];
+  return holder !== undefined && isOneOwner(partyIn(holder), partyOfSide(line));
+}
+
 /** A processor's own text often says what was sold, and not to whom. */
 const hidesParty = (side: Side) =>
   isLine(side) && (side.account.kind === 'processor' ? !side.customer : isThroughOther(side));
@@ -48,9 +80,8 @@ const mentions = (side: Side, { key }: Party) =>
   key.length >= TELLING_LENGTH &&
   (squeezed(side.text).includes(key) || squeezed(side.memo).includes(key));
 
-/** Ana Ruiz can pay for Ruiz Ceramics. */
-const mayOwn = ({ kind, words }: Party, business: Party) =>
-  kind === 'person' && words[words.length - 1] === business.words[0];
+const mayPayFor = (payer: Party, business: Party) =>
+  payer.kind === 'person' && isNamedAfter(business, payer);
 
 /** Income can name both a client and a payer. */
 function partiesOf(side: Side): Party[] {
@@ -64,7 +95,7 @@ export function compareSides(one: Side, other: Side): 'same' | 'different' | 'un
     for (const otherParty of partiesOf(other)) {
       const likeness = compareNames(party, otherParty);
       if (likeness === 'same') return likeness;
-      if (likeness === 'different' && !mayOwn(otherParty, party)) verdict = likeness;
+      if (likeness === 'different' && !mayPayFor(otherParty, party)) verdict = likeness;
     }
     if (!isLine(one) && mentions(other, party)) return 'same';
   }

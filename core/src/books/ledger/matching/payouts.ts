@@ -2,12 +2,13 @@
 // bank's or the card's line is a transfer for as long as that statement covers it.
 import { mentionOf, processorMentionedIn } from '../../../files/statements/processors';
 import { groupBy, remembering, sumOf, type Account } from '../../../model';
-import { compareNames, partyOf } from '../../names';
+import { compareNames, isBusinessWord, partyOf, wordsIn } from '../../names';
 import { dayNumber, earliestFirst } from '../sides';
 import type { Line, Match, OpenImport } from '../types';
-import { isShortByFee } from './clues';
-import { Matcher, type Finder, type Verdicts } from './matcher';
-import { isThroughOther, namesAllow, spellingOf, TELLING_LENGTH } from './names';
+import { hasOddCents, isShortByFee, POSTING_DAYS } from './clues';
+import type { Matcher } from './matcher';
+import { readsAsMove } from './moves';
+import { isThroughOther, namesAgree, partyOfSide, spellingOf, TELLING_LENGTH } from './names';
 import type { Evidence } from './pair-up';
 
 /** How long after a processor's line its money usually reaches the bank. */
@@ -27,10 +28,21 @@ interface Processor {
   isNamedBy(line: Line): boolean;
 }
 
+/** A client's name can hold a processor's, as Red Stripe Media does, and so can a note on Zelle. */
+function isFromClient(line: Line, mention: RegExp): boolean {
+  const { kind, name, via } = partyOfSide(line);
+  if (via) return via === 'Zelle';
+  const [nextWord = ''] = wordsIn(name.split(mention).pop() ?? '');
+  return line.cents > 0 && kind === 'business' && mention.test(name) && isBusinessWord(nextWord);
+}
+
 /** A known processor is found anywhere in a bank's text, and any other by its account's name. */
 function mentionTest(name: string): (line: Line) => boolean {
   const mention = mentionOf(name);
-  if (mention) return (line) => line.name === name || mention.test(line.text);
+  if (mention) {
+    return (line) =>
+      line.name === name || (mention.test(line.text) && !isFromClient(line, mention));
+  }
 
   const own = partyOf(name.replace(ACCOUNT_WORDS, ' ').trim());
   const isAlike = remembering((other: string) => compareNames(own, partyOf(other)) === 'same');
@@ -42,7 +54,7 @@ function mentionTest(name: string): (line: Line) => boolean {
 }
 
 /** Two accounts with one processor are taken together, since a bank's text does not tell them apart. */
-function processorsOf(
+export function processorsOf(
   imports: ReadonlyMap<Account, readonly OpenImport[]>,
   lines: readonly Line[],
 ) {
@@ -73,6 +85,8 @@ const isMoved = (line: Line) => line.reads_as === 'transfer';
 const isRefundToClient = (line: Line) => line.cents < 0 && line.reads_as === 'refund';
 const namesSeller = (line: Line) =>
   !isThroughOther(line) && processorMentionedIn(line.text) !== undefined;
+const isDeposit = ({ cents, account, reads_as }: Line) =>
+  cents > 0 && account.kind === 'bank' && reads_as === null;
 const netOf = (line: Line) => line.cents + line.fee_cents;
 
 /** A processor lists a withdrawal the other way round, and a purchase as the bank does. */
@@ -92,6 +106,14 @@ const LISTED: Evidence<Line, Line>[] = [
     fits: (line, own) => isShortByFee(line, -own.cents),
   },
 ];
+
+/** Some processors list a withdrawal as a payment to the owner, with its fee in it or beside it. */
+const PAID_TO_OWNER = [({ cents }: Line) => cents, netOf].map((amountOf): Evidence<Line, Line> => ({
+  key: (line) => Math.abs(amountOf(line)),
+  days: [0, POSTING_DAYS],
+  isFor: (own) => own.cents < 0 && own.reads_as === null,
+  fits: (_own, line) => isDeposit(line) && !BY_CARD.test(line.text),
+}));
 
 /** A refund takes nothing from a payout that is already on its way. */
 const effectiveDay = (line: Line) => line.day + (isRefundToClient(line) ? PAYOUT_DAYS : 0);
@@ -175,55 +197,79 @@ function matchUnlisted(
   }
 }
 
-/** A bank can print the payer's name, or none, on what is exactly a sale less its fee. */
+/** A bank can print the owner's business on a payout, or no name at all. */
+const UNNAMED_WITHDRAWAL: Evidence<Line, Line> = {
+  days: [-POSTING_DAYS, 0],
+  fits: (deposit) =>
+    !isThroughOther(deposit) &&
+    (readsAsMove(deposit) || (hasOddCents(deposit) && MOVES_MONEY.test(deposit.text))),
+  doubt: 'nameless',
+};
+
+/** What is exactly a sale less its fee can also carry the payer's name, or another for the processor. */
 const NET_OF_A_SALE: Evidence<Line, Line> = {
   key: netOf,
   days: [-PAYOUT_DAYS, 0],
   fits: (deposit, sale) =>
-    !(sale.import.processor && processorMentionedIn(deposit.text)) && namesAllow(deposit, sale),
+    !(sale.import.processor && processorMentionedIn(deposit.text)) &&
+    (readsAsMove(deposit) || isThroughOther(deposit) || namesAgree(deposit, sale)),
   doubt: 'nameless',
 };
 
-export interface Payouts {
-  matches: Match<Line, Line>[];
-  /** The processor's lines that take over what the user said of a payout. */
-  behind(payout: Match<Line, Line>): Line[];
-}
+/** Gives the processor's lines whose money a payout moved. They take over what the user said of it. */
+export type LinesBehind = (payout: Match<Line, Line>) => Line[];
 
-export function matchPayouts(
+const owns = ({ imports }: Processor, line: Line) =>
+  imports.some(({ account }) => account === line.account);
+
+/**
+ * Matches the lines that name a processor, and gives the processors whose money no such line takes to a
+ * bank. A payment to the owner goes to `moves`, because neither of its two lines counts.
+ */
+export function matchNamedPayouts(
+  payouts: Matcher<Line, Line>,
+  moves: Matcher<Line, Line>,
+  processors: readonly Processor[],
   lines: readonly Line[],
-  imports: ReadonlyMap<Account, readonly OpenImport[]>,
-  verdicts: Verdicts,
-  find: Finder<Line>,
-): Payouts {
-  const matcher = new Matcher('payout', verdicts, find, find);
-  const processors = processorsOf(imports, lines);
-  const owns = (processor: Processor, line: Line) =>
-    processor.imports.some(({ account }) => account === line.account);
-
-  const unseen = processors.filter((processor) => {
+): Processor[] {
+  const unseen: Processor[] = [];
+  for (const processor of processors) {
     const outside = lines.filter(
-      (line) => processor.isNamedBy(line) && !owns(processor, line) && !matcher.hasRefusal(line),
+      (line) => processor.isNamedBy(line) && !owns(processor, line) && !payouts.hasRefusal(line),
     );
-    matcher.pair(outside, processor.lines, LISTED);
-    matchUnlisted(matcher, processor, outside);
-    return !outside.some(({ cents }) => cents > 0) && !processor.lines.some(isMoved);
-  });
-  const sales = unseen.flatMap((one) =>
-    one.lines.filter((line) => line.cents > 0 && line.fee_cents),
-  );
-  if (sales.length > 0) {
-    const deposits = lines.filter(
-      ({ cents, account, reads_as }) => cents > 0 && account.kind === 'bank' && !reads_as,
+    payouts.pair(outside.filter(moves.isFree), processor.lines, LISTED);
+    moves.pair(
+      processor.lines.filter(payouts.isFree),
+      outside.filter(payouts.isFree),
+      PAID_TO_OWNER,
     );
-    matcher.pair(deposits, sales, [NET_OF_A_SALE]);
+    matchUnlisted(payouts, processor, outside.filter(moves.isFree));
+    if (!outside.some(({ cents }) => cents > 0)) unseen.push(processor);
   }
-
-  const behind = remembering(({ left, right, answered }: Match<Line, Line>) => {
-    const processor = processors.find((one) => owns(one, right));
-    const isItself = netOf(right) === left.cents && !isMoved(right);
-    const found = isItself || !processor ? [] : linesBehind(left, processor);
-    return isItself || (answered && found.length === 0 && !isMoved(right)) ? [right] : found;
-  });
-  return { matches: matcher.matches, behind };
+  return unseen;
 }
+
+/** Looks for some processors' payouts by their amounts alone, among lines that name none of them. */
+export function matchUnnamedPayouts(
+  payouts: Matcher<Line, Line>,
+  processors: readonly Processor[],
+  lines: readonly Line[],
+): void {
+  for (const processor of processors) {
+    const own = lines.filter((line) => owns(processor, line));
+    const withdrawals = own.filter((line) => line.cents < 0 && isMoved(line));
+    const sales = own.filter((line) => line.cents > 0 && line.fee_cents !== 0);
+    const deposits = lines.filter(isDeposit);
+    if (withdrawals.length > 0) payouts.pair(deposits, withdrawals, [UNNAMED_WITHDRAWAL]);
+    else payouts.pair(deposits, sales, [NET_OF_A_SALE]);
+  }
+}
+
+export const linesBehindAmong = (processors: readonly Processor[]): LinesBehind =>
+  remembering(({ left, right, answered }: Match<Line, Line>) => {
+    if (netOf(right) === left.cents && !isMoved(right)) return [right];
+    const processor = processors.find((one) => owns(one, right));
+    const found = processor ? linesBehind(left, processor) : [];
+    // The user can join a payout to a sale whose amount does not explain it.
+    return found.length === 0 && answered && !isMoved(right) ? [right] : found;
+  });

@@ -1,8 +1,8 @@
 // Money that goes back the way it came: a shop's refund, a refund to a client, a bounced check. It
 // lowers its own side of the books, and is filed as the line that it reverses was.
 import { groupBy } from '../../../model';
-import type { Line, Match } from '../types';
-import { Matcher, type Finder, type Verdicts } from './matcher';
+import type { Line } from '../types';
+import type { Matcher } from './matcher';
 import { isThroughOther, namesAgree, namesAllow, partyOfSide, stemOf } from './names';
 import type { Evidence } from './pair-up';
 
@@ -21,13 +21,16 @@ export const PAID_TO_A_CARD =
 export const isRefund = ({ reads_as, cents, account }: Line) =>
   reads_as === 'refund' || (reads_as === null && cents > 0 && account.kind === 'card');
 
+/** A note on money out can say "refund" of anything, so it needs the payment that it gives back. */
+const mayRefundClient = ({ cents, text }: Line) => cents < 0 && /\brefund\b/i.test(text);
+
 const isByDebitCard = ({ type, text }: Line) => BY_DEBIT_CARD.test(`${type} ${text}`);
 
 /** Some banks print a debit card's refund exactly as they do the purchase. */
 const mayBeUnmarkedRefund = (line: Line) =>
   line.cents > 0 &&
   line.account.kind === 'bank' &&
-  (isByDebitCard(line) || !PAYS_FOR_WORK.test(line.text)) &&
+  (isByDebitCard(line) || !PAYS_FOR_WORK.test(`${line.text} ${line.memo}`)) &&
   !PAID_TO_A_CARD.test(line.text) &&
   partyOfSide(line).kind !== 'person' &&
   (!isThroughOther(line) || /\b(amazon|amzn)/i.test(line.text));
@@ -43,14 +46,18 @@ const reversing = (
 const EVIDENCE: Evidence<Line, Line>[] = [
   reversing(
     RETURN_DAYS,
-    (back, first) => (isRefund(back) || mayBeUnmarkedRefund(back)) && namesAgree(back, first),
+    (back, first) =>
+      (isRefund(back) || mayRefundClient(back) || mayBeUnmarkedRefund(back)) &&
+      namesAgree(back, first),
   ),
   {
     ...reversing(
       RETURN_DAYS,
       (back, first) =>
         Math.abs(back.cents) < Math.abs(first.cents) &&
-        (isRefund(back) || (mayBeUnmarkedRefund(back) && isByDebitCard(back))) &&
+        (isRefund(back) ||
+          mayRefundClient(back) ||
+          (mayBeUnmarkedRefund(back) && isByDebitCard(back))) &&
         namesAgree(back, first),
     ),
     key: stemOf,
@@ -64,16 +71,12 @@ const EVIDENCE: Evidence<Line, Line>[] = [
   ),
 ];
 
-export function matchReturns(
-  lines: readonly Line[],
-  verdicts: Verdicts,
-  find: Finder<Line>,
-): Match<Line, Line>[] {
-  const matcher = new Matcher('return', verdicts, find, find);
+export function matchReturns(matcher: Matcher<Line, Line>, lines: readonly Line[]): void {
   const counts = (line: Line) => line.reads_as !== 'transfer' && line.reads_as !== 'fee';
   const mayBeBack = (line: Line) =>
     counts(line) &&
     (isRefund(line) ||
+      mayRefundClient(line) ||
       (line.cents > 0 && (mayBeUnmarkedRefund(line) || CAME_BACK.test(line.text))));
 
   const backs = groupBy(lines.filter(mayBeBack), (line) => Math.sign(line.cents));
@@ -81,5 +84,4 @@ export function matchReturns(
     const firsts = lines.filter((line) => line.cents * sign < 0 && counts(line) && !isRefund(line));
     matcher.pair(backs.get(sign) ?? [], firsts, EVIDENCE);
   }
-  return matcher.matches;
 }

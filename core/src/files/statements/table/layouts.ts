@@ -195,7 +195,8 @@ const LAYOUTS: Layout[] = [
     has: ['transfer ?wise id'],
     processor: 'Wise',
     dates: 'day_first',
-    columns: { type: [] },
+    // Its Amount is what the balance changed by, so the fees are already in it.
+    columns: { type: [], amount: [], net: ['amount'], fee: ['total fees'] },
     text: ['payee name', 'payer name', 'merchant', 'description'],
   },
   {
