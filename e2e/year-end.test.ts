@@ -70,7 +70,9 @@ test('a filed year keeps its figures, shows what arrives, and asks before it cha
     differences: [{ filed: null }],
   });
 
-  await button(page, /^Tax payments/).click();
+  await page.goto('/taxes');
+  await expect(text(page, 'Estimated tax · 2027')).toBeVisible();
+  await button(page, 'Previous year').click();
   await expect(page.getByRole('group', { name: 'What to pay' })).toContainText('2026 is filed');
   await expect(text(page, '1 difference from what you filed for 2026')).toBeVisible();
 
