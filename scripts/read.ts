@@ -2,9 +2,7 @@
 import { readFile, stat } from 'node:fs/promises';
 
 import { checkFileSize } from '@bookkeeping/core/files/tables';
-
-/** What a module in `readers/` exports. `warn` tells of what was skipped or is in doubt. */
-export type Reader = (bytes: Uint8Array, warn: (message: string) => void) => unknown;
+import type { Reader } from './readers/reader';
 
 const READERS: Record<string, () => Promise<{ read: Reader }>> = {
   invoices: () => import('./readers/invoices'),

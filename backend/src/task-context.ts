@@ -8,7 +8,7 @@ import type { Log } from './log';
 import { BooksService } from './services/sync/books-service';
 import type { News } from './services/sync/news';
 import { readTaxTables } from './services/tax-tables';
-import { Turns } from './workers/turns';
+import { Turns } from './turns';
 
 interface Footing {
   config: Config;

@@ -2,7 +2,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { NOW, scriptEntries, scriptEntry } from './sync/support';
 import { ThreadPool } from '../src/workers/thread-pool';
-import { Turns } from '../src/workers/turns';
+import { Turns } from '../src/turns';
 import { startTestServer } from '../testing';
 
 const server = await startTestServer({ now: NOW });

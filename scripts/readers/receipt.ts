@@ -13,7 +13,7 @@ import {
 
 import { localDayOf } from '../../frontend/src/services/clock';
 import { loadPaddle } from '../../frontend/src/services/text-recognition/paddle';
-import type { Reader } from '../read';
+import type { Reader } from './reader';
 
 const recognize = await loadPaddle({
   detection: await readFile(models.detectionPath),

@@ -7,8 +7,8 @@ import {
 } from '@bookkeeping/core/books/imports';
 import { openMoneyFile } from '@bookkeeping/core/files/statements';
 import { FileError } from '@bookkeeping/core/files/tables';
-import { field, type Changes } from '@bookkeeping/core/model';
-import { ancestorList, lineageOf, ORIGIN_REV, type SyncRow } from '@bookkeeping/core/sync';
+import { field, ORIGIN_REV, type Changes } from '@bookkeeping/core/model';
+import { ancestorList, lineageOf, type SyncRow } from '@bookkeeping/core/sync';
 
 import { timeZoneOf, todayIn } from './ledger';
 import { ApiError } from '../errors';

@@ -5,8 +5,7 @@ import { rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MAX_STORED_MEGABYTES } from '@bookkeeping/core/files/receipts';
-import { formatCount } from '@bookkeeping/core/model';
-import { MB } from '@bookkeeping/core/sync';
+import { formatCount, MB } from '@bookkeeping/core/model';
 
 import type { Context } from '../context';
 import { ApiError } from '../errors';

@@ -13,11 +13,15 @@ import {
   type StatedTables,
 } from '@bookkeeping/core/tax/tables';
 
-import type { Context } from '../context';
 import { hasCode } from '../errors';
 import { dataPaths } from '../files';
+import type { Config } from '../config';
+import type { Log } from '../log';
 
-type Host = Pick<Context, 'config' | 'log'>;
+interface Host {
+  config: Config;
+  log: Log;
+}
 
 /**
  * Hands `take` each of the operator's files in `DATA_DIR/tax-tables` that is named for a year and

@@ -1,5 +1,4 @@
-import { live, type Invoice, type Profile, type Trip } from '../model';
-import type { ServerBooks, PushStep, Refusal } from '../sync';
+import { live, type Invoice, type Profile, type PushStep, type Refusal, type ServerBooks, type Trip } from '../model';
 import { hasProFeatures } from './access';
 import { INVOICE_LIMIT_REASON, invoiceAllowance } from './invoice-allowance';
 

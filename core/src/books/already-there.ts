@@ -1,10 +1,9 @@
 // The two ways to save a new entry that the books seem to have already.
-import { clientSchema, combineChanges, entrySchema, yearOf, type Changes } from '../model';
+import { clientSchema, combineChanges, entrySchema, NO_ROW_YET, yearOf, type Changes } from '../model';
 import { addToRow, findLookalike, keptApart, linkOf } from './decisions';
 import { rowAlone, type LedgerBooks } from './ledger';
 import { payeeNamer } from './listing';
 import { showRow, type AnswerWords, type ShownRecord } from './words';
-import { NO_ROW_YET } from '../sync/version';
 
 export interface AlreadyThere {
   /** The new entry, and the row that it seems to be. */

@@ -1,16 +1,6 @@
 import * as z from 'zod';
 
-import {
-  categorySchema,
-  derivedId,
-  live,
-  textInput,
-  type Books,
-  type Category,
-  type Draft,
-  type EntryType,
-} from '../model';
-import { nameKey } from './payees';
+import { categorySchema, derivedId, live, nameKey, textInput, type Books, type Category, type Draft, type EntryType } from '../model';
 
 const row = categorySchema.shape;
 

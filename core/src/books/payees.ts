@@ -1,12 +1,4 @@
-import {
-  derivedId,
-  foldText,
-  isLive,
-  live,
-  type Client,
-  type Draft,
-  type EntryType,
-} from '../model';
+import { derivedId, isLive, live, nameKey, type Client, type Draft, type EntryType } from '../model';
 import { isUncategorized } from './default-categories';
 import type { LedgerRow, RowBooks } from './ledger';
 
@@ -21,8 +13,6 @@ export interface Payee {
 }
 
 const MAX_SUGGESTIONS = 5;
-
-export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
 
 /** By `nameKey`. An archived client keeps their name, so that their income is not split in two. */
 export const clientsByName = (clients: readonly Client[]) =>

@@ -1,11 +1,11 @@
 import { NIL } from 'uuid';
 
-import { entrySchema, live, type Books, type Changes, type Draft } from '../model';
+import { entrySchema, live, nameKey, type Books, type Changes, type Draft } from '../model';
 import { editRow } from './decisions';
 import { CATEGORY_IDS, isUncategorized } from './default-categories';
 import { entryFormSchema, type CheckedEntryForm, type EntryFormValues } from './entry-form';
 import { rowAlone, type LedgerRow } from './ledger';
-import { clientNamed, nameKey } from './payees';
+import { clientNamed } from './payees';
 import { totalsOf, type Totals } from './totals';
 
 interface SaveContext {

@@ -8,7 +8,7 @@ import {
   type EntryPart,
 } from '../model';
 import { CATEGORY_IDS } from './default-categories';
-import { countedSets } from './filed/years';
+import { countedSets } from './ledger/filed-years';
 import type { LedgerRow, RowBooks } from './ledger';
 
 export interface Totals {

@@ -1,18 +1,8 @@
 import { invoiceAllowance } from '../access';
-import {
-  addDays,
-  byId,
-  calendarOf,
-  daysBetween,
-  DEFAULT_TIME_ZONE,
-  type Day,
-  type Invoice,
-} from '../model';
-import type { ServerBooks } from '../sync';
+import { addDays, batchesOf, byId, calendarOf, daysBetween, DEFAULT_TIME_ZONE, sizeOf, type Day, type Invoice, type ServerBooks } from '../model';
 import { NumberBook } from './numbers';
 import type { MailRecord } from './repeat-mail';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';
-import { batchesOf, sizeOf } from '../sync/sizes';
 
 /** One run makes this many for a user, and one batch in bytes. The next run makes the rest. */
 const MAX_REPEATS_PER_RUN = 500;

@@ -1,5 +1,4 @@
-import { live, type Trip } from '../model';
-import type { ServerBooks, PushStep } from '../sync';
+import { live, type PushStep, type ServerBooks, type Trip } from '../model';
 import { priceTrip } from './pricing';
 import type { TaxTables } from '../tax/tables';
 

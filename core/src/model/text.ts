@@ -6,6 +6,9 @@ export function foldText(text: string): string {
   return NOT_ASCII.test(lower) ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : lower;
 }
 
+/** A name without case, accents or extra spaces. */
+export const nameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
+
 /** Orders ids and days. `localeCompare` is far slower, and differs between devices. */
 export const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 

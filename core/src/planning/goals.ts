@@ -1,5 +1,4 @@
-import { derivedId, live, type Changes, type Goal } from '../model';
-import { NO_ROW_YET } from '../sync';
+import { derivedId, live, NO_ROW_YET, type Changes, type Goal } from '../model';
 
 export type GoalPeriod = Goal['period'];
 

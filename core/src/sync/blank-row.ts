@@ -1,7 +1,6 @@
 import { uncategorizedId } from '../books/default-categories';
-import { UNDONE_AT, type EntryType, type TableName } from '../model';
+import { NO_ROW_YET, UNDONE_AT, type EntryType, type TableName } from '../model';
 import { defaultsOf } from './upgrade';
-import { NO_ROW_YET } from './version';
 import type { SyncRow } from './wire';
 
 /** What a row's first version is an edit of: the defaults, in a row that was never made. */

@@ -1,10 +1,9 @@
 // How an app and a server of different releases find that out.
 import type * as z from 'zod';
 
-import { TABLE_SCHEMAS } from '../model';
+import { TABLE_SCHEMAS, valuesIn, type PackedRows } from '../model';
 import { isTableName } from './check-row';
-import { valuesIn } from './packing';
-import type { PackedRows, PullQuery } from './wire';
+import type { PullQuery } from './wire';
 
 /** Rises with a release whose rows an older app would misread. A new field alone is no reason. */
 export const FORMAT = 2;

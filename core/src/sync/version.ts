@@ -4,9 +4,6 @@ import { dequal } from 'dequal/lite';
 import { MAX_ANCESTORS } from '../model';
 import type { SyncRow } from './wire';
 
-/** The rev of a row that was imported or made by the server, until somebody edits it. */
-export const ORIGIN_REV = 'origin';
-
 /** Starts the rev of a version that the server made out of two. */
 export const MERGE_PREFIX = 'merge-';
 
@@ -51,6 +48,3 @@ export const differingFields = (a: object, b: object): string[] =>
 /** Between two deleted versions there is nothing to choose, whatever they hold. */
 export const sameContent = (a: SyncRow, b: SyncRow) =>
   Boolean(a.deleted_at && b.deleted_at) || differingFields(a, b).length === 0;
-
-/** What a form opens when its row does not exist yet. One made meanwhile is then a conflict. */
-export const NO_ROW_YET = { updated_at: toInstant(0), deleted_at: null, rev: null, revs: [] };

@@ -1,4 +1,6 @@
 // What crosses the wire. Outside programs rely on these names.
+import type { PackedRows, SyncRow } from '../model';
+
 
 export const MAX_PUSH_ROWS = 5_000;
 export const MAX_WAIT_SECONDS = 60;
@@ -13,15 +15,7 @@ export type HistoryTable = (typeof HISTORY_TABLES)[number];
 
 export const showsHistory = (table: string) => HISTORY_TABLES.includes(table as HistoryTable);
 
-/** A row of any table, with fields that this release may not know. */
-export interface SyncRow {
-  id: string;
-  updated_at: string;
-  deleted_at: string | null;
-  rev: string | null;
-  revs: string[];
-  [field: string]: unknown;
-}
+export type { SyncRow };
 
 export type RowsByTable<R = SyncRow> = Record<string, R[]>;
 
@@ -70,19 +64,6 @@ export interface PullQuery {
   packed?: boolean;
   /** The caller's format. A script may leave it out. */
   format?: number;
-}
-
-/** With no `picks`, `values` has one value for each row, or one for them all. */
-export interface PackedColumn {
-  values: unknown[];
-  /** For each row, the place of its value in `values`. */
-  picks?: number[];
-}
-
-/** Rows laid out field by field. */
-export interface PackedRows {
-  count: number;
-  columns: Record<string, PackedColumn>;
 }
 
 export interface PullResponse extends ServerAnswer {

@@ -1,5 +1,4 @@
-import { live, yearOf, type Import } from '../model';
-import type { PushStep } from '../sync';
+import { live, yearOf, type Import, type PushStep } from '../model';
 import { editedYear, taxSettingsOf, type FilingChoices } from './settings';
 
 const differ = (a: FilingChoices, b: FilingChoices) =>

@@ -1,5 +1,4 @@
-import { calendarOf, DEFAULT_TIME_ZONE, live } from '../model';
-import type { PushStep, Refusal } from '../sync';
+import { calendarOf, DEFAULT_TIME_ZONE, live, type PushStep, type Refusal } from '../model';
 import { FUTURE_PAYMENT } from './payment-form';
 
 /** Refuses to give a tax payment a date that has not come. One that has such a date may keep it. */

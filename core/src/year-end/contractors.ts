@@ -1,19 +1,7 @@
 // Who must be sent a 1099-NEC.
-import { nameKey, totalsBy, type LedgerRow } from '../books';
+import { totalsBy, type LedgerRow } from '../books';
 import { partyOf } from '../books/names';
-import {
-  byId,
-  contractorSchema,
-  derivedId,
-  formatDollars,
-  groupBy,
-  live,
-  sumOf,
-  yearToDate,
-  type Changes,
-  type Contractor,
-} from '../model';
-import { NO_ROW_YET } from '../sync';
+import { byId, contractorSchema, derivedId, formatDollars, groupBy, live, nameKey, NO_ROW_YET, sumOf, yearToDate, type Changes, type Contractor } from '../model';
 import { asFiled, form1099DueDate } from '../tax';
 import type { YearEndInput } from './input';
 import { form1099ThresholdCents } from '../tax/tables';

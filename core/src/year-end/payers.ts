@@ -1,5 +1,5 @@
-import { nameKey, totalsBy, type LedgerRow, type RowBooks } from '../books';
-import { ascending, byId, remembering, yearToDate, type Books, type Day } from '../model';
+import { totalsBy, type LedgerRow, type RowBooks } from '../books';
+import { ascending, byId, nameKey, remembering, yearToDate, type Books, type Day } from '../model';
 
 export interface Payer {
   /** Empty for the income that names nobody. */

@@ -1,11 +1,8 @@
 import * as z from 'zod';
 
-import type { FileContent } from '@/services/files';
 
 import { TRANSFER_TIMEOUT_MS, type Api } from './http';
-import { formWithFile } from './multipart';
-
-export type MediaFile = Pick<FileContent, 'bytes' | 'type'>;
+import { formWithFile, type MediaFile } from './multipart';
 
 /** The server keeps images and PDFs, and nothing else. */
 export const mediaFileSchema = z.object({

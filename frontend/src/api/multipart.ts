@@ -1,5 +1,9 @@
 // React Native's FormData cannot hold bytes, so a form with one file is laid out here.
-import type { MediaFile } from './media-api';
+
+export interface MediaFile {
+  bytes: Uint8Array;
+  type: string;
+}
 
 const encode = (text: string) => new TextEncoder().encode(text);
 

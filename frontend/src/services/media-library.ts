@@ -1,10 +1,11 @@
 import { ApiError } from '@/api/api-error';
-import { mediaFileSchema, type MediaApi, type MediaFile } from '@/api/media-api';
+import { mediaFileSchema, type MediaApi } from '@/api/media-api';
 import { retryDelayMs, serially, type SyncLock } from '@bookkeeping/core/sync';
 
 import { newId } from './ids';
 import { Listeners } from './listeners';
 import type { FileStore } from './storage/stores';
+import type { MediaFile } from '@/api/multipart';
 
 export interface QueuedFile {
   key: string;

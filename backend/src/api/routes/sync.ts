@@ -1,16 +1,8 @@
 import type { FastifySchema } from 'fastify';
 import * as z from 'zod';
 
-import { field, TABLE_NAMES } from '@bookkeeping/core/model';
-import {
-  historyAnswerSchema,
-  isFirstAppListening,
-  MAX_PUSH_BYTES,
-  MAX_WAIT_SECONDS,
-  pullAnswerSchema,
-  pushAnswerSchema,
-  UPDATE_NEEDED,
-} from '@bookkeeping/core/sync';
+import { field, MAX_PUSH_BYTES, TABLE_NAMES } from '@bookkeeping/core/model';
+import { historyAnswerSchema, isFirstAppListening, MAX_WAIT_SECONDS, pullAnswerSchema, pushAnswerSchema, UPDATE_NEEDED } from '@bookkeeping/core/sync';
 
 import { ApiError } from '../../errors';
 import { requireSession } from '../../services/accounts/sessions';

@@ -1,14 +1,8 @@
 // How a row's fields are kept in columns. It all follows from the row's schema.
 import * as z from 'zod';
 
-import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '@bookkeeping/core/model';
-import {
-  packColumn,
-  showsHistory,
-  upgradePacked,
-  type PackedRows,
-  type SyncRow,
-} from '@bookkeeping/core/sync';
+import { packColumn, TABLE_NAMES, TABLE_SCHEMAS, type PackedRows, type TableName } from '@bookkeeping/core/model';
+import { showsHistory, upgradePacked, type SyncRow } from '@bookkeeping/core/sync';
 
 type Kind = 'plain' | 'flag' | 'json';
 

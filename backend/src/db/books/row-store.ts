@@ -1,12 +1,5 @@
-import { TABLE_NAMES, type TableName } from '@bookkeeping/core/model';
-import {
-  batchesOf,
-  chunksOf,
-  unpack,
-  type PackedRows,
-  type RowSource,
-  type SyncRow,
-} from '@bookkeeping/core/sync';
+import { batchesOf, TABLE_NAMES, unpack, type PackedRows, type TableName } from '@bookkeeping/core/model';
+import { chunksOf, type RowSource, type SyncRow } from '@bookkeeping/core/sync';
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';

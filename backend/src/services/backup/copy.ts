@@ -2,8 +2,7 @@
 import { existsSync } from 'node:fs';
 import { copyFile, cp, rename } from 'node:fs/promises';
 
-import { TABLE_NAMES } from '@bookkeeping/core/model';
-import { BATCH_BYTES } from '@bookkeeping/core/sync';
+import { BATCH_BYTES, TABLE_NAMES } from '@bookkeeping/core/model';
 
 import { marks, runSql } from '../../db/books/plain-sql';
 import type { Db } from '../../db/schema';

@@ -2,23 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
-import { groupBy, sumOf, type Books, type TableName } from '@bookkeeping/core/model';
-import {
-  applyPush,
-  batchesOf,
-  compileRowChecks,
-  FORMAT,
-  MB,
-  OpenBooks,
-  settle,
-  sizeOf,
-  type ServerBooks,
-  type PullQuery,
-  type PullResponse,
-  type PushRequest,
-  type PushResponse,
-  type PushStep,
-} from '@bookkeeping/core/sync';
+import { batchesOf, groupBy, MB, sizeOf, sumOf, type Books, type PushStep, type ServerBooks, type TableName } from '@bookkeeping/core/model';
+import { applyPush, compileRowChecks, FORMAT, OpenBooks, settle, type PullQuery, type PullResponse, type PushRequest, type PushResponse } from '@bookkeeping/core/sync';
 
 import type { News } from './news';
 import { booksFullReason, rejectAll, rowCountStep, weighEdits } from './push-bounds';
@@ -34,7 +19,7 @@ import type { Db } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
 import { ApiError } from '../../errors';
 import { byteBudget, MAIN_THREAD_LIMITS, type ByteBudget, type WorkLimits } from '../../limits';
-import { Turns } from '../../workers/turns';
+import { Turns } from '../../turns';
 
 const DEFAULT_PARTS = { limits: MAIN_THREAD_LIMITS, booksLimitMb: Infinity, pageRows: 2_000 };
 

@@ -1,13 +1,6 @@
 // What keeps a push from filling the server, or from costing far more than its size.
-import { field, formatCount, groupBy, TABLE_NAMES } from '@bookkeeping/core/model';
-import {
-  MB,
-  sizeOf,
-  type OpenBooks,
-  type PushRequest,
-  type PushResult,
-  type PushStep,
-} from '@bookkeeping/core/sync';
+import { field, formatCount, groupBy, MB, sizeOf, TABLE_NAMES, type PushStep } from '@bookkeeping/core/model';
+import type { OpenBooks, PushRequest, PushResult } from '@bookkeeping/core/sync';
 
 import { inMegabytes, TooHeavy, type ByteBudget } from '../../limits';
 

@@ -1,5 +1,5 @@
-import { groupBy, sumOf } from '@bookkeeping/core/model';
-import { batchesOf, unpack, type PackedRows, type PullResponse } from '@bookkeeping/core/sync';
+import { batchesOf, groupBy, sumOf, unpack, type PackedRows } from '@bookkeeping/core/model';
+import type { PullResponse } from '@bookkeeping/core/sync';
 
 import { readClock, type ClockReading } from '../../db/books/clocks';
 import { RowStore } from '../../db/books/row-store';

@@ -3,8 +3,8 @@ import { expect } from 'vitest';
 
 import { ledgerOf } from '@bookkeeping/core/books';
 import { markUnpaid, nextInvoiceNumber, recordPayment } from '@bookkeeping/core/invoices';
-import { byId, derivedId, TABLE_NAMES } from '@bookkeeping/core/model';
-import { keepVersion, NO_ROW_YET, openConflicts } from '@bookkeeping/core/sync';
+import { byId, derivedId, NO_ROW_YET, TABLE_NAMES } from '@bookkeeping/core/model';
+import { keepVersion, openConflicts } from '@bookkeeping/core/sync';
 import { makeBooks, makeRow, MemoryStorage, seededRandom } from '@bookkeeping/core/testing';
 
 import { SimulatedDevice } from './device';

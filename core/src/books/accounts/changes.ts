@@ -1,17 +1,8 @@
 // The user's decisions about an account. None changes an id, so no filing and no answer is lost.
 import * as z from 'zod';
 
-import {
-  accountSchema,
-  field,
-  makeDay,
-  textInput,
-  type Account,
-  type Changes,
-  type Day,
-} from '../../model';
+import { accountSchema, field, makeDay, nameKey, textInput, type Account, type Changes, type Day } from '../../model';
 import type { Ledger } from '../ledger';
-import { nameKey } from '../payees';
 
 /** The accounts that have an import, the one with the latest first. */
 export function listAccounts({ imports }: Ledger): Account[] {

@@ -15,7 +15,7 @@ import {
 import { editedFields } from '../../sync/field-groups';
 import { ledgerAfter, tablesAfter, type Ledger, type LedgerRow } from '../ledger';
 import { rowsOfYear, YEARLY_TABLES, type FilingBooks, type YearlyTable } from './filing';
-import { idsIn } from './years';
+import { idsIn } from '../ledger/filed-years';
 
 /** What was added has no `filed` version, and what was removed has none `now`. */
 interface Versions<Table, Version> {

@@ -1,17 +1,5 @@
 // Marking a year as filed, and reopening it.
-import {
-  derivedId,
-  filedRowSchema,
-  live,
-  yearOf,
-  type Books,
-  type Changes,
-  type Day,
-  type FiledRow,
-  type FiledYear,
-} from '../../model';
-import { packColumn } from '../../sync/packing';
-import { MAX_ROW_BYTES, sizeOf } from '../../sync/sizes';
+import { derivedId, filedRowSchema, live, MAX_ROW_BYTES, packColumn, sizeOf, yearOf, type Books, type Changes, type Day, type FiledRow, type FiledYear } from '../../model';
 import { linksFor } from '../decisions/answers';
 import { LEDGER_TABLES, type Ledger, type LedgerBooks } from '../ledger';
 

@@ -1,19 +1,7 @@
 // Importing writes facts only, and undoing takes only those away. The ledger does the rest.
 import type { Answers } from '../../files/statements';
-import {
-  combineChanges,
-  live,
-  MAX_LINES_PER_IMPORT,
-  type Account,
-  type Books,
-  type Changes,
-  type Draft,
-  type Import,
-  type StoredLine,
-} from '../../model';
-import { pack } from '../../sync/packing';
+import { combineChanges, live, MAX_LINES_PER_IMPORT, nameKey, pack, type Account, type Books, type Changes, type Draft, type Import, type StoredLine } from '../../model';
 import { accountIdOf } from '../accounts/account-id';
-import { nameKey } from '../payees';
 import { releasedByUndo } from './converted-undo';
 import type { StorableStatement } from './stored-lines';
 

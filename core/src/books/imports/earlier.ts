@@ -1,12 +1,11 @@
 // What earlier imports tell about the next one.
 import type { AccountStatement, Answers } from '../../files/statements';
-import { ascending, groupBy, isWithin, type Account } from '../../model';
+import { ascending, groupBy, isWithin, nameKey, type Account } from '../../model';
 import { listAccounts } from '../accounts';
 import type { Ledger, OpenImport } from '../ledger';
 import { POSTING_DAYS } from '../ledger/matching/clues';
 import { pairUp } from '../ledger/matching/pair-up';
 import { recordedSide } from '../ledger/sides';
-import { nameKey } from '../payees';
 
 /** Fewer equal amounts than this can be chance. */
 const TELLING_AMOUNTS = 3;

@@ -1,9 +1,8 @@
 // What a reader gave, as an import keeps it.
 import { readingOf } from './line-reading';
 import type { AccountStatement, Answers, FileReading, MoneyFile } from '../../files/statements';
-import { field, mapInSteps, partOf, type StoredLine, type Work } from '../../model';
+import { field, mapInSteps, nameKey, partOf, type StoredLine, type Work } from '../../model';
 import { partyOf } from '../names';
-import { nameKey } from '../payees';
 import { lineKey } from './line-key';
 
 const { TEXT_LIMITS } = field;

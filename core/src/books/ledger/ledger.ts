@@ -22,7 +22,7 @@ import { overpayments, questionsOf } from './questions';
 import { rowMaker, type RowMaker } from './row';
 import type { Ledger, LedgerBooks, LedgerSources } from './types';
 import { weigh } from './weigh';
-import { filingsOf, frozenYears } from '../filed/years';
+import { filingsOf, frozenYears } from './filed-years';
 
 const BETWEEN_LINES = ['duplicate', 'payout', 'move', 'return'];
 

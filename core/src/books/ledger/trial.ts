@@ -1,8 +1,7 @@
 import { ledgerOf } from './ledger';
 import { LEDGER_TABLES, type Ledger, type LedgerSources } from './types';
-import { byId, isLive, type Books, type Changes, type TableName } from '../../model';
+import { byId, isLive, NO_ROW_YET, type Books, type Changes, type TableName } from '../../model';
 import { checkRow } from '../../sync/check-row';
-import { NO_ROW_YET } from '../../sync/version';
 import type { SyncRow } from '../../sync/wire';
 
 function rowsAfter(table: TableName, rows: readonly SyncRow[], { [table]: drafts }: Changes) {

@@ -1,5 +1,4 @@
-import { nameKey } from '../../books';
-import { addDays, field, type Client, type Day } from '../../model';
+import { addDays, field, nameKey, type Client, type Day } from '../../model';
 import type { SkippedRow } from '../statements';
 import {
   FileError,

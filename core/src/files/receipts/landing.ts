@@ -10,8 +10,7 @@ import {
   knownPayees,
   type LedgerBooks,
 } from '../../books';
-import { byId, entrySchema, yearOf, type Changes } from '../../model';
-import { NO_ROW_YET } from '../../sync/version';
+import { byId, entrySchema, NO_ROW_YET, yearOf, type Changes } from '../../model';
 
 export const LANDING_TABLES = ['categories', 'clients', 'invoices', 'receipts'] as const;
 type LandingBooks = LedgerBooks<(typeof LANDING_TABLES)[number]>;

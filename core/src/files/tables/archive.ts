@@ -3,8 +3,7 @@ import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { checkRowCount, FileError, SPLIT_IT, textOfFile } from './file';
-import type { Sheet } from './open';
-import { cleanCell, MAX_TITLE_ROWS, readRows } from './rows';
+import { cleanCell, MAX_TITLE_ROWS, readRows, type Sheet } from './rows';
 import { countOf } from '../../model';
 
 const MAX_UNPACKED_MEGABYTES = 100;

@@ -1,12 +1,7 @@
 import { isWrittenDate } from './dates';
 import { checkFileSize, checkRowCount, FileError, startsWith, textOfFile } from './file';
-import { readRows, type TableRow } from './rows';
+import { readRows, type Sheet } from './rows';
 import { matchColumns, tableOf, type ColumnNames, type Table } from './table';
-
-export interface Sheet {
-  name: string;
-  rows: TableRow[];
-}
 
 export interface NamedTable extends Table {
   name: string;

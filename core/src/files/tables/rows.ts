@@ -9,6 +9,11 @@ export interface TableRow {
   cells: string[];
 }
 
+export interface Sheet {
+  name: string;
+  rows: TableRow[];
+}
+
 /** How far down a header is looked for: titles and summaries may stand above it. */
 export const MAX_TITLE_ROWS = 60;
 

@@ -1,8 +1,6 @@
 import { dequal } from 'dequal/lite';
 
-import { invoiceTotals, type Invoice } from '../../model';
-import type { ServerBooks } from '../../sync';
-import { ORIGIN_REV } from '../../sync/version';
+import { invoiceTotals, ORIGIN_REV, type Invoice, type ServerBooks } from '../../model';
 import { needsNoMail, notMailed, type MailState } from '../repeat-mail';
 import { repeatId, scheduleOf } from '../schedule';
 

@@ -1,5 +1,4 @@
-import { isLive, live, type Invoice } from '../../model';
-import type { ServerBooks } from '../../sync';
+import { isLive, live, type Invoice, type ServerBooks } from '../../model';
 import { NumberBook, numberKey } from '../numbers';
 import { needsNoMail } from '../repeat-mail';
 

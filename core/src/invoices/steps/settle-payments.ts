@@ -1,5 +1,4 @@
-import { groupBy, isLive, paysInvoice, type Entry, type Invoice } from '../../model';
-import type { ServerBooks } from '../../sync';
+import { groupBy, isLive, paysInvoice, type Entry, type Invoice, type ServerBooks } from '../../model';
 import { followingPayments, isCovered, releaseEntry } from '../payment';
 import { isOpen } from '../status';
 

@@ -6,10 +6,9 @@ import {
   type OutboxItem,
   type Pending,
 } from './local-state';
-import { TABLE_NAMES } from '../../model';
+import { batchesOf, ORIGIN_REV, sizeOf, TABLE_NAMES } from '../../model';
 import { requireKnownChoices } from '../format';
-import { batchesOf, sizeOf } from '../sizes';
-import { ORIGIN_REV, versionOf } from '../version';
+import { versionOf } from '../version';
 import type { PullResponse, PushResult, RowsByTable, SyncRow } from '../wire';
 
 export interface Outgoing {

@@ -1,29 +1,11 @@
 // Turns drafts into pending versions, each of which names the version that it was made against.
-import {
-  isUndone,
-  MAX_ANCESTORS,
-  sumOf,
-  TABLE_NAMES,
-  TABLE_SCHEMAS,
-  type Changes,
-  type Pace,
-  type TableName,
-} from '../../model';
+import { isUndone, MAX_ANCESTORS, NO_ROW_YET, ORIGIN_REV, sumOf, TABLE_NAMES, TABLE_SCHEMAS, type Changes, type Pace, type TableName } from '../../model';
 import { checkRow } from '../check-row';
 import { differingGroups, withFields } from '../field-groups';
 import { PLANNING_SHARE, type Plan } from './journal';
 import type { Operation, Pending } from './local-state';
 import { withUnknownKeys } from './unknown-keys';
-import {
-  ancestorList,
-  lineageOf,
-  NO_ROW_REV,
-  NO_ROW_YET,
-  ORIGIN_REV,
-  stampOf,
-  toInstant,
-  versionOf,
-} from '../version';
+import { ancestorList, lineageOf, NO_ROW_REV, stampOf, toInstant, versionOf } from '../version';
 import type { SyncRow } from '../wire';
 
 /** The tab or app that is saving. */

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { NO_ROW_YET, saveWithUndo } from '..';
+import { saveWithUndo } from '..';
 import { CATEGORY_IDS } from '../../books';
-import { derivedId, isUndone } from '../../model';
+import { derivedId, isUndone, NO_ROW_YET } from '../../model';
 import { makeRow } from '../../testing';
 import { twoDevices } from '../../testing/two-devices';
 

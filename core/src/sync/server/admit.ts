@@ -1,11 +1,9 @@
 // The first half of a push: which of the rows are fit to be merged.
-import { field, TABLE_NAMES, type Books, type TableName } from '../../model';
+import { field, MAX_ROW_BYTES, MB, ORIGIN_REV, sizeOf, TABLE_NAMES, type Books, type PushStep, type TableName } from '../../model';
 import { checkRow, isTableName } from '../check-row';
 import type { OpenBooks } from './open-books';
-import type { PushStep } from './push-step';
-import { MAX_ROW_BYTES, MB, sizeOf } from '../sizes';
 import { upgradeRow } from '../upgrade';
-import { ORIGIN_REV, stampOf, toInstant } from '../version';
+import { stampOf, toInstant } from '../version';
 import { showsHistory, type PushRequest, type PushResult, type SyncRow } from '../wire';
 
 export interface Arrival {

@@ -1,8 +1,8 @@
 import type { Arrival } from './admit';
 import type { OpenBooks } from './open-books';
-import { derivedId, isLive, live, type TableName } from '../../model';
+import { derivedId, isLive, live, ORIGIN_REV, type TableName } from '../../model';
 import { differIn, differingGroups } from '../field-groups';
-import { ORIGIN_REV, stampOf, toInstant, versionOf } from '../version';
+import { stampOf, toInstant, versionOf } from '../version';
 import type { SyncRow } from '../wire';
 
 const lostIn = (conflict: SyncRow) => conflict.lost as SyncRow;

@@ -1,6 +1,4 @@
-import type { ServerBooks, Written } from './push-step';
-import { TABLE_SCHEMAS, type Draft, type Row, type TableName } from '../../model';
-import { ORIGIN_REV } from '../version';
+import { ORIGIN_REV, TABLE_SCHEMAS, type Draft, type Row, type ServerBooks, type TableName, type Written } from '../../model';
 import { KEPT_VERSIONS, showsHistory, type HistoryResponse, type SyncRow } from '../wire';
 
 /** One user's stored rows. */

@@ -1,10 +1,8 @@
 // Brings rows of any released format up to today's. Every row that comes in passes through here.
 import { CONVERSIONS, type Conversion } from './conversions';
 import { fieldFills, fillFields, isRecord, type Fill } from './defaults';
-import { TABLE_SCHEMAS, type TableName } from '../../model';
+import { pack, TABLE_SCHEMAS, unpack, valuesIn, type PackedRows, type TableName } from '../../model';
 import { isTableName } from '../check-row';
-import { pack, unpack, valuesIn } from '../packing';
-import type { PackedRows } from '../wire';
 
 interface Upgrade {
   fills: [string, Fill][];

@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { upgradePacked, upgradeRow } from '.';
 import { makeRow, MemoryStorage, openDevice } from '../../testing';
-import { pack, unpack } from '../packing';
+import { pack, unpack } from '../../model';
 
 const without = (row, ...names) =>
   Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name)));

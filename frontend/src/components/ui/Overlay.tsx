@@ -1,16 +1,9 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useKeyboardDismissal } from '@/services/keyboard';
 import { useFocusReturn } from '@/services/window';
 
-import { TopLayer } from './TopLayer';
-
-export interface OverlayProps {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+import { TopLayer, type OverlayProps } from './TopLayer';
 
 /** Dims the screen. Escape, Android's Back and a press outside all close it. */
 export function Overlay({ label, onClose, children }: OverlayProps) {

@@ -1,6 +1,12 @@
 import { Modal } from 'react-native';
+import type { ReactNode } from 'react';
 
-import type { OverlayProps } from './Overlay';
+
+export interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
 
 export function TopLayer({ label, onClose, children }: OverlayProps) {
   return (

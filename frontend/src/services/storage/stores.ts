@@ -1,5 +1,5 @@
-import type { MediaFile } from '@/api/media-api';
 import type { SyncStorage } from '@bookkeeping/core/sync';
+import type { MediaFile } from '@/api/multipart';
 
 export interface Journal extends SyncStorage {
   close(): Promise<void>;

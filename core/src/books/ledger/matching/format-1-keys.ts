@@ -1,7 +1,6 @@
 // A converted line has the amount and the day that the user last gave its entry. Where they changed
 // those, only format 1's key can tell that a file which is imported again lists the same line.
-import { addDays, derivedId, isWithin } from '../../../model';
-import { nameKey } from '../../payees';
+import { addDays, derivedId, isWithin, nameKey } from '../../../model';
 import type { Line, Match, OpenImport } from '../types';
 
 /** How far past the converted lines' days an edit is looked for. Each key costs a hash. */

@@ -1,5 +1,18 @@
 // Rows laid out field by field. Most fields repeat a few values, so this is a fifth of the size.
-import type { PackedColumn, PackedRows, SyncRow } from './wire';
+import type { SyncRow } from './rows/row';
+
+
+/** With no `picks`, `values` has one value for each row, or one for them all. */
+export interface PackedColumn {
+  values: unknown[];
+  /** For each row, the place of its value in `values`. */
+  picks?: number[];
+}
+
+export interface PackedRows {
+  count: number;
+  columns: Record<string, PackedColumn>;
+}
 
 const ABSENT = -1;
 const SAMPLE_SIZE = 100;

@@ -1,20 +1,9 @@
 // A filed year counts by its record, whatever happens to the books afterwards.
-import {
-  ascending,
-  groupBy,
-  live,
-  partsOf,
-  yearOf,
-  type Books,
-  type DayRange,
-  type FiledRow,
-  type FiledYear,
-} from '../../model';
-import { unpack } from '../../sync/packing';
+import { ascending, groupBy, live, partsOf, unpack, yearOf, type Books, type DayRange, type FiledRow, type FiledYear } from '../../model';
 import { isTransferCategory } from '../default-categories';
-import { sameItems } from '../ledger/row';
-import { idsOf } from '../ledger/sides';
-import type { Ledger, LedgerRow, RowBooks } from '../ledger/types';
+import { sameItems } from './row';
+import { idsOf } from './sides';
+import type { Ledger, LedgerRow, RowBooks } from './types';
 
 /** What is left of a row that is no longer in the books. */
 const NO_DETAILS = {

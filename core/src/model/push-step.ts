@@ -1,4 +1,4 @@
-import type { Books, Draft, Row, TableName } from '../../model';
+import type { Books, Draft, Row, TableName } from '.';
 
 export interface Written<T extends TableName> {
   row: Row<T>;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { pack, unpack } from './packing';
 import { makeRow } from '../testing';
+import { pack, unpack } from './packing';
 
 const stored = (value) => JSON.parse(JSON.stringify(value));
 
