@@ -1,2 +1,4 @@
 export { Paywall } from './components/Paywall';
-export { useHasPro, useInvoicesLeft } from './hooks/use-access';
+export { PlanBanner } from './components/PlanBanner';
+export { useAccess, useHasPro, useInvoicesLeft } from './hooks/use-access';
+export { planSummary } from './plan-summary';

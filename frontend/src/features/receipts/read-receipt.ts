@@ -1,4 +1,3 @@
-import type { receiptFileOf } from '@/features/entries/editor';
 import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { newId } from '@/services/ids';
 import { recognizeText } from '@/services/text-recognition';
@@ -12,6 +11,7 @@ import {
   type ReceiptImage,
 } from '@bookkeeping/core/files/receipts';
 import type { Day } from '@bookkeeping/core/model';
+import type { receiptFileOf } from '@/features/entry-editor';
 
 export type ReceiptFile = Awaited<ReturnType<typeof receiptFileOf>>;
 

@@ -1,2 +1,1 @@
-export { ReviewNotice } from './components/ReviewNotice';
 export { TaxPaymentRow } from './components/TaxPaymentRow';

@@ -5,5 +5,4 @@ export { Questions } from './components/Questions';
 export { ReminderKeeper } from './components/Reminders';
 export { useAnswersForm } from './hooks/use-answers-form';
 export { useSaveSettings } from './hooks/use-save-settings';
-export { useTaxTables } from './hooks/use-tax-tables';
 export { useEstimateInput, useWorksheet } from './hooks/use-worksheet';

@@ -13,7 +13,7 @@ import {
 import { countOf, formatDay, formatMoney, sumOf, type DayRange } from '@bookkeeping/core/model';
 
 import { ClientPicker } from './ClientPicker';
-import { useGiveToClient } from '../use-give-to-client';
+import { useGiveToClient } from '../hooks/use-give-to-client';
 
 /** Says how much income is in no client's total, and lets the user say who paid it. */
 export function UnassignedIncome({ range }: { range: DayRange }) {

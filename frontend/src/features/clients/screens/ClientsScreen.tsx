@@ -11,7 +11,6 @@ import {
   SectionLabel,
   YearSwitcher,
 } from '@/components/ui';
-import { useTaxTables } from '@/features/taxes';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
@@ -22,6 +21,7 @@ import { form1099ThresholdCents } from '@bookkeeping/core/tax/tables';
 import { ClientSheet } from '../components/ClientSheet';
 import { FormCheckCard } from '../components/FormCheckCard';
 import { UnassignedIncome } from '../components/UnassignedIncome';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 export function ClientsScreen() {
   const books = useLedger('clients', 'invoices', 'categories');

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { ReviewNotice } from '@/features/review';
 import { useHasColumns } from '@/theme/use-theme';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
@@ -23,6 +22,7 @@ import { useDeleteEntries } from '../hooks/use-delete-entries';
 import { useEntryFilter } from '../hooks/use-entry-filter';
 import { useListing } from '../hooks/use-listing';
 import { useSelection } from '../hooks/use-selection';
+import { ReviewNotice } from '../components/list/ReviewNotice';
 
 const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: GiveClientPicker };
 

@@ -1,5 +1,4 @@
 import { Card, CardHead, Divider, FigureLine, Screen, Text } from '@/components/ui';
-import { useTaxTables } from '@/features/taxes';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { formatCount, isLive, TABLE_NAMES } from '@bookkeeping/core/model';
@@ -9,6 +8,7 @@ import { tablesIn } from '@bookkeeping/core/sync';
 import { ArchiveButton } from '../components/ArchiveButton';
 import { ArchiveOutcome } from '../components/ArchiveOutcome';
 import { useArchive } from '../hooks/use-archive';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 const COUNTED = [
   ['receipts', 'Receipts'],

@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
-import { ConfirmEmailNotice } from '@/features/account/components/ConfirmEmailNotice';
-import { PlanBanner } from '@/features/billing/components/PlanBanner';
 import { TopCategoriesCard } from '@/features/entries';
 import { OverdueNotice, StuckRepeatsNotice } from '@/features/invoices';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
@@ -18,6 +16,8 @@ import { MonthlyChartCard } from '../components/MonthlyChartCard';
 import { QuickAdd } from '../components/QuickAdd';
 import { YearNotice } from '../components/YearNotice';
 import { YearTotals } from '../components/YearTotals';
+import { ConfirmEmailNotice } from '@/features/account';
+import { PlanBanner } from '@/features/billing';
 
 function greetingAt(hour: number) {
   if (hour < 12) return 'Good morning';

@@ -11,7 +11,7 @@ import { CategoryMatches } from './CategoryMatches';
 import { CorrectionSheet, type Correcting } from './CorrectionSheet';
 import { idOfMatch } from './MatchesCard';
 import { ProcessorQuestion } from './ProcessorQuestion';
-import { QuestionCard } from './QuestionCard';
+import { FileQuestionCard } from './FileQuestionCard';
 import { Refusal } from './Refusal';
 import { useBatch } from '../hooks/use-batch';
 import type { OpenedFiles } from '../hooks/use-opened-files';
@@ -76,7 +76,7 @@ export function BatchImport({ opened, onImported }: BatchImportProps) {
       return (
         <>
           {asking && (
-            <QuestionCard
+            <FileQuestionCard
               file={asking}
               onReply={batch.reply}
               onLeaveOut={() => opened.remove([file.id])}

@@ -77,13 +77,13 @@ export function FileImport<Content>({
   );
 }
 
-interface PreviewScreenProps {
+interface FilePreviewProps {
   file: OpenedFile<unknown>;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function PreviewScreen({ file, footer, children }: PreviewScreenProps) {
+export function FilePreview({ file, footer, children }: FilePreviewProps) {
   return (
     <Screen narrow {...file.page} eyebrow={file.name} footer={footer}>
       {children}

@@ -2,8 +2,6 @@ import { useMemo, useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, Card, Notice, Segmented } from '@/components/ui';
-import { PreviewScreen, type OpenedFile } from '@/features/imports/components/FileImport';
-import { SkippedRows } from '@/features/imports/components/SkippedRows';
 import { useProfile } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
@@ -24,6 +22,7 @@ import { countOf, formatMoney } from '@bookkeeping/core/model';
 
 import { ColumnsCard } from './ColumnsCard';
 import { PlannedInvoices } from './PlannedInvoices';
+import { FilePreview, SkippedRows, type OpenedFile } from '@/features/imports';
 
 const INCOME_CHOICES = [
   { value: true, label: 'Add as income' },
@@ -64,7 +63,7 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
   }
 
   return (
-    <PreviewScreen
+    <FilePreview
       file={file}
       footer={
         <Button
@@ -96,6 +95,6 @@ export function InvoicesPreview({ file }: { file: OpenedFile<InvoiceTable> }) {
       <ColumnsCard table={table} mapping={mapping} onChange={setMapping} />
       <SkippedRows skipped={read.skipped} />
       <PlannedInvoices plan={plan} />
-    </PreviewScreen>
+    </FilePreview>
   );
 }

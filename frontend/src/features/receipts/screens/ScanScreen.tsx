@@ -1,5 +1,4 @@
 import { Notice, Screen } from '@/components/ui';
-import { receiptFileOf } from '@/features/entries/editor';
 import type { PickedFile } from '@/services/files';
 import { scalePhoto } from '@/services/images';
 
@@ -8,6 +7,7 @@ import { ReadingCard } from '../components/ReadingCard';
 import { ScanBatch } from '../components/ScanBatch';
 import { ScannedExpense } from '../components/ScannedExpense';
 import { useScan } from '../hooks/use-scan';
+import { receiptFileOf } from '@/features/entry-editor';
 
 const ofPhoto = (uri: string) => [{ name: 'Photo', open: () => scalePhoto(uri) }];
 

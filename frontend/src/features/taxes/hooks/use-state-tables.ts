@@ -6,7 +6,7 @@ import { downloadStateTables, readLocalStateTables } from '@/services/tax-tables
 import type { StateCode } from '@bookkeeping/core/model';
 import { hasIncomeTax, type KnownStates } from '@bookkeeping/core/tax';
 
-import { EVERY_HOUR } from './use-tax-tables';
+import { EVERY_HOUR } from '@/providers/use-tax-tables';
 
 const combine = (results: { data?: KnownStates }[]): KnownStates =>
   Object.assign({}, ...results.map(({ data }) => data));

@@ -6,7 +6,7 @@ import type { StateCode } from '@bookkeeping/core/model';
 import { nextPayments, TAX_BOOKS, worksheetOf } from '@bookkeeping/core/tax';
 
 import { useStateTables } from './use-state-tables';
-import { useTaxTables } from './use-tax-tables';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** All that today's estimates depend on. It stays the same object until one of them changes. */
 export function useEstimateInput(unsavedState?: StateCode | null) {

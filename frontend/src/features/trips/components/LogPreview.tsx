@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, Card, FigureLine, ListRow, Notice, RowGroup, Segmented } from '@/components/ui';
-import { PreviewScreen, SkippedRows, type OpenedFile } from '@/features/imports';
-import { useTaxTables } from '@/features/taxes';
+import { FilePreview, SkippedRows, type OpenedFile } from '@/features/imports';
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { usePaged } from '@/hooks/use-paged';
 import { useSave } from '@/hooks/use-save';
@@ -21,6 +20,7 @@ import {
   sumOf,
   yearOf,
 } from '@bookkeeping/core/model';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** A whole screen: what a mileage log asks, the trips that it gives, and the button that adds them. */
 export function LogPreview({ file }: { file: OpenedFile<LogFile> }) {
@@ -54,7 +54,7 @@ export function LogPreview({ file }: { file: OpenedFile<LogFile> }) {
   }
 
   return (
-    <PreviewScreen
+    <FilePreview
       file={file}
       footer={
         <Button
@@ -113,6 +113,6 @@ export function LogPreview({ file }: { file: OpenedFile<LogFile> }) {
           {more}
         </RowGroup>
       )}
-    </PreviewScreen>
+    </FilePreview>
   );
 }

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 
 import { NumberField, useCloseGuard, useSchemaForm } from '@/components/form';
 import { Button, Notice, Sheet } from '@/components/ui';
-import { useTaxTables } from '@/features/taxes';
 import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useViewedYear } from '@/hooks/use-viewed-year';
@@ -12,6 +11,7 @@ import { endShift, shiftEndForm } from '@bookkeeping/core/mileage';
 import { formatCount, formatDay, yearOf, type Shift } from '@bookkeeping/core/model';
 
 import { DeductionPreview } from './DeductionPreview';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** Usually one at most, but two devices may each have started one while offline. */
 export function OpenShifts() {

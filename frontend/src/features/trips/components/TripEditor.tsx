@@ -13,7 +13,6 @@ import {
 } from '@/components/form';
 import { Button, Card, Notice, Screen } from '@/components/ui';
 import { useHasPro } from '@/features/billing';
-import { useTaxTables } from '@/features/taxes';
 import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -25,6 +24,7 @@ import { formatDay, yearOf, type Trip } from '@bookkeeping/core/model';
 
 import { DeductionPreview } from './DeductionPreview';
 import { RepeatButton } from './RepeatButton';
+import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** A whole screen, so that Save stays in view beneath the form. */
 export function TripEditor({ trip }: { trip?: Trip }) {

@@ -10,7 +10,7 @@ import { useRoomForText } from '@/theme/use-theme';
 import { describeUnassigned, nextPart, unassignedCents } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
 
-import type { EntryForm } from '../../hooks/use-entry-form';
+import type { EntryForm } from '../hooks/use-entry-form';
 
 interface CategoryFieldsProps {
   form: EntryForm;

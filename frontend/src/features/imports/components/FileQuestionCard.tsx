@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Button, Card, Steady, Text } from '@/components/ui';
 import type { ReadBatchFile, Reply } from '@bookkeeping/core/books/batch';
 
-interface QuestionCardProps {
+interface FileQuestionCardProps {
   file: ReadBatchFile;
   onReply: (reply: Reply) => void;
   onLeaveOut: () => void;
 }
 
 /** Asks the first of what a file does not say for sure. */
-export function QuestionCard({ file, onReply, onLeaveOut }: QuestionCardProps) {
+export function FileQuestionCard({ file, onReply, onLeaveOut }: FileQuestionCardProps) {
   const [question] = file.read.questions;
   if (!question) return null;
 

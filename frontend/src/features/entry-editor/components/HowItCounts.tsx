@@ -5,7 +5,7 @@ import { useBooks } from '@/hooks/use-books';
 import { previewTotals } from '@bookkeeping/core/books';
 import { formatMoney } from '@bookkeeping/core/model';
 
-import type { EntryForm } from '../../hooks/use-entry-form';
+import type { EntryForm } from '../hooks/use-entry-form';
 
 /** What the entry would add to the books, as it is typed. */
 export function HowItCounts({ form }: { form: EntryForm }) {

@@ -21,7 +21,7 @@ import { PAYMENT_METHOD_LABELS, type EntryType } from '@bookkeeping/core/model';
 
 import { CategoryFields } from './CategoryFields';
 import { PayeeField } from './PayeeField';
-import type { EntryForm } from '../../hooks/use-entry-form';
+import type { EntryForm } from '../hooks/use-entry-form';
 
 export type DoubtfulFields = readonly (keyof EntryFormValues)[];
 

@@ -7,8 +7,8 @@ import { HistoryButton } from '@/features/sync';
 import { useHasAccounts } from '@/hooks/use-ledger';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
-import { useDeleteEntries } from '../../hooks/use-delete-entries';
-import { JoinSheet } from '../sources/JoinSheet';
+import { JoinSheet } from './sources/JoinSheet';
+import { useDeleteEntries } from '@/features/entries';
 
 interface EntryActionsProps {
   entry: LedgerRow;

@@ -16,7 +16,7 @@ import {
 } from '@bookkeeping/core/books';
 import type { EntryType } from '@bookkeeping/core/model';
 
-import type { EntryForm } from '../../hooks/use-entry-form';
+import type { EntryForm } from '../hooks/use-entry-form';
 
 const PAYEES = {
   expense: { name: 'vendor', label: 'Vendor', placeholder: 'Who you paid' },

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useToday } from '@/hooks/use-today';
-import { useOpenSession } from '@/providers/use-session';
+import { useOpenSession } from './use-session';
 import { downloadTaxTables, readCachedTaxTables } from '@/services/tax-tables';
 import { yearOf } from '@bookkeeping/core/model';
 import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax/tables';

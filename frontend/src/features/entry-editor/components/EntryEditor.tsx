@@ -15,10 +15,10 @@ import {
 } from '@bookkeeping/core/books';
 
 import { useEntryForm } from '../hooks/use-entry-form';
-import { EntryActions } from './form/EntryActions';
-import { EntryFields, type DoubtfulFields } from './form/EntryFields';
-import { HowItCounts } from './form/HowItCounts';
-import { ReceiptCard } from './form/ReceiptCard';
+import { EntryActions } from './EntryActions';
+import { EntryFields, type DoubtfulFields } from './EntryFields';
+import { HowItCounts } from './HowItCounts';
+import { ReceiptCard } from './ReceiptCard';
 import { EntrySources } from './sources/EntrySources';
 
 interface EntryEditorProps {

@@ -10,8 +10,8 @@ import { withKey, type NewPhotoState } from '@/providers/use-new-photo';
 import { newId } from '@/services/ids';
 
 import { CameraSheet } from './CameraSheet';
-import type { EntryForm } from '../../hooks/use-entry-form';
-import { fromCamera, fromFiles, fromLibrary, type ReceiptSource } from '../../receipt-sources';
+import type { EntryForm } from '../hooks/use-entry-form';
+import { fromCamera, fromFiles, fromLibrary, type ReceiptSource } from '../receipt-sources';
 
 const EDITED = { shouldDirty: true };
 

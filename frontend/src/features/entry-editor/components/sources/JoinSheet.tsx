@@ -5,8 +5,8 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { joinCandidates, joinRows, showRow, type LedgerRow } from '@bookkeeping/core/books';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
+import { entryLooks } from '@/features/entries';
 
-import { entryLooks } from '../../entry-look';
 
 interface JoinSheetProps {
   entry: LedgerRow;

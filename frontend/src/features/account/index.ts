@@ -1,0 +1,3 @@
+export { ConfirmEmailNotice } from './components/ConfirmEmailNotice';
+export { SignOutButton } from './components/SignOutButton';
+export { useAccount } from './hooks/use-account';

@@ -1,0 +1,1 @@
+export { useCodeRequest, type SentCode } from './hooks/use-code-request';
