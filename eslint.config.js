@@ -1,15 +1,23 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
-/** Imports point one way; each rule names what a layer may not reach. */
-const forbidImports = (files, group, message) => ({
+const FEATURES = readdirSync(new URL('frontend/src/features', import.meta.url));
+
+/** Imports point one way; each rule names what a layer may not reach. Of two rules, the later stands. */
+const forbidImports = (files, ...patterns) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
+
+const BACKEND = {
+  group: ['**/backend/**', '@bookkeeping/backend'],
+  message: 'Share through core.',
+};
 
 export default defineConfig([
   globalIgnores(['**/{dist,.expo,fixtures}/', 'frontend/{ios,android}/', '{data,test-results}/']),
@@ -76,11 +84,10 @@ export default defineConfig([
     },
   },
 
-  forbidImports(
-    ['core/src/**'],
-    ['node:*', 'react', 'react-*', 'expo*', '@bookkeeping/*'],
-    'core is pure: no React, Node or I/O.',
-  ),
+  forbidImports(['core/src/**'], {
+    group: ['node:*', 'react', 'react-*', 'expo*', '@bookkeeping/*'],
+    message: 'core is pure: no React, Node or I/O.',
+  }),
   {
     files: ['core/src/**'],
     ignores: TESTS,
@@ -95,24 +102,25 @@ export default defineConfig([
       ],
     },
   },
-  forbidImports(
-    ['backend/src/**'],
-    ['**/frontend/**', '@bookkeeping/frontend'],
-    'Share through core.',
-  ),
-  forbidImports(
-    ['frontend/src/**'],
-    ['**/backend/**', '@bookkeeping/backend'],
-    'Share through core.',
-  ),
+  forbidImports(['backend/src/**'], {
+    group: ['**/frontend/**', '@bookkeeping/frontend'],
+    message: 'Share through core.',
+  }),
+  forbidImports(['frontend/src/**'], BACKEND),
+  forbidImports(['frontend/src/features/**'], BACKEND, {
+    regex: `^(@/features/|(\\.\\./)+(features/)?)(${FEATURES.join('|')})/`,
+    message: 'A feature uses another only through its index.ts.',
+  }),
   forbidImports(
     ['frontend/src/{api,components,config,hooks,providers,services,theme}/**'],
-    ['**/backend/**', '@bookkeeping/backend', '@/features/**', '**/features/**'],
-    'Features use the shared layers, never the other way round.',
+    BACKEND,
+    {
+      group: ['@/features/**', '**/features/**'],
+      message: 'Features use the shared layers, never the other way round.',
+    },
   ),
-  forbidImports(
-    ['frontend/app/**'],
-    ['@bookkeeping/*', '@/api/**', '@/services/**'],
-    'A route only joins features.',
-  ),
+  forbidImports(['frontend/app/**'], {
+    group: ['@bookkeeping/*', '@/api/**', '@/services/**'],
+    message: 'A route only joins features.',
+  }),
 ]);

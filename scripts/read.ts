@@ -2,6 +2,7 @@
 import { readFile, stat } from 'node:fs/promises';
 
 import { checkFileSize } from '@bookkeeping/core/files/tables';
+
 import type { Reader } from './readers/reader';
 
 const READERS: Record<string, () => Promise<{ read: Reader }>> = {

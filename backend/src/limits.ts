@@ -1,7 +1,7 @@
+import { MAX_PUSH_BYTES, MB } from '@bookkeeping/core/model';
 import { MAX_PUSH_ROWS } from '@bookkeeping/core/sync';
 
 import { ApiError } from './errors';
-import { MAX_PUSH_BYTES, MB } from '@bookkeeping/core/model';
 
 /** How much one piece of work may take on. */
 export interface WorkLimits {

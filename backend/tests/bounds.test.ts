@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { BATCH_BYTES, MAX_PUSH_BYTES, MB } from '@bookkeeping/core/model';
 import { makeRow } from '@bookkeeping/core/testing';
 
 import { PASSWORD, pngOf, startTestServer } from '../testing';
 import { NOW, scriptEntry } from './sync/support';
-import { BATCH_BYTES, MAX_PUSH_BYTES, MB } from '@bookkeeping/core/model';
 
 const server = await startTestServer({ now: NOW, settings: { BOOKS_LIMIT_MB: '12' } });
 afterAll(() => server.stop());

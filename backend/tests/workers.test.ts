@@ -1,8 +1,8 @@
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { NOW, scriptEntries, scriptEntry } from './sync/support';
-import { ThreadPool } from '../src/workers/thread-pool';
 import { Turns } from '../src/turns';
+import { ThreadPool } from '../src/workers/thread-pool';
 import { startTestServer } from '../testing';
 
 const server = await startTestServer({ now: NOW });

@@ -7,8 +7,8 @@ import {
   readInvoices,
 } from '@bookkeeping/core/files/invoices';
 import { DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
-import type { Reader } from './reader';
 
+import type { Reader } from './reader';
 
 export const read: Reader = async (bytes, warn) => {
   const table = await openInvoiceFile(bytes);

@@ -11,9 +11,9 @@ import {
   parseReceipt,
 } from '@bookkeeping/core/files/receipts';
 
+import type { Reader } from './reader';
 import { localDayOf } from '../../frontend/src/services/clock';
 import { loadPaddle } from '../../frontend/src/services/text-recognition/paddle';
-import type { Reader } from './reader';
 
 const recognize = await loadPaddle({
   detection: await readFile(models.detectionPath),

@@ -1,8 +1,8 @@
 import { openMoneyFile, whyEmpty, type StatementLine } from '@bookkeeping/core/files/statements';
 import { FileError } from '@bookkeeping/core/files/tables';
 import { calendarOf, DEFAULT_TIME_ZONE, finish, formatMoney } from '@bookkeeping/core/model';
-import type { Reader } from './reader';
 
+import type { Reader } from './reader';
 
 const rowOf = ({
   date,

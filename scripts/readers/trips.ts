@@ -1,8 +1,8 @@
 import { FileError } from '@bookkeeping/core/files/tables';
 import { openLog } from '@bookkeeping/core/files/trips';
 import { calendarOf, DEFAULT_TIME_ZONE } from '@bookkeeping/core/model';
-import type { Reader } from './reader';
 
+import type { Reader } from './reader';
 
 export const read: Reader = async (bytes, warn) => {
   const today = calendarOf(DEFAULT_TIME_ZONE)(Date.now());

@@ -1,11 +1,11 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Readable } from 'node:stream';
 
+import { BATCH_BYTES, MB } from '@bookkeeping/core/model';
 
 import type { Api } from './types';
 import { MINUTE_MS } from '../clock';
 import { ApiError, serverBusy } from '../errors';
-import { BATCH_BYTES, MB } from '@bookkeeping/core/model';
 
 const ACCOUNT_BYTES = 48 * MB;
 const SERVER_BYTES = 128 * MB;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { batchesOf } from '@bookkeeping/core/model';
 
 import { forEachAccount } from './for-each-account';
 import type { Context } from '../context';
@@ -9,7 +10,6 @@ import { marks, runSql } from '../db/books/plain-sql';
 import { STORED_SIZES } from '../db/books/row-sizes';
 import { dataPaths, makePrivateFolder } from '../files';
 import { wasDeleted } from '../services/accounts/deleted-accounts';
-import { batchesOf } from '@bookkeeping/core/model';
 
 /** SQLite holds up the whole process while it deletes, so the books go a batch at a time. */
 async function eraseInBatches({ db, turns }: Context, userId: string, stopping: AbortSignal) {

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 
+import { MB } from '@bookkeeping/core/model';
 
 import { forEachAccount } from './for-each-account';
 import { DAY_MS } from '../clock';
 import type { Context } from '../context';
 import { readClock } from '../db/books/clocks';
 import { ownersOf } from '../db/books/owners';
-import { MB } from '@bookkeeping/core/model';
 
 const WEEK_MS = 7 * DAY_MS;
 

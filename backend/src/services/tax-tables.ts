@@ -13,9 +13,9 @@ import {
   type StatedTables,
 } from '@bookkeeping/core/tax/tables';
 
+import type { Config } from '../config';
 import { hasCode } from '../errors';
 import { dataPaths } from '../files';
-import type { Config } from '../config';
 import type { Log } from '../log';
 
 interface Host {

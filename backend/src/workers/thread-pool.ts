@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
 import type { Piscina } from 'piscina';
 
+import { MB } from '@bookkeeping/core/model';
 
 import type { Order, Outcome } from './worker-thread';
 import type { Config } from '../config';
 import { hasCode, serverBusy } from '../errors';
 import { TooHeavy } from '../limits';
 import type { Log } from '../log';
-import { MB } from '@bookkeeping/core/model';
 
 // An account holds one thread at most, so it takes two to make a third wait.
 const THREADS = 2;

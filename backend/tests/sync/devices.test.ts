@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
+import { BATCH_BYTES, sizeOf } from '@bookkeeping/core/model';
 import { TransportError } from '@bookkeeping/core/sync';
 import { makeRow, ManualClock, MemoryStorage, openDevice } from '@bookkeeping/core/testing';
 
 import { httpTransport, NOW, pullEntries, scriptEntries } from './support';
 import { startNewEpoch } from '../../src/db/epoch';
 import { startTestServer } from '../../testing';
-import { BATCH_BYTES, sizeOf } from '@bookkeeping/core/model';
 
 let server, user, transport;
 beforeAll(async () => void (server = await startTestServer({ now: NOW })));

@@ -1,4 +1,12 @@
-import { live, type Invoice, type Profile, type PushStep, type Refusal, type ServerBooks, type Trip } from '../model';
+import {
+  live,
+  type Invoice,
+  type Profile,
+  type PushStep,
+  type Refusal,
+  type ServerBooks,
+  type Trip,
+} from '../model';
 import { hasProFeatures } from './access';
 import { INVOICE_LIMIT_REASON, invoiceAllowance } from './invoice-allowance';
 

@@ -1,5 +1,12 @@
 // The two ways to save a new entry that the books seem to have already.
-import { clientSchema, combineChanges, entrySchema, NO_ROW_YET, yearOf, type Changes } from '../model';
+import {
+  clientSchema,
+  combineChanges,
+  entrySchema,
+  NO_ROW_YET,
+  yearOf,
+  type Changes,
+} from '../model';
 import { addToRow, findLookalike, keptApart, linkOf } from './decisions';
 import { rowAlone, type LedgerBooks } from './ledger';
 import { payeeNamer } from './listing';

@@ -1,6 +1,16 @@
 import * as z from 'zod';
 
-import { categorySchema, derivedId, live, nameKey, textInput, type Books, type Category, type Draft, type EntryType } from '../model';
+import {
+  categorySchema,
+  derivedId,
+  live,
+  nameKey,
+  textInput,
+  type Books,
+  type Category,
+  type Draft,
+  type EntryType,
+} from '../model';
 
 const row = categorySchema.shape;
 

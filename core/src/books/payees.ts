@@ -1,4 +1,12 @@
-import { derivedId, isLive, live, nameKey, type Client, type Draft, type EntryType } from '../model';
+import {
+  derivedId,
+  isLive,
+  live,
+  nameKey,
+  type Client,
+  type Draft,
+  type EntryType,
+} from '../model';
 import { isUncategorized } from './default-categories';
 import type { LedgerRow, RowBooks } from './ledger';
 

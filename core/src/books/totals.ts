@@ -8,8 +8,8 @@ import {
   type EntryPart,
 } from '../model';
 import { CATEGORY_IDS } from './default-categories';
-import { countedSets } from './ledger/filed-years';
 import type { LedgerRow, RowBooks } from './ledger';
+import { countedSets } from './ledger/filed-years';
 
 export interface Totals {
   income_cents: number;

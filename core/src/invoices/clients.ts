@@ -2,7 +2,21 @@ import * as z from 'zod';
 
 import { clientsByName, newClientId, totalsBy, type RowBooks } from '../books';
 import { withSpelling } from '../books/names';
-import { clientSchema, field, isLive, live, nameKey, optionalInput, textInput, yearToDate, type Books, type Changes, type Client, type Day, type Draft } from '../model';
+import {
+  clientSchema,
+  field,
+  isLive,
+  live,
+  nameKey,
+  optionalInput,
+  textInput,
+  yearToDate,
+  type Books,
+  type Changes,
+  type Client,
+  type Day,
+  type Draft,
+} from '../model';
 
 export interface ClientYear {
   client: Client;

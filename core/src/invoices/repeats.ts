@@ -1,5 +1,16 @@
 import { invoiceAllowance } from '../access';
-import { addDays, batchesOf, byId, calendarOf, daysBetween, DEFAULT_TIME_ZONE, sizeOf, type Day, type Invoice, type ServerBooks } from '../model';
+import {
+  addDays,
+  batchesOf,
+  byId,
+  calendarOf,
+  daysBetween,
+  DEFAULT_TIME_ZONE,
+  sizeOf,
+  type Day,
+  type Invoice,
+  type ServerBooks,
+} from '../model';
 import { NumberBook } from './numbers';
 import type { MailRecord } from './repeat-mail';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';

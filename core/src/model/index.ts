@@ -1,3 +1,4 @@
+export * from './check-row';
 export * from './day';
 export * as field from './fields';
 export * from './ids';

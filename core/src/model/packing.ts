@@ -1,7 +1,6 @@
 // Rows laid out field by field. Most fields repeat a few values, so this is a fifth of the size.
 import type { SyncRow } from './rows/row';
 
-
 /** With no `picks`, `values` has one value for each row, or one for them all. */
 export interface PackedColumn {
   values: unknown[];

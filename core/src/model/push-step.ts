@@ -1,4 +1,4 @@
-import type { Books, Draft, Row, TableName } from '.';
+import type { Books, Draft, Row, TableName } from './tables';
 
 export interface Written<T extends TableName> {
   row: Row<T>;

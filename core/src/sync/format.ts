@@ -1,8 +1,7 @@
 // How an app and a server of different releases find that out.
 import type * as z from 'zod';
 
-import { TABLE_SCHEMAS, valuesIn, type PackedRows } from '../model';
-import { isTableName } from './check-row';
+import { isTableName, TABLE_SCHEMAS, valuesIn, type PackedRows } from '../model';
 import type { PullQuery } from './wire';
 
 /** Rises with a release whose rows an older app would misread. A new field alone is no reason. */

@@ -2,7 +2,6 @@ export * from './answers';
 export { deviceName } from './server/admit';
 export { applyPush, settle } from './server/apply-push';
 export * from './client/books-store';
-export { compileRowChecks, fieldLabel } from './check-row';
 export * from './chunks';
 export * from './client/conflicts';
 export * from './client/engine';

@@ -1,7 +1,6 @@
 // What crosses the wire. Outside programs rely on these names.
 import type { PackedRows, SyncRow } from '../model';
 
-
 export const MAX_PUSH_ROWS = 5_000;
 export const MAX_WAIT_SECONDS = 60;
 

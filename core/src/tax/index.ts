@@ -1,7 +1,8 @@
+export * from './as-filed';
 export type { MonthPoint } from './build-up';
 export * from './calendar';
 export { dueDate, form1099DueDate, returnDueDate } from './due-dates';
-export * from './filed-year';
+export * from './file-year';
 export { householdCostsOf, TAX_BOOKS, type EstimateInput, type TaxBooks } from './year-activity';
 export * from './lower-tax';
 export { ALL_MONTHS, answersToBorrow, householdCopy, newYearChanges } from './new-year';

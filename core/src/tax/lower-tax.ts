@@ -1,8 +1,8 @@
 // What a retirement plan or a health savings account could still do for a year's tax.
 import type { Day } from '../model';
+import { asFiled } from './as-filed';
 import { hsaLimit, retirementLimit } from './contribution-limits';
 import { returnDueDate } from './due-dates';
-import { asFiled } from './filed-year';
 import { orZero } from './forms/amounts';
 import { dependentsOf, earnersOf, filesJointly } from './household';
 import { withSettings, type SettingsEdits } from './settings';

@@ -1,6 +1,6 @@
 import type { Books } from '../model';
+import { asFiled } from './as-filed';
 import { wholeMonths, yearElapsed } from './elapsed';
-import { asFiled } from './filed-year';
 import { scheduleC, type ScheduleC } from './forms/schedule-c';
 import { taxSettingsOf, type CarMethod, type TaxSettings } from './settings';
 import {

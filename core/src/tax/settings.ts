@@ -1,4 +1,15 @@
-import { derivedId, live, NO_ROW_YET, ORIGIN_REV, taxYearSchema, type Books, type Changes, type Draft, type Profile, type TaxYear } from '../model';
+import {
+  derivedId,
+  live,
+  NO_ROW_YET,
+  ORIGIN_REV,
+  taxYearSchema,
+  type Books,
+  type Changes,
+  type Draft,
+  type Profile,
+  type TaxYear,
+} from '../model';
 
 /** What the profile lends to a year that has none of its own. */
 export type FilingChoices = Pick<Profile, 'filing_status' | 'income_tax_rate'>;

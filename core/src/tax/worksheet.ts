@@ -1,7 +1,7 @@
 import { percentOf } from '../model';
+import { asFiled } from './as-filed';
 import { buildUp } from './build-up';
 import { monthsIn, yearElapsed } from './elapsed';
-import { asFiled } from './filed-year';
 import { orZero } from './forms/amounts';
 import { throughQuarter } from './forms/form-2210';
 import { byBrackets, byFlatRate } from './methods';

@@ -1,7 +1,20 @@
 // Who must be sent a 1099-NEC.
 import { totalsBy, type LedgerRow } from '../books';
 import { partyOf } from '../books/names';
-import { byId, contractorSchema, derivedId, formatDollars, groupBy, live, nameKey, NO_ROW_YET, sumOf, yearToDate, type Changes, type Contractor } from '../model';
+import {
+  byId,
+  contractorSchema,
+  derivedId,
+  formatDollars,
+  groupBy,
+  live,
+  nameKey,
+  NO_ROW_YET,
+  sumOf,
+  yearToDate,
+  type Changes,
+  type Contractor,
+} from '../model';
 import { asFiled, form1099DueDate } from '../tax';
 import type { YearEndInput } from './input';
 import { form1099ThresholdCents } from '../tax/tables';

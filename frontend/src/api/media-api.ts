@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-
 import { TRANSFER_TIMEOUT_MS, type Api } from './http';
 import { formWithFile, type MediaFile } from './multipart';
 

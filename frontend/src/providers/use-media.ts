@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import type { MediaFile } from '@/api/multipart';
 import type { MediaLibrary } from '@/services/media-library';
 
 import { useOpenSession } from './use-session';
-import type { MediaFile } from '@/api/multipart';
 
 type Key = string | null | undefined;
 

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useToday } from '@/hooks/use-today';
-import { useOpenSession } from './use-session';
 import { downloadTaxTables, readCachedTaxTables } from '@/services/tax-tables';
 import { yearOf } from '@bookkeeping/core/model';
 import { BUNDLED_TABLES, type TaxTables } from '@bookkeeping/core/tax/tables';
+
+import { useOpenSession } from './use-session';
 
 const HOUR_MS = 3_600_000;
 export const EVERY_HOUR = { staleTime: HOUR_MS, refetchInterval: HOUR_MS };

@@ -1,11 +1,11 @@
 import { ApiError } from '@/api/api-error';
 import { mediaFileSchema, type MediaApi } from '@/api/media-api';
+import type { MediaFile } from '@/api/multipart';
 import { retryDelayMs, serially, type SyncLock } from '@bookkeeping/core/sync';
 
 import { newId } from './ids';
 import { Listeners } from './listeners';
 import type { FileStore } from './storage/stores';
-import type { MediaFile } from '@/api/multipart';
 
 export interface QueuedFile {
   key: string;

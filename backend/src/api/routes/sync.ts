@@ -2,7 +2,14 @@ import type { FastifySchema } from 'fastify';
 import * as z from 'zod';
 
 import { field, MAX_PUSH_BYTES, TABLE_NAMES } from '@bookkeeping/core/model';
-import { historyAnswerSchema, isFirstAppListening, MAX_WAIT_SECONDS, pullAnswerSchema, pushAnswerSchema, UPDATE_NEEDED } from '@bookkeeping/core/sync';
+import {
+  historyAnswerSchema,
+  isFirstAppListening,
+  MAX_WAIT_SECONDS,
+  pullAnswerSchema,
+  pushAnswerSchema,
+  UPDATE_NEEDED,
+} from '@bookkeeping/core/sync';
 
 import { ApiError } from '../../errors';
 import { requireSession } from '../../services/accounts/sessions';

@@ -1,7 +1,13 @@
 // How a row's fields are kept in columns. It all follows from the row's schema.
 import * as z from 'zod';
 
-import { packColumn, TABLE_NAMES, TABLE_SCHEMAS, type PackedRows, type TableName } from '@bookkeeping/core/model';
+import {
+  packColumn,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type PackedRows,
+  type TableName,
+} from '@bookkeeping/core/model';
 import { showsHistory, upgradePacked, type SyncRow } from '@bookkeeping/core/sync';
 
 type Kind = 'plain' | 'flag' | 'json';

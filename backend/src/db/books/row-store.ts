@@ -1,4 +1,10 @@
-import { batchesOf, TABLE_NAMES, unpack, type PackedRows, type TableName } from '@bookkeeping/core/model';
+import {
+  batchesOf,
+  TABLE_NAMES,
+  unpack,
+  type PackedRows,
+  type TableName,
+} from '@bookkeeping/core/model';
 import { chunksOf, type RowSource, type SyncRow } from '@bookkeeping/core/sync';
 
 import type { Db } from '../schema';

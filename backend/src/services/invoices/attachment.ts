@@ -6,11 +6,11 @@ import {
   LOGO_TYPES,
   type InvoiceDocument,
 } from '@bookkeeping/core/invoices';
+import { MB } from '@bookkeeping/core/model';
 
 import type { Context } from '../../context';
 import { hasCode } from '../../errors';
 import { openFile } from '../media';
-import { MB } from '@bookkeeping/core/model';
 
 // The app scales a logo to 600 pixels a side.
 const MAX_LOGO_PIXELS = 2_000 ** 2;

@@ -2,8 +2,28 @@ import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 
 import { DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
-import { batchesOf, groupBy, MB, sizeOf, sumOf, type Books, type PushStep, type ServerBooks, type TableName } from '@bookkeeping/core/model';
-import { applyPush, compileRowChecks, FORMAT, OpenBooks, settle, type PullQuery, type PullResponse, type PushRequest, type PushResponse } from '@bookkeeping/core/sync';
+import {
+  batchesOf,
+  compileRowChecks,
+  groupBy,
+  MB,
+  sizeOf,
+  sumOf,
+  type Books,
+  type PushStep,
+  type ServerBooks,
+  type TableName,
+} from '@bookkeeping/core/model';
+import {
+  applyPush,
+  FORMAT,
+  OpenBooks,
+  settle,
+  type PullQuery,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+} from '@bookkeeping/core/sync';
 
 import type { News } from './news';
 import { booksFullReason, rejectAll, rowCountStep, weighEdits } from './push-bounds';

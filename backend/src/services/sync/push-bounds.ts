@@ -1,5 +1,13 @@
 // What keeps a push from filling the server, or from costing far more than its size.
-import { field, formatCount, groupBy, MB, sizeOf, TABLE_NAMES, type PushStep } from '@bookkeeping/core/model';
+import {
+  field,
+  formatCount,
+  groupBy,
+  MB,
+  sizeOf,
+  TABLE_NAMES,
+  type PushStep,
+} from '@bookkeeping/core/model';
 import type { OpenBooks, PushRequest, PushResult } from '@bookkeeping/core/sync';
 
 import { inMegabytes, TooHeavy, type ByteBudget } from '../../limits';

@@ -1,7 +1,16 @@
 // The user's decisions about an account. None changes an id, so no filing and no answer is lost.
 import * as z from 'zod';
 
-import { accountSchema, field, makeDay, nameKey, textInput, type Account, type Changes, type Day } from '../../model';
+import {
+  accountSchema,
+  field,
+  makeDay,
+  nameKey,
+  textInput,
+  type Account,
+  type Changes,
+  type Day,
+} from '../../model';
 import type { Ledger } from '../ledger';
 
 /** The accounts that have an import, the one with the latest first. */

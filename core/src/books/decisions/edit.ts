@@ -2,7 +2,14 @@
 import { dequal } from 'dequal/lite';
 
 import { linksFor } from './answers';
-import { NO_ROW_YET, signedCents, type Changes, type Draft, type Entry, type EntryContent } from '../../model';
+import {
+  NO_ROW_YET,
+  signedCents,
+  type Changes,
+  type Draft,
+  type Entry,
+  type EntryContent,
+} from '../../model';
 import { isTransferCategory, uncategorizedId } from '../default-categories';
 import { scaledParts } from '../ledger/combine';
 import { amountOf, makesTransfer } from '../ledger/row';

@@ -1,5 +1,18 @@
 // Marking a year as filed, and reopening it.
-import { derivedId, filedRowSchema, live, MAX_ROW_BYTES, packColumn, sizeOf, yearOf, type Books, type Changes, type Day, type FiledRow, type FiledYear } from '../../model';
+import {
+  derivedId,
+  filedRowSchema,
+  live,
+  MAX_ROW_BYTES,
+  packColumn,
+  sizeOf,
+  yearOf,
+  type Books,
+  type Changes,
+  type Day,
+  type FiledRow,
+  type FiledYear,
+} from '../../model';
 import { linksFor } from '../decisions/answers';
 import { LEDGER_TABLES, type Ledger, type LedgerBooks } from '../ledger';
 

@@ -1,9 +1,21 @@
 // Importing writes facts only, and undoing takes only those away. The ledger does the rest.
-import type { Answers } from '../../files/statements';
-import { combineChanges, live, MAX_LINES_PER_IMPORT, nameKey, pack, type Account, type Books, type Changes, type Draft, type Import, type StoredLine } from '../../model';
-import { accountIdOf } from '../accounts/account-id';
 import { releasedByUndo } from './converted-undo';
 import type { StorableStatement } from './stored-lines';
+import type { Answers } from '../../files/statements';
+import {
+  combineChanges,
+  live,
+  MAX_LINES_PER_IMPORT,
+  nameKey,
+  pack,
+  type Account,
+  type Books,
+  type Changes,
+  type Draft,
+  type Import,
+  type StoredLine,
+} from '../../model';
+import { accountIdOf } from '../accounts/account-id';
 
 /** The account that a statement goes into. What is left out stays as it is, or takes its default. */
 export type Destination = Pick<Account, 'name'> & Partial<Pick<Account, 'kind' | 'use'>>;

@@ -1,5 +1,16 @@
 // A filed year counts by its record, whatever happens to the books afterwards.
-import { ascending, groupBy, live, partsOf, unpack, yearOf, type Books, type DayRange, type FiledRow, type FiledYear } from '../../model';
+import {
+  ascending,
+  groupBy,
+  live,
+  partsOf,
+  unpack,
+  yearOf,
+  type Books,
+  type DayRange,
+  type FiledRow,
+  type FiledYear,
+} from '../../model';
 import { isTransferCategory } from '../default-categories';
 import { sameItems } from './row';
 import { idsOf } from './sides';

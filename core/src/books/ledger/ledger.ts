@@ -14,6 +14,7 @@ import { isTransferCategory } from '../default-categories';
 import { assembleRows } from './assemble';
 import { isFiled } from './combine';
 import { sortEntries, type SortedEntries } from './entries';
+import { filingsOf, frozenYears } from './filed-years';
 import { filerOf } from './filing';
 import { matchLines, matchRecorded, type MatchedLines, type Recorded } from './matching';
 import type { Verdicts } from './matching/matcher';
@@ -22,7 +23,6 @@ import { overpayments, questionsOf } from './questions';
 import { rowMaker, type RowMaker } from './row';
 import type { Ledger, LedgerBooks, LedgerSources } from './types';
 import { weigh } from './weigh';
-import { filingsOf, frozenYears } from './filed-years';
 
 const BETWEEN_LINES = ['duplicate', 'payout', 'move', 'return'];
 

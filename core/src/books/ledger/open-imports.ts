@@ -2,7 +2,20 @@
 import { Forest } from './forest';
 import { dayNumber, feeOn, NONE } from './sides';
 import type { Line, OpenImport } from './types';
-import { accountSchema, ascending, byId, groupBy, live, NO_ROW_YET, unpack, type Account, type HeldLine, type Import, type Period, type StoredLine } from '../../model';
+import {
+  accountSchema,
+  ascending,
+  byId,
+  groupBy,
+  live,
+  NO_ROW_YET,
+  unpack,
+  type Account,
+  type HeldLine,
+  type Import,
+  type Period,
+  type StoredLine,
+} from '../../model';
 
 /** An account's id up to here, and then a line's key, make the line's id. */
 const ID_PREFIX_LENGTH = 19;

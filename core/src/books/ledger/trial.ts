@@ -1,8 +1,15 @@
 import { ledgerOf } from './ledger';
 import { LEDGER_TABLES, type Ledger, type LedgerSources } from './types';
-import { byId, isLive, NO_ROW_YET, type Books, type Changes, type TableName } from '../../model';
-import { checkRow } from '../../sync/check-row';
-import type { SyncRow } from '../../sync/wire';
+import {
+  byId,
+  checkRow,
+  isLive,
+  NO_ROW_YET,
+  type Books,
+  type Changes,
+  type SyncRow,
+  type TableName,
+} from '../../model';
 
 function rowsAfter(table: TableName, rows: readonly SyncRow[], { [table]: drafts }: Changes) {
   if (!drafts) return rows;

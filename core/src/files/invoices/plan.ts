@@ -3,7 +3,18 @@ import { clientIdOf, clientsByName, type RowBooks } from '../../books';
 import { NumberBook, nextInvoiceNumber, numberKey } from '../../invoices/numbers';
 import { withPayments } from '../../invoices/payment';
 import { balanceOf, type BilledInvoice } from '../../invoices/status';
-import { byId, derivedId, isLive, isUndone, live, nameKey, yearOf, type Day, type Draft, type Invoice } from '../../model';
+import {
+  byId,
+  derivedId,
+  isLive,
+  isUndone,
+  live,
+  nameKey,
+  yearOf,
+  type Day,
+  type Draft,
+  type Invoice,
+} from '../../model';
 
 export interface PlannedInvoice extends FileInvoice {
   id: string;

@@ -1,4 +1,11 @@
-import { groupBy, isLive, paysInvoice, type Entry, type Invoice, type ServerBooks } from '../../model';
+import {
+  groupBy,
+  isLive,
+  paysInvoice,
+  type Entry,
+  type Invoice,
+  type ServerBooks,
+} from '../../model';
 import { followingPayments, isCovered, releaseEntry } from '../payment';
 import { isOpen } from '../status';
 

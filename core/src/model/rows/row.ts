@@ -13,7 +13,12 @@ export const isUndone = (row: { deleted_at?: string | null }) => row.deleted_at 
 export const ORIGIN_REV = 'origin';
 
 /** What a form opens when its row does not exist yet. One made meanwhile is then a conflict. */
-export const NO_ROW_YET = { updated_at: new Date(0).toISOString(), deleted_at: null, rev: null, revs: [] };
+export const NO_ROW_YET = {
+  updated_at: new Date(0).toISOString(),
+  deleted_at: null,
+  rev: null,
+  revs: [],
+};
 
 const rev = field.requiredText('name').max(64);
 

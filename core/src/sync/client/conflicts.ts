@@ -4,12 +4,12 @@ import { takeFields } from './take-fields';
 import {
   combineChanges,
   isLive,
+  isTableName,
   live,
   type Changes,
   type Conflict,
   type TableName,
 } from '../../model';
-import { isTableName } from '../check-row';
 import { differingGroups, editedFields, overlap } from '../field-groups';
 import { sameContent, stampOf } from '../version';
 import type { SyncRow } from '../wire';

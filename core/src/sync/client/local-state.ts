@@ -1,7 +1,7 @@
 // What a device holds, and the few operations that change it. Both are stored as JSON.
+import { pack, unpack, type PackedRows } from '../../model';
 import { chunksOf } from '../chunks';
 import type { SyncRow } from '../wire';
-import { pack, unpack, type PackedRows } from '../../model';
 
 // Keeps each stored operation small enough for a phone.
 export const ROWS_PER_OPERATION = 5_000;

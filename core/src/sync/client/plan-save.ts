@@ -1,6 +1,17 @@
 // Turns drafts into pending versions, each of which names the version that it was made against.
-import { isUndone, MAX_ANCESTORS, NO_ROW_YET, ORIGIN_REV, sumOf, TABLE_NAMES, TABLE_SCHEMAS, type Changes, type Pace, type TableName } from '../../model';
-import { checkRow } from '../check-row';
+import {
+  checkRow,
+  isUndone,
+  MAX_ANCESTORS,
+  NO_ROW_YET,
+  ORIGIN_REV,
+  sumOf,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type Changes,
+  type Pace,
+  type TableName,
+} from '../../model';
 import { differingGroups, withFields } from '../field-groups';
 import { PLANNING_SHARE, type Plan } from './journal';
 import type { Operation, Pending } from './local-state';

@@ -1,7 +1,7 @@
 // Which versions of a row descend from which.
+import { ORIGIN_REV } from '../../model';
 import { ancestorList, lineageOf, NO_ROW_REV, stampOf, toInstant, versionOf } from '../version';
 import type { SyncRow } from '../wire';
-import { ORIGIN_REV } from '../../model';
 
 export const descendsFrom = (row: SyncRow, stored: SyncRow) =>
   stored.rev === ORIGIN_REV || namesOf(stored).some((name) => row.revs.includes(name));

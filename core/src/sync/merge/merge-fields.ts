@@ -1,5 +1,4 @@
-import { isLive, isUndone, type TableName } from '../../model';
-import { checkRow } from '../check-row';
+import { checkRow, isLive, isUndone, type TableName } from '../../model';
 import { differIn, differingGroups, editedFields, overlap, withFields } from '../field-groups';
 import type { SyncRow } from '../wire';
 

@@ -1,7 +1,18 @@
 // The first half of a push: which of the rows are fit to be merged.
-import { field, MAX_ROW_BYTES, MB, ORIGIN_REV, sizeOf, TABLE_NAMES, type Books, type PushStep, type TableName } from '../../model';
-import { checkRow, isTableName } from '../check-row';
 import type { OpenBooks } from './open-books';
+import {
+  checkRow,
+  field,
+  isTableName,
+  MAX_ROW_BYTES,
+  MB,
+  ORIGIN_REV,
+  sizeOf,
+  TABLE_NAMES,
+  type Books,
+  type PushStep,
+  type TableName,
+} from '../../model';
 import { upgradeRow } from '../upgrade';
 import { stampOf, toInstant } from '../version';
 import { showsHistory, type PushRequest, type PushResult, type SyncRow } from '../wire';

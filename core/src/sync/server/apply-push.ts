@@ -2,9 +2,9 @@ import { admit, type Arrival } from './admit';
 import { KeptConflicts } from './kept-conflicts';
 import { merge } from '../merge';
 import type { OpenBooks } from './open-books';
+import type { PushStep, ServerBooks } from '../../model';
 import { differingFields, stampOf, versionOf } from '../version';
 import type { PushRequest, PushResult, SyncRow } from '../wire';
-import type { PushStep, ServerBooks } from '../../model';
 
 interface Outcome {
   arrival: Arrival;

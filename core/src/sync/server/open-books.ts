@@ -1,4 +1,12 @@
-import { ORIGIN_REV, TABLE_SCHEMAS, type Draft, type Row, type ServerBooks, type TableName, type Written } from '../../model';
+import {
+  ORIGIN_REV,
+  TABLE_SCHEMAS,
+  type Draft,
+  type Row,
+  type ServerBooks,
+  type TableName,
+  type Written,
+} from '../../model';
 import { KEPT_VERSIONS, showsHistory, type HistoryResponse, type SyncRow } from '../wire';
 
 /** One user's stored rows. */

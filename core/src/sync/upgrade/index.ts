@@ -1,8 +1,15 @@
 // Brings rows of any released format up to today's. Every row that comes in passes through here.
 import { CONVERSIONS, type Conversion } from './conversions';
 import { fieldFills, fillFields, isRecord, type Fill } from './defaults';
-import { pack, TABLE_SCHEMAS, unpack, valuesIn, type PackedRows, type TableName } from '../../model';
-import { isTableName } from '../check-row';
+import {
+  isTableName,
+  pack,
+  TABLE_SCHEMAS,
+  unpack,
+  valuesIn,
+  type PackedRows,
+  type TableName,
+} from '../../model';
 
 interface Upgrade {
   fills: [string, Fill][];

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { upgradePacked, upgradeRow } from '.';
-import { makeRow, MemoryStorage, openDevice } from '../../testing';
 import { pack, unpack } from '../../model';
+import { makeRow, MemoryStorage, openDevice } from '../../testing';
 
 const without = (row, ...names) =>
   Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name)));

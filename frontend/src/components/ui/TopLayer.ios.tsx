@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import type { OverlayProps } from './TopLayer';
 
+import type { OverlayProps } from './TopLayer';
 
 /**
  * iOS presents one modal at a time: of two that open or close together, one is lost or stays on

@@ -1,6 +1,5 @@
-import { Modal } from 'react-native';
 import type { ReactNode } from 'react';
-
+import { Modal } from 'react-native';
 
 export interface OverlayProps {
   label: string;

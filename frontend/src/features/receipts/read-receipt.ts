@@ -1,3 +1,4 @@
+import type { receiptFileOf } from '@/features/entry-editor';
 import { withKey, type NewPhoto } from '@/providers/use-new-photo';
 import { newId } from '@/services/ids';
 import { recognizeText } from '@/services/text-recognition';
@@ -11,7 +12,6 @@ import {
   type ReceiptImage,
 } from '@bookkeeping/core/files/receipts';
 import type { Day } from '@bookkeeping/core/model';
-import type { receiptFileOf } from '@/features/entry-editor';
 
 export type ReceiptFile = Awaited<ReturnType<typeof receiptFileOf>>;
 

@@ -2,6 +2,7 @@
 import { formatLocalDay } from '@/services/clock';
 import {
   field as rules,
+  fieldLabel,
   FILING_STATUS_LABELS,
   formatDay,
   formatMoney,
@@ -9,7 +10,7 @@ import {
   STATE_NAMES,
   type InvoiceLine,
 } from '@bookkeeping/core/model';
-import { fieldLabel, type BooksStore } from '@bookkeeping/core/sync';
+import type { BooksStore } from '@bookkeeping/core/sync';
 
 type Names = Pick<BooksStore, 'find'>;
 

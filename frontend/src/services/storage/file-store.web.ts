@@ -1,10 +1,10 @@
 import { deleteDB, type DBSchema } from 'idb';
 
+import type { MediaFile } from '@/api/multipart';
 
 import { DURABLE, openShared } from './indexed-db';
 import { writing } from './storage-error';
 import type { FileStore } from './stores';
-import type { MediaFile } from '@/api/multipart';
 
 interface Schema extends DBSchema {
   files: { key: string; value: MediaFile };

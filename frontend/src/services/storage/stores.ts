@@ -1,5 +1,5 @@
-import type { SyncStorage } from '@bookkeeping/core/sync';
 import type { MediaFile } from '@/api/multipart';
+import type { SyncStorage } from '@bookkeeping/core/sync';
 
 export interface Journal extends SyncStorage {
   close(): Promise<void>;

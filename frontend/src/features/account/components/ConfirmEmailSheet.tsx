@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { CodeField, EmailField, PasswordField, SubmitCall, useSchemaForm } from '@/components/form';
 import { Button, Sheet, Text, useFeedback } from '@/components/ui';
+import { useCodeRequest, type SentCode } from '@/features/auth';
 import { emailChangeSchema, emailConfirmSchema } from '@bookkeeping/core/auth';
 
 import { useAccountChange } from '../hooks/use-account';
-import { useCodeRequest, type SentCode } from '@/features/auth';
 
 function CodeForm() {
   const { toast } = useFeedback();

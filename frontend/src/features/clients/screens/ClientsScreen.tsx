@@ -14,6 +14,7 @@ import {
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import { clientYears, type ClientYear } from '@bookkeeping/core/invoices';
 import { formatMoney, isLive, yearToDate, type Client } from '@bookkeeping/core/model';
 import { form1099ThresholdCents } from '@bookkeeping/core/tax/tables';
@@ -21,7 +22,6 @@ import { form1099ThresholdCents } from '@bookkeeping/core/tax/tables';
 import { ClientSheet } from '../components/ClientSheet';
 import { FormCheckCard } from '../components/FormCheckCard';
 import { UnassignedIncome } from '../components/UnassignedIncome';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 export function ClientsScreen() {
   const books = useLedger('clients', 'invoices', 'categories');

@@ -11,6 +11,7 @@ import { EntrySearch } from '../components/list/EntrySearch';
 import { EntryTable } from '../components/list/EntryTable';
 import { FilterChips } from '../components/list/FilterChips';
 import { ListActions } from '../components/list/ListActions';
+import { ReviewNotice } from '../components/list/ReviewNotice';
 import { ShownTotals } from '../components/list/ShownTotals';
 import type { BulkField } from '../components/selection/bulk-edit';
 import { BulkActions } from '../components/selection/BulkActions';
@@ -22,7 +23,6 @@ import { useDeleteEntries } from '../hooks/use-delete-entries';
 import { useEntryFilter } from '../hooks/use-entry-filter';
 import { useListing } from '../hooks/use-listing';
 import { useSelection } from '../hooks/use-selection';
-import { ReviewNotice } from '../components/list/ReviewNotice';
 
 const BULK_SHEETS = { category: RecategorizePicker, share: ShareSheet, client: GiveClientPicker };
 

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
+import { useDeleteEntries } from '@/features/entries';
 import { HistoryButton } from '@/features/sync';
 import { useHasAccounts } from '@/hooks/use-ledger';
 import type { LedgerRow } from '@bookkeeping/core/books';
 
 import { JoinSheet } from './sources/JoinSheet';
-import { useDeleteEntries } from '@/features/entries';
 
 interface EntryActionsProps {
   entry: LedgerRow;

@@ -14,11 +14,11 @@ import {
   type LedgerRow,
 } from '@bookkeeping/core/books';
 
-import { useEntryForm } from '../hooks/use-entry-form';
 import { EntryActions } from './EntryActions';
 import { EntryFields, type DoubtfulFields } from './EntryFields';
 import { HowItCounts } from './HowItCounts';
 import { ReceiptCard } from './ReceiptCard';
+import { useEntryForm } from '../hooks/use-entry-form';
 import { EntrySources } from './sources/EntrySources';
 
 interface EntryEditorProps {

@@ -1,6 +1,7 @@
 import { Card, CardHead, Divider, FigureLine, Screen, Text } from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import { formatCount, isLive, TABLE_NAMES } from '@bookkeeping/core/model';
 import { exportAllData } from '@bookkeeping/core/reports/export';
 import { tablesIn } from '@bookkeeping/core/sync';
@@ -8,7 +9,6 @@ import { tablesIn } from '@bookkeeping/core/sync';
 import { ArchiveButton } from '../components/ArchiveButton';
 import { ArchiveOutcome } from '../components/ArchiveOutcome';
 import { useArchive } from '../hooks/use-archive';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 const COUNTED = [
   ['receipts', 'Receipts'],

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
+import { ConfirmEmailNotice } from '@/features/account';
+import { PlanBanner } from '@/features/billing';
 import { TopCategoriesCard } from '@/features/entries';
 import { OverdueNotice, StuckRepeatsNotice } from '@/features/invoices';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
@@ -16,8 +18,6 @@ import { MonthlyChartCard } from '../components/MonthlyChartCard';
 import { QuickAdd } from '../components/QuickAdd';
 import { YearNotice } from '../components/YearNotice';
 import { YearTotals } from '../components/YearTotals';
-import { ConfirmEmailNotice } from '@/features/account';
-import { PlanBanner } from '@/features/billing';
 
 function greetingAt(hour: number) {
   if (hour < 12) return 'Good morning';

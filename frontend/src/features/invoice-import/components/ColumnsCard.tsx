@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { Button, Card, CardHead, optionsOf } from '@/components/ui';
+import { ColumnFields, DateOrderField } from '@/features/imports';
 import {
   dateOrderOf,
   INVOICE_FIELD_LABELS,
@@ -9,7 +10,6 @@ import {
   type InvoiceTable,
 } from '@bookkeeping/core/files/invoices';
 import { columnSamples } from '@bookkeeping/core/files/tables';
-import { ColumnFields, DateOrderField } from '@/features/imports';
 
 const FIELDS = optionsOf(INVOICE_FIELD_LABELS);
 const MAIN_FIELDS = 4;

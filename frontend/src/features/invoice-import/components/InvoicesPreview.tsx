@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { Field } from '@/components/form';
 import { Button, Card, Notice, Segmented } from '@/components/ui';
+import { FilePreview, SkippedRows, type OpenedFile } from '@/features/imports';
 import { useProfile } from '@/hooks/use-books';
 import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
@@ -22,7 +23,6 @@ import { countOf, formatMoney } from '@bookkeeping/core/model';
 
 import { ColumnsCard } from './ColumnsCard';
 import { PlannedInvoices } from './PlannedInvoices';
-import { FilePreview, SkippedRows, type OpenedFile } from '@/features/imports';
 
 const INCOME_CHOICES = [
   { value: true, label: 'Add as income' },

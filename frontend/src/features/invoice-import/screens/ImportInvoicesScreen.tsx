@@ -1,9 +1,9 @@
 import { Button, EmptyState } from '@/components/ui';
 import { Paywall, useHasPro } from '@/features/billing';
+import { FileImport } from '@/features/imports';
 import { openInvoiceFile } from '@bookkeeping/core/files/invoices';
 
 import { InvoicesPreview } from '../components/InvoicesPreview';
-import { FileImport } from '@/features/imports';
 
 export function ImportInvoicesScreen() {
   const hasPro = useHasPro();

@@ -1,6 +1,6 @@
+import { useAccount } from '@/features/account';
 import { useRow } from '@/hooks/use-books';
 import { isMailed } from '@bookkeeping/core/invoices';
-import { useAccount } from '@/features/account';
 
 /** What auto-send will do for a client, in a sentence. */
 export function useAutoSendOutcome(clientId: string): string {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Card, Logo, ProgressBar, Screen, Text } from '@/components/ui';
+import { SignOutButton } from '@/features/account';
 import { BusinessFields, PaymentLinkField } from '@/features/profile';
 import { Questions } from '@/features/taxes';
 import { TRIAL_DAYS } from '@bookkeeping/core/access';
@@ -8,7 +9,6 @@ import { formatMonthDay } from '@bookkeeping/core/model';
 import { dueDate } from '@bookkeeping/core/tax';
 
 import { useOnboarding } from '../hooks/use-onboarding';
-import { SignOutButton } from '@/features/account';
 
 export function OnboardingScreen() {
   const { business, answers, taxYear, year, step, number, count, next, skip, previous } =

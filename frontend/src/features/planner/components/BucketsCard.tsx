@@ -7,7 +7,15 @@ import { Badge, Button, Card, CardHead, Divider, Notice, Text, TextBox } from '@
 import { useBooks, useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 import { useRoomForText } from '@/theme/use-theme';
-import { BUCKET_TOTAL_MESSAGE, BUCKETS, bucketTotal, formatMoney, monthName, NO_ROW_YET, type Bucket } from '@bookkeeping/core/model';
+import {
+  BUCKET_TOTAL_MESSAGE,
+  BUCKETS,
+  bucketTotal,
+  formatMoney,
+  monthName,
+  NO_ROW_YET,
+  type Bucket,
+} from '@bookkeeping/core/model';
 import {
   BUCKET_LABELS,
   bucketsForm,

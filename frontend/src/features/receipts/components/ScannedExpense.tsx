@@ -1,11 +1,11 @@
 import { useState, type ComponentProps } from 'react';
 
 import { Notice } from '@/components/ui';
+import { EntryEditor } from '@/features/entry-editor';
 import { useLedger } from '@/hooks/use-ledger';
 import { scannedEntry } from '@bookkeeping/core/files/receipts';
 
 import type { Scanned } from '../read-receipt';
-import { EntryEditor } from '@/features/entry-editor';
 
 interface ScannedExpenseProps extends Scanned, Pick<ComponentProps<typeof EntryEditor>, 'step'> {
   onRetake?: () => void;

@@ -1,4 +1,5 @@
 import { Notice, Screen } from '@/components/ui';
+import { receiptFileOf } from '@/features/entry-editor';
 import type { PickedFile } from '@/services/files';
 import { scalePhoto } from '@/services/images';
 
@@ -7,7 +8,6 @@ import { ReadingCard } from '../components/ReadingCard';
 import { ScanBatch } from '../components/ScanBatch';
 import { ScannedExpense } from '../components/ScannedExpense';
 import { useScan } from '../hooks/use-scan';
-import { receiptFileOf } from '@/features/entry-editor';
 
 const ofPhoto = (uri: string) => [{ name: 'Photo', open: () => scalePhoto(uri) }];
 

@@ -2,11 +2,11 @@ import { router, type Href } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { Column, Columns, ListRow, RowGroup, Screen } from '@/components/ui';
+import { SignOutButton, useAccount } from '@/features/account';
+import { planSummary, useAccess } from '@/features/billing';
 import { useProfile } from '@/hooks/use-books';
 import { useHasAccounts } from '@/hooks/use-ledger';
 import { useOpenSession } from '@/providers/use-session';
-import { SignOutButton, useAccount } from '@/features/account';
-import { planSummary, useAccess } from '@/features/billing';
 
 export function SettingsScreen() {
   const profile = useProfile();

@@ -1,12 +1,12 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button, Card, Logo, Notice, ProgressBar, Text } from '@/components/ui';
+import { SignOutButton } from '@/features/account';
 import { useOpenSession } from '@/providers/use-session';
 import { useColors } from '@/theme/use-theme';
 import { countOf, formatCount } from '@bookkeeping/core/model';
 
 import { useEngineStatus } from '../hooks/use-sync-status';
-import { SignOutButton } from '@/features/account';
 
 /** Fills the window until the books have arrived on this device for the first time. */
 export function FirstDownload() {

@@ -2,11 +2,10 @@ import { useQueries } from '@tanstack/react-query';
 
 import { useRows } from '@/hooks/use-books';
 import { useOpenSession } from '@/providers/use-session';
+import { EVERY_HOUR } from '@/providers/use-tax-tables';
 import { downloadStateTables, readLocalStateTables } from '@/services/tax-tables';
 import type { StateCode } from '@bookkeeping/core/model';
 import { hasIncomeTax, type KnownStates } from '@bookkeeping/core/tax';
-
-import { EVERY_HOUR } from '@/providers/use-tax-tables';
 
 const combine = (results: { data?: KnownStates }[]): KnownStates =>
   Object.assign({}, ...results.map(({ data }) => data));

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import type { StateCode } from '@bookkeeping/core/model';
 import { nextPayments, TAX_BOOKS, worksheetOf } from '@bookkeeping/core/tax';
 
 import { useStateTables } from './use-state-tables';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** All that today's estimates depend on. It stays the same object until one of them changes. */
 export function useEstimateInput(unsavedState?: StateCode | null) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import { mileageRateOn, priceAt } from '@bookkeeping/core/mileage';
 import { countOf, formatMoney, yearOf, type Trip } from '@bookkeeping/core/model';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 export function DeductionPreview({ date, miles }: Pick<Trip, 'date' | 'miles'>) {
   const rate = mileageRateOn(date, useTaxTables());

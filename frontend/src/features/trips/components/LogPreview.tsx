@@ -9,6 +9,7 @@ import { usePaged } from '@/hooks/use-paged';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import type { LogAnswers, LogFile } from '@bookkeeping/core/files/trips';
 import { milesOf, planTripImport, routeOf } from '@bookkeeping/core/mileage';
 import {
@@ -20,7 +21,6 @@ import {
   sumOf,
   yearOf,
 } from '@bookkeeping/core/model';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** A whole screen: what a mileage log asks, the trips that it gives, and the button that adds them. */
 export function LogPreview({ file }: { file: OpenedFile<LogFile> }) {

@@ -6,12 +6,12 @@ import { Button, Notice, Sheet } from '@/components/ui';
 import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import { nowInstant } from '@/services/clock';
 import { endShift, shiftEndForm } from '@bookkeeping/core/mileage';
 import { formatCount, formatDay, yearOf, type Shift } from '@bookkeeping/core/model';
 
 import { DeductionPreview } from './DeductionPreview';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** Usually one at most, but two devices may each have started one while offline. */
 export function OpenShifts() {

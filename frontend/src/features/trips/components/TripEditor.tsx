@@ -17,6 +17,7 @@ import { useRows } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
+import { useTaxTables } from '@/providers/use-tax-tables';
 import { newId } from '@/services/ids';
 import { TRIP_REWRITE_REASON } from '@bookkeeping/core/access';
 import { blankTrip, priceTrip, tripDistance, tripForm, typedTrip } from '@bookkeeping/core/mileage';
@@ -24,7 +25,6 @@ import { formatDay, yearOf, type Trip } from '@bookkeeping/core/model';
 
 import { DeductionPreview } from './DeductionPreview';
 import { RepeatButton } from './RepeatButton';
-import { useTaxTables } from '@/providers/use-tax-tables';
 
 /** A whole screen, so that Save stays in view beneath the form. */
 export function TripEditor({ trip }: { trip?: Trip }) {

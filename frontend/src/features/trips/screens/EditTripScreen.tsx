@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { NotFoundScreen } from '@/features/navigation';
 import { useRow } from '@/hooks/use-books';
 import { isLive } from '@bookkeeping/core/model';
 
 import { TripEditor } from '../components/TripEditor';
-import { NotFoundScreen } from '@/features/navigation';
 
 export function EditTripScreen() {
   const trip = useRow('trips', useLocalSearchParams<{ id: string }>().id);

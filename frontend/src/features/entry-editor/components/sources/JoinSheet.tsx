@@ -1,12 +1,11 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { ListRow, RowGroup, SearchBox, Sheet, Text, useFeedback } from '@/components/ui';
+import { entryLooks } from '@/features/entries';
 import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { joinCandidates, joinRows, showRow, type LedgerRow } from '@bookkeeping/core/books';
 import { formatDay, formatMoney } from '@bookkeeping/core/model';
-import { entryLooks } from '@/features/entries';
-
 
 interface JoinSheetProps {
   entry: LedgerRow;

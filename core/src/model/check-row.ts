@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
-import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from '../model';
-import type { SyncRow } from './wire';
+import type { SyncRow } from './rows/row';
+import { TABLE_NAMES, TABLE_SCHEMAS, type TableName } from './tables';
 
 const schemas: Partial<Record<TableName, z.ZodType<SyncRow>>> = {};
 let prepare = (schema: z.ZodType<SyncRow>) => schema;
