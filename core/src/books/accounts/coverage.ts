@@ -27,7 +27,7 @@ export interface AccountYear {
 
 const QUIET_DAYS = { least: 7, withOneDay: 31 };
 
-/** A file that states no period reaches past its first and last line by as long as it ever is quiet. */
+/** A file that states no period is taken to run past both ends by the longest gap between its lines. */
 function reachOf({ period, lines }: OpenImport): [number, number] {
   const days = [...new Set(lines.map(({ day }) => day))].sort((a, b) => a - b);
   const gaps = days.slice(1).map((day, index) => day - (days[index] as number));
@@ -68,7 +68,7 @@ type Balanced = OpenImport & { row: { opening_cents: number; closing_cents: numb
 const hasBalances = (one: OpenImport): one is Balanced =>
   one.row.opening_cents !== null && one.row.closing_cents !== null;
 
-/** The imports with balances, the earliest first, less those whose days another one holds. */
+/** The imports with balances, the earliest first, without those that lie within another's period. */
 function chainOf(imports: readonly OpenImport[]): Balanced[] {
   const chain: Balanced[] = [];
   for (const one of imports.filter(hasBalances)) {
@@ -77,13 +77,13 @@ function chainOf(imports: readonly OpenImport[]): Balanced[] {
   return chain;
 }
 
-/** `lines` are the account's, each once. */
+/** `lines` are the account's lines, without duplicates. */
 function breaksOf(chain: readonly Balanced[], lines: readonly Line[]): BalanceBreak[] {
   const wholeOf = new Map(
     lines.flatMap((line) => [line, ...line.copies].map(({ id }) => [id, line] as const)),
   );
 
-  /** What the balance does between two files: it goes back over what both list, and on over what neither does. */
+  /** The change from one file's closing balance to the next one's opening: what neither lists, less what both do. */
   function between(earlier: Balanced, later: Balanced): number {
     const settled = new Set(
       earlier.lines

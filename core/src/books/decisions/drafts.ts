@@ -1,13 +1,13 @@
 // For a form that is about to save money which the books may have already.
 import { linkOf } from './answers';
 import { editRow } from './edit';
-import { byId, combineChanges, signedCents, type Changes, type Entry } from '../../model';
-import { distinctLines, isFiled, scaledParts } from '../ledger/combine';
+import { combineChanges, signedCents, type Changes, type Entry } from '../../model';
+import { joinedText, isFiled, scaledParts } from '../ledger/combine';
 import { LONGEST_DAYS, matchClaims } from '../ledger/matching/claims';
 import { indexLines } from '../ledger/matching/line-index';
 import { Matcher } from '../ledger/matching/matcher';
 import { namesAgree } from '../ledger/matching/names';
-import { claimOf, dayNumber } from '../ledger/sides';
+import { claimMaker, dayNumber } from '../ledger/sides';
 import type { Claim, Doubt, LedgerBooks, LedgerRow, Line } from '../ledger/types';
 
 export interface Lookalike {
@@ -21,9 +21,7 @@ export function findLookalike(
   books: LedgerBooks<'clients' | 'invoices'>,
   draft: Entry,
 ): Lookalike | undefined {
-  const [clients, invoices] = [byId(books.clients), byId(books.invoices)];
-  const asClaim = (entry: Entry) =>
-    claimOf(entry, clients.get(entry.client_id ?? ''), invoices.get(entry.invoice_id ?? ''));
+  const asClaim = claimMaker(books);
   const claim = asClaim(draft);
   const rows = books.ledger.rows.filter(
     ({ id, date, transfer }) =>
@@ -69,8 +67,8 @@ export function addToRow(row: LedgerRow, draft: Entry): Changes {
     ...(takesFiling && { type, refund, category_id, business_pct, splits, reviewed: true }),
     receipt_id: row.receipt_id ?? draft.receipt_id,
     client_id: row.client_id ?? draft.client_id,
-    note: distinctLines([row.note, draft.note]),
-    items: distinctLines([row.items, draft.items]),
+    note: joinedText([row.note, draft.note]),
+    items: joinedText([row.items, draft.items]),
   });
 }
 

@@ -17,7 +17,7 @@ import type { LedgerRow, Line, Match } from '../ledger/types';
 
 export type RowEdit = Partial<EntryContent>;
 
-/** These are filed as one: a row that the user files no longer follows a rule in any of them. */
+/** These fields are written together, so that a row which the user files stops following any rule. */
 const FILING_FIELDS = [
   'type',
   'refund',
@@ -27,7 +27,7 @@ const FILING_FIELDS = [
   'reviewed',
 ] as const;
 
-/** An entry that files a line, and says nothing of it yet. */
+/** A new filing entry for a line, with no category yet. */
 const blankFiling = ({ type, refund }: LedgerRow, line: Line): Entry => ({
   id: line.id,
   kind: 'filing',
@@ -85,7 +85,7 @@ function changedFields(row: LedgerRow, edit: RowEdit): Partial<Entry> {
   const names = (Object.keys(edit) as (keyof RowEdit)[]).filter(
     (name) => !dequal(next[name], row[name]),
   );
-  // What a match decided is not made the user's word by saving the row as it is.
+  // Saving a row unchanged must not store what a match decided as the user's own filing.
   const isPresumed = row.filed_by !== 'user' && row.filed_by !== 'ledger';
   const isFiling =
     FILING_FIELDS.some((name) => names.includes(name)) || (edit.reviewed && isPresumed);
@@ -131,7 +131,7 @@ export const editRow = (row: LedgerRow, edit: RowEdit) => editRows([row], () => 
 
 /** Moves rows to the trash. Their lines stop counting, in every file that lists them. */
 export function deleteRows(rows: readonly LedgerRow[], now: string): Changes {
-  // Without one of its shares, a line still counts: the money did move.
+  // Deleting one share of a deposit keeps its line, because the money did arrive.
   const entriesOf = (row: LedgerRow) =>
     row.portion === 'share' ? row.entries : [...row.entries, ...missingFilings(row)];
   return {

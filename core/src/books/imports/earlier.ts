@@ -3,12 +3,8 @@ import type { AccountStatement, Answers } from '../../files/statements';
 import { ascending, groupBy, isWithin, nameKey, type Account } from '../../model';
 import { listAccounts } from '../accounts';
 import type { Ledger, OpenImport } from '../ledger';
-import { POSTING_DAYS } from '../ledger/matching/clues';
-import { pairUp } from '../ledger/matching/pair-up';
+import { equalAmounts, TELLING_PAIRS } from '../ledger/matching/duplicates';
 import { recordedSide } from '../ledger/sides';
-
-/** Fewer equal amounts than this can be chance. */
-const TELLING_AMOUNTS = 3;
 
 const PLAIN_NAMES = { bank: 'Checking', card: 'Credit card', cash: 'Cash', processor: '' };
 
@@ -31,15 +27,13 @@ function likenessTo(ledger: Ledger, { lines, period }: AccountStatement) {
       .map((line) =>
         recordedSide(String(line.line), line.date, line.amount_cents + line.tax_cents, ''),
       );
-    const pairs = pairUp(listed, known, [
-      { key: ({ cents }) => cents, days: [-POSTING_DAYS, POSTING_DAYS], fits: () => true },
-    ]);
+    const pairs = equalAmounts(listed, known);
 
     const fewest = Math.min(known.length, listed.length);
     if (pairs.length === 0 || pairs.length * 2 < fewest)
-      return fewest >= TELLING_AMOUNTS ? 'other' : 'unknown';
+      return fewest >= TELLING_PAIRS ? 'other' : 'unknown';
     const isMost = pairs.length * 2 > Math.max(known.length, listed.length);
-    return isMost && new Set(pairs.map(({ left }) => left.cents)).size >= TELLING_AMOUNTS
+    return isMost && new Set(pairs.map(({ left }) => left.cents)).size >= TELLING_PAIRS
       ? 'same'
       : 'likely';
   };
@@ -58,13 +52,10 @@ export function suggestedAccount(
 ): string {
   const { name, kind, processor, last_digits } = statement.account;
   const likeness = likenessTo(ledger, statement);
-  const accounts = groupBy(listAccounts(ledger), (account) =>
-    last_digits && account.last_digits
-      ? last_digits === account.last_digits
-        ? 'same'
-        : 'other'
-      : likeness(account),
-  );
+  const accounts = groupBy(listAccounts(ledger), (account) => {
+    if (!last_digits || !account.last_digits) return likeness(account);
+    return last_digits === account.last_digits ? 'same' : 'other';
+  });
   const hadSuchFile = (account: Account) =>
     (account.kind === kind || !isKindSure) &&
     ledger.imports

@@ -17,7 +17,7 @@ const isBounce = (text: string) =>
   ((CAME_BACK.test(text) && A_DEPOSIT.test(text)) || TAKEN_BACK.test(text)) &&
   ![FEE, A_CHARGE, BY_DEBIT_CARD].some((words) => words.test(text));
 
-/** They pay their workers and sellers onto a debit card, in words like a refund's. */
+/** These platforms pay their workers and sellers onto a debit card, in words like a refund's. */
 const PAYS_OUT =
   /\b(uber|lyft|doordash|instacart|grubhub|shipt|stripe|square|venmo|paypal|cash ?app)\b/i;
 

@@ -4,8 +4,8 @@ import { isTransferCategory } from '../default-categories';
 import type { SortedEntries } from './entries';
 import { directionOf } from './filing';
 import { isAboutAsMuch, mayHideFee } from './matching/clues';
-import type { LinesBehind } from './matching/payouts';
-import { amountOf, makesTransfer, unmatched, type Makings, type RowMaker } from './row';
+import type { LinesBehind } from './matching/processors';
+import { amountOf, makesTransfer, unmatched, type RowInput, type RowMaker } from './row';
 import { feeOn, holdsLine, NONE } from './sides';
 import { Ties } from './ties';
 import type { Claim, LedgerRow, Line, Match } from './types';
@@ -25,7 +25,7 @@ interface Assembly extends Pieces {
 const entryOf = ({ entry }: Claim) => entry;
 const totalOf = (claims: readonly Claim[]) => sumOf(claims, ({ cents }) => cents);
 
-/** What the user said of each payout, by the processor's lines that it passes to. */
+/** For each of a processor's lines, the entries that it takes over from its payout. */
 function passedOn({ matches, filingsOf, behind }: Pieces, ties: Ties): Map<Line, Entry[]> {
   const passedTo = new Map<Line, Entry[]>();
   const payouts = matches.filter(({ relation }) => relation === 'payout') as Match<Line, Line>[];
@@ -43,8 +43,8 @@ function passedOn({ matches, filingsOf, behind }: Pieces, ties: Ties): Map<Line,
 }
 
 /**
- * The claims that are each a part of a line, as invoices are of the deposit that pays them. One that
- * comes close to the line by itself is no part: it is the whole, before its tip.
+ * The claims that divide a line between them, as invoices do the deposit that pays them. A claim that
+ * is nearly the whole line is left out, because it is the same payment before its tip.
  */
 function sharesIn(line: Line, claims: readonly Claim[]): readonly Claim[] {
   const smaller = claims.filter(({ cents, entry }) => cents / line.cents < 1 && isLive(entry));
@@ -62,13 +62,13 @@ function feeWithin(line: Line, claims: readonly Claim[]): Line | undefined {
   return cents < 0 && isUnbooked && mayHideFee(line) ? feeOn(line, cents, line.name) : undefined;
 }
 
-/** A matched line as one row, before any division: with all that was said of the whole of it. */
+/** A matched line as one undivided row, with every entry that applies to the whole of it. */
 function wholeOf(
   line: Line,
   claims: readonly Claim[],
   spread: readonly Claim[],
   assembly: Assembly,
-): Makings {
+): RowInput {
   const { ties, filingsOf, passedTo } = assembly;
   const entries = [...ties.withTwins(claims.map(entryOf)), ...filingsOf(line)];
   const passed = [...ties.withTwins(spread.map(entryOf)), ...(passedTo.get(line) ?? NONE)];
@@ -80,7 +80,7 @@ function wholeOf(
 }
 
 /** A matched line gives one row, or one for each share and one for their rest; and a fee gives another. */
-function makingsOf(line: Line, assembly: Assembly): Makings[] {
+function inputsOf(line: Line, assembly: Assembly): RowInput[] {
   const { ties, filingsOf } = assembly;
   // A claim that several lines add up to has no row: its lines count, and take on what it says.
   const spread = ties.claimsOn(line).filter(({ entry }) => ties.lineCountOf(entry) > 1);
@@ -101,7 +101,7 @@ function makingsOf(line: Line, assembly: Assembly): Makings[] {
     return [fee ? { ...whole, amount_cents: line.cents - fee.cents } : whole, ...fees];
 
   const rest = amountOf(line, whole.entries) - Math.abs(totalOf(shares));
-  const parts = shares.map(({ entry }): Makings => {
+  const parts = shares.map(({ entry }): RowInput => {
     const entries = ties.withTwins([entry]);
     return {
       ...whole,
@@ -120,9 +120,9 @@ function makingsOf(line: Line, assembly: Assembly): Makings[] {
 function rowsOfMatched(line: Line, assembly: Assembly): LedgerRow[] {
   const { ties, make } = assembly;
   const reversed = ties.reversedBy(line);
-  const [reverses = null] = reversed ? makingsOf(reversed, assembly).map(make.of) : [];
-  return makingsOf(line, assembly).map((makings) =>
-    make.of(reverses ? { ...makings, reverses } : makings),
+  const [reverses = null] = reversed ? inputsOf(reversed, assembly).map(make.of) : [];
+  return inputsOf(line, assembly).map((input) =>
+    make.of(reverses ? { ...input, reverses } : input),
   );
 }
 

@@ -46,7 +46,7 @@ export function scaledParts(parts: EntryPart[], amount_cents: number): EntryPart
   });
 }
 
-export const distinctLines = (texts: (string | null)[]) =>
+export const joinedText = (texts: (string | null)[]) =>
   [...new Set(texts)].filter(Boolean).join('\n') || null;
 
 /**
@@ -83,7 +83,7 @@ export function combine(own: readonly Entry[], passed: readonly Entry[]): Entry 
     client_id: first('client_id', null),
     invoice_id: first('invoice_id', null),
     receipt_id: first('receipt_id', null),
-    note: distinctLines(own.map(({ note }) => note)) ?? first('note', null),
-    items: distinctLines(own.map(({ items }) => items)) ?? first('items', null),
+    note: joinedText(own.map(({ note }) => note)) ?? first('note', null),
+    items: joinedText(own.map(({ items }) => items)) ?? first('items', null),
   };
 }

@@ -5,7 +5,7 @@ import { idsOf, NONE } from './sides';
 import type { Line } from './types';
 
 export interface SortedEntries {
-  /** Those that count by themselves unless they are matched, and those of them that are deleted. */
+  /** The entries that count by themselves unless they are matched. Deleted ones are included. */
   standalone: Entry[];
   filings: Map<string, Entry>;
   filingsOf(line: Line): readonly Entry[];

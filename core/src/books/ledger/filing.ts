@@ -13,7 +13,7 @@ type Direction = Pick<LedgerRow, 'type' | 'refund'>;
 export type Filing = Direction &
   Pick<LedgerRow, 'category_id' | 'business_pct' | 'splits' | 'filed_by' | 'rule_id'>;
 
-export interface Unfiled {
+export interface LineToFile {
   line: Line;
   said: Entry | undefined;
   isMoved: boolean;
@@ -43,7 +43,7 @@ export function asSaid(said: Entry): Filing {
 }
 
 /** What a line is taken for until somebody files it. */
-function presumedCategory({ line, isFromClient }: Unfiled, type: EntryType): string {
+function presumedCategory({ line, isFromClient }: LineToFile, type: EntryType): string {
   if (line.reads_as === 'transfer') return transferId(type);
   const isPrivate = line.reads_as === 'tax' || (line.reads_as === 'private' && !isFromClient);
   return isPrivate ? personalId(type) : uncategorizedId(type);
@@ -51,7 +51,7 @@ function presumedCategory({ line, isFromClient }: Unfiled, type: EntryType): str
 
 export interface Filer {
   clientNamed(name: string): string | null;
-  file(row: Unfiled): Filing;
+  file(row: LineToFile): Filing;
 }
 
 export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer {
@@ -87,7 +87,7 @@ export function filerOf(books: Books<'rules' | 'categories' | 'clients'>): Filer
     return rule && under(direction, rule.category_id, 'rule', rule.business_pct, rule.id);
   }
 
-  function file(row: Unfiled): Filing {
+  function file(row: LineToFile): Filing {
     const { line, said, reverses } = row;
     if (row.isMoved) {
       const type = line.cents > 0 ? 'income' : 'expense';

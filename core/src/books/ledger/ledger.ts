@@ -36,7 +36,7 @@ function step<Input, Result>(compute: (input: Input) => Result): (input: Input) 
   };
 }
 
-/** Of a filing, only what can change a match, so that filing a line does not start the matcher. */
+/** Keeps only what can change a match, so that filing a line does not run the matcher again. */
 function recordedIn(
   books: LedgerSources,
   entries: SortedEntries,
@@ -69,12 +69,12 @@ function rowMakerByYear({
   const filed = new Map(filings.map(({ year, record }) => [year, rowMaker(filerOf(record))]));
   const makerFor = (source?: { date: Day }) => filed.get(yearOf(source?.date ?? '')) ?? open;
   return {
-    of: (makings) => makerFor(makings.line ?? makings.entries[0]).of(makings),
+    of: (input) => makerFor(input.line ?? input.entries[0]).of(input),
     ofUnmatched: (line, entry) => makerFor(line ?? entry).ofUnmatched(line, entry),
   };
 }
 
-/** The steps that rest on one set of imports. Each holds the steps that rest on it in turn. */
+/** The steps for one set of imports. A step holds the later ones, which start afresh when it does. */
 function stepsFor({
   accounts,
   imports: rows,

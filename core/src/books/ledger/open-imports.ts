@@ -17,7 +17,7 @@ import {
   type StoredLine,
 } from '../../model';
 
-/** An account's id up to here, and then a line's key, make the line's id. */
+/** A line's id is this many characters of its account's id, followed by the line's key. */
 const ID_PREFIX_LENGTH = 19;
 
 const UNKNOWN_TO_FORMAT_1: Omit<StoredLine, keyof HeldLine> = {
@@ -60,7 +60,7 @@ function accountFinder(accounts: readonly Account[], imports: readonly Import[])
 
 type Home = Pick<Line, 'account' | 'import'>;
 
-/** Field by field, which takes a fifth of the time that a spread does. */
+/** Copies field by field, which takes a fifth of the time that a spread does. */
 const lineOf = (stored: StoredLine, id: string, home: Home, converted = false): Line => ({
   id,
   account: home.account,
@@ -113,7 +113,7 @@ function periodOf(lines: readonly Line[]): Period {
 
 const keysOf = ({ lines }: OpenImport) => lines.map(({ key }) => key).join();
 
-/** By what they hold, so that the order of importing decides only between files that are alike. */
+/** Sorts imports by their content, so that the order of importing matters only for equal files. */
 const latestFirst = (a: OpenImport, b: OpenImport) =>
   ascending(b.period.to, a.period.to) ||
   Number(a.row.converted) - Number(b.row.converted) ||

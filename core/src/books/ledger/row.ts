@@ -9,7 +9,7 @@ import { NONE } from './sides';
 import type { Claim, LedgerRow, Line, Match } from './types';
 
 /** All that a row depends on, besides the filer. It has a line, or an entry, or both. */
-export interface Makings extends Pick<LedgerRow, 'line' | 'portion' | 'entries' | 'matches'> {
+export interface RowInput extends Pick<LedgerRow, 'line' | 'portion' | 'entries' | 'matches'> {
   /** What the user said elsewhere of this money: of its payout, or of the sum that it is a part of. */
   passed: readonly Entry[];
   /** Set where the amount is not the line's: for a share of it, or before a fee. */
@@ -18,7 +18,7 @@ export interface Makings extends Pick<LedgerRow, 'line' | 'portion' | 'entries' 
   reverses: LedgerRow | null;
 }
 
-export const unmatched = (line: Line | null, entries: readonly Entry[]): Makings => ({
+export const unmatched = (line: Line | null, entries: readonly Entry[]): RowInput => ({
   line,
   entries,
   passed: NONE,
@@ -40,13 +40,13 @@ export const makesTransfer = ({ relation }: Match) => relation === 'move' || rel
 const isTaxPayment = ({ relation }: Match) => relation === 'tax_payment';
 
 /** The tax is on cash, and cash, a check or a card changes hands before the bank shows it. */
-function dateOf(makings: Makings, line: Line): string {
-  const [lead] = makings.entries;
+function dateOf(input: RowInput, line: Line): string {
+  const [lead] = input.entries;
   if (!lead) return line.date;
-  const insisted = makings.entries.find(({ own_date }) => own_date);
+  const insisted = input.entries.find(({ own_date }) => own_date);
   if (insisted) return insisted.date;
 
-  const claim = makings.matches.find(({ left }) => left.id === lead.id && left !== line)?.left;
+  const claim = input.matches.find(({ left }) => left.id === lead.id && left !== line)?.left;
   if (lead.kind === 'filing' || lead.date >= line.date || (claim && hasGuessedDay(claim as Claim)))
     return line.date;
   const wasEarlier =
@@ -90,12 +90,12 @@ const hasOwnAmount = (entry: Entry) => entry.own_amount;
 export const amountOf = (line: Line, entries: readonly Entry[]) =>
   entries.find(hasOwnAmount)?.amount_cents ?? Math.abs(line.cents);
 
-function rowOf(makings: Makings, filer: Filer): LedgerRow {
-  const { line, entries, reverses } = makings;
-  const said = combine(entries, makings.passed);
+function rowOf(input: RowInput, filer: Filer): LedgerRow {
+  const { line, entries, reverses } = input;
+  const said = combine(entries, input.passed);
   const lead = entries[0] as Entry;
-  const isMoved = makings.matches.some(makesTransfer);
-  const tax_payment_id = makings.matches.find(isTaxPayment)?.left.id ?? null;
+  const isMoved = input.matches.some(makesTransfer);
+  const tax_payment_id = input.matches.find(isTaxPayment)?.left.id ?? null;
   const vendor = said?.vendor ?? (line?.name || null);
   const payer =
     vendor && (line ? line.cents > 0 : lead.type === 'income') ? filer.clientNamed(vendor) : null;
@@ -110,7 +110,7 @@ function rowOf(makings: Makings, filer: Filer): LedgerRow {
         isFromClient: payer !== null,
       })
     : asSaid(said ?? lead);
-  const amount_cents = makings.amount_cents ?? (line ? amountOf(line, entries) : lead.amount_cents);
+  const amount_cents = input.amount_cents ?? (line ? amountOf(line, entries) : lead.amount_cents);
   const transfer =
     isTransferCategory(filing.category_id) &&
     !filing.splits?.some((part) => !isTransferCategory(part.category_id));
@@ -122,7 +122,7 @@ function rowOf(makings: Makings, filer: Filer): LedgerRow {
     type: filing.type,
     refund: filing.refund,
     amount_cents,
-    date: line ? dateOf(makings, line) : lead.date,
+    date: line ? dateOf(input, line) : lead.date,
     category_id: filing.category_id,
     business_pct: said && said.business_pct !== 100 ? said.business_pct : filing.business_pct,
     splits: splitsOf(filing, line, said, amount_cents),
@@ -140,9 +140,9 @@ function rowOf(makings: Makings, filer: Filer): LedgerRow {
     receipt_id: said?.receipt_id ?? null,
     deleted_at: entries.find(isDeleted)?.deleted_at ?? null,
     line,
-    portion: makings.portion,
+    portion: input.portion,
     entries,
-    matches: makings.matches,
+    matches: input.matches,
   };
 }
 
@@ -154,7 +154,7 @@ export const sameItems = <Item>(one: readonly Item[], other: readonly Item[]) =>
   one === other ||
   (one.length === other.length && one.every((item, index) => item === other[index]));
 
-const sameMakings = (one: Makings, other: Makings) =>
+const sameInput = (one: RowInput, other: RowInput) =>
   one.line === other.line &&
   one.amount_cents === other.amount_cents &&
   one.portion === other.portion &&
@@ -163,23 +163,23 @@ const sameMakings = (one: Makings, other: Makings) =>
   sameItems(one.passed, other.passed) &&
   sameItems(one.matches, other.matches);
 
-/** A row stays the same object for as long as its makings do. */
+/** A row stays the same object for as long as its input stays the same. */
 export interface RowMaker {
-  of(makings: Makings): LedgerRow;
+  of(input: RowInput): LedgerRow;
   /** The quick way to most rows: a line, with its filing if it has one, or an entry. */
   ofUnmatched(line: Line | null, entry: Entry | undefined): LedgerRow;
 }
 
 export function rowMaker(filer: Filer): RowMaker {
-  const made = new Map<string | undefined, { makings: Makings; row: LedgerRow }>();
+  const made = new Map<string | undefined, { input: RowInput; row: LedgerRow }>();
   const plain = new Map<Entry | Line | null, LedgerRow>();
   return {
-    of(makings) {
-      const id = (makings.entries[0] ?? makings.line)?.id;
+    of(input) {
+      const id = (input.entries[0] ?? input.line)?.id;
       const last = made.get(id);
-      if (last && sameMakings(last.makings, makings)) return last.row;
-      const row = rowOf(makings, filer);
-      made.set(id, { makings, row });
+      if (last && sameInput(last.input, input)) return last.row;
+      const row = rowOf(input, filer);
+      made.set(id, { input, row });
       return row;
     },
     ofUnmatched(line, entry) {

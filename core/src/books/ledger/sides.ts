@@ -1,10 +1,12 @@
 import type { Claim, Line, Side } from './types';
 import {
   ascending,
+  byId,
   daysBetween,
   paysInvoice,
   remembering,
   signedCents,
+  type Books,
   type Client,
   type Day,
   type Entry,
@@ -39,7 +41,7 @@ export const recordedSide = (id: string, date: Day, cents: number, name: string)
   copies: NONE,
 });
 
-export const claimOf = (entry: Entry, client?: Client, invoice?: Invoice): Claim => ({
+const claimOf = (entry: Entry, client?: Client, invoice?: Invoice): Claim => ({
   id: entry.id,
   date: entry.date,
   day: dayNumber(entry.date),
@@ -53,11 +55,17 @@ export const claimOf = (entry: Entry, client?: Client, invoice?: Invoice): Claim
   invoice: paysInvoice(entry) ? invoice : undefined,
 });
 
-/** A neighbour of the line's own id, which costs no hash. */
+export function claimMaker(books: Books<'clients' | 'invoices'>): (entry: Entry) => Claim {
+  const [clients, invoices] = [byId(books.clients), byId(books.invoices)];
+  return (entry) =>
+    claimOf(entry, clients.get(entry.client_id ?? ''), invoices.get(entry.invoice_id ?? ''));
+}
+
+/** A fee's id is its line's with the last bit flipped, which is far quicker than a hash. */
 export const feeIdOf = ({ id }: Line) =>
   id.slice(0, -1) + (parseInt(id.slice(-1), 16) ^ 1).toString(16);
 
-/** What was kept of a line's money as a fee, by `name`. */
+/** The line for a fee that `name` kept out of another line's money. */
 export const feeOn = (line: Line, cents: number, name: string): Line => ({
   ...line,
   id: feeIdOf(line),

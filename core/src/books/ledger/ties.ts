@@ -3,7 +3,7 @@ import { idsOf, NONE } from './sides';
 import type { Claim, Line, Match } from './types';
 import { groupBy, type Entry, type Relation } from '../../model';
 
-/** A sale is not changed by its payout, nor a purchase by its return. */
+/** These matches change only their left side's row: a payout leaves its sale as it is. */
 const ONE_SIDED: readonly Relation[] = ['duplicate', 'payout', 'return'];
 
 /** The matches that hold, found by the line or the entry whose row they affect. */
@@ -17,7 +17,9 @@ export class Ties {
     for (const match of matches) {
       const { relation, left, right } = match;
       for (const { id } of ONE_SIDED.includes(relation) ? [left] : [left, right]) {
-        if (!this.byId.get(id)?.push(match)) this.byId.set(id, [match]);
+        const known = this.byId.get(id);
+        if (known) known.push(match);
+        else this.byId.set(id, [match]);
       }
       if (relation === 'twin') twins.join(left as Claim, right as Claim);
     }
@@ -67,7 +69,7 @@ export class Ties {
     return this.byId.get(id)?.filter((match) => match.relation === relation) ?? [];
   }
 
-  /** The twin that a statement bears out leads, and those with no line of their own follow it. */
+  /** The twin that has a line keeps its row, and those with no line become part of that row. */
   private gatherTwins(entries: Entry[]): void {
     const [lead, ...others] = entries.sort((a, b) => this.lineCountOf(b) - this.lineCountOf(a));
     const followers = others.filter((twin) => this.lineCountOf(twin) === 0);

@@ -1,18 +1,18 @@
-// Holds each match against what the user said of its sides. A guess never overrules how they filed a
-// row, and where evidence does, it asks.
+// Checks each match against how the user filed its sides. Where the two disagree, the match becomes a
+// question, and it holds meanwhile only if it is more than a guess from amounts.
 import { MERGING } from './matching/matcher';
 import { groupBy, isLive, yearOf, type Entry } from '../../model';
 import { isPersonalCategory, isTransferCategory } from '../default-categories';
 import { disagree, isFiled } from './combine';
 import { isLine } from './sides';
-import type { Claim, Line, Match, Side } from './types';
+import type { Claim, Doubt, Line, Match, Side } from './types';
 
 type SaidOf = (side: Side) => readonly Entry[];
 
 const onlyAsks = (match: Match): Match =>
   match.holds ? { ...match, holds: false, doubt: 'filed_otherwise' } : match;
 
-/** For two sides that become one row. */
+/** Weighs a match whose two sides become one row. */
 function weighMerge(match: Match, saidOf: SaidOf): Match {
   const { relation, left, right, doubt } = match;
   const isDisputed = saidOf(left).some((one) =>
@@ -30,26 +30,18 @@ function weighMerge(match: Match, saidOf: SaidOf): Match {
 
 /** The parts of a sum hold together or not at all. */
 function sumsAsOne(merges: Match[]): Match[] {
-  const stopped = merges.filter(({ relation, holds }) => relation === 'entry' && !holds);
-  const doubts = new Map(
-    stopped.flatMap(
-      ({ left, right, doubt }) =>
-        [
-          [left, doubt],
-          [right, doubt],
-        ] as const,
-    ),
-  );
+  const stopped = new Map<Side, Doubt | null>();
+  for (const { relation, holds, left, right, doubt } of merges) {
+    if (relation === 'entry' && !holds) stopped.set(left, doubt).set(right, doubt);
+  }
   return merges.map((match) => {
-    const doubt =
-      match.relation === 'entry' &&
-      match.holds &&
-      (doubts.get(match.left) ?? doubts.get(match.right));
+    if (match.relation !== 'entry' || !match.holds) return match;
+    const doubt = stopped.get(match.left) ?? stopped.get(match.right);
     return doubt ? { ...match, holds: false, doubt } : match;
   });
 }
 
-/** For a match that takes lines out of the totals, or puts one on the other side. */
+/** Weighs a match that turns lines into a transfer, a refund or a payment of tax. */
 function weighRefiling(match: Match, saidOf: SaidOf): Match | undefined {
   const { relation, left, right, doubt } = match;
   // The processor's statement counts this money, however its payout was filed.

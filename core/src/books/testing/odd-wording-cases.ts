@@ -32,7 +32,7 @@ export const ODD_WORDING_CASES = [
     headless(['03-10', 'PURCHASE AUTHORIZED ON 03/09 LYFT *RIDE CA CARD 0004', -60], ['03-16', 'MONEY TRANSFER AUTHORIZED ON 03/16 FROM Lyft CA CARD 0004', 45])),
   moneyCase('a move arrives as a counter credit', [0, 0], 1,
     checking(['03-10', 'Online Banking transfer to CHK 9001 Confirmation# 123', -750]), savings(['03-10', 'Counter Credit', 750])),
-  ...['ACH Transfer from FERN CREATIVE', 'Online Banking Transfer Conf# a1b2; RUIZ, ANA', 'MERCURY PRESS',
+  ...['ACH Transfer from FERN CREATIVE', 'Online Banking Transfer Conf# a1b2; RUIZ, ANA', 'MERCURY PRESS', 'COASTAL CREDIT UNION CONSULTING',
     'LARKSPUR CREDIT UNION DES:ACCTS PAY', 'FIRST HARBOR BANK DES:PAYMENTS', 'ATLAS TRANSFER CO DES:AP ID:5 CCD'].map((text) =>
     moneyCase(`"${text}" is a client`, [2000, 0], 0, checking(['04-15', text, 2000]), TO_SAVINGS)),
   moneyCase('a platform is named behind its bank', [1000, 30], 0,

@@ -17,7 +17,7 @@ import {
 } from './clues';
 import type { Matcher } from './matcher';
 import { compareSides, isThroughOther, namesAgree, namesAllow, spellingOf, stemOf } from './names';
-import type { Evidence } from './pair-up';
+import { inOrOut, signedAmount, type Evidence } from './pair-up';
 import { matchSums } from './sums';
 
 type ClaimEvidence = Evidence<Claim, Line>;
@@ -26,7 +26,7 @@ type ClaimEvidence = Evidence<Claim, Line>;
 const INVOICE_DAYS = 14;
 /** A check can lie in a drawer, and an invoice can be marked paid at the year's end. */
 export const LONGEST_DAYS = 180;
-/** Short of a month before, which would be last month's; and net 30, with some delay, after. */
+/** A line a whole month earlier would be last month's payment. A later one may be net 30, paid late. */
 const FAR_DAYS = [-25, 45] as const;
 const MONTH_DAYS = 35;
 
@@ -51,7 +51,7 @@ function isOnTime(claim: Claim, line: Line): boolean {
   );
 }
 
-/** Cash is on a statement only as it is drawn or paid in, and nothing else is drawn as cash. */
+/** A cash entry matches only a withdrawal or a deposit, and a cash withdrawal only a cash entry. */
 function isSameChannel(claim: Claim, line: Line): boolean {
   if (line.account.kind === 'cash') return true;
   if (!isCash(claim)) return !isCashWithdrawal(line);
@@ -59,7 +59,7 @@ function isSameChannel(claim: Claim, line: Line): boolean {
 }
 
 const ofOneAmount = (days: ClaimEvidence['days'], fits: ClaimEvidence['fits']): ClaimEvidence => ({
-  key: ({ cents }) => cents,
+  key: signedAmount,
   days,
   fits: (claim, line) => fits(claim, line) && compareChecks(claim, line) !== 'different',
 });
@@ -86,7 +86,7 @@ const SURE: ClaimEvidence[] = [
   { ...ofOneAmount([-POSTING_DAYS, 0], namesAgree), isFor: isPayment },
 ];
 
-/** Lines that are one of a series, such as a subscription. A far one is another period's. */
+/** Lines that are one of a series, such as a subscription. A distant one pays for another period. */
 function recurringAmong(lines: readonly Line[]): Set<Line> {
   const recurring = new Set<Line>();
   for (const series of groupBy(lines, (line) => `${line.cents} ${line.name}`).values()) {
@@ -123,7 +123,7 @@ function byNameAlone(recurring: ReadonlySet<Line>): ClaimEvidence[] {
 }
 
 const lessFee = (names: typeof namesAgree): ClaimEvidence => ({
-  key: ({ cents }) => Math.sign(cents),
+  key: inOrOut,
   days: [-LONGEST_DAYS, MONTH_DAYS],
   isFor: (claim) => !isCash(claim),
   fits: (claim, line) =>
@@ -141,13 +141,13 @@ const WITH_A_TIP: ClaimEvidence = {
 
 /** A client can round, or pay at another rate of exchange. */
 const PAID_ROUGHLY: ClaimEvidence = {
-  key: ({ cents }) => Math.sign(cents),
+  key: inOrOut,
   days: [-INVOICE_DAYS, INVOICE_DAYS],
   fits: (claim, line) => isOnTime(claim, line) && WITH_A_TIP.fits(claim, line),
   doubt: 'other_amount',
 };
 
-/** How far apart two sides can be when no name bears them out. */
+/** How far apart two sides can be when no name confirms the match. */
 function isInReach(claim: Claim, line: Line): boolean {
   const days = daysUntil(claim, line);
   if (days < 0) return days >= -POSTING_DAYS || isAfterIssue(claim, line);
@@ -195,7 +195,7 @@ export interface Offered {
   salesBehind(payout: Line): readonly Line[];
 }
 
-/** From the best evidence to the weakest. */
+/** Matches claims with lines, from the best evidence to the weakest. */
 export function matchClaims(
   matcher: Matcher<Claim, Line>,
   all: readonly Claim[],

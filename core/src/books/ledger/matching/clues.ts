@@ -54,7 +54,7 @@ export const isOnPaper = (line: Line) =>
   !/\b(ach|direct|electronic|external|wire)\b/i.test(line.text) &&
   isNameless(line);
 
-/** Money from a processor, of which only the bank's side is in this line. */
+/** Whether a line is a bank's deposit from a processor or a storefront. */
 export const isPayout = (line: Line) =>
   line.cents > 0 &&
   line.account.kind === 'bank' &&
@@ -66,7 +66,7 @@ const isWire = ({ text, type, memo }: Line) =>
     `${text} ${type} ${memo}`,
   );
 
-/** More than is commonly kept of a payment: by a card processor, a marketplace, and the banks on a wire's way. */
+/** The largest plausible fees of a card processor, a marketplace, and the banks that pass a wire on. */
 const HIGHEST_FEE = {
   cardPct: 6,
   cardCents: 50,

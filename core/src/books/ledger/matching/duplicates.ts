@@ -4,23 +4,27 @@ import { addDays, groupBy, isWithin, remembering } from '../../../model';
 import { wordsIn } from '../../names';
 import { Forest } from '../forest';
 import { dayNumber } from '../sides';
-import type { Line, Match, OpenImport } from '../types';
+import type { Line, Match, OpenImport, Side } from '../types';
 import { compareChecks, hasOddCents, isAboutAsMuch, POSTING_DAYS } from './clues';
 import { byFormat1Key } from './format-1-keys';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { namesAgree, namesAllow, stemOf } from './names';
-import { pairUp, type Evidence } from './pair-up';
+import { pairUp, signedAmount, type Evidence } from './pair-up';
 
 type LineEvidence = Evidence<Line, Line>;
 
 /** How long a line can stay pending. */
 const PENDING_DAYS = 10;
-/** A shorter id is a line's place in its file. */
+/** An id that is shorter than this only numbers the lines of its file. */
 const BANK_ID_LENGTH = 6;
 /** Fewer equal amounts than this can be chance. */
-const TELLING_PAIRS = 3;
+export const TELLING_PAIRS = 3;
 
-const signedAmount = ({ cents }: Line) => cents;
+/** Pairs sides by their amounts and nearby days alone, to tell whether two lists overlap. */
+export const equalAmounts = (lefts: readonly Side[], rights: readonly Side[], usualDays = 0) =>
+  pairUp(lefts, rights, [
+    { key: signedAmount, days: [-POSTING_DAYS, POSTING_DAYS], usualDays, fits: () => true },
+  ]);
 
 const wordingOf = remembering((text: string) =>
   wordsIn(text)
@@ -51,7 +55,7 @@ const AFTER_A_HOLD: LineEvidence = {
 
 const postedSince = (later: OpenImport): LineEvidence[] => [
   { days: [-1, PENDING_DAYS], fits: namesAgree },
-  // A pending line's words are not yet the bank's last, so a file that should have it may name anyone.
+  // A bank can reword a line as it posts, so names are ignored where the later file covers the day.
   {
     days: [-1, POSTING_DAYS],
     fits: (one, other) => namesAllow(one, other) || isWithin(one.date, later.period),
@@ -69,7 +73,7 @@ function inOneLayout(
   later: OpenImport,
   shared: readonly Line[],
 ): LineEvidence[] {
-  // A card's statements by cycle reach into each other's days without listing the same lines.
+  // Two billing cycles of a card can overlap by a few days without listing the same lines.
   const firstSureDay = shared.reduce(
     (day, line) => Math.min(day, line.day),
     dayNumber(later.period.from) + (later.period.stated ? 0 : POSTING_DAYS),
@@ -97,9 +101,7 @@ function usualLag(lefts: readonly Line[], rights: readonly Line[]): number {
     [...groupBy(lines, signedAmount).values()].flatMap((equal) =>
       equal.length === 1 ? equal : [],
     );
-  const pairs = pairUp(unique(lefts), unique(rights), [
-    { key: signedAmount, days: [-POSTING_DAYS, POSTING_DAYS], fits: () => true },
-  ]);
+  const pairs = equalAmounts(unique(lefts), unique(rights));
   const lags = pairs
     .filter(({ left, right }) => pairs.length >= TELLING_PAIRS || namesAgree(left, right))
     .map(({ left, right }) => right.day - left.day)
@@ -121,7 +123,7 @@ function inTwoLayouts(earlier: OpenImport, later: OpenImport): LineEvidence[] {
     (duringLater(one) || duringEarlier(other)) && fits(one, other);
 
   const common = [earlier.lines.filter(duringLater), later.lines.filter(duringEarlier)] as const;
-  const alike = pairUp(...common, [{ ...nearby, key: signedAmount, fits: () => true }]).length;
+  const alike = equalAmounts(...common, usualDays).length;
   const isTelling = alike >= TELLING_PAIRS && common.every(({ length }) => alike * 2 > length);
   return [
     { ...nearby, fits: inOverlap(namesAgree) },
@@ -154,7 +156,7 @@ function evidenceBetween(earlier: OpenImport, later: OpenImport, shared: readonl
   }));
 }
 
-/** The posted and unconverted line knows the most, so it stands for the others. */
+/** A line that is posted and not converted has the most detail, so it stands for its copies. */
 function withCopies(root: Line, followers: readonly Line[]): Line {
   const rank = ({ pending, converted }: Line) => Number(pending) * 2 + Number(converted);
   const [lead = root, ...copies] = [root, ...followers].sort((a, b) => rank(a) - rank(b));

@@ -1,19 +1,14 @@
 // The order in which the relations are looked for. Each works on what the ones before it left.
 import { indexLines, type LineIndex } from './line-index';
 import { byId, isLive, type Account, type Books, type Entry } from '../../../model';
-import { claimOf, dayNumber, holdsLine, idsOf } from '../sides';
+import { claimMaker, dayNumber, holdsLine, idsOf } from '../sides';
 import type { Claim, Line, Match, OpenImport, Side } from '../types';
 import { LONGEST_DAYS, matchClaims } from './claims';
 import { distinctLines } from './duplicates';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { matchMoves } from './moves';
-import {
-  linesBehindAmong,
-  matchNamedPayouts,
-  matchUnnamedPayouts,
-  processorsOf,
-  type LinesBehind,
-} from './payouts';
+import { matchNamedPayouts, matchUnnamedPayouts } from './payouts';
+import { linesBehindAmong, processorsOf, type LinesBehind } from './processors';
 import { matchReturns } from './returns';
 import { matchTaxPayments } from './tax-payments';
 import { matchTwins } from './twins';
@@ -47,7 +42,7 @@ export interface MatchedLines {
   reaches(day: number): boolean;
 }
 
-/** What the statements say about each other. */
+/** Matches lines with other lines: duplicates, payouts, moves and returns. */
 export function matchLines(
   imports: ReadonlyMap<Account, readonly OpenImport[]>,
   verdicts: Verdicts,
@@ -93,30 +88,26 @@ export function matchLines(
   };
 }
 
-/** What the user recorded, and the ids of the lines that their filing takes out of the count or puts back. */
+/** What the user recorded, and those of their decisions about lines that can change a match. */
 export interface Recorded extends Books<'entries' | 'clients' | 'invoices' | 'tax_payments'> {
+  /** Lines that are in the trash. */
   deletedIds: readonly string[];
   /** Lines that are filed as a transfer against what the statements say, or the reverse. */
   overruledIds: readonly string[];
 }
 
-/** What the statements say about the user's own records, and those about each other. */
+/** Matches the user's entries and tax payments with lines, and the entries with each other. */
 export function matchRecorded(
   statements: MatchedLines,
   recorded: Recorded,
   verdicts: Verdicts,
 ): Match[] {
-  const [clients, invoices] = [byId(recorded.clients), byId(recorded.invoices)];
   const linked = new Set(verdicts.links.flatMap(({ left_id, right_id }) => [left_id, right_id]));
   const mayMatch = (entry: Entry) =>
     linked.has(entry.id) ||
     (isLive(entry) &&
       (entry.type === 'income' || entry.receipt_id || statements.reaches(dayNumber(entry.date))));
-  const all = recorded.entries
-    .filter(mayMatch)
-    .map((entry) =>
-      claimOf(entry, clients.get(entry.client_id ?? ''), invoices.get(entry.invoice_id ?? '')),
-    );
+  const all = recorded.entries.filter(mayMatch).map(claimMaker(recorded));
   const claims = all.filter(({ entry }) => isLive(entry));
   const findClaim = finderOf(() => all);
 

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../model';
 import type { Line, Side } from '../types';
 import { stemOf } from './names';
+import { inOrOut, signedAmount } from './pair-up';
 
 /** Finds the few lines that are worth comparing with some sides, without a pass over them all. */
 export interface LineIndex {
@@ -18,17 +19,15 @@ function lookupBy<Key>(lines: readonly Line[], keyOf: (side: Side) => Key) {
     [...new Set(keys)].flatMap((key) => (groups ??= groupBy(lines, keyOf)).get(key) ?? []);
 }
 
-const amountOf = (side: Side) => side.cents;
-
 export function indexLines(lines: readonly Line[]): LineIndex {
-  const byAmount = lookupBy(lines, amountOf);
+  const byAmount = lookupBy(lines, signedAmount);
   const byStem = lookupBy(lines, stemOf);
-  const byDirection = lookupBy(lines, (side) => side.cents > 0);
+  const byDirection = lookupBy(lines, inOrOut);
 
   const where = (isOffered: (line: Line) => boolean): LineIndex => ({
-    withAmountOf: (sides) => byAmount(sides.map(amountOf)).filter(isOffered),
+    withAmountOf: (sides) => byAmount(sides.map(signedAmount)).filter(isOffered),
     withStemOf: (sides) => byStem(sides.map(stemOf)).filter(isOffered),
-    moneyIn: () => byDirection([true]).filter(isOffered),
+    moneyIn: () => byDirection([1]).filter(isOffered),
     where: (isAlso) => where((line) => isOffered(line) && isAlso(line)),
   });
   return where(() => true);

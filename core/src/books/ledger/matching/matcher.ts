@@ -71,7 +71,7 @@ export class Matcher<Left extends Side, Right extends Side> {
     return pairs.map(({ left, right, doubt }) => this.join(left, right, doubt));
   }
 
-  /** A match that would change figures which the user already relies on only asks. */
+  /** A match that would change a filed year's or format 1's figures waits for the user's yes. */
   join(left: Left, right: Right, doubt: Doubt | null): Match<Left, Right> {
     const obstacle = this.obstacleTo(left, right);
     const { relation } = this;

@@ -13,7 +13,14 @@ import { isBusinessWord } from '../../names';
 import type { Line } from '../types';
 import { hasOddCents, isCashWithdrawal, POSTING_DAYS } from './clues';
 import type { Matcher } from './matcher';
-import { isOneOwner, isThroughOther, namesBank, namesHolder, partyOfSide } from './names';
+import {
+  isInsideName,
+  isOneOwner,
+  isThroughOther,
+  namesBank,
+  namesHolder,
+  partyOfSide,
+} from './names';
 import type { Evidence } from './pair-up';
 
 /** Five working days, which a transfer between two banks can take. */
@@ -26,7 +33,7 @@ const BETWEEN_BUSINESSES = /\b(vendor|payables?|pay|ap|ccd|ctx)\b/i;
 const NEVER_PAYS_A_CARD = /\b(zelle|payroll)\b|^check\W+\d+$/i;
 const REWARD = /\b(rewards?|cash ?back|bonus|points)\b/i;
 
-const saysSo = ({ reads_as }: Line) => reads_as === 'transfer';
+const saysTransfer = ({ reads_as }: Line) => reads_as === 'transfer';
 const readsAsBill = ({ text }: Line) => PAYMENT_WORD.test(text) || /\b(pay|ach)\b/i.test(text);
 
 /** A check, cash or a purchase can name nobody too, but none is a bank's way to move money. */
@@ -37,12 +44,12 @@ const namesNoOne = (line: Line) =>
 
 const speaksOfBanks = (line: Line) => BANKING.test(line.text) || namesBank(line);
 
-/** A payment's reference can look like a shop's number, so of a bill only the name counts. */
+/** A payment's reference can look like a shop's number, so for a bill only the name is read. */
 const readsAsPurchase = (line: Line) =>
   !namesNoOne(line) && !speaksOfBanks(line) && isShop(readsAsBill(line) ? line.name : line.text);
 
 const isSomeoneElses = (line: Line) =>
-  !saysSo(line) &&
+  !saysTransfer(line) &&
   (line.reads_as !== null ||
     line.account.kind === 'processor' ||
     [FEE, REFUND, REWARD].some((words) => words.test(line.text)) ||
@@ -60,17 +67,18 @@ const isFromBusiness = (line: Line) =>
 const readsAsPayment = (line: Line) =>
   [THIRD_PARTY, PAYMENT_WORD, BETWEEN_BUSINESSES].some((words) => words.test(line.text)) ||
   partyOfSide(line).kind === 'person' ||
-  isFromBusiness(line);
+  isFromBusiness(line) ||
+  isInsideName(BANKING, line.name);
 
 /** Whether a line's words allow it to be the owner's own money, on its way between accounts. */
 export const readsAsMove = (line: Line) =>
-  saysSo(line) ||
+  saysTransfer(line) ||
   namesNoOne(line) ||
   namesHolder(line) ||
   (speaksOfBanks(line) && !readsAsPayment(line));
 
 function mayBeOneMove(out: Line, into: Line): boolean {
-  if (out.account.kind === 'card' && !saysSo(out)) return false;
+  if (out.account.kind === 'card' && !saysTransfer(out)) return false;
   if (isSomeoneElses(out) || isSomeoneElses(into)) return false;
   if (into.account.kind === 'card') {
     return (
@@ -94,7 +102,7 @@ function namesAccount({ text }: Line, { account }: Line): boolean {
 const isBeyondChance = (out: Line, into: Line) =>
   namesAccount(out, into) ||
   namesAccount(into, out) ||
-  ((saysSo(out) || saysSo(into)) && hasOddCents(into));
+  ((saysTransfer(out) || saysTransfer(into)) && hasOddCents(into));
 
 const between = (fits: (out: Line, into: Line) => boolean): Evidence<Line, Line> => ({
   days: [-POSTING_DAYS, ARRIVAL_DAYS],
@@ -102,7 +110,7 @@ const between = (fits: (out: Line, into: Line) => boolean): Evidence<Line, Line>
 });
 
 const EVIDENCE: Evidence<Line, Line>[] = [
-  between((out, into) => saysSo(out) && saysSo(into)),
+  between((out, into) => saysTransfer(out) && saysTransfer(into)),
   between((out, into) => mayBeOneMove(out, into) && isBeyondChance(out, into)),
   { ...between(mayBeOneMove), doubt: 'nameless' },
 ];

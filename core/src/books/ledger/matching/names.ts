@@ -1,10 +1,18 @@
 // What names say about two sides.
 import { remembering } from '../../../model';
-import { BANK_WORDS, compareNames, partyOf, wordSet, wordsIn, type Party } from '../../names';
+import {
+  BANK_WORDS,
+  compareNames,
+  isBusinessWord,
+  partyOf,
+  wordSet,
+  wordsIn,
+  type Party,
+} from '../../names';
 import { isLine } from '../sides';
 import type { Claim, Line, Side } from '../types';
 
-/** They take or pay money for others, so a bank prints their name in place of the real party's. */
+/** These companies take or pay money for others, so a bank prints their name in place of the real party's. */
 const STOREFRONTS = wordSet(`
   adp affirm afterpay apple bookingcom deel doordash eventbrite expedia fastspring fiverr google
   googleplay grubhub gusto hotelscom intuit klarna lemonsqueezy paddle priceline ramp rippling
@@ -18,11 +26,11 @@ const BANKS = wordSet(`
   goldmansachs jpmorganchase lili marcus mercury navyfederal novo pnc regions relay schwab sofi td
   truist us usaa varo wealthfront wellsfargo
 `);
-const AFTER_A_BANK = wordSet('ba bk collection financial funding na');
+const AFTER_A_BANK = wordSet('ba bk collection financial funding na trust');
 /** The field of an ACH entry that names the account's holder. */
 const HOLDER = /\b(?:indn|ind name):(.{1,40}?)(?: co id| trn| {2}|$)/i;
 
-/** A shorter name can stand in any text by chance. */
+/** A name with fewer letters than this can appear in any text by chance. */
 export const TELLING_LENGTH = 7;
 const STEM_LENGTH = 3;
 
@@ -32,7 +40,7 @@ const squeezed = remembering((text: string) => wordsIn(text).join(''));
 export const partyOfSide = (side: Side): Party =>
   partyIn(isLine(side) ? side.customer || side.text || side.name : side.name);
 
-/** The same for sides that spell their party alike. */
+/** A side's name without its case, spaces and punctuation. */
 export const spellingOf = ({ name }: Side) => squeezed(name);
 
 const stemIn = remembering((name: string) =>
@@ -46,6 +54,12 @@ export const stemOf = ({ name }: Side) => stemIn(name);
 export function isThroughOther(line: Line): boolean {
   const { kind, key } = partyOfSide(line);
   return kind === 'processor' || STOREFRONTS.has(key) || PAYOUT.test(line.text);
+}
+
+/** Whether some words are only a part of a business's name, as "Stripe" is of Red Stripe Media. */
+export function isInsideName(words: RegExp, name: string): boolean {
+  const [next = ''] = words.test(name) ? wordsIn(name.split(words).pop() ?? '') : [];
+  return isBusinessWord(next) && !BANK_WORDS.has(next) && !AFTER_A_BANK.has(next);
 }
 
 export function namesBank(line: Line): boolean {
@@ -74,7 +88,7 @@ export function namesHolder(line: Line): boolean {
 const hidesParty = (side: Side) =>
   isLine(side) && (side.account.kind === 'processor' ? !side.customer : isThroughOther(side));
 
-/** A name that the user gave can stand anywhere in the bank's text, as a payroll service prints it. */
+/** A payroll service prints the client's name after its own, so the whole text is searched. */
 const mentions = (side: Side, { key }: Party) =>
   isLine(side) &&
   key.length >= TELLING_LENGTH &&

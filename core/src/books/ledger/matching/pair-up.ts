@@ -9,7 +9,7 @@ export interface Evidence<Left extends Side, Right extends Side> {
   key?(side: Left | Right): string | number;
   /** How many days after the left side the right one can be, at the least and at the most. */
   days: readonly [number, number];
-  /** The number of days to look at first. */
+  /** The likeliest gap in days, which is tried first. */
   usualDays?: number;
   /** Which left sides the evidence can apply to at all. */
   isFor?(left: Left): boolean;
@@ -24,12 +24,14 @@ export interface Pair<Left, Right> {
   doubt: Doubt | null;
 }
 
-/** A side stops looking after so many misfits, so that the time grows in step with the books. */
+/** A side gives up after this many sides that do not fit it, which keeps the search linear in time. */
 const MAX_MISFITS = 30;
 
 const amountOf = ({ cents }: Side) => Math.abs(cents);
+export const signedAmount = ({ cents }: Side) => cents;
+export const inOrOut = ({ cents }: Side) => Math.sign(cents);
 
-/** The numbers of days to look across, the likeliest first. With few sides, only those between them. */
+/** The gaps in days to try, the likeliest first. With few sides, only the gaps that occur are tried. */
 function gapsOf(
   { days: [least, most], usualDays = 0 }: Pick<Evidence<Side, Side>, 'days' | 'usualDays'>,
   seekers: readonly Side[],
@@ -120,7 +122,8 @@ export function nearestFits<Left extends Side, Right extends Side>(
       const near: Right[] = [];
       for (const gap of gapsOf(evidence, [left], offeredOn)) {
         const offered = offeredOn.get(left.day + gap);
-        if (offered && near.push(...offered.slice(0, MAX_MISFITS)) >= MAX_MISFITS) break;
+        if (offered) near.push(...offered.slice(0, MAX_MISFITS));
+        if (near.length >= MAX_MISFITS) break;
       }
       return [left, near.filter((right) => evidence.fits(left, right)).slice(0, limit)];
     }),

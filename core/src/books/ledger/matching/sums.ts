@@ -3,12 +3,12 @@ import type { Claim, Line, Side } from '../types';
 import { citesInvoice, isShortByFee, POSTING_DAYS } from './clues';
 import type { Matcher } from './matcher';
 import { namesAgree, namesAllow, stemOf } from './names';
-import { nearestFits, type Evidence } from './pair-up';
+import { inOrOut, nearestFits, type Evidence } from './pair-up';
 
-/** Among more parts than this, some would add up to anything. */
+/** Among more parts than this, some would add up to the whole by chance. */
 export const MAX_PARTS = 8;
 
-/** The fewest and nearest of the parts, two or more, whose total is accepted. */
+/** Finds the smallest set of two or more parts whose total is accepted. Earlier parts come first. */
 export function partsAddingUp<Part extends Side>(
   parts: readonly Part[],
   accepts: (cents: number) => boolean,
@@ -48,7 +48,7 @@ const CLAIMS_IN_A_LINE: Record<'named' | 'nameless', Evidence<Line, Claim>> = {
   },
   // Checks are taken to the bank together, and a processor pays out several sales at once.
   nameless: {
-    key: ({ cents }) => Math.sign(cents),
+    key: inOrOut,
     days: [-14, 14],
     fits: (line, claim) =>
       isPartOf(line, claim) &&

@@ -19,7 +19,7 @@ const goesToSameAgency = (payment: Side, line: Line) =>
 
 const EVIDENCE: Evidence<Side, Line>[] = [
   { days: [-10, 10], fits: goesToSameAgency },
-  // The two nearest due dates are 61 days apart.
+  // Due dates are at least 61 days apart, so a line within 30 days is no other quarter's.
   { days: [-30, 30], fits: goesToSameAgency, doubt: 'far_apart' },
   { days: [0, 30], fits: (_payment, line) => isOnPaper(line), doubt: 'nameless' },
 ];

@@ -6,30 +6,31 @@ import type { Claim } from '../types';
 import { POSTING_DAYS } from './clues';
 import type { Matcher } from './matcher';
 import { namesAgree, spellingOf } from './names';
+import { signedAmount } from './pair-up';
 
-/** `hasLine` tells the claims that a statement bears out. Two of those are two sums of money. */
+/** Two claims that each have their own line on a statement are never twins. */
 export function matchTwins(
   matcher: Matcher<Claim, Claim>,
   claims: readonly Claim[],
   hasLine: (claim: Claim) => boolean,
 ): void {
-  /** Joins the later ones of some like claims to the first, for as long as they are `tooMany`. */
-  function joinRepeats(alike: Claim[], tooMany = (_repeat: Claim) => true) {
+  /** Joins up to `limit` of some equal claims to the first of them, and returns those that it joined. */
+  function joinRepeats(alike: [Claim, ...Claim[]], limit = Infinity): Claim[] {
     const [first, ...others] = alike.sort(
       (a, b) => Number(hasLine(b)) - Number(hasLine(a)) || earliestFirst(a, b),
     );
-    for (const repeat of others) {
-      const isOpen =
-        first && matcher.isFree(repeat) && !hasLine(repeat) && matcher.allows(repeat, first);
-      if (isOpen && tooMany(repeat)) matcher.join(repeat, first, 'recorded_twice');
-    }
+    const repeats = others
+      .filter((other) => matcher.isFree(other) && !hasLine(other) && matcher.allows(other, first))
+      .slice(0, limit);
+    for (const repeat of repeats) matcher.join(repeat, first, 'recorded_twice');
+    return repeats;
   }
 
   const payments = claims.filter(({ invoice }) => invoice);
   for (const [invoice, own] of groupBy(payments, ({ invoice }) => invoice)) {
-    let excess = sumOf(own, ({ cents }) => cents) - (invoice?.total_cents ?? 0);
-    for (const equal of groupBy(own.sort(earliestFirst), ({ cents }) => cents).values()) {
-      joinRepeats(equal, ({ cents }) => excess >= cents && (excess -= cents) >= 0);
+    let excess = sumOf(own, signedAmount) - (invoice?.total_cents ?? 0);
+    for (const [cents, equal] of groupBy(own.sort(earliestFirst), signedAmount)) {
+      if (excess >= cents) excess -= cents * joinRepeats(equal, Math.floor(excess / cents)).length;
     }
   }
 
