@@ -11,11 +11,12 @@ export function goBack(fallback: Href) {
 let areTabsOnTop = false;
 
 /** For the app's frame, so that `openSection` knows where it starts from. */
-export function useTabsTracking() {
+export function TabsTracker() {
   const isInTabs = useSegments().some((segment: string) => segment === '(tabs)');
   useEffect(() => {
     areTabsOnTop = isInTabs;
   }, [isInTabs]);
+  return null;
 }
 
 /** Opens a tab or a sidebar section from anywhere, closing whatever is stacked above the tabs. */

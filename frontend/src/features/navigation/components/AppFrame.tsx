@@ -3,16 +3,16 @@ import { View } from 'react-native';
 
 import { NewYearStarter, ReminderKeeper } from '@/features/taxes';
 import { ViewedYearProvider } from '@/hooks/use-viewed-year';
-import { useTabsTracking } from '@/services/navigation';
+import { TabsTracker } from '@/services/navigation';
 import { useIsWide } from '@/theme/use-theme';
 
 import { Sidebar } from './Sidebar';
 
 /** Everything past onboarding: the sections, and the screens that are stacked above them. */
 export function AppFrame() {
-  useTabsTracking();
   return (
     <ViewedYearProvider>
+      <TabsTracker />
       <NewYearStarter />
       <ReminderKeeper />
       <View className="flex-1 flex-row">

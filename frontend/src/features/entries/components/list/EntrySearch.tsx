@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, type Ref } from 'react';
+import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { SearchBox } from '@/components/ui';
@@ -11,15 +11,7 @@ interface EntrySearchProps {
   onArrowDown: () => void;
 }
 
-/** Shows each key at once, however long the list takes to follow. */
 export function EntrySearch({ ref, text, onChange, onArrowDown }: EntrySearchProps) {
-  const [typed, showTyped] = useOptimistic(text);
-  const search = (changed: string) =>
-    startTransition(() => {
-      showTyped(changed);
-      onChange(changed);
-    });
-
   return (
     <SearchBox
       ref={ref}
@@ -27,8 +19,8 @@ export function EntrySearch({ ref, text, onChange, onArrowDown }: EntrySearchPro
       placeholder="Search name, note or amount"
       className="lg:min-w-[240px] lg:flex-1"
       maxLength={field.TEXT_LIMITS.line}
-      value={typed}
-      onChangeText={search}
+      value={text}
+      onChangeText={onChange}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'ArrowDown' && onArrowDown()}
     />
   );
