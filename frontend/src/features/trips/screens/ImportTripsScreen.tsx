@@ -1,11 +1,9 @@
 import { Button, EmptyState } from '@/components/ui';
 import { Paywall, useHasPro } from '@/features/billing';
 import { FileImport } from '@/features/imports';
+import { openLog } from '@bookkeeping/core/files/trips';
 
 import { LogPreview } from '../components/LogPreview';
-
-const openLog = async (bytes: Uint8Array) =>
-  (await import('@bookkeeping/core/files/trips')).openLog(bytes);
 
 export function ImportTripsScreen() {
   return (
