@@ -60,7 +60,7 @@ function keptRows(filing: FiledYear, all: readonly LedgerRow[]): LedgerRow[] {
 }
 
 /** The app keeps one row a year, but a script may push another under its own id. */
-export const filingsOf = ({ filed_years }: Books<'filed_years'>): FiledYear[] =>
+export const filedYearsOf = ({ filed_years }: Books<'filed_years'>): FiledYear[] =>
   [
     ...groupBy(
       live(filed_years).sort((a, b) => ascending(a.id, b.id)),
@@ -69,9 +69,12 @@ export const filingsOf = ({ filed_years }: Books<'filed_years'>): FiledYear[] =>
   ].map(([first]) => first);
 
 /** `current` is all of the ledger's rows, those in the trash too. */
-export const frozenYears = (filings: FiledYear[], current: readonly LedgerRow[]): Ledger['filed'] =>
+export const frozenYears = (
+  filedYears: FiledYear[],
+  current: readonly LedgerRow[],
+): Ledger['filed'] =>
   new Map(
-    filings.map((filing) => {
+    filedYears.map((filing) => {
       let rows: LedgerRow[] | undefined;
       return [filing.year, { filing, rows: () => (rows ??= keptRows(filing, current)) }];
     }),

@@ -14,7 +14,7 @@ import { isTransferCategory } from '../default-categories';
 import { assembleRows } from './assemble';
 import { isFiled } from './combine';
 import { sortEntries, type SortedEntries } from './entries';
-import { filingsOf, frozenYears } from './filed-years';
+import { filedYearsOf, frozenYears } from './filed-years';
 import { filerOf } from './filing';
 import { matchLines, matchRecorded, type MatchedLines, type Recorded } from './matching';
 import type { Verdicts } from './matching/matcher';
@@ -61,12 +61,12 @@ function recordedIn(
 
 /** A filed year keeps the rules, categories and clients that it was filed with. */
 function rowMakerByYear({
-  filings,
+  filedYears,
   ...books
-}: Books<'rules' | 'categories' | 'clients'> & { filings: FiledYear[] }): RowMaker {
+}: Books<'rules' | 'categories' | 'clients'> & { filedYears: FiledYear[] }): RowMaker {
   const open = rowMaker(filerOf(books));
-  if (filings.length === 0) return open;
-  const filed = new Map(filings.map(({ year, record }) => [year, rowMaker(filerOf(record))]));
+  if (filedYears.length === 0) return open;
+  const filed = new Map(filedYears.map(({ year, record }) => [year, rowMaker(filerOf(record))]));
   const makerFor = (source?: { date: Day }) => filed.get(yearOf(source?.date ?? '')) ?? open;
   return {
     of: (input) => makerFor(input.line ?? input.entries[0]).of(input),
@@ -103,12 +103,12 @@ export function ledgerKeeper(): (books: LedgerSources) => Ledger {
 
   return (books) => {
     const { accounts, rules, categories, clients } = books;
-    const filings = filingsOf(books);
+    const filedYears = filedYearsOf(books);
     const entries = sortEntries(books);
     const links = [...entries.heldLinks, ...live(books.links)];
     const verdicts = (areOnLines: boolean): Verdicts => ({
       links: links.filter(({ relation }) => BETWEEN_LINES.includes(relation) === areOnLines),
-      filedYears: filings.map(({ year }) => year),
+      filedYears: filedYears.map(({ year }) => year),
     });
 
     const steps = open({ accounts, imports: books.imports, heldLines: entries.heldLines });
@@ -118,11 +118,11 @@ export function ledgerKeeper(): (books: LedgerSources) => Ledger {
 
     const { lines, lapsed, behind } = statements;
     const pieces = { ...entries, lines, behind, matches: matches.filter(({ holds }) => holds) };
-    const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients, filings }));
+    const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients, filedYears }));
     const rows = live(all);
     const trash = rows.length < all.length ? all.filter((row) => !isLive(row)) : [];
     const questions = questionsOf([...matches, ...overpayments(books, rows)]);
-    const filed = frozenYears(filings, all);
+    const filed = frozenYears(filedYears, all);
     return { rows, trash, questions, imports: steps.imports, lines, lapsed, filed };
   };
 }
