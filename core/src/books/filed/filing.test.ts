@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { reviewGroups } from '../suggestions';
 import { card, checking, MONEY_CASES, openBookkeeper, paid, stripe, typed } from '../testing';
+import { loadVendors } from '../vendors';
 
 const ACROSS_NEW_YEAR = [
   [card(['12-31', 'INKLOOM', -20, 'Pending']), card(['2027-01-02', 'INKLOOM', -20])],
@@ -34,3 +36,11 @@ test.each([...MONEY_CASES, ...ACROSS_NEW_YEAR])(
     expect([money(), user.year().differences]).toEqual([before, []]);
   },
 );
+
+test('a filed year’s rows no longer wait for review', async () => {
+  const user = await openBookkeeper();
+  await user.take(card(['12-02', 'INKLOOM', -20], ['2027-01-02', 'INKLOOM', -20]));
+  await user.fileYear();
+  const groups = reviewGroups(user.books(), await loadVendors());
+  expect(groups.flatMap(({ rows }) => rows)).toMatchObject([{ date: '2027-01-02' }]);
+});

@@ -1,3 +1,3 @@
 export * from './differences';
 export { FILING_TABLES, filingChanges, reopenYears, type FilingBooks } from './filing';
-export { booksAsFiled, filingOf } from '../ledger/filed-years';
+export { booksAsFiled, filingOf, openRows } from '../ledger/filed-years';

@@ -90,8 +90,7 @@ export function countedSets({ categories, ledger }: RowBooks<'categories'>, rang
     .map(({ filing, rows }) => ({ categories: filing.record.categories, rows: rows() }));
   if (frozen.length === 0) return [{ categories, rows: ledger.rows }];
   if (first === last) return frozen;
-  const rows = ledger.rows.filter(({ date }) => !ledger.filed?.has(yearOf(date)));
-  return [...frozen, { categories, rows }];
+  return [...frozen, { categories, rows: openRows({ ledger }) }];
 }
 
 /** The books for reading one year alone. Once it is filed, they are as they were then. */
@@ -102,3 +101,7 @@ export function booksAsFiled<B extends RowBooks>(books: B, year: number): B {
   const ledger = { ...books.ledger, rows: frozen.rows(), filed: new Map() };
   return { ...books, categories, trips, vehicle_years, tax_payments, tax_years, ledger };
 }
+
+/** The rows of the years that are not filed, which are all that review and rules work on. */
+export const openRows = ({ ledger: { rows, filed } }: RowBooks) =>
+  filed?.size ? rows.filter(({ date }) => !filed.has(yearOf(date))) : rows;

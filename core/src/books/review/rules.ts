@@ -5,6 +5,7 @@ import { CATEGORY_IDS, editRows, recategorize, type LedgerRow, type RowBooks } f
 import { filingFields } from './filing';
 import { taxLevelOf } from './tax-payments';
 import { ruleSchema, textInput, type Changes, type Draft, type Rule } from '../../model';
+import { openRows } from '../filed';
 import { ruleFinder, rulesOfKind, ruleWords } from '../rules';
 
 type RuleBooks = RowBooks<'categories' | 'rules'>;
@@ -50,7 +51,7 @@ function rowsFiledOtherwise(books: RuleBooks, rule: Rule): LedgerRow[] {
     ((line ? findRule(type, line.text) : undefined) ?? findRule(type, vendor ?? '')) === rule;
   const isFiledSo = (row: LedgerRow) =>
     row.reviewed && row.category_id === rule.category_id && row.business_pct === rule.business_pct;
-  return books.ledger.rows.filter((row) => !isFiledSo(row) && isRuled(row) && !isBeyondRules(row));
+  return openRows(books).filter((row) => !isFiledSo(row) && isRuled(row) && !isBeyondRules(row));
 }
 
 /**

@@ -9,6 +9,7 @@ import {
   type Changes,
   type EntryType,
 } from '../../model';
+import { openRows } from '../filed';
 import type { LedgerRow, RowBooks } from '../ledger';
 import { fileRows, type Filing } from '../review';
 import type { Vendors } from '../vendors';
@@ -113,12 +114,17 @@ export function reviewGroups(
   books: RowBooks<'categories' | 'clients'>,
   vendors: Vendors,
 ): ReviewGroup[] {
-  const waiting = books.ledger.rows.filter(isWaiting);
+  const waiting = openRows(books).filter(isWaiting);
   if (waiting.length === 0) return [];
 
   const categories = byId(choosableCategories(books).filter(({ id }) => !isUncategorized(id)));
   const clients = byId(books.clients);
-  const clusters = clustersOf(books.ledger.rows, vendors);
+  // A filed year still teaches habits, but none of its rows waits.
+  const isAsked = new Set(waiting);
+  const clusters = clustersOf(
+    books.ledger.rows.filter((row) => !isWaiting(row) || isAsked.has(row)),
+    vendors,
+  );
   const withHabit = habitApplier(clusters, categories);
   const since = waiting.map(({ date }) => date).reduce((a, b) => (a < b ? a : b));
   const proposed = [...withFewQuestions(presumptions(clusters, categories), since)]

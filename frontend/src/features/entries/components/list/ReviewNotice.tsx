@@ -3,12 +3,16 @@ import { useMemo } from 'react';
 
 import { Notice } from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
+import { openRows } from '@bookkeeping/core/books';
 import { countOf } from '@bookkeeping/core/model';
 
 /** Says how many imported rows have not been filed, if any. */
 export function ReviewNotice() {
-  const { rows } = useLedger().ledger;
-  const waiting = useMemo(() => rows.filter(({ reviewed }) => !reviewed).length, [rows]);
+  const books = useLedger();
+  const waiting = useMemo(
+    () => openRows(books).filter(({ reviewed }) => !reviewed).length,
+    [books],
+  );
   if (waiting === 0) return null;
 
   return (
