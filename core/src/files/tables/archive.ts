@@ -101,3 +101,6 @@ export async function readArchive(bytes: Uint8Array): Promise<Sheet[]> {
     );
   }
 }
+
+// A year's package is written with these. Loaded apart, fflate would move into the first download.
+export { Zip, ZipDeflate } from 'fflate';

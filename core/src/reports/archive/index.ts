@@ -1,10 +1,22 @@
 // A ZIP of documents, and of the stored files that they name.
+import { inPieces } from './pieces';
 import type { StoredFile } from './stored-files';
-import type { ZipEntry } from './zip';
 import { sumOf } from '../../model';
 
 export * from './stored-files';
-export type { ZipEntry };
+
+export interface ZipEntry {
+  path: string;
+  /** Text is compressed; photos and PDFs would not shrink. */
+  content: string | (() => Promise<Uint8Array>);
+}
+
+export interface ZipOutput {
+  write: (bytes: Uint8Array) => void;
+  onProgress: (share: number) => void;
+}
+
+export type ZipWriter = (entries: readonly ZipEntry[], output: ZipOutput) => Promise<void>;
 
 export interface ArchiveProgress {
   stage: 'collecting' | 'writing' | 'packing';
@@ -38,6 +50,7 @@ const MAX_FILES = 65_000;
 export async function writeArchive(
   files: readonly StoredFile[],
   documentsFor: (paths: FilePaths) => ZipEntry[] | Promise<ZipEntry[]>,
+  writeZip: ZipWriter,
   ports: ArchivePorts,
 ): Promise<ArchiveContents> {
   const { readFile, write, onProgress } = ports;
@@ -56,11 +69,12 @@ export async function writeArchive(
   if (missing.length > 0)
     entries.push({ path: 'missing-files.txt', content: missing.join('\r\n') });
 
-  const { writeZip } = await import('./zip');
+  const pieces = inPieces(write);
   await writeZip(entries, {
-    write,
+    write: pieces.add,
     onProgress: (share) => onProgress?.({ stage: 'packing', share }),
   });
+  pieces.flush();
   return { included: found.length, missing };
 }
 

@@ -10,7 +10,10 @@ import {
   writeArchive,
   type ArchivePorts,
   type FilePaths,
+  type ZipWriter,
 } from '../archive';
+
+const writeZip: ZipWriter = async (...given) => (await import('./zip')).writeZip(...given);
 
 /** Every receipt, invoice PDF and logo that the books point to. */
 function storedFiles(books: LedgerBooks<TableName>) {
@@ -36,5 +39,5 @@ export function exportAllData(options: ArchivePorts & { books: Books; tables: Ta
       path: `${name}.csv`,
       content: toCsv(cells),
     }));
-  return writeArchive(storedFiles(books), sheetsFor, options);
+  return writeArchive(storedFiles(books), sheetsFor, writeZip, options);
 }

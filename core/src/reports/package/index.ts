@@ -4,6 +4,7 @@ import { payerTables } from './payer-tables';
 import { scheduleCTable } from './schedule-c';
 import { summaryPage } from './summary';
 import { healthTable, homeOfficeTable, paymentsTable, vehiclesTable } from './tax-tables';
+import { writeZipQuickly } from './zip';
 import { yearToDate } from '../../model';
 import { asFiled, paymentsOf, STATE_PENDING, worksheetOf } from '../../tax';
 import { worksheetCsv, worksheetPage } from '../../tax/page';
@@ -62,7 +63,7 @@ export async function writeYearPackage(given: YearEndInput, ports: PackagePorts)
   const rows = parts.map(({ row }) => row);
   const documentsFor = async (paths: FilePaths) => [...(await pdfs), ...sheetsFor(paths)];
   const [contents] = await Promise.all([
-    writeArchive(distinctFiles(receiptsOf(books, rows)), documentsFor, ports),
+    writeArchive(distinctFiles(receiptsOf(books, rows)), documentsFor, writeZipQuickly, ports),
     pdfs,
   ]);
   return contents;

@@ -22,7 +22,7 @@ async function packageOf(user) {
     readFile: async (key) => ({ bytes: bytesOf(key), type: 'image/jpeg' }),
     write: (piece) => pieces.push(piece),
   });
-  const { files } = await JSZip.loadAsync(Buffer.concat(pieces));
+  const { files } = await JSZip.loadAsync(Buffer.concat(pieces), { checkCRC32: true });
   const texts = Object.values(files).map(async (file) => [file.name, await file.async('string')]);
   return Object.fromEntries(await Promise.all(texts));
 }

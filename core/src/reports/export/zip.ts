@@ -1,19 +1,7 @@
 import JSZip from 'jszip';
 
-import { sumOf } from '../../model';
+import type { ZipEntry, ZipOutput } from '../archive';
 
-export interface ZipEntry {
-  path: string;
-  /** Text is compressed; photos and PDFs would not shrink. */
-  content: string | (() => Promise<Uint8Array>);
-}
-
-interface ZipOutput {
-  write: (bytes: Uint8Array) => void;
-  onProgress: (share: number) => void;
-}
-
-const PIECE_BYTES = 2_000_000;
 const READ_AHEAD = 4;
 
 /**
@@ -38,45 +26,22 @@ export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: Zi
     // The stream has its own hold on each file, which it drops once that is packed.
     for (const { path } of entries) zip.remove(path);
 
-    let chunks: Uint8Array[] = [];
-    let held = 0;
     let reported = 0;
-    function flush() {
-      try {
-        write(joined(chunks));
-      } catch (error) {
-        stream.pause();
-        reject(error);
-      }
-      [chunks, held] = [[], 0];
-    }
-
     stream
       .on('data', (chunk, { currentFile, percent }) => {
         readAfter.get(currentFile ?? '')?.();
-        chunks.push(chunk);
-        held += chunk.length;
-        if (held < PIECE_BYTES) return;
-        flush();
+        try {
+          write(chunk);
+        } catch (error) {
+          stream.pause();
+          reject(error);
+        }
         if (percent < reported + 5) return;
         reported = percent;
         onProgress(percent / 100);
       })
       .on('error', reject)
-      .on('end', () => {
-        flush();
-        resolve();
-      })
+      .on('end', resolve)
       .resume();
   });
-}
-
-function joined(chunks: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(sumOf(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
 }
