@@ -33,7 +33,6 @@ test('a file that is dropped on the window is opened', async ({ page, openApp })
   });
   await page.dispatchEvent('body', 'dragenter', { dataTransfer });
   await expect(text(page, /^Drop /)).toBeVisible();
-  await page.screenshot({ path: '/tmp/phone/a.png' });
   await page.dispatchEvent('body', 'drop', { dataTransfer });
   await expect(text(page, 'march.csv')).toBeVisible();
 });
@@ -70,10 +69,6 @@ test.describe('on a phone', () => {
     await expect(button(page, 'Expenses: $12.50')).toBeVisible();
     const warning = text(page, 'This browser may not keep your unsent work');
     await expect(warning).toBeVisible();
-    await page.screenshot({ path: '/tmp/phone/b.png' });
-    await page.setViewportSize({ width: 390, height: 800 });
-    await page.waitForTimeout(500);
-    await page.screenshot({ path: '/tmp/phone/c.png' });
     await context.setOffline(false);
     await expect(warning).toBeHidden();
   });

@@ -1,7 +1,6 @@
-import type { Profile } from '../model';
+import { MS_PER_DAY, type Profile } from '../model';
 
 export const TRIAL_DAYS = 14;
-const MS_PER_DAY = 86_400_000;
 
 export type Access = { plan: 'pro' } | { plan: 'trial'; daysLeft: number } | { plan: 'free' };
 

@@ -16,7 +16,7 @@ import {
   restoredCategory,
 } from './category-form';
 import { CATEGORY_IDS } from './default-categories';
-import { scheduleLineName } from './schedule-c';
+import { SCHEDULE_LINES } from './schedule-c';
 import { checking, openBookkeeper } from './testing';
 
 const { car, fees, meals, office, rent, transferOut, travel, wages } = CATEGORY_IDS;
@@ -77,7 +77,7 @@ test('every default category is on a known line, and saves unchanged', () => {
   for (const category of books.categories) {
     const saved = categoryFormSchema(books, category).parse(categoryValues(category));
     expect({ ...category, ...saved }).toEqual(category);
-    if (category.schedule_line) expect(scheduleLineName(category.schedule_line)).toBeDefined();
+    if (category.schedule_line) expect(SCHEDULE_LINES.map(({ line }) => line)).toContain(category.schedule_line);
   }
 });
 

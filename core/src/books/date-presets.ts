@@ -1,17 +1,4 @@
-import {
-  addMonths,
-  formatDay,
-  makeDay,
-  monthName,
-  monthOf,
-  monthRange,
-  QUARTERS,
-  shortMonthName,
-  yearOf,
-  yearRange,
-  type Day,
-  type DayRange,
-} from '../model';
+import { addMonths, ALL_MONTHS, formatDay, makeDay, monthName, monthOf, monthRange, QUARTERS, shortMonthName, yearOf, yearRange, type Day, type DayRange } from '../model';
 
 export interface DatePreset {
   label: string;
@@ -43,9 +30,9 @@ export const periodsIn = (year: number): DatePreset[] => [
     label: `Q${quarter}`,
     range: quarterAround(makeDay(year, 3 * quarter, 1)),
   })),
-  ...Array.from({ length: 12 }, (_, index) => ({
-    label: shortMonthName(index + 1),
-    range: monthRange(year, index + 1),
+  ...ALL_MONTHS.map((month) => ({
+    label: shortMonthName(month),
+    range: monthRange(year, month),
   })),
 ];
 

@@ -1,25 +1,6 @@
 import * as z from 'zod';
 
-import {
-  amountInput,
-  entrySchema,
-  field,
-  formatMoney,
-  isLive,
-  partsOf,
-  numberInput,
-  optionalInput,
-  parseAmount,
-  plainAmount,
-  sumOf,
-  textInput,
-  type Books,
-  type Day,
-  type Draft,
-  type EntryContent,
-  type EntryPart,
-  type EntryType,
-} from '../model';
+import { amountInput, entrySchema, field, formatMoney, isLive, numberInput, optionalInput, optionalTextInput, parseAmount, partsOf, plainAmount, sumOf, textInput, type Books, type Day, type Draft, type EntryContent, type EntryPart, type EntryType } from '../model';
 import { CATEGORY_IDS } from './default-categories';
 import type { Payee } from './payees';
 
@@ -33,18 +14,16 @@ const partFields = z.object({
 
 export const shareFormSchema = partFields.pick({ business_pct: true });
 
-const textField = (rule: z.ZodDefault<z.ZodNullable<z.ZodString>>) =>
-  optionalInput(textInput(rule.unwrap().unwrap()));
 
 const entryFields = partFields.extend({
   type: row.type,
   date: row.date,
-  vendor: textField(row.vendor),
+  vendor: optionalTextInput(row.vendor),
   /** A name, which may be a new client's. */
   client: optionalInput(textInput(field.text('name'))),
   payment_method: row.payment_method.unwrap(),
-  note: textField(row.note),
-  items: textField(row.items),
+  note: optionalTextInput(row.note),
+  items: optionalTextInput(row.items),
   refund: row.refund.unwrap(),
   splits: z.array(partFields),
   receipt_id: row.receipt_id.unwrap(),

@@ -1,4 +1,4 @@
-import { byId, monthOf, monthRange, yearToDate, type Day, type DayRange } from '../model';
+import { ALL_MONTHS, byId, monthOf, monthRange, yearToDate, type Day, type DayRange } from '../model';
 import { emptyTotals, totalsBy, totalsByCategory, type CountedBooks, type Totals } from './totals';
 
 export interface MonthTotals extends Totals {
@@ -16,8 +16,7 @@ export interface CategorySpending {
 /** All twelve months of a year, counted up to today. */
 export function monthlyTotals(books: CountedBooks, year: number, today: Day): MonthTotals[] {
   const totals = totalsBy(books, yearToDate(year, today), (row) => monthOf(row.date));
-  return Array.from({ length: 12 }, (_, index) => {
-    const month = index + 1;
+  return ALL_MONTHS.map((month) => {
     const { from, to } = monthRange(year, month);
     const range = { from, to: from <= today && today < to ? today : to };
     return { month, range, ...(totals.get(month) ?? emptyTotals()) };

@@ -40,6 +40,3 @@ export const SCHEDULE_LINES: readonly ScheduleLine[] = [
   expense('27a', 'Energy efficient commercial buildings deduction'),
   expense('27b', 'Other expenses'),
 ];
-
-export const scheduleLineName = (line: string | null): string | undefined =>
-  SCHEDULE_LINES.find((known) => known.line === line)?.name;

@@ -2,21 +2,7 @@ import * as z from 'zod';
 
 import { clientsByName, newClientId, totalsBy, type RowBooks } from '../books';
 import { withSpelling } from '../books/names';
-import {
-  clientSchema,
-  field,
-  isLive,
-  live,
-  nameKey,
-  optionalInput,
-  textInput,
-  yearToDate,
-  type Books,
-  type Changes,
-  type Client,
-  type Day,
-  type Draft,
-} from '../model';
+import { ascending, clientSchema, isLive, live, nameKey, optionalTextInput, textInput, yearToDate, type Books, type Changes, type Client, type Day, type Draft, type Invoice } from '../model';
 
 export interface ClientYear {
   client: Client;
@@ -28,7 +14,7 @@ export interface ClientYear {
 export const sortClients = (clients: readonly Client[]): Client[] =>
   clients
     .map((client) => ({ client, key: nameKey(client.name) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .sort((a, b) => ascending(a.key, b.key))
     .map(({ client }) => client);
 
 /**
@@ -60,9 +46,9 @@ export function clientFormSchema(others: readonly Client[]) {
       (name) => !taken.has(nameKey(name)),
       'You already have a client with this name',
     ),
-    email: optionalInput(textInput(field.email)),
-    contact: optionalInput(textInput(field.text('name'))),
-    address: optionalInput(textInput(field.text('line'))),
+    email: optionalTextInput(clientSchema.shape.email),
+    contact: optionalTextInput(clientSchema.shape.contact),
+    address: optionalTextInput(clientSchema.shape.address),
     form_expected: z.boolean(),
     paid_via: clientSchema.shape.paid_via.unwrap(),
   });
@@ -88,6 +74,10 @@ export function addedClient(
 /** Deposits find their client by name, so a former name stays one of their spellings. */
 export const editedClient = (client: Client, edits: Partial<Client>): Client =>
   withSpelling({ ...client, ...edits, deleted_at: null }, client.name);
+
+/** A client cannot be deleted while an invoice to them repeats. */
+export const invoiceRepeatingTo = (invoices: readonly Invoice[], { id }: Client) =>
+  live(invoices).find(({ client_id, next_run }) => client_id === id && next_run);
 
 /** Makes two clients one, who is found by the names of both. */
 export function mergeClients(

@@ -11,14 +11,7 @@ import {
   type Invoice,
   type Profile,
 } from '../model';
-import {
-  balanceOf,
-  depositDue,
-  isOpen,
-  isPartPaid,
-  nextPaymentOf,
-  type BilledInvoice,
-} from './status';
+import { balanceOf, depositDue, isOpen, isPartPaid, nextPaymentOf, paidSoFar, type BilledInvoice } from './status';
 
 export interface InvoiceDocument {
   invoice: BilledInvoice;
@@ -45,7 +38,7 @@ export function invoiceSummary(invoice: BilledInvoice): [label: string, cents: n
   rows.push(['Total', invoice.total_cents]);
   const balance = balanceOf(invoice);
   if (isPartPaid(invoice)) {
-    rows.push(['Paid to date', balance - invoice.total_cents], ['Balance due', balance]);
+    rows.push(['Paid to date', -paidSoFar(invoice)], ['Balance due', balance]);
   }
   const deposit = depositDue(invoice);
   if (deposit > 0 && deposit < balance)

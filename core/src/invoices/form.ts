@@ -1,26 +1,7 @@
 // The invoice editor's values: how they start, how they are checked and what they save.
 import * as z from 'zod';
 
-import {
-  addDays,
-  amountInput,
-  field,
-  invoiceLineSchema,
-  invoiceSchema,
-  invoiceTotals,
-  isLive,
-  NO_ROW_YET,
-  numberInput,
-  optionalInput,
-  plainAmount,
-  priceInput,
-  textInput,
-  totalCheck,
-  type Day,
-  type Draft,
-  type Invoice,
-  type Profile,
-} from '../model';
+import { addDays, amountInput, field, invoiceLineSchema, invoiceSchema, invoiceTotals, isLive, NO_ROW_YET, numberInput, optionalInput, optionalTextInput, plainAmount, priceInput, textInput, totalCheck, type Day, type Draft, type Invoice, type Profile } from '../model';
 import { NumberBook, nextInvoiceNumber } from './numbers';
 import { DAYS_IN_HALF_A_PERIOD, firstRunFrom, type Recurrence } from './schedule';
 import type { BilledInvoice } from './status';
@@ -49,9 +30,9 @@ export function invoiceFormSchema(others: readonly Invoice[]) {
       due_date: shape.due_date,
       lines: z.array(lineInput).min(1, 'Add a line'),
       tax_pct: taxInput,
-      po_number: optionalInput(textInput(field.text('name'))),
+      po_number: optionalTextInput(shape.po_number),
       deposit_cents: depositInput,
-      notes: optionalInput(textInput(field.text('note'))),
+      notes: optionalTextInput(shape.notes),
       recurrence: shape.recurrence.unwrap(),
       auto_send: z.boolean(),
     })

@@ -7,6 +7,7 @@ export * from './form';
 export * from './letters';
 export * from './numbers';
 export * from './payment';
+export * from './payment-words';
 export * from './repeat-mail';
 export * from './repeats';
 export { RECURRENCE_LABELS, type Recurrence } from './schedule';

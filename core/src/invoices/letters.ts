@@ -9,7 +9,7 @@ import {
   type Profile,
 } from '../model';
 import type { InvoiceDocument } from './document';
-import { balanceOf, isPartPaid } from './status';
+import { balanceOf, isPartPaid, paidSoFar } from './status';
 
 export interface Letter {
   subject: string;
@@ -43,7 +43,7 @@ export function reminderLetter({ invoice, client, profile }: InvoiceDocument, to
   const name = client?.contact ?? client?.name;
   const lateness = countOf(daysBetween(invoice.due_date, today), 'day');
   const thanks = isPartPaid(invoice)
-    ? `Thank you for the ${formatMoney(invoice.total_cents - balance)} paid so far. `
+    ? `Thank you for the ${formatMoney(paidSoFar(invoice))} paid so far. `
     : '';
   return {
     subject: `Reminder: invoice ${invoice.number} from ${profile.business_name}`,

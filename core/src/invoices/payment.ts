@@ -3,26 +3,7 @@ import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
 import { CATEGORY_IDS, linkOf, type LedgerBooks, type LedgerRow, type RowBooks } from '../books';
-import {
-  amountInput,
-  byId,
-  field,
-  groupBy,
-  incomeEntryId,
-  invoiceTotals,
-  isLive,
-  live,
-  paysInvoice,
-  scaleCents,
-  sumOf,
-  UNDONE_AT,
-  type Books,
-  type Changes,
-  type Day,
-  type Draft,
-  type Entry,
-  type Invoice,
-} from '../model';
+import { amountInput, ascending, byId, field, groupBy, incomeEntryId, invoiceTotals, isLive, live, paysInvoice, scaleCents, sumOf, UNDONE_AT, type Books, type Changes, type Day, type Draft, type Entry, type Invoice } from '../model';
 import { balanceOf, isOpen, type BilledInvoice } from './status';
 
 /** What a payment's entry needs to know of an invoice. */
@@ -45,6 +26,10 @@ export function withPayments(
     paid_cents: sumOf(payments.get(invoice.id) ?? [], (row) => row.amount_cents),
   });
 }
+
+/** The earliest first. */
+export const paymentsOn = (books: RowBooks, invoiceId: string) =>
+  (paymentsByInvoice(books).get(invoiceId) ?? []).sort((a, b) => ascending(a.date, b.date));
 
 /** Null where a file gave no day, and the payment is only counted on its invoice's. */
 export const knownDayOf = (
@@ -167,6 +152,10 @@ export function releaseEntry(entry: Entry, invoice: Invoice): Entry {
   const taxSplits = salesTaxSplits(invoice, entry.amount_cents, entry.category_id);
   return dequal(entry.splits, taxSplits) ? { ...released, splits: null } : released;
 }
+
+/** Whether a payment rests on Mark paid alone, so that marking the invoice unpaid deletes it. */
+export const isOnlyMarked = ({ line, entries }: LedgerRow) =>
+  !line && entries.every(({ kind }) => kind === 'payment');
 
 /** A deposit that paid the invoice goes on counting, as any other does. */
 export function markUnpaid({ entries }: Books<'entries'>, invoice: Invoice): Changes {

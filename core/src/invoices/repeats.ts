@@ -1,16 +1,5 @@
 import { invoiceAllowance } from '../access';
-import {
-  addDays,
-  batchesOf,
-  byId,
-  calendarOf,
-  daysBetween,
-  DEFAULT_TIME_ZONE,
-  sizeOf,
-  type Day,
-  type Invoice,
-  type ServerBooks,
-} from '../model';
+import { addDays, ascending, batchesOf, byId, calendarOf, daysBetween, DEFAULT_TIME_ZONE, sizeOf, type Day, type Invoice, type ServerBooks } from '../model';
 import { NumberBook } from './numbers';
 import type { MailRecord } from './repeat-mail';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';
@@ -27,7 +16,7 @@ interface Run {
 
 function dueRuns(invoices: readonly Invoice[], today: Day, limit: number) {
   const known = byId(invoices);
-  const byDay = (a: Run, b: Run) => (a.day < b.day ? -1 : Number(a.day > b.day));
+  const byDay = (a: Run, b: Run) => ascending(a.day, b.day);
   let runs: Run[] = [];
   let lastDay = today;
 

@@ -40,6 +40,12 @@ export function depositDue(invoice: BilledInvoice): number {
 /** The amount that the client is asked for next. */
 export const nextPaymentOf = (invoice: BilledInvoice) => depositDue(invoice) || balanceOf(invoice);
 
+/** What a payment on this day most likely is. From the due date on, that is the whole balance. */
+export const likelyPaymentOf = (invoice: BilledInvoice, day: Day) =>
+  day < invoice.due_date ? nextPaymentOf(invoice) : balanceOf(invoice);
+
+export const paidSoFar = (invoice: BilledInvoice) => invoice.total_cents - balanceOf(invoice);
+
 export const isPartPaid = (invoice: BilledInvoice) =>
   isOpen(invoice) && balanceOf(invoice) < invoice.total_cents;
 

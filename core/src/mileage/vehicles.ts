@@ -1,23 +1,7 @@
 // A vehicle's year, as Schedule C, Part IV asks for it.
 import * as z from 'zod';
 
-import {
-  derivedId,
-  field,
-  foldText,
-  formatCount,
-  formatDay,
-  groupBy,
-  live,
-  NO_ROW_YET,
-  numberInput,
-  optionalInput,
-  vehicleYearSchema,
-  yearOf,
-  type Books,
-  type Changes,
-  type VehicleYear,
-} from '../model';
+import { derivedId, field, formatCount, formatDay, groupBy, live, nameKey, NO_ROW_YET, numberInput, optionalInput, vehicleYearSchema, yearOf, type Books, type Changes, type VehicleYear } from '../model';
 import { milesOf } from './miles';
 
 export interface VehicleUse {
@@ -33,7 +17,7 @@ export interface VehicleUse {
   complete: boolean;
 }
 
-const keyOf = ({ vehicle }: { vehicle: string }) => foldText(vehicle).replace(/\s+/g, ' ').trim();
+const keyOf = ({ vehicle }: { vehicle: string }) => nameKey(vehicle);
 
 export const vehicleName = ({ vehicle }: { vehicle: string }) => vehicle || 'Your vehicle';
 

@@ -7,7 +7,7 @@ export interface DayRange {
   to?: Day;
 }
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 const MONTH_NAMES = [
   'January',
@@ -23,6 +23,8 @@ const MONTH_NAMES = [
   'November',
   'December',
 ];
+
+export const ALL_MONTHS = MONTH_NAMES.map((_, index) => index + 1);
 
 const pad = (value: number, width: number) => String(value).padStart(width, '0');
 

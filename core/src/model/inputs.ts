@@ -40,3 +40,7 @@ export const textInput = (rule: z.ZodType<string, string>) => trimmed.pipe(rule)
 /** A field that may stay blank, and is then null. */
 export const optionalInput = <T>(input: z.ZodType<T, string>) =>
   trimmed.transform((text) => text || null).pipe(input.nullable());
+
+/** For a row's `field.optional` text. */
+export const optionalTextInput = (rule: z.ZodDefault<z.ZodNullable<z.ZodType<string, string>>>) =>
+  optionalInput(textInput(rule.unwrap().unwrap()));

@@ -1,4 +1,5 @@
 export * from './buckets';
+export * from './earned';
 export * from './goals';
 export * from './health';
 export * from './forms';

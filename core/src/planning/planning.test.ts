@@ -8,6 +8,7 @@ import { bucketSharesOf, mapBuckets, splitIntoBuckets } from './buckets';
 import { goalFor, setGoal } from './goals';
 import { healthRings } from './health';
 import { viewableYears } from './years';
+import { earnedSoFar } from './earned';
 
 describe('buckets', () => {
   test('start at 50, 15, 10, 5 and 20', () => {
@@ -135,4 +136,14 @@ describe('the year in view', () => {
     expect(years('2027-02-01', ['2019-05-01']).first).toBe(2019);
     expect(years('2027-02-01', ['1970-01-01']).first).toBe(1971);
   });
+});
+
+test('the planner shows a year’s month that is nearest to today', () => {
+  const days = ['2025-12-31', '2026-02-01', '2026-03-10', '2026-03-20', '2027-01-05'];
+  const books = makeBooks({ entries: days.map((day) => income(day, 100)) });
+  expect([2025, 2026, 2027].map((year) => earnedSoFar(books, year, '2026-03-15'))).toEqual([
+    { month: 12, income: { month: 100, year: 100 } },
+    { month: 3, income: { month: 100, year: 200 } },
+    { month: 1, income: { month: 0, year: 0 } },
+  ]);
 });

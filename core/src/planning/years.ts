@@ -33,3 +33,6 @@ export function viewableYears(books: RowBooks<(typeof YEAR_BOOKS)[number]>, toda
   while (start < last && filingOf(books, start)) start++;
   return { first, last, start };
 }
+
+export const hasEntriesIn = ({ ledger }: RowBooks, year: number) =>
+  ledger.rows.some(({ date }) => yearOf(date) === year);

@@ -1,6 +1,4 @@
 export * from './answers';
-export { deviceName } from './server/admit';
-export { applyPush, settle } from './server/apply-push';
 export * from './client/books-store';
 export * from './chunks';
 export * from './client/conflicts';
@@ -11,10 +9,8 @@ export * from './client/undo';
 export * from './client/without-file';
 export { editedFields } from './field-groups';
 export { FORMAT, isFirstAppListening, UPDATE_NEEDED } from './format';
-export * from './server/open-books';
 export * from './ports';
 export * from './serially';
-export * from './server/stand-in-server';
 export { upgradePacked, upgradeRow } from './upgrade';
 export { ancestorList, lineageOf, versionOf } from './version';
 export * from './wire';

@@ -5,7 +5,7 @@ export { dueDate, form1099DueDate, returnDueDate } from './due-dates';
 export * from './file-year';
 export { householdCostsOf, TAX_BOOKS, type EstimateInput, type TaxBooks } from './year-activity';
 export * from './lower-tax';
-export { ALL_MONTHS, answersToBorrow, householdCopy, newYearChanges } from './new-year';
+export { answersToBorrow, householdCopy, newYearChanges } from './new-year';
 export * from './own-answers-step';
 export { leftOutCategoryIds, scheduleCOf, type NetProfit } from './net-profit';
 export * from './next-payment';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { waysToSave } from './lower-tax';
-import { income, inputOf } from './testing/estimate';
+import { mayLowerTax, waysToSave } from './lower-tax';
+import { estimate, income, inputOf } from './testing/estimate';
 
 const waysWith = (settings, entries = [income('2026-01-05', 6_600_000)]) =>
   waysToSave(inputOf({ on: '2027-01-09', entries, settings }));
@@ -31,4 +31,11 @@ test('what is counted already saves no more', () => {
 
 test('with no profit a retirement plan takes nothing, and a family has the larger HSA', () => {
   expect(waysWith({ children: 1 }, []).map((way) => way.most_cents)).toEqual([0, 0, 875_000]);
+});
+
+test('a year with a profit can lower its tax until its return is due', () => {
+  const entries = [income('2026-01-05', 6_600_000)];
+  expect(mayLowerTax(estimate({ on: '2027-04-15', entries }))).toBe(true);
+  expect(mayLowerTax(estimate({ on: '2027-04-16', entries }))).toBe(false);
+  expect(mayLowerTax(estimate({ on: '2027-01-09' }))).toBe(false);
 });

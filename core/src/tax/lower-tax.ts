@@ -7,7 +7,7 @@ import { orZero } from './forms/amounts';
 import { dependentsOf, earnersOf, filesJointly } from './household';
 import { withSettings, type SettingsEdits } from './settings';
 import { tablesFor } from './tables';
-import { balanceWithState, worksheetOf } from './worksheet';
+import { balanceWithState, worksheetOf, type Worksheet } from './worksheet';
 import { yearActivityOf, type EstimateInput } from './year-activity';
 
 export interface WayToSave {
@@ -20,6 +20,10 @@ export interface WayToSave {
   edits: SettingsEdits;
   counted: boolean;
 }
+
+/** Whether a contribution can still count, for a year with a profit. */
+export const mayLowerTax = ({ year, on, filed_on, annual }: Worksheet) =>
+  annual.net_cents > 0 && on <= returnDueDate(year) && !filed_on;
 
 /** A flat rate knows nothing of contributions, so these always go by the brackets. */
 export function waysToSave(given: EstimateInput): WayToSave[] {

@@ -1,5 +1,5 @@
 // A year starts from a copy of another's household. From then on, neither follows the other.
-import { live, MAX_AGE, taxYearSchema, yearOf, type Changes, type Draft } from '../model';
+import { ALL_MONTHS, live, MAX_AGE, taxYearSchema, yearOf, type Changes, type Draft } from '../model';
 import { idOfYear, taxSettingsOf, type SettingsBooks, type TaxSettings } from './settings';
 import { worksheetOf } from './worksheet';
 import type { EstimateInput } from './year-activity';
@@ -18,7 +18,6 @@ const STARTED_AFRESH = taxYearSchema
   })
   .parse({});
 
-export const ALL_MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function householdCopy(source: TaxSettings, year: number): TaxSettings {
   const aged = (age: number | null) =>

@@ -84,6 +84,14 @@ export const amountsDue = (payment: NextPayment): AmountDue[] =>
 export const amountsOwed = (payment: NextPayment) =>
   payment.filed_on ? [] : amountsDue(payment).filter(({ amount_cents }) => amount_cents > 0);
 
+/** There was tax to pay, and all that is due has been paid. */
+export const isPaidUp = (payment: NextPayment) =>
+  !payment.filed_on &&
+  payment.has_estimate &&
+  !payment.missing_state &&
+  payment.refund_cents === 0 &&
+  amountsOwed(payment).length === 0;
+
 /**
  * The next payment by the calendar, whichever year is on view, and the worksheet behind it. Until
  * its date in January that is last year's fourth. From then until the return is due or filed,
@@ -104,4 +112,10 @@ export function nextPayments(input: Omit<EstimateInput, 'year'>) {
   const isOpen = [last.next, ...owed].some((due) => !due.with_return && on <= due.due_date);
   if (isOpen) return { ...last, unpaid: null };
   return { ...dueIn(year), unpaid: owed.length > 0 ? last.next : null };
+}
+
+/** What another year still asks, which must not go unseen while `year` is on view. */
+export function owedBeside(year: number, { next, unpaid }: ReturnType<typeof nextPayments>) {
+  const owed = unpaid ?? (next.year < year && amountsOwed(next).length > 0 ? next : null);
+  return owed?.year === year ? null : owed;
 }

@@ -5,7 +5,7 @@ import {
   type PackedRows,
   type TableName,
 } from '@bookkeeping/core/model';
-import { chunksOf, type RowSource, type SyncRow } from '@bookkeeping/core/sync';
+import { chunksOf, type SyncRow } from '@bookkeeping/core/sync';
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
@@ -13,6 +13,7 @@ import { dialectOf, marks, runSql } from './plain-sql';
 import { RowHistory } from './row-history';
 import { ROW_SIZE, SHORT_FIELDS_BYTES } from './row-sizes';
 import type { ByteBudget } from '../../limits';
+import type { RowSource } from '@bookkeeping/core/sync/server';
 
 // A longer statement takes more time to prepare than it saves.
 const ROWS_PER_WRITE = 100;

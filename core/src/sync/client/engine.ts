@@ -8,7 +8,7 @@ import { serially } from '../serially';
 import type { PullResponse } from '../wire';
 
 // Under the 30 seconds after which many proxies cut a quiet request.
-export const LISTEN_SECONDS = 25;
+const LISTEN_SECONDS = 25;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 60_000;
 

@@ -1,8 +1,9 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { keepVersion, openConflicts, StandInServer, TransportError } from '..';
+import { keepVersion, openConflicts, TransportError } from '..';
 import { UNDONE_AT } from '../../model';
 import { makeRow, ManualClock, MemoryStorage, openDevice } from '../../testing';
+import { StandInServer } from '../server';
 
 const NOW = '2026-03-02T12:00:00.000Z';
 

@@ -5,7 +5,7 @@ import { orZero } from './amounts';
 
 type Brackets = readonly { over: number; rate_pct: number }[];
 
-export function taxByBrackets(taxableIncome: number, brackets: Brackets): number {
+function taxByBrackets(taxableIncome: number, brackets: Brackets): number {
   const bands = brackets.map(({ over, rate_pct }, index) => {
     const top = centsOf(brackets[index + 1]?.over ?? Infinity);
     return { rate_pct, cents: orZero(Math.min(taxableIncome, top) - centsOf(over)) };

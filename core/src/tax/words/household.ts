@@ -1,4 +1,4 @@
-import { FILING_STATUS_LABELS, STATE_NAMES } from '../../model';
+import { countOf, FILING_STATUS_LABELS, STATE_NAMES } from '../../model';
 import { dependentsOf } from '../household';
 import type { TaxSettings } from '../settings';
 
@@ -7,7 +7,7 @@ export function describeHousehold(settings: TaxSettings): string {
   const dependents = dependentsOf(settings);
   return [
     FILING_STATUS_LABELS[settings.filing_status],
-    ...(dependents > 0 ? [dependents === 1 ? '1 dependent' : `${dependents} dependents`] : []),
+    ...(dependents > 0 ? [countOf(dependents, 'dependent')] : []),
     settings.state ? STATE_NAMES[settings.state] : 'No state chosen',
   ].join(' · ');
 }

@@ -1,4 +1,4 @@
-import { formatMoney } from '../../model';
+import { countOf, formatMoney } from '../../model';
 import { SIMPLIFIED_OFFICE } from '../forms/form-8829';
 import type { HomeOfficeMethod } from '../settings';
 import type { Worksheet } from '../worksheet';
@@ -8,7 +8,7 @@ export const isWholeYear = (worksheet: Worksheet) => worksheet.months_elapsed ==
 
 export function projectionNote({ to_date, months_elapsed }: Worksheet): string {
   const months = Number(months_elapsed.toFixed(2));
-  const elapsed = months === 1 ? '1 month elapsed' : `${months} months elapsed`;
+  const elapsed = `${countOf(months, 'month')} elapsed`;
   return `Your pace so far, carried over the year: ${formatMoney(to_date.net_cents)} × 12 ÷ ${elapsed}.`;
 }
 

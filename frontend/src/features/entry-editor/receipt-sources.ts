@@ -2,6 +2,7 @@ import type { ShownFile } from '@/providers/use-media';
 import { pickDocument, pickPhoto, type PickedFile } from '@/services/files';
 import { scalePhoto } from '@/services/images';
 import { isPdf, MAX_STORED_MEGABYTES, PDF_TYPE } from '@bookkeeping/core/files/receipts';
+import { MB } from '@bookkeeping/core/model';
 
 /** Gives null when the user cancels, and rejects with a message that is fit to show. */
 export type ReceiptSource = () => Promise<ShownFile | null>;
@@ -17,7 +18,7 @@ export async function fromLibrary() {
 /** A PDF is kept as it is, and a photo is scaled down. */
 export async function receiptFileOf({ uri, type, size, read }: PickedFile) {
   if (type.startsWith('image/')) return scalePhoto(uri);
-  if (size > MAX_STORED_MEGABYTES * 1024 * 1024) {
+  if (size > MAX_STORED_MEGABYTES * MB) {
     throw new Error(`A receipt can be at most ${MAX_STORED_MEGABYTES} MB.`);
   }
   const bytes = await read();

@@ -1,2 +1,1 @@
 export { BusinessFields, PaymentLinkField } from './components/ProfileFields';
-export { profileFormSchema } from './profile-form';

@@ -12,8 +12,8 @@ import {
 import { Button, Chip, optionsOf, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
-import { addedClient, clientFormSchema, editedClient } from '@bookkeeping/core/invoices';
-import { isLive, live, type Client } from '@bookkeeping/core/model';
+import { addedClient, clientFormSchema, editedClient, invoiceRepeatingTo } from '@bookkeeping/core/invoices';
+import { isLive, type Client } from '@bookkeeping/core/model';
 
 import { MergeButton } from './MergeButton';
 
@@ -45,7 +45,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetProps) {
   });
   const [aliases, setAliases] = useState(client?.aliases ?? []);
   const isDirty = formState.isDirty || aliases.length < (client?.aliases?.length ?? 0);
-  const repeating = live(invoices).find(({ client_id, next_run }) => client_id === id && next_run);
+  const repeating = client && invoiceRepeatingTo(invoices, client);
 
   const submit = handleSubmit(async (values) => {
     const saved = client

@@ -1,5 +1,5 @@
 import { useBooksStore } from '@/hooks/use-books';
-import { ledgerIn } from '@/hooks/use-ledger';
+import { ledgerBooksIn } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import type { LedgerRow, NamedClient } from '@bookkeeping/core/books';
 import { giveToClient, type Filing } from '@bookkeeping/core/books/review';
@@ -10,7 +10,7 @@ export function useGiveToClient() {
   const store = useBooksStore();
   const save = useSave();
   return (rows: readonly LedgerRow[], client: NamedClient, filing?: Filing) => {
-    const books = { ledger: ledgerIn(store), clients: store.rows('clients') };
+    const books = ledgerBooksIn(store, ['clients']);
     const name = (client.added ?? store.find('clients', client.id))?.name;
     return save(
       giveToClient(books, rows, client, filing),

@@ -16,6 +16,7 @@ import {
   type LedgerRow,
 } from '@bookkeeping/core/books';
 import { withInvoiceStatus } from '@bookkeeping/core/invoices';
+import { tablesIn } from '@bookkeeping/core/sync';
 
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, CheckedEntryForm>;
 
@@ -37,12 +38,7 @@ export function useEntryForm(
   const isTaken = useRef(false);
 
   function saveEntry(checked: CheckedEntryForm) {
-    const books = {
-      entries: store.rows('entries'),
-      clients: store.rows('clients'),
-      receipts: store.rows('receipts'),
-      invoices: store.rows('invoices'),
-    };
+    const books = tablesIn(store, ['entries', 'clients', 'receipts', 'invoices']);
     const changes = entryChanges(checked, { books, opened, now: nowInstant(), newId });
     const done = checked.type === 'income' ? 'Income saved' : 'Expense saved';
     return opened ? save(withInvoiceStatus(books, changes), done) : saveNew(changes, done);

@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { filingOf } from '@bookkeeping/core/books';
 import { yearOf } from '@bookkeeping/core/model';
+import { hasEntriesIn } from '@bookkeeping/core/planning';
 
 /** Around New Year: offers the year that has begun, or the one that holds the entries. */
 export function YearNotice() {
@@ -29,8 +30,7 @@ export function YearNotice() {
       />
     );
   }
-  const isInUse = (wanted: number) => books.ledger.rows.some(({ date }) => yearOf(date) === wanted);
-  if (isInUse(year) || !isInUse(year - 1)) return null;
+  if (hasEntriesIn(books, year) || !hasEntriesIn(books, year - 1)) return null;
   return (
     <Notice
       tone="neutral"

@@ -6,13 +6,7 @@ import { useDelete, useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
 import { shareFile } from '@/services/files';
 import { goBack } from '@/services/navigation';
-import {
-  invoiceFileName,
-  markUnpaid,
-  RECURRENCE_LABELS,
-  stopRepeating,
-  voidInvoice,
-} from '@bookkeeping/core/invoices';
+import { invoiceFileName, isOnlyMarked, markUnpaid, RECURRENCE_LABELS, stopRepeating, voidInvoice } from '@bookkeeping/core/invoices';
 import { formatDay, isLive, type Invoice } from '@bookkeeping/core/model';
 
 import { usePayments } from '../hooks/use-payments';
@@ -29,10 +23,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   const original = useRow('invoices', invoice.parent_id);
 
   async function undoPayment() {
-    const isOnlyMarked = payments.some(
-      ({ line, entries }) => !line && entries.every(({ kind }) => kind === 'payment'),
-    );
-    const effect = isOnlyMarked
+    const effect = payments.some(isOnlyMarked)
       ? 'The income that you recorded for it is deleted.'
       : 'No entry is deleted.';
     const question = { title: 'Mark this invoice unpaid?', message: effect };

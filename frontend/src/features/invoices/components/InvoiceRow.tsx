@@ -4,14 +4,7 @@ import { View } from 'react-native';
 import { Badge, ListRow } from '@/components/ui';
 import { PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
-import {
-  figureOf,
-  holdNoticeOf,
-  isPartPaid,
-  RECURRENCE_LABELS,
-  standingOf,
-  type BilledInvoice,
-} from '@bookkeeping/core/invoices';
+import { figureOf, holdNoticeOf, isPartPaid, paidSoFar, RECURRENCE_LABELS, standingOf, type BilledInvoice } from '@bookkeeping/core/invoices';
 import { formatDay, formatMoney, type Day } from '@bookkeeping/core/model';
 
 import { STANDING_TONES, StandingBadge } from './StandingBadge';
@@ -39,7 +32,7 @@ export function InvoiceRow({ invoice, today, invoicesLeft }: InvoiceRowProps) {
             <StandingBadge invoice={invoice} today={today} />
             {isPartPaid(invoice) && (
               <Badge
-                label={`${formatMoney(invoice.total_cents - figureOf(invoice))} of ${formatMoney(invoice.total_cents)} paid`}
+                label={`${formatMoney(paidSoFar(invoice))} of ${formatMoney(invoice.total_cents)} paid`}
               />
             )}
             {invoice.next_run && (

@@ -16,48 +16,8 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
-import {
-  asOverpayment,
-  balanceOf,
-  matchingDeposits,
-  nextPaymentOf,
-  paymentFormSchema,
-  payWithDeposit,
-  recordPayment,
-  settleWithoutPayment,
-  type Deposit,
-} from '@bookkeeping/core/invoices';
-import {
-  formatDay,
-  formatMoney,
-  invoiceTotals,
-  parseAmount,
-  plainAmount,
-  sumOf,
-  type Changes,
-  type Invoice,
-} from '@bookkeeping/core/model';
-
-const hasSalesTax = (invoice: Invoice) => invoiceTotals(invoice).tax_cents > 0;
-
-function describeAmount(invoice: Invoice, cents: number | null): string {
-  const rest = balanceOf(invoice) - (cents ?? Infinity);
-  const effect = rest > 0 ? `${formatMoney(rest)} stays open.` : 'Enter less for a part payment.';
-  return hasSalesTax(invoice) ? `${effect} Its sales tax is not counted as income.` : effect;
-}
-
-function describeDeposit(invoice: Invoice, { row, pays_cents, others }: Deposit): string {
-  const rest = row.amount_cents - pays_cents - sumOf(others, balanceOf);
-  return [
-    formatDay(row.date),
-    pays_cents < balanceOf(invoice) && 'A part payment',
-    rest < 0 && `After a ${formatMoney(-rest)} fee`,
-    rest > 0 && `${formatMoney(rest)} of it is for something else`,
-    others.length > 0 && `Also pays ${others.map(({ number }) => number).join(', ')}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { asOverpayment, balanceOf, describeDeposit, describePayment, hasSalesTax, likelyPaymentOf, matchingDeposits, paymentFormSchema, payWithDeposit, recordPayment, settleWithoutPayment } from '@bookkeeping/core/invoices';
+import { formatMoney, parseAmount, plainAmount, type Changes, type Invoice } from '@bookkeeping/core/model';
 
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const books = useLedger('entries', 'clients', 'invoices');
@@ -69,7 +29,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
   const [isBooked, setIsBooked] = useState(balance === 0);
   const { control, handleSubmit, formState } = useSchemaForm(paymentFormSchema(today, !isBooked), {
     day: today,
-    amount_cents: plainAmount(today < invoice.due_date ? nextPaymentOf(invoice) : balance),
+    amount_cents: plainAmount(likelyPaymentOf(invoice, today)),
   });
   const typedCents = parseAmount(useWatch({ control, name: 'amount_cents' }));
 
@@ -118,7 +78,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
           control={control}
           name="amount_cents"
           label="Amount paid"
-          hint={describeAmount(invoice, typedCents)}
+          hint={describePayment(invoice, typedCents)}
         />
       )}
       <DateField

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useSchemaForm } from '@/components/form';
-import { profileFormSchema } from '@/features/profile';
 import { useAnswersForm } from '@/features/taxes';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -15,6 +14,7 @@ import {
   onboardingSteps,
   yearAskedAbout,
 } from '@bookkeeping/core/tax/questions';
+import { profileFormSchema } from '@bookkeeping/core/profile';
 
 /** Nothing is saved until the last step, since a profile is what ends onboarding. */
 export function useOnboarding() {

@@ -4,26 +4,17 @@ import { Column, Columns, Screen, YearSwitcher } from '@/components/ui';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
-import { totalsOf } from '@bookkeeping/core/books';
-import { makeDay, monthName, monthOf, yearOf, yearToDate } from '@bookkeeping/core/model';
+import { monthName } from '@bookkeeping/core/model';
 
 import { BucketsCard } from '../components/BucketsCard';
 import { GoalsCard } from '../components/GoalsCard';
+import { earnedSoFar } from '@bookkeeping/core/planning';
 
 export function PlannerScreen() {
   const today = useToday();
   const [year] = useViewedYear();
-  // Another year shows its month that is nearest to today.
-  const month = year === yearOf(today) ? monthOf(today) : year < yearOf(today) ? 12 : 1;
   const books = useLedger('categories');
-  const income = useMemo(
-    () => ({
-      month: totalsOf(books, { ...yearToDate(year, today), from: makeDay(year, month, 1) })
-        .income_cents,
-      year: totalsOf(books, yearToDate(year, today)).income_cents,
-    }),
-    [books, year, month, today],
-  );
+  const { month, income } = useMemo(() => earnedSoFar(books, year, today), [books, year, today]);
 
   return (
     <Screen

@@ -1,11 +1,15 @@
 // What Onboarding asks, and what Settings lets the owner change.
 import { openBrowserAsync } from 'expo-web-browser';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
 
 import { NumberField, TextField } from '@/components/form';
 import { Button } from '@/components/ui';
 
-import { paymentLinkInput, type ProfileForm } from '../profile-form';
+import { paymentLinkInput, type profileFormSchema } from '@bookkeeping/core/profile';
+
+type Schema = ReturnType<typeof profileFormSchema>;
+type ProfileForm = UseFormReturn<z.input<Schema>, unknown, z.output<Schema>>;
 
 interface FieldsProps {
   form: ProfileForm;

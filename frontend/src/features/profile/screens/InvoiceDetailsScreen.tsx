@@ -5,7 +5,7 @@ import { Button, Card, Screen } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
 
-import { invoiceDetailsSchema } from '../profile-form';
+import { invoiceDetailsSchema } from '@bookkeeping/core/profile';
 
 export function InvoiceDetailsScreen() {
   const [opened] = useState(useProfile());

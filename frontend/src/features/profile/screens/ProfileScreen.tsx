@@ -11,7 +11,7 @@ import { deviceTimeZone } from '@/services/clock';
 
 import { LogoCard } from '../components/LogoCard';
 import { BusinessFields, PaymentLinkField } from '../components/ProfileFields';
-import { profileFormSchema } from '../profile-form';
+import { profileFormSchema } from '@bookkeeping/core/profile';
 
 export function ProfileScreen() {
   const [opened] = useState(useProfile());

@@ -2,11 +2,10 @@ import { useState } from 'react';
 
 import { Button, Sheet, Steady, Text } from '@/components/ui';
 import { useBooksStore } from '@/hooks/use-books';
-import { ledgerIn } from '@/hooks/use-ledger';
+import { ledgerBooksIn } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { alreadyThere, type AlreadyThere } from '@bookkeeping/core/books';
 import type { Changes } from '@bookkeeping/core/model';
-import { tablesIn } from '@bookkeeping/core/sync';
 
 import { SideBySide } from '../components/SideBySide';
 
@@ -22,7 +21,7 @@ export function useSaveNewEntry() {
   const [asking, setAsking] = useState<Asking>();
 
   async function saveNew(changes: Changes, confirmation: string): Promise<boolean> {
-    const books = { ...tablesIn(store, ['clients', 'invoices']), ledger: ledgerIn(store) };
+    const books = ledgerBooksIn(store, ['clients', 'invoices']);
     const found = alreadyThere(books, changes);
     if (!found) return save(changes, confirmation);
 

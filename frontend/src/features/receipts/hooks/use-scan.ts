@@ -2,14 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useFeedback } from '@/components/ui';
 import { useBooksStore } from '@/hooks/use-books';
-import { ledgerIn } from '@/hooks/use-ledger';
+import { ledgerBooksIn } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useStorePhoto } from '@/providers/use-new-photo';
 import { newId } from '@/services/ids';
 import type { RecognitionProgress } from '@/services/text-recognition/types';
 import { LANDING_TABLES, landReceipt, PDF_TYPE } from '@bookkeeping/core/files/receipts';
-import { tablesIn } from '@bookkeeping/core/sync';
 
 import { readReceipt, type ReceiptFile, type Scanned } from '../read-receipt';
 
@@ -48,7 +47,7 @@ export function useScan() {
 
   useEffect(() => () => running.current?.abort(), []);
 
-  const books = () => ({ ...tablesIn(store, LANDING_TABLES), ledger: ledgerIn(store) });
+  const books = () => ledgerBooksIn(store, LANDING_TABLES);
   const update = ({ open }: Source, change: Partial<ScanItem>) =>
     setItems((all) => all.map((item) => (item.open === open ? { ...item, ...change } : item)));
 

@@ -2,13 +2,7 @@ import { View } from 'react-native';
 
 import { Badge, CardHead, FigureLine, Notice, Text } from '@/components/ui';
 import { BeforeYouPay } from '@/features/accounts';
-import {
-  amountsOwed,
-  answerFor,
-  paymentDueIn,
-  sharesOf,
-  type Worksheet,
-} from '@bookkeeping/core/tax';
+import { answerFor, isPaidUp, paymentDueIn, sharesOf, type Worksheet } from '@bookkeeping/core/tax';
 
 import { MethodWarning } from './MethodWarning';
 
@@ -17,18 +11,12 @@ export function Answer({ worksheet }: { worksheet: Worksheet }) {
   const payment = paymentDueIn(worksheet);
   const { headline, detail, warning } = answerFor(payment, worksheet.on);
   const shares = sharesOf(payment);
-  const isSettled =
-    !payment.filed_on &&
-    payment.has_estimate &&
-    !payment.missing_state &&
-    payment.refund_cents === 0 &&
-    amountsOwed(payment).length === 0;
   return (
     <>
       <CardHead
         icon="calculator-outline"
         title={`Estimated tax · ${payment.year}`}
-        trailing={isSettled && <Badge label="Paid" tone="positive" icon="checkmark" />}
+        trailing={isPaidUp(payment) && <Badge label="Paid" tone="positive" icon="checkmark" />}
       />
       <View className="gap-1">
         <Text

@@ -2,16 +2,11 @@ import { router } from 'expo-router';
 
 import { ListRow } from '@/components/ui';
 import { formatDay } from '@bookkeeping/core/model';
-import { returnDueDate, type Worksheet } from '@bookkeeping/core/tax';
+import { mayLowerTax, returnDueDate, type Worksheet } from '@bookkeeping/core/tax';
 
-/** Shown for as long as a contribution can still count for a year with a profit. */
-export function LowerTaxCard({
-  worksheet: { year, on, filed_on, annual },
-}: {
-  worksheet: Worksheet;
-}) {
-  const deadline = returnDueDate(year);
-  if (annual.net_cents <= 0 || on > deadline || filed_on) return null;
+export function LowerTaxCard({ worksheet }: { worksheet: Worksheet }) {
+  if (!mayLowerTax(worksheet)) return null;
+  const deadline = returnDueDate(worksheet.year);
   return (
     <ListRow
       card

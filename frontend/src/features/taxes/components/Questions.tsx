@@ -11,8 +11,7 @@ import {
   type BoundField,
 } from '@/components/form';
 import { Chip } from '@/components/ui';
-import { monthName, shortMonthName } from '@bookkeeping/core/model';
-import { ALL_MONTHS } from '@bookkeeping/core/tax';
+import { ALL_MONTHS, monthName, shortMonthName } from '@bookkeeping/core/model';
 import type { Answers, Question } from '@bookkeeping/core/tax/questions';
 
 type AnswersForm = UseFormReturn<Answers, unknown, Answers>;

@@ -4,16 +4,7 @@ import { View } from 'react-native';
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { useHasColumns } from '@/theme/use-theme';
-import {
-  amountsOwed,
-  caveatsOf,
-  DISCLAIMER,
-  leftOutOf,
-  paymentDueIn,
-  suggestedPayment,
-  taxingState,
-  type PaymentFields,
-} from '@bookkeeping/core/tax';
+import { amountsOwed, caveatsOf, DISCLAIMER, leftOutOf, owedBeside, paymentDueIn, suggestedPayment, taxingState, type PaymentFields } from '@bookkeeping/core/tax';
 
 import { Breakdown } from '../components/Breakdown';
 import { BuildUpChart } from '../components/BuildUpChart';
@@ -37,11 +28,11 @@ import { useNextPayments, useWorksheet } from '../hooks/use-worksheet';
 export function TaxesScreen() {
   const [year, setYear] = useViewedYear();
   const worksheet = useWorksheet(year);
-  const { next, unpaid } = useNextPayments();
+  const lastYear = owedBeside(year, useNextPayments());
   const hasColumns = useHasColumns();
   const [editing, setEditing] = useState<PaymentFields>();
 
-  const lastYear = unpaid ?? (next.year < year && amountsOwed(next).length > 0 ? next : null);
+  
 
   function record() {
     const payment = paymentDueIn(worksheet);
@@ -56,7 +47,7 @@ export function TaxesScreen() {
       subtitle={DISCLAIMER}
       actions={<YearSwitcher />}
     >
-      {lastYear && lastYear.year !== year && (
+      {lastYear && (
         <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />
       )}
       <FiledNotice />
