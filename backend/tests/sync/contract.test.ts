@@ -3,12 +3,12 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { CATEGORY_IDS, DEFAULT_CATEGORIES } from '@bookkeeping/core/books';
 import { TABLE_NAMES } from '@bookkeeping/core/model';
+import { StandInServer } from '@bookkeeping/core/sync/server';
 import { pushSteps } from '@bookkeeping/core/sync/server/steps';
 import { makeRow, ManualClock } from '@bookkeeping/core/testing';
 
 import { httpTransport, NOW, pullEntries, scriptEntry } from './support';
 import { startTestServer } from '../../testing';
-import { StandInServer } from '@bookkeeping/core/sync/server';
 
 let server;
 beforeAll(async () => void (server = await startTestServer({ now: NOW })));

@@ -77,7 +77,8 @@ test('every default category is on a known line, and saves unchanged', () => {
   for (const category of books.categories) {
     const saved = categoryFormSchema(books, category).parse(categoryValues(category));
     expect({ ...category, ...saved }).toEqual(category);
-    if (category.schedule_line) expect(SCHEDULE_LINES.map(({ line }) => line)).toContain(category.schedule_line);
+    if (category.schedule_line)
+      expect(SCHEDULE_LINES.map(({ line }) => line)).toContain(category.schedule_line);
   }
 });
 

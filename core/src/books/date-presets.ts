@@ -1,4 +1,18 @@
-import { addMonths, ALL_MONTHS, formatDay, makeDay, monthName, monthOf, monthRange, QUARTERS, shortMonthName, yearOf, yearRange, type Day, type DayRange } from '../model';
+import {
+  addMonths,
+  ALL_MONTHS,
+  formatDay,
+  makeDay,
+  monthName,
+  monthOf,
+  monthRange,
+  QUARTERS,
+  shortMonthName,
+  yearOf,
+  yearRange,
+  type Day,
+  type DayRange,
+} from '../model';
 
 export interface DatePreset {
   label: string;

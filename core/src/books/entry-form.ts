@@ -1,6 +1,26 @@
 import * as z from 'zod';
 
-import { amountInput, entrySchema, field, formatMoney, isLive, numberInput, optionalInput, optionalTextInput, parseAmount, partsOf, plainAmount, sumOf, textInput, type Books, type Day, type Draft, type EntryContent, type EntryPart, type EntryType } from '../model';
+import {
+  amountInput,
+  entrySchema,
+  field,
+  formatMoney,
+  isLive,
+  numberInput,
+  optionalInput,
+  optionalTextInput,
+  parseAmount,
+  partsOf,
+  plainAmount,
+  sumOf,
+  textInput,
+  type Books,
+  type Day,
+  type Draft,
+  type EntryContent,
+  type EntryPart,
+  type EntryType,
+} from '../model';
 import { CATEGORY_IDS } from './default-categories';
 import type { Payee } from './payees';
 
@@ -13,7 +33,6 @@ const partFields = z.object({
 });
 
 export const shareFormSchema = partFields.pick({ business_pct: true });
-
 
 const entryFields = partFields.extend({
   type: row.type,

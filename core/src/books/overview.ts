@@ -1,4 +1,12 @@
-import { ALL_MONTHS, byId, monthOf, monthRange, yearToDate, type Day, type DayRange } from '../model';
+import {
+  ALL_MONTHS,
+  byId,
+  monthOf,
+  monthRange,
+  yearToDate,
+  type Day,
+  type DayRange,
+} from '../model';
 import { emptyTotals, totalsBy, totalsByCategory, type CountedBooks, type Totals } from './totals';
 
 export interface MonthTotals extends Totals {

@@ -2,7 +2,22 @@ import * as z from 'zod';
 
 import { clientsByName, newClientId, totalsBy, type RowBooks } from '../books';
 import { withSpelling } from '../books/names';
-import { ascending, clientSchema, isLive, live, nameKey, optionalTextInput, textInput, yearToDate, type Books, type Changes, type Client, type Day, type Draft, type Invoice } from '../model';
+import {
+  ascending,
+  clientSchema,
+  isLive,
+  live,
+  nameKey,
+  optionalTextInput,
+  textInput,
+  yearToDate,
+  type Books,
+  type Changes,
+  type Client,
+  type Day,
+  type Draft,
+  type Invoice,
+} from '../model';
 
 export interface ClientYear {
   client: Client;

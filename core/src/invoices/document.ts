@@ -11,7 +11,15 @@ import {
   type Invoice,
   type Profile,
 } from '../model';
-import { balanceOf, depositDue, isOpen, isPartPaid, nextPaymentOf, paidSoFar, type BilledInvoice } from './status';
+import {
+  balanceOf,
+  depositDue,
+  isOpen,
+  isPartPaid,
+  nextPaymentOf,
+  paidSoFar,
+  type BilledInvoice,
+} from './status';
 
 export interface InvoiceDocument {
   invoice: BilledInvoice;

@@ -1,7 +1,27 @@
 // The invoice editor's values: how they start, how they are checked and what they save.
 import * as z from 'zod';
 
-import { addDays, amountInput, field, invoiceLineSchema, invoiceSchema, invoiceTotals, isLive, NO_ROW_YET, numberInput, optionalInput, optionalTextInput, plainAmount, priceInput, textInput, totalCheck, type Day, type Draft, type Invoice, type Profile } from '../model';
+import {
+  addDays,
+  amountInput,
+  field,
+  invoiceLineSchema,
+  invoiceSchema,
+  invoiceTotals,
+  isLive,
+  NO_ROW_YET,
+  numberInput,
+  optionalInput,
+  optionalTextInput,
+  plainAmount,
+  priceInput,
+  textInput,
+  totalCheck,
+  type Day,
+  type Draft,
+  type Invoice,
+  type Profile,
+} from '../model';
 import { NumberBook, nextInvoiceNumber } from './numbers';
 import { DAYS_IN_HALF_A_PERIOD, firstRunFrom, type Recurrence } from './schedule';
 import type { BilledInvoice } from './status';

@@ -10,7 +10,10 @@ export function describePayment(invoice: BilledInvoice, cents: number | null): s
   return hasSalesTax(invoice) ? `${effect} Its sales tax is not counted as income.` : effect;
 }
 
-export function describeDeposit(invoice: BilledInvoice, { row, pays_cents, others }: Deposit): string {
+export function describeDeposit(
+  invoice: BilledInvoice,
+  { row, pays_cents, others }: Deposit,
+): string {
   const rest = row.amount_cents - pays_cents - sumOf(others, balanceOf);
   return [
     formatDay(row.date),
@@ -22,4 +25,3 @@ export function describeDeposit(invoice: BilledInvoice, { row, pays_cents, other
     .filter(Boolean)
     .join(' · ');
 }
-

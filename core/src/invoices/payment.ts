@@ -3,7 +3,27 @@ import { dequal } from 'dequal/lite';
 import * as z from 'zod';
 
 import { CATEGORY_IDS, linkOf, type LedgerBooks, type LedgerRow, type RowBooks } from '../books';
-import { amountInput, ascending, byId, field, groupBy, incomeEntryId, invoiceTotals, isLive, live, paysInvoice, scaleCents, sumOf, UNDONE_AT, type Books, type Changes, type Day, type Draft, type Entry, type Invoice } from '../model';
+import {
+  amountInput,
+  ascending,
+  byId,
+  field,
+  groupBy,
+  incomeEntryId,
+  invoiceTotals,
+  isLive,
+  live,
+  paysInvoice,
+  scaleCents,
+  sumOf,
+  UNDONE_AT,
+  type Books,
+  type Changes,
+  type Day,
+  type Draft,
+  type Entry,
+  type Invoice,
+} from '../model';
 import { balanceOf, isOpen, type BilledInvoice } from './status';
 
 /** What a payment's entry needs to know of an invoice. */

@@ -1,5 +1,17 @@
 import { invoiceAllowance } from '../access';
-import { addDays, ascending, batchesOf, byId, calendarOf, daysBetween, DEFAULT_TIME_ZONE, sizeOf, type Day, type Invoice, type ServerBooks } from '../model';
+import {
+  addDays,
+  ascending,
+  batchesOf,
+  byId,
+  calendarOf,
+  daysBetween,
+  DEFAULT_TIME_ZONE,
+  sizeOf,
+  type Day,
+  type Invoice,
+  type ServerBooks,
+} from '../model';
 import { NumberBook } from './numbers';
 import type { MailRecord } from './repeat-mail';
 import { firstRunFrom, repeatId, scheduleOf } from './schedule';

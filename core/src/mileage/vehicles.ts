@@ -1,7 +1,23 @@
 // A vehicle's year, as Schedule C, Part IV asks for it.
 import * as z from 'zod';
 
-import { derivedId, field, formatCount, formatDay, groupBy, live, nameKey, NO_ROW_YET, numberInput, optionalInput, vehicleYearSchema, yearOf, type Books, type Changes, type VehicleYear } from '../model';
+import {
+  derivedId,
+  field,
+  formatCount,
+  formatDay,
+  groupBy,
+  live,
+  nameKey,
+  NO_ROW_YET,
+  numberInput,
+  optionalInput,
+  vehicleYearSchema,
+  yearOf,
+  type Books,
+  type Changes,
+  type VehicleYear,
+} from '../model';
 import { milesOf } from './miles';
 
 export interface VehicleUse {

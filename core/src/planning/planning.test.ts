@@ -5,10 +5,10 @@ import { BUCKETS, sumOf } from '../model';
 import { estimate, expense, income } from '../tax/testing/estimate';
 import { makeBooks, makeRow } from '../testing';
 import { bucketSharesOf, mapBuckets, splitIntoBuckets } from './buckets';
+import { earnedSoFar } from './earned';
 import { goalFor, setGoal } from './goals';
 import { healthRings } from './health';
 import { viewableYears } from './years';
-import { earnedSoFar } from './earned';
 
 describe('buckets', () => {
   test('start at 50, 15, 10, 5 and 20', () => {

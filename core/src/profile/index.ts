@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-import { numberInput, optionalTextInput, profileSchema, taxYearOn, textInput, type Day } from '../model';
+import {
+  numberInput,
+  optionalTextInput,
+  profileSchema,
+  taxYearOn,
+  textInput,
+  type Day,
+} from '../model';
 
 const { shape } = profileSchema;
 

@@ -1,5 +1,13 @@
 // A year starts from a copy of another's household. From then on, neither follows the other.
-import { ALL_MONTHS, live, MAX_AGE, taxYearSchema, yearOf, type Changes, type Draft } from '../model';
+import {
+  ALL_MONTHS,
+  live,
+  MAX_AGE,
+  taxYearSchema,
+  yearOf,
+  type Changes,
+  type Draft,
+} from '../model';
 import { idOfYear, taxSettingsOf, type SettingsBooks, type TaxSettings } from './settings';
 import { worksheetOf } from './worksheet';
 import type { EstimateInput } from './year-activity';
@@ -17,7 +25,6 @@ const STARTED_AFRESH = taxYearSchema
     prior_year_state_tax_cents: true,
   })
   .parse({});
-
 
 export function householdCopy(source: TaxSettings, year: number): TaxSettings {
   const aged = (age: number | null) =>

@@ -1,8 +1,8 @@
 import { ManualClock, openDevice } from './devices';
 import type { TableName } from '../model';
 import type { SyncTransport } from '../sync';
-import { pushSteps } from '../sync/server/steps';
 import { StandInServer } from '../sync/server';
+import { pushSteps } from '../sync/server/steps';
 
 /** A phone and a browser that both hold `rows`, and sync only when told to. */
 export async function twoDevices(rows = {}, userId = 'user') {

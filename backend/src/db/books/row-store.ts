@@ -6,6 +6,7 @@ import {
   type TableName,
 } from '@bookkeeping/core/model';
 import { chunksOf, type SyncRow } from '@bookkeeping/core/sync';
+import type { RowSource } from '@bookkeeping/core/sync/server';
 
 import type { Db } from '../schema';
 import { COLUMNS } from './columns';
@@ -13,7 +14,6 @@ import { dialectOf, marks, runSql } from './plain-sql';
 import { RowHistory } from './row-history';
 import { ROW_SIZE, SHORT_FIELDS_BYTES } from './row-sizes';
 import type { ByteBudget } from '../../limits';
-import type { RowSource } from '@bookkeeping/core/sync/server';
 
 // A longer statement takes more time to prepare than it saves.
 const ROWS_PER_WRITE = 100;

@@ -6,12 +6,15 @@ import * as importKeys from './0003-import-keys';
 import * as history from './0004-history';
 import * as bounds from './0005-bounds';
 import * as household from './0006-household';
-import * as paymentAuthority from './0007-payment-authority';
 import * as ledger from './0008-ledger';
 import * as driving from './0009-driving';
-import * as clientAliases from './0010-client-aliases';
 import * as yearEnd from './0011-year-end';
 import * as invoiceDetails from './0012-invoice-details';
+import { addColumns, JSON_TEXT, TEXT, type Columns } from './synced-tables';
+
+const newColumns = (table: string, columns: Columns): Migration => ({
+  up: (db) => addColumns(db, table, columns),
+});
 
 /** Run in the order of their names. One that has been released never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -21,10 +24,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-history': history,
   '0005-bounds': bounds,
   '0006-household': household,
-  '0007-payment-authority': paymentAuthority,
+  '0007-payment-authority': newColumns('tax_payments', { authority: TEXT }),
   '0008-ledger': ledger,
   '0009-driving': driving,
-  '0010-client-aliases': clientAliases,
+  '0010-client-aliases': newColumns('clients', { aliases: JSON_TEXT }),
   '0011-year-end': yearEnd,
   '0012-invoice-details': invoiceDetails,
 };

@@ -14,7 +14,14 @@ import {
   type ServerBooks,
   type TableName,
 } from '@bookkeeping/core/model';
-import { FORMAT, type PullQuery, type PullResponse, type PushRequest, type PushResponse } from '@bookkeeping/core/sync';
+import {
+  FORMAT,
+  type PullQuery,
+  type PullResponse,
+  type PushRequest,
+  type PushResponse,
+} from '@bookkeeping/core/sync';
+import { applyPush, OpenBooks, settle } from '@bookkeeping/core/sync/server';
 
 import type { News } from './news';
 import { booksFullReason, rejectAll, rowCountStep, weighEdits } from './push-bounds';
@@ -31,7 +38,6 @@ import { inSnapshot } from '../../db/snapshot';
 import { ApiError } from '../../errors';
 import { byteBudget, MAIN_THREAD_LIMITS, type ByteBudget, type WorkLimits } from '../../limits';
 import { Turns } from '../../turns';
-import { applyPush, OpenBooks, settle } from '@bookkeeping/core/sync/server';
 
 const DEFAULT_PARTS = { limits: MAIN_THREAD_LIMITS, booksLimitMb: Infinity, pageRows: 2_000 };
 

@@ -9,9 +9,9 @@ import {
   type PushStep,
 } from '@bookkeeping/core/model';
 import type { PushRequest, PushResult } from '@bookkeeping/core/sync';
+import type { OpenBooks } from '@bookkeeping/core/sync/server';
 
 import { inMegabytes, TooHeavy, type ByteBudget } from '../../limits';
-import type { OpenBooks } from '@bookkeeping/core/sync/server';
 
 const MAX_ROWS = 1_000_000;
 const TOO_MANY_ROWS = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;

@@ -3,11 +3,11 @@ import * as z from 'zod';
 
 import { formatCount, sumOf } from '@bookkeeping/core/model';
 import { FORMAT, MAX_PUSH_ROWS, UPDATE_NEEDED } from '@bookkeeping/core/sync';
+import { deviceName } from '@bookkeeping/core/sync/server';
 
 import { ApiError, invalidRequest } from '../../errors';
 import { TooHeavy } from '../../limits';
 import type { TaskContext } from '../../task-context';
-import { deviceName } from '@bookkeeping/core/sync/server';
 
 const rowsByTable = z.record(z.string().max(64), z.array(z.unknown()));
 

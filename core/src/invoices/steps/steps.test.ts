@@ -5,11 +5,11 @@ import { INVOICE_STEPS } from '.';
 import { CATEGORY_IDS, findRow, LEDGER_TABLES } from '../../books';
 import { live, paysInvoice } from '../../model';
 import { tablesIn } from '../../sync';
+import { StandInServer } from '../../sync/server';
 import { makeBooks, makeRow } from '../../testing';
 import { twoDevices } from '../../testing/two-devices';
 import { matchingDeposits, payWithDeposit } from '../deposits';
 import { markUnpaid, recordPayment } from '../payment';
-import { StandInServer } from '../../sync/server';
 
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const minute = (count) => new Date(NOW - 86_400_000 + count * 60_000).toISOString();

@@ -12,7 +12,12 @@ import {
 import { Button, Chip, optionsOf, Sheet, Text } from '@/components/ui';
 import { useBooks } from '@/hooks/use-books';
 import { useDelete, useSave } from '@/hooks/use-save';
-import { addedClient, clientFormSchema, editedClient, invoiceRepeatingTo } from '@bookkeeping/core/invoices';
+import {
+  addedClient,
+  clientFormSchema,
+  editedClient,
+  invoiceRepeatingTo,
+} from '@bookkeeping/core/invoices';
 import { isLive, type Client } from '@bookkeeping/core/model';
 
 import { MergeButton } from './MergeButton';

@@ -6,7 +6,14 @@ import { useDelete, useSave } from '@/hooks/use-save';
 import { useMedia } from '@/providers/use-media';
 import { shareFile } from '@/services/files';
 import { goBack } from '@/services/navigation';
-import { invoiceFileName, isOnlyMarked, markUnpaid, RECURRENCE_LABELS, stopRepeating, voidInvoice } from '@bookkeeping/core/invoices';
+import {
+  invoiceFileName,
+  isOnlyMarked,
+  markUnpaid,
+  RECURRENCE_LABELS,
+  stopRepeating,
+  voidInvoice,
+} from '@bookkeeping/core/invoices';
 import { formatDay, isLive, type Invoice } from '@bookkeeping/core/model';
 
 import { usePayments } from '../hooks/use-payments';

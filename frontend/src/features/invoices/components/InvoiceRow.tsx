@@ -4,7 +4,15 @@ import { View } from 'react-native';
 import { Badge, ListRow } from '@/components/ui';
 import { PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
-import { figureOf, holdNoticeOf, isPartPaid, paidSoFar, RECURRENCE_LABELS, standingOf, type BilledInvoice } from '@bookkeeping/core/invoices';
+import {
+  figureOf,
+  holdNoticeOf,
+  isPartPaid,
+  paidSoFar,
+  RECURRENCE_LABELS,
+  standingOf,
+  type BilledInvoice,
+} from '@bookkeeping/core/invoices';
 import { formatDay, formatMoney, type Day } from '@bookkeeping/core/model';
 
 import { STANDING_TONES, StandingBadge } from './StandingBadge';

@@ -16,8 +16,26 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { newId } from '@/services/ids';
-import { asOverpayment, balanceOf, describeDeposit, describePayment, hasSalesTax, likelyPaymentOf, matchingDeposits, paymentFormSchema, payWithDeposit, recordPayment, settleWithoutPayment } from '@bookkeeping/core/invoices';
-import { formatMoney, parseAmount, plainAmount, type Changes, type Invoice } from '@bookkeeping/core/model';
+import {
+  asOverpayment,
+  balanceOf,
+  describeDeposit,
+  describePayment,
+  hasSalesTax,
+  likelyPaymentOf,
+  matchingDeposits,
+  paymentFormSchema,
+  payWithDeposit,
+  recordPayment,
+  settleWithoutPayment,
+} from '@bookkeeping/core/invoices';
+import {
+  formatMoney,
+  parseAmount,
+  plainAmount,
+  type Changes,
+  type Invoice,
+} from '@bookkeeping/core/model';
 
 export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const books = useLedger('entries', 'clients', 'invoices');

@@ -6,8 +6,5 @@ import type { Invoice } from '@bookkeeping/core/model';
 
 export function usePayments({ id }: Invoice) {
   const books = useLedger();
-  return useMemo(
-    () => paymentsOn(books, id),
-    [books, id],
-  );
+  return useMemo(() => paymentsOn(books, id), [books, id]);
 }

@@ -8,13 +8,13 @@ import { useUserId } from '@/providers/use-session';
 import { deviceTimeZone } from '@/services/clock';
 import { useCloseWarning } from '@/services/window';
 import { yearOf } from '@bookkeeping/core/model';
+import { profileFormSchema } from '@bookkeeping/core/profile';
 import {
   firstAnswers,
   onboardingChanges,
   onboardingSteps,
   yearAskedAbout,
 } from '@bookkeeping/core/tax/questions';
-import { profileFormSchema } from '@bookkeeping/core/profile';
 
 /** Nothing is saved until the last step, since a profile is what ends onboarding. */
 export function useOnboarding() {

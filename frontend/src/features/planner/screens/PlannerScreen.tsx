@@ -5,10 +5,10 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { monthName } from '@bookkeeping/core/model';
+import { earnedSoFar } from '@bookkeeping/core/planning';
 
 import { BucketsCard } from '../components/BucketsCard';
 import { GoalsCard } from '../components/GoalsCard';
-import { earnedSoFar } from '@bookkeeping/core/planning';
 
 export function PlannerScreen() {
   const today = useToday();

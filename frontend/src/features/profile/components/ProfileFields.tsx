@@ -5,7 +5,6 @@ import type * as z from 'zod';
 
 import { NumberField, TextField } from '@/components/form';
 import { Button } from '@/components/ui';
-
 import { paymentLinkInput, type profileFormSchema } from '@bookkeeping/core/profile';
 
 type Schema = ReturnType<typeof profileFormSchema>;

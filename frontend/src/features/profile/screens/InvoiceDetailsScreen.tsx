@@ -4,7 +4,6 @@ import { NumberField, TextField, useLeaveGuard, useSchemaForm } from '@/componen
 import { Button, Card, Screen } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
 import { useSave } from '@/hooks/use-save';
-
 import { invoiceDetailsSchema } from '@bookkeeping/core/profile';
 
 export function InvoiceDetailsScreen() {

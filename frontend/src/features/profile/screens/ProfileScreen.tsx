@@ -8,10 +8,10 @@ import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useNewPhoto, type NewPhoto } from '@/providers/use-new-photo';
 import { deviceTimeZone } from '@/services/clock';
+import { profileFormSchema } from '@bookkeeping/core/profile';
 
 import { LogoCard } from '../components/LogoCard';
 import { BusinessFields, PaymentLinkField } from '../components/ProfileFields';
-import { profileFormSchema } from '@bookkeeping/core/profile';
 
 export function ProfileScreen() {
   const [opened] = useState(useProfile());

@@ -4,7 +4,17 @@ import { View } from 'react-native';
 import { Column, Columns, Notice, Screen, SectionLabel, Text, YearSwitcher } from '@/components/ui';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { useHasColumns } from '@/theme/use-theme';
-import { amountsOwed, caveatsOf, DISCLAIMER, leftOutOf, owedBeside, paymentDueIn, suggestedPayment, taxingState, type PaymentFields } from '@bookkeeping/core/tax';
+import {
+  amountsOwed,
+  caveatsOf,
+  DISCLAIMER,
+  leftOutOf,
+  owedBeside,
+  paymentDueIn,
+  suggestedPayment,
+  taxingState,
+  type PaymentFields,
+} from '@bookkeeping/core/tax';
 
 import { Breakdown } from '../components/Breakdown';
 import { BuildUpChart } from '../components/BuildUpChart';
@@ -32,8 +42,6 @@ export function TaxesScreen() {
   const hasColumns = useHasColumns();
   const [editing, setEditing] = useState<PaymentFields>();
 
-  
-
   function record() {
     const payment = paymentDueIn(worksheet);
     const { authority, quarter } = amountsOwed(payment)[0] ?? payment;
@@ -47,9 +55,7 @@ export function TaxesScreen() {
       subtitle={DISCLAIMER}
       actions={<YearSwitcher />}
     >
-      {lastYear && (
-        <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />
-      )}
+      {lastYear && <UnpaidNotice payment={lastYear} onOpen={() => setYear(lastYear.year)} />}
       <FiledNotice />
       <Columns>
         <Column main>
