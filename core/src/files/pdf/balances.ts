@@ -30,8 +30,8 @@ const BALANCE = '(statement |account |ledger |period |monthly |total )?balance';
 const FILLER = '( (on|as|of|at|for|total|this|period|statement|usd|\\d{1,3}))*';
 
 const LABELS = Object.entries({
-  opening: `balance (as of |from |on )?(your )?(last|previous|prior) (statement|month)|(beginning|opening|previous|starting|start|prior|last)( month s)? ${BALANCE}|balance at (the )?(start|beginning)`,
-  closing: `(ending|closing|new|end|final|current|statement|total) ${BALANCE}|balance this statement|balance at (the )?(end|close)`,
+  opening: `balance (as of |from |on )?(your )?(last|previous|prior) (statement|month)|(beginning|opening|previous|starting|start|prior|last)( month s)? ${BALANCE}|beginning available balance|balance at (the )?(start|beginning)`,
+  closing: `(ending|closing|new|end|final|current|statement|total) ${BALANCE}|ending available balance|balance this statement|balance at (the )?(end|close)`,
   carried: 'balance (forward|fwd|b f|c f)|(brought|carried) (forward|over)',
 }).map(([kind, words]) => ({
   kind: kind as Balance['kind'],

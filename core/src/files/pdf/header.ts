@@ -20,7 +20,7 @@ const ROLES = {
   balance: /\bbal(ance)?\b/,
   in: /\b(deposits?|credits?|additions?|added|(money|paid|^) ?in$|incoming|received)\b/,
   out: /\b(withdrawals?|debits?|subtractions?|subtracted|deductions?|out$|outgoing|charges|purchases|spent)\b/,
-  amount: /\b(amount|amt)\b/,
+  amount: /\b(amount|amt)\b|^(gross|net)$/,
   reference: /\b(ref|reference|id|trace)\b/,
   check: /\b(checks?|chk|serial|number|no|item|draft)\b/,
   category: /\bcategory\b/,

@@ -21,9 +21,13 @@ const wordsOf = ({ text, left, right, ...piece }) =>
     };
   });
 
+const layoutNamed = (name) =>
+  readFileSync(new URL(`fixtures/layouts/${name}`, import.meta.url), 'utf8').split(
+    '==== reads as\n',
+  );
+
 describe.each(readdirSync(new URL('fixtures/layouts', import.meta.url)))('%s', (name) => {
-  const file = readFileSync(new URL(`fixtures/layouts/${name}`, import.meta.url), 'utf8');
-  const [text, expected] = file.split('==== reads as\n');
+  const [text, expected] = layoutNamed(name);
   const pages = pagesOf(text);
 
   test('is read and proved', () => {
@@ -71,4 +75,11 @@ describe.each(readdirSync(new URL('fixtures/layouts', import.meta.url)))('%s', (
     expect(lines.length).toBeGreaterThan(0);
     expect(lines.filter((line) => !isValid(line))).toEqual([]);
   });
+});
+
+test('a processor’s sale keeps its gross and its fee', () => {
+  const [text] = layoutNamed('processor-with-gross-fee-and-net.txt');
+  const [{ account, lines }] = readPages(pagesOf(text)).statements;
+  expect(account).toMatchObject({ kind: 'processor', processor: 'PayPal' });
+  expect(lines[0]).toMatchObject({ amount_cents: 100_000, fee_cents: -2930 });
 });

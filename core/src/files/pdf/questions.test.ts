@@ -75,3 +75,8 @@ test.each([
 test.each(LONG_RUNS)('a line of endless %j holds up no row', (_unit, run) => {
   expect(summaryOf(read(`${run}\n${STATEMENT}`))).toHaveLength(3);
 });
+
+test('where only money in has a sign, the other rows are money out', () => {
+  const text = without('Balance').replace(' 500.00', '+500.00').replace('-40.00', ' 40.00');
+  expect(read(text).statements[0].lines.map((line) => line.amount_cents)).toEqual([50_000, -4000]);
+});

@@ -4,9 +4,9 @@ import { isProved } from './proof';
 import type { Contents } from './sections';
 import type { ReadAccount } from './statement';
 import { textOf } from './tokens';
-import { countOf, formatDay, formatMoney, sumOf } from '../../model';
-import { signsQuestion } from '../statements/questions';
-import type { AccountStatement, FileQuestion } from '../statements/reading';
+import { formatDay, formatMoney, sumOf } from '../../model';
+import { gapDoubt, gapQuestion, signsQuestion, type Doubt } from '../statements/questions';
+import type { FileQuestion } from '../statements/reading';
 import { CARD_PAYMENT_RECEIVED, directionOfText } from '../statements/wording';
 
 /**
@@ -32,32 +32,6 @@ export function signsQuestionOf({ account, statement: { lines } }: ReadAccount):
   if (!largest) return [];
   const amount_cents = account.onCard ? -largest.amount_cents : largest.amount_cents;
   return [signsQuestion({ ...largest, amount_cents }, account.onCard)];
-}
-
-type Doubt = [text: string, example: string];
-
-function gapDoubt({
-  account,
-  lines,
-  opening_cents,
-  closing_cents,
-  proof,
-}: AccountStatement): Doubt {
-  const rows = countOf(lines.length, 'row');
-  const name = account.name ? `The statement of ${account.name}` : 'This statement';
-  if (opening_cents === null || closing_cents === null || !proof.off_cents) {
-    const total = (sign: number) =>
-      formatMoney(sumOf(lines, ({ amount_cents }) => Math.max(0, amount_cents * sign)));
-    return [
-      `${name} has no balances that prove its rows.`,
-      `${rows}: ${total(1)} in and ${total(-1)} out.`,
-    ];
-  }
-  const asPrinted = (cents: number) => formatMoney(account.kind === 'card' ? -cents : cents);
-  return [
-    `${name} does not add up: it is off by ${formatMoney(Math.abs(proof.off_cents))}.`,
-    `It opens with ${asPrinted(opening_cents)} and closes with ${asPrinted(closing_cents)}, but its ${rows} would end on ${asPrinted(closing_cents - proof.off_cents)}.`,
-  ];
 }
 
 function doubtsOf({ account, statement, undated }: ReadAccount): Doubt[] {
@@ -110,13 +84,5 @@ export function gapQuestionOf(
       pages,
     ),
   ];
-  if (doubts.length === 0) return [];
-  return [
-    {
-      about: 'accept_gap',
-      text: `${[...new Set(doubts.map(([text]) => text))].join(' ')} Import it anyway?`,
-      example: doubts.map(([, example]) => example).join(' '),
-      options: [{ label: 'Import it anyway', answer: { accept_gap: true } }],
-    },
-  ];
+  return gapQuestion(doubts);
 }

@@ -18,6 +18,8 @@ export interface Money {
   /** 1 in a column of money in, -1 in one of money out, and 0 in any other. */
   side: number;
   balance: AmountToken | undefined;
+  /** What a processor kept. The amount is then its net. */
+  fee?: AmountToken;
 }
 
 export interface PrintedRow {
@@ -79,6 +81,11 @@ function moneyByColumn(figures: readonly AmountToken[], columns: readonly Column
   }
   const roles = new Map([...found].map(([{ role }, figure]) => [figure, role ?? 'amount']));
   const balance = figures.find((figure) => roles.get(figure) === 'balance');
+  const [fee, net] = [/^fees?$/, /^net\b/].map((name) =>
+    figures.find((figure) => name.test(columnAt(columns, figure)?.name ?? '')),
+  );
+  if (fee && net) return { amount: net, fee, balance, side: 0 };
+
   const amount =
     moved(figures.filter((figure) => roles.has(figure) && figure !== balance)) ??
     // An amount may stand short of its heading.

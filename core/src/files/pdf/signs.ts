@@ -47,7 +47,10 @@ function readAs(headed: number, rows: readonly Row[], onCard: boolean): Movement
   const isTurned =
     (side !== 0 || headed === (onCard ? 1 : -1)) &&
     !mostly(rows, ({ money }) => signed(money.amount, onCard) * direction > 0);
-  const marksCredits = direction === 0 && rows.some(({ money }) => money.amount.mark > 0);
+  const withSign = rows.map(({ money }) => money.amount).filter(({ hasSign }) => hasSign);
+  const hasOnlyPluses = !onCard && withSign.length > 0 && withSign.every(({ cents }) => cents > 0);
+  const marksCredits =
+    direction === 0 && (hasOnlyPluses || rows.some(({ money }) => money.amount.mark > 0));
   return rows.map((row) => {
     const { amount } = row.money;
     const own = ownDirection(row) || (marksCredits && !amount.hasSign ? -1 : 0);

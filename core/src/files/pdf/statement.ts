@@ -16,6 +16,7 @@ import {
   type Calendar,
   type ReadRow,
 } from '../statements/outcome';
+import { processorMentionedIn } from '../statements/processors';
 import type { AccountStatement, SkippedRow, StatementLine } from '../statements/reading';
 
 export interface ReadAccount {
@@ -44,10 +45,15 @@ function rowsOf(
       const fault = period ? 'cannot be read' : 'has no year, and the statement names none';
       return leftOut(row.line.number, `The date of ${quoted(row.line.text)} ${fault}`);
     }
+    // A fee is printed with its sign, or else as what was taken.
+    const fee = row.money.fee?.cents ?? 0;
+    const fee_cents = cents > 0 ? 0 - Math.abs(fee) : fee;
     return lineOf({
       line: row.line.number,
       date,
-      amount_cents: cents,
+      ...(cents === fee_cents
+        ? { amount_cents: cents }
+        : { amount_cents: cents - fee_cents, fee_cents }),
       balance_cents:
         byRunningBalance && row.money.balance ? signed(row.money.balance, onCard) : null,
       ...words,
@@ -65,6 +71,9 @@ function rowsLeftAside({ sections, movements }: Account): SkippedRow[] {
     );
 }
 
+const processorOf = ({ labels }: Contents) =>
+  labels.map(({ text }) => processorMentionedIn(text)).find(Boolean) ?? null;
+
 export function readAccount(
   account: Account,
   file: Contents,
@@ -77,6 +86,7 @@ export function readAccount(
   const rows = rowsOf(account, dayOf, period).map((row) => checked(row, calendar));
   const lines = rows.filter((row): row is StatementLine => !('reason' in row));
   const { product, last_digits } = titleOf(account);
+  const isProcessor = !account.onCard && account.movements.some(({ row }) => row.money.fee);
 
   return {
     account,
@@ -85,8 +95,8 @@ export function readAccount(
         name:
           last_digits || product !== 'Account' ? `${product} ${last_digits ?? ''}`.trim() : null,
         last_digits,
-        kind: account.onCard ? 'card' : 'bank',
-        processor: null,
+        kind: isProcessor ? 'processor' : account.onCard ? 'card' : 'bank',
+        processor: isProcessor ? processorOf(file) : null,
       },
       lines,
       period: period?.standing === 'stated' ? period : {},

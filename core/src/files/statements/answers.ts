@@ -17,13 +17,13 @@ export function whyEmpty({ statements, skipped, questions }: FileReading): strin
 }
 
 /**
- * Reads a file with nobody there to ask, so dates that could be either are month first. Any other
+ * Reads a file with nobody there to ask, so a question that has a presumed answer gets it. Any other
  * question, and a file without a line, is a `FileError`.
  */
 export function readUnattended(file: MoneyFile, hints: Answers): FileReading {
   let reading = finish(file.read(hints));
-  const presumed = reading.questions.find((question) => question.presumed)?.presumed;
-  if (presumed) reading = finish(file.read(withAnswer(hints, presumed)));
+  const presumed = reading.questions.flatMap((question) => question.presumed ?? []);
+  if (presumed.length > 0) reading = finish(file.read(presumed.reduce(withAnswer, hints)));
   const [question] = reading.questions;
   const problem = question ? `${question.text} ${question.example}` : whyEmpty(reading);
   if (problem) throw new FileError(problem);

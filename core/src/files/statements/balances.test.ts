@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { readUnattended } from '.';
 import { addDays, plainAmount } from '../../model';
 import { fixture } from '../testing/files';
-import { readText } from '../testing/statements';
+import { openWritten, readText } from '../testing/statements';
 
 const OPENING = 500_000;
 const fileOf = (rows) => ['Date,Description,Amount,Balance', ...rows].join('\n');
@@ -53,7 +54,11 @@ test('a missing row shows as the amount that the file is off by', () => {
   const rows = rowsOf([-100, -250, 7000, -425, -990, -15]).filter(
     (row) => !row.includes(',70.00,'),
   );
-  expect(readText(fileOf(rows)).proof).toEqual({ by: [], off_cents: 7000 });
+  expect(readText(fileOf(rows))).toMatchObject({
+    proof: { by: [], off_cents: 7000 },
+    questions: [{ about: 'accept_gap', text: expect.stringContaining('off by $70.00') }],
+  });
+  expect(readUnattended(openWritten(fileOf(rows)), {}).statements[0].proof.off_cents).toBe(7000);
 });
 
 test('a summary gives the period and its balances', () => {

@@ -2,9 +2,8 @@
 import { daysBetween, formatDay, type Day } from '../../model';
 import { dayReader, findDateOrder, sampleOf, type DateOrder } from '../tables';
 import type { Answers, FileQuestion } from './reading';
+import { US_BANKING } from './wording';
 
-const US_BANKING =
-  /\b(zelle|venmo|ppd|ccd|ach|checkcard|authorized on|usataxpymt|mobile deposit|dir(ect)? dep|checking|check\W+\d+)\b/i;
 const ENOUGH_DAYS = 5;
 
 interface DateClues {

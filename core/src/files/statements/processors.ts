@@ -18,6 +18,12 @@ const MENTIONS = {
   Patreon: /\bpatreon\b/i,
   Fiverr: /\bfiverr/i,
   Payoneer: /\bpayoneer\b/i,
+  Clover: /\bclover (app|network)\b|\b(bankcard|bankcd)\b.*\bdep/i,
+  Poshmark: /\bposhmark\b/i,
+  Mercari: /\bmercari\b/i,
+  Depop: /\bdepop\b/i,
+  Bandcamp: /\bbandcamp\b/i,
+  'TikTok Shop': /\btik ?tok\b/i,
 };
 
 export type ProcessorName = keyof typeof MENTIONS;

@@ -94,7 +94,8 @@ export function openQif(text: string, calendar: Calendar): MoneyFile {
           date,
           amount_cents,
           ...describedBy(P || M || L, M),
-          label: L.replace(/\]\/.*/, ']'),
+          // A split has the category of its first part, which may be a transfer.
+          label: fields.S ? '' : L.replace(/\]\/.*/, ']'),
           check_number: /^\d{1,8}$/.test(N) ? N : '',
         });
       }

@@ -182,3 +182,34 @@ test('a foreign bank’s file that names no currency is asked about', () => {
   expect(answered(file, 'US dollars')).toMatchObject({ cents: [-500], asked: [] });
   expect(answered(file, 'Another currency')).toMatchObject({ cents: [], asked: [] });
 });
+
+test.each([
+  [['in_dollars'], csv('2026-03-14,TESCO STORES 2231,-45.10')],
+  [['in_dollars'], 'Buchungstag;Verwendungszweck;Betrag\n14.03.2026;REWE;-45,10'],
+  [[], csv('2026-03-14,INCOMING WIRE FERN GMBH IBAN DE00,900.00')],
+])('only a foreign bank’s words raise %j', (asked, file) => {
+  expect(readText(file).asked.filter((about) => about === 'in_dollars')).toEqual(asked);
+});
+
+test.each([
+  ['columns', 'Date,Customer,Qty,Price\n2026-03-14,Ida,4,30.00'],
+  [
+    'columns',
+    'Date,Title,Units Sold,Units Refunded,Net Units,List,Royalty\n2026-03-14,Tide,2,0,2,4.99,6.98',
+  ],
+  ['flip_signs', 'Date,Client,Notes,Amount,Billable?\n2026-03-14,Fern Co,Lunch,45.10,Yes'],
+])('a sheet that only looks plain raises a question about %s', (about, file) => {
+  expect(readText(file).asked[0]).toBe(about);
+});
+
+test('a time sheet is refused', () => {
+  expect(() => readText('Date,Client,Hours,Billable,Amount\n2026-03-14,Fern,2,Yes,180.00')).toThrow(
+    'time sheet',
+  );
+});
+
+test('a QIF split is no transfer, though its first part is one', () => {
+  const file =
+    '!Type:Bank\nD3/14/2026\nT900.00\nPFern Co\nL[Savings]\nS[Savings]\n$-100.00\nSSales\n$1000.00\n^';
+  expect(readText(file).lines).toMatchObject([{ amount_cents: 90_000, transfer: false }]);
+});

@@ -104,7 +104,7 @@ export interface FileQuestion {
   example: string;
   /** The first is how the file was read meanwhile. Pass the chosen one to `withAnswer`. */
   options: { label: string; answer: Answers }[];
-  /** What custom would answer, for a reading that nobody attends. */
+  /** The answer that is taken when nobody is there to ask. */
   presumed?: Answers;
 }
 

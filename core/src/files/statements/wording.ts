@@ -27,6 +27,9 @@ export const BANK_ONLY = anyOf(
   /^(check\W+\d|deposit\b)/,
 );
 
+export const US_BANKING =
+  /\b(zelle|venmo|ppd|ccd|ach|checkcard|authorized on|usataxpymt|mobile deposit|dir(ect)? dep|checking|check\W+\d+)\b/i;
+
 const MONEY_IN =
   /\b(deposit|dir(ect)? dep|refund|interest (paid|earned)|(payment|zelle|transfer) from|payment received|invoice)\b/i;
 const MONEY_OUT =
@@ -84,7 +87,7 @@ export const isCardPaymentSent = (text: string) =>
 
 /** A client can be called "Pellam Savings Bank" or "Vault Media". */
 const OWN_ACCOUNT =
-  /(sav(ings?)?(?! bank)|sv|ck|chk|checking|dda|money market|mma|brokerage|way2save|share (draft|account)|(share|(\w+ )?vault)(?! [a-z]{2}))/
+  /(sav(ings?)?(?! bank)|sv|ck|chk|checking|dda|money market|mma|brokerage|way2save|share (draft|account)|(shares?|(\w+ )?vault)(?! [a-z]{2}))/
     .source;
 
 const MOVE_BETWEEN_ACCOUNTS = anyOf(
@@ -181,6 +184,7 @@ export function isTransfer(line: Worded & { memo: string }, kind: AccountKind): 
   if (kind === 'processor') return isProcessorTransfer(line);
   if (NAMED_AS_MOVE.test(description) || /^\[.+\]$/.test(label)) return true;
   if (kind === 'card') return isPaymentToThisCard(line) || isDrawnOnCard(description);
+  if (/^transfer between your /i.test(memo)) return true;
   const saysLittle =
     memo && /^(\w+ )?(transfer|xfer|payment|withdrawal|deposit)$/i.test(description);
   return saysLittle

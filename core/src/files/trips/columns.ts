@@ -23,7 +23,7 @@ const readingAt = (end: string) =>
 export const COLUMN_NAMES = {
   date: named(
     '((trip|drive|start|travel) )?date( .*)?',
-    'start(ed)?( (at|on|time|date time))?( utc)?',
+    'start(ed)?( (at|on|time|date time))?( (utc|local|[a-z]{1,3}t))?',
     'day|when|.*\\bdate',
   ),
   start_odometer: readingAt(START),
@@ -38,7 +38,7 @@ export const COLUMN_NAMES = {
   ),
   distance: named(
     `(total|round ?trip) ${UNIT}( driven)?( (in )?${UNIT})?`,
-    `((trip|one way|number of|no of|# of|#) )?${UNIT}( (driven|travell?ed|total|one way|each way|round ?trip|rt))?( (in )?${UNIT})?`,
+    `((trip|one way|number of|no of|# of|#) )?${UNIT}( (driven|travell?ed|total|one way|each way|(this|per|round) ?trip|rt))?( (in )?${UNIT})?`,
   ),
   unit: named('((distance|mileage) )?units?'),
   round_trip: named('round ?trip( y n)?|return( trip)?|rt'),

@@ -118,6 +118,13 @@ test.each([
   });
 });
 
+test.each(['Started At (EDT),Purpose,Distance (mi)', 'Date,Why,Miles this trip'])(
+  'a log can be headed %s',
+  async (header) => {
+    expect(brief(await read(`${header}\n2026-03-16 10:02,Paper,4`))).toEqual(['2026-03-16 4']);
+  },
+);
+
 test('a statement is no log', async () => {
   await expect(read('Date,Description,Amount\n3/16/26,Fuel,-40.00')).rejects.toThrow(
     'No column of miles',

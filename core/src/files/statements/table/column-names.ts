@@ -4,7 +4,7 @@ import { FOREIGN_CODES, type ColumnNames } from '../../tables';
 
 /** Matches any of the names whole, with or without a unit or a time zone after it. */
 export const named = (names: string) =>
-  new RegExp(`^(${names})( in)?( (usd|us|utc|gmt|et|pt|${FOREIGN_CODES}))?$`);
+  new RegExp(`^(${names})( in)?( (usd|us|cents|utc|gmt|et|pt|${FOREIGN_CODES}))?$`);
 
 export const COLUMN_NAMES = {
   date: [
@@ -42,7 +42,7 @@ export const COLUMN_NAMES = {
     named('gross( transaction)?( amount| earnings)?|product sales|sale price'),
     named('((transaction|trans|txn) )?(amount|amt)( total)?'),
     /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed|discount|due)\b).*\bamount\b/,
-    named('total|value|sum|cost|price|debit credit|credit debit'),
+    named('total|value|sum|cost|price|royalty|earnings|debit credit|credit debit'),
   ],
   fee: [
     named('((processing|transaction|service|source|stripe|pay ?pal) )?fees?( amount| taxes)?'),
@@ -50,7 +50,7 @@ export const COLUMN_NAMES = {
   ],
   tax: [named('(total )?(sales )?tax(es)?( amount| collected)?|amount tax')],
   currency: [named('converted currency'), named('((source|iso|account) )?(currency|ccy)( code)?')],
-  status: [named('(transaction |payment )?status|state|pending')],
+  status: [named('(transaction |payment |order )?status|result'), named('state|pending')],
   balance_impact: [named('balance impact')],
   description: [
     named('payee( name)?|counterparty( name)?|name of sender receiver'),

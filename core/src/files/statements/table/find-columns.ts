@@ -29,12 +29,13 @@ interface Profile {
 
 const MONEY_ROLES: Role[] = ['amount', 'in', 'out', 'net', 'fee', 'tax', 'balance', 'refunded'];
 const NOT_MONEY =
-  /bal|#|\b(id|no|num|number|check|card|account|ref|reference|zip|zipcode|code|rate|qty|quantity|year|phone)\b/;
+  /bal|#|\b(id|no|num|number|check|card|account|ref|reference|zip|zipcode|code|rate|qty|quantity|units|count|year|phone)\b/;
 /** Names that say by themselves that their column is what moved. */
 const SURE_AMOUNT = named(
   '((transaction|trans|txn|payment|converted) )?(amount|amt)|gross( amount)?|(amount )?(debits?|credits?|withdrawals?|deposits?)( amount)?|income|expenses?',
 );
 const CURRENCY_CODE = new RegExp(`^(usd|${FOREIGN_CODES})$`, 'i');
+const IN_FOREIGN_MONEY = new RegExp(` (${FOREIGN_CODES})$`);
 const OF_ANOTHER_AMOUNT =
   /orig|foreign|local|target|exchange|instructed|transfer|merchant|presentment/;
 
@@ -63,6 +64,7 @@ function columnsByName(header: string[], profiles: Profile[], layout: Layout | u
     }).map(([role, names]) => [role, names.map(named)]),
   );
   const hasDescription = profiles.some(({ name }) => name.includes('description'));
+  const hasDollars = profiles.some(({ name }) => name.endsWith(' usd'));
 
   const columns = matchColumns<Role>(
     header,
@@ -74,6 +76,7 @@ function columnsByName(header: string[], profiles: Profile[], layout: Layout | u
       if (role === 'date' || role === 'posted')
         return profile.values.filter(isDate).length * 2 >= Math.max(1, profile.values.length);
       if (MONEY_ROLES.includes(role)) {
+        if (hasDollars && IN_FOREIGN_MONEY.test(profile.name)) return false;
         return isEmpty
           ? role === 'in' || role === 'out' || role === 'balance'
           : profile.values.some(
@@ -128,7 +131,11 @@ function isRunningBalance(rows: TableRow[], column: number, others: Profile[]): 
 function moneyByContent(rows: TableRow[], profiles: Profile[], known?: number): Columns<Role> {
   const numeric = profiles.filter(mayBeMoney).slice(0, 30);
   const balance =
-    known ?? numeric.find(({ column }) => isRunningBalance(rows, column, numeric))?.column;
+    known ??
+    numeric.find(
+      ({ column, values }) =>
+        values.some(isSpelledAsMoney) && isRunningBalance(rows, column, numeric),
+    )?.column;
   const candidates = numeric.filter(({ column }) => column !== balance);
   const score = (profile: Profile) =>
     balance !== undefined && isRunningBalance(rows, balance, [profile])
@@ -217,10 +224,14 @@ export function findColumns(table: Table, layout: Layout | undefined): FoundColu
   );
   const hasCents = ({ values }: Profile) =>
     values.some((cell) => (header ? /\$/ : /\$|[.,]\d\d\b|^-/).test(cell));
+  // Beside a quantity, a price may be that of one piece.
+  const hasQuantity = profiles.some(
+    ({ name, values }) => /^(qty|quantity|units)\b/.test(name) && values.some((cell) => +cell > 1),
+  );
   const isSure = isNamed
     ? layout ||
       taken.length === 2 ||
-      others.length === 0 ||
+      (others.length === 0 && !hasQuantity) ||
       taken.every(({ name }) => SURE_AMOUNT.test(name))
     : (others.length === 0 || (!header && taken.length === 2)) && taken.some(hasCents);
   return {

@@ -1,6 +1,15 @@
 // How a table's rows give their amounts: signed, in two columns, as a sum, or with a word for the direction.
 import { sumOf } from '../../../model';
-import { cellOf, findDecimalMark, mostly, sampleOf, valuesOf, type TableRow } from '../../tables';
+import {
+  cellOf,
+  findDecimalMark,
+  mostly,
+  sampleOf,
+  valuesOf,
+  wordsOf,
+  type Table,
+  type TableRow,
+} from '../../tables';
 import { undirected, unreadable } from '../outcome';
 import type { SkippedRow } from '../reading';
 import { agreementOf } from '../signs';
@@ -23,13 +32,20 @@ export interface Money {
 type Cents = (row: TableRow, column?: number) => number | null;
 
 /** A column that does not show its decimal mark has the one of the others. */
-function centsReader(rows: readonly TableRow[], columns: (number | undefined)[]): Cents {
+function centsReader(
+  header: Table['header'],
+  rows: readonly TableRow[],
+  columns: (number | undefined)[],
+): Cents {
   const common = findDecimalMark(valuesOf(rows, ...columns));
   const marks: (typeof common | undefined)[] = [];
-  return (row, at) =>
-    at === undefined
-      ? 0
-      : centsOf(cellOf(row, at), (marks[at] ??= findDecimalMark(valuesOf(rows, at), common)));
+  const isInCents = (header ?? []).map((name) => /\bcents$/.test(wordsOf(name)));
+  return (row, at) => {
+    if (at === undefined) return 0;
+    const cell = cellOf(row, at);
+    if (isInCents[at] && /^-?\d{1,14}$/.test(cell)) return Number(cell) + 0;
+    return centsOf(cell, (marks[at] ??= findDecimalMark(valuesOf(rows, at), common)));
+  };
 }
 
 /** The sign that most of a column's amounts have. One with the other sign reverses a row. */
@@ -60,7 +76,7 @@ export function moneyReader({ table, layout, columns, isProcessor }: Plan): Mone
   const { amount, fee, net, tax, refunded, balance, out, in: credit } = columns;
   const { rows } = table;
   const sample = sampleOf(rows, 300);
-  const cents = centsReader(sample, [amount, out, credit, fee, net]);
+  const cents = centsReader(table.header, sample, [amount, out, credit, fee, net]);
   const of = (row: TableRow, column?: number) => cents(row, column) ?? 0;
   const inTwoColumns = amount === undefined && (out ?? credit) !== undefined;
   const amountColumns = inTwoColumns ? [out, credit] : [amount ?? net];

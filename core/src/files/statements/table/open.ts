@@ -11,8 +11,9 @@ import {
 } from '../../tables';
 import { settleDateOrder } from '../date-order';
 import { leftOut, type Calendar } from '../outcome';
-import { currencyQuestion } from '../questions';
+import { brokenBalanceQuestion, currencyQuestion } from '../questions';
 import type { Answers, FileQuestion, FileReading, MoneyFile } from '../reading';
+import { seemsForeign } from './abroad';
 import { anyCents } from './cells';
 import type { Role } from './column-names';
 import { inDollars } from './conversions';
@@ -24,8 +25,6 @@ import { statementsOf } from './statements';
 import { paymentsOfWave } from './wave';
 
 const MAX_OPTIONS = 12;
-const BANKING_ABROAD =
-  /\b(sort code|iban|bsb|ifsc|narration|sepa|eftpos|interac|bgc|upi|neft|bbps|chequing)\b/i;
 
 /** Some banks give a net amount too, which only repeats the amount. */
 function takesFees({ rows }: Table, { amount, fee, net }: Columns<Role>): boolean {
@@ -142,7 +141,7 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
       !answers.in_dollars &&
       !known &&
       columns.currency === undefined &&
-      BANKING_ABROAD.test([table.header, texts].join());
+      seemsForeign(table.header ?? [], texts);
     return {
       ...reading,
       questions: [
@@ -150,6 +149,7 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
         ...(rivals && !isProved ? [amountQuestion(table, columns, rivals)] : []),
         ...dates.questions,
         ...questions,
+        ...(answers.accept_gap || isProcessor ? [] : brokenBalanceQuestion(statements)),
       ],
     };
   }

@@ -35,14 +35,17 @@ export function checkIsMoney({ header, above, rows }: Table): void {
       ? !has(/^amount$/) &&
         [...above, ...rows.slice(0, 40)].some(({ cells }) => isLog(cells.slice(0, 50).map(wordsOf)))
       : mostly(sampleOf(rows, 100), (row) => cellOf(row, distance))
-        ? isLog(names) || !has(/^(amount|debit)$/)
+        ? isLog(names) || !has(/^(amount|debit)$|\b(pay|earnings)$/)
         : !has(/amount|debit|expense|income|cost|total/);
   if (isTrips) throw new OtherImporterError('trips');
   if (has(/^(cost basis|market value)\b/))
     throw new FileError('This lists investments, not money in and out.');
+  if (has(/^billable\b/) && has(/^(duration|hours)\b/))
+    throw new FileError('This is a time sheet. It lists work that was done, not money that moved.');
   if (
     has(/^split$/) &&
-    rows.filter(({ cells }) => /^total \S/i.test(cells.find(Boolean) ?? '')).length > 1
+    rows.filter(({ cells }) => /^total (?!(in|out)flows)\S/i.test(cells.find(Boolean) ?? ''))
+      .length > 1
   )
     throw new FileError(IS_A_LEDGER);
   if (has(OF_AN_INVOICE) && has(OF_A_CLIENT) && !has(OF_A_PAYMENT))

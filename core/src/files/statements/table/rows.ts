@@ -37,6 +37,9 @@ const SUMMARY =
 const AMOUNT_IN_WORDS = /^(\$[\d,.]+) sent to your bank/i;
 const PARTY =
   /^((full|billing) )?name\b|^(buyer|customer|client|guest|paye[er]|counterparty|merchant)\b/;
+/** In some exports, "Asset" only says whether a purchase is equipment. */
+const NO_ASSET = /^(|y|n|yes|no|true|false)$/i;
+const UNPAID = { paid: /^(n|no|not yet|false)$/i };
 const PENDING_DATE = /^pending\b\W*/i;
 
 function commonWidth(rows: readonly TableRow[]): number {
@@ -56,7 +59,7 @@ function currencyOfFile({ table: { header, above }, columns }: Plan): string {
 
 /** Gives a function that tells why a row moved no money, if it says so itself. */
 function unmovedReader({ table, layout, columns, isProcessor }: Plan) {
-  const skips = marksReader(table, layout.skip);
+  const skips = marksReader(table, layout.skip ?? UNPAID);
   const dateName = table.header?.[columns.date ?? -1];
 
   return (row: TableRow): string | null => {
@@ -118,7 +121,6 @@ function lineReader(plan: Plan) {
     wordsOf(table.header?.[columns.status ?? -1] ?? '') === 'pending'
       ? /^(true|y|yes)$/i
       : NOT_POSTED;
-  const unnamed = layout.processor ? `${layout.processor} sales` : '';
 
   return (row: TableRow, date: string, money: Money): StatementLine => {
     const source = texts.find((column) => !isBlank(cellOf(row, column)));
@@ -133,10 +135,7 @@ function lineReader(plan: Plan) {
       written || textOf(row, gross > 0 !== /^charge/i.test(type) ? columns.from : columns.to);
     const isParty = isProcessor && (source === undefined || parties.includes(source));
     const customer = textOf(row, columns.customer) || (isParty ? text : '');
-    const { description, memo } = describedBy(
-      text || note || customer || type || label || unnamed,
-      note,
-    );
+    const { description, memo } = describedBy(text || note || customer || type || label, note);
     // The sales tax on a purchase is part of its cost.
     const isTaxed =
       isProcessor && money.tax_cents < Math.abs(gross) && gross > 0 !== REFUND.test(type);
@@ -162,7 +161,7 @@ function lineReader(plan: Plan) {
         (isPending.test(cellOf(row, columns.status)) ||
           PENDING_DATE.test(cellOf(row, columns.date))),
       // Trades and dividends are no business money.
-      transfer: transfers(row).length > 0 || textOf(row, columns.asset) !== '',
+      transfer: transfers(row).length > 0 || !NO_ASSET.test(textOf(row, columns.asset)),
     });
     if (layout.tool) Object.assign(line, filingOf(line, row, plan));
     return line;

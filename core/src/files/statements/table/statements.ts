@@ -16,7 +16,9 @@ import { summaryOf } from './summary';
 const CARD_TITLE = /\b(credit card|barclays)\b/i;
 const CARD_COLUMNS = /\b(card ?(member|holder|no|number|last|used)|purchased by|mcc)\b/;
 const BANK_COLUMNS = /\b(bal|balance|check|deposits?|withdrawals?)\b/;
-const CLIENT_COLUMNS = /(^|, )(client|customer|payer)( name)?(,|$)/;
+const CLIENT_COLUMNS = /(^|, )(client|customer|payer|buyer)( name)?(,|$)/;
+/** A sheet of expenses may name the client whom each is for. */
+const EXPENSE_COLUMNS = /vendor|merchant|payee|supplier|expense|billable|reimburs|receipt|\bcost/;
 
 interface Listed {
   name: string;
@@ -111,7 +113,9 @@ export function statementsOf(plan: Plan, read: ReadRows, answers: Answers) {
   const accounts = read.lines.length > 0 ? accountsOf(plan, read) : [];
   const isAlone = accounts.length === 1;
   const bankColumns = BANK_COLUMNS.test(header) || columns.balance !== undefined;
-  const cardColumns = CARD_COLUMNS.test(header);
+  const ofClients = CLIENT_COLUMNS.test(header) && !EXPENSE_COLUMNS.test(header);
+  // In a list of sales, the cards are the clients'.
+  const cardColumns = CARD_COLUMNS.test(header) && !ofClients;
   const statedKind = layout.kind ?? (CARD_TITLE.test(summary.title) ? 'card' : undefined);
   if (!isProcessor) for (const { lines } of accounts) markPending(lines);
 
@@ -126,7 +130,7 @@ export function statementsOf(plan: Plan, read: ReadRows, answers: Answers) {
       statedKind === 'card' ||
       (cardColumns && !bankColumns) ||
       (isAlone && kindNamed(accounts[0]?.name ?? '') === 'card'),
-    ofClients: CLIENT_COLUMNS.test(header) && !/vendor|merchant|payee|expense/.test(header),
+    ofClients,
   };
   const signs = settleSigns(read.lines, isProcessor || layout.tool ? null : clues, answers);
   if (signs.flip) runs = accounts.map(({ lines }) => runOf(lines));

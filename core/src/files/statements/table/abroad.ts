@@ -1,0 +1,39 @@
+// A foreign bank's file seldom names its currency, so its words must give it away.
+import { foldText } from '../../../model';
+import { US_BANKING } from '../wording';
+
+const anyWordOf = (list: string) =>
+  new RegExp(
+    `\\b(${list
+      .trim()
+      .split(/\s*[,\n]\s*/)
+      .join('|')})\\b`,
+    'i',
+  );
+
+const AMOUNT_ABROAD = anyWordOf(`
+  bedrag, belopp, betrag, cargo, debe, debito, importe, importo, kwota, libelle, montant, monto
+  saldo, solde, umsatz, valor
+`);
+const BANKING_ABROAD = anyWordOf(`
+  bacs, bbps, bgc, bpay, bsb, chequing, e-transfer, eftpos, faster payments?, iban, ifsc, interac
+  narration, neft, osko, sepa, sort code, standing order, upi
+`);
+/** An American meets these too, on a trip. */
+const SHOPS_ABROAD = anyWordOf(`
+  asda, bunnings, canadian tire, carrefour, coles, dollarama, greggs, hmrc, lcbo, loblaws
+  morrisons, oxxo, petro-canada, sainsbury'?s, shoppers drug, sobeys, tesco, tfl
+  tim hortons, waitrose, woolworths
+`);
+const AMERICAN = anyWordOf('autopay, fedwire, foreign transaction fee, wire, wt fed');
+const TELLING_SHARE = 1 / 4;
+
+export function seemsForeign(header: readonly string[], rows: readonly string[]): boolean {
+  const all = [...header, ...rows].join('\n');
+  if (US_BANKING.test(all) || AMERICAN.test(all) || /\bUSD\b/i.test(header.join())) return false;
+  return (
+    AMOUNT_ABROAD.test(foldText(header.join())) ||
+    BANKING_ABROAD.test(all) ||
+    rows.filter((row) => SHOPS_ABROAD.test(row)).length > rows.length * TELLING_SHARE
+  );
+}
