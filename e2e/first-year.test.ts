@@ -74,11 +74,11 @@ async function review(page, { press, type }) {
   const business = (...names) => press(...names.map((name) => `Business: ${name}`));
 
   await business('Ida Vanterpool');
-  await press('Personal: People whom you also pay', 'Who paid? Remote Online Deposit');
+  await press('Who paid? Remote Online Deposit');
   await type('Search', 'Echo Park Arts Council');
   await press(/^Add “Echo/);
   await expect(text(page, /^Counted 2 payments/)).toBeVisible();
-  await press('Personal: Remote Online Deposit', 'Accept 6 suggestions');
+  await press('Personal: Remote Online Deposit', 'Accept 7 suggestions');
   await press('Record 5 payments', 'Accept 14 suggestions');
 
   await business('T-Mobile', 'Spectrum');

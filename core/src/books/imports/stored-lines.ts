@@ -1,4 +1,5 @@
 // What a reader gave, as an import keeps it.
+import { repaidByFriends } from './friends';
 import { readingOf } from './line-reading';
 import type { AccountStatement, Answers, FileReading, MoneyFile } from '../../files/statements';
 import { field, mapInSteps, nameKey, partOf, type StoredLine, type Work } from '../../model';
@@ -10,11 +11,12 @@ const { TEXT_LIMITS } = field;
 function storedLines({ lines, account }: AccountStatement): Work<StoredLine[]> {
   const occurrences = new Map<string, number>();
   const short = (text: string) => text.slice(0, TEXT_LIMITS.name);
+  const undescribed = account.processor ? `${account.processor} sales` : '';
 
   return mapInSteps(lines, (line) => {
     const { date, fee_cents, tax_cents, balance_cents, pending, filing } = line;
     const cents = line.amount_cents + tax_cents;
-    const text = line.description.slice(0, TEXT_LIMITS.line);
+    const text = line.description.slice(0, TEXT_LIMITS.line) || undescribed;
     const customer = short(line.customer || (filing?.client ?? ''));
     const cause = `${date} ${cents} ${nameKey(text)}`;
     // Counting the occurrences keeps two equal fares on one day apart.
@@ -50,7 +52,10 @@ export interface StorableStatement extends AccountStatement {
 }
 
 export function* storable(statement: AccountStatement): Work<StorableStatement> {
-  return { ...statement, stored: yield* storedLines(statement) };
+  const stored = yield* storedLines(statement);
+  const unsorted = stored.filter(({ tool_business_pct }) => tool_business_pct === null);
+  for (const line of repaidByFriends(unsorted)) line.reads_as = 'private';
+  return { ...statement, stored };
 }
 
 export interface ReadFile extends FileReading {

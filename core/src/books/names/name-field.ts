@@ -23,10 +23,10 @@ const LEADING_WORD =
   /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?(?=\w{5})[a-z]{0,3}(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
 /** A bank's opening phrases whose words, taken one by one, could begin a name. */
 const OPENING_PHRASE =
-  /^(?:purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?|pre-?auth|(?:real.?time|rtp|fed(?:now)?)(?= (?:payment|credit|transfer|wire|from)\b)) /i;
+  /^(?:debit card money received -|purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?|pre-?auth|(?:real.?time|rtp|fed(?:now)?)(?= (?:payment|credit|transfer|wire|from)\b)) /i;
 
 const REFERENCES =
-  /\s(?:\s(?!\s*(?:\*|eats\b))|[-(#:]|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|on \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;
+  /\s(?:\s(?!\s*(?:\*|eats\b))|[-(#:]|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|(?:on|date) \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;
 const ACH_ENTRY = /\b(?:ppd|ccd|web|tel|arc) id:/i;
 const ACH_NAME_WIDTH = 16;
 /** One card issuer prints the name and the town in 20 characters each, with nothing between. */
@@ -41,9 +41,10 @@ const ZELLE_LAST = /^(.{1,60}?) payment id \w+ zelle/i;
 /** The sender's note, or Zelle's confirmation code, which need not hold a digit. */
 const AFTER_ZELLE_NAME = /\s(?:for .*;|\S*\d|(?:BAC|WFCT|COF|USB|PNCAA|CTI|CTZ|TDP)\w{8,}).*/;
 
-const CHECK = /^(?:(?:check|chk|share draft)(?: paid)?\W*(?:no\W*)?)?(\d{2,7})(?:$|\s\W*\d*$)/i;
+const CHECK =
+  /^(?:(?:check|chk|(?:share )?draft)(?: paid)?\W*(?:no\W*)?)?(\d{2,7})(?:$|\s\W*\d*$)/i;
 const AT_THE_BANK =
-  /^(?:\S+ ){0,2}atm\b|^\w+ mobile \S+ \S+ deposit|^e?deposit(?:ed item| (?:made )?in )/i;
+  /^(?:\S+ ){0,2}atm\b|^\w+ mobile \S+ \S+ deposit|^e?deposit(?:ed item| by check| (?:made )?in )/i;
 
 /** Services that pay a business's bills, and name it after the account's owner. */
 const BILL_PAYER = /^(?:bill\.com|melio|ramp|tipalti|deel|routable|plooto)\b/i;

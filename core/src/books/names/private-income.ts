@@ -1,9 +1,13 @@
 // Money in is a client's unless its words say otherwise. A mistake here hides income, so every
 // doubt goes the other way.
-import { partyOf } from './party';
-import { BANK_WORDS, wordSet } from './words';
+import { partyOf, type Party } from './party';
+import { isPrivatePayer } from './private-payers';
+import { isBusinessWord, wordSet } from './words';
 
-export type PrivateIncome = 'pay' | 'benefit' | 'interest' | 'refund' | 'other';
+export type PrivateIncome = 'pay' | 'benefit' | 'interest' | 'unearned' | 'refund' | 'other';
+
+/** Friends who settle up pay less than this. */
+export const SMALL_CENTS = 150_00;
 
 const WORDING: [PrivateIncome, RegExp][] = [
   ['other', /tax ?(ref(unds?)?|rfd)\b|\birs +treas\b|\b(franchise tax|dept\.? of rev)/i],
@@ -17,32 +21,44 @@ const WORDING: [PrivateIncome, RegExp][] = [
     /\b(payro?ll?|paycheck|salary|wages|fed sal|dfas|net pay|(?!^direct deposit)dir(ect)? ?dep(osit)?)\b/i,
   ],
   ['interest', /\b(interest|dividends?)( (paid|payment|earned|credit|deposit)\b|[^a-z]*$)/i],
+  ['interest', /\bpercentage yield\b/i],
+  ['unearned', /\b(loan (proceeds|disb|advance)|fin(ancial)? aid|escrow (surplus|overage))/i],
   [
     'other',
     /\b(cash ?(back|rewards?)|rewards? (credit|redemption|deposit)|(checking|savings) bonus)\b/i,
   ],
   ['refund', /\b(refund|rfnd|return|reversal|rebate|(provisional|dispute) credit)\b/i],
 ];
-const ANY_WORDING = new RegExp(WORDING.map(([, { source }]) => source).join('|'), 'i');
 
 /** A business paying a business. Its note or its name can hold any word. */
 const FOR_WORK =
-  /\b(zelle?|wire|fedwire|inv|invoice|payables?|vendor|contractor|cnd|1099|ccd|ctx|hcclaimpmt|royalt(y|ies))\b/i;
+  /\b(wire|fedwire|inv|invoice|payables?|vendor|contractor|commissions?|cnd|1099|ccd|ctx|hcclaimpmt|royalt(y|ies))\b/i;
+
+export const readsAsWork = (text: string) => FOR_WORK.test(text);
 
 /** They pay for freelance work, sometimes in the words of a payroll. */
 const PLATFORMS = wordSet(`
-  alma doordash fiverr grubhub headway instacart lyft maplebear raiser rover shipt spark taskrabbit
-  thumbtack toptal uber
+  adsense alma ascap bandcamp bmi curri ddi deel distrokid doordash favor fiverr flex gopuff grubhub
+  headway instacart instawork lyft maplebear outschool patreon preply qwick raiser roadie
+  rover rula shipt sondermind soundexchange spark talkspace taskrabbit thumbtack toptal
+  tunecore turo twitch uber veho vipkid wag wonolo wyzant youtube
 `);
+
+/** A client can be called "No Return Films". */
+const isNamedSo = ({ words }: Party, wording: RegExp) =>
+  isBusinessWord(words[words.length - 1] ?? '') &&
+  wording.test(words.slice(0, -1).join(' ')) &&
+  !wording.test(words.slice(0, -2).join(' '));
 
 /** What money in is, if its words say that it is not the business's. `type` is the bank's own. */
 export function privateIncomeKind(text: string, type = ''): PrivateIncome | undefined {
   if (/^(int|interest|div)$/i.test(type)) return 'interest';
-  if (!ANY_WORDING.test(text)) return undefined;
 
-  const { kind, words } = partyOf(text);
-  const isPlatform = PLATFORMS.has(words.find((word) => !BANK_WORDS.has(word)) ?? '');
-  const found = WORDING.find(([, wording]) => wording.test(text))?.[0];
-  if (found === 'pay' && (kind === 'processor' || isPlatform)) return undefined;
-  return found !== 'other' && FOR_WORK.test(text) ? undefined : found;
+  const party = partyOf(text);
+  const found =
+    WORDING.find(([, wording]) => wording.test(text) && !isNamedSo(party, wording))?.[0] ??
+    (isPrivatePayer(party) ? 'unearned' : undefined);
+  const isPlatform = party.words.some((word) => PLATFORMS.has(word));
+  if (found === 'pay' && (party.kind === 'processor' || isPlatform)) return undefined;
+  return found !== 'other' && (readsAsWork(text) || /\bzelle?\b/i.test(text)) ? undefined : found;
 }

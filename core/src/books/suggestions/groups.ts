@@ -90,7 +90,8 @@ function presumptions(clusters: readonly Cluster[], categories: Map<string, Cate
         : proposed.business
           ? 'business'
           : 'rest';
-    return { step, choice: row, ifBusiness: proposed.business ? row : proposal.ifBusiness };
+    const pool = cluster.isPrivate ? proposal.pool : undefined;
+    return { step, choice: row, ifBusiness: proposed.business ? row : proposal.ifBusiness, pool };
   };
   return new Map(clusters.map((cluster) => [cluster, proposalFor(cluster)]));
 }

@@ -1,14 +1,15 @@
 // What money in is presumed to be, before the user's habits are known. It is suggested as private
 // only where the ledger already leaves it out of income.
-import { sumOf } from '../../model';
+import { groupBy, sumOf } from '../../model';
+import { readsAsWork, SMALL_CENTS, wordSet, wordsIn } from '../names';
 import type { VendorKind } from '../vendors';
 import { namesNobody, type Cluster } from './clusters';
-import { friendTest, isLikeWages, isPayForDriving, SMALL_CENTS } from './patterns';
+import { friendTest, isLikeWages, isPayForDriving } from './patterns';
 import { choiceOf, type Proposal } from './proposal';
 
-/** Past this many people, those who paid the least are asked about together. */
-const MAX_PEOPLE = 10;
-/** Nameless deposits under this share of money in are not how clients pay, and may be anything. */
+/** Past this many people, or other payers, those who paid the least are asked about together. */
+const MAX_ASKED_ALONE = 10;
+/** A source under this share of money in may be anything, unless it reads like a client. */
 const STRAY_SHARE = 0.1;
 
 const STOREFRONTS = ['Amazon', 'eBay', 'Etsy', 'Gumroad', 'Shopify'];
@@ -31,23 +32,35 @@ const PAYS_HOUSEHOLDS: readonly (VendorKind | undefined)[] = [
   'healthInsurance',
   'mortgage',
 ];
-const MAY_BE_PAY = /payroll|salary|dir(ect)? ?dep/i;
-const MAY_BE_PRIVATE =
-  /\b(claim|reimb|loan|disb|escrow|settlement|benefit|pension|annuity|retire|grant|hsa|fsa|treas|state of|dept of|brokerage|bonus|p2p)|trnsfr|xfer|transfer/i;
+const MAY_BE_PAY = /payroll|salary|dir(ect)? ?dep|\bpr (pay|pmt|dep)/i;
+/** The starts of words for money that is not earned. Banks clip them anywhere. */
+const UNEARNED = [
+  ...wordSet(`
+    advance aid annuit benefit bonus brokerage claim disb dividend escrow grant invest loan pension proceeds
+    reimb retire scholarship securities settlement stipend transfer treas trnsfr xfer
+  `),
+];
+/** Those who pay households far more often than they hire a freelancer. */
+const INSTITUTIONS = wordSet(`
+  bank cu dept fcu finance financial fsa fsb hsa ira lending lottery mutual p2p savings state trust
+`);
+
+const mayBePrivate = (text: string) =>
+  wordsIn(text).some(
+    (word) => INSTITUTIONS.has(word) || UNEARNED.some((start) => word.startsWith(start)),
+  );
+
+const isLikeClient = ({ party, rows }: Cluster, text: string) =>
+  readsAsWork(text) || /\b(payments|llc)\b/i.test(text) || (!party.mayBePerson && rows.length > 1);
 
 function isDoubtful(cluster: Cluster, earned_cents: number, paid: ReadonlySet<string>): boolean {
   const { party, vendor, rows, isUnusual, usual_cents, total_cents } = cluster;
   const text = rows[0].line?.text ?? '';
-  const readsSo = MAY_BE_PAY.test(text) || (MAY_BE_PRIVATE.test(text) && !/wire/i.test(text));
+  const readsSo = MAY_BE_PAY.test(text) || (mayBePrivate(text) && !/wire/i.test(text));
+  const isStray = total_cents < earned_cents * STRAY_SHARE;
 
   if (party.kind === 'nobody')
-    return (
-      readsSo ||
-      party.name === 'Zelle' ||
-      isUnusual ||
-      usual_cents < SMALL_CENTS ||
-      total_cents < earned_cents * STRAY_SHARE
-    );
+    return readsSo || party.name === 'Zelle' || isUnusual || usual_cents < SMALL_CENTS || isStray;
   if (MARKETPLACES.includes(vendor?.name ?? '')) return true;
   if (party.kind === 'processor') return namesNobody(party) || MAY_BE_PAY.test(text);
   if (isPayForDriving(cluster)) return false;
@@ -56,7 +69,8 @@ function isDoubtful(cluster: Cluster, earned_cents: number, paid: ReadonlySet<st
     readsSo ||
     (!!vendor?.name && paid.has(vendor.name)) ||
     PAYS_HOUSEHOLDS.includes(vendor?.kind) ||
-    isLikeWages(cluster)
+    isLikeWages(cluster) ||
+    (isStray && !isLikeClient(cluster, text))
   );
 }
 
@@ -68,26 +82,36 @@ export function moneyInProposer(clusters: readonly Cluster[]) {
     clusters.flatMap(({ type, vendor }) => (type === 'expense' && vendor?.name) || []),
   );
   const isFriend = friendTest(clusters);
+  const asked = clusters
+    .filter((one) => one.type === 'income' && one.isMixed && !one.isPrivate && !one.isTransfer)
+    .filter((one) => one.isPerson || isDoubtful(one, earned_cents, paid))
+    .sort((a, b) => b.total_cents - a.total_cents);
+  const isAsked = new Set(asked);
   const askedAlone = new Set(
-    clusters
-      .filter((one) => one.isPerson && one.isMixed && one.type === 'income' && !isFriend(one))
-      .sort((a, b) => b.total_cents - a.total_cents)
-      .slice(0, MAX_PEOPLE),
+    [...groupBy(asked, (one) => one.isPerson).values()].flatMap((payers) =>
+      payers.slice(0, MAX_ASKED_ALONE),
+    ),
   );
 
-  function poolOf(person: Cluster): string | undefined {
-    if (askedAlone.has(person)) return undefined;
-    if (isFriend(person)) return 'People whom you also pay';
-    return person.usual_cents < SMALL_CENTS ? 'Small payments from people' : 'Other people';
+  function poolOf(payer: Cluster): string | undefined {
+    if (isFriend(payer)) return 'People whom you also pay';
+    if (askedAlone.has(payer)) return undefined;
+    if (!payer.isPerson) return 'Other payers';
+    return payer.usual_cents < SMALL_CENTS ? 'Small payments from people' : 'Other people';
   }
 
   return (cluster: Cluster): Proposal => {
-    const { party, rows, isMixed, isPerson, isPrivate } = cluster;
+    const { party, rows, isPerson, isPrivate } = cluster;
     const ifBusiness = choiceOf(STOREFRONTS.includes(party.name) ? 'productSales' : 'clientWork');
     const proposal = { step: 'income', ifBusiness } as const;
 
-    if (isPrivate) return { ...proposal, choice: choiceOf('personalIncome') };
-    if (!isMixed || rows[0].client_id) return { ...proposal, choice: ifBusiness };
+    if (isPrivate) {
+      const pool = isPerson ? 'Friends paying you back' : undefined;
+      return { ...proposal, choice: choiceOf('personalIncome'), pool };
+    }
+    return isAsked.has(cluster) && !rows[0].client_id
+      ? { ...proposal, choice: null, pool: poolOf(cluster) }
+      : { ...proposal, choice: ifBusiness };
     if (isPerson) return { ...proposal, choice: null, pool: poolOf(cluster) };
     return { ...proposal, choice: isDoubtful(cluster, earned_cents, paid) ? null : ifBusiness };
   };

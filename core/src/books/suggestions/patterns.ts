@@ -1,9 +1,7 @@
 // What a cluster's amounts and days say about it.
 import type { LedgerRow } from '../ledger';
+import { SMALL_CENTS } from '../names';
 import type { Cluster } from './clusters';
-
-/** Friends who settle up pay less than this. */
-export const SMALL_CENTS = 150_00;
 
 const DRIVING_PLATFORM = /^(uber|lyft|doordash|grubhub|instacart|shipt|raiser)/;
 
@@ -17,10 +15,12 @@ export const hasOnePrice = ({ rows, usual_cents }: Cluster) =>
   rows.length > 1 &&
   rows.filter((row) => row.amount_cents === usual_cents).length > rows.length / 2;
 
-/** Wages come at least twice a month, in much the same amount. */
-export function isLikeWages({ rows, usual_cents }: Cluster): boolean {
+/** Wages come about twice a month in much the same amount, or again and again in the same odd one. */
+export function isLikeWages(cluster: Cluster): boolean {
+  const { rows, usual_cents } = cluster;
+  if (rows.length > 2 && hasOnePrice(cluster) && usual_cents % 25 !== 0) return true;
   const steady = rows.filter((row) => Math.abs(row.amount_cents - usual_cents) <= usual_cents / 3);
-  return rows.length >= Math.max(4, monthCount(rows) * 1.8) && steady.length >= rows.length * 0.8;
+  return rows.length >= Math.max(4, monthCount(rows) * 1.5) && steady.length >= rows.length * 0.8;
 }
 
 /** Tells a person with whom small amounts go both ways. */

@@ -37,6 +37,12 @@ describe('in a mixed account', () => {
     ['AGRI TREAS 310 FED SAL', 1900, 'income', 'personalIncome'],
     ['OR UNEMPLOYMENT PPD ID: 1', 400, 'income', 'personalIncome'],
     ['OR CHILD SUPPORT PPD ID: 1', 300, 'income', 'personalIncome'],
+    ['VANGUARD SELL INVESTMENT PPD ID: 1', 2500, 'income', 'personalIncome'],
+    ['UPSTART NETWORK DES:UPST LOANS', 6000, 'income', 'personalIncome'],
+    ['VANGUARD DENTAL PAYMENTS', 800, 'income', 'clientWork'],
+    ['ROBINHOOD BAKERY PAYMENTS', 800, 'income', 'clientWork'],
+    ['WEALTHFRONT PAYABLES CCD ID: 1', 800, 'income', 'ask'],
+    ['HARBOR PR PAYMENT', 800, 'income', 'ask'],
     ['THE GIFT HORSE LLC PAYMENTS', 800, 'income', 'clientWork'],
     ['Zelle payment from IDA VANTERPOOL 2304118', 900, 'income', 'ask'],
     ['ACME PAYMENTS', 800, 'income', 'clientWork'],
@@ -61,6 +67,34 @@ describe('in a mixed account', () => {
   ])('"%s" for %d is in the step %s, as %s', async (text, dollars, step, key) => {
     const [group] = await groupsOf(await booksOf([[text, dollars]]));
     expect([group.step, keyOf(group.suggestion)]).toEqual([step, key]);
+  });
+
+  test.each([
+    ['splits bills', [18.4, 31.07, 52.9], [-24.1], ['personalIncome']],
+    ['is never paid', [18.4, 31.07, 52.9, 12.3], [], ['ask']],
+    ['pays a price', [42.8, 42.8, 21.4, 64.2], [-5.1], ['ask']],
+    ['pays round sums', [40, 60, 85], [-24.1], ['ask']],
+    ['also pays for a job', [18.4, 131.07, 252.9], [-24.1], ['ask']],
+    ['got part of a sale back', [42.8], [-5.1], ['ask']],
+  ])('a person who %s', async (_does, received, sent, keys) => {
+    const groups = await groupsOf(
+      await booksOf([
+        ...times('Zelle payment from NILS HARROWGALE 2304118', ...received),
+        ...times('Zelle payment to Nils Harrowgale JPM997g7m7y8', ...sent),
+      ]),
+    );
+    expect(
+      groups.filter(({ type }) => type === 'income').map((one) => keyOf(one.suggestion)),
+    ).toEqual(keys);
+  });
+
+  test('a stray payer is asked about, unless it reads like a client', async () => {
+    const books = await booksOf([
+      ['FERN CO PAYABLES', 40_000],
+      ['HAPPY MONEY FUNDING', 3000],
+      ['QUILLMERE INV 12', 900],
+    ]);
+    expect(await suggested(books)).toEqual(['clientWork', 'ask', 'clientWork']);
   });
 
   test('a second, smaller rent may be a workplace’s', async () => {

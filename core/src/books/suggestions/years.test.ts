@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 
 import { loadVendors } from '../vendors';
-import { outcomeOf } from './testing/outcome';
+import { yearSummary } from '../year-summary';
+import { imported, outcomeOf } from './testing/outcome';
 import { designersYear, generatedYear } from './testing/years';
 
-test.each(['designer', 'photographer', 'handyman', 'teacher'])(
+const TRADES = 'designer photographer handyman teacher potter driver landscaper'.split(' ');
+
+test.each(TRADES)(
   'accepting every suggestion unread leaves the %s’s mixed year nearly right',
   async (trade) => {
     const year = trade === 'designer' ? designersYear() : generatedYear(trade);
@@ -18,3 +21,9 @@ test.each(['designer', 'photographer', 'handyman', 'teacher'])(
     expect(outcome.questions).toBeLessThanOrEqual(50);
   },
 );
+
+test('before any answer, the designer’s income is over the truth only by a gift of $500', async () => {
+  const books = await imported(designersYear().accounts);
+  const [gross, stripesFees] = [88_000_00, 616_60];
+  expect(yearSummary(books, 2026, '2027-01-09').income_cents).toBe(gross - stripesFees + 500_00);
+});

@@ -54,6 +54,36 @@ const BANKS = {
     deposit: 'MOBILE CHECK DEPOSIT',
     check: 'CHECK',
   },
+  'Credit union': {
+    kind: 'bank',
+    columns: ({ date, text, cents }) => ({
+      'Posting Date': usDate(date),
+      Description: text,
+      Debit: cents < 0 ? dollars(-cents) : '',
+      Credit: cents > 0 ? dollars(cents) : '',
+    }),
+    ach: '{deposit} ACH {who} TYPE: {note} ID: {n}{n}12 CO: {who}',
+    card: 'Withdrawal Debit Card {who} Date {mm/dd}/26 {n}{n}{n} Card 8841',
+    return: 'Withdrawal Adjustment Debit Card Credit Voucher {who} Date {mm/dd}/26 Card 8841',
+    zelle: '{deposit} Zelle {to} {who}',
+    deposit: 'Deposit by Check',
+    check: 'Draft {n}',
+  },
+  'Capital One 360': {
+    kind: 'bank',
+    columns: ({ date, text, cents }) => ({
+      'Account Number': '7730',
+      'Transaction Description': text,
+      'Transaction Date': usDate(date),
+      'Transaction Type': cents > 0 ? 'Credit' : 'Debit',
+      'Transaction Amount': dollars(Math.abs(cents)),
+    }),
+    ach: '{deposit} from {who} {note}',
+    card: 'Debit Card Purchase - {who}',
+    instant: 'Debit Card Money Received - {who}',
+    zelle: 'Zelle money {received} {to} {who}',
+    deposit: 'Check Deposit (Mobile)',
+  },
   'American Express': {
     kind: 'card',
     columns: ({ date, text, cents, note }) => ({
@@ -111,6 +141,7 @@ function rowsOf(recipe, bank, { random, pick, drawn }) {
       n: () => drawn(4, '123456789'),
       code: () => drawn(9, 'ABCDEFGHJKLMNPQRSTUVWXYZ0123456789'),
       to: () => (sign > 0 ? 'from' : 'to'),
+      received: () => (sign > 0 ? 'received' : 'sent'),
       deposit: () => (sign > 0 ? 'DEPOSIT' : 'WITHDRAWAL'),
       mmdd: () => date.slice(5).replace('-', ''),
       'mm/dd': () => date.slice(5).replace('-', '/'),
@@ -118,7 +149,7 @@ function rowsOf(recipe, bank, { random, pick, drawn }) {
         `${pick(['ALDER', 'BRAM', 'CORR', 'DUN', 'FENN', 'HAL', 'MARR', 'PELL'])}${pick(['WICK', 'MORE', 'GATE', 'SHAW', 'BY'])} ${pick(['IDA', 'NILS', 'TOVA', 'PIM'])}`,
     };
     const text = (bank[how] ?? '{who}')
-      .replace('{who}', who)
+      .replaceAll('{who}', who)
       .replace('{note}', note)
       .replace(/\{(.+?)\}/g, (_, blank) => blanks[blank]());
     // Small amounts are the commoner.

@@ -8,17 +8,18 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     Lufthansa, Priceline, Southwest Airlines, Spirit Airlines, Turo, United, Vrbo`,
   rides:
     'BART, Citi Bike, Clipper, Lime, Lyft, MBTA, Metro Tap, MTA, NJ Transit, OMNY, SEPTA, Uber, Ventra, Waymo, WMATA',
-  meals: 'Caviar, DoorDash, Grubhub, Postmates, Seamless, Starbucks, Uber Eats',
+  meals: 'Caviar, DoorDash, Dutch Bros, Grubhub, Postmates, Seamless, Starbucks, Uber Eats',
   generalShop: `
     AliExpress, Amazon, Apple, BJ's, Costco, eBay, Etsy, Google, Sam's Club, Target, Temu, TikTok Shop
     Walmart, Wayfair`,
   groceries:
-    'Amazon Fresh, Blue Apron, FreshDirect, Gopuff, H-E-B, HelloFresh, Instacart, Shipt, Thrive Market, Whole Foods',
+    'Amazon Fresh, Blue Apron, FreshDirect, Frys Food, Gopuff, H-E-B, HelloFresh, Instacart, Shipt, Thrive Market, Whole Foods',
   leisure: `
     AMC, AXS, Chewy, ClassPass, Depop, Everlane, Fandango, Mercari, Patreon, Poshmark, REI, SeatGeek
     Shein, Stitch Fix, StubHub, ThredUp, Ticketmaster, Zappos`,
   family: `
-    ActBlue, Amazon Prime, Audible, BetterHelp, Bumble, Crunchyroll, CVS, Disney, Disney Plus
+    ActBlue, Amazon Prime, Ancestry, Audible, BetterHelp, Bumble, Chegg
+    Crunchyroll, CVS, Disney, Disney Plus
     DraftKings, Duolingo, ESPN, FanDuel, GoFundMe, Google Play, Google YouTube, Google YouTubePremium
     HBO, Headspace, Hinge, Hulu, Kindle, Microsoft Xbox, Netflix, Nintendo, NYTimes, Pandora, Paramount
     Peacock, Peloton, Planet Fit, PlayStation, Roku, SiriusXM, Sling, Spotify, Steam Games, Strava
@@ -29,7 +30,7 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     HealthEquity, Honda Finance, Honda Pmt, Klarna, LendingClub, Marcus, MOHELA, Navient, Nelnet
     New York Life, Northwestern Mutual, Optum Bank, Prudential, Remitly, Robinhood, Sallie Mae
     Santander Consumer, Schwab, SoFi, Toyota ACH, Toyota Financial, TreasuryDirect, Upstart, Vanguard
-    Wealthfront, Western Union`,
+    OneMain, Wealthfront, Webull, Western Union`,
   rent: `
     AppFolio, Apartments.com, Avail, AvalonBay, Bilt, Buildium, ClickPay, Entrata, Equity Residential
     Greystar, Invitation Homes, PayLease, RealPage, RentCafe, TurboTenant, Yardi, Zego`,
@@ -55,7 +56,8 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     'Allstate, Amica, Farmers Ins, Hartford, Liberty Mutual, Nationwide, Safeco, State Farm, Travelers, USAA P&C',
   phone: `
     Astound, AT&T, Breezeline, Charter Comm, Comcast, Consumer Cellular, Cox, Cricket, Frontier Comm
-    Frontier Communications, Google Fi, Google Fiber, Mediacom, MetroPCS, Mint Mobile, RCN, Sonic.net
+    Frontier Communications, Google Fi, Google Fiber, Mediacom, Metro by T-Mobile, MetroPCS
+    Mint Mobile, RCN, Sonic.net
     Sparklight, Spectrum, Starlink, Straight Talk, T-Mobile, Tello, US Mobile, Verizon, Visible
     Windstream, Xfinity, Ziply`,
   fuel: 'ARCO, BP, ChargePoint, Costco Gas, ExxonMobil, QT, Shell, Tesla Supercharger, 76',

@@ -12,7 +12,7 @@ export const TRADE_WORDS: VendorList = {
   licenses:
     'business license, corporations div, license, licensing, permit, sales tax, sec of, secretary of',
   materials: `
-    art supply, beauty supply, ceramic, clay, fabric, flooring, hardware, hdwe, home improvement, landfill
+    art supply, beauty supply, ceramic, clay, fabric, flooring, hardware, hdwe, home improvement, irrigation, landfill
     lumber, materials, packaging, paint, supplies, supply, tile, tool, wholesale`,
   office:
     'mailing, office, office supplies, postage, postal, print, printing, shipping, stationery',
@@ -53,7 +53,7 @@ export const TRADE_WORDS: VendorList = {
   finance:
     'auto finance, auto loan, brokerage, contrib, credit union, investment, ira, life ins, life insurance, loan, roth, student ln, student loan, 529',
   rent: 'apartment, apts, landlord, leasing, properties, property management, property mgmt, realty, rent',
-  mortgage: 'hoa, home loan, mortgage, mortgage loan, mtg, property tax',
+  mortgage: 'hoa, home loan, mortgage, mortgage loan, mtg, mtgpmt, property tax',
   utilities: `
     edison, elec, electric co, electric coop, energy, gas co, gas company, gas electric, natural gas, power
     pwr, sanitation, sewer, util, utilities, utility, water`,
