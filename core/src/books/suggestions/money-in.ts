@@ -112,7 +112,5 @@ export function moneyInProposer(clusters: readonly Cluster[]) {
     return isAsked.has(cluster) && !rows[0].client_id
       ? { ...proposal, choice: null, pool: poolOf(cluster) }
       : { ...proposal, choice: ifBusiness };
-    if (isPerson) return { ...proposal, choice: null, pool: poolOf(cluster) };
-    return { ...proposal, choice: isDoubtful(cluster, earned_cents, paid) ? null : ifBusiness };
   };
 }

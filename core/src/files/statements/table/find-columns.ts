@@ -18,7 +18,7 @@ import { usualDirection } from '../type-words';
 import { PAYMENT_TYPE } from '../wording';
 import { anyCents, isBlank } from './cells';
 import { COLUMN_NAMES, named, type Role } from './column-names';
-import type { Layout } from './layouts';
+import type { Layout } from './layout';
 
 interface Profile {
   column: number;

@@ -1,36 +1,8 @@
 // Everything that is particular to one bank's, platform's or tool's export. Any other file is read
 // by its columns' names and contents. Names are spelled as `wordsOf` gives them.
-import { wordsOf, type DateOrder, type Table } from '../../tables';
+import { wordsOf, type Table } from '../../tables';
 import type { ProcessorName } from '../processors';
-import type { AccountKind } from '../reading';
-import type { Role } from './column-names';
-
-export interface Layout {
-  /** Patterns for names that together only this export has. */
-  has: string[];
-  processor?: ProcessorName;
-  /** A processor's is "processor". */
-  kind?: AccountKind;
-  /** The bookkeeping tool whose filing the rows carry. */
-  tool?: string;
-  /** -1 where spending is positive. */
-  signs?: 1 | -1;
-  /** Month first, unless it is given. */
-  dates?: DateOrder;
-  /** The names of a role's column, best first, in place of the usual ones. */
-  columns?: Partial<Record<Role, string[]>>;
-  /** The amount with its sales tax, and the fee, as sums of columns. The first that is not 0 counts. */
-  amount?: string[];
-  fee?: string[];
-  /** The columns that describe a row. The first that is filled counts. */
-  text?: string[];
-  /** By a column's name, the cells that mark a row as moving no money, as money out, and so on. */
-  skip?: Record<string, RegExp>;
-  out?: Record<string, RegExp>;
-  transfer?: Record<string, RegExp>;
-  /** Rows that take back the sales tax that a sale included, since the platform remits it. */
-  remitted?: Record<string, RegExp>;
-}
+import type { Layout } from './layout';
 
 const YES = /^(1|true|yes)/i;
 const ANY = /^/;

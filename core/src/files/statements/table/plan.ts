@@ -8,7 +8,7 @@ import {
 } from '../../tables';
 import type { Calendar } from '../outcome';
 import type { Role } from './column-names';
-import type { Layout } from './layouts';
+import type { Layout } from './layout';
 
 /** All that is settled about a table before its rows are read. */
 export interface Plan {
