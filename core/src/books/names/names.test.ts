@@ -179,7 +179,7 @@ test.each([
   ['DOORDASH, INC. DIRECT DEP', undefined],
   ['WALMART SPARK DIRECT DEP', undefined],
   ['KESTREL COMMISSION DIRECT DEP', undefined],
-  ['POINT OF NO RETURN FILMS', undefined],
+  ['HAPPY RETURN FILMS', undefined],
   ['FID BKG SVC LLC MONEYLINE', 'unearned'],
   ['DIRECT DEPOSIT STRIPE TRANSFER', undefined],
   ['DIRECT DEPOSIT QUILLMERE STUDIO', undefined],

@@ -2,7 +2,7 @@
 // doubt goes the other way.
 import { partyOf, type Party } from './party';
 import { isPrivatePayer } from './private-payers';
-import { isBusinessWord, wordSet } from './words';
+import { isBusinessWord, wordSet, wordsIn } from './words';
 
 export type PrivateIncome = 'pay' | 'benefit' | 'interest' | 'unearned' | 'refund' | 'other';
 
@@ -44,7 +44,9 @@ const PLATFORMS = wordSet(`
   tunecore turo twitch uber veho vipkid wag wonolo wyzant youtube
 `);
 
-/** A client can be called "No Return Films". */
+const namesPlatform = (text: string) => wordsIn(text).some((word) => PLATFORMS.has(word));
+
+/** A client can be called "Happy Return Films". */
 const isNamedSo = ({ words }: Party, wording: RegExp) =>
   isBusinessWord(words[words.length - 1] ?? '') &&
   wording.test(words.slice(0, -1).join(' ')) &&
@@ -58,7 +60,6 @@ export function privateIncomeKind(text: string, type = ''): PrivateIncome | unde
   const found =
     WORDING.find(([, wording]) => wording.test(text) && !isNamedSo(party, wording))?.[0] ??
     (isPrivatePayer(party) ? 'unearned' : undefined);
-  const isPlatform = party.words.some((word) => PLATFORMS.has(word));
-  if (found === 'pay' && (party.kind === 'processor' || isPlatform)) return undefined;
+  if (found === 'pay' && (party.kind === 'processor' || namesPlatform(text))) return undefined;
   return found !== 'other' && (readsAsWork(text) || /\bzelle?\b/i.test(text)) ? undefined : found;
 }
