@@ -1,5 +1,6 @@
 import { Unzlib } from 'fflate';
 
+import { MB } from '../../model';
 import { FileError } from '../tables';
 
 export const MAX_PAGES = 200;
@@ -79,7 +80,7 @@ function unpacker(count: (bytes: number) => void): (data: Uint8Array) => void {
 
 /** pdf.js unpacks a stream whole, whatever its size, so the sizes are added up beforehand. */
 export function checkUnpackedSize(bytes: Uint8Array): void {
-  let left = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
+  let left = MAX_UNPACKED_MEGABYTES * MB;
   function count(unpacked: number) {
     if ((left -= unpacked) < 0) throw past(`unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`);
   }

@@ -28,7 +28,7 @@ const MENTIONS = {
 
 export type ProcessorName = keyof typeof MENTIONS;
 
-export const PROCESSOR_NAMES = Object.keys(MENTIONS) as ProcessorName[];
+const PROCESSOR_NAMES = Object.keys(MENTIONS) as ProcessorName[];
 
 export const mentionOf = (name: string): RegExp | undefined =>
   Object.hasOwn(MENTIONS, name) ? MENTIONS[name as ProcessorName] : undefined;

@@ -4,7 +4,7 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { checkRowCount, FileError, SPLIT_IT, textOfFile } from './file';
 import { cleanCell, MAX_TITLE_ROWS, readRows, type Sheet } from './rows';
-import { countOf } from '../../model';
+import { countOf, MB } from '../../model';
 
 const MAX_UNPACKED_MEGABYTES = 100;
 const MAX_CELLS = 10_000_000;
@@ -22,7 +22,7 @@ function unpack(bytes: Uint8Array, isWanted: (name: string) => boolean): Unzippe
     filter({ name, size, originalSize }) {
       if (!isWanted(name)) return false;
       total += Math.max(size, originalSize);
-      if (total <= MAX_UNPACKED_MEGABYTES * 1024 * 1024) return true;
+      if (total <= MAX_UNPACKED_MEGABYTES * MB) return true;
       throw new FileError(
         `This file unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. ${SPLIT_IT}`,
       );

@@ -1,4 +1,3 @@
-import { remembering } from './sampling';
 import {
   addDays,
   calendarOf,
@@ -6,6 +5,7 @@ import {
   daysInMonth,
   makeDay,
   monthOf,
+  remembering,
   yearOf,
   type Day,
 } from '../../model';

@@ -1,7 +1,9 @@
 import { ensureString } from 'ensure-string';
 
+import { MB } from '../../model';
+
 const MAX_MEGABYTES = 50;
-export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
+export const MAX_FILE_BYTES = MAX_MEGABYTES * MB;
 export const MAX_ROWS = 200_000;
 
 export const SPLIT_IT = 'Download a shorter period, and import it in parts.';

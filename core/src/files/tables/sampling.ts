@@ -7,13 +7,3 @@ export function sampleOf<T>(items: readonly T[], size = 1000): T[] {
   const step = Math.ceil(items.length / size);
   return items.filter((_item, index) => index % step === 0);
 }
-
-/** Works each answer out once, since a long file says the same things over and over. */
-export function remembering<Answer>(answerTo: (text: string) => Answer) {
-  const answers = new Map<string, Answer>();
-  return (text: string): Answer => {
-    let answer = answers.get(text);
-    if (answer === undefined) answers.set(text, (answer = answerTo(text)));
-    return answer;
-  };
-}

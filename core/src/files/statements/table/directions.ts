@@ -1,8 +1,8 @@
 // Which way the money goes, where a file says so apart from its amounts' signs.
+import { remembering } from '../../../model';
 import {
   cellOf,
   mostly,
-  remembering,
   sampleOf,
   widthOf,
   wordsOf,
