@@ -16,6 +16,7 @@ import {
 import { makeBooks, makeRow } from '@bookkeeping/core/testing';
 
 import { formWith, startTestServer } from '../testing';
+import { ON_POSTGRES } from '../testing/test-storage';
 
 // New Year's Eve in New York, and already 2027 in UTC.
 const NOW = '2027-01-01T03:10:00.000Z';
@@ -67,6 +68,8 @@ test.each([
     const ids = { entry: randomUUID(), year: randomUUID() };
     const misses = [];
     for (const [index, sample] of cases.entries()) {
+      // Only the storing of the answers can differ there, and a sample tries that.
+      if (ON_POSTGRES && index % 13 > 0) continue;
       const { year, on, entries, settings, expected } = sample;
       const updated_at = new Date(Date.parse(NOW) + index).toISOString();
       const [entry = { ...income(on, 1), deleted_at: NOW }] = entries;

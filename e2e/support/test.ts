@@ -2,6 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { launchBackend } from '@bookkeeping/backend/launch';
 import { createOwner, TEST_NOW } from '@bookkeeping/backend/owner';
+import { WEB_CLIENT_HEADERS } from '@bookkeeping/core/auth';
 
 import { button, field } from './page';
 
@@ -13,6 +14,17 @@ export async function signIn(page: Page, { email, password }) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
+}
+
+/** Leaves the browser as signing in does, which spares each test a second start of the app. */
+async function startSignedIn(page: Page, { email, password, userId }) {
+  const login = { headers: WEB_CLIENT_HEADERS, data: { email, password }, failOnStatusCode: true };
+  await page.request.post('/auth/login', login);
+  await page.goto('/icon.svg');
+  await page.evaluate(
+    (owner) => localStorage.setItem('session', JSON.stringify({ ...owner, server: origin })),
+    { email, userId },
+  );
 }
 
 /** Every test has the real backend, the built web client, and one clock for both. */
@@ -42,12 +54,11 @@ export const test = base.extend({
 
   /** Makes an onboarded owner with the given profile and rows, signs in, and opens `path`. */
   openApp: ({ page, backend, now }, use) =>
-    use(async ({ path, ...books } = {}) => {
+    use(async ({ path = '/', ...books } = {}) => {
       const owner = await createOwner(backend.url, { now, ...books });
-      await page.goto('/');
-      await signIn(page, owner);
-      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-      if (path) await page.goto(path);
+      await startSignedIn(page, owner);
+      await page.goto(path);
+      await expect(page.getByTestId('app-frame')).toBeVisible();
       return owner;
     }),
 });

@@ -15,7 +15,7 @@ export function AppFrame() {
       <TabsTracker />
       <NewYearStarter />
       <ReminderKeeper />
-      <View className="flex-1 flex-row">
+      <View testID="app-frame" className="flex-1 flex-row">
         {useIsWide() && <Sidebar />}
         <View className="flex-1">
           <Stack screenOptions={{ headerShown: false }}>
