@@ -103,4 +103,4 @@ export async function readArchive(bytes: Uint8Array): Promise<Sheet[]> {
 }
 
 // A year's package is written with these. Loaded apart, fflate would move into the first download.
-export { Zip, ZipDeflate } from 'fflate';
+export { Zip, ZipDeflate, ZipPassThrough } from 'fflate';

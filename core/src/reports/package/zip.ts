@@ -4,7 +4,7 @@ const READ_TOGETHER = 16;
 
 /** With fflate, since JSZip waits a turn after every 16 KB and takes four times as long in a browser. */
 export const writeZipQuickly: ZipWriter = async (entries, { write, onProgress }) => {
-  const { Zip, ZipDeflate } = await import('../../files/tables/archive');
+  const { Zip, ZipDeflate, ZipPassThrough } = await import('../../files/tables/archive');
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     write(bytes);
@@ -12,13 +12,12 @@ export const writeZipQuickly: ZipWriter = async (entries, { write, onProgress })
 
   for (let done = 0; done < entries.length; done += READ_TOGETHER) {
     onProgress(done / entries.length);
-    // Photos would not shrink, but some unzippers refuse a streamed file that is merely stored.
     const files = entries
       .slice(done, done + READ_TOGETHER)
       .map(async ({ path, content }) =>
         typeof content === 'string'
           ? { file: new ZipDeflate(path), bytes: new TextEncoder().encode(content) }
-          : { file: new ZipDeflate(path, { level: 0 }), bytes: await content() },
+          : { file: new ZipPassThrough(path), bytes: await content() },
       );
     for (const { file, bytes } of await Promise.all(files)) {
       zip.add(file);
