@@ -1,4 +1,6 @@
 // Serves the app from a scratch folder, with a sample year in its one account.
+import axios from 'axios';
+import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,20 +16,21 @@ const folder = mkdtempSync(path.join(tmpdir(), 'bookkeeping-demo-'));
 process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 const url = await startBackend({ DATA_DIR: folder, DATABASE_URL: '', SMTP_URL: '' });
 
-async function post(call: string, body: object, token = '') {
-  const response = await fetch(url + call, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) throw new Error(`${call}: ${await response.text()}`);
-  return response.json();
-}
+const api = axios.create({ baseURL: url, proxy: false });
+const { user_id, access_token } = (await api.post('/auth/signup', ACCOUNT)).data;
+api.defaults.headers.common.Authorization = `Bearer ${access_token}`;
 
-const { user_id, access_token } = await post('/auth/signup', ACCOUNT);
+const { rows, statement } = sampleYear(user_id, calendarOf(DEFAULT_TIME_ZONE)(Date.now()));
 const updated_at = new Date().toISOString();
-const books = Object.entries(sampleYear(user_id, calendarOf(DEFAULT_TIME_ZONE)(Date.now())));
-const changes = books.map(([table, rows]) => [table, rows.map((row) => ({ ...row, updated_at }))]);
-await post('/sync', { changes: Object.fromEntries(changes) }, access_token);
+const changes = Object.entries(rows).map(([table, drafts]) => [
+  table,
+  drafts.map((draft) => ({ ...draft, updated_at })),
+]);
+const { results } = (await api.post('/sync', { changes: Object.fromEntries(changes) })).data;
+for (const { status, reason } of results) assert.notEqual(status, 'rejected', reason);
+
+const form = new FormData();
+form.append('file', new Blob([statement]), 'checking.csv');
+await api.post('/imports?account=Checking&kind=bank', form);
 
 console.log(`Sign in as ${ACCOUNT.email} with the password ${ACCOUNT.password}. Nothing is kept.`);
