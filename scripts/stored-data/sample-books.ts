@@ -12,17 +12,21 @@ const [category, client, receipt, entry] = Array.from({ length: 4 }, () => rando
 
 const part = (category_id, amount_cents) => ({ category_id, amount_cents, business_pct: 100 / 3 });
 
-const file = await openMoneyFile(
-  Buffer.from('Date,Description,Amount\n2026-03-02,INKLOOM,-19.99'),
-  'UTC',
-  '2026-03-05',
-);
+const STATEMENT = `Date,Description,Check Number,Amount,Balance,Status
+2026-03-02,INKLOOM,,-19.99,980.01,Posted
+2026-03-03,CHECK 1042,1042,-75.00,905.01,Posted
+2026-03-03,ACH CREDIT TARNWICK BOOKS,,400.00,1305.01,Posted
+2026-03-04,FERNLADLE CAFÉ,,-4.50,1300.51,Posted
+2026-03-04,FERNLADLE CAFÉ,,-4.50,1296.01,Posted
+2026-03-05,SKYLARROW AIR,,-212.60,,Pending`;
+
+const file = await openMoneyFile(Buffer.from(STATEMENT), 'UTC', '2026-03-05');
 const { changes: imported } = importUnattended(
   makeBooks(),
   { file, file_name: 'march.csv', into: { name: 'Checking', kind: 'bank' } },
   { now: '2026-03-05T09:00:00.000Z', newId: randomUUID },
 );
-const [line] = ledgerAfter(makeBooks(), imported).lines;
+const line = ledgerAfter(makeBooks(), imported).lines.find(({ text }) => text === 'INKLOOM');
 
 const filedEntry = makeRow('entries', {
   date: '2025-11-03',
@@ -48,7 +52,11 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
       number: 'INV-007',
       tax_pct: 8.875,
       recurrence: 'monthly',
-      lines: [{ description: 'Logo “final” 🎨', qty: 1.5, unit_cents: 3_333 }],
+      lines: [
+        { description: 'Logo “final” 🎨', qty: 1.5, unit_cents: 3_333 },
+        { description: 'Words', qty: 200, unit_cents: 8.5 },
+        { description: 'Discount', qty: 1, unit_cents: -1_700 },
+      ],
     },
   ],
   ...imported,
@@ -73,9 +81,19 @@ export const sampleBooks = (userId: string, imageKey: string) => ({
     { id: entry, vendor: 'Changed twice', amount_cents: 6_000, rev: 'b' },
   ],
   links: [{ relation: 'entry', left_id: entry, right_id: line.id, same: false }],
-  trips: [{ miles: 12.3, purpose: 'Client visit' }],
-  tax_payments: [{ amount_cents: 120_000 }],
-  tax_years: [{ wages_cents: 9_999_999_999 }],
+  trips: [{ miles: 12.4, purpose: 'Client visit', round_trip: true }],
+  shifts: [{ start_odometer: 41_200.5, purpose: 'Deliveries' }],
+  vehicle_years: [{ in_service_on: '2024-02-29', total_miles: 9_000, has_other_vehicle: false }],
+  tax_payments: [{ amount_cents: 120_000 }, { authority: 'NY', amount_cents: 30_000 }],
+  tax_years: [
+    {
+      method: 'brackets',
+      state: 'NY',
+      wages_cents: 9_999_999_999,
+      long_term_gains_cents: -50_000,
+      employer_plan_months: [1, 2],
+    },
+  ],
   goals: [{ amount_cents: 8_000_000 }],
   bucket_plans: [
     {
