@@ -12,9 +12,10 @@ import {
   senderKey,
   sendersIn,
 } from '.';
-import { CATEGORY_IDS, clientIdOf, editRows } from '../books';
-import { card, checking, openBookkeeper, stripe, typed } from '../books/testing';
-import { worksheetOf } from '../tax';
+import { CATEGORY_IDS, clientIdOf, editRows, reopenYears } from '../books';
+import { card, checking, NOW, openBookkeeper, stripe, typed } from '../books/testing';
+import { mergeClients } from '../invoices';
+import { fileYear, worksheetOf } from '../tax';
 import { makeRow } from '../testing';
 import { inputOf } from './testing';
 
@@ -50,6 +51,22 @@ test('a 1099-NEC stands beside its client’s payments, with those near New Year
   await record('1099-NEC', 'Fern Co', '4300');
   expect(receivedForms(inputOf(user))).toMatchObject([{ difference_cents: 0, nearNewYear: [] }]);
   expect(user.totals()).toEqual([430_000, 0]);
+});
+
+test('a 1099-NEC follows a merged client, in a filed year only once it is reopened', async () => {
+  const [from, into] = ['Fern Co', 'Moss Labs'].map((name) => ({ id: clientIdOf(name), name }));
+  await user.save({ profiles: [makeRow('profiles')], clients: [from, into] });
+  await user.take(checking(['03-05', 'FERN CO', 3000], ['06-01', 'MOSS LABS', 1000]));
+  await record('1099-NEC', 'Fern Co', '4000');
+  await user.save(fileYear(inputOf(user)));
+
+  await user.save(mergeClients(user.books(), { from: from.id, into: into.id }, NOW));
+  expect(receivedForms(inputOf(user))).toMatchObject([{ books_cents: 300_000 }]);
+  expect(awaitedForms(inputOf(user))).toEqual([]);
+
+  await user.save(reopenYears(user.books(), [2026], NOW));
+  expect(receivedForms(inputOf(user))).toMatchObject([{ books_cents: 400_000 }]);
+  expect(awaitedForms(inputOf(user))).toEqual([]);
 });
 
 test('a 1099-K stands beside gross sales, and a form from a stranger beside nothing', async () => {

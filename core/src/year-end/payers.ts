@@ -1,5 +1,6 @@
-import { totalsBy, type LedgerRow, type RowBooks } from '../books';
-import { ascending, byId, nameKey, remembering, yearToDate, type Books, type Day } from '../model';
+import { filingOf, totalsBy, type LedgerRow, type RowBooks } from '../books';
+import { clientFinder, partyOf } from '../books/names';
+import { ascending, byId, isLive, nameKey, remembering, yearToDate, type Day } from '../model';
 
 export interface Payer {
   /** Empty for the income that names nobody. */
@@ -7,17 +8,24 @@ export interface Payer {
   client_id: string | null;
 }
 
-/** Gives a function that tells who paid: the same object for a name however it is spelled. */
-export function payerFinder(books: Books<'clients'>) {
-  const clients = byId(books.clients);
+/**
+ * Gives a function that tells who paid in a year: the same object for a name however it is spelled.
+ * A merged client stands for the one who was kept, and a filed year keeps the clients that it had.
+ */
+export function payerFinder(books: RowBooks<'clients'>, year: number) {
+  const known = filingOf(books, year)?.record.clients ?? books.clients;
+  const [clients, findClient] = [byId(known), clientFinder(known)];
   const payers = new Map<string, Payer>(
-    books.clients.map(({ id, name }) => [nameKey(name), { name, client_id: id }]),
+    known.map(({ id, name }) => [nameKey(name), { name, client_id: id }]),
   );
   const named = remembering((name: string) => {
     const payer = payers.get(nameKey(name)) ?? { name, client_id: null };
     payers.set(nameKey(name), payer);
     return payer;
   });
+  for (const { name } of known.filter((client) => !isLive(client))) {
+    payers.set(nameKey(name), named(findClient(partyOf(name))?.name ?? name));
+  }
   return ({ client_id, vendor }: Pick<LedgerRow, 'client_id' | 'vendor'>) =>
     named(clients.get(client_id ?? '')?.name ?? vendor ?? '');
 }
@@ -32,7 +40,7 @@ export function incomeByPayer({
   year: number;
   on: Day;
 }) {
-  const payerOf = payerFinder(books);
+  const payerOf = payerFinder(books, year);
   return [...totalsBy(books, yearToDate(year, on), (row) => row.type === 'income' && payerOf(row))]
     .flatMap(([payer, { income_cents }]) =>
       payer && income_cents ? { ...payer, income_cents } : [],

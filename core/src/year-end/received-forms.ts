@@ -62,7 +62,7 @@ export function receivedForms({ books, year, on }: YearEndInput): CheckedForm[] 
   const { from, to } = yearRange(year);
   const widened = (days: number) => ({ from: addDays(from, -days), to: addDays(to, days) });
   const midYear = widened(-DAYS_UNDER_WAY);
-  const payerOf = payerFinder(books);
+  const payerOf = payerFinder(books, year);
   const income = [
     ...totalsBy(books, widened(DAYS_UNDER_WAY), (row) => row.type === 'income' && row),
   ]
@@ -111,7 +111,7 @@ export const describeGap = ({ difference_cents: cents }: CheckedForm) =>
 /** The clients who should send a 1099-NEC, and from whom none is recorded. */
 export function awaitedForms(input: YearEndInput) {
   const { books, tables, year, on: today } = asFiled(input);
-  const payerOf = payerFinder(books);
+  const payerOf = payerFinder(input.books, year);
   const recorded = live(books.received_forms)
     .filter((form) => form.year === year)
     .map((form) => payerOf({ ...form, vendor: form.payer }).client_id);
