@@ -228,6 +228,20 @@ describe("a state's payments", () => {
     expect(answer.detail).toContain('You still owe Alabama');
   });
 
+  test('a state that asks for nothing takes one sentence, and a slow January promises no refund', () => {
+    const paidUp = worksheet('PA', 60_000, {}, { payments: [[1, '2026-04-15', 184_200, 'PA']] });
+    expect(sharesOf(paymentDueIn(paidUp))).toEqual([]);
+    expect(answerFor(paymentDueIn(paidUp), paidUp.on).detail).toContain(
+      'Nothing is due to Pennsylvania.',
+    );
+
+    const entries = [income('2026-01-05', 30_000)];
+    const january = paymentDueIn(worksheet('CA', 1, {}, { entries, on: '2026-01-09' }));
+    expect(january.state.refund_cents).toBeGreaterThan(0);
+    expect(sharesOf(january)).toEqual([]);
+    expect(sharesOf(paymentDueIn(worksheet('CA', 3_600)))[1].hint).toBe('Refund to expect');
+  });
+
   test('a state with no income tax adds nothing to read', () => {
     const [texas, none] = [worksheet('TX', 60_000), worksheet(null, 60_000)];
     expect(breakdownOf(texas)).toEqual(breakdownOf(none));

@@ -88,7 +88,7 @@ function nextStepFor(payment: NextPayment, today: Day): Answer {
     detail: `The ${paymentName(year, first, together)}, due ${timeLeft(daysBetween(today, first.due_date))}.`,
     warning:
       late > 0
-        ? `This includes ${formatMoney(late)} that was due earlier. If you have paid that, record it. If not, sooner is better: you may be charged interest.`
+        ? `This includes ${formatMoney(late)} that was due earlier. Pay it soon to limit interest, or record it if you have paid.`
         : undefined,
   };
 }
@@ -108,7 +108,12 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
       detail: `The tax tables for ${STATE_NAMES[missing_state]} are loading. If this lasts, go online and open the app again.`,
     };
   }
-  if (refund_cents <= (state?.amount_cents ?? 0)) return nextStepFor(payment, today);
+  if (refund_cents <= (state?.amount_cents ?? 0)) {
+    const step = nextStepFor(payment, today);
+    return payment.has_estimate && state?.amount_cents === 0
+      ? { ...step, detail: `${step.detail} Nothing is due to ${authorityName(state.authority)}.` }
+      : step;
+  }
 
   const stillOwed = state?.amount_cents ? ` You still owe ${authorityName(state.authority)}.` : '';
   return {
@@ -118,21 +123,26 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
 }
 
 function shareOf(due: AmountDue) {
-  const { amount_cents, refund_cents, late_cents, due_date } = due;
+  const { amount_cents, refund_cents, due_date } = due;
   if (refund_cents > 0) return { hint: 'Refund to expect', value: `+${formatMoney(refund_cents)}` };
 
   const value = formatMoney(amount_cents);
   if (amount_cents === 0) return { hint: 'Nothing to pay now', value };
   if (due.with_return) return { hint: `With your return, by ${formatDay(due_date)}`, value };
-  const late = late_cents > 0 && late_cents < amount_cents ? ', partly late' : '';
-  return { hint: `Due ${formatMonthDay(due_date)}${late}`, value };
+  return { hint: `Due ${formatMonthDay(due_date)}`, value };
 }
 
 /** Who gets what. There are no lines while the IRS gets it all. */
-export const sharesOf = (payment: NextPayment) =>
-  (payment.state ?? payment.missing_state) && !payment.filed_on
-    ? amountsDue(payment).map((due) => ({ label: authorityName(due.authority), ...shareOf(due) }))
-    : [];
+export function sharesOf(payment: NextPayment) {
+  const { state, missing_state, filed_on, quarter } = payment;
+  // Earlier in the year, a state's refund may only mean that the year has started slowly.
+  const refund = quarter === 4 && state?.refund_cents;
+  if (filed_on || !(missing_state || state?.amount_cents || refund)) return [];
+  return amountsDue(payment).map((due) => ({
+    label: authorityName(due.authority),
+    ...shareOf(due),
+  }));
+}
 
 /** What can wait, when the safe harbor asks less than the estimate. */
 export function leewayFor(payment: NextPayment): string | null {

@@ -40,7 +40,7 @@ export function profitSection(worksheet: Worksheet) {
     line('subtract', 'Trips', soFar.trips_cents,
       "Your business miles, at the IRS rate for each trip's date."),
     line('subtract', 'Home office', soFar.home_office_cents,
-      `${homeOfficeNotes(worksheet)[office.method]}, for the months so far and never more than your profit.`),
+      `${homeOfficeNotes(worksheet)[office.method]}${isWholeYear(worksheet) ? '' : ', for the months so far'}. It is never more than your profit.`),
   );
   const profit = line('result', 'Profit', soFar.income_cents - soFar.expense_cents,
     'Income less expenses, as on Home.');

@@ -35,9 +35,11 @@ export function StatePayments({ worksheet }: { worksheet: Worksheet }) {
             />
           ))}
       </RowGroup>
-      <Text variant="hint" className="px-1">
-        {stateTerms(state)}
-      </Text>
+      {!worksheet.filed_on && (
+        <Text variant="hint" className="px-1">
+          {stateTerms(state)}
+        </Text>
+      )}
     </View>
   );
 }
