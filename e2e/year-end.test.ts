@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 import { makeRow } from '@bookkeeping/core/testing';
 
-import { button, confirm, download, expect, field, test, text } from './support';
+import { button, confirm, download, expect, field, openSection, test, text } from './support';
 
 test.use({ now: '2027-01-09T16:00:00.000Z' });
 
@@ -46,6 +46,11 @@ test('a year is finished: its 1099s both ways, and the package', async ({ page, 
   expect(await read('summary.pdf')).toMatch(/^%PDF/);
   expect(await read('schedule-c.csv')).toContain('31,Net profit,,46000.00');
   expect(await read('1099s-to-send.csv')).toContain('Bram Ostrevale,4000.00,4000.00,Yes,Sent');
+
+  await button(page, 'This year is filed').click();
+  await confirm(page, 'Mark as filed');
+  await openSection(page, 'Home');
+  await expect(field(page, 'Income: $900.00')).toContainText('2027');
 });
 
 test('a filed year keeps its figures, shows what arrives, and asks before it changes', async ({

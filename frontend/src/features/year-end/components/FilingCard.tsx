@@ -2,6 +2,7 @@ import { Button, Card, CardHead, Text, useFeedback } from '@/components/ui';
 import { useBooksStore } from '@/hooks/use-books';
 import { ledgerBooksIn } from '@/hooks/use-ledger';
 import { REOPENING, useSave } from '@/hooks/use-save';
+import { useViewedYear } from '@/hooks/use-viewed-year';
 import { nowInstant } from '@/services/clock';
 import { filingOf, reopenYears } from '@bookkeeping/core/books';
 import { formatDay } from '@bookkeeping/core/model';
@@ -13,6 +14,7 @@ export function FilingCard({ input }: { input: YearEndInput }) {
   const filing = filingOf(input.books, year);
   const store = useBooksStore();
   const save = useSave();
+  const [, setYear] = useViewedYear();
   const { confirm, toastError } = useFeedback();
   // Sync may change the books while a question is open.
   const latest = () => ledgerBooksIn(store, YEAR_END_BOOKS);
@@ -25,7 +27,8 @@ export function FilingCard({ input }: { input: YearEndInput }) {
       confirmLabel: 'Mark as filed',
       harmless: true,
     });
-    if (isSure) await save(fileYear({ ...input, books: latest() }), 'Marked as filed');
+    if (!isSure) return;
+    if (await save(fileYear({ ...input, books: latest() }), 'Marked as filed')) setYear(year + 1);
   }
 
   async function reopen() {
