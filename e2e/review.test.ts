@@ -37,7 +37,7 @@ test('the whole pass works from the keyboard', async ({ page, openApp }) => {
   await field(page, 'Search the waiting rows').pressSequentially('safeway 41.1');
   await button(page, 'Business: Safeway').click();
   await button(page, 'Close the search').click();
-  await keys(['a'], 'Everything is filed');
+  await keys(['a'], 'Everything is sorted');
   await expect(page.getByTestId('year-so-far')).toContainText(/\$10,900.00.*\$461.17/);
 });
 

@@ -120,7 +120,7 @@ test('a rule is made in review, shows what it files later, and is replaced by it
   await fill('Business share', '60');
   await turnOn('Always file Verizon this way');
   await press('File 1 row');
-  await see('Everything is filed');
+  await see('Everything is sorted');
 
   const later =
     'Date,Description,Amount\n2026-02-02,VERIZON WIRELESS,-80\n2026-03-02,VERIZON WIRELESS,-90';

@@ -8,7 +8,7 @@ export interface ProofNote {
   text: string;
 }
 
-const NO_BALANCES = 'There are no balances to check against.';
+const NO_BALANCES = 'This file has no balances, so check that the totals look right.';
 
 /** The strongest first. */
 const NOTES: [Proof['by'][number], ProofNote['standing'], string][] = [
@@ -19,9 +19,9 @@ const NOTES: [Proof['by'][number], ProofNote['standing'], string][] = [
   ],
   ['running_balance', 'proved', 'The rows agree with the running balance.'],
   ['net', 'proved', 'The amounts less their fees agree with the net.'],
-  ['types', 'unproved', `Each row says if it is money in or out. ${NO_BALANCES}`],
-  ['layout', 'unproved', `The layout tells money in from money out. ${NO_BALANCES}`],
-  ['wording', 'unproved', `The descriptions tell money in from money out. ${NO_BALANCES}`],
+  ['types', 'unproved', NO_BALANCES],
+  ['layout', 'unproved', NO_BALANCES],
+  ['wording', 'unproved', NO_BALANCES],
 ];
 
 function noteOn({ statement: { proof }, file }: Part): ProofNote {

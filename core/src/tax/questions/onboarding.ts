@@ -89,7 +89,7 @@ export function onboardingSteps(year: number, answers: Answers, today: Day): Ste
     label: 'Paid',
     title: `Paid so far for ${year}`,
     intro:
-      'Your bank statements show any estimated tax that you paid. Each payment counts as on time until you change its date under Taxes.',
+      'Skip this if you will import your bank statements, which show these payments. One that you enter here counts as on time.',
     questions: unfolded(
       payments.map(({ question }) => question),
       answers,

@@ -86,15 +86,8 @@ export function ClientsScreen() {
 function ClientRow({
   client,
   paid_cents,
-  owesForm,
   onPress,
 }: ClientYear & { onPress: () => void }) {
-  const badges = (owesForm || !isLive(client)) && (
-    <>
-      {owesForm && <Badge label="1099 due" tone="brand" />}
-      {!isLive(client) && <Badge label="Archived" />}
-    </>
-  );
   return (
     <View className="pb-2">
       <ListRow
@@ -103,7 +96,7 @@ function ClientRow({
         title={client.name}
         subtitle={client.email ?? undefined}
         amount={formatMoney(paid_cents)}
-        footer={badges}
+        footer={!isLive(client) && <Badge label="Archived" />}
         onPress={onPress}
       />
     </View>

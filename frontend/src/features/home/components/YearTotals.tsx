@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { MetricCard, MetricRow } from '@/components/ui';
 import { showEntries } from '@/features/entries';
+import { useWorksheet } from '@/features/taxes';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { profitOf, totalsOf, unfiledMoney } from '@bookkeeping/core/books';
@@ -16,6 +17,8 @@ export function YearTotals({ year }: { year: number }) {
     [books, year, today],
   );
   const profit = profitOf(totals);
+  const net = useWorksheet(year).to_date.net_cents;
+  const profitHint = net === profit ? 'Income less expenses' : `${formatMoney(net)} counts for tax`;
   const openEntries = (type?: EntryType) => () => showEntries({ ...yearToDate(year, today), type });
 
   return (
@@ -25,7 +28,7 @@ export function YearTotals({ year }: { year: number }) {
         icon="arrow-down"
         color="positive"
         value={formatMoney(totals.income_cents)}
-        hint={`In ${year}, to date`}
+        hint={`In ${year}`}
         onPress={openEntries('income')}
       />
       <MetricCard
@@ -43,7 +46,7 @@ export function YearTotals({ year }: { year: number }) {
         hint={
           unfiled > 0
             ? `Before ${formatMoney(unfiled)} of unfiled spending`
-            : 'Income less expenses'
+            : profitHint
         }
         onPress={openEntries()}
       />

@@ -11,7 +11,7 @@ export function ChargesCard({ invoice }: { invoice: Invoice }) {
         <FigureLine
           key={index}
           label={line.description}
-          hint={`${formatQuantity(line.qty)} × ${formatMoney(line.unit_cents)}`}
+          hint={line.qty === 1 ? undefined : `${formatQuantity(line.qty)} × ${formatMoney(line.unit_cents)}`}
           value={formatMoney(lineCents(line))}
         />
       ))}

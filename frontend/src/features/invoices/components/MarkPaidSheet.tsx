@@ -112,7 +112,7 @@ export function MarkPaidSheet({ invoice, onClose }: { invoice: Invoice; onClose:
       />
       <Toggle
         label="Already in my books"
-        hint="Or written off. The invoice closes, and no income is added."
+        hint="The invoice closes, and no income is added. Use this for a write-off too."
         value={isBooked}
         onChange={setIsBooked}
       />

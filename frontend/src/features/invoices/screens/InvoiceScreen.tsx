@@ -130,6 +130,7 @@ function SummaryCard({ invoice }: { invoice: Invoice }) {
         <PendingMark table="invoices" id={invoice.id} />
       </View>
       <Divider />
+      {invoice.po_number ? <FigureLine label="PO number" value={invoice.po_number} /> : null}
       <FigureLine label="Issued" value={formatDay(invoice.issue_date)} />
       <FigureLine label="Due" value={formatDay(invoice.due_date)} />
       {invoice.paid_on && <FigureLine label="Paid on" value={formatDay(invoice.paid_on)} />}

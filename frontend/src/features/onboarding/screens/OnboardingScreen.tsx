@@ -17,7 +17,7 @@ export function OnboardingScreen() {
   const yearHint =
     year === taxYear
       ? `Your answers here are about ${year}.`
-      : `${year}'s last payment is due ${formatMonthDay(dueDate(year, 4))}, so your answers here are about ${year}. ${taxYear} starts from a copy of them.`;
+      : `The next questions are about ${year}, whose last payment is due ${formatMonthDay(dueDate(year, 4))}. Your answers carry over to ${taxYear}.`;
 
   // The key starts each step at the top of the page.
   return (
@@ -48,7 +48,7 @@ export function OnboardingScreen() {
           <Button small variant="plain" label="Skip" onPress={skip} />
         </View>
       )}
-      {(isFirst || isLast) && (
+      {isLast && (
         <Text variant="hint" className="pb-4 text-center">
           This starts your {TRIAL_DAYS}-day free trial. No card is needed.
         </Text>

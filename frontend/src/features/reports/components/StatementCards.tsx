@@ -10,7 +10,7 @@ export function StatementCards({ statement }: { statement: Statement }) {
       <CardHead title={title} />
       {rows.map((row, index) => (
         <Fragment key={index}>
-          {row.isTotal && <Divider />}
+          {row.isTotal && index > 0 && <Divider />}
           <FigureLine
             label={row.line ? `Line ${row.line} · ${row.label}` : row.label}
             hint={describeParts(row)}

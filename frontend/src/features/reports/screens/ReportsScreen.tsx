@@ -62,7 +62,6 @@ export function ReportsScreen() {
       underMore
       eyebrow="Tax time"
       title="Reports"
-      subtitle="Ready to hand to your accountant."
       actions={<YearSwitcher />}
     >
       <FinishLink />

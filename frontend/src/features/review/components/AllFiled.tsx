@@ -14,7 +14,7 @@ export function AllFiled({ worksheet, saved_cents }: PassProgress) {
       <EmptyState
         icon="checkmark-done"
         tone="positive"
-        title="Everything is filed"
+        title="Everything is sorted"
         message={
           saved_cents >= 100
             ? `That took ${formatDollars(saved_cents)} off your estimated tax. Next time, these vendors are suggested as you filed them.`

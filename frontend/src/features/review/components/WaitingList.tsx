@@ -12,7 +12,7 @@ import type { Item } from '../items';
 
 const SECTIONS = [
   { isAsked: true, label: 'Needs your answer' },
-  { isAsked: false, label: 'Suggested, not filed yet' },
+  { isAsked: false, label: 'Suggested, for you to accept' },
 ];
 
 export function WaitingList({ items }: { items: readonly Item[] }) {

@@ -76,7 +76,7 @@ export function TripsScreen() {
                 label="Miles"
                 icon="speedometer-outline"
                 value={formatCount(soFar.miles)}
-                hint={`In ${year}, to date`}
+                hint={`In ${year}`}
               />
               <MetricCard
                 label="Deduction"

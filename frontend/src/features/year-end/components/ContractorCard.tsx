@@ -23,7 +23,7 @@ export function ContractorCard({ paid, year }: { paid: ContractorYear; year: num
       <FigureLine
         total
         label={contractor.name}
-        hint={exemption ? 'Needs no form' : `For box 1${beside}`}
+        hint={exemption ? 'Needs no form' : `For box 1 of their 1099-NEC${beside}`}
         value={formatMoney(direct_cents)}
       />
       <Divider />
