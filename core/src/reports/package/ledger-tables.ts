@@ -109,11 +109,11 @@ export function equipmentTable({ books }: YearEndInput, parts: BusinessPart[]): 
     title: 'Equipment',
     columns: [
       { label: 'Bought', width: 15, kind: 'day' },
-      { label: 'Item', width: 25 },
-      { label: 'Goes by', width: 14 },
+      { label: 'Item', width: 23 },
+      { label: 'Treatment', width: 14 },
       { label: 'Line', width: 7 },
       { label: 'Cost', width: 14, kind: 'money' },
-      { label: 'Business %', width: 11, kind: 'number' },
+      { label: 'Business %', width: 13, kind: 'number' },
       { label: 'Deducted', width: 14, kind: 'money' },
     ],
     rows: [

@@ -99,7 +99,7 @@ describe('a designer’s year', () => {
   });
 
   test('has the laptop for Form 4562, and the contractor who was paid by Zelle', () => {
-    expect(table('equipment')[0]).toMatchObject({ Cost: '3400.00', 'Goes by': 'Form 4562' });
+    expect(table('equipment')[0]).toMatchObject({ Cost: '3400.00', Treatment: 'Form 4562' });
     expect(table('1099s-to-send')).toMatchObject([
       { 'Paid to': 'Bram Ostrevale', 'Paid directly': '4000.00', '1099-NEC': 'Due Feb 1, 2027' },
     ]);

@@ -60,7 +60,7 @@ export function summaryPage(input: YearEndInput, worksheet: Worksheet, tables: [
   const body = html`<h1>${title}</h1>
     <p class="muted">${facts.join(' · ')}</p>
     ${scheduleC && tableSection(scheduleC, Infinity)}
-    ${open.length > 0 && [html`<h2>Still open</h2>`, open.map((point) => html`<p>${point}</p>`)]}
+    ${open.length > 0 && keptTogether([html`<h2>Still open</h2>`, open.map((point) => html`<p>${point}</p>`)])}
     ${keptTogether(
       html`<h2>In this package</h2>
         <p>
