@@ -8,37 +8,25 @@ export interface ProofNote {
   text: string;
 }
 
-const NO_BALANCES = 'This file has no balances, so check that the totals look right.';
+const NO_BALANCES = 'There are no balances to check against. See that the totals look right.';
 
 /** The strongest first. */
-const NOTES: [Proof['by'][number], ProofNote['standing'], string][] = [
-  [
-    'opening_and_closing',
-    'proved',
-    'Adds up from the opening to the closing balance, to the cent.',
-  ],
-  ['running_balance', 'proved', 'The rows agree with the running balance.'],
-  ['net', 'proved', 'The amounts less their fees agree with the net.'],
-  ['types', 'unproved', NO_BALANCES],
-  ['layout', 'unproved', NO_BALANCES],
-  ['wording', 'unproved', NO_BALANCES],
+const PROOFS: [Proof['by'][number], string][] = [
+  ['opening_and_closing', 'Adds up from the opening to the closing balance, to the cent.'],
+  ['running_balance', 'The rows agree with the running balance.'],
+  ['net', 'The amounts less their fees agree with the net.'],
 ];
 
 function noteOn({ statement: { proof }, file }: Part): ProofNote {
-  const { accept_gap, flip_signs, kind } = file.read.mapping;
+  const { accept_gap } = file.read.mapping;
   if (proof.off_cents) {
     const gap = formatMoney(Math.abs(proof.off_cents));
     return { standing: 'off', text: `Off by ${gap} from its own balances. A row may be missing.` };
   }
   if (accept_gap) return { standing: 'off', text: 'Not proved, and imported on your word.' };
 
-  const isAsSaid = flip_signs !== undefined || kind !== undefined;
-  const [
-    ,
-    standing = 'unproved',
-    text = `Read as ${isAsSaid ? 'you said' : 'written'}. ${NO_BALANCES}`,
-  ] = NOTES.find(([by]) => proof.by.includes(by)) ?? [];
-  return { standing, text };
+  const [, text] = PROOFS.find(([by]) => proof.by.includes(by)) ?? [];
+  return text ? { standing: 'proved', text } : { standing: 'unproved', text: NO_BALANCES };
 }
 
 /** One note if it holds for all the parts. Otherwise each says which files it is about. */
