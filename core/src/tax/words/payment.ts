@@ -41,7 +41,8 @@ export const authorityName = (authority: TaxAuthority) =>
 /** Why a quarter counts as more or less paid than was recorded for it, or why it is not late. */
 export function quarterNote(line: QuarterLine): string | undefined {
   const moved = line.paid_cents - ownPartOf(line).settled;
-  if (line.status === 'carried') return 'There is no penalty for this, and it adds to your next payment';
+  if (line.status === 'carried')
+    return 'There is no penalty for this, and it adds to your next payment';
   if (moved > 0) return `${formatMoney(moved)} of what you paid counts for other quarters`;
   return moved < 0 ? `${formatMoney(-moved)} of this came from your other payments` : undefined;
 }

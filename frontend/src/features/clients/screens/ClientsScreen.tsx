@@ -83,11 +83,7 @@ export function ClientsScreen() {
   );
 }
 
-function ClientRow({
-  client,
-  paid_cents,
-  onPress,
-}: ClientYear & { onPress: () => void }) {
+function ClientRow({ client, paid_cents, onPress }: ClientYear & { onPress: () => void }) {
   return (
     <View className="pb-2">
       <ListRow

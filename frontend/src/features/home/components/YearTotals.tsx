@@ -5,19 +5,19 @@ import { showEntries } from '@/features/entries';
 import { useWorksheet } from '@/features/taxes';
 import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
-import { profitOf, totalsOf, unfiledMoney } from '@bookkeeping/core/books';
+import { profitOf, unfiledMoney } from '@bookkeeping/core/books';
 import { formatMoney, yearToDate, type EntryType } from '@bookkeeping/core/model';
 
 export function YearTotals({ year }: { year: number }) {
-  const books = useLedger('categories');
+  const books = useLedger();
   const today = useToday();
-  const totals = useMemo(() => totalsOf(books, yearToDate(year, today)), [books, year, today]);
+  const totals = useWorksheet(year).to_date;
   const unfiled = useMemo(
     () => unfiledMoney(books, yearToDate(year, today)).out_cents,
     [books, year, today],
   );
   const profit = profitOf(totals);
-  const net = useWorksheet(year).to_date.net_cents;
+  const net = totals.net_cents;
   const profitHint = net === profit ? 'Income less expenses' : `${formatMoney(net)} counts for tax`;
   const openEntries = (type?: EntryType) => () => showEntries({ ...yearToDate(year, today), type });
 
@@ -43,11 +43,7 @@ export function YearTotals({ year }: { year: number }) {
         icon="trending-up"
         color={profit < 0 ? 'negative' : undefined}
         value={formatMoney(profit)}
-        hint={
-          unfiled > 0
-            ? `Before ${formatMoney(unfiled)} of unfiled spending`
-            : profitHint
-        }
+        hint={unfiled > 0 ? `Before ${formatMoney(unfiled)} of unfiled spending` : profitHint}
         onPress={openEntries()}
       />
     </MetricRow>

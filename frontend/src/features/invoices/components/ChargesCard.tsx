@@ -11,7 +11,11 @@ export function ChargesCard({ invoice }: { invoice: Invoice }) {
         <FigureLine
           key={index}
           label={line.description}
-          hint={line.qty === 1 ? undefined : `${formatQuantity(line.qty)} × ${formatMoney(line.unit_cents)}`}
+          hint={
+            line.qty === 1
+              ? undefined
+              : `${formatQuantity(line.qty)} × ${formatMoney(line.unit_cents)}`
+          }
           value={formatMoney(lineCents(line))}
         />
       ))}

@@ -58,12 +58,7 @@ export function ReportsScreen() {
   }
 
   return (
-    <Screen
-      underMore
-      eyebrow="Tax time"
-      title="Reports"
-      actions={<YearSwitcher />}
-    >
+    <Screen underMore eyebrow="Tax time" title="Reports" actions={<YearSwitcher />}>
       <FinishLink />
       <FiledNotice />
       <View className="gap-3 md:flex-row md:items-center">
