@@ -1,12 +1,4 @@
-import {
-  ALL_MONTHS,
-  byId,
-  monthOf,
-  monthRange,
-  yearToDate,
-  type Day,
-  type DayRange,
-} from '../model';
+import { ALL_MONTHS, byId, monthOf, monthRange, untilToday, yearToDate, type Day, type DayRange } from '../model';
 import { emptyTotals, totalsBy, totalsByCategory, type CountedBooks, type Totals } from './totals';
 
 export interface MonthTotals extends Totals {
@@ -25,8 +17,7 @@ export interface CategorySpending {
 export function monthlyTotals(books: CountedBooks, year: number, today: Day): MonthTotals[] {
   const totals = totalsBy(books, yearToDate(year, today), (row) => monthOf(row.date));
   return ALL_MONTHS.map((month) => {
-    const { from, to } = monthRange(year, month);
-    const range = { from, to: from <= today && today < to ? today : to };
+    const range = untilToday(monthRange(year, month), today);
     return { month, range, ...(totals.get(month) ?? emptyTotals()) };
   });
 }

@@ -1,16 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import {
-  addDays,
-  addMonths,
-  calendarOf,
-  daysBetween,
-  formatDay,
-  weekdayOf,
-  yearToDate,
-  likelyPastDay,
-} from './day';
+import { addDays, addMonths, calendarOf, closedRange, daysBetween, formatDay, likelyPastDay, weekdayOf, yearToDate } from './day';
 
 test('an instant falls on the day of its time zone', () => {
   const instant = Date.parse('2027-01-01T03:10:00Z');
@@ -51,4 +42,10 @@ test.each([
   ['', undefined],
 ])('on January 9, 2027, %j likely means %j', (day, meant) => {
   expect(likelyPastDay(day, '2027-01-09')).toBe(meant);
+});
+
+test('an open end of a range closes at the edge of the other end’s year', () => {
+  expect(closedRange({ from: '2024-03-01' }, 2026)).toEqual({ from: '2024-03-01', to: '2024-12-31' });
+  expect(closedRange({ to: '2024-03-01' }, 2026)).toEqual({ from: '2024-01-01', to: '2024-03-01' });
+  expect(closedRange({}, 2026)).toEqual({ from: '2026-01-01', to: '2026-12-31' });
 });

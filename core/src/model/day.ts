@@ -85,6 +85,18 @@ export function yearToDate(year: number, today: Day): Required<DayRange> {
   return { from, to: today < to ? today : to };
 }
 
+/** A range that is under way ends today. Any other stays as it is. */
+export const untilToday = ({ from, to }: Required<DayRange>, today: Day): Required<DayRange> => ({
+  from,
+  to: from <= today && today < to ? today : to,
+});
+
+/** A missing end becomes that of the other end's year. With neither, it is all of `year`. */
+export function closedRange({ from, to }: DayRange, year: number): Required<DayRange> {
+  const around = yearRange(yearOf(from ?? to ?? String(year)));
+  return { from: from ?? around.from, to: to ?? around.to };
+}
+
 export const isWithin = (day: Day, { from, to }: DayRange) =>
   (from === undefined || day >= from) && (to === undefined || day <= to);
 

@@ -8,7 +8,7 @@ import { bucketSharesOf, mapBuckets, splitIntoBuckets } from './buckets';
 import { earnedSoFar } from './earned';
 import { goalFor, setGoal } from './goals';
 import { healthRings } from './health';
-import { viewableYears } from './years';
+import { viewableYears, yearToFinish } from './years';
 
 describe('buckets', () => {
   test('start at 50, 15, 10, 5 and 20', () => {
@@ -146,4 +146,10 @@ test('the planner shows a year’s month that is nearest to today', () => {
     { month: 3, income: { month: 100, year: 200 } },
     { month: 1, income: { month: 0, year: 0 } },
   ]);
+});
+
+test('last year is the one to finish while it has entries, unless an earlier one is on view', () => {
+  const books = makeBooks({ entries: [income('2026-05-01', 100)] });
+  expect([2025, 2027].map((year) => yearToFinish(books, year, '2027-01-09'))).toEqual([2025, 2026]);
+  expect(yearToFinish(makeBooks({}), 2027, '2027-01-09')).toBe(2027);
 });

@@ -1,5 +1,5 @@
 import { filingOf, type RowBooks } from '../books';
-import { isLive, live, yearOf, type Day } from '../model';
+import { groupBy, isLive, live, yearOf, type Day } from '../model';
 import { dueDate } from '../tax';
 
 export const YEAR_BOOKS = ['profiles', 'trips', 'tax_years'] as const;
@@ -36,3 +36,14 @@ export function viewableYears(books: RowBooks<(typeof YEAR_BOOKS)[number]>, toda
 
 export const hasEntriesIn = ({ ledger }: RowBooks, year: number) =>
   ledger.rows.some(({ date }) => yearOf(date) === year);
+
+/** The year on view, or last year for as long as that has entries and is not filed. */
+export function yearToFinish(books: RowBooks, viewed: number, today: Day): number {
+  const lastYear = yearOf(today) - 1;
+  const isOpen = viewed > lastYear && !filingOf(books, lastYear) && hasEntriesIn(books, lastYear);
+  return isOpen ? lastYear : viewed;
+}
+
+/** The year that most of these rows are in. */
+export const busiestYear = (rows: readonly { date: Day }[]) =>
+  [...groupBy(rows, ({ date }) => yearOf(date))].sort(([, a], [, b]) => b.length - a.length)[0]?.[0];

@@ -1,7 +1,7 @@
 // The days that a report covers. Each year in them counts by its own answers, and as it was filed.
 import { describeRange, isSameRange, totalsByCategory } from '../books';
 import { mileageLog } from '../mileage';
-import { byId, formatMoney, sumOf, yearOf, yearRange, yearToDate, type DayRange } from '../model';
+import { byId, formatMoney, sumOf, untilToday, yearOf, yearRange, yearToDate, type DayRange } from '../model';
 import { asFiled, DISCLAIMER, leftOutCategoryIds, scheduleCOf, type EstimateInput } from '../tax';
 
 export interface ReportInput extends EstimateInput {
@@ -55,10 +55,10 @@ export type CategoryTotals = Period['categories'][number];
 
 /** It ends today at the latest. */
 export function periodOf(input: ReportInput) {
-  const { from, to } = input.range ?? yearRange(input.year);
-  const range = { from, to: from <= input.on && input.on < to ? input.on : to };
-  const years = Array.from({ length: yearOf(range.to) - yearOf(from) + 1 }, (_, index) =>
-    yearWithin({ ...input, year: yearOf(from) + index }, range),
+  const range = untilToday(input.range ?? yearRange(input.year), input.on);
+  const firstYear = yearOf(range.from);
+  const years = Array.from({ length: yearOf(range.to) - firstYear + 1 }, (_, index) =>
+    yearWithin({ ...input, year: firstYear + index }, range),
   );
   const categories = years.flatMap((year) => year.categories);
   const tripsWorth = (areDeducted: boolean) =>

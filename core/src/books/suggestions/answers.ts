@@ -2,7 +2,7 @@
 import { isPersonalCategory, isTransferCategory, personalId } from '..';
 import type { ReviewGroup } from './groups';
 import type { Books } from '../../model';
-import type { Answer, Filing } from '../review';
+import { payerKey, type Answer, type Filing } from '../review';
 
 const countsNowhere = ({ category: { id } }: Filing) =>
   isPersonalCategory(id) || isTransferCategory(id);
@@ -30,3 +30,7 @@ export const answersTo = (
     const filing = filingOf(group);
     return filing ? { rows: group.rows, filing } : [];
   });
+
+/** Business income that names nobody, so that only the user can say who paid. */
+export const needsPayer = ({ type, suggestion, vendor, rows }: ReviewGroup) =>
+  type === 'income' && !!suggestion?.category.business && !vendor && rows.every((row) => !row.client_id && !payerKey(row));

@@ -21,12 +21,13 @@ import { FinishLink } from '@/features/year-end';
 import { useLedger } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { isSameRange, periodsIn } from '@bookkeeping/core/books';
-import { yearOf, yearRange, type DayRange } from '@bookkeeping/core/model';
+import { closedRange, yearRange, type DayRange } from '@bookkeeping/core/model';
 import { deductionsReport, isBlank, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 
 import { MileageList } from '../components/MileageList';
 import { ReportSummary } from '../components/ReportSummary';
 import { StatementCards } from '../components/StatementCards';
+import { hasEntriesIn } from '@bookkeeping/core/planning';
 
 const REPORTS = { profit: profitAndLoss, deductions: deductionsReport, mileage: mileageReport };
 const OPTIONS = optionsOf({
@@ -50,10 +51,8 @@ export function ReportsScreen() {
   const period = range ? report.period : String(year);
   const periodLabel = range ? period : `All of ${year}`;
 
-  /** A blank end is that of the other end's year. */
-  function choose({ from, to }: DayRange) {
-    const around = yearRange(yearOf(from ?? to ?? String(year)));
-    const days = { from: from ?? around.from, to: to ?? around.to };
+  function choose(asked: DayRange) {
+    const days = closedRange(asked, year);
     setChosen(isSameRange(days, yearRange(year)) ? undefined : { year, range: days });
   }
 
@@ -111,7 +110,7 @@ export function ReportsScreen() {
 /** Early in a year, the reports that an accountant wants are last year's. */
 function NothingToReport({ period }: { period: string }) {
   const [year, setYear] = useViewedYear();
-  const hasLastYear = useLedger().ledger.rows.some(({ date }) => yearOf(date) === year - 1);
+  const hasLastYear = hasEntriesIn(useLedger(), year - 1);
   return (
     <EmptyState
       icon="document-text-outline"

@@ -16,7 +16,7 @@ export function AllFiled({ worksheet, saved_cents }: PassProgress) {
         tone="positive"
         title="Everything is sorted"
         message={
-          saved_cents >= 100
+          saved_cents > 0
             ? `That took ${formatDollars(saved_cents)} off your estimated tax. Next time, these vendors are suggested as you filed them.`
             : 'Rows from the statements that you import wait here until they have a category.'
         }

@@ -3,12 +3,8 @@ import { useState } from 'react';
 import { CategoryPicker } from '@/features/categories';
 import { ClientPicker, useGiveToClient } from '@/features/clients';
 import { useBooks } from '@/hooks/use-books';
-import { fromNewPayers, payerKey, type Filing } from '@bookkeeping/core/books/review';
-import {
-  countedFiling,
-  privateFiling,
-  type ReviewGroup,
-} from '@bookkeeping/core/books/suggestions';
+import { fromNewPayers, type Filing } from '@bookkeeping/core/books/review';
+import { countedFiling, needsPayer, privateFiling, type ReviewGroup } from '@bookkeeping/core/books/suggestions';
 
 import { RowsSheet } from './RowsSheet';
 import { WaitingRow, type Cursor } from './WaitingRow';
@@ -31,11 +27,6 @@ export function GroupRow({ group, cursor }: { group: ReviewGroup; cursor?: Curso
       name: `${filingWord(filing)}: ${name}`,
       onPress: () => file([{ rows, filing }]),
     };
-  const isFromNobody =
-    type === 'income' &&
-    !!suggestion?.category.business &&
-    !group.vendor &&
-    rows.every((row) => !row.client_id && !payerKey(row));
 
   return (
     <>
@@ -58,7 +49,7 @@ export function GroupRow({ group, cursor }: { group: ReviewGroup; cursor?: Curso
           onPress: () => open('category'),
         }}
         prompt={
-          isFromNobody && {
+          needsPayer(group) && {
             label: 'Who paid?',
             name: `Who paid? ${name}`,
             onPress: () => open('client'),

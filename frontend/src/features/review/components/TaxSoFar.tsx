@@ -16,7 +16,7 @@ export function TaxSoFar({ worksheet, tax_cents, saved_cents }: PassProgress) {
         <Text variant="amount">
           {tax_cents === null ? '…' : formatDollars(Math.abs(tax_cents))}
         </Text>
-        {saved_cents >= 100 && (
+        {saved_cents > 0 && (
           <Text variant="caption" color="positive" tabular>
             Down {formatDollars(saved_cents)}
           </Text>

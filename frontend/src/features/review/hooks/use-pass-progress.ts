@@ -3,8 +3,9 @@ import { useMemo, useState } from 'react';
 import { useWorksheet } from '@/features/taxes';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import type { ReviewGroup } from '@bookkeeping/core/books/suggestions';
-import { groupBy, sumOf, yearOf } from '@bookkeeping/core/model';
+import { sumOf } from '@bookkeeping/core/model';
 import { balanceWithState } from '@bookkeeping/core/tax';
+import { busiestYear } from '@bookkeeping/core/planning';
 
 /** How far this visit has come: in money sorted, and in the tax of the year that most rows are in. */
 export function usePassProgress(groups: readonly ReviewGroup[]) {
@@ -14,14 +15,12 @@ export function usePassProgress(groups: readonly ReviewGroup[]) {
   if (waiting_cents > total_cents) setTotal(waiting_cents);
 
   const [viewedYear] = useViewedYear();
-  const [year] = useState(() => {
-    const years = [...groupBy(waiting, ({ date }) => yearOf(date))];
-    return years.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? viewedYear;
-  });
+  const [year] = useState(() => busiestYear(waiting) ?? viewedYear);
   const worksheet = useWorksheet(year);
   const tax_cents = worksheet.state_pending ? null : balanceWithState(worksheet);
   const [first_tax_cents, setFirstTax] = useState(tax_cents);
   if (first_tax_cents === null && tax_cents !== null) setFirstTax(tax_cents);
+  const fall_cents = tax_cents === null ? 0 : (first_tax_cents ?? 0) - tax_cents;
 
   return {
     waiting: waiting.length,
@@ -30,7 +29,8 @@ export function usePassProgress(groups: readonly ReviewGroup[]) {
     worksheet,
     /** Null until the state's tables have loaded. Below zero, it is a refund. */
     tax_cents,
-    saved_cents: tax_cents === null ? 0 : Math.max((first_tax_cents ?? 0) - tax_cents, 0),
+    /** Screens show whole dollars, so less than one counts as none. */
+    saved_cents: fall_cents >= 100 ? fall_cents : 0,
   };
 }
 

@@ -5,18 +5,12 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useToday } from '@/hooks/use-today';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { filingOf } from '@bookkeeping/core/books';
-import { yearOf } from '@bookkeeping/core/model';
+import { yearToFinish } from '@bookkeeping/core/planning';
 
-/** Leads to finishing the year in view, or last year for as long as that is not filed. */
 export function FinishLink() {
   const books = useLedger();
   const [viewed] = useViewedYear();
-  const lastYear = yearOf(useToday()) - 1;
-  const isLastYearOpen =
-    viewed > lastYear &&
-    !filingOf(books, lastYear) &&
-    books.ledger.rows.some(({ date }) => yearOf(date) === lastYear);
-  const year = isLastYearOpen ? lastYear : viewed;
+  const year = yearToFinish(books, viewed, useToday());
   const isFiled = Boolean(filingOf(books, year));
 
   return (
