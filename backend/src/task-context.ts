@@ -10,7 +10,7 @@ import type { News } from './services/sync/news';
 import { readTaxTables } from './services/tax-tables';
 import { Turns } from './turns';
 
-interface Footing {
+interface Basics {
   config: Config;
   clock: Clock;
   log: Log;
@@ -19,19 +19,19 @@ interface Footing {
 }
 
 /** What services have in any thread. */
-export interface TaskContext extends Footing {
+export interface TaskContext extends Basics {
   books: BooksService;
   turns: Turns;
 }
 
-export function createTaskContext(footing: Footing, news: News): TaskContext {
+export function createTaskContext(basics: Basics, news: News): TaskContext {
   const turns = new Turns();
   const books = new BooksService({
-    ...footing,
+    ...basics,
     news,
     turns,
-    steps: pushSteps(() => readTaxTables(footing)),
-    booksLimitMb: footing.config.booksLimitMb,
+    steps: pushSteps(() => readTaxTables(basics)),
+    booksLimitMb: basics.config.booksLimitMb,
   });
-  return { ...footing, books, turns };
+  return { ...basics, books, turns };
 }

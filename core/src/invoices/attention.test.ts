@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { makeRow } from '../testing';
 import { overdueSummary, stuckRepeats } from './attention';
 import { mailtoLink, reminderLetter } from './letters';
-import { figureOf, owedCents } from './status';
+import { shownAmountOf, owedCents } from './status';
 
 describe('late invoices', () => {
   const client = makeRow('clients', { name: 'Fern & Co', email: 'ap+1@example.org' });
@@ -13,7 +13,7 @@ describe('late invoices', () => {
   const summary = (...invoices) => overdueSummary(invoices, [client], '2026-03-10')?.text;
 
   test('are named in one line, by their balances', () => {
-    expect([figureOf(partPaid), owedCents([partPaid])]).toEqual([60_000, 60_000]);
+    expect([shownAmountOf(partPaid), owedCents([partPaid])]).toEqual([60_000, 60_000]);
     expect(summary(late('2026-03-10'))).toBeUndefined();
     expect(summary(partPaid)).toBe('Fern & Co owes $600.00, 5 days overdue');
     expect(summary(late('2026-03-08'), partPaid)).toBe(

@@ -50,7 +50,7 @@ export const isPartPaid = (invoice: BilledInvoice) =>
   isOpen(invoice) && balanceOf(invoice) < invoice.total_cents;
 
 /** The one figure that stands for an invoice, so that open ones add up to what is owed. */
-export const figureOf = (invoice: BilledInvoice) =>
+export const shownAmountOf = (invoice: BilledInvoice) =>
   isOpen(invoice) ? balanceOf(invoice) : invoice.total_cents;
 
 export const owedCents = (invoices: readonly BilledInvoice[]) =>

@@ -1,7 +1,7 @@
 // One list makes one download. With one for each screen, Expo would move all that two screens share
 // into the first download.
-export { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
-export { PasswordScreen } from '@/features/account/screens/PasswordScreen';
+export { DeleteAccountScreen } from '@/features/user-account/screens/DeleteAccountScreen';
+export { PasswordScreen } from '@/features/user-account/screens/PasswordScreen';
 export { AccountsScreen } from '@/features/accounts/screens/AccountsScreen';
 export { SubscriptionScreen } from '@/features/billing/screens/SubscriptionScreen';
 export { CategoriesScreen } from '@/features/categories/screens/CategoriesScreen';

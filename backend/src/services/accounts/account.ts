@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 import type { Account } from '@bookkeeping/core/auth';
 
 import type { Session } from './access-tokens';
-import { forgetEmail, isRightCode, useCode } from './codes';
+import { forgetEmail, isRightCode, spendCode } from './codes';
 import { markDeleted } from './deleted-accounts';
 import { hashPassword, requirePassword } from './passwords';
 import { endUserSessions, sessionRefusal } from './sessions';
@@ -55,7 +55,7 @@ export async function confirmEmail(context: Context, session: Session, code: str
   const user = await readUser(context, session);
   if (
     !(await isRightCode(context, user.email, code)) ||
-    !(await useCode(context, user.email, code))
+    !(await spendCode(context, user.email, code))
   ) {
     throw new ApiError(400, 'wrong_code', 'That code is wrong or has expired.');
   }

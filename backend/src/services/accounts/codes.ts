@@ -71,7 +71,7 @@ export async function sendCode(context: Context, email: string) {
   throw new ApiError(424, 'mail_failed', 'The code could not be sent to that address.');
 }
 
-/** Whether this is one of the address's codes. It stays valid until `useCode`. */
+/** Whether this is one of the address's codes. It stays valid until `spendCode`. */
 export async function isRightCode(context: Context, email: string, code: string) {
   const hash = codeHash(context, email, code);
   const addTries = (count: number) =>
@@ -97,7 +97,7 @@ export async function isRightCode(context: Context, email: string, code: string)
 }
 
 /** Uses up a right code, and the address's others with it. Only one of several callers gets true. */
-export async function useCode(context: Context, email: string, code: string) {
+export async function spendCode(context: Context, email: string, code: string) {
   const { numDeletedRows } = await deleteCodes(context, email)
     .where('code_hash', '=', codeHash(context, email, code))
     .executeTakeFirstOrThrow();

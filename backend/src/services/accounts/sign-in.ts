@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { CodeSignIn } from '@bookkeeping/core/auth';
 
 import { attempts } from './attempts';
-import { isRightCode, useCode } from './codes';
+import { isRightCode, spendCode } from './codes';
 import { hashPassword, isRightPassword, requirePassword } from './passwords';
 import { endUserSessions, startSession } from './sessions';
 import type { Context } from '../../context';
@@ -87,7 +87,7 @@ interface Entrance {
 /** Uses the code up, which confirms the email. */
 async function enterByCode(context: Context, entrance: Entrance) {
   const { email, code, isNew, isTrusted, password_hash = null } = entrance;
-  if (!(await useCode(context, email, code))) throw wrongCredentials();
+  if (!(await spendCode(context, email, code))) throw wrongCredentials();
   return context.db.transaction().execute(async (db) => {
     if (isNew) await createUser(context, db, email, null);
     const user = await lockUser(db, email).executeTakeFirstOrThrow(wrongCredentials);

@@ -1,5 +1,5 @@
 // Whether an account's statements are all there: month by month, and from balance to balance.
-import { monthRange, sumOf, yearRange, type Account, type Day } from '../../model';
+import { ALL_MONTHS, monthRange, sumOf, yearRange, type Account, type Day } from '../../model';
 import type { Ledger, Line, OpenImport } from '../ledger';
 import { listAccounts } from './changes';
 import { dayNumber } from '../ledger/sides';
@@ -45,8 +45,8 @@ function monthsOf(
   const reaches = imports.map(reachOf).sort(([a], [b]) => a - b);
   const closed = account.closed_on ?? '9999';
 
-  return Array.from({ length: 12 }, (_, index) => {
-    const { from, to } = monthRange(year, index + 1);
+  return ALL_MONTHS.map((month) => {
+    const { from, to } = monthRange(year, month);
     const isTouched = imports.some(({ period }) => period.from <= to && period.to >= from);
     const isEmpty = account.empty_months.includes(from.slice(0, 7));
     if (!isTouched)

@@ -1,8 +1,8 @@
 import { GUESS, type Line, type Reading } from './lines';
 import { squash } from './words';
-import { daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../../model';
+import { ALL_MONTHS, daysInMonth, makeDay, shortMonthName, yearOf, type Day } from '../../model';
 
-const MONTHS = Array.from({ length: 12 }, (_, index) => shortMonthName(index + 1).toLowerCase());
+const MONTHS = ALL_MONTHS.map((month) => shortMonthName(month).toLowerCase());
 const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\.?`;
 const DATE = '(\\d\\d?)(?:st|nd|rd|th)?';
 const TIME = '\\d\\d?:\\d\\d';

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test, vi } from 'vitest';
 
-import { dayReader, findDateOrder, readAmount, readTable } from '.';
+import { dayReader, findDateOrder, readAmount } from '.';
 import { addDays, field, formatDay, formatMoney, MAX_CENTS, plainAmount } from '../../model';
+import { readTable } from '../testing/files';
 
 const textOf = (characters) => fc.string({ unit: fc.constantFrom(...characters), maxLength: 24 });
 

@@ -1,6 +1,6 @@
 import { isWrittenDate } from './dates';
 import { checkRowCount } from './file';
-import { MAX_TITLE_ROWS, readRows, type TableRow } from './rows';
+import { MAX_TITLE_ROWS, type TableRow } from './rows';
 import { sampleOf } from './sampling';
 import { foldText } from '../../model';
 
@@ -66,9 +66,6 @@ export function tableOf(all: readonly TableRow[], names: ColumnNames<string>): T
   checkRowCount(rows.length);
   return { header: all[at]?.cells ?? null, above: all.slice(0, Math.max(at, 0)), rows };
 }
-
-export const readTable = (text: string, names: ColumnNames<string>) =>
-  tableOf(readRows(text), names);
 
 /** A row's text in a column: empty if the row is short, or the field has no column. */
 export const cellOf = (row: TableRow, column: number | undefined): string =>

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { readRows } from '../tables/rows';
+import { tableOf } from '../tables/table';
 
 export const bytesOf = (text) => new TextEncoder().encode(text.replace(/^\n|^ +/gm, ''));
 
@@ -37,3 +39,5 @@ export function ofx(...rows) {
   });
   return `OFXHEADER:100\n<OFX>${transactions.join('\n')}</OFX>`;
 }
+
+export const readTable = (text, names) => tableOf(readRows(text), names);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
-import { ConfirmEmailNotice } from '@/features/account';
+import { ConfirmEmailNotice } from '@/features/user-account';
 import { PlanBanner } from '@/features/billing';
 import { TopCategoriesCard } from '@/features/entries';
 import { OverdueNotice, StuckRepeatsNotice } from '@/features/invoices';

@@ -5,7 +5,7 @@ import { Badge, ListRow } from '@/components/ui';
 import { PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import {
-  figureOf,
+  shownAmountOf,
   holdNoticeOf,
   isPartPaid,
   paidSoFar,
@@ -33,7 +33,7 @@ export function InvoiceRow({ invoice, today, invoicesLeft }: InvoiceRowProps) {
         tone={STANDING_TONES[standingOf(invoice, today)]}
         title={client?.name ?? 'Unknown client'}
         subtitle={`${invoice.number} · Due ${formatDay(invoice.due_date)}`}
-        amount={formatMoney(figureOf(invoice))}
+        amount={formatMoney(shownAmountOf(invoice))}
         amountColor={invoice.status === 'void' ? 'muted' : undefined}
         footer={
           <>

@@ -1,4 +1,4 @@
-import { useAccount } from '@/features/account';
+import { useAccount } from '@/features/user-account';
 import { useRow } from '@/hooks/use-books';
 import { isMailed } from '@bookkeeping/core/invoices';
 

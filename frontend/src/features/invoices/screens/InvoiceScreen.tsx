@@ -16,7 +16,7 @@ import {
 import { ConflictNotice, HistoryButton, PendingMark } from '@/features/sync';
 import { useRow } from '@/hooks/use-books';
 import { useToday } from '@/hooks/use-today';
-import { figureOf, isOpen, isPartPaid, standingOf } from '@bookkeeping/core/invoices';
+import { shownAmountOf, isOpen, isPartPaid, standingOf } from '@bookkeeping/core/invoices';
 import { formatDay, formatMoney, type Invoice } from '@bookkeeping/core/model';
 
 import { ChargesCard } from '../components/ChargesCard';
@@ -119,7 +119,7 @@ function SummaryCard({ invoice }: { invoice: Invoice }) {
     <Card>
       <View className="gap-1">
         <Text variant="strong">{client?.name ?? 'Unknown client'}</Text>
-        <Text variant="figure">{formatMoney(figureOf(invoice))}</Text>
+        <Text variant="figure">{formatMoney(shownAmountOf(invoice))}</Text>
         {isPartPaid(invoice) && (
           <Text color="muted">{`Still owed of ${formatMoney(invoice.total_cents)}`}</Text>
         )}

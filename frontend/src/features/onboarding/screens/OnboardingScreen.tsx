@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Card, Logo, ProgressBar, Screen, Text } from '@/components/ui';
-import { SignOutButton } from '@/features/account';
+import { SignOutButton } from '@/features/user-account';
 import { BusinessFields, PaymentLinkField } from '@/features/profile';
 import { Questions } from '@/features/taxes';
 import { TRIAL_DAYS } from '@bookkeeping/core/access';

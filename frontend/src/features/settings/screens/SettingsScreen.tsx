@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { Column, Columns, ListRow, RowGroup, Screen } from '@/components/ui';
-import { SignOutButton, useAccount } from '@/features/account';
+import { SignOutButton, useAccount } from '@/features/user-account';
 import { planSummary, useAccess } from '@/features/billing';
 import { useProfile } from '@/hooks/use-books';
 import { useHasAccounts } from '@/hooks/use-ledger';

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button, Card, Logo, Notice, ProgressBar, Text } from '@/components/ui';
-import { SignOutButton } from '@/features/account';
+import { SignOutButton } from '@/features/user-account';
 import { useOpenSession } from '@/providers/use-session';
 import { useColors } from '@/theme/use-theme';
 import { countOf, formatCount } from '@bookkeeping/core/model';
