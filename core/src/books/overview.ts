@@ -1,4 +1,13 @@
-import { ALL_MONTHS, byId, monthOf, monthRange, untilToday, yearToDate, type Day, type DayRange } from '../model';
+import {
+  ALL_MONTHS,
+  byId,
+  monthOf,
+  monthRange,
+  untilToday,
+  yearToDate,
+  type Day,
+  type DayRange,
+} from '../model';
 import { emptyTotals, totalsBy, totalsByCategory, type CountedBooks, type Totals } from './totals';
 
 export interface MonthTotals extends Totals {

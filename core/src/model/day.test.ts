@@ -1,7 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, addMonths, calendarOf, closedRange, daysBetween, formatDay, likelyPastDay, weekdayOf, yearToDate } from './day';
+import {
+  addDays,
+  addMonths,
+  calendarOf,
+  closedRange,
+  daysBetween,
+  formatDay,
+  likelyPastDay,
+  weekdayOf,
+  yearToDate,
+} from './day';
 
 test('an instant falls on the day of its time zone', () => {
   const instant = Date.parse('2027-01-01T03:10:00Z');
@@ -45,7 +55,10 @@ test.each([
 });
 
 test('an open end of a range closes at the edge of the other end’s year', () => {
-  expect(closedRange({ from: '2024-03-01' }, 2026)).toEqual({ from: '2024-03-01', to: '2024-12-31' });
+  expect(closedRange({ from: '2024-03-01' }, 2026)).toEqual({
+    from: '2024-03-01',
+    to: '2024-12-31',
+  });
   expect(closedRange({ to: '2024-03-01' }, 2026)).toEqual({ from: '2024-01-01', to: '2024-03-01' });
   expect(closedRange({}, 2026)).toEqual({ from: '2026-01-01', to: '2026-12-31' });
 });

@@ -46,4 +46,6 @@ export function yearToFinish(books: RowBooks, viewed: number, today: Day): numbe
 
 /** The year that most of these rows are in. */
 export const busiestYear = (rows: readonly { date: Day }[]) =>
-  [...groupBy(rows, ({ date }) => yearOf(date))].sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+  [...groupBy(rows, ({ date }) => yearOf(date))].sort(
+    ([, a], [, b]) => b.length - a.length,
+  )[0]?.[0];

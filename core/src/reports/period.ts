@@ -1,7 +1,16 @@
 // The days that a report covers. Each year in them counts by its own answers, and as it was filed.
 import { describeRange, isSameRange, totalsByCategory } from '../books';
 import { mileageLog } from '../mileage';
-import { byId, formatMoney, sumOf, untilToday, yearOf, yearRange, yearToDate, type DayRange } from '../model';
+import {
+  byId,
+  formatMoney,
+  sumOf,
+  untilToday,
+  yearOf,
+  yearRange,
+  yearToDate,
+  type DayRange,
+} from '../model';
 import { asFiled, DISCLAIMER, leftOutCategoryIds, scheduleCOf, type EstimateInput } from '../tax';
 
 export interface ReportInput extends EstimateInput {

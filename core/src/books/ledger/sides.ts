@@ -62,8 +62,7 @@ export function claimMaker(books: Books<'clients' | 'invoices'>): (entry: Entry)
 }
 
 /** A fee's id is its line's with the last bit flipped, which is far quicker than a hash. */
-const feeIdOf = ({ id }: Line) =>
-  id.slice(0, -1) + (parseInt(id.slice(-1), 16) ^ 1).toString(16);
+const feeIdOf = ({ id }: Line) => id.slice(0, -1) + (parseInt(id.slice(-1), 16) ^ 1).toString(16);
 
 /** The line for a fee that `name` kept out of another line's money. */
 export const feeOn = (line: Line, cents: number, name: string): Line => ({

@@ -33,4 +33,7 @@ export const answersTo = (
 
 /** Business income that names nobody, so that only the user can say who paid. */
 export const needsPayer = ({ type, suggestion, vendor, rows }: ReviewGroup) =>
-  type === 'income' && !!suggestion?.category.business && !vendor && rows.every((row) => !row.client_id && !payerKey(row));
+  type === 'income' &&
+  !!suggestion?.category.business &&
+  !vendor &&
+  rows.every((row) => !row.client_id && !payerKey(row));

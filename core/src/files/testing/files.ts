@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+
 import { readRows } from '../tables/rows';
 import { tableOf } from '../tables/table';
 

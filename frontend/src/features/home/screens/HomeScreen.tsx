@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button, Column, Columns, EmptyState, Screen, YearSwitcher } from '@/components/ui';
-import { ConfirmEmailNotice } from '@/features/user-account';
 import { PlanBanner } from '@/features/billing';
 import { TopCategoriesCard } from '@/features/entries';
 import { OverdueNotice, StuckRepeatsNotice } from '@/features/invoices';
 import { SyncStatus, UnkeptWorkNotice } from '@/features/sync';
 import { NextPaymentCard } from '@/features/taxes';
+import { ConfirmEmailNotice } from '@/features/user-account';
 import { useFromBooks } from '@/hooks/use-books';
 import { ledgerIn } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Button, Card, Logo, ProgressBar, Screen, Text } from '@/components/ui';
-import { SignOutButton } from '@/features/user-account';
 import { BusinessFields, PaymentLinkField } from '@/features/profile';
 import { Questions } from '@/features/taxes';
+import { SignOutButton } from '@/features/user-account';
 import { TRIAL_DAYS } from '@bookkeeping/core/access';
 import { formatMonthDay } from '@bookkeeping/core/model';
 import { dueDate } from '@bookkeeping/core/tax';

@@ -22,12 +22,12 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import { isSameRange, periodsIn } from '@bookkeeping/core/books';
 import { closedRange, yearRange, type DayRange } from '@bookkeeping/core/model';
+import { hasEntriesIn } from '@bookkeeping/core/planning';
 import { deductionsReport, isBlank, mileageReport, profitAndLoss } from '@bookkeeping/core/reports';
 
 import { MileageList } from '../components/MileageList';
 import { ReportSummary } from '../components/ReportSummary';
 import { StatementCards } from '../components/StatementCards';
-import { hasEntriesIn } from '@bookkeeping/core/planning';
 
 const REPORTS = { profit: profitAndLoss, deductions: deductionsReport, mileage: mileageReport };
 const OPTIONS = optionsOf({

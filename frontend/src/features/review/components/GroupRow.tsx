@@ -4,7 +4,12 @@ import { CategoryPicker } from '@/features/categories';
 import { ClientPicker, useGiveToClient } from '@/features/clients';
 import { useBooks } from '@/hooks/use-books';
 import { fromNewPayers, type Filing } from '@bookkeeping/core/books/review';
-import { countedFiling, needsPayer, privateFiling, type ReviewGroup } from '@bookkeeping/core/books/suggestions';
+import {
+  countedFiling,
+  needsPayer,
+  privateFiling,
+  type ReviewGroup,
+} from '@bookkeeping/core/books/suggestions';
 
 import { RowsSheet } from './RowsSheet';
 import { WaitingRow, type Cursor } from './WaitingRow';

@@ -4,8 +4,8 @@ import { useWorksheet } from '@/features/taxes';
 import { useViewedYear } from '@/hooks/use-viewed-year';
 import type { ReviewGroup } from '@bookkeeping/core/books/suggestions';
 import { sumOf } from '@bookkeeping/core/model';
-import { balanceWithState } from '@bookkeeping/core/tax';
 import { busiestYear } from '@bookkeeping/core/planning';
+import { balanceWithState } from '@bookkeeping/core/tax';
 
 /** How far this visit has come: in money sorted, and in the tax of the year that most rows are in. */
 export function usePassProgress(groups: readonly ReviewGroup[]) {

@@ -2,8 +2,8 @@ import { router, type Href } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { Column, Columns, ListRow, RowGroup, Screen } from '@/components/ui';
-import { SignOutButton, useAccount } from '@/features/user-account';
 import { planSummary, useAccess } from '@/features/billing';
+import { SignOutButton, useAccount } from '@/features/user-account';
 import { useProfile } from '@/hooks/use-books';
 import { useHasAccounts } from '@/hooks/use-ledger';
 import { useOpenSession } from '@/providers/use-session';
