@@ -26,11 +26,17 @@ export const hasHermes = Boolean(BUILD);
 
 export const inRuntime = (name) => fromRoot('scripts/hermes/runtime', name);
 
+/** A phone's Hermes knows `\p{…}`. This one needs Babel to rewrite it, which Babel does in literals. */
+const withLiteralPatterns = (source) =>
+  source.replace(/new RegExp\(("[^"]*\\p\{[^"]*"),"u"\)/g, (_call, pattern) =>
+    String(new RegExp(JSON.parse(pattern), 'u')),
+  );
+
 async function compile(filename) {
   const url = JSON.stringify(pathToFileURL(filename));
   // Tests may use Node's Buffer, and the code under test may not.
   const lent = IS_TEST.test(filename) ? `import { Buffer } from 'buffer';` : '';
-  const source = lent + readFileSync(filename, 'utf8').replaceAll('import.meta.url', url);
+  const source = lent + withLiteralPatterns(readFileSync(filename, 'utf8')).replaceAll('import.meta.url', url);
   const cached = path.join(CACHE, createHash('sha1').update(filename).update(source).digest('hex'));
   if (existsSync(cached)) return readFileSync(cached, 'utf8');
 

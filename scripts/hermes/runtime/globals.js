@@ -7,12 +7,12 @@ import 'core-js/stable/string/at';
 import 'core-js/stable/typed-array/at';
 import 'core-js/stable/atob';
 import 'core-js/stable/btoa';
-import 'core-js/stable/structured-clone';
-import 'core-js/stable/url';
 import './intl';
 
 import './timers';
 import './utf-8';
+import './expo';
+import '../../../frontend/src/services/files/structured-clone';
 import '../../../frontend/src/services/files/text-decoder';
 
 import { v4 } from 'uuid';

@@ -101,7 +101,7 @@ test('photos are written as they are read, and never all held at once', async ()
   expect(most).toBeLessThan(8 * PHOTO_BYTES);
   const zip = await JSZip.loadAsync(Buffer.concat(pieces), { checkCRC32: true });
   const last = await zip.file('receipts/unattached_20.png').async('uint8array');
-  expect(Buffer.from(last).equals(photoOf('19').bytes)).toBe(true);
+  expect(Buffer.from(last).equals(Buffer.from(photoOf('19').bytes))).toBe(true);
 });
 
 test('a full disk, a file that vanishes and too many bytes each end the export with an error', async () => {

@@ -1,0 +1,7 @@
+// What Expo and React Native add as an app starts, from the libraries that they take it from.
+import structuredClone from '@ungap/structured-clone';
+import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+import { URL, URLSearchParams } from 'whatwg-url-minimum';
+import 'expo/virtual/streams';
+
+Object.assign(globalThis, { AbortController, AbortSignal, structuredClone, URL, URLSearchParams });
