@@ -2,6 +2,8 @@
 import structuredClone from '@ungap/structured-clone';
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
 import { URL, URLSearchParams } from 'whatwg-url-minimum';
-import 'expo/virtual/streams';
+
+// An import would be dropped, because the package says that this file has no side effects.
+require('expo/virtual/streams');
 
 Object.assign(globalThis, { AbortController, AbortSignal, structuredClone, URL, URLSearchParams });
