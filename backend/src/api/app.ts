@@ -21,6 +21,12 @@ import { serveWebClient } from './web-client';
 /** Routes that take books or files set their own limit. */
 const BODY_LIMIT = 64 * 1024;
 
+/** Given these at its start, Fastify never loads its own compilers, which take several megabytes. */
+const ZOD_COMPILERS: object = {
+  buildValidator: () => validatorCompiler,
+  buildSerializer: () => serializerCompiler,
+};
+
 const trustProxy = ({ trustedProxies: trusted }: Config) =>
   Array.isArray(trusted) ? trusted : trusted > 0 && ((_: string, hop: number) => hop < trusted);
 
@@ -76,9 +82,8 @@ export async function buildApp(context: Context): Promise<Api> {
     requestTimeout: 10 * MINUTE_MS,
     trustProxy: trustProxy(config),
     frameworkErrors: replyWithError,
+    schemaController: { compilersFactory: ZOD_COMPILERS },
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
   acceptEmptyJson(app);
   logRequests(app);

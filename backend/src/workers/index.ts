@@ -42,14 +42,14 @@ export function createWorkers(context: TaskContext, news: News): Workers {
   async function hereIfLight<Name extends TaskName>(call: TaskCall<Name>): Promise<ResultOf<Name>> {
     const key = `${call.name} ${call.userId}`;
     if (provedSlow.has(key)) return inThread(call);
-    const start = process.cpuUsage();
+    // A push shares its commit, so its time is not its own.
+    const start = call.name !== 'receivePush' && process.cpuUsage();
     try {
       return await runTask(context, call);
     } catch (error) {
       if (!(error instanceof TooHeavy)) throw error;
     } finally {
-      // A push shares its commit, so its time is not its own.
-      if (call.name !== 'receivePush' && process.cpuUsage(start).user > SLOW_MS * 1000) {
+      if (start && process.cpuUsage(start).user > SLOW_MS * 1000) {
         provedSlow.add(key);
         setTimeout(() => provedSlow.delete(key), KEPT_AWAY_MS).unref();
       }
