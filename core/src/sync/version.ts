@@ -36,6 +36,7 @@ const orNull = (value: unknown) =>
   value === '' || (Array.isArray(value) && value.length === 0) ? null : (value ?? null);
 
 export function sameValue(field: string, a: unknown, b: unknown): boolean {
+  if (a === b) return true;
   return field === 'deleted_at' ? !a === !b : dequal(orNull(a), orNull(b));
 }
 

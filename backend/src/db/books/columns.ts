@@ -33,6 +33,14 @@ const DECODERS: Partial<Record<Kind, (stored: unknown) => unknown>> = {
   json: (stored) => stored && JSON.parse(String(stored)),
 };
 
+/** Most columns repeat one value, which is far quicker to see in the text than to parse many times. */
+function parseList(list: string, count: number): unknown[] {
+  const first = list.slice(1, list.indexOf(','));
+  const mayRepeat = count > 1 && list.length === count * (first.length + 1) + 1;
+  const repeats = mayRepeat && list === `[${`${first},`.repeat(count - 1)}${first}]`;
+  return JSON.parse(repeats ? `[${first}]` : list);
+}
+
 function describe(table: TableName) {
   const fields = Object.entries<z.ZodType>(TABLE_SCHEMAS[table].shape);
   const columns = Object.entries({
@@ -67,14 +75,15 @@ function describe(table: TableName) {
       }
     },
 
-    decode(lists: Record<string, string>): PackedRows {
-      const packed: PackedRows = { count: 0, columns: {} };
+    decode(lists: Record<string, string>, count: number): PackedRows {
+      const packed: PackedRows = { count, columns: {} };
       for (const { name, kind } of columns) {
-        const stored: unknown[] = JSON.parse(lists[name]!);
+        const stored = parseList(lists[name]!, count);
         const hasGaps = neverNull.has(name) && stored.includes(null);
-        const column = packColumn(hasGaps ? stored.map((value) => value ?? undefined) : stored);
+        const column = packColumn(
+          hasGaps ? Array.from({ length: count }, (_, at) => stored[at] ?? undefined) : stored,
+        );
         const decoder = DECODERS[kind];
-        packed.count = stored.length;
         packed.columns[name] = decoder ? { ...column, values: column.values.map(decoder) } : column;
       }
       return upgradePacked(table, packed);

@@ -30,6 +30,15 @@ const quoted = (names: string[]) => names.map((name) => `"${name}"`).join();
 const everyTable = (select: (table: TableName) => string) =>
   TABLE_NAMES.map(select).join(' union all ');
 
+const STAMPS = everyTable((table) => `select stamp from ${table} where user_id = ? and stamp > ?`);
+const NTH_STAMP = `${STAMPS} order by stamp limit 1 offset ?`;
+
+const WEIGHTS = everyTable(
+  (table) =>
+    `select '${table}' as name, stamp, sum(${ROW_SIZE[table]}) as bytes from ${table}
+     where user_id = ? ${BETWEEN_STAMPS} group by stamp`,
+);
+
 /** The size of the rows that have one stamp. */
 interface Weight {
   stamp: number;
@@ -70,26 +79,18 @@ export class RowStore implements RowSource {
   }
 
   weighChanges(after: number, through: number): Promise<(Weight & { name: TableName })[]> {
-    const weights = everyTable(
-      (table) =>
-        `select '${table}' as name, stamp, sum(${ROW_SIZE[table]}) as bytes from ${table}
-         where user_id = ? ${BETWEEN_STAMPS} group by stamp`,
-    );
     return runSql(
       this.db,
-      weights,
+      WEIGHTS,
       TABLE_NAMES.flatMap(() => [this.userId, after, through]),
     );
   }
 
   /** The stamp of the nth change since a stamp, if there are that many. */
   async stampOfChange(after: number, nth: number): Promise<number | undefined> {
-    const stamps = everyTable(
-      (table) => `select stamp from ${table} where user_id = ? and stamp > ?`,
-    );
     const [found] = await runSql<{ stamp: number }>(
       this.db,
-      `${stamps} order by stamp limit 1 offset ?`,
+      NTH_STAMP,
       [...TABLE_NAMES.flatMap(() => [this.userId, after]), nth - 1],
     );
     return found?.stamp;
@@ -144,9 +145,10 @@ export class RowStore implements RowSource {
     const { asLists, decode } = COLUMNS[table];
     const [lists] = await runSql<Record<string, string>>(
       this.db,
-      `select ${asLists[dialectOf(this.db)]} from ${table} where user_id = ? ${condition}`,
+      `select count(*) as row_count, ${asLists[dialectOf(this.db)]}
+       from ${table} where user_id = ? ${condition}`,
       [this.userId, ...parameters],
     );
-    return decode(lists!);
+    return decode(lists!, Number(lists!.row_count));
   }
 }

@@ -55,6 +55,8 @@ const START: Progress = {
   turn: 0,
 };
 
+const latestOf = (versions?: Pending[]) => versions?.[versions.length - 1]?.row;
+
 /** Two layers: what the server has, and over it what was saved here. A pull touches only the first. */
 export class LocalTable {
   readonly confirmed = new Map<string, SyncRow>();
@@ -62,14 +64,19 @@ export class LocalTable {
   private shown: SyncRow[] | undefined;
 
   find(id: string): SyncRow | undefined {
-    return this.outbox.get(id)?.at(-1)?.row ?? this.confirmed.get(id);
+    return latestOf(this.outbox.get(id)) ?? this.confirmed.get(id);
   }
 
   rows(): readonly SyncRow[] {
     if (this.shown) return this.shown;
-    const rows = this.outbox.size > 0 ? new Map(this.confirmed) : this.confirmed;
-    for (const [id, versions] of this.outbox) for (const { row } of versions) rows.set(id, row);
-    return (this.shown = [...rows.values()]);
+    const confirmed = Array.from(this.confirmed.values());
+    if (this.outbox.size === 0) return (this.shown = confirmed);
+
+    const rows = confirmed.map((row) => latestOf(this.outbox.get(row.id)) ?? row);
+    this.outbox.forEach((versions, id) => {
+      if (!this.confirmed.has(id)) rows.push(latestOf(versions) as SyncRow);
+    });
+    return (this.shown = rows);
   }
 
   confirm(row: SyncRow): void {

@@ -89,7 +89,7 @@ export class OpenBooks implements ServerBooks {
   /** What the server alone sets on a new row. */
   serverFields(table: TableName) {
     const fields = { user_id: this.userId, created_at: this.now };
-    if (showsHistory(table)) return { ...fields, device: null };
+    if (showsHistory(table)) return Object.assign(fields, { device: null });
     if (table !== 'profiles') return fields;
     return { ...fields, trial_started_at: this.now, pro_active: false, pro_expires_at: null };
   }
