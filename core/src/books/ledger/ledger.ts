@@ -43,17 +43,11 @@ function recordedIn(
   statements: MatchedLines,
 ): Recorded {
   const [deletedIds, overruledIds]: [string[], string[]] = [[], []];
-  for (const filing of entries.filings.values()) {
-    const line = statements.find(filing.id);
-    if (!line) continue;
-    if (!isLive(filing)) deletedIds.push(line.id);
-    else if (
-      isFiled(filing) &&
-      isTransferCategory(filing.category_id) !== statements.isTransfer(line)
-    ) {
-      overruledIds.push(line.id);
-    }
-  }
+  entries.filings.forEach((filing, id) => {
+    const differs = isTransferCategory(filing.category_id) !== statements.transferIds.has(id);
+    if (!isLive(filing)) deletedIds.push(id);
+    else if (differs && isFiled(filing)) overruledIds.push(id);
+  });
   const { clients, invoices } = books;
   const tax_payments = live(books.tax_payments);
   return { entries: entries.standalone, clients, invoices, tax_payments, deletedIds, overruledIds };

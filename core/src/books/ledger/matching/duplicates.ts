@@ -163,6 +163,12 @@ function withCopies(root: Line, followers: readonly Line[]): Line {
   return { ...lead, copies, converted: [lead, ...copies].some(({ converted }) => converted) };
 }
 
+/** A month's file need not be compared with all the years before it. */
+function withinReach(lines: readonly Line[], later: OpenImport): Line[] {
+  const first = later.lines.reduce((day, line) => Math.min(day, line.day), Infinity);
+  return lines.filter(({ day }) => day >= first - PENDING_DAYS);
+}
+
 export interface DistinctLines {
   lines: Line[];
   lapsed: Line[];
@@ -201,7 +207,7 @@ export function distinctLines(
       const evidence = evidenceBetween(earlier, later, isListed.get(true) ?? []);
       const isOpen = (line: Line) =>
         !earlier.row.converted || line.converted || !standsForConverted.has(same.rootOf(line));
-      matcher.pair(own, isListed.get(false)?.filter(isOpen) ?? [], evidence).forEach(accept);
+      matcher.pair(withinReach(own, later), isListed.get(false)?.filter(isOpen) ?? [], evidence).forEach(accept);
       for (const line of own) if (line.pending && outdates(later, line)) outdated.add(line);
     }
   });

@@ -37,7 +37,8 @@ export interface MatchedLines {
   /** The lines that surely are a processor's payouts, each with its match. */
   payouts: ReadonlyMap<Line, Match<Line, Line>>;
   behind: LinesBehind;
-  isTransfer(line: Line): boolean;
+  /** Every id of the lines that the statements show to be transfers. */
+  transferIds: ReadonlySet<string>;
   /** Whether any statement is near enough to a day to list what was recorded on it. */
   reaches(day: number): boolean;
 }
@@ -71,6 +72,7 @@ export function matchLines(
   matchReturns(returns, paidOut.size > 0 ? unmoved.filter((line) => !paidOut.has(line)) : unmoved);
 
   const moved = new Set(moves.matches.filter(isSure).flatMap(({ left, right }) => [left, right]));
+  const transfers = lines.filter((line) => line.reads_as === 'transfer' || moved.has(line));
   const ends = [...imports.values()]
     .flat()
     .flatMap(({ period }) => [period.from, period.to].map(dayNumber));
@@ -83,7 +85,7 @@ export function matchLines(
     index: indexLines(lines),
     behind: linesBehindAmong(processors),
     payouts: new Map(payouts.matches.filter(isSure).map((match) => [match.left, match])),
-    isTransfer: (line) => line.reads_as === 'transfer' || moved.has(line),
+    transferIds: new Set(transfers.flatMap(idsOf)),
     reaches: (day) => day >= first && day <= last,
   };
 }
@@ -114,7 +116,7 @@ export function matchRecorded(
   const deleted = new Set(recorded.deletedIds.flatMap((id) => statements.find(id) ?? []));
   const overruled = new Set(recorded.overruledIds.map(statements.find));
   const isTransfer = (line: Line) =>
-    statements.payouts.has(line) || statements.isTransfer(line) !== overruled.has(line);
+    statements.payouts.has(line) || statements.transferIds.has(line.id) !== overruled.has(line);
   const kept = statements.index.where((line) => !deleted.has(line));
   const offered = {
     counted: kept.where((line) => !isTransfer(line)),
