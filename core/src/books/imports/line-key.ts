@@ -1,4 +1,7 @@
-const hex = (lane: number) => (lane >>> 0).toString(16).padStart(8, '0');
+const BYTES = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
+const hex = (lane: number) =>
+  `${BYTES[lane >>> 24]}${BYTES[(lane >>> 16) & 255]}${BYTES[(lane >>> 8) & 255]}${BYTES[lane & 255]}`;
 const stir = (lane: number, by: number) => Math.imul(lane ^ (lane >>> 15), by);
 
 /**

@@ -1,10 +1,10 @@
 import { STATE_CODES, STATE_NAMES, type StateCode } from '../../model';
 
 const FEDERAL =
-  /\b(irs|eftps|internal revenue|(u\.? ?s\.?|united states) ?treas(ury)?|federal tax payment|pay1040|payusatax)\b|usataxpy?mt/i;
+  /\b(?=[a-z])(irs|eftps|internal revenue|(u\.? ?s\.?|united states) ?treas(ury)?|federal tax payment|pay1040|payusatax)\b|usataxpy?mt/i;
 
 const STATE =
-  /\b(franchise tax b|ftb\b|nys ?(dtf|tax)|(dep(artmen)?t|div(ision)?)\.? ?(of )?(rev|tax)|(revenue|tax(ation)?) (dep|comm)|(?!tu)([a-z]{2})?dor\b.*(tax|pay|py?mt|e-?file)|comp(troller)? of m|(state|st) (income |est(imated)? )?tax|commwlthofpa|pa(st)?indivltx|nj ?(git|web ?pmt)|[a-z]{2} (state )?ta?x ?(payment|py?mt))/i;
+  /\b(?=[a-z])(franchise tax b|ftb\b|nys ?(dtf|tax)|(dep(artmen)?t|div(ision)?)\.? ?(of )?(rev|tax)|(revenue|tax(ation)?) (dep|comm)|(?!tu)([a-z]{2})?dor\b.*(tax|pay|py?mt|e-?file)|comp(troller)? of m|(state|st) (income |est(imated)? )?tax|commwlthofpa|pa(st)?indivltx|nj ?(git|web ?pmt)|[a-z]{2} (state )?ta?x ?(payment|py?mt))/i;
 
 /** A card's fee for paying a tax, and the taxes that are not on income. */
 const OTHER = /\b(fee|sales|property|county|vehicle|motor|dmv|license|excise|94[01])\b/i;

@@ -84,17 +84,8 @@ function markTransfers(lines: readonly StatementLine[], kind: AccountKind): void
     lines.every((line) => line.amount_cents > 0 && /payout/i.test(line.type))
   )
     return;
-  const verdicts = new Map<string, boolean>();
   for (const line of lines) {
-    if (line.transfer || line.filing?.business_pct) continue;
-    // Many lines differ only in their references' digits, on which no verdict rests.
-    const key =
-      `${line.amount_cents > 0}|${line.type}|${line.label}|${line.description}|${line.memo}`.replace(
-        /\d{4,}/g,
-        '0000',
-      );
-    line.transfer = verdicts.get(key) ?? isTransfer(line, kind);
-    verdicts.set(key, line.transfer);
+    if (!line.filing?.business_pct) line.transfer ||= isTransfer(line, kind);
   }
 }
 

@@ -5,9 +5,9 @@ import { isExpenseWording } from './spending-words';
 
 type Worded = Pick<StatementLine, 'description' | 'type' | 'label' | 'amount_cents'>;
 
-/** Matches any of the patterns, in any letter case. */
+/** Matches any of the patterns from the start of a word, in any letter case. */
 const anyOf = (...patterns: RegExp[]) =>
-  new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
+  new RegExp(`\\b(?=\\w)(?:${patterns.map(({ source }) => source).join('|')})`, 'i');
 
 /** How a card's own statement acknowledges a payment. */
 export const CARD_PAYMENT_RECEIVED = anyOf(
@@ -71,7 +71,7 @@ const CARD_ISSUER = anyOf(
   /\b(amex|american express|discover|barclay(card|s)|synchrony|applecard|apple card|comenity)\b/,
   /\b(citi ?(card|autopay)|chase credit|cardmember serv|(bk|bank) of amer\w* (visa|mc))/,
   /\bcapital one(?! (auto(?!pay)|360))/,
-  /\b(credit ?ca?rd|cr ?card|cc|bankcard|card srvc|credit one|elan web)\b|storeca?rd/,
+  /\b(credit ?ca?rd|cr ?card|cc|bankcard|card srvc|credit one|elan web)\b|\w*storeca?rd/,
 );
 
 const CARD_PAYMENT_SENT = anyOf(
@@ -83,7 +83,7 @@ const CARD_PAYMENT_SENT = anyOf(
 
 export const isCardPaymentSent = (text: string) =>
   CARD_PAYMENT_SENT.test(text) ||
-  (CARD_ISSUER.test(text) && PAYMENT_WORD.test(text) && !BY_DEBIT_CARD.test(text));
+  (PAYMENT_WORD.test(text) && CARD_ISSUER.test(text) && !BY_DEBIT_CARD.test(text));
 
 /** A client can be called "Pellam Savings Bank" or "Vault Media". */
 const OWN_ACCOUNT =
@@ -136,7 +136,7 @@ function isProcessorTransfer({ type, description, amount_cents }: Worded): boole
 }
 
 function isBankTransfer({ description, type, label, amount_cents }: Worded): boolean {
-  if (CARD_PAYMENT_RECEIVED.test(description) && amount_cents > 0) return true;
+  if (amount_cents > 0 && CARD_PAYMENT_RECEIVED.test(description)) return true;
   if (FEE.test(description) || /\bzelle\b/i.test(description)) return false;
   // A client's wire names the account that it came from, too.
   if (amount_cents > 0 && /\b(wire|invoice)\b/i.test(description)) return false;
