@@ -31,3 +31,17 @@ test('a row that is older than a column reads as the default, and can be edited'
   await user.post('/sync', { changes: { entries: [edit] } });
   expect(await pulled()).toMatchObject({ note: 'Edited', business_pct: 100, reviewed: true });
 });
+
+test.each([
+  ['Same', 'Same'],
+  ['a,b', 'a,b'],
+  [null, ',null,'],
+])('a column of %j and %j is read back as it was written', async (...notes) => {
+  const user = await server.signUp();
+  const entries = notes.map((note) => makeRow('entries', { note }));
+  await user.post('/sync', { changes: { entries } });
+  await sql`update entries set reviewed = null where user_id = ${user.userId}`.execute(
+    server.context.db,
+  );
+  expect((await user.get('/sync')).body.changes.entries).toMatchObject(entries);
+});

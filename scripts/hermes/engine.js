@@ -36,7 +36,8 @@ async function compile(filename) {
   const url = JSON.stringify(pathToFileURL(filename));
   // Tests may use Node's Buffer, and the code under test may not.
   const lent = IS_TEST.test(filename) ? `import { Buffer } from 'buffer';` : '';
-  const source = lent + withLiteralPatterns(readFileSync(filename, 'utf8')).replaceAll('import.meta.url', url);
+  const source =
+    lent + withLiteralPatterns(readFileSync(filename, 'utf8')).replaceAll('import.meta.url', url);
   const cached = path.join(CACHE, createHash('sha1').update(filename).update(source).digest('hex'));
   if (existsSync(cached)) return readFileSync(cached, 'utf8');
 

@@ -29,7 +29,11 @@ const report = await runOnHermes(
    require('./core/src/testing/seed-properties');
    globalThis.FIXTURES = { ${fixtures} };
    runFiles({ ${tests} });`,
-  { vitest: inRuntime('vitest.js'), 'fast-check': inRuntime('fast-check.js'), 'node:fs': inRuntime('fixtures.js') },
+  {
+    vitest: inRuntime('vitest.js'),
+    'fast-check': inRuntime('fast-check.js'),
+    'node:fs': inRuntime('fixtures.js'),
+  },
 );
 console.log(report.trimEnd());
 // Hermes exits with 0 whatever happens in a promise, so only the last line shows that all ran.

@@ -7,7 +7,10 @@ export function foldText(text: string): string {
 }
 
 /** A name without case, accents or extra spaces. */
-export const nameKey = (name: string) => foldText(name).trim().replace(/\s\s+|[^\S ]/g, ' ');
+export const nameKey = (name: string) =>
+  foldText(name)
+    .trim()
+    .replace(/\s\s+|[^\S ]/g, ' ');
 
 /** Orders ids and days. `localeCompare` is far slower, and differs between devices. */
 export const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

@@ -5,6 +5,7 @@ const fewer = (runs = 100) => Math.ceil(runs / 10);
 
 export default {
   ...fc,
-  assert: (property, options) => fc.assert(property, { ...options, numRuns: fewer(options?.numRuns) }),
+  assert: (property, options) =>
+    fc.assert(property, { ...options, numRuns: fewer(options?.numRuns) }),
   sample: (arbitrary, count) => fc.sample(arbitrary, fewer(count)),
 };

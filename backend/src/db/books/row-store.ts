@@ -88,11 +88,10 @@ export class RowStore implements RowSource {
 
   /** The stamp of the nth change since a stamp, if there are that many. */
   async stampOfChange(after: number, nth: number): Promise<number | undefined> {
-    const [found] = await runSql<{ stamp: number }>(
-      this.db,
-      NTH_STAMP,
-      [...TABLE_NAMES.flatMap(() => [this.userId, after]), nth - 1],
-    );
+    const [found] = await runSql<{ stamp: number }>(this.db, NTH_STAMP, [
+      ...TABLE_NAMES.flatMap(() => [this.userId, after]),
+      nth - 1,
+    ]);
     return found?.stamp;
   }
 

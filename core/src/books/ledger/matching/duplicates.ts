@@ -207,7 +207,9 @@ export function distinctLines(
       const evidence = evidenceBetween(earlier, later, isListed.get(true) ?? []);
       const isOpen = (line: Line) =>
         !earlier.row.converted || line.converted || !standsForConverted.has(same.rootOf(line));
-      matcher.pair(withinReach(own, later), isListed.get(false)?.filter(isOpen) ?? [], evidence).forEach(accept);
+      matcher
+        .pair(withinReach(own, later), isListed.get(false)?.filter(isOpen) ?? [], evidence)
+        .forEach(accept);
       for (const line of own) if (line.pending && outdates(later, line)) outdated.add(line);
     }
   });
