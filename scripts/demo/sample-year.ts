@@ -8,7 +8,6 @@ import {
   ascending,
   derivedId,
   makeDay,
-  monthOf,
   plainAmount,
   QUARTERS,
   yearOf,
@@ -84,6 +83,12 @@ const linesOfMonth = (first: Day, month: number): Line[] => [
   ),
 ];
 
+const taxPaymentsOf = (tax_year: number) =>
+  QUARTERS.flatMap((quarter) => {
+    const date = dueDate(tax_year, quarter);
+    return TAX_PAYMENTS.map((payment) => ({ ...payment, tax_year, quarter, date }));
+  });
+
 const invoiceOf = (index: number, status: 'draft' | 'sent', issued: Day): Draft<'invoices'> => ({
   id: randomUUID(),
   client_id: clientId(index),
@@ -94,18 +99,19 @@ const invoiceOf = (index: number, status: 'draft' | 'sent', issued: Day): Draft<
   lines: [{ description: 'Design work', qty: 8 * index + 6, unit_cents: 9_500 }],
 });
 
-/** From the start of the year whose tax is being paid, up to `today`. */
+/** All of last year and, once its last payment of tax is past, this year up to `today`. */
 export function sampleYear(userId: string, today: Day): { rows: Changes; statement: string } {
-  const year = yearOf(today) - (monthOf(today) === 1 ? 1 : 0);
-  const lastDay = year < yearOf(today) ? makeDay(year, 12, 31) : today;
-  const months = Array.from({ length: 12 }, (_, index) => addMonths(makeDay(year, 1, 1), index));
-  const hasHappened = ({ date }: { date: Day }) => date <= today;
+  const lastYear = yearOf(today) - 1;
+  const lastDay = today <= dueDate(lastYear, 4) ? makeDay(lastYear, 12, 31) : today;
+  const years = [...new Set([lastYear, yearOf(lastDay)])];
+  const months = Array.from({ length: 24 }, (_, index) =>
+    addMonths(makeDay(lastYear, 1, 1), index),
+  );
+  const hasHappened = ({ date }: { date: Day }) => date <= lastDay;
 
-  const partPaid = invoiceOf(2, 'sent', addDays(today, -20));
-  const partPayment = { date: addDays(today, -12), text: depositText(2), cents: 100_000 };
-  const taxPayments = QUARTERS.flatMap((quarter) =>
-    TAX_PAYMENTS.map((payment) => ({ ...payment, quarter, date: dueDate(year, quarter) })),
-  ).filter(hasHappened);
+  const partPaid = invoiceOf(2, 'sent', addDays(lastDay, -11));
+  const partPayment = { date: addDays(lastDay, -3), text: depositText(2), cents: 100_000 };
+  const taxPayments = years.flatMap(taxPaymentsOf).filter(hasHappened);
 
   const lines = [
     ...months.flatMap(linesOfMonth),
@@ -124,18 +130,16 @@ export function sampleYear(userId: string, today: Day): { rows: Changes; stateme
         tax_year: yearOf(today),
       },
     ],
-    tax_years: [
-      {
-        id: randomUUID(),
-        year,
-        method: 'brackets',
-        state: 'NY',
-        age: 34,
-        prior_year_tax_cents: 1_080_000,
-        prior_year_agi_cents: 5_100_000,
-        prior_year_state_tax_cents: 225_000,
-      },
-    ],
+    tax_years: years.map((year) => ({
+      id: randomUUID(),
+      year,
+      method: 'brackets',
+      state: 'NY',
+      age: 34,
+      prior_year_tax_cents: 1_080_000,
+      prior_year_agi_cents: 5_100_000,
+      prior_year_state_tax_cents: 225_000,
+    })),
     clients: CLIENTS.map((name, index) => ({ id: clientId(index), name })),
     rules: [...SPENDING, ...CLIENTS.map((name) => [name, 'clientWork'] as const)].map(
       ([contains, category]) => ({
@@ -167,12 +171,13 @@ export function sampleYear(userId: string, today: Day): { rows: Changes; stateme
         to_label: 'Tarnwick Books',
       }))
       .filter(hasHappened),
-    tax_payments: taxPayments.map(({ text: _, ...payment }) => ({
-      ...payment,
-      id: randomUUID(),
-      tax_year: year,
+    tax_payments: taxPayments.map(({ text: _, ...payment }) => ({ ...payment, id: randomUUID() })),
+    goals: years.map((year) => ({
+      id: derivedId('goal', 'year', year),
+      period: 'year',
+      year,
+      amount_cents: 7_500_000,
     })),
-    goals: [{ id: derivedId('goal', 'year', year), period: 'year', year, amount_cents: 7_500_000 }],
   };
 
   return { rows, statement: statementOf(lines.filter(hasHappened)) };
