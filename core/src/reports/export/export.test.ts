@@ -70,6 +70,13 @@ test('the Trash and other deleted rows have sheets of their own', async () => {
   expect((await text('entries.csv')) + (await text('clients.csv'))).not.toContain('Old');
 });
 
+test('a 1099-K names its account', async () => {
+  const account = makeRow('accounts', { name: 'Shop till' });
+  const received_forms = [makeRow('received_forms', { kind: '1099-K', account_id: account.id })];
+  const { text } = await exported(makeBooks({ accounts: [account], received_forms }));
+  expect(await text('received_forms.csv')).toContain(`${account.id},Shop till`);
+});
+
 const PHOTO_BYTES = 1_000_000;
 const photoBooks = makeBooks({
   receipts: Array.from({ length: 20 }, (_, index) =>

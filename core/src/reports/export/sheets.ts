@@ -45,6 +45,7 @@ export function sheetsOf(books: LedgerBooks<TableName>, tables: TaxTables, paths
     [heading: string, names: ReadonlyMap<string, string | undefined>]
   > = {
     category_id: ['category', namesIn(books.categories)],
+    account_id: ['account', namesIn(books.accounts)],
     client_id: ['client', namesIn(books.clients)],
     invoice_id: ['invoice', new Map(books.invoices.map(({ id, number }) => [id, number]))],
     receipt_id: ['receipt_file', receiptPaths(books, paths)],
