@@ -115,10 +115,12 @@ export function answerFor(payment: NextPayment, today: Day): Answer {
       : step;
   }
 
+  const next =
+    payment.quarter === 4 ? 'File your return to get it.' : 'That can change as you earn more.';
   const stillOwed = state?.amount_cents ? ` You still owe ${authorityName(state.authority)}.` : '';
   return {
     headline: `Expect a ${state ? 'federal ' : ''}refund of about ${formatDollars(refund_cents)}`,
-    detail: `Your credits and any withholding come to more than ${year}'s tax, so there is nothing to pay the IRS. File your return to get it.${stillOwed}`,
+    detail: `Your credits and any withholding come to more than ${year}'s tax, so there is nothing to pay the IRS. ${next}${stillOwed}`,
   };
 }
 

@@ -41,7 +41,8 @@ export function AccountCard({
   const { account, months, balance, balanced } = accountYear;
   const [isManaging, setManaging] = useState(false);
   const [month, setMonth] = useState<number>();
-  const isWhole = months.includes('covered') && !gaps.some(({ kind }) => kind === 'missing_months');
+  const lacksMonths = gaps.some(({ kind }) => kind === 'missing_months');
+  const isWhole = months.includes('covered') && !lacksMonths;
   const isOwed = balance && account.kind === 'card' && balance.cents <= 0;
 
   function openMonth(chosen: number) {
@@ -68,6 +69,9 @@ export function AccountCard({
         />
       </View>
       <MonthGrid months={months} onOpen={openMonth} />
+      {lacksMonths && (
+        <Text variant="hint">If nothing happened in a month, choose it to say so.</Text>
+      )}
       {(isWhole || balanced) && (
         <View className="flex-row flex-wrap gap-2">
           {isWhole && <Badge tone="positive" icon="checkmark" label="No month is missing" />}

@@ -20,7 +20,7 @@ function UnansweredYear({ worksheet: { year, settings } }: NoticeProps) {
   return (
     <Notice
       tone="caution"
-      title={`${year} knows nothing of your household`}
+      title={`Your household is not counted in ${year}`}
       message={`Its income tax is a flat ${settings.income_tax_rate}% for now.`}
       action={{
         label: `Copy ${source.year}'s answers`,

@@ -42,7 +42,7 @@ export function SetAsideCard({ worksheet }: { worksheet: Worksheet }) {
       <FigureLine
         total
         label="This quarter"
-        hint={`For ${year}'s ${ORDINALS[set_aside.quarter]} payment${state?.installments_required ? ` to the IRS and ${state.name}` : ''}`}
+        hint={`For ${year}'s ${ORDINALS[set_aside.quarter]} payment${state?.installments_required ? ', federal and state' : ''}`}
         value={formatMoney(set_aside.next_payment_cents)}
       />
       {!settings.state && settings.state_rate_pct > 0 && (
