@@ -32,7 +32,7 @@ test('a file that is dropped on the window is opened', async ({ page, openApp })
     return dragged;
   });
   await page.dispatchEvent('body', 'dragenter', { dataTransfer });
-  await expect(text(page, /^Drop /)).toBeVisible();
+  await expect(text(page, 'Drop to import')).toBeVisible();
   await page.dispatchEvent('body', 'drop', { dataTransfer });
   await expect(text(page, 'march.csv')).toBeVisible();
 });

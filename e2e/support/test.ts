@@ -18,12 +18,15 @@ export async function signIn(page: Page, { email, password }) {
 
 /** Leaves the browser as signing in does, which spares each test a second start of the app. */
 async function startSignedIn(page: Page, { email, password, userId }) {
-  const login = { headers: WEB_CLIENT_HEADERS, data: { email, password }, failOnStatusCode: true };
-  await page.request.post('/auth/login', login);
+  const headers = { ...WEB_CLIENT_HEADERS, 'content-type': 'application/json' };
+  const login = { method: 'POST', headers, body: JSON.stringify({ email, password }) };
   await page.goto('/icon.svg');
   await page.evaluate(
-    (owner) => localStorage.setItem('session', JSON.stringify({ ...owner, server: origin })),
-    { email, userId },
+    async ({ login, ...owner }) => {
+      await fetch('/auth/login', login);
+      localStorage.setItem('session', JSON.stringify({ ...owner, server: origin }));
+    },
+    { login, email, userId },
   );
 }
 
