@@ -1,5 +1,6 @@
 import { CATEGORY_IDS, DEFAULT_CATEGORIES, withLedger, type LedgerBooks } from '../books';
 import {
+  filedRowSchema,
   TABLE_NAMES,
   TABLE_SCHEMAS,
   type Books,
@@ -9,6 +10,10 @@ import {
 } from '../model';
 
 const NOBODY = '00000000-0000-4000-8000-000000000000';
+
+const NO_FILED_ROWS = Object.fromEntries(
+  Object.keys(filedRowSchema.shape).map((name) => [name, { values: [] }]),
+);
 
 const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   profiles: {
@@ -41,6 +46,22 @@ const SAMPLES: { [T in TableName]?: Partial<Draft<T>> } = {
   tax_years: { year: 2026 },
   goals: { period: 'year', year: 2026, amount_cents: 100 },
   received_forms: { year: 2026, payer: 'Sample client', amount_cents: 100 },
+  filed_years: {
+    year: 2020,
+    filed_on: '2021-04-15',
+    record: {
+      rows: { count: 0, columns: NO_FILED_ROWS },
+      categories: [],
+      rules: [],
+      clients: [],
+      trips: [],
+      vehicle_years: [],
+      tax_payments: [],
+      tax_years: [],
+      profile: { filing_status: 'single', income_tax_rate: 22 },
+      tables: {},
+    },
+  },
   contractors: { name: 'Sample contractor' },
   rules: { contains: 'sample', category_id: CATEGORY_IDS.office },
 };
