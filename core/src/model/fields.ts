@@ -43,7 +43,10 @@ export const wholePercent = percent().int('Must be a whole percentage');
 export const text = (limit: keyof typeof TEXT_LIMITS) =>
   z
     .string()
-    .max(TEXT_LIMITS[limit], `Use at most ${TEXT_LIMITS[limit].toLocaleString('en-US')} characters`)
+    .max(TEXT_LIMITS[limit], {
+      // Worded only when needed, since formatting a number loads megabytes of locale data.
+      error: () => `Use at most ${TEXT_LIMITS[limit].toLocaleString('en-US')} characters`,
+    })
     .refine((value) => !value.includes('\0'), 'Contains a character that cannot be stored');
 
 export const requiredText = (limit: keyof typeof TEXT_LIMITS) =>

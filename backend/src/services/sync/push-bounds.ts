@@ -14,7 +14,6 @@ import type { OpenBooks } from '@bookkeeping/core/sync/server';
 import { inMegabytes, TooHeavy, type ByteBudget } from '../../limits';
 
 const MAX_ROWS = 1_000_000;
-const TOO_MANY_ROWS = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;
 
 // Each further version of a row is also compared with all of the earlier ones.
 const LEAST_BYTES_PER_REPEAT = 25 * 1024;
@@ -23,8 +22,9 @@ export const rowCountStep = (rowCount: number): PushStep => ({
   async refuse(created) {
     const adding = TABLE_NAMES.reduce((sum, table) => sum + created[table].length, 0);
     if (rowCount + adding <= MAX_ROWS) return [];
+    const reason = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;
     return TABLE_NAMES.flatMap((table) =>
-      created[table].map(({ id }) => ({ table, id, reason: TOO_MANY_ROWS })),
+      created[table].map(({ id }) => ({ table, id, reason })),
     );
   },
 });

@@ -12,7 +12,7 @@ export const tripSchema = rowSchema({
   miles: z
     .number('Enter the miles')
     .positive('Must be more than 0')
-    .max(MAX_MILES, `Must be at most ${MAX_MILES.toLocaleString('en-US')}`)
+    .max(MAX_MILES, { error: () => `Must be at most ${MAX_MILES.toLocaleString('en-US')}` })
     .multipleOf(0.1, 'Use at most one decimal'),
   /** Its miles are those of both ways. */
   round_trip: z.boolean().default(false),
