@@ -85,6 +85,6 @@ export const anyValue = z.unknown().refine((value) => nestsWithin(value, MAX_NES
 
 /** Any JSON value that fits on a page. */
 export const json = anyValue.refine(
-  (value) => JSON.stringify(value).length <= TEXT_LIMITS.page,
+  (value) => JSON.stringify(value ?? null).length <= TEXT_LIMITS.page,
   'Holds too much data',
 );

@@ -23,9 +23,7 @@ export const rowCountStep = (rowCount: number): PushStep => ({
     const adding = TABLE_NAMES.reduce((sum, table) => sum + created[table].length, 0);
     if (rowCount + adding <= MAX_ROWS) return [];
     const reason = `An account can hold at most ${formatCount(MAX_ROWS)} records.`;
-    return TABLE_NAMES.flatMap((table) =>
-      created[table].map(({ id }) => ({ table, id, reason })),
-    );
+    return TABLE_NAMES.flatMap((table) => created[table].map(({ id }) => ({ table, id, reason })));
   },
 });
 
