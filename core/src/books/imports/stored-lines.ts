@@ -1,10 +1,11 @@
 // What a reader gave, as an import keeps it.
-import { repaidByFriends } from './friends';
+import { sentPrivately } from './friends';
 import { readingOf } from './line-reading';
 import type { AccountStatement, Answers, FileReading, MoneyFile } from '../../files/statements';
 import { field, mapInSteps, nameKey, partOf, type StoredLine, type Work } from '../../model';
 import { partyOf } from '../names';
 import { lineKey } from './line-key';
+import { wagesIn } from './wages';
 
 const { TEXT_LIMITS } = field;
 
@@ -54,7 +55,10 @@ export interface StorableStatement extends AccountStatement {
 export function* storable(statement: AccountStatement): Work<StorableStatement> {
   const stored = yield* storedLines(statement);
   const unsorted = stored.filter(({ tool_business_pct }) => tool_business_pct === null);
-  for (const line of repaidByFriends(unsorted)) line.reads_as = 'private';
+  const fromPeople = sentPrivately(unsorted, statement.account.processor ?? '');
+  const { doubtful, extras } = wagesIn(unsorted);
+  for (const line of [...fromPeople, ...extras]) line.reads_as = 'private';
+  for (const line of doubtful) line.reads_as = null;
   return { ...statement, stored };
 }
 

@@ -14,7 +14,7 @@ const OPENS_NO_NAME = wordSet(`
 `);
 /** After another bank word, these too are the bank's. */
 const ENDS_A_PHRASE = wordSet(`
-  ap card cr crd credit db dep from on payment pin pmt pur purch recur recurring return sale sent
+  ap card cr crd credit db dep from on payment pin pmt pur purch recur recurring ret return sale sent
   single to transaction transfer visa webrecur
 `);
 
@@ -23,7 +23,7 @@ const LEADING_WORD =
   /(?:(\d\d[/:-]\d\d(?:[/-]\d+|[ap])?|[x*#]*\d{4,}|\$ ?[\d.]+|(?:st-)?(?=\w{5})[a-z]{0,3}(?:\d[a-z]{0,3}){3,})|([a-z]+))(?:[\s:,/-]+|$)/iy;
 /** A bank's opening phrases whose words, taken one by one, could begin a name. */
 const OPENING_PHRASE =
-  /^(?:debit card money received -|purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?|pre-?auth|(?:real.?time|rtp|fed(?:now)?)(?= (?:payment|credit|transfer|wire|from)\b)) /i;
+  /^(?:debit card money received -|purchase with cash back.*? on \S+|(?:online )?bill pay(?:ment)?(?: to)?|pre-?auth|(?:incoming|outgoing) wire(?! (?:transfer|fee|from|to)\b)|(?:real.?time|rtp|fed(?:now)?)(?= (?:payment|credit|transfer|wire|from)\b)) /i;
 
 const REFERENCES =
   /\s(?:\s(?!\s*(?:\*|eats\b))|[-(#:]|(?!\*?[a-z]{3,}\d{4,}\b)\S*\d\S*\d\S*\d|\d\d\/|des:|type:|id:|srf#|indn:|orig id|co entry|desc date|(?:ppd|ccd|web|tel|arc|co) id|conf(?:irmation)? ?#|ref\b|trn:|transaction ?#|(?:on|date) \d|ending in|card \d{4}|for ["“]|inv(?:oice)?\b|jpm\d)/i;

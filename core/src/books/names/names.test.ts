@@ -48,6 +48,7 @@ describe('the party of a text', () => {
       'Fern Co',
     ],
     ['Zelle payment from QUILLMERE STUDIO LLC 44463478612', 'Quillmere Studio'],
+    ['Incoming Wire FERN STUDIO LTD', 'Fern Studio'],
     ['LINKEDIN-1706734917', 'Linkedin'],
     ['MICROSOFT#G048213377', 'Microsoft'],
     ['GOOGLE *ADS4412345678', 'Google Ads'],
@@ -185,6 +186,10 @@ test.each([
   ['DIRECT DEPOSIT QUILLMERE STUDIO', undefined],
   ['SSI MARKETING PAYMENTS', undefined],
   ['GSA TREAS 310 MISC PAY', undefined],
+  ['SSA TREAS 310 MISC PAY', undefined],
+  ['ELECTRONIC DEPOSIT SSA TREAS 310', undefined],
+  ['DEBIT PURCHASE RET - VISA MARLOW GOODS', 'refund'],
+  ['ATM Fee Reimbursement', 'refund'],
 ])('money in that says "%s" is private: %s', (text, kind) => {
   expect(privateIncomeKind(text)).toBe(kind);
 });

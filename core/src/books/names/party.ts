@@ -40,6 +40,9 @@ const OWN_ACCOUNTS = new Map(Object.entries({ SAV: 'Savings account', CHK: 'Chec
 
 const MAX_TEXT = 400;
 
+/** These move money between friends as readily as from clients. */
+export const isWallet = (name: string) => /\b(venmo|cash app|apple cash|paypal)\b/i.test(name);
+
 function named(name: string, kind: Party['kind'], via?: string, mayBePerson = false): Party {
   const words = wordsIn(name).filter((word, at) => at > 0 || word !== 'the');
   return { name, key: kind === 'nobody' ? '' : words.join(''), words, kind, mayBePerson, via };

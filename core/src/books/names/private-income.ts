@@ -10,10 +10,10 @@ export type PrivateIncome = 'pay' | 'benefit' | 'interest' | 'unearned' | 'refun
 export const SMALL_CENTS = 150_00;
 
 const WORDING: [PrivateIncome, RegExp][] = [
-  ['other', /tax ?(ref(unds?)?|rfd)\b|\birs +treas\b|\b(franchise tax|dept\.? of rev)/i],
+  ['other', /tax ?(ref(unds?)?|rfd)\b|\birs +treas\b|\b(franchise tax|dept\.? (of rev|revenue))/i],
   [
     'benefit',
-    /\b(unemploy|unemp\b|ui ?(ben|dd|pay|dep)|child ?sup|soc sec|xxsoc|social security|ss[ai] +treas|va ?benef|xxva|vacp|pension (pay|pmt|ben)|alimony|paid (family )?leave|edd +(ui|di|pfl)|employment dev)/i,
+    /\b(unemploy|unemp\b|ui ?(ben|dd|pay|dep)|child ?sup|soc sec|xxsoc|social security|ssi +treas|va ?benef|xxva|vacp|pension (pay|pmt|ben)|alimony|paid (family )?leave|edd +(ui|di|pfl)|employment dev)/i,
   ],
   // Some banks open every electronic credit with "Direct Deposit", a client's too.
   [
@@ -22,26 +22,33 @@ const WORDING: [PrivateIncome, RegExp][] = [
   ],
   ['interest', /\b(interest|dividends?)( (paid|payment|earned|credit|deposit)\b|[^a-z]*$)/i],
   ['interest', /\bpercentage yield\b/i],
+  ['unearned', /\b(annuitant|heloc|(ira|401k|403b) dist|xxciv serv)/i],
   ['unearned', /\b(loan (proceeds|disb|advance)|fin(ancial)? aid|escrow (surplus|overage))/i],
   [
     'other',
-    /\b(cash ?(back|rewards?)|rewards? (credit|redemption|deposit)|(checking|savings) bonus)\b/i,
+    /\b(cash ?(back|rewards?|redemption)|rewards? (credit|redemption|deposit)|(checking|savings|account) bonus)\b/i,
   ],
-  ['refund', /\b(refund|rfnd|return|reversal|rebate|(provisional|dispute) credit)\b/i],
+  ['refund', /\b(atm|fee) reimb/i],
+  ['refund', /\b(refund|rfnd|return|purchase ret|reversal|rebate|(provisional|dispute) credit)\b/i],
 ];
 
 /** A business paying a business. Its note or its name can hold any word. */
-const FOR_WORK =
-  /\b(wire|fedwire|inv|invoice|payables?|vendor|contractor|commissions?|cnd|1099|ccd|ctx|hcclaimpmt|royalt(y|ies))\b/i;
+const FOR_WORK = wordSet(`
+  1099 accts ccd cnd commission commissions contractor ctx freelance honorarium inv invoice payable
+  payables retainer royalties royalty supplier vendor
+`);
 
-export const readsAsWork = (text: string) => FOR_WORK.test(text);
+export const readsAsWork = (text: string) => wordsIn(text).some((word) => FOR_WORK.has(word));
+
+/** Fees come in these ways too: by wire or Zelle, from a health plan, and from a federal agency. */
+const MAY_BE_WORK = /\b((fed)?wire|zelle?|hcclaimpmt|misc pay)\b/i;
 
 /** They pay for freelance work, sometimes in the words of a payroll. */
 const PLATFORMS = wordSet(`
-  adsense alma ascap bandcamp bmi curri ddi deel distrokid doordash favor fiverr flex gopuff grubhub
+  adsense alma ascap bandcamp bmi cambly curri ddi deel distrokid doordash favor fiverr flex gopuff grubhub
   headway instacart instawork lyft maplebear outschool patreon preply qwick raiser roadie
   rover rula shipt sondermind soundexchange spark talkspace taskrabbit thumbtack toptal
-  tunecore turo twitch uber veho vipkid wag wonolo wyzant youtube
+  tunecore turo twitch uber varsity veho vipkid wag wonolo wyzant youtube
 `);
 
 const namesPlatform = (text: string) => wordsIn(text).some((word) => PLATFORMS.has(word));
@@ -59,7 +66,8 @@ export function privateIncomeKind(text: string, type = ''): PrivateIncome | unde
   const party = partyOf(text);
   const found =
     WORDING.find(([, wording]) => wording.test(text) && !isNamedSo(party, wording))?.[0] ??
-    (isPrivatePayer(party) ? 'unearned' : undefined);
+    (isPrivatePayer(party, text) ? 'unearned' : undefined);
+  if (!found || found === 'other') return found;
   if (found === 'pay' && (party.kind === 'processor' || namesPlatform(text))) return undefined;
-  return found !== 'other' && (readsAsWork(text) || /\bzelle?\b/i.test(text)) ? undefined : found;
+  return readsAsWork(text) || MAY_BE_WORK.test(text) ? undefined : found;
 }

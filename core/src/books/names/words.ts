@@ -12,11 +12,11 @@ export const wordSet = (list: string): ReadonlySet<string> => new Set(list.trim(
 export const BANK_WORDS = wordSet(`
   a account ach ap at aut authorized auto automatic autopay bank banking bill billpay branch business by
   card cash cashout ccd charge check checkcard checking chk chkcard corporate counter cr crd credit
-  customer db dbt dda debit dep deposit deposited digital dir direct domestic edeposit eft
+  customer db dbt dda debit dep deposit deposited digital dir direct domestic echeck edeposit eft
   electronic external for from funds general id image in incoming instant international internet
   intl inv invoice item made merchant mobile money no nsf number of on online order outgoing paid
   payment payments payout pin pmnt pmt point pos ppd preauthorized pur purch purchase pymt rcvd received
-  recur recurring ref refund remote return returned sale sent single standard store subscription
+  recur recurring ref refund remote ret return returned sale sent single standard store subscription
   teller to transaction transfer update visa web webrecur wire with withdrawal xfer
 `);
 

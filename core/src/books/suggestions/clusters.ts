@@ -2,7 +2,8 @@
 import { isUncategorized } from '..';
 import { groupBy, sumOf, type EntryType } from '../../model';
 import type { LedgerRow } from '../ledger';
-import { partyOf, type Party } from '../names';
+import { isWallet, partyOf, type Party } from '../names';
+import { quantile } from '../quantile';
 import { taxLevelOf } from '../review';
 import type { Vendor, Vendors } from '../vendors';
 
@@ -41,12 +42,9 @@ const LEAST_UNUSUAL_CENTS = 150_00;
 /** More unusual amounts than this stand apart together, except one that keeps coming, as rent does. */
 const MAX_APART = 3;
 
-/** They move money between friends as readily as from clients. */
-const WALLET = /\b(venmo|cash app|apple cash|paypal)\b/i;
-
 /** Such rows have nothing in common but how the money moved. */
 export const namesNobody = ({ kind, name }: Party) =>
-  kind === 'nobody' || (kind === 'processor' && WALLET.test(name));
+  kind === 'nobody' || (kind === 'processor' && isWallet(name));
 
 export const CHECK_NUMBER = /(?<=^Check) \d+$/;
 
@@ -57,17 +55,16 @@ const partyOfRow = ({ line, vendor }: LedgerRow) =>
 const clientOf = ({ type, client_id }: LedgerRow) => (type === 'income' ? client_id : null);
 const readsAsPrivate = (row: LedgerRow) => row.line?.reads_as === 'private' && !clientOf(row);
 const isInWallet = ({ line }: LedgerRow) =>
-  line?.account.kind === 'processor' && WALLET.test(line.account.name);
+  line?.account.kind === 'processor' && isWallet(line.account.name);
 
 /** Nobody takes private money by Stripe or Square. */
 const mayBePrivate = (row: LedgerRow) =>
   row.line?.account.use === 'mixed' &&
   (row.line.account.kind !== 'processor' || row.type === 'expense' || isInWallet(row));
 
-/** The amount that this share of the rows does not exceed. */
 function centsAt(rows: readonly LedgerRow[], share: number): number {
-  const amounts = new Float64Array(rows.map((row) => row.amount_cents)).sort();
-  return amounts[Math.floor((amounts.length - 1) * share)] ?? 0;
+  const amounts = rows.map((row) => row.amount_cents);
+  return quantile(amounts, share) ?? 0;
 }
 
 function sourceOf(row: LedgerRow, vendors: Vendors): Source {

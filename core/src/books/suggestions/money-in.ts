@@ -1,7 +1,7 @@
 // What money in is presumed to be, before the user's habits are known. It is suggested as private
 // only where the ledger already leaves it out of income.
 import { groupBy, sumOf } from '../../model';
-import { readsAsWork, SMALL_CENTS, wordSet, wordsIn } from '../names';
+import { privateIncomeKind, readsAsWork, SMALL_CENTS, wordSet, wordsIn } from '../names';
 import type { VendorKind } from '../vendors';
 import { namesNobody, type Cluster } from './clusters';
 import { friendTest, isLikeWages, isPayForDriving } from './patterns';
@@ -9,7 +9,7 @@ import { choiceOf, type Proposal } from './proposal';
 
 /** Past this many people, or other payers, those who paid the least are asked about together. */
 const MAX_ASKED_ALONE = 10;
-/** A source under this share of money in may be anything, unless it reads like a client. */
+/** A source that paid once, or under this share of money in, may be anything unless it reads like a client. */
 const STRAY_SHARE = 0.1;
 
 const STOREFRONTS = ['Amazon', 'eBay', 'Etsy', 'Gumroad', 'Shopify'];
@@ -36,19 +36,22 @@ const MAY_BE_PAY = /payroll|salary|dir(ect)? ?dep|\bpr (pay|pmt|dep)/i;
 /** The starts of words for money that is not earned. Banks clip them anywhere. */
 const UNEARNED = [
   ...wordSet(`
-    advance aid annuit benefit bonus brokerage claim disb dividend escrow grant invest loan pension proceeds
-    reimb retire scholarship securities settlement stipend transfer treas trnsfr xfer
+    advance aid annuit benefit bonus brokerage claim disb dividend escrow grant hcclaim inherit invest
+    loan pension proceeds reimb retire scholarship securities settlement stipend treas
   `),
 ];
-/** Those who pay households far more often than they hire a freelancer. */
+/** Banks and their like pay households far more often than they hire a freelancer. */
 const INSTITUTIONS = wordSet(`
-  bank cu dept fcu finance financial fsa fsb hsa ira lending lottery mutual p2p savings state trust
+  bank card cu dept fcu finance financial fsa fsb hsa ira lending lottery mutual p2p savings state
+  transfer trnsfr trust xfer
 `);
 
-const mayBePrivate = (text: string) =>
-  wordsIn(text).some(
-    (word) => INSTITUTIONS.has(word) || UNEARNED.some((start) => word.startsWith(start)),
-  );
+function mayBePrivate(text: string): boolean {
+  const words = wordsIn(text);
+  // Every wire names a bank.
+  const isInstitution = !/wire/i.test(text) && words.some((word) => INSTITUTIONS.has(word));
+  return isInstitution || words.some((word) => UNEARNED.some((start) => word.startsWith(start)));
+}
 
 const isLikeClient = ({ party, rows }: Cluster, text: string) =>
   readsAsWork(text) || /\b(payments|llc)\b/i.test(text) || (!party.mayBePerson && rows.length > 1);
@@ -56,8 +59,8 @@ const isLikeClient = ({ party, rows }: Cluster, text: string) =>
 function isDoubtful(cluster: Cluster, earned_cents: number, paid: ReadonlySet<string>): boolean {
   const { party, vendor, rows, isUnusual, usual_cents, total_cents } = cluster;
   const text = rows[0].line?.text ?? '';
-  const readsSo = MAY_BE_PAY.test(text) || (mayBePrivate(text) && !/wire/i.test(text));
-  const isStray = total_cents < earned_cents * STRAY_SHARE;
+  const readsSo = MAY_BE_PAY.test(text) || privateIncomeKind(text) === 'pay' || mayBePrivate(text);
+  const isStray = rows.length === 1 || total_cents < earned_cents * STRAY_SHARE;
 
   if (party.kind === 'nobody')
     return readsSo || party.name === 'Zelle' || isUnusual || usual_cents < SMALL_CENTS || isStray;

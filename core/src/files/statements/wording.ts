@@ -101,7 +101,8 @@ const MOVE_BETWEEN_ACCOUNTS = anyOf(
   /^(transfer funds (to|from) \w+ bank|(transferred|journal) (to|from) [\d.]{4}|transfer from loan)/,
   /^(top-?up by|save as you go|autosave|overdraft protection (xfer )?(from|to))\b/,
   // A bank sends these only between accounts that one owner has linked.
-  /^(ally bank|goldman sachs ba|americanexpress|capital one|jpmorgan chase) +(des:)?(\$?transfer|ext trnsfr)\b/,
+  /^(deposit from|withdrawal to) .{1,60} x{7}\d{4}$/,
+  /^((ally|discover|synchrony) bank|goldman sachs ba|americanexpress|capital one|jpmorgan chase) +(des:)?([$e]?transfer|ext trnsfr)\b/,
 );
 
 const TRANSFER_LABEL =

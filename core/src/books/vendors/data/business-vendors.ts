@@ -17,7 +17,7 @@ export const BUSINESS_VENDORS: VendorList = {
     SimplePractice, SketchUp, Slack, SmugMug, StyleSeat, Supabase, Supra RE, Tailscale, Teachable
     TherapyNotes, Toggl, Trados, Trainerize, Trello, TrueCoach, Twilio, Typeform, Vercel, Vimeo, Vultr
     Webflow, Westlaw, WeTransfer, WordPress, WP Engine, Xero, Zapier, Zenfolio, Zoho, Zoom, 17hats
-    Zoom Video`,
+    Zoom Video, Datadog, Neon.tech, ngrok, OpenRouter, PlanetScale, PostHog, TutorBird`,
   advertising: `
     ActiveCampaign, Amazon Ads, Angi, Bark.com, Beehiiv, Behance, Buffer, Constant Contact, ConvertKit
     Dribbble, Facebook, FastSigns, Flodesk, Google Ads, GotPrint, HomeAdvisor, Hootsuite, Houzz Pro
@@ -37,7 +37,7 @@ export const BUSINESS_VENDORS: VendorList = {
     biBERK, CPH & Associates, CPH Insurance, Full Frame Insurance, Hill & Usher, Hiscox, HPSO, Insureon
     Next Insur, Next Insurance, Proliability, Simply Business, Thimble`,
   dues: `
-    ABMP, AIGA, American Counseling Association, American Translators Association, AMTA, ASMP
+    ABMP, AIGA, American Counseling Association, American Translators Association, AMTA, ASJA, ASMP
     Authors Guild, Editorial Freelancers Association, Graphic Artists Guild, IEEE, NASW
     Professional Photographers of America`,
   freelancers: 'Fiverr, Rev.com, Toptal, Upwork, 99designs',

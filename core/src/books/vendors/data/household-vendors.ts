@@ -5,7 +5,7 @@ export const HOUSEHOLD_VENDORS: VendorList = {
   travel: `
     Air Canada, Airbnb, Alaska Air, Allegiant, American Airlines, Amtrak, Booking.com, British Airways
     Delta Air Lines, Expedia, FlixBus, Frontier Airlines, Greyhound, Hawaiian Air, Hotels.com, JetBlue
-    Lufthansa, Priceline, Southwest Airlines, Spirit Airlines, Turo, United, Vrbo`,
+    Lufthansa, Priceline, Southwest Airlines, Spirit Airlines, Sun Country, Turo, United, Vrbo`,
   rides:
     'BART, Citi Bike, Clipper, Lime, Lyft, MBTA, Metro Tap, MTA, NJ Transit, OMNY, SEPTA, Uber, Ventra, Waymo, WMATA',
   meals: 'Caviar, DoorDash, Dutch Bros, Grubhub, Postmates, Seamless, Starbucks, Uber Eats',
@@ -18,8 +18,8 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     AMC, AXS, Chewy, ClassPass, Depop, Everlane, Fandango, Mercari, Patreon, Poshmark, REI, SeatGeek
     Shein, Stitch Fix, StubHub, ThredUp, Ticketmaster, Zappos`,
   family: `
-    ActBlue, Amazon Prime, Ancestry, Audible, BetterHelp, Bumble, Chegg
-    Crunchyroll, CVS, Disney, Disney Plus
+    ActBlue, Amazon Prime, Ancestry, Audible, BetterHelp, Bright Horizons, Bumble, Chegg
+    Crunchyroll, CVS, Disney, Disney Plus, KinderCare, Kumon, Lifetouch, MySchoolBucks, Roblox
     DraftKings, Duolingo, ESPN, FanDuel, GoFundMe, Google Play, Google YouTube, Google YouTubePremium
     HBO, Headspace, Hinge, Hulu, Kindle, Microsoft Xbox, Netflix, Nintendo, NYTimes, Pandora, Paramount
     Peacock, Peloton, Planet Fit, PlayStation, Roku, SiriusXM, Sling, Spotify, Steam Games, Strava
@@ -30,7 +30,7 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     HealthEquity, Honda Finance, Honda Pmt, Klarna, LendingClub, Marcus, MOHELA, Navient, Nelnet
     New York Life, Northwestern Mutual, Optum Bank, Prudential, Remitly, Robinhood, Sallie Mae
     Santander Consumer, Schwab, SoFi, Toyota ACH, Toyota Financial, TreasuryDirect, Upstart, Vanguard
-    OneMain, Wealthfront, Webull, Western Union`,
+    OneMain, SoFi Bank, Wealthfront, Webull, Western Union`,
   rent: `
     AppFolio, Apartments.com, Avail, AvalonBay, Bilt, Buildium, ClickPay, Entrata, Equity Residential
     Greystar, Invitation Homes, PayLease, RealPage, RentCafe, TurboTenant, Yardi, Zego`,
@@ -43,13 +43,13 @@ export const HOUSEHOLD_VENDORS: VendorList = {
     Peoples Gas, Pepco, PG&E, PGandE, Piedmont Natural Gas, PNM, Portland General, PPL, PSE&G
     Puget Sound Energy, Recology, Reliant, Republic Services, SDG&E, SMUD, So Cal Edison, SoCalGas
     Southwest Gas, Spire, SRP, TECO, TXU, Washington Gas, Waste Management, We Energies, Xcel
-    Columbia Gas, Con Ed of NY, Texas Gas Service`,
+    Columbia Gas, Con Ed of NY, CPEnergy, Texas Gas Service`,
   homeInsurance:
     'ADT, American Home Shield, Assurant, Hippo Insurance, Homesite, Lemonade Insurance, SimpliSafe',
   healthInsurance: `
     Aetna, Ambetter, Anthem, BCBS, Blue Cross, Blue Shield, CareFirst, CareSource, Cigna, CMS Medicare
     Covered California, Delta Dental, EmblemHealth, Fidelis Care, Florida Blue, Harvard Pilgrim, HCSC
-    Health Net, Healthfirst, Highmark, Horizon Blue, Humana, Independence Blue, Kaiser, Medica, Moda Health
+    Health Net, Healthfirst, HealthPartners, Highmark, Horizon Blue, Humana, Independence Blue, Kaiser, Medica, Moda Health
     Molina, Oscar Health, Oscar Insurance, Premera, Priority Health, Regence, SelectHealth, Tufts Health
     UHC, United Healthcare, VSP, Wellmark`,
   insurance:

@@ -46,7 +46,7 @@ export const TRADE_WORDS: VendorList = {
     hair, health club, jewelers, laundry, massage, museum, nails, personal, pet, pilates, recreation, salon, shoes
     ski, spa, sporting, tattoo, theater, theatre, thrift, tickets, toys, wellness, yoga, zoo`,
   family: `
-    child care, child support, childcare, chiropractic, church, clinic, daycare, dental, dentist
+    babysitting, brightwheel, child care, child support, childcare, chiropractic, church, clinic, daycare, dental, dentist
     dermatology, dispensary, donation, health care, healthcare, hosp, hospital, medical, montessori
     optometry, orthodontics, pediatric, pharmacy, preschool, smoke shop, urgent care, vape, vet
     veterinary`,
