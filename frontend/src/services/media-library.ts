@@ -49,17 +49,12 @@ export class MediaLibrary {
     return key;
   };
 
-  /** Nothing unless the file is on this device. */
-  async readStored(key: string): Promise<MediaFile | undefined> {
+  /** `waitFor` starts a download that is needed, and may give up on it. */
+  read = async (key: string, waitFor = (download: () => Promise<MediaFile>) => download()) => {
     const stored = await this.files.read(key);
     // Release 1.0.0 could keep a Wi-Fi sign-in page in a file's place.
-    return stored && mediaFileSchema.safeParse(stored).success ? stored : undefined;
-  }
-
-  read = async (key: string): Promise<MediaFile> => {
-    const stored = await this.readStored(key);
-    if (stored) return stored;
-    const file = await this.api.download(key);
+    if (stored && mediaFileSchema.safeParse(stored).success) return stored;
+    const file = await waitFor(() => this.api.download(key));
     // A full device only costs the offline copy.
     await this.files.write(key, file, { pending: false }).catch(() => {});
     return file;

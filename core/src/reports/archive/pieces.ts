@@ -1,30 +1,18 @@
-import { sumOf } from '../../model';
-
 const PIECE_BYTES = 2_000_000;
 
-/** Gathers a ZIP's many small chunks into pieces that are worth a write. */
+/** Gathers a ZIP's many small chunks into pieces that are worth a write, all in one buffer. */
 export function inPieces(write: (bytes: Uint8Array) => void) {
-  let chunks: Uint8Array[] = [];
+  const piece = new Uint8Array(PIECE_BYTES);
   let held = 0;
   function flush() {
-    const piece = joined(chunks);
-    [chunks, held] = [[], 0];
-    write(piece);
+    if (held > 0) write(piece.subarray(0, held));
+    held = 0;
   }
   function add(chunk: Uint8Array) {
-    chunks.push(chunk);
+    if (held + chunk.length > PIECE_BYTES) flush();
+    if (chunk.length > PIECE_BYTES) return write(chunk);
+    piece.set(chunk, held);
     held += chunk.length;
-    if (held >= PIECE_BYTES) flush();
   }
   return { add, flush };
-}
-
-function joined(chunks: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(sumOf(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
 }

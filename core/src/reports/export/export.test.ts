@@ -12,7 +12,7 @@ async function exported(books) {
     return { bytes: new TextEncoder().encode(key), type: 'image/jpeg' };
   };
   const pieces = [];
-  const write = (piece) => pieces.push(piece);
+  const write = (piece) => pieces.push(piece.slice());
   const { missing } = await exportAllData({ books, tables, readFile, write });
   const zip = await JSZip.loadAsync(Buffer.concat(pieces));
   return { zip, missing, text: (name) => zip.file(name).async('string') };
@@ -100,7 +100,7 @@ test('photos are written as they are read, and never all held at once', async ()
       return photoOf(key);
     },
     write(piece) {
-      pieces.push(piece);
+      pieces.push(piece.slice());
       unwritten -= piece.length;
     },
   });

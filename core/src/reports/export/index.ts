@@ -10,10 +10,10 @@ import {
   writeArchive,
   type ArchivePorts,
   type FilePaths,
-  type ZipWriter,
+  type OpenZip,
 } from '../archive';
 
-const writeZip: ZipWriter = async (...given) => (await import('./zip')).writeZip(...given);
+const openZip: OpenZip = async (ports) => (await import('./zip')).openZip(ports);
 
 /** Every receipt, invoice PDF and logo that the books point to. */
 function storedFiles(books: LedgerBooks<TableName>) {
@@ -39,5 +39,5 @@ export function exportAllData(options: ArchivePorts & { books: Books; tables: Ta
       path: `${name}.csv`,
       content: toCsv(cells),
     }));
-  return writeArchive(storedFiles(books), sheetsFor, writeZip, options);
+  return writeArchive(storedFiles(books), sheetsFor, openZip, options);
 }

@@ -1,22 +1,37 @@
 import JSZip from 'jszip';
 
-import type { ZipEntry, ZipOutput } from '../archive';
+import type { ArchivePorts, OpenZip, ZipEntry } from '../archive';
 
 const READ_AHEAD = 4;
 
+interface Listed {
+  path: string;
+  content: ZipEntry['content'] | (() => Promise<Uint8Array>);
+}
+
+/** JSZip needs every name before it starts, so a stored file is only listed, and read again later. */
+export const openZip: OpenZip = async (ports) => {
+  const entries: Listed[] = [];
+  const readerOf = (key: string) => async () => (await ports.readFile(key)).bytes;
+  return {
+    add: ({ path, content, key }) => entries.push({ path, content: key ? readerOf(key) : content }),
+    end: () => pack(entries, ports),
+  };
+};
+
 /**
- * Writes a ZIP piece by piece. Each file is read while those before it are packed, and then let
- * go, so thousands of photos take the memory of a few.
+ * Each file is read while those before it are packed, and then let go, so thousands of photos take
+ * the memory of a few.
  */
-export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: ZipOutput) {
+function pack(entries: readonly Listed[], { write, onProgress }: ArchivePorts) {
   return new Promise<void>((resolve, reject) => {
     const zip = new JSZip();
     const readAfter = new Map<string, () => void>();
-    const turnAfter = (previous?: ZipEntry) =>
+    const turnAfter = (previous?: Listed) =>
       new Promise<void>((start) => (previous ? readAfter.set(previous.path, start) : start()));
 
     entries.forEach(({ path, content }, index) => {
-      if (typeof content === 'string') return zip.file(path, content, { compression: 'DEFLATE' });
+      if (typeof content !== 'function') return zip.file(path, content, { compression: 'DEFLATE' });
       const bytes = turnAfter(entries[index - READ_AHEAD]).then(content);
       bytes.catch(reject);
       zip.file(path, bytes, { createFolders: false });
@@ -38,7 +53,7 @@ export function writeZip(entries: readonly ZipEntry[], { write, onProgress }: Zi
         }
         if (percent < reported + 5) return;
         reported = percent;
-        onProgress(percent / 100);
+        onProgress?.({ stage: 'packing', share: percent / 100 });
       })
       .on('error', reject)
       .on('end', resolve)

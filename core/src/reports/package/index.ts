@@ -4,7 +4,7 @@ import { payerTables } from './payer-tables';
 import { scheduleCTable } from './schedule-c';
 import { summaryPage } from './summary';
 import { healthTable, homeOfficeTable, paymentsTable, vehiclesTable } from './tax-tables';
-import { writeZipQuickly } from './zip';
+import { openZip } from './zip';
 import { yearToDate } from '../../model';
 import { asFiled, paymentsOf, STATE_PENDING, worksheetOf } from '../../tax';
 import { worksheetCsv, worksheetPage } from '../../tax/page';
@@ -55,25 +55,23 @@ export async function writeYearPackage(given: YearEndInput, ports: PackagePorts)
       'tax-worksheet': worksheetCsv(worksheet, profit.business, payments),
     }).map(([name, content]) => ({ path: `${name}.csv`, content }));
 
-  // These name no receipt, so they are drawn while the receipts are read.
-  const pdfs = drawAll(ports, {
+  const pages = {
     summary: summaryPage(given, worksheet, tables),
     'tax-worksheet': worksheetPage(worksheet, profit.business, payments),
-  });
+  };
   const rows = parts.map(({ row }) => row);
-  const documentsFor = async (paths: FilePaths) => [...(await pdfs), ...sheetsFor(paths)];
-  const [contents] = await Promise.all([
-    writeArchive(distinctFiles(receiptsOf(books, rows)), documentsFor, writeZipQuickly, ports),
-    pdfs,
-  ]);
-  return contents;
+  const documentsFor = async (paths: FilePaths) => [
+    ...(await drawAll(Object.entries(pages), ports)),
+    ...sheetsFor(paths),
+  ];
+  return writeArchive(distinctFiles(receiptsOf(books, rows)), documentsFor, openZip, ports);
 }
 
-async function drawAll({ renderPdf }: PackagePorts, pages: Record<string, string>) {
+async function drawAll(pages: [string, string][], { renderPdf, onProgress }: PackagePorts) {
   const pdfs: ZipEntry[] = [];
-  for (const [name, page] of Object.entries(pages)) {
-    const bytes = await renderPdf(page);
-    pdfs.push({ path: `${name}.pdf`, content: async () => bytes });
+  for (const [name, page] of pages) {
+    pdfs.push({ path: `${name}.pdf`, content: await renderPdf(page) });
+    await onProgress?.({ stage: 'writing', share: pdfs.length / pages.length });
   }
   return pdfs;
 }

@@ -20,7 +20,7 @@ async function packageOf(user) {
   await writeYearPackage(inputOf(user), {
     renderPdf: async (page) => bytesOf(page),
     readFile: async (key) => ({ bytes: bytesOf(key), type: 'image/jpeg' }),
-    write: (piece) => pieces.push(piece),
+    write: (piece) => pieces.push(piece.slice()),
   });
   const { files } = await JSZip.loadAsync(Buffer.concat(pieces), { checkCRC32: true });
   const texts = Object.values(files).map(async (file) => [file.name, await file.async('string')]);
@@ -208,4 +208,64 @@ test('what the user typed stays text in every file, and in every file’s name',
           .filter((cell) => cell.startsWith('=')),
       ).toEqual([]);
   }
+});
+
+describe('twenty photos, of which one cannot be had', () => {
+  const PHOTO_BYTES = 1_000_000;
+  let user;
+  beforeAll(async () => {
+    user = await openBookkeeper();
+    const receipts = Array.from({ length: 20 }, (_, at) =>
+      makeRow('receipts', { image_key: `${at}` }),
+    );
+    const entries = receipts.map(({ id }, at) =>
+      makeRow('entries', { receipt_id: id, vendor: `Shop ${at}`, amount_cents: 100 + at }),
+    );
+    await user.save({ receipts, entries });
+  });
+
+  function start(ports) {
+    const seen = { reads: 0, unwritten: 0, mostUnwritten: 0, progress: [] };
+    const result = writeYearPackage(inputOf(user), {
+      renderPdf: async (page) => bytesOf(page),
+      async readFile(key) {
+        seen.reads++;
+        await new Promise(setImmediate);
+        if (key === '19') throw new Error('Offline');
+        seen.mostUnwritten = Math.max(seen.mostUnwritten, (seen.unwritten += PHOTO_BYTES));
+        return { bytes: new Uint8Array(PHOTO_BYTES), type: 'image/png' };
+      },
+      write: (piece) => (seen.unwritten -= piece.length),
+      onProgress: (progress) => seen.progress.push(progress),
+      ...ports,
+    });
+    return { seen, result };
+  }
+
+  test('each is read once and written at once, with progress', async () => {
+    const { seen, result } = start();
+    expect(await result).toEqual({
+      included: 19,
+      missing: ['Receipt of Mar 1, 2026 from Shop 19'],
+    });
+    expect(seen.reads).toBe(20);
+    expect(seen.mostUnwritten).toBeLessThan(4 * PHOTO_BYTES);
+    expect(seen.progress).toContainEqual({ stage: 'collecting', share: 0.5 });
+    expect(seen.progress.at(-1)).toEqual({ stage: 'writing', share: 1 });
+  });
+
+  test.each(['write', 'renderPdf'])(
+    'once %s has failed, no more progress is told',
+    async (port) => {
+      const { seen, result } = start({
+        [port]() {
+          throw new Error('Failed');
+        },
+      });
+      await expect(result).rejects.toThrow('Failed');
+      const atFailure = [...seen.progress];
+      await new Promise(setImmediate);
+      expect(seen.progress).toEqual(atFailure);
+    },
+  );
 });

@@ -1,28 +1,19 @@
-import type { ZipWriter } from '../archive';
+import type { OpenZip } from '../archive';
 
-const READ_TOGETHER = 16;
-
-/** With fflate, since JSZip waits a turn after every 16 KB and takes four times as long in a browser. */
-export const writeZipQuickly: ZipWriter = async (entries, { write, onProgress }) => {
+/** Packs each entry as it comes. JSZip cannot, and takes four times as long in a browser. */
+export const openZip: OpenZip = async ({ write }) => {
   const { Zip, ZipDeflate, ZipPassThrough } = await import('../../files/tables/archive');
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     write(bytes);
   });
-
-  for (let done = 0; done < entries.length; done += READ_TOGETHER) {
-    onProgress(done / entries.length);
-    const files = entries
-      .slice(done, done + READ_TOGETHER)
-      .map(async ({ path, content }) =>
-        typeof content === 'string'
-          ? { file: new ZipDeflate(path), bytes: new TextEncoder().encode(content) }
-          : { file: new ZipPassThrough(path), bytes: await content() },
-      );
-    for (const { file, bytes } of await Promise.all(files)) {
+  return {
+    add({ path, content }) {
+      const isText = typeof content === 'string';
+      const file = isText ? new ZipDeflate(path) : new ZipPassThrough(path);
       zip.add(file);
-      file.push(bytes, true);
-    }
-  }
-  zip.end();
+      file.push(isText ? new TextEncoder().encode(content) : content, true);
+    },
+    end: async () => zip.end(),
+  };
 };

@@ -22,7 +22,9 @@ export async function openFileStore(name: string): Promise<FileStore> {
   return {
     write: (key, { bytes, type }, { pending }) =>
       writing(async () => {
-        const transaction = db.transaction(['files', 'pending'], 'readwrite', DURABLE);
+        // A copy of what the server has need not wait for the disk.
+        const options = pending ? DURABLE : { durability: 'relaxed' as const };
+        const transaction = db.transaction(['files', 'pending'], 'readwrite', options);
         await Promise.all([
           transaction.objectStore('files').put({ bytes, type }, key),
           pending && transaction.objectStore('pending').put(true, key),

@@ -38,14 +38,13 @@ export function useArchive(
       const isCurrent = !patience.isOver && engine.status().error === null;
       setProgress({ stage: 'collecting', share: 0 });
 
-      const download = (key: string) =>
-        patience
-          .wait(() => media.read(key))
+      const readFile = (key: string) =>
+        media
+          .read(key, (download) => patience.wait(download))
           .catch((failure) => {
             if (failure instanceof ApiError && failure.code === 'timeout') patience.end();
             throw failure;
           });
-      const readFile = async (key: string) => (await media.readStored(key)) ?? download(key);
       const contents = await shareAsWritten({ name, type: 'application/zip' }, (writeBytes) =>
         write(store, { readFile, write: writeBytes, onProgress }),
       );
