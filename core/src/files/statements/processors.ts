@@ -23,6 +23,7 @@ const MENTIONS = {
   Mercari: /\bmercari\b/i,
   Depop: /\bdepop\b/i,
   Bandcamp: /\bbandcamp\b/i,
+  AdSense: /\badsense|\bgoogle\b(?! ?\*| pl?ay)/i,
   'TikTok Shop': /\btik ?tok\b/i,
 };
 

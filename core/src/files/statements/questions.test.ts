@@ -187,7 +187,11 @@ test.each([
   [['in_dollars'], csv('2026-03-14,TESCO STORES 2231,-45.10')],
   [['in_dollars'], 'Buchungstag;Verwendungszweck;Betrag\n14.03.2026;REWE;-45,10'],
   [[], csv('2026-03-14,INCOMING WIRE FERN GMBH IBAN DE00,900.00')],
-])('only a foreign bank’s words raise %j', (asked, file) => {
+  [['in_dollars'], 'Date;Description;Amount\n14.03.2026;REWE MARKT;-45,10'],
+  [[], 'Date;Description;Amount\n14.03.2026;QUARRY ART PELLAM OR;-45,10'],
+  [[], 'Date;Description;Amount\n14.03.2026;QUARRY ART;-45,10 $'],
+  [[], 'Date;Description;Amount\n03/14/2026;QUARRY ART;-45,10'],
+])('only a foreign bank’s words or form raise %j', (asked, file) => {
   expect(readText(file).asked.filter((about) => about === 'in_dollars')).toEqual(asked);
 });
 
@@ -200,6 +204,35 @@ test.each([
   ['flip_signs', 'Date,Client,Notes,Amount,Billable?\n2026-03-14,Fern Co,Lunch,45.10,Yes'],
 ])('a sheet that only looks plain raises a question about %s', (about, file) => {
   expect(readText(file).asked[0]).toBe(about);
+});
+
+test.each([
+  ['Customer,Subtotal,Sales Tax,Total Amount', '100.00,8.00,108.00', [10_000, 800, 0]],
+  ['Customer,Amount,Tax Total,Total', '100.00,8.00,108.00', [10_000, 800, 0]],
+  ['Customer,Sale Price,Buyer Tax,Fee,Net', '100.00,8.00,3.00,97.00', [10_000, 0, -300]],
+  ['Customer,Gross,Tax,Commission,Card Fee,Net', '108.00,8.00,9.00,3.00,88.00', [10_000, 0, -1200]],
+  ['Customer,Amount,Tip,Tax,Total', '85.00,15.00,7.00,107.00', [10_000, 700, 0], ['columns']],
+  ['Customer,Qty,Price,Tax,Total,Net', '2,50.00,8.00,108.00,108.00', [10_000, 800, 0]],
+  ['Client,Amount,Taxes', '100.00,30.00', [10_000, 0, 0]],
+])(
+  'sales tax, and no other, stays out of income under %s',
+  (header, figures, expected, questions = []) => {
+    const { lines, asked } = readText(`Date,${header}\n2026-03-14,Ida,${figures}`);
+    expect(lines.map((line) => [line.amount_cents, line.tax_cents, line.fee_cents])).toEqual([
+      expected,
+    ]);
+    expect(asked).toEqual(questions);
+  },
+);
+
+test('whether a sale includes its tax is asked if nothing shows it, and a purchase keeps its tax', () => {
+  const sales = 'Date,Customer,Amount,Sales Tax\n2026-03-14,Ida,108.00,8.00';
+  expect(answered(sales, 'Yes, it is included')).toMatchObject({ cents: [10_000], asked: [] });
+  expect(answered(sales, 'No, it was added on top')).toMatchObject({ cents: [10_800], asked: [] });
+  expect(answered(sales.replace('Customer', 'Vendor'), 'Money out')).toMatchObject({
+    cents: [-10_800],
+    asked: [],
+  });
 });
 
 test('a time sheet is refused', () => {

@@ -37,6 +37,16 @@ export const currencyQuestion = (line: StatementLine): FileQuestion => ({
   ],
 });
 
+export const salesTaxQuestion = (line: StatementLine): FileQuestion => ({
+  about: 'tax_included',
+  text: `Does this amount include its sales tax of ${formatMoney(line.tax_cents)}?`,
+  example: exampleOf(line),
+  options: [
+    { label: 'Yes, it is included', answer: { tax_included: true } },
+    { label: 'No, it was added on top', answer: { tax_included: false } },
+  ],
+});
+
 export type Doubt = [text: string, example: string];
 
 export function gapDoubt({

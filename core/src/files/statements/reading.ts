@@ -91,6 +91,8 @@ export interface Answers {
   columns?: Partial<Record<Role, number | null>>;
   /** Whether a foreign bank's file that names no currency is in US dollars. */
   in_dollars?: boolean;
+  /** Whether a sale's amount includes the sales tax that stands beside it. */
+  tax_included?: boolean;
   /** Which part of a workbook is meant. */
   sheet?: string;
   /** The user's word that a statement is to be imported although it does not add up. */

@@ -174,8 +174,9 @@ export function settleSigns(
   const example = sample.find((line) => line.amount_cents * usual > 0);
   const questions = !by && example ? [signsQuestion(example, flip)] : [];
   for (const line of flip ? lines : []) {
-    line.amount_cents = 0 - line.amount_cents;
-    line.tax_cents = 0 - line.tax_cents;
+    // What read as a sale is a purchase, whose sales tax is part of its cost.
+    line.amount_cents = 0 - line.amount_cents - line.tax_cents;
+    line.tax_cents = 0;
   }
   return { flip, by: by ?? [], questions };
 }

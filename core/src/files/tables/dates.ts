@@ -23,6 +23,7 @@ const TIME = /^(?:T|,? +(?:at |- )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?([ap
 // As OFX writes a moment. Banks pad a day with any time and zone, so only the day counts.
 const STAMP = /^((?:19|20)\d{6})\d{6}(?:\.\d+)?(?:\[.*\])?$/;
 const MONTH_ALONE = /^(?:(\d{4})-(\d\d)|([a-z]{3,9})[- ](\d{4}|\d\d))$/i;
+const PERIOD = /^(.{3,20}?\d)(?: ?[–—] ?| - | to )(\w.{5,20})$/;
 const UTC = /^(?:z|utc|gmt|(?:utc|gmt)? ?[-+]00:?(?:00)?)$/i;
 
 // Spreadsheets count days from here. Five digits reach from 1927 to 2173.
@@ -72,7 +73,7 @@ function readSerial(cell: string): Moment | null {
   return yearOf(day) >= 1970 ? { day, seconds, zone: '' } : null;
 }
 
-function readWritten(cell: string, order: DateOrder): Moment | null {
+function readMoment(cell: string, order: DateOrder): Moment | null {
   const text = cell.normalize('NFKC').replace(/^'/, '').replace(WEEKDAY, '').replace(STAMP, '$1');
   const [day, spelling] = leadingDay(text, order);
   if (!day) return null;
@@ -84,6 +85,16 @@ function readWritten(cell: string, order: DateOrder): Moment | null {
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return { day, seconds: hour * 3600 + Number(minutes) * 60 + Number(seconds), zone };
 }
+
+/** What was earned over a period, such as "Mar 1 – 31, 2026", is dated on its last day. */
+function readPeriodEnd(cell: string, order: DateOrder): Moment | null {
+  const [, start, end = ''] = PERIOD.exec(cell.normalize('NFKC')) ?? [];
+  if (!start || !(monthNamed(start) || /^\d+[-/.]\d/.test(start))) return null;
+  return readMoment(end, order) ?? readMoment(`${start.slice(0, 3)} ${end}`, order);
+}
+
+const readWritten = (cell: string, order: DateOrder) =>
+  readMoment(cell, order) ?? readPeriodEnd(cell, order);
 
 /** A report with a row for each month is dated on the months' first days. */
 function readMonth(cell: string): Moment | null {

@@ -35,14 +35,15 @@ export const COLUMN_NAMES = {
     named('(money|paid|funds|cash) in|inflow|in|received|income|payments?'),
     /^(?!.*(debit|withdrawal|card|date|\bid\b))(.* )?(credits?|deposits?)\b/,
   ],
-  net: [named('net( amount| total)?|amount net')],
+  net: [named('net( amount| total)?|amount net'), named('(net|your) (earnings|payout|proceeds)')],
   refunded: [named('converted amount refunded'), named('amount refunded|refunded amount')],
   amount: [
     named('total collected|converted amount'),
     named('gross( transaction)?( amount| earnings)?|product sales|sale price'),
     named('((transaction|trans|txn) )?(amount|amt)( total)?'),
     /^(?!.*\b(fee|tax|tip|asset|local|foreign|original|instructed|discount|due)\b).*\bamount\b/,
-    named('total|value|sum|cost|price|royalty|earnings|debit credit|credit debit'),
+    named('total'),
+    named('value|sum|cost|price|royalty|earnings|debit credit|credit debit'),
   ],
   fee: [
     named('((processing|transaction|service|source|stripe|pay ?pal) )?fees?( amount| taxes)?'),

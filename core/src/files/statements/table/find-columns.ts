@@ -34,6 +34,12 @@ const NOT_MONEY =
 const SURE_AMOUNT = named(
   '((transaction|trans|txn|payment|converted) )?(amount|amt)|gross( amount)?|(amount )?(debits?|credits?|withdrawals?|deposits?)( amount)?|income|expenses?',
 );
+/** A known platform's column of such a name is no part of its amount. */
+const ANY_SALES_TAX = named(
+  '((total|order|buyer|customer|collected|marketplace|state|local|us) )*(sales )?tax(es)?( (total|amount|amt|charged|collected|remitted|paid))*( (by|from) \\w+)?',
+);
+const EXTRAS = /\b(tips?|gratuity|shipping)\b/;
+const TOTAL = named('((grand|order) )?total( (amount|paid|charged|price|earnings))?');
 const CURRENCY_CODE = new RegExp(`^(usd|${FOREIGN_CODES})$`, 'i');
 const IN_FOREIGN_MONEY = new RegExp(` (${FOREIGN_CODES})$`);
 const OF_ANOTHER_AMOUNT =
@@ -155,6 +161,18 @@ function moneyByContent(rows: TableRow[], profiles: Profile[], known?: number): 
     : { out: first, in: first + 1, balance };
 }
 
+/** Where a tip or shipping stands beside the amount, what was paid is their total. */
+function totalOver(rows: TableRow[], amount: number, free: Profile[]): number | undefined {
+  const cents = (row: TableRow, column: number) => Math.abs(anyCents(cellOf(row, column)) ?? 0);
+  const hasExtras = free.some((one) => EXTRAS.test(one.name) && mayBeMoney(one));
+  return free.find(
+    ({ name, column }) =>
+      hasExtras &&
+      TOTAL.test(name) &&
+      rows.every((row) => cents(row, column) >= cents(row, amount)),
+  )?.column;
+}
+
 /** Rows that stand for a table: its first, a spread of the rest, and one for each column seldom filled. */
 function evidenceOf(table: Table): TableRow[] {
   const rows = new Set([...table.rows.slice(0, 50), ...sampleOf(table.rows, 100)]);
@@ -194,6 +212,9 @@ export function findColumns(table: Table, layout: Layout | undefined): FoundColu
   const isNamed = (columns.amount ?? columns.net ?? columns.in ?? columns.out) !== undefined;
   if (!isNamed) Object.assign(columns, moneyByContent(rows, free(), columns.balance));
   if (!layout) {
+    if (columns.amount !== undefined)
+      columns.amount = totalOver(rows, columns.amount, free()) ?? columns.amount;
+    columns.tax ??= free().find((one) => ANY_SALES_TAX.test(one.name) && holdsMoney(one))?.column;
     columns.currency ??= free().find(
       ({ name, values }) =>
         values.length === rows.length &&

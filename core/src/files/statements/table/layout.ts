@@ -7,6 +7,8 @@ import type { Role } from './column-names';
 export interface Layout {
   /** Patterns for names that together only this export has. */
   has: string[];
+  /** Where its names are common ones, what one of its first rows says too. */
+  says?: RegExp;
   processor?: ProcessorName;
   /** A processor's is "processor". */
   kind?: AccountKind;

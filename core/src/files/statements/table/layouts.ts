@@ -268,6 +268,12 @@ const LAYOUTS: Layout[] = [
     columns: { type: ['activity'], customer: ['from'] },
   },
   { has: ['additional description', 'store name'], processor: 'Payoneer' },
+  {
+    has: ['date', 'description', 'amount \\w{3}'],
+    says: /^earnings\W+(adsense|admob|youtube)/i,
+    processor: 'AdSense',
+    transfer: { description: /^(automatic |manual )?payment\b/i },
+  },
 
   // Banks and cards: Chase, Bank of America, Capital One, Discover, American Express, Apple, Citi.
   { has: ['details', 'posting date', 'check or slip #'], kind: 'bank', signs: 1 },
@@ -301,5 +307,10 @@ const LAYOUTS: Layout[] = [
 export function layoutOf({ header, rows }: Table): Layout | undefined {
   const ids = rows[0]?.cells.slice(0, 2).map((cell) => cell.replace('_', ' ')) ?? [];
   const names = `|${[...(header ?? []).map(wordsOf), ...(header ? ids : [])].join('|')}|`;
-  return LAYOUTS.find(({ has }) => has.every((name) => new RegExp(`\\|(${name})\\|`).test(names)));
+  const isSaid = (words: RegExp) =>
+    rows.slice(0, 20).some(({ cells }) => cells.some((cell) => words.test(cell)));
+  return LAYOUTS.find(
+    ({ has, says }) =>
+      has.every((name) => new RegExp(`\\|(${name})\\|`).test(names)) && (!says || isSaid(says)),
+  );
 }

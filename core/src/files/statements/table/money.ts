@@ -72,7 +72,13 @@ export interface MoneyReader {
 }
 
 /** Reads money as the file writes it, before any flipping. */
-export function moneyReader({ table, layout, columns, isProcessor }: Plan): MoneyReader {
+export function moneyReader({
+  table,
+  layout,
+  columns,
+  isProcessor,
+  isTaxAdded,
+}: Plan): MoneyReader {
   const { amount, fee, net, tax, refunded, balance, out, in: credit } = columns;
   const { rows } = table;
   const sample = sampleOf(rows, 300);
@@ -136,13 +142,17 @@ export function moneyReader({ table, layout, columns, isProcessor }: Plan): Mone
     // Where the file gives the net as well, it shows what the other figures include.
     const left = directionOf && gross < 0 ? -Math.abs(of(row, net)) : of(row, net);
     const taxed = Math.sign(gross) * tax_cents;
+    if (isTaxAdded && left === 0) gross += taxed;
+    // A tax that is in neither the amount nor the net is the platform's to pass on.
+    else if (isTaxAdded && gross + taxed + fee_cents !== left) tax_cents = 0;
     if (left !== 0) {
       if (amount === undefined || left === gross) gross = left - fee_cents;
       else if (Math.abs(left - gross) === Math.abs(fee_cents)) fee_cents = left - gross;
       else if (gross + taxed + fee_cents === left) gross += taxed;
       else if (gross - taxed + fee_cents === left) [gross, tax_cents] = [gross - taxed, 0];
-      // Fees may stand in several columns, or in none.
-      else if (!hasFees && gross !== 0) fee_cents = left - gross;
+      // Fees may stand in several columns, or in none. But none adds to an unknown report's sale.
+      else if (!hasFees && gross !== 0 && (isKnown || gross < 0 || left < gross))
+        fee_cents = left - gross;
     }
     if (gross === 0) [gross, fee_cents, tax_cents] = [left || fee_cents, 0, 0];
     return {

@@ -11,7 +11,7 @@ import {
 } from '../../tables';
 import { settleDateOrder } from '../date-order';
 import { leftOut, type Calendar } from '../outcome';
-import { brokenBalanceQuestion, currencyQuestion } from '../questions';
+import { brokenBalanceQuestion, currencyQuestion, salesTaxQuestion } from '../questions';
 import type { Answers, FileQuestion, FileReading, MoneyFile } from '../reading';
 import { seemsForeign } from './abroad';
 import { anyCents } from './cells';
@@ -22,6 +22,7 @@ import type { Layout } from './layout';
 import { layoutOf } from './layouts';
 import { checkIsMoney } from './other-files';
 import { readRows } from './rows';
+import { salesReportOf } from './sales-report';
 import { statementsOf } from './statements';
 import { paymentsOfWave } from './wave';
 
@@ -35,6 +36,12 @@ function takesFees({ rows }: Table, { amount, fee, net }: Columns<Role>): boolea
     rows.some((row) => cellOf(row, net) && cellOf(row, net) !== cellOf(row, amount))
   );
 }
+
+/** A shop's orders are paid out to a bank later, so they are not a bank's own lines. */
+const listsOrders = ({ header }: Table) =>
+  [/^order( ?(#|id|no|number))?$/, /^customer( name)?$|^(customer|buyer|contact) email$/].every(
+    (pattern) => header?.some((name) => pattern.test(wordsOf(name))),
+  );
 
 /** Money is in one column or in two, so the user's choice of either clears the other. */
 function corrected(found: Columns<Role>, chosen: Answers['columns'] = {}): Columns<Role> {
@@ -94,8 +101,12 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
     const chosen = answers.columns ?? {};
     const isAmountChosen = typeof (chosen.amount ?? chosen.in ?? chosen.out) === 'number';
     const columns = corrected(found.columns, chosen);
+    const report = known?.tool || known?.processor ? undefined : salesReportOf(table, columns);
+    if (report && !report.hasSalesTax && !('tax' in chosen)) delete columns.tax;
+    const tax_included = answers.tax_included ?? (report ? report.tax_included : true);
     const layout: Partial<Layout> = {
       ...known,
+      ...(report?.fees.length && { fee: [report.fees.join(' + ')] }),
       ...(isAmountChosen && { amount: undefined }),
       ...('fee' in chosen && { fee: undefined }),
       ...('description' in chosen && { text: undefined }),
@@ -112,13 +123,16 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
     );
     const isProcessor =
       !!layout.processor ||
-      (answers.kind ? answers.kind === 'processor' : takesFees(table, columns));
-    const plan = { table, layout, columns, isProcessor, order: dates.order, calendar };
+      (answers.kind
+        ? answers.kind === 'processor'
+        : takesFees(table, columns) || (!known && listsOrders(table)));
+    const isTaxAdded = tax_included === false;
+    const plan = { table, layout, columns, isProcessor, isTaxAdded, order: dates.order, calendar };
     const rows = yield* readRows(plan);
     const { statements, questions, flip_signs, balancesRun } = statementsOf(plan, rows, answers);
 
     const isGainsaid = rows.netAgreement < 0 && !known;
-    const isProved = isAmountChosen || balancesRun || rows.netAgreement > 0;
+    const isProved = isAmountChosen || balancesRun || rows.netAgreement > 0 || report?.addsUp;
     const rivals =
       found.rivals ?? (isGainsaid ? [amount, net].filter((at) => at !== undefined) : null);
     const used = { columns, date_order: dates.order, flip_signs };
@@ -139,10 +153,8 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
     }
 
     const mayBeForeign =
-      !answers.in_dollars &&
-      !known &&
-      columns.currency === undefined &&
-      seemsForeign(table.header ?? [], texts);
+      !answers.in_dollars && !known && columns.currency === undefined && seemsForeign(plan, texts);
+    const taxed = tax_included === undefined && rows.lines.find((line) => line.tax_cents > 0);
     return {
       ...reading,
       questions: [
@@ -150,6 +162,7 @@ export function openTableOfMoney(written: Table, calendar: Calendar): MoneyFile 
         ...(rivals && !isProved ? [amountQuestion(table, columns, rivals)] : []),
         ...dates.questions,
         ...questions,
+        ...(taxed ? [salesTaxQuestion(taxed)] : []),
         ...(answers.accept_gap || isProcessor ? [] : brokenBalanceQuestion(statements)),
       ],
     };

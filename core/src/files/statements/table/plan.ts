@@ -16,6 +16,8 @@ export interface Plan {
   layout: Partial<Layout>;
   columns: Columns<Role>;
   isProcessor: boolean;
+  /** Whether the sales tax comes on top of the amount. */
+  isTaxAdded: boolean;
   order: DateOrder;
   calendar: Calendar;
 }

@@ -138,7 +138,7 @@ function lineReader(plan: Plan) {
     const { description, memo } = describedBy(text || note || customer || type || label, note);
     // The sales tax on a purchase is part of its cost.
     const isTaxed =
-      isProcessor && money.tax_cents < Math.abs(gross) && gross > 0 !== REFUND.test(type);
+      !layout.tool && money.tax_cents < Math.abs(gross) && gross > 0 !== REFUND.test(type);
     const tax_cents = isTaxed ? Math.sign(gross) * money.tax_cents + 0 : 0;
 
     const line = lineOf({
