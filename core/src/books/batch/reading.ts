@@ -71,9 +71,10 @@ function* readOnce(content: MoneyFile, mapping: Answers): Work<ReadFile> {
 
 function* readFile(ledger: Ledger, opened: BatchFile, said: Said): Work<ReadBatchFile> {
   const { content } = opened;
+  const source = { layout: content.layout, file_name: opened.name };
   const idAt = (index: number) => `${opened.id} ${index}`;
   const nameOf = (statement: StorableStatement, index: number, isKindSure = true) =>
-    said.names[idAt(index)] ?? suggestedAccount(ledger, statement, content.layout, isKindSure);
+    said.names[idAt(index)] ?? suggestedAccount(ledger, statement, source, isKindSure);
 
   const { statements, questions } = yield* readOnce(content, {});
   const name = statements[0] && nameOf(statements[0], 0, questions.length === 0);

@@ -1,8 +1,9 @@
 // What earlier imports tell about the next one.
 import type { AccountStatement, Answers } from '../../files/statements';
-import { ascending, groupBy, isWithin, nameKey, type Account } from '../../model';
+import { ascending, groupBy, isWithin, nameKey, type Account, type Import } from '../../model';
 import { listAccounts } from '../accounts';
 import type { Ledger, OpenImport } from '../ledger';
+import { likenessAcrossDays } from './same-account';
 import { equalAmounts, TELLING_PAIRS } from '../ledger/matching/duplicates';
 import { recordedSide } from '../ledger/sides';
 
@@ -47,14 +48,18 @@ function likenessTo(ledger: Ledger, { lines, period }: AccountStatement) {
 export function suggestedAccount(
   ledger: Ledger,
   statement: AccountStatement,
-  layout: string,
+  { layout, file_name }: Pick<Import, 'layout' | 'file_name'>,
   isKindSure = true,
 ): string {
   const { name, kind, processor, last_digits } = statement.account;
   const likeness = likenessTo(ledger, statement);
   const accounts = groupBy(listAccounts(ledger), (account) => {
-    if (!last_digits || !account.last_digits) return likeness(account);
-    return last_digits === account.last_digits ? 'same' : 'other';
+    if (last_digits && account.last_digits)
+      return last_digits === account.last_digits ? 'same' : 'other';
+    const byLines = likeness(account);
+    return byLines === 'unknown'
+      ? likenessAcrossDays(statement, file_name, ledger.imports.get(account) ?? [])
+      : byLines;
   });
   const hadSuchFile = (account: Account) =>
     (account.kind === kind || !isKindSure) &&

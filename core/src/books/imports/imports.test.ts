@@ -30,7 +30,7 @@ function read(text, mapping = { kind: 'bank' }) {
   return { statement, mapping, layout: file.layout, file_name: 'a.csv' };
 }
 const suggested = (text, mapping) =>
-  suggestedAccount(user.books().ledger, read(text, mapping).statement, read(text, mapping).layout);
+  suggestedAccount(user.books().ledger, read(text, mapping).statement, read(text, mapping));
 const preview = (text) =>
   previewImport(
     user.books(),
@@ -67,6 +67,33 @@ test('an account is known again in another format, and a second one at its bank 
     kind: 'bank',
   });
 });
+
+const withBalances = (month, opening, [payer, shop]) =>
+  `Date,Description,Amount,Balance\n2026-0${month}-03,DEPOSIT ${payer},900.00,${opening + 900}.00\n2026-0${month}-26,${shop},-100.00,${opening + 800}.00`;
+const [USUAL, OTHERS] = [
+  ['FERN CO', 'INKLOOM'],
+  ['TARNWICK', 'QUARRY'],
+];
+
+test.each([
+  ['its balance follows on', withBalances(4, 1800, OTHERS), 'export.csv', 'Checking'],
+  ['its balance is another', withBalances(4, 5000, OTHERS), 'export.csv', 'Checking 2'],
+  ['it ends on another balance', withBalances(2, 5000, OTHERS), 'export.csv', 'Checking 2'],
+  ['only some days are missing', withBalances(4, 1750, USUAL), 'export.csv', 'Checking'],
+  ['a month is missing', withBalances(5, 5000, OTHERS), 'export.csv', 'Checking'],
+  ['its name has other digits', withBalances(6, 0, USUAL), 'Pellam9001_20260701.csv', 'Checking 2'],
+  ['its name says savings', withBalances(6, 0, USUAL), 'Savings June.csv', 'Checking 2'],
+  ['its name has a date', withBalances(6, 0, USUAL), 'checking_0630_2026.csv', 'Checking'],
+])(
+  'a nameless file of other days finds its account when %s',
+  async (_when, text, file_name, name) => {
+    await user.add('Checking', withBalances(3, 1000, USUAL), 'bank', {
+      file_name: 'Checking4411_20260401.csv',
+    });
+    const { statement, layout } = read(text);
+    expect(suggestedAccount(user.books().ledger, statement, { layout, file_name })).toBe(name);
+  },
+);
 
 test('an unknown processor is left for the user to name, once', async () => {
   const file = 'Date,Client,Amount,Fee,Net\n2026-03-02,Fern Co,100.00,3.00,97.00';
