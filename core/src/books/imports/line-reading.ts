@@ -2,7 +2,8 @@
 import type { StatementLine } from '../../files/statements';
 import { FEE, isShopRefund, REFUND } from '../../files/statements/wording';
 import type { Account, StoredLine } from '../../model';
-import { BY_DEBIT_CARD, PAID_TO_A_CARD } from '../ledger/matching/returns';
+import { PAID_TO_A_CARD } from '../ledger/matching/names';
+import { BY_DEBIT_CARD } from '../ledger/matching/returns';
 import { privateIncomeKind, taxAgencyOf } from '../names';
 
 type Reading = StoredLine['reads_as'];

@@ -12,6 +12,7 @@ import type { Claim, LedgerRow, Line, Match } from './types';
 
 interface Pieces extends Pick<SortedEntries, 'standalone' | 'filings' | 'filingsOf'> {
   behind: LinesBehind;
+  payoutFees: ReadonlyMap<Line, Line>;
   lines: readonly Line[];
   matches: readonly Match[];
 }
@@ -79,14 +80,24 @@ function wholeOf(
   };
 }
 
+/** A line as it was before a fee was kept out of it, and that fee. */
+const withFee = (whole: RowInput, line: Line, fee: Line | undefined, { filingsOf }: Assembly) =>
+  fee
+    ? [{ ...whole, amount_cents: line.cents - fee.cents }, unmatched(fee, filingsOf(fee))]
+    : [whole];
+
 /** A matched line gives one row, or one for each share and one for their rest; and a fee gives another. */
 function inputsOf(line: Line, assembly: Assembly): RowInput[] {
   const { ties, filingsOf } = assembly;
   // A claim that several lines add up to has no row: its lines count, and take on what it says.
   const spread = ties.claimsOn(line).filter(({ entry }) => ties.lineCountOf(entry) > 1);
   const claims = ties.claimsOn(line).filter((claim) => !spread.includes(claim));
-  if (claims.length === 0 || ties.of(line).some(makesTransfer))
-    return [wholeOf(line, claims, spread, assembly)];
+  if (ties.of(line).some(makesTransfer)) {
+    const moved = wholeOf(line, claims, spread, assembly);
+    const isAsListed = moved.entries.every((entry) => isLive(entry) && !entry.own_amount);
+    return withFee(moved, line, isAsListed ? assembly.payoutFees.get(line) : undefined, assembly);
+  }
+  if (claims.length === 0) return [wholeOf(line, claims, spread, assembly)];
 
   const shares = sharesIn(line, claims);
   const whole = wholeOf(
@@ -96,9 +107,7 @@ function inputsOf(line: Line, assembly: Assembly): RowInput[] {
     assembly,
   );
   const fee = feeWithin(line, shares.length > 0 ? shares : claims.slice(0, 1));
-  const fees = fee ? [unmatched(fee, filingsOf(fee))] : NONE;
-  if (shares.length === 0)
-    return [fee ? { ...whole, amount_cents: line.cents - fee.cents } : whole, ...fees];
+  if (shares.length === 0) return withFee(whole, line, fee, assembly);
 
   const rest = amountOf(line, whole.entries) - Math.abs(totalOf(shares));
   const parts = shares.map(({ entry }): RowInput => {
@@ -114,7 +123,7 @@ function inputsOf(line: Line, assembly: Assembly): RowInput[] {
   });
   return rest > 0
     ? [...parts, { ...whole, amount_cents: rest, portion: 'rest' }]
-    : [...parts, ...fees];
+    : [...parts, ...(fee ? [unmatched(fee, filingsOf(fee))] : NONE)];
 }
 
 function rowsOfMatched(line: Line, assembly: Assembly): LedgerRow[] {

@@ -110,8 +110,14 @@ export function ledgerKeeper(): (books: LedgerSources) => Ledger {
     const recorded = matchRecorded([recordedIn(books, entries, statements), verdicts(false)]);
     const matches = weigh([...statements.matches, ...recorded], entries.filingsOf);
 
-    const { lines, lapsed, behind } = statements;
-    const pieces = { ...entries, lines, behind, matches: matches.filter(({ holds }) => holds) };
+    const { lines, lapsed, behind, payoutFees } = statements;
+    const pieces = {
+      ...entries,
+      lines,
+      behind,
+      payoutFees,
+      matches: matches.filter(({ holds }) => holds),
+    };
     const all = assembleRows(pieces, steps.rowMaker({ rules, categories, clients, filedYears }));
     const rows = live(all);
     const trash = rows.length < all.length ? all.filter((row) => !isLive(row)) : [];

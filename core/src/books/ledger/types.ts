@@ -58,13 +58,17 @@ export interface OpenImport {
 
 /** Why a match is asked about. */
 export type Doubt =
-  /** The amounts agree, but one side names nobody. */
+  /** The amounts agree, but no name confirms it. */
   | 'nameless'
   | 'far_apart'
   | 'other_amount'
   | 'less_fee'
   | 'sum'
   | 'paid_in_cash'
+  /** The entry says card and the line is a check. */
+  | 'paid_by_card'
+  /** The names disagree, but the amounts are hardly equal by chance. */
+  | 'other_name'
   | 'recorded_twice'
   /** The processor's statement covers the payout's day, but not its amount. */
   | 'unexplained'

@@ -1,11 +1,13 @@
+import { areOfOneCompany, isSameOrNickname, isSlipFor } from './other-names';
 import type { Party } from './party';
 import { GENERIC_WORDS, isTradeWord, wordSet } from './words';
 
-const SMALL_WORDS = wordSet('and co dr of the');
+const SMALL_WORDS = wordSet('and co dr jr mr mrs ms of sr the');
 /** Banks cut a name at 15 characters or more, of which some are spaces. */
 const CLIPPED_LENGTH = 12;
 const MAX_INITIALS = 5;
 
+type Likeness = 'same' | 'different' | 'unknown';
 type SameWord = (one: string, other: string) => boolean;
 
 /** Initials are left out, as in "IDA M VANTERPOOL". */
@@ -61,17 +63,50 @@ function hasLikeWords(one: Party, other: Party): boolean {
   );
 }
 
+const isMistyped = (one: Party, other: Party) =>
+  oneHoldsOther(tellingWords(one), tellingWords(other), (a, b) => a === b || isSlipFor(a, b));
+
+function givenAndLast({
+  words,
+}: Party): [initial: string | undefined, surname: string | undefined] {
+  const names = words.filter((word) => !SMALL_WORDS.has(word));
+  const surname = names.pop();
+  return [names[0]?.[0], surname];
+}
+
+/** Banks shorten a shop's words but not a person's, so Dan Lee is not Dana Leeds, and may not be Dana Lee. */
+function comparePeople(one: Party, other: Party, isAlike: boolean): Likeness {
+  const [short, long] = byLength(tellingWords(one), tellingWords(other));
+  if (oneHoldsOther(short, long, isSameOrNickname)) return 'same';
+
+  const [[initial, surname], [otherInitial, otherSurname]] = [
+    givenAndLast(one),
+    givenAndLast(other),
+  ];
+  if (surname === otherSurname && !(initial && otherInitial)) return 'same';
+  const mayBeOne =
+    isMistyped(one, other) ||
+    (surname === otherSurname && initial === otherInitial) ||
+    (isAlike && (short.length === 1 || short.some((word) => long.includes(word))));
+  return mayBeOne ? 'unknown' : 'different';
+}
+
 /** Compares more loosely than `isSameName`, for two records whose amounts already agree. */
-export function compareNames(one: Party, other: Party): 'same' | 'different' | 'unknown' {
+export function compareNames(one: Party, other: Party): Likeness {
   if (!one.key || !other.key) return 'unknown';
   if (one.key === other.key) return 'same';
   if (one.kind === 'processor' || other.kind === 'processor') return 'unknown';
+  if (isSameName(one, other)) return 'same';
 
   const [short, long] = byLength(one.key, other.key);
   const isAlike =
-    isSameName(one, other) ||
     (short.length >= CLIPPED_LENGTH / 2 && long.startsWith(short)) ||
     hasLikeWords(one, other) ||
     (short.length <= MAX_INITIALS && (isInitialsOf(one, other) || isInitialsOf(other, one)));
-  return isAlike ? 'same' : 'different';
+  const arePeople =
+    one.mayBePerson && other.mayBePerson && (one.kind === 'person' || other.kind === 'person');
+  if (arePeople) return comparePeople(one, other, isAlike);
+  if (isAlike) return 'same';
+  const mayBeOne = areOfOneCompany(one, other) || (short[0] === long[0] && isMistyped(one, other));
+  return mayBeOne ? 'unknown' : 'different';
 }

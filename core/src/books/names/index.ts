@@ -1,5 +1,6 @@
 export { clientFinder, withSpelling } from './clients';
 export { compareNames, isSameName } from './compare';
+export { bearsOut, describesMeal, isDescription } from './descriptions';
 export { isWallet, partyOf, type Party } from './party';
 export { privateIncomeKind, readsAsWork, SMALL_CENTS, type PrivateIncome } from './private-income';
 export { privateNoteIn } from './private-notes';

@@ -55,6 +55,7 @@ const VENDORS = `
   Monday.com: mondaycom
   Microsoft: msft
   Namecheap: namecheap
+  PG&E: pgande pacificgas
   QuickBooks: intuitqbooks intuitquickbooks
   Shell: shelloil shellservice
   Southwest Airlines: southwes southwestair southwestairlines
@@ -66,7 +67,7 @@ const VENDORS = `
   Trader Joe's: traderjoes traderjoe
   Uber: uber
   Uber Eats: ubereats
-  USPS: usps uspostal postoffice
+  USPS: usps uspostal uspostoffice postoffice postalservice
   Verizon: vzwrlss vzw verizon
   Walmart: walmart wmsupercenter wmsuperc
   Whole Foods: wholefds wholefoods

@@ -39,4 +39,8 @@ export async function checkMoneyCase(moneyCase, order, { take, undo, summaryOf }
     expect({ in_cents, out_cents, net_cents: in_cents - out_cents }).toMatchObject(expected);
     expect(questions.slice(moneyCase.questions_at_most)).toEqual([]);
   }
+  if (moneyCase.questions_at_least) {
+    const { questions } = await summaryOf(2026);
+    expect(questions.length).toBeGreaterThanOrEqual(moneyCase.questions_at_least);
+  }
 }

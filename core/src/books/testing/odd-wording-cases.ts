@@ -17,6 +17,7 @@ import {
 
 const FEE = ['06-01', 'Monthly Fee', -5];
 const TO_SAVINGS = savings(['04-14', 'Internet transfer to Savings account XXXXXX0011', -2000]);
+const asking = (one) => ({ ...one, questions_at_least: 1 });
 
 // prettier-ignore
 export const ODD_WORDING_CASES = [
@@ -69,4 +70,26 @@ export const ODD_WORDING_CASES = [
     stripe(['07-01', 'Cover art', 1000, 30], ['07-20', 'Chargeback withdrawal', -1000, 15, 'adjustment'], ['08-22', 'Chargeback reversal', 1000, 0, 'adjustment'])),
   moneyCase('a check’s number stands where its type would', [0, 325], 0,
     typed('03-01', 'Ana Ruiz', -325, 'check', 'Ck 5012'), file('Checking', 'bank', 'Date,Transaction,Name,Amount', '2026-03-12,5012,CHECK,-325.00')),
+  ...[['Bob Tiller', 'ROBERT J TILLER', 400, 0], ['Mrs. Tiller', 'MIA TILLER', 400, 0], ['M. Tiller', 'MIA TILLER', 400, 1], ['Kasia Nowak', 'KATARZYNA NOWAK', 400, 1],
+    ['Dan Lee', 'DANA LEEDS', 800, 0], ['Bob Tiller', 'MIA TILLER', 800, 0]].flatMap(([client, payer, total, questions]) =>
+    [checking(['03-03', `Zelle payment from ${payer} Conf# a1`, 400]), payPal(['03-03', payer, 400])].map((statement) =>
+      moneyCase(`${client} and ${payer} come to $${total} in ${statement.import.account}`, [total, 0], questions, paid('5', client, 400, '02-01', '03-02'), statement))),
+  ...[['Post office', 'USPS PO 4067 PELLAM OR', 0], ['Lunch with Ana', 'TST* FERN AND LADLE', 0], ['Gas', 'CHEVRON 0091 PELLAM OR', 0], ['Airport parking', 'PDX GARAGE 2', 0],
+    ['Parking', 'CITY OF PELLAM', 1], ['Office Supplies', 'BRINDLEWICK #12', 1], ['Tripod plate', 'TESSALY CAMERA CO', 1]].map(([name, text, questions]) =>
+    moneyCase(`"${name}" describes "${text}"`, [0, 24], questions, typed('03-02', name, -24), card(['03-03', text, -24]))),
+  ...[['Photoshop', 'ADOBE INC.', 24, 24], ['Brindelwick', 'BRINDLEWICK OFFICE', 24, 24], ['Fern & Ladle', 'SQ *HARROWGALE LLC', 24.17, 48.34]].map(([name, text, dollars, total]) =>
+    asking(moneyCase(`${name} may be "${text}"`, [0, total], 1, typed('03-02', name, -dollars), card(['03-03', text, -dollars])))),
+  moneyCase('a wallet pays out under its owner’s name', [500, 8.75], 1,
+    paid('5', 'Ana Ruiz', 500, '06-01', '06-09'), checking(['06-09', 'VENMO*Sampleton Orla 06/09 PMNT RCVD Visa Direct NY', 491.25])),
+  moneyCase('income is typed by what it was for', [1500, 0], 1, typed('05-02', 'Wedding deposit', 1500, 'bank'), checking(['05-02', 'Zelle payment from ANA RUIZ Conf# 1', 1500])),
+  moneyCase('a description finds its own line among equal ones', [0, 80], 0,
+    typed('03-02', 'Gas', -40), card(['03-02', 'INKLOOM.COM', -40], ['03-04', 'SHELL OIL 5744', -40])),
+  moneyCase('a lunch posts with its tip', [0, 60], 1, typed('03-02', 'Client lunch', -50), card(['03-03', 'BRAMBLE GRILL', -60])),
+  asking(moneyCase('a card payment equals a check', [0, 600], 1, typed('03-01', 'Tessaly Camera', -300), checking(['03-03', 'CHECK 2210', -300]))),
+  moneyCase('a check for odd cents was left as a card payment', [0, 312.47], 1, typed('03-01', 'Pellam Print Shop', -312.47), checking(['03-09', 'CHECK 2210', -312.47])),
+  moneyCase('a driver’s pay equals an invoice', [300, 0], 0, paid('5', 'Fern Co', 150, '02-01', '03-01'), checking(['03-02', 'ELECTRONIC DEPOSIT DoorDash, Inc.', 150])),
+  ...[['of all that was held', 953.02, 46.98], ['of a round sum', 492.5, 37.5], ['that was free', 970, 30],
+    ['that is listed without its fee', 950, 50, ['07-01', '', -970, 0, 'payout']],
+    ['whose fee has its own row', 955.45, 44.55, ['07-01', '', -970, 0, 'payout'], ['07-01', 'Instant payout fee', -14.55, 0, 'stripe_fee']]].map(([how, dollars, fees, ...listed]) =>
+    moneyCase(`an instant payout ${how}`, [1000, fees], 0, stripe(['07-01', 'Cover art', 1000, 30], ...listed), checking(['07-01', 'REAL TIME PAYMENT CREDIT From STRIPE', dollars]))),
 ];

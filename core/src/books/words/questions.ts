@@ -31,7 +31,7 @@ const REASONS: Record<Doubt, (question: Question) => string> = {
   nameless: ({ relation }) => {
     if (relation === 'move') return 'The same amount left one account and reached the other.';
     if (relation === 'payout') return 'The deposit is exactly this sale, less its fee.';
-    return 'The amounts agree, but there is no name to go by.';
+    return 'The amounts agree, but no name confirms it.';
   },
   far_apart: (question) => `The name and the amount agree, ${daysApart(question)} apart.`,
   other_amount: (question) =>
@@ -40,6 +40,8 @@ const REASONS: Record<Doubt, (question: Question) => string> = {
   sum: ({ left, right }) =>
     `These ${Math.max(left.length, right.length)} payments add up to the other amount.`,
   paid_in_cash: () => 'The name and the amount agree, but you recorded it as cash.',
+  paid_by_card: () => 'This check has the same amount, but you recorded a card payment.',
+  other_name: () => 'The names differ, but the amounts agree to the cent.',
   recorded_twice: () => 'It looks as if you recorded this twice.',
   unexplained: (question) =>
     `Your ${processorOf(question)} statement covers these days, but its sales don’t add up to this much.`,

@@ -2,21 +2,32 @@
 import type { LineIndex } from './line-index';
 import { groupBy } from '../../../model';
 import { isTransferCategory } from '../../default-categories';
+import { describesMeal } from '../../names';
 import { dayNumber, earliestFirst } from '../sides';
 import type { Claim, Line } from '../types';
 import {
   checkNumberOf,
   citesInvoice,
   compareChecks,
+  hasOddCents,
   isAboutAsMuch,
   isCashWithdrawal,
   isOnPaper,
+  isRareAmount,
   isShortByFee,
   mayHideFee,
   POSTING_DAYS,
 } from './clues';
 import type { Matcher } from './matcher';
-import { compareSides, isThroughOther, namesAgree, namesAllow, spellingOf, stemOf } from './names';
+import {
+  compareSides,
+  isThroughOther,
+  namesAgree,
+  namesAllow,
+  partyOfSide,
+  spellingOf,
+  stemOf,
+} from './names';
 import { inOrOut, signedAmount, type Evidence } from './pair-up';
 import { matchSums } from './sums';
 
@@ -139,6 +150,17 @@ const WITH_A_TIP: ClaimEvidence = {
   doubt: 'other_amount',
 };
 
+/** The days after a meal on which its line is looked for, where no name leads to it. */
+const MEAL_DAYS = [0, 1, 2, 3];
+const LEAST_TIP = 1.1;
+
+const MEAL_WITH_A_TIP: ClaimEvidence = {
+  ...WITH_A_TIP,
+  key: inOrOut,
+  days: [0, MEAL_DAYS.length - 1],
+  fits: (claim, line) => line.cents / claim.cents >= LEAST_TIP && WITH_A_TIP.fits(claim, line),
+};
+
 /** A client can round, or pay at another rate of exchange. */
 const PAID_ROUGHLY: ClaimEvidence = {
   key: inOrOut,
@@ -160,7 +182,7 @@ function isInReach(claim: Claim, line: Line): boolean {
 
 const mayBeCheck = (line: Line) => line.account.kind === 'bank' && !isThroughOther(line);
 
-const NAMELESS: ClaimEvidence = {
+const ANY_NAMELESS: ClaimEvidence = {
   ...ofOneAmount(
     [-LONGEST_DAYS, MONTH_DAYS],
     (claim, line) =>
@@ -171,6 +193,32 @@ const NAMELESS: ClaimEvidence = {
       isSameChannel(claim, line),
   ),
   doubt: 'nameless',
+};
+
+/** A card payment is no check, but the entry form says "card" until it is told otherwise. */
+const isCardAndCheck = (claim: Claim, line: Line) =>
+  paidBy(claim) === 'card' && line.cents < 0 && !hasOddCents(line) && isOnPaper(line);
+
+const NAMELESS: ClaimEvidence = {
+  ...ANY_NAMELESS,
+  fits: (claim, line) => ANY_NAMELESS.fits(claim, line) && !isCardAndCheck(claim, line),
+};
+
+const CARD_OR_CHECK: ClaimEvidence = {
+  ...ANY_NAMELESS,
+  isFor: (claim) => paidBy(claim) === 'card' && !hasOddCents(claim),
+  fits: (claim, line) => isCardAndCheck(claim, line) && ANY_NAMELESS.fits(claim, line),
+  doubt: 'paid_by_card',
+};
+
+/** A bank can print a name that the user has never heard of, such as that of a shop's owner. */
+const UNDER_ANOTHER_NAME: ClaimEvidence = {
+  ...ofOneAmount(
+    [-1, POSTING_DAYS],
+    (claim, line) => line.account.kind !== 'processor' && isSameChannel(claim, line),
+  ),
+  isFor: isRareAmount,
+  doubt: 'other_name',
 };
 
 /** A payout names nobody, but the sales behind it may show that it is other people's money. */
@@ -222,6 +270,10 @@ export function matchClaims(
   matcher.pair(free(), deposits, [PAID_ROUGHLY]);
 
   matcher.pair(free(), equal, [NAMELESS]);
+  const meals = free().filter((claim) => describesMeal(partyOfSide(claim)));
+  const mealDays = meals.flatMap(({ day }) => MEAL_DAYS.map((later) => day + later));
+  matcher.pair(meals, counted.onDays(mealDays), [MEAL_WITH_A_TIP]);
+  matcher.pair(free(), equal, [CARD_OR_CHECK, UNDER_ANOTHER_NAME]);
   // Income can be typed as it reached the bank, while the processor's statement counts the sales.
   matcher.pair(free(), ofEqualAmount(payouts), [BY_NAME, namelessPayout(salesBehind)]);
   matcher.pair(free(), afterFees, [lessFee(namesAllow)]);

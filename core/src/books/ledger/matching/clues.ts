@@ -11,6 +11,9 @@ export const POSTING_DAYS = 5;
 /** Two round sums can be equal by chance, but two with odd cents seldom are. */
 export const hasOddCents = ({ cents }: Side) => cents % 100 !== 0;
 
+/** Prices end in 0, 5 or 9, so two sellers seldom share an amount that does not. */
+export const isRareAmount = ({ cents }: Side) => ![0, 5, 9].includes(Math.abs(cents) % 10);
+
 const CHECK_NUMBER =
   /\b(?:che(?:ck|que)|chk|ck|draft)(?: paid)?\W*(?:no\W*|number\W*)?0*(\d{2,8})\b/i;
 const ONLY_A_NUMBER = /^(?:#|no\W*)?0*(\d{2,8})$/i;

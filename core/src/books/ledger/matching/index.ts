@@ -7,6 +7,7 @@ import { LONGEST_DAYS, matchClaims } from './claims';
 import { distinctLines } from './duplicates';
 import { Matcher, type Finder, type Verdicts } from './matcher';
 import { matchMoves } from './moves';
+import { feesOfPayouts } from './payout-fees';
 import { matchNamedPayouts, matchUnnamedPayouts } from './payouts';
 import { linesBehindAmong, processorsOf, type LinesBehind } from './processors';
 import { matchReturns } from './returns';
@@ -37,6 +38,8 @@ export interface MatchedLines {
   /** The lines that surely are a processor's payouts, each with its match. */
   payouts: ReadonlyMap<Line, Match<Line, Line>>;
   behind: LinesBehind;
+  /** The fees that were kept out of payouts, and that no statement lists. */
+  payoutFees: ReadonlyMap<Line, Line>;
   /** Every id of the lines that the statements show to be transfers. */
   transferIds: ReadonlySet<string>;
   /** Whether any statement is near enough to a day to list what was recorded on it. */
@@ -84,6 +87,7 @@ export function matchLines(
     find,
     index: indexLines(lines),
     behind: linesBehindAmong(processors),
+    payoutFees: feesOfPayouts(payouts.matches, processors),
     payouts: new Map(payouts.matches.filter(isSure).map((match) => [match.left, match])),
     transferIds: new Set(transfers.flatMap(idsOf)),
     reaches: (day) => day >= first && day <= last,

@@ -7,6 +7,7 @@ import { inOrOut, signedAmount } from './pair-up';
 export interface LineIndex {
   withAmountOf(sides: readonly Side[]): Line[];
   withStemOf(sides: readonly Side[]): Line[];
+  onDays(days: readonly number[]): Line[];
   moneyIn(): Line[];
   /** The same index, of only some of its lines. */
   where(isOffered: (line: Line) => boolean): LineIndex;
@@ -22,11 +23,13 @@ function lookupBy<Key>(lines: readonly Line[], keyOf: (side: Side) => Key) {
 export function indexLines(lines: readonly Line[]): LineIndex {
   const byAmount = lookupBy(lines, signedAmount);
   const byStem = lookupBy(lines, stemOf);
+  const byDay = lookupBy(lines, ({ day }) => day);
   const byDirection = lookupBy(lines, inOrOut);
 
   const where = (isOffered: (line: Line) => boolean): LineIndex => ({
     withAmountOf: (sides) => byAmount(sides.map(signedAmount)).filter(isOffered),
     withStemOf: (sides) => byStem(sides.map(stemOf)).filter(isOffered),
+    onDays: (days) => byDay(days).filter(isOffered),
     moneyIn: () => byDirection([1]).filter(isOffered),
     where: (isAlso) => where((line) => isOffered(line) && isAlso(line)),
   });

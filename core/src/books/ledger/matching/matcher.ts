@@ -13,6 +13,9 @@ export type Finder<S extends Side> = (id: string) => S | undefined;
 /** In these relations two sides become one row with one day, so money can change its year. */
 export const MERGING: readonly Relation[] = ['duplicate', 'entry', 'twin'];
 
+/** Something speaks against these matches, so both sides count until the user answers. */
+const ONLY_ASKED: readonly (Doubt | null)[] = ['paid_by_card', 'other_name'];
+
 /** Finds the matches of one relation: first those that the user confirmed, then by evidence. */
 export class Matcher<Left extends Side, Right extends Side> {
   readonly matches: Match<Left, Right>[] = [];
@@ -79,7 +82,7 @@ export class Matcher<Left extends Side, Right extends Side> {
       relation,
       left,
       right,
-      holds: !obstacle,
+      holds: !obstacle && !ONLY_ASKED.includes(doubt),
       doubt: obstacle ?? doubt,
       answered: false,
     });

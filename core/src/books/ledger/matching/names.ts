@@ -2,8 +2,10 @@
 import { remembering } from '../../../model';
 import {
   BANK_WORDS,
+  bearsOut,
   compareNames,
   isBusinessWord,
+  isDescription,
   partyOf,
   wordSet,
   wordsIn,
@@ -18,6 +20,11 @@ const STOREFRONTS = wordSet(`
   googleplay grubhub gusto hotelscom intuit klarna lemonsqueezy paddle priceline ramp rippling
   ticketmaster tipalti toast ubereats
 `);
+/** These are themselves the payer of their drivers and shoppers, and collect no client's money. */
+const GIG_APPS = wordSet('doordash gopuff grubhub instacart lyft shipt uber ubereats');
+/** A debit card can be paid to, as well as refunded. */
+export const PAID_TO_A_CARD =
+  /\b(visa direct|rcvd|received|instant|transfer|from|pay|payout|cash ?out)\b/i;
 const PAYOUT = /\b(pay-?outs?|cash ?out|settlement|(merch(ant)?|bankcard|mtot) (\w+ )?dep)/i;
 
 /** A transfer from another bank often carries only that bank's name. */
@@ -37,8 +44,16 @@ const STEM_LENGTH = 3;
 const partyIn = remembering(partyOf);
 const squeezed = remembering((text: string) => wordsIn(text).join(''));
 
-export const partyOfSide = (side: Side): Party =>
-  partyIn(isLine(side) ? side.customer || side.text || side.name : side.name);
+/** A processor gives a person's name in full, as Zelle does. */
+const customerIn = remembering((text: string): Party => {
+  const party = partyOf(text);
+  return party.mayBePerson ? { ...party, kind: 'person' } : party;
+});
+
+export function partyOfSide(side: Side): Party {
+  if (!isLine(side)) return partyIn(side.name);
+  return side.customer ? customerIn(side.customer) : partyIn(side.text || side.name);
+}
 
 /** A side's name without its case, spaces and punctuation. */
 export const spellingOf = ({ name }: Side) => squeezed(name);
@@ -50,10 +65,21 @@ const stemIn = remembering((name: string) =>
 /** How a name begins. Sides whose amounts differ are compared only if this is the same. */
 export const stemOf = ({ name }: Side) => stemIn(name);
 
+/** A wallet prints its owner's own name on what it sends to their debit card. */
+const isCashOut = ({ cents, account, text }: Line, { kind, via }: Party) =>
+  cents > 0 &&
+  account.kind === 'bank' &&
+  (via === 'PayPal' ? PAID_TO_A_CARD.test(text) : kind === 'person' && via !== 'Zelle');
+
 /** Whether a processor or a storefront stands between the line and whoever paid, or was paid. */
 export function isThroughOther(line: Line): boolean {
-  const { kind, key } = partyOfSide(line);
-  return kind === 'processor' || STOREFRONTS.has(key) || PAYOUT.test(line.text);
+  const party = partyOfSide(line);
+  return (
+    party.kind === 'processor' ||
+    STOREFRONTS.has(party.key) ||
+    PAYOUT.test(line.text) ||
+    isCashOut(line, party)
+  );
 }
 
 /** Whether some words are only a part of a business's name, as "Stripe" is of Red Stripe Media. */
@@ -84,15 +110,31 @@ export function namesHolder(line: Line): boolean {
   return holder !== undefined && isOneOwner(partyIn(holder), partyOfSide(line));
 }
 
+const isGigPay = (line: Line) => line.cents > 0 && GIG_APPS.has(partyOfSide(line).key);
+
 /** A processor's own text often says what was sold, and not to whom. */
-const hidesParty = (side: Side) =>
-  isLine(side) && (side.account.kind === 'processor' ? !side.customer : isThroughOther(side));
+const hidesParty = (line: Line) =>
+  line.account.kind === 'processor' ? !line.customer : isThroughOther(line) && !isGigPay(line);
+
+/** A payee that ends in lower case, as "Tripod plate" does, is seldom a name. */
+function isDescribed(side: Side): boolean {
+  const party = partyOfSide(side);
+  if (side.cents > 0) return !(side as Partial<Claim>).invoice && isDescription(party);
+  return isDescription(party) || / [a-z]+$/.test(party.name);
+}
+
+const namesNobody = (side: Side) => (isLine(side) ? hidesParty(side) : isDescribed(side));
 
 /** A payroll service prints the client's name after its own, so the whole text is searched. */
-const mentions = (side: Side, { key }: Party) =>
-  isLine(side) &&
-  key.length >= TELLING_LENGTH &&
-  (squeezed(side.text).includes(key) || squeezed(side.memo).includes(key));
+function mentions(line: Line, { key }: Party): boolean {
+  const own = partyOfSide(line);
+  if (key.length < TELLING_LENGTH || (own.kind === 'person' && own.key.startsWith(key)))
+    return false;
+  return squeezed(line.text).includes(key) || squeezed(line.memo).includes(key);
+}
+
+const isAsDescribed = (line: Line, party: Party) =>
+  line.cents < 0 && isDescription(party) && bearsOut(`${line.text} ${line.label}`, party);
 
 const mayPayFor = (payer: Party, business: Party) =>
   payer.kind === 'person' && isNamedAfter(business, payer);
@@ -111,9 +153,10 @@ export function compareSides(one: Side, other: Side): 'same' | 'different' | 'un
       if (likeness === 'same') return likeness;
       if (likeness === 'different' && !mayPayFor(otherParty, party)) verdict = likeness;
     }
-    if (!isLine(one) && mentions(other, party)) return 'same';
+    if (!isLine(one) && isLine(other) && (mentions(other, party) || isAsDescribed(other, party)))
+      return 'same';
   }
-  return verdict === 'different' && (hidesParty(one) || hidesParty(other)) ? 'unknown' : verdict;
+  return verdict === 'different' && (namesNobody(one) || namesNobody(other)) ? 'unknown' : verdict;
 }
 
 export const namesAgree = (one: Side, other: Side) => compareSides(one, other) === 'same';

@@ -3,7 +3,14 @@
 import { groupBy } from '../../../model';
 import type { Line } from '../types';
 import type { Matcher } from './matcher';
-import { isThroughOther, namesAgree, namesAllow, partyOfSide, stemOf } from './names';
+import {
+  isThroughOther,
+  namesAgree,
+  namesAllow,
+  PAID_TO_A_CARD,
+  partyOfSide,
+  stemOf,
+} from './names';
 import type { Evidence } from './pair-up';
 
 const RETURN_DAYS = 120;
@@ -14,9 +21,6 @@ const CAME_BACK = /\b(return(ed)?|revers(al|ed)|rejected|unpaid|nsf)\b/i;
 const PAYS_FOR_WORK = /\b(zelle|wire|ach|ppd|ccd|inv(oice)?|payroll|payables|dep(osit)?)\b|des:/i;
 
 export const BY_DEBIT_CARD = /\b(che?c?k ?card|debit[ _]card|point of sale|pos)\b/i;
-/** A debit card can be paid to, as well as refunded. */
-export const PAID_TO_A_CARD =
-  /\b(visa direct|rcvd|received|instant|transfer|from|pay|payout|cash ?out)\b/i;
 
 export const isRefund = ({ reads_as, cents, account }: Line) =>
   reads_as === 'refund' || (reads_as === null && cents > 0 && account.kind === 'card');
