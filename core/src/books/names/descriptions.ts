@@ -1,12 +1,12 @@
 // People often type what the money was for, such as "Lunch", where the bank prints who got it.
 import type { Party } from './party';
-import { wordSet, wordsIn } from './words';
+import { wordSet } from './words';
 import { remembering } from '../../model';
 
 /** What people call a kind of purchase, and the words that its line or the bank's category has. */
 const purchase = (typed: string, printed: string) => ({
   typed: wordSet(typed),
-  printed: wordSet(printed),
+  printed: new RegExp(`\\b(${[...wordSet(printed)].join('|')})s?(?![a-z])`, 'i'),
 });
 
 const MEAL = purchase(
@@ -29,7 +29,7 @@ const PURCHASES = [
   purchase('bus fare train transit', 'amtrak bart greyhound mbta metro mta transit ventra'),
   purchase('airfare flight plane', 'air airfare airline airway delta jetblue southwes united'),
   purchase('hotel lodging motel', 'airbnb hilton hotel hyatt inn lodging marriott motel suite'),
-  purchase('cell cellphone phone', 'att tmobile verizon vzwrlss wireless'),
+  purchase('cell cellphone phone', 'at&t att t-mobile tmobile verizon vzwrlss wireless'),
 ];
 
 /** Other things that are bought or sold. */
@@ -73,6 +73,4 @@ export const describesMeal = (party: Party) => isDescription(party) && speaksOf(
 
 /** Whether a bank's words bear a description out, as "SHELL OIL" does "Gas". */
 export const bearsOut = (text: string, description: Party) =>
-  PURCHASES.some(
-    (kind) => speaksOf(description, kind) && wordsIn(text).some((word) => isIn(kind.printed, word)),
-  );
+  PURCHASES.some((kind) => speaksOf(description, kind) && kind.printed.test(text));

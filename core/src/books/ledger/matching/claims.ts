@@ -270,7 +270,7 @@ export function matchClaims(
   matcher.pair(free(), deposits, [PAID_ROUGHLY]);
 
   matcher.pair(free(), equal, [NAMELESS]);
-  const meals = free().filter((claim) => describesMeal(partyOfSide(claim)));
+  const meals = free().filter((claim) => !isCash(claim) && describesMeal(partyOfSide(claim)));
   const mealDays = meals.flatMap(({ day }) => MEAL_DAYS.map((later) => day + later));
   matcher.pair(meals, counted.onDays(mealDays), [MEAL_WITH_A_TIP]);
   matcher.pair(free(), equal, [CARD_OR_CHECK, UNDER_ANOTHER_NAME]);
