@@ -27,10 +27,17 @@ async function openWith(lines, path = '/review') {
   return owner;
 }
 
+const screenAround = (view) => (view.type === 'RNSScreen' ? view : screenAround(view.parent));
+
 /** Drags the row that shows `title` sideways, as a finger would. */
 async function swipe(title, dx) {
   await see(title);
-  const { props } = screen.getAllByTestId('swipe').find((row) => within(row).queryByText(title));
+  const row = screen.getAllByTestId('swipe').find((each) => within(each).queryByText(title));
+  // RNSScreenStack.mm gives this swipe to the back gesture of iOS 26, and cancels the app's touches.
+  if (dx > 0 && screenAround(row).props.fullScreenSwipeEnabled !== 'false') {
+    throw new Error('The swipe would leave the screen');
+  }
+  const { props } = row;
   const touch = (previousPageX, currentPageX, time) => ({
     nativeEvent: { touches: [] },
     touchHistory: {
@@ -75,6 +82,11 @@ test('offline, the pass leads from who paid to a net profit with the home office
   await fill('Search', 'Echo Arts');
   await press('Add “Echo Arts”');
   await press('Accept 1 suggestion');
+  await press('Other: $300.00 on Mar 16, 2026');
+  await pressOption('Q2');
+  await press('Confirm tax payment');
+  await see('Counted toward Q2 2026');
+  await press('Undo');
   await press('Yes: $300.00 on Mar 16, 2026');
   await see('Counted toward Q1 2026');
   await press('Record 1 payment');

@@ -21,6 +21,8 @@ export function AppFrame() {
           <Stack screenOptions={{ headerShown: false }}>
             {/* The first screen is where signing in leads. */}
             <Stack.Screen name="(tabs)" />
+            {/* Since iOS 26 any swipe to the right goes back, and in review that swipe says yes. */}
+            <Stack.Screen name="review" options={{ fullScreenGestureEnabled: false }} />
           </Stack>
         </View>
       </View>
