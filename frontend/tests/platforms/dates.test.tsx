@@ -92,7 +92,7 @@ test('the date picker is a sheet of the app on iOS, and on Android a dialog that
   await openApp({ path: '/entries/new' });
   await press(/^Date:/);
   await screen.findByTestId('date-picker');
-  if (isIos) return expect(pickDocument()).rejects.toThrow(/behind the app's own sheet/);
+  if (isIos) return expect(pickDocument()).rejects.toHaveProperty('cause.code', 'ERR_COVERED');
 
   await fill('Amount', '0');
   await press('Save');

@@ -12,17 +12,15 @@ export const pickedFile = (file: Omit<PickedFile, 'read'>): PickedFile => ({
   read: () => readUri(file.uri),
 });
 
-/** A second tap, before the picker has covered the button, is refused by both phones. */
-function ignoreSecondTap(error: { code?: string }) {
-  if (error.code !== 'ERR_PICKING_IN_PROGRESS') throw error;
-  return { assets: null };
+function onRefusal(cause: { code?: string }) {
+  // Both phones refuse a second tap, made before the picker has covered the button.
+  if (cause.code === 'ERR_PICKING_IN_PROGRESS') return { assets: null };
+  throw new Error('A file could not be opened. If it is in the cloud, download it first.', { cause });
 }
 
 // Phones know no media type for QIF, OFX or QBO, so any list of types would grey such files out.
 async function documents(multiple: boolean, type = ['*/*']) {
-  const { assets } = await getDocumentAsync({ type, multiple, base64: false }).catch(
-    ignoreSecondTap,
-  );
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false }).catch(onRefusal);
   return (assets ?? []).map(({ uri, name, mimeType, size }) =>
     pickedFile({ uri, name, type: mimeType ?? '', size: size ?? 0 }),
   );

@@ -16,6 +16,8 @@ async function pick(folder, types, multiple, describe) {
     const mimeType = typeOf(name);
     const matching = ['*/*', mimeType, mimeType.replace(/\/.*/, '/*')];
     if (!types.some((type) => matching.includes(type))) refuse('ERR_TYPE', `${name} is greyed out`);
+    // One file that cannot be copied, as from a cloud drive while offline, fails the whole choice.
+    if (!bytes) refuse('ERR_UNEXPECTED', 'java.io.FileNotFoundException');
     const { uri, size } = cacheFile(folder, bytes, path.extname(name));
     return { uri, mimeType, ...describe(name, size) };
   });

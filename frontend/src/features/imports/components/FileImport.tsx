@@ -4,7 +4,7 @@ import type { Href } from 'expo-router';
 import { Fragment, useEffect, type ReactNode } from 'react';
 
 import { DropTarget } from '@/components/DropTarget';
-import { Button, Screen } from '@/components/ui';
+import { Button, Screen, useFeedback } from '@/components/ui';
 import { pickDocument, type PickedFile } from '@/services/files';
 import { checkFileSize } from '@bookkeeping/core/files/tables';
 
@@ -41,6 +41,7 @@ export function FileImport<Content>({
   children,
   ...page
 }: FileImportProps<Content>) {
+  const { toastError } = useFeedback();
   const { data, error, isPending, submittedAt, variables, mutate, reset } = useMutation({
     async mutationFn({ name, size, read }: PickedFile) {
       checkFileSize(size);
@@ -49,7 +50,7 @@ export function FileImport<Content>({
   });
 
   async function choose() {
-    const picked = await pickDocument();
+    const picked = await pickDocument().catch(toastError);
     if (picked) mutate(picked);
   }
 

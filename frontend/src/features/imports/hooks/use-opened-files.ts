@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { startTransition, useState } from 'react';
 
+import { useFeedback } from '@/components/ui';
 import { useProfile } from '@/hooks/use-books';
 import { useProgress } from '@/hooks/use-progress';
 import { useToday } from '@/hooks/use-today';
@@ -23,6 +24,7 @@ export function useOpenedFiles() {
   const { time_zone } = useProfile();
   const today = useToday();
   const { progress, track } = useProgress();
+  const { toastError } = useFeedback();
   const [files, setFiles] = useState<readonly BatchFile[]>([]);
   const [refused, setRefused] = useState<readonly RefusedFile[]>([]);
 
@@ -59,8 +61,8 @@ export function useOpenedFiles() {
     add,
     async choose() {
       preloadReaders();
-      const picked = await pickDocuments();
-      if (picked.length > 0) add(picked);
+      const picked = await pickDocuments().catch(toastError);
+      if (picked && picked.length > 0) add(picked);
     },
     remove: (ids: readonly string[]) =>
       setFiles((earlier) => earlier.filter(({ id }) => !ids.includes(id))),
