@@ -22,6 +22,10 @@ test('a missing month is put right, and a typed charge that the card lists count
   await expectStored(owner, 'accounts', [{ empty_months: ['2026-01'], closed_on: '2026-03-20' }]);
 
   await press('Manage Card');
+  await press('Edit');
+  await fill('Name', 'Old card');
+  await press('Save account');
+  await press('Manage Old card');
   await press('See its entries');
   await press(/^Fern Cafe,/);
   await press('Different');

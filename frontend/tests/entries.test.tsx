@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 
-import { choose, chooseDay, confirm, fill, openApp, press, screen, see, waitFor } from './support';
+import { choose, chooseDay, confirm, expectStored, fill, openApp, press, screen, see, waitFor } from './support';
 
 const entries = [
   { vendor: 'Paper Depot', amount_cents: 4510 },
@@ -76,4 +76,26 @@ test('an entry is split, its parts must add up, and many get a share at once', a
   await fill('Business share', '50');
   await press('Set for 2 expenses');
   await screen.findByLabelText('Expenses shown: $27.00');
+});
+
+test('a payment gets a client, is put back from its history, and is swiped away', async () => {
+  const payment = { type: 'income', vendor: 'Deposit', category_id: CATEGORY_IDS.clientWork };
+  const owner = await openApp({ rows: { entries: [payment] }, path: '/entries' });
+  const findRow = () => screen.findByRole('button', { name: /^(Deposit|Fern Co),/ });
+  fireEvent(await findRow(), 'longPress');
+  await press('Client');
+  await fill('Search', 'Fern Co');
+  await press('Add “Fern Co”');
+  await expectStored(owner, 'entries', [{ client_id: expect.any(String) }]);
+
+  fireEvent.press(await findRow());
+  await press('History');
+  await see(/· iPhone app/);
+  await press(/^Restore the version/);
+  await confirm('Restore');
+  await expectStored(owner, 'entries', [{ client_id: null }]);
+
+  fireEvent(await findRow(), 'swipeableWillOpen');
+  await confirm('Delete');
+  await see('No entries yet');
 });

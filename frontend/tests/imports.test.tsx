@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { device, fill, openApp, press, see, waitFor } from './support';
+import { choose, device, fill, openApp, press, see, waitFor } from './support';
 
 const STATEMENT = `Date,Description,Amount
 03/14/2026,CAFÉ LUNE,-19.99
@@ -8,6 +8,10 @@ const STATEMENT = `Date,Description,Amount
 
 test('a statement that was saved as UTF-16 is imported, and syncs', async () => {
   const owner = await openApp({ path: '/import' });
+  device.fileToPick = { name: 'in-the-cloud.csv' };
+  await press('Choose files');
+  await see(/download it first/);
+
   const bytes = Buffer.from(`\ufeff${STATEMENT}`, 'utf16le');
   device.fileToPick = { name: 'march.csv', mimeType: 'text/csv', bytes };
   await press('Choose files');
@@ -31,4 +35,18 @@ test('PDFs are imported together, each account by itself, and lead to review', a
   await press('Import 83 entries');
   await see('3 accounts · 83 entries');
   await see('Review entries');
+});
+
+test('a file in doubt is asked about, and its columns are corrected', async () => {
+  await openApp({ path: '/import' });
+  const bytes = Buffer.from('Day,Who,Ours,Theirs\n02/14/2026,Quarry,90.00,42.10');
+  device.fileToPick = { name: 'statement.csv', bytes };
+  await press('Choose files');
+  await press('Correct the columns');
+  await choose('Amount', /^Theirs/);
+  await press('Done');
+  await press('Money out');
+  await see('-$42.10');
+  await press('Import 1 entry');
+  await see('Imported 1 entry');
 });

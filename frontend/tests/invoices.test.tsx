@@ -82,6 +82,9 @@ test('an invoice for a new client is made, previewed and shared offline, and syn
   await fill('Description', 'Posters');
   await fill('Quantity', '1.5');
   await fill('Unit price', '33.33');
+  await press(/Invoice details/);
+  await fill('Your address', '12 Mill Lane');
+  await press('Save details');
   await press('Save invoice');
 
   await press('Preview');
@@ -89,6 +92,7 @@ test('an invoice for a new client is made, previewed and shared offline, and syn
   await press('Send');
   await see('Marked as sent');
   expect(device.printed.at(-1)).toMatch(/&#60;b&#62;Zoë.*\$50\.00/);
+  expect(device.printed.at(-1)).toContain('12 Mill Lane');
   expect(device.shared).toMatchObject([{ name: 'Invoice-INV-0001.pdf' }]);
 
   setOnline(true);

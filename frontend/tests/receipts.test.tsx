@@ -4,6 +4,7 @@ import {
   choose,
   confirm,
   device,
+  fill,
   openApp,
   press,
   screen,
@@ -13,6 +14,7 @@ import {
   visit,
   waitFor,
 } from './support';
+import { typedPdf } from '../../core/src/files/pdf/testing/monthly';
 
 const PHOTO = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, ...Buffer.from('JFIF\0')]);
 const PRINT = 'Paper Depot|03/12/2026|Toner 45.00|Subtotal 45.00|Tax 3.60|Total 48.60|Visa 48.60';
@@ -127,4 +129,23 @@ test('one receipt that is picked twice is one expense', async () => {
   await see('Scanned before, and counted once');
   await see('Choose a category');
   await waitFor(async () => expect(await owner.stored('entries')).toHaveLength(1));
+});
+
+test('photos and PDFs are scanned together, and one that cannot be read is typed in', async () => {
+  const owner = await openApp({ path: '/scan' });
+  const order = 'Staples\nReceipt\nMarch 14, 2026\nInk    $15.00\nTotal    $15.00\nVisa    $15.00';
+  device.fileToPick = [
+    { name: 'photo.jpg', bytes: PHOTO },
+    { name: 'order.pdf', bytes: typedPdf(order) },
+    { name: 'damaged.pdf', bytes: Buffer.from('%PDF-1.4 and no more') },
+  ];
+  await press('Choose PDFs');
+  await press('Check the next receipt');
+  await fill('Amount', '7');
+  await choose('Category', 'Supplies');
+  await press('Save');
+  await press('Done');
+  await waitFor(async () =>
+    expect(await owner.call('get', '/books/2026')).toMatchObject({ row_count: 3, out_cents: 7060 }),
+  );
 });

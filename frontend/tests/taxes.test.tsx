@@ -2,6 +2,7 @@ import { CATEGORY_IDS } from '@bookkeeping/core/books';
 
 import {
   choose,
+  expectStored,
   fill,
   openApp,
   openSection,
@@ -10,6 +11,7 @@ import {
   screen,
   see,
   setOnline,
+  turnOn,
   visit,
   waitFor,
   within,
@@ -71,4 +73,29 @@ test("a state's tax is part of the answer, and a payment to it is recorded offli
   await pressOption('Pennsylvania');
   await press('Save payment');
   await see('Pay $3,111.78 by April 15');
+});
+
+test('the estimate moves as it is refined, and a SEP IRA is counted in it', async () => {
+  const rows = { entries: [income('2026-02-01', 1_500_000)] };
+  const owner = await openApp({ rows, path: '/taxes' });
+  await press('Refine my estimate');
+  await pressOption('Work it out for me');
+  await fill('Expected profit for the year', '60,000');
+  await see(/\$12,037\.20/);
+
+  await pressOption('Income');
+  await turnOn(/pay from a job/);
+  await fill('Your wages from a job', '20k');
+  await press('Save');
+  await see('Enter an amount like 1,250.00');
+  await fill('Your wages from a job', '20,000');
+  await fill('Federal income tax withheld', '0');
+  await see(/\$14,050\.80/);
+  await press('Save');
+
+  await press(/Lower your tax/);
+  // A fifth of $60,000 less half of its self-employment tax.
+  await press(/^I will put in \$11,152/);
+  await see('In your estimate');
+  await expectStored(owner, 'tax_years', [{ method: 'brackets', retirement_plan: 'sep' }]);
 });

@@ -29,7 +29,7 @@ export const openSection = pressRole('tab');
 export const fill = (label: string | RegExp, text: string) =>
   send(() => screen.findByLabelText(label), 'changeText', text);
 
-export const turnOn = (label: string) =>
+export const turnOn = (label: string | RegExp) =>
   send(() => screen.findByLabelText(label), 'valueChange', true);
 
 /** Opens a select field and picks one of its options. */
