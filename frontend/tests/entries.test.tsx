@@ -2,7 +2,18 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { CATEGORY_IDS } from '@bookkeeping/core/books';
 
-import { choose, chooseDay, confirm, expectStored, fill, openApp, press, screen, see, waitFor } from './support';
+import {
+  choose,
+  chooseDay,
+  confirm,
+  expectStored,
+  fill,
+  openApp,
+  press,
+  screen,
+  see,
+  waitFor,
+} from './support';
 
 const entries = [
   { vendor: 'Paper Depot', amount_cents: 4510 },
@@ -83,7 +94,9 @@ test('a payment gets a client, is put back from its history, and is swiped away'
   const owner = await openApp({ rows: { entries: [payment] }, path: '/entries' });
   const findRow = () => screen.findByRole('button', { name: /^(Deposit|Fern Co),/ });
   fireEvent(await findRow(), 'longPress');
-  await press('Client');
+  await screen.findByRole('button', { name: 'Delete selected' });
+  // The first is the list's filter.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Client' })[1]);
   await fill('Search', 'Fern Co');
   await press('Add “Fern Co”');
   await expectStored(owner, 'entries', [{ client_id: expect.any(String) }]);

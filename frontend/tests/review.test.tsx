@@ -65,8 +65,10 @@ async function swipe(title, dx) {
 
 test('offline, the pass leads from who paid to a net profit with the home office', async () => {
   const owner = await openWith([
-    '2026-01-02,ACH DEPOSIT FERN STUDIO,10000.00',
-    '2026-01-05,MOBILE DEPOSIT,4000.00',
+    '2026-01-02,ACH DEPOSIT FERN STUDIO,6000.00',
+    '2026-02-20,ACH DEPOSIT FERN STUDIO,4000.00',
+    '2026-01-05,MOBILE DEPOSIT,2200.00',
+    '2026-02-24,MOBILE DEPOSIT,1800.00',
     '2026-01-15,IRS USATAXPYMT,-900.00',
     '2026-03-16,FRANCHISE TAX BO PAYMENTS,-300.00',
     '2026-02-02,ADOBE *CREATIVE CLOUD,-70.00',

@@ -1,4 +1,14 @@
-import { device, expectStored, fill, launchApp, openApp, press, pressOption, see, visit } from './support';
+import {
+  device,
+  expectStored,
+  fill,
+  launchApp,
+  openApp,
+  press,
+  pressOption,
+  see,
+  visit,
+} from './support';
 
 test('a shift outlives the app, and a log adds only the drives that are new', async () => {
   const owner = await openApp({ path: '/trips' });

@@ -15,7 +15,9 @@ export const pickedFile = (file: Omit<PickedFile, 'read'>): PickedFile => ({
 function onRefusal(cause: { code?: string }) {
   // Both phones refuse a second tap, made before the picker has covered the button.
   if (cause.code === 'ERR_PICKING_IN_PROGRESS') return { assets: null };
-  throw new Error('A file could not be opened. If it is in the cloud, download it first.', { cause });
+  throw new Error('A file could not be opened. If it is in the cloud, download it first.', {
+    cause,
+  });
 }
 
 // Phones know no media type for QIF, OFX or QBO, so any list of types would grey such files out.
