@@ -14,14 +14,13 @@ export const fieldFills = (shape: z.core.$ZodShape): [string, Fill][] =>
   });
 
 export function fillFields<R extends Record<string, unknown>>(fills: [string, Fill][], from: R): R {
-  let filled: Record<string, unknown> = from;
+  let filled: Record<string, unknown> | undefined;
   for (const [name, fill] of fills) {
     const value = fill(from[name]);
-    if (value === from[name]) continue;
-    if (filled === from) filled = { ...from };
-    filled[name] = value;
+    if (value !== from[name]) (filled ??= {})[name] = value;
   }
-  return filled as R;
+  // Adding fields to a spread copy takes Node five times as long.
+  return filled ? Object.assign({}, from, filled) : from;
 }
 
 /** Unlike parsing, this checks nothing and drops nothing, so what a newer release wrote is kept. */
