@@ -10,6 +10,7 @@ const SHARED_FOR_MS = 5_000;
  */
 export class Turns {
   private readonly lineEnds = new Map<string, Promise<void>>();
+  private readonly waitedMs = new Map<string, number>();
   private lastUserId: string | undefined;
   private sharedUntil = 0;
 
@@ -22,17 +23,23 @@ export class Turns {
     const start = Promise.resolve(this.lineEnds.get(userId)).then(() => performance.now());
     const result = start.then(work);
     const end = Promise.allSettled([result]).then(async () => {
-      await this.rest(await start);
+      await this.rest(await start, this.waitedMs.get(userId));
+      this.waitedMs.delete(userId);
       if (this.lineEnds.get(userId) === end) this.lineEnds.delete(userId);
     });
     this.lineEnds.set(userId, end);
     return result;
   }
 
+  /** A turn's first wait for the database is other accounts' work, so no rest is owed for it. */
+  noteWait(userId: string, ms: number): void {
+    if (this.lineEnds.has(userId) && !this.waitedMs.has(userId)) this.waitedMs.set(userId, ms);
+  }
+
   /** While other accounts are at work too, a long turn is followed by as long a rest. */
-  private async rest(startedAt: number) {
+  private async rest(startedAt: number, waitedMs = 0) {
     await afterTheAnswer();
-    const tookMs = performance.now() - startedAt;
+    const tookMs = performance.now() - startedAt - waitedMs;
     if (tookMs < LONG_TURN_MS || startedAt > this.sharedUntil) return;
     await delay(Math.min(tookMs, LONGEST_REST_MS));
   }

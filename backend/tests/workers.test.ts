@@ -59,3 +59,16 @@ test('an account’s work is done piece by piece, and another’s does not wait 
   await Promise.allSettled([failing, work('busy', 'a'), work('busy', 'b'), work('other', 'c')]);
   expect(done).toEqual(['c', 'a', 'b']);
 });
+
+test('an account rests after long work, but not after a long wait for the database', async () => {
+  const now = vi.spyOn(performance, 'now').mockReturnValue(0);
+  onTestFinished(() => now.mockRestore());
+  const turns = new Turns();
+  const done = [];
+  await Promise.all([
+    turns.take('worked', async () => now.mockReturnValue(100)),
+    turns.take('waited', async () => turns.noteWait('waited', 95)),
+    ...['worked', 'waited'].map((userId) => turns.take(userId, async () => done.push(userId))),
+  ]);
+  expect(done).toEqual(['waited', 'worked']);
+});

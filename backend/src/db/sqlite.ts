@@ -33,7 +33,7 @@ async function whenUnlocked<T>(
     } catch (error) {
       const waited = performance.now() - start;
       if (!LOCKED.some((code) => hasCode(error, code)) || waited > LOCK_WAIT_MS) throw error;
-      await pause(Math.min(1 + waited / 10, LONGEST_PAUSE_MS));
+      await pause(Math.min(1 + waited / 50, LONGEST_PAUSE_MS));
     }
   }
 }

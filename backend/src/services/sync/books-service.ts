@@ -176,7 +176,9 @@ export class BooksService {
     // SQLite has one writer at a time, so long work is done first, and only its result is locked in.
     const ahead = this.parts.limits.isLongWork && (await inSnapshot(this.parts.db, planAhead));
 
+    const askedAt = performance.now();
     const { result, isChanged } = await commit(async (db) => {
+      this.parts.turns.noteWait(userId, performance.now() - askedAt);
       const clock = await lockClock(db, userId);
       const stillHolds = ahead && isDeepStrictEqual(ahead.clock, await readClock(db, userId));
       const plan = stillHolds ? ahead.plan : await this.plan(db, userId, clock, work);
