@@ -1,7 +1,14 @@
 // Books that were kept in 1.0.0, and then go on being used.
 import { beforeEach, expect, test } from 'vitest';
 
-import { answerQuestion, deleteRows, findRow, totalsOf } from '@bookkeeping/core/books';
+import {
+  answerQuestion,
+  CATEGORY_IDS,
+  deleteRows,
+  findRow,
+  totalsOf,
+} from '@bookkeeping/core/books';
+import { declineTaxPayment, taxLevelOf } from '@bookkeeping/core/books/review';
 import {
   card,
   checking,
@@ -12,6 +19,7 @@ import {
   typed,
 } from '@bookkeeping/core/books/testing';
 import { live, yearRange } from '@bookkeeping/core/model';
+import { upgradeRow } from '@bookkeeping/core/sync';
 
 import { contentsOf, upgradedBooksOf } from '../testing/stored-data';
 
@@ -57,6 +65,29 @@ test('what counted twice is a question, and counts once on a yes', async () => {
   ]);
   await user.save(answerQuestion(user.questions()[1], true));
   expect(drift()).toEqual([[2026, -150_000, 0]]);
+});
+
+test.each([
+  ['FRANCHISE TAX BO PAYMENTS', 'state', true],
+  ['IRS USATAXPYMT', 'federal', false],
+])('%s was filed as personal, and review asks about its %s tax: %s', async (note, level, asks) => {
+  const imported = live(contentsOf(RELEASE).books.entries).find(
+    ({ type, origin }) => type === 'expense' && origin && !origin.matched,
+  );
+  const id = crypto.randomUUID();
+  const filed = {
+    id,
+    note,
+    category_id: CATEGORY_IDS.personalExpense,
+    splits: null,
+    reviewed: true,
+  };
+  await user.save({ entries: [upgradeRow('entries', { ...imported, ...filed })] });
+  const row = () => findRow(user.books().ledger, id);
+  expect([taxLevelOf(row()), !row().reviewed, drift()]).toEqual([level, asks, []]);
+
+  await user.save(declineTaxPayment(user.books(), row(), NOW));
+  expect(row().reviewed).toBe(true);
 });
 
 test('files that are imported again add nothing, whatever the user changed or deleted', async () => {

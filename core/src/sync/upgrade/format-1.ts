@@ -81,6 +81,10 @@ const wasMadeByMarkPaid = ({ id, invoice_id }: Entry) =>
   invoice_id !== null &&
   [invoice_id, incomeEntryId(invoice_id)].some((cause) => id === incomeEntryId(cause));
 
+/** Format 1 could only file these as personal, so review has yet to ask what each one pays for. */
+const paysStateTax = ({ cents, reads_as, text }: HeldLine) =>
+  cents < 0 && reads_as === 'tax' && taxAgencyOf(text)?.level === 'state';
+
 export function convertEntry({ origin: sent, ...entry }: Entry & Record<string, unknown>): Entry {
   // A script's new row states no kind either, but nothing has counted it yet.
   const converted = Boolean(entry.rev ?? entry.created_at);
@@ -98,6 +102,7 @@ export function convertEntry({ origin: sent, ...entry }: Entry & Record<string, 
   return {
     ...plain,
     kind: isFiling ? 'filing' : 'typed',
+    reviewed: entry.reviewed && !paysStateTax(line),
     own_amount: true,
     own_date: true,
     converted: true,
