@@ -52,6 +52,8 @@ test('within a day the latest arrival is first, and an edit does not move it', (
   const later = added('2026-03-01T09:00:00Z', '2026-03-01T09:00:00Z');
   const unsent = added(undefined, '2026-03-01T10:00:00Z');
   expect(newestFirst([edited, unsent, later])).toEqual([unsent, later, edited]);
+  const early = added('2026-03-01T07:00:00Z', '2026-03-01T07:00:00Z');
+  expect(newestFirst([edited, early, later])).toEqual([later, edited, early]);
 });
 
 test.each([

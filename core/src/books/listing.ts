@@ -1,6 +1,7 @@
 import { ascending, byId, groupBy, partsOf, sumOf, type Books } from '../model';
 import { filterEntries, type EntryFilter } from './filter';
 import type { LedgerRow, RowBooks } from './ledger';
+import { rowsMemory } from './rows-memory';
 import { emptyTotals, totalsBy, type Totals } from './totals';
 
 export interface EntryMonth {
@@ -20,14 +21,18 @@ export interface EntryListing {
 const addedAt = ({ entries: [first] }: LedgerRow) =>
   first && first.kind !== 'filing' ? (first.created_at ?? first.updated_at) : '';
 
+const lastAddedFirst = (a: LedgerRow, b: LedgerRow) =>
+  ascending(addedAt(b), addedAt(a)) || ascending(b.id, a.id);
+
+const keptOrder = rowsMemory<readonly LedgerRow[]>();
+
 /** By day, and within a day by arrival, so that editing an entry does not move it. */
 export function newestFirst(entries: readonly LedgerRow[]): LedgerRow[] {
-  // Sorting each day by itself takes a fraction of the comparisons.
+  // Sorting each day by itself takes a fraction of the comparisons, and a save sorts only one.
   const days = groupBy(entries, (entry) => entry.date);
   const sorted: LedgerRow[] = [];
   for (const [, day] of [...days].sort(([a], [b]) => ascending(b, a))) {
-    day.sort((a, b) => ascending(addedAt(b), addedAt(a)) || ascending(b.id, a.id));
-    for (const entry of day) sorted.push(entry);
+    for (const entry of keptOrder(day, () => [...day].sort(lastAddedFirst))) sorted.push(entry);
   }
   return sorted;
 }

@@ -7,6 +7,7 @@ import {
   derivedId,
   live,
   monthOf,
+  remembering,
   yearOf,
   type Books,
   type Changes,
@@ -24,6 +25,8 @@ export type TaxPeriod = Pick<TaxPayment, 'tax_year' | 'quarter'> &
 /** How long a payment of tax can take to show on a statement. */
 export const CLEARING_DAYS = 7;
 
+const agencyIn = remembering(taxAgencyOf);
+
 /** Whose income tax a row reads as paying. */
 export function taxLevelOf({
   type,
@@ -32,7 +35,7 @@ export function taxLevelOf({
   vendor,
 }: LedgerRow): 'federal' | 'state' | undefined {
   if (type !== 'expense' || refund || (line && line.reads_as !== 'tax')) return undefined;
-  return taxAgencyOf(line?.text ?? vendor ?? '')?.level;
+  return agencyIn(line?.text ?? vendor ?? '')?.level;
 }
 
 /** What a payment on this day most likely pays for. Only the user knows. */

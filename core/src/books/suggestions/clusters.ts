@@ -1,10 +1,11 @@
 // A vendor's rows, filed or not. Filed rows stay in, so that filing some changes nothing about the rest.
 import { isUncategorized } from '..';
-import { groupBy, sumOf, type EntryType } from '../../model';
+import { groupBy, remembering, sumOf, type EntryType } from '../../model';
 import type { LedgerRow } from '../ledger';
 import { isWallet, partyOf, type Party } from '../names';
 import { quantile } from '../quantile';
 import { taxLevelOf } from '../review';
+import { rowsMemory } from '../rows-memory';
 import type { Vendor, Vendors } from '../vendors';
 
 export type Rows = [LedgerRow, ...LedgerRow[]];
@@ -48,9 +49,14 @@ export const namesNobody = ({ kind, name }: Party) =>
 
 export const CHECK_NUMBER = /(?<=^Check) \d+$/;
 
+/** Typed names repeat, which banks' texts seldom do. */
+const typedParty = remembering(partyOf);
+
 /** The bank's name for the party stands even if the user retyped it, since next month's rows will bear it. */
-const partyOfRow = ({ line, vendor }: LedgerRow) =>
-  partyOf(line?.customer || line?.text || (vendor ?? ''));
+function partyOfRow({ line, vendor }: LedgerRow): Party {
+  const printed = line?.customer || line?.text;
+  return printed ? partyOf(printed) : typedParty(vendor ?? '');
+}
 
 const clientOf = ({ type, client_id }: LedgerRow) => (type === 'income' ? client_id : null);
 const readsAsPrivate = (row: LedgerRow) => row.line?.reads_as === 'private' && !clientOf(row);
@@ -176,8 +182,7 @@ function clustersIn(key: string, all: Rows, vendors: Vendors): Cluster[] {
   }));
 }
 
-/** By a vendor's first row. Their clusters stand until one of their rows changes. */
-const lastClusters = new WeakMap<LedgerRow, { all: Rows; clusters: Cluster[] }>();
+const keptClusters = rowsMemory<Cluster[]>();
 
 export function clustersOf(rows: readonly LedgerRow[], vendors: Vendors): Cluster[] {
   const byVendor = groupBy(
@@ -185,12 +190,7 @@ export function clustersOf(rows: readonly LedgerRow[], vendors: Vendors): Cluste
     (row) => clusterKeyOf(row, vendors),
   );
 
-  return [...byVendor].flatMap(([key, all]) => {
-    const last = lastClusters.get(all[0]);
-    if (last?.all.length === all.length && last.all.every((row, at) => row === all[at]))
-      return last.clusters;
-    const clusters = clustersIn(key, all, vendors);
-    lastClusters.set(all[0], { all, clusters });
-    return clusters;
-  });
+  return [...byVendor].flatMap(([key, all]) =>
+    keptClusters(all, () => clustersIn(key, all, vendors)),
+  );
 }
