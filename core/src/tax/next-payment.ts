@@ -97,11 +97,11 @@ export const isPaidUp = (payment: NextPayment) =>
  * its date in January that is last year's fourth. From then until the return is due or filed,
  * `unpaid` is what last year still asks.
  */
-export function nextPayments(input: Omit<EstimateInput, 'year'>) {
+export function nextPayments(input: Omit<EstimateInput, 'year'>, workOut = worksheetOf) {
   const { on } = input;
   const year = yearOf(on);
   const dueIn = (taxYear: number) => {
-    const worksheet = worksheetOf({ ...input, year: taxYear });
+    const worksheet = workOut({ ...input, year: taxYear });
     return { worksheet, next: paymentDueIn(worksheet) };
   };
   const isUnsettled = on <= returnDueDate(year - 1) && !filingOf(input.books, year - 1);
