@@ -94,6 +94,7 @@ test('a waiting row comes with its group and its suggestion', async () => {
   const { rows } = (await user.get('/books/2026')).body;
   expect(rows.map((row) => row.suggested_business_pct)).toEqual([100, 0, null, 100]);
   expect(rows.map(({ group }) => group === rows[0].group)).toEqual([true, false, false, true]);
+  expect((await user.get('/books/2026?offset=1&limit=2')).body.rows).toEqual(rows.slice(1, 3));
 });
 
 test('the order of dates and the signs can be given', async () => {

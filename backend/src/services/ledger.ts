@@ -30,6 +30,9 @@ export async function readYear(
 ): Promise<string> {
   const books = await readLedger(context, userId, ['profiles', ...FILING_TABLES]);
   const summary = yearSummary(books, year, todayIn(context, books), page);
+  if (summary.rows.every(({ filed }) => filed)) return JSON.stringify(summary);
+
+  // A suggestion rests on the rows of all years, as it does on the screens.
   const suggested = suggestionsByRow(reviewGroups(books, await loadVendors()));
   const rows = summary.rows.map((row) => ({ ...row, ...suggested.get(row.id) }));
   return JSON.stringify({ ...summary, rows });
