@@ -49,9 +49,10 @@ export async function runHistory(db, seed: number) {
     if (device.opened?.id === row.id) device.opened = undefined;
     void device.books.save({ ...more, entries: [row] });
     await everythingSettles();
-    const isStored = device.disk.records.some(({ text }) => text.includes(row[fields[0]]));
-    if (isStored)
-      witness.saved(row, opened, fields, opened.rev !== null && !server.hasSeen(opened));
+    const isOnDisk = (value) => device.disk.records.some(({ text }) => text.includes(value));
+    if (!isOnDisk(row[fields[0]])) return;
+    if (opened.rev === null) witness.madeAnew(row.id, isOnDisk);
+    witness.saved(row, opened, fields, opened.rev !== null && !server.hasSeen(opened));
   }
 
   function someFields(device) {

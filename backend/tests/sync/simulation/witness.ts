@@ -19,6 +19,8 @@ export class Witness {
   private readonly everDeleted = new Set<string>();
   private readonly deletedTwice = new Set<string>();
   private readonly inDeletedVersions = new Set<string>();
+  /** Each deleted version, by a value that no earlier version has. */
+  private readonly deletions = new Map();
   private readonly editsOf = new Map<string, boolean[]>();
   private readonly withUnknownAncestor = new Set<string>();
   private wasRestored = false;
@@ -34,10 +36,18 @@ export class Witness {
       this.values.set(row[field], { id: row.id, field, saw });
     }
     if (!row.deleted_at) return;
+    this.deletions.set(row[fields[0]], row);
     // Between two deleted versions nothing is kept as a conflict.
     if (this.everDeleted.has(row.id)) this.deletedTwice.add(row.id);
     this.everDeleted.add(row.id);
     for (const field of WATCHED) this.inDeletedVersions.add(row[field]);
+  }
+
+  /** A row that is made again, on a device that holds its deletion, starts empty. */
+  madeAnew(id: string, isOnDisk: (value: string) => boolean) {
+    for (const [value, deleted] of this.deletions) {
+      if (deleted.id === id && isOnDisk(value)) this.givenUp(deleted, WATCHED);
+    }
   }
 
   givenUp(lost, fields: string[]) {
