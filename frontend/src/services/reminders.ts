@@ -12,6 +12,12 @@ import { preferences } from './preferences';
 const OWNER = 'reminders-owner';
 const CHANNEL = 'tax-payments';
 const HOUR = 9;
+const SHOWN = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
 
 const listeners = new Listeners();
 const step = serially();
@@ -51,6 +57,8 @@ async function schedule(userId: string, wanted: Reminder[]) {
   const { granted } = await notifications.getPermissionsAsync();
   if (!granted || owner() !== userId) return turnOff();
 
+  // Without a handler, both phones drop a reminder that comes while the app is open.
+  notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(SHOWN) });
   await notifications.cancelAllScheduledNotificationsAsync();
   for (const { day, title, body } of wanted) {
     const date = localTimeOn(day, HOUR);

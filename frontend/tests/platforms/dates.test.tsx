@@ -57,6 +57,8 @@ test('reminders are asked for, follow what is still to pay, and end at sign-out'
   device.notificationsAllowed = true;
   await turnOn(REMIND_ME);
   await expectNext('2026-04-14T09:00', 'IRS and Pennsylvania, by April 15');
+  const whileOpen = await device.notificationHandler.handleNotification();
+  expect(whileOpen).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
 
   await press('Record payment');
   await pressOption('Pennsylvania');

@@ -25,6 +25,8 @@ const newPhone = () => ({
   notificationsAllowed: true,
   /** What is scheduled to show: `{ date, title, body }`. */
   notifications: [],
+  /** Decides how one shows while the app is open. Without it, none does. */
+  notificationHandler: null,
   diskIsFull: false,
 });
 

@@ -12,6 +12,7 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const getPermissionsAsync = async () => ({ granted: device.notificationsAllowed });
 export const requestPermissionsAsync = getPermissionsAsync;
 export const setNotificationChannelAsync = async (id) => void channels.add(id);
+export const setNotificationHandler = (handler) => void (device.notificationHandler = handler);
 
 export async function scheduleNotificationAsync({ content: { title, body }, trigger }) {
   const { type, date, channelId } = trigger;
